@@ -1,0 +1,35 @@
+type Unsubscribe = () => void;
+
+export interface NetworkMonitor {
+  /** Fires with the present state, and again whenever the device changes network. */
+  subscribe(listener: (state: { online: boolean }) => void): Unsubscribe;
+}
+
+/** `inactive` is on screen but covered, as by a system prompt or the app switcher. */
+export type ActivityState = "active" | "inactive" | "background";
+
+export interface AppActivity {
+  subscribe(listener: (state: ActivityState) => void): Unsubscribe;
+}
+
+export interface BackgroundNotice {
+  /** Names the kind of notification in the system's settings. */
+  channel: string;
+  title: string;
+  text: string;
+}
+
+export interface BackgroundWork {
+  /** True where the system stops sockets soon after the app leaves the screen. */
+  readonly suspends: boolean;
+  /** Keeps the app running off screen for as long as the system allows. Calling again updates the notice. */
+  hold(notice: BackgroundNotice): void;
+  release(): void;
+}
+
+export interface Display {
+  /** Makes the keyboard and system dialogs match the app. */
+  setColorScheme(scheme: "system" | "light" | "dark"): void;
+  /** Keeps the screen out of the app switcher's preview. */
+  setPreviewHidden(hidden: boolean): void;
+}

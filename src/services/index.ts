@@ -1,0 +1,24 @@
+import type { SshTransport } from "~/ssh/transport";
+import type { CrashReporter } from "./crash-reporter";
+import type { AppActivity, BackgroundWork, Display, NetworkMonitor } from "./device";
+import type { DeviceFiles } from "./device-files";
+import type { PageView } from "./page-view";
+import type { Biometrics, Cipher, SecretStore } from "./security";
+import type { KeyValueStore } from "./storage";
+
+/** Whatever differs between a phone, the browser preview and a test. An entry point hands these to `start`. */
+export interface Services {
+  transport: SshTransport;
+  keyValue: KeyValueStore;
+  secrets: SecretStore;
+  cipher: Cipher;
+  biometrics: Biometrics;
+  files: DeviceFiles;
+  network: NetworkMonitor;
+  activity: AppActivity;
+  background: BackgroundWork;
+  display: Display;
+  PageView: PageView;
+  /** Null in a build with no crash service. */
+  crashReporter: CrashReporter | null;
+}

@@ -1,0 +1,6 @@
+/** Synchronous storage for everything that is not secret. One `set` is atomic. */
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}

@@ -1,0 +1,26 @@
+/** Every kind listens on 127.0.0.1: `remote` on the server's, the others on the device's. */
+export type ForwardRequest =
+  | { type: "local" | "remote"; bindPort: number; destHost: string; destPort: number }
+  /** SOCKS5, with names resolved by the server. */
+  | { type: "dynamic"; bindPort: number };
+
+export interface Forward {
+  /** Stops listening and ends its connections. A port on the device is free once this resolves. */
+  close(): Promise<void>;
+}
+
+export interface ForwardStatus {
+  connections: number;
+  /** Bytes from the device to the server. */
+  bytesSent: number;
+  bytesReceived: number;
+  /** Why the latest connection could not be passed on. The next one that succeeds clears it. */
+  lastError?: ForwardErrorCode;
+}
+
+export type ForwardErrorCode =
+  | "portInUse"
+  /** The server will not listen, and does not say whether the port is taken or forwarding is off. */
+  | "remoteBindRefused"
+  | "forwardingForbidden"
+  | "destinationRefused";

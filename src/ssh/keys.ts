@@ -1,0 +1,24 @@
+/** Key work that the engine does off the UI's thread. */
+export interface KeyTools {
+  /** Makes an Ed25519 or RSA-4096 key in OpenSSH's format. */
+  generate(options: GenerateOptions): Promise<{ privateKey: string } & KeyInfo>;
+  /** Opens one well-formed OpenSSH, PEM, PKCS#8 or PuTTY private key. A needless passphrase is ignored. */
+  inspect(privateKey: string, passphrase?: string): Promise<KeyInfo>;
+  /** Stretches a passphrase into 32 bytes with Argon2id. */
+  derive(passphrase: string, salt: Uint8Array): Promise<Uint8Array>;
+}
+
+export interface GenerateOptions {
+  algo: "ed25519" | "rsa";
+  passphrase?: string;
+}
+
+export interface KeyInfo {
+  algo: "ed25519" | "rsa" | "ecdsa";
+  /** An `authorized_keys` line with no comment and no newline. */
+  publicKey: string;
+  fingerprint: string;
+  encrypted: boolean;
+}
+
+export type KeyErrorCode = "passphraseNeeded" | "wrongPassphrase" | "keyUnsupported" | "keyInvalid";

@@ -1,0 +1,105 @@
+import type { SshConnection } from "./transport";
+
+/**
+ * A remote path or name. Remote names are bytes, so this is UTF-8 text in which `%` and every byte that is
+ * not valid UTF-8 are written `%XX`.
+ */
+export type RemotePath = string;
+
+export interface SftpOptions {
+  /** Starts the server by a command, as under sudo, in place of the `sftp` subsystem. */
+  launch?: SftpLaunch;
+  /** Signs in again, for when the server has no channel left. The `Sftp` closes what this returns. */
+  spareConnection?: () => Promise<SshConnection>;
+}
+
+export interface SftpLaunch {
+  command: string;
+  /** When the command prints this on stderr it is sent `secret` and a newline, once. */
+  prompt: string;
+  secret?: string;
+}
+
+/** SFTP's primitives over a pool of channels. None of them is recursive. */
+export interface Sftp {
+  /** Whether `replace` is available. */
+  readonly canReplace: boolean;
+
+  realPath(path: RemotePath): Promise<RemotePath>;
+  stat(path: RemotePath): Promise<RemoteStat>;
+  lstat(path: RemotePath): Promise<RemoteStat>;
+  readLink(path: RemotePath): Promise<RemotePath>;
+  /** Hands over entries as they arrive, at most ten times a second, without `.` and `..`. */
+  list(path: RemotePath, onEntries: (entries: RemoteEntry[]) => void, signal?: AbortSignal): Promise<void>;
+
+  /** `mode` is in force from the moment that the folder exists. */
+  makeDirectory(path: RemotePath, mode?: number): Promise<void>;
+  removeDirectory(path: RemotePath): Promise<void>;
+  removeFile(path: RemotePath): Promise<void>;
+  /** Fails with `alreadyExists` rather than replace anything. */
+  rename(from: RemotePath, to: RemotePath): Promise<void>;
+  /** Renames over `to` in one step (posix-rename). */
+  replace(from: RemotePath, to: RemotePath): Promise<void>;
+  chmod(path: RemotePath, mode: number): Promise<void>;
+  chown(path: RemotePath, uid: number, gid: number): Promise<void>;
+
+  /** Reads a regular file to its end, whatever size it claims. Past `limit` bytes it fails with `tooLarge`. */
+  readFile(path: RemotePath, limit: number): Promise<Uint8Array>;
+  /** `create` fails if the path exists. `overwrite` writes into the existing file and cuts it to length. */
+  writeFile(path: RemotePath, bytes: Uint8Array, how: "create" | "overwrite"): Promise<void>;
+  /**
+   * Copies a regular file between the server and the device, into a new file. `onProgress` fires at most ten
+   * times a second. Once it settles nothing more is written, and the caller removes any partial file.
+   */
+  copy(request: CopyRequest, onProgress: (progress: CopyProgress) => void, signal?: AbortSignal): Promise<void>;
+
+  close(): Promise<void>;
+}
+
+export interface RemoteStat {
+  kind: "file" | "directory" | "symlink" | "special";
+  size: number;
+  /** Permission bits with setuid, setgid and sticky: at most 0o7777. */
+  mode: number;
+  uid: number;
+  gid: number;
+  /** Seconds since the epoch. */
+  modifiedAt: number;
+}
+
+export interface RemoteEntry extends RemoteStat {
+  /** Never empty, and never holds `/`. */
+  name: RemotePath;
+}
+
+export interface CopyRequest {
+  direction: "up" | "down";
+  remotePath: RemotePath;
+  localPath: string;
+}
+
+export interface CopyProgress {
+  bytesDone: number;
+  bytesTotal: number;
+}
+
+export type SftpErrorCode =
+  | "sftpUnavailable"
+  /** A login script printed text into the SFTP stream. */
+  | "sftpNoise"
+  | "sftpMalformed"
+  /** The launch command prompted, and there was no secret to give. */
+  | "secretNeeded"
+  | "secretRefused"
+  | "notFound"
+  | "permissionDenied"
+  | "alreadyExists"
+  | "directoryNotEmpty"
+  | "notRegularFile"
+  | "tooLarge"
+  | "remoteDiskFull"
+  /** The server refused and gave no cause. */
+  | "remoteFailure"
+  | "sourceChanged"
+  | "localDiskFull"
+  | "localFileFailed";

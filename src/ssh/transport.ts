@@ -1,0 +1,126 @@
+import type { SshError } from "./errors";
+import type { Forward, ForwardRequest, ForwardStatus } from "./forward";
+import type { KeyTools } from "./keys";
+import type { Sftp, SftpOptions } from "./sftp";
+
+/**
+ * Everything Whelk asks of SSH. It moves bytes and does cryptography; every decision is the caller's.
+ * Each method rejects with an `SshError`, and none outlives its connection.
+ */
+export interface SshTransport {
+  /** Resolves once the server has shown its host key. Nothing about the user has been sent by then. */
+  connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection>;
+  readonly keys: KeyTools;
+}
+
+export interface ConnectOptions {
+  host: string;
+  port: number;
+  username: string;
+  /** Bounds each wait for the server while connecting and signing in. Time between calls is not counted. */
+  timeoutMs: number;
+  /** 0 turns keep-alives off. */
+  keepAliveSec: number;
+  /** The type of the key already trusted for this host, which is then asked for first. */
+  preferredHostKeyType?: string;
+  /** Also offer SHA-1, DSA and CBC. */
+  legacyAlgorithms?: boolean;
+  /** A signed-in connection to dial through. */
+  via?: SshConnection;
+}
+
+export interface SshConnection {
+  readonly hostKey: HostKey;
+  /** Resolves, and never rejects, with the reason that the connection ended: `closed` after `close()`. */
+  readonly ended: Promise<SshError>;
+
+  /** Accepts `hostKey` and starts signing in. To refuse the key, `close()`. */
+  verifyHostKey(): Promise<AuthStep>;
+  /** Answers the previous step. */
+  authenticate(answer: AuthAnswer): Promise<AuthStep>;
+
+  openShell(options: ShellOptions): Promise<SshShell>;
+  /** Runs a command with no terminal. Each output stream is cut at 64 KiB. */
+  exec(command: string, stdin?: string): Promise<ExecResult>;
+  openSftp(options?: SftpOptions): Promise<Sftp>;
+  /** Resolves once listening. `onStatus` fires on change, at most twice a second. */
+  forward(request: ForwardRequest, onStatus: (status: ForwardStatus) => void): Promise<Forward>;
+
+  /** Measures one round trip in milliseconds. No reply within `timeoutMs` ends the connection. */
+  probe(timeoutMs: number): Promise<number>;
+  details(): Promise<ConnectionDetails>;
+  /** Ends everything opened on the connection. It never waits for the server, and may be repeated. */
+  close(): Promise<void>;
+}
+
+export interface HostKey {
+  /** The key's type, such as `ssh-ed25519`. */
+  algo: string;
+  /** `SHA256:…`, as `ssh-keygen -l` prints it. */
+  fingerprint: string;
+}
+
+/** What the server wants next. `banner` holds any text that it sent since the previous step. */
+export type AuthStep = { banner?: string } & (
+  | { kind: "done" }
+  | {
+      kind: "choose";
+      /** The server's method names, such as `password`. */
+      methods: string[];
+      /** How the previous answer fared; absent on the first step. `partial` is accepted, with more to come. */
+      previous?: "refused" | "partial";
+    }
+  | ({ kind: "challenge" } & Challenge)
+);
+
+/** One keyboard-interactive round. It has at least one question. */
+export interface Challenge {
+  name: string;
+  instruction: string;
+  questions: { text: string; echo: boolean }[];
+}
+
+export type AuthAnswer =
+  | { kind: "password"; password: string }
+  | { kind: "publickey"; privateKey: string; passphrase?: string }
+  | { kind: "keyboard-interactive" }
+  | { kind: "responses"; responses: string[] };
+
+export interface TerminalSize {
+  cols: number;
+  rows: number;
+}
+
+export interface ShellOptions extends TerminalSize {
+  /** Runs in the terminal in place of the login shell. */
+  command?: string;
+}
+
+export interface SshShell {
+  /**
+   * Waits for output and returns all that has arrived, up to 256 KiB. The server is held back between calls.
+   * Rejects with `connectionLost` when the link ends before the shell does.
+   */
+  read(): Promise<{ base64: string } | ShellExit>;
+  /** Calls arrive in the order made, whether or not they are awaited. A string is sent as UTF-8. */
+  write(input: string | Uint8Array): Promise<void>;
+  resize(size: TerminalSize): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface ShellExit {
+  /** Null when the shell was ended by a signal, or the server gave no status. */
+  exitCode: number | null;
+}
+
+export interface ExecResult extends ShellExit {
+  stdout: string;
+  stderr: string;
+}
+
+export interface ConnectionDetails {
+  serverVersion: string;
+  keyExchange: string;
+  cipher: string;
+  hostKeyAlgorithm: string;
+}
