@@ -1,0 +1,46 @@
+import { SshError, type SshErrorCode } from "../errors";
+
+/** The engine's one function: a JSON request in, a JSON reply out. */
+export type EngineCall = (request: string) => Promise<string>;
+
+let lastToken = 0;
+
+/** Something that the engine holds open, or with handle 0 the engine itself. */
+export class EngineObject {
+  constructor(
+    private readonly send: EngineCall,
+    readonly handle = 0,
+  ) {}
+
+  /** Calls a method and rejects only with an `SshError`. After `signal` aborts it still waits for the engine to stop. */
+  async call<Result = void>(method: string, params?: object, signal?: AbortSignal): Promise<Result> {
+    if (signal?.aborted) throw new SshError("cancelled");
+    const token = signal && ++lastToken;
+    const cancel = (): void => void new EngineObject(this.send).call("cancel", { token }).catch(() => {});
+    signal?.addEventListener("abort", cancel);
+    try {
+      const text = await this.send(JSON.stringify({ method, handle: this.handle, token, params }));
+      const reply = JSON.parse(text) as { result?: Result | null; error?: SshErrorCode };
+      if (reply.error) throw new SshError(reply.error);
+      return (reply.result ?? undefined) as Result;
+    } catch (error) {
+      throw error instanceof SshError ? error : new SshError("internal");
+    } finally {
+      signal?.removeEventListener("abort", cancel);
+    }
+  }
+
+  /** Calls a method whose result is a new handle. */
+  async open(method: string, params?: object, signal?: AbortSignal): Promise<EngineObject> {
+    return this.at(await this.call<number>(method, params, signal));
+  }
+
+  at(handle: number): EngineObject {
+    return new EngineObject(this.send, handle);
+  }
+
+  /** Ends the object and all that was opened on it. It may be repeated. */
+  close(): Promise<void> {
+    return this.call("close");
+  }
+}
