@@ -1,0 +1,55 @@
+import type { TerminalSize } from "~/ssh/transport";
+
+/** One thing for the page to draw. */
+export type Content =
+  | { kind: "output"; base64: string }
+  /** Inert text, on lines of its own. */
+  | { kind: "line"; text: string }
+  /** Escape sequences that rebuild everything drawn before them. */
+  | { kind: "snapshot"; text: string }
+  /** Turns off whatever a dead shell left on. */
+  | { kind: "reset" }
+  | { kind: "resize" };
+
+export type Entry = Content & {
+  /** Rises by one from each entry to the next. */
+  id: number;
+  /** The size to draw it at, so that a replay wraps its lines as the first drawing did. */
+  size: TerminalSize;
+  /** When it arrived, in epoch milliseconds, or 0 once a page has been given it. Only fresh queries are answered. */
+  at: number;
+};
+
+/** The modes that change what the app sends. */
+export interface InputModes {
+  applicationCursor: boolean;
+  bracketedPaste: boolean;
+}
+
+export interface SearchMatches {
+  /** Counts from 0, and is -1 when there are too many matches to count. */
+  index: number;
+  count: number;
+}
+
+/** From a `Terminal` to its page. */
+export type TerminalCommand =
+  | { type: "draw"; entries: Entry[] }
+  | { type: "visible"; visible: boolean }
+  | { type: "scrollToEnd" }
+  /** The line was changed from outside the keyboard, whose idea of the current word is now wrong. */
+  | { type: "endWord" }
+  | { type: "search"; query: string; toward: "older" | "newer" }
+  | { type: "readScreen" };
+
+/** From a page to its `Terminal`. */
+export type TerminalEvent =
+  | { type: "drawn"; through: number; modes: InputModes }
+  | { type: "fitted"; size: TerminalSize }
+  | { type: "snapshot"; through: number; text: string; size: TerminalSize }
+  /** Typed by the user. */
+  | { type: "keys"; text: string }
+  /** Made by the emulator: a mouse or focus report, or the answer to a query. */
+  | { type: "report"; data: string | number[] }
+  | { type: "matches"; matches: SearchMatches }
+  | { type: "screen"; text: string };

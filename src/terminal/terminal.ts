@@ -1,0 +1,238 @@
+import { createStore } from "zustand/vanilla";
+import type { ShellExit, SshShell, TerminalSize } from "~/ssh/transport";
+import { encodeKey, withModifiers, type KeyName } from "./keys";
+import { OutputLog } from "./output-log";
+import { PageFeed } from "./page-feed";
+import type { Content, InputModes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
+import { encodePaste, inertText } from "./text";
+
+export type Modifier = "ctrl" | "alt";
+/** `once` holds for the next key only. */
+export type Latch = "off" | "once" | "locked";
+
+interface TerminalState extends Record<Modifier, Latch> {
+  matches: SearchMatches | null;
+}
+
+interface TerminalPage {
+  post(command: TerminalCommand): void;
+  setKeyboard(shown: boolean): void;
+}
+
+const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
+const PLAIN_MODES: InputModes = { applicationCursor: false, bracketedPaste: false };
+
+/** A write or resize fails only when the shell is ending, which `run` reports. */
+function ignore(): void {}
+
+/** A session's screen and keyboard. It outlives the shells that write to it and the pages that show it. */
+export class Terminal {
+  /** The last size that a page fitted. */
+  size: TerminalSize = { cols: 80, rows: 24 };
+  /** What the toolbar shows. */
+  readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null }));
+
+  private readonly log = new OutputLog();
+  private shell: SshShell | null = null;
+  private page: TerminalPage | null = null;
+  private feed: PageFeed | null = null;
+  private visible = false;
+  private modes = PLAIN_MODES;
+  /** The last entry of the previous shell. The modes that it left are not the running shell's. */
+  private deadThrough = 0;
+  private needsReset = false;
+  private wake = ignore;
+  private screenReaders: ((text: string) => void)[] = [];
+
+  /**
+   * Pumps `shell` until it exits, and rejects if its link ends first. A visible page sets the pace. With none, the
+   * shell is drained and the oldest output is dropped.
+   */
+  async run(shell: SshShell): Promise<ShellExit> {
+    this.release(this.shell);
+    this.resetAfterShell();
+    this.shell = shell;
+    // The page may have been fitted while the shell was opening. A server ignores a size that it already has.
+    shell.resize(this.size).catch(ignore);
+    try {
+      for (;;) {
+        const output = await shell.read();
+        if ("exitCode" in output) return output;
+        if (this.shell === shell) this.append({ kind: "output", base64: output.base64 });
+        while (this.shell === shell && this.visible && this.feed?.behind) {
+          await new Promise<void>((resolve) => (this.wake = resolve));
+        }
+      }
+    } finally {
+      this.release(shell);
+    }
+  }
+
+  /** Sends input as it is. While no shell runs it is dropped, never queued. */
+  send(input: string | Uint8Array): void {
+    if (input.length > 0) this.shell?.write(input).catch(ignore);
+  }
+
+  /** Shows `text` on lines of its own, without its control characters. */
+  print(text: string): void {
+    this.resetAfterShell();
+    this.append({ kind: "line", text: inertText(text.trimEnd(), "\r\n") });
+  }
+
+  /** Sends a named key, with the latched modifiers. */
+  press(key: KeyName): void {
+    this.type(encodeKey(key, this.modes.applicationCursor));
+  }
+
+  /** Sends `keys` as if typed, with the latched modifiers. */
+  type(keys: string): void {
+    this.interject(this.applyLatches(keys));
+  }
+
+  /** True when pasting `text` would press Enter, because the running program has no bracketed paste. Ask first. */
+  pasteWouldRun(text: string): boolean {
+    return !this.modes.bracketedPaste && /[\r\n]/.test(text);
+  }
+
+  /** Inserts `text` as a paste, with no control character but tabs and line breaks. See `pasteWouldRun`. */
+  paste(text: string): void {
+    this.interject(encodePaste(text, this.modes.bracketedPaste));
+  }
+
+  /** Pastes `text` and presses Enter once. */
+  runText(text: string): void {
+    this.interject(`${encodePaste(text.replace(/\r?\n$/, ""), this.modes.bracketedPaste)}\r`);
+  }
+
+  /** Steps a modifier from off, to the next key only, to locked, and back to off. */
+  latch(modifier: Modifier): void {
+    this.state.setState((state) => ({ [modifier]: NEXT_LATCH[state[modifier]] }));
+    this.page?.post({ type: "endWord" });
+  }
+
+  /** The text of the rows on screen, with wrapped lines joined. It is empty while no page is mounted. */
+  readScreen(): Promise<string> {
+    return new Promise((resolve) => {
+      if (!this.page) return resolve("");
+      this.screenReaders.push(resolve);
+      this.page.post({ type: "readScreen" });
+    });
+  }
+
+  /** Moves to a match in the scrollback and updates `state.matches`. An empty query ends the search. */
+  search(query: string, toward: "older" | "newer" = "older"): void {
+    if (!query) this.state.setState({ matches: null });
+    this.page?.post({ type: "search", query, toward });
+  }
+
+  /** Gives the terminal the keyboard, or puts the keyboard away. */
+  setKeyboard(shown: boolean): void {
+    this.page?.setKeyboard(shown);
+  }
+
+  /** Rebuilds the screen on a page that has just loaded, in place of any other. Returns the function that detaches it. */
+  attach(page: TerminalPage): () => void {
+    this.answerReaders("");
+    this.page = page;
+    this.feed = new PageFeed(
+      this.log,
+      (entries) => page.post({ type: "draw", entries }),
+      () => this.requestRepaint(),
+    );
+    page.post({ type: "visible", visible: this.visible });
+    this.feed.flush();
+    this.wake();
+    return () => {
+      if (this.page !== page) return;
+      this.page = this.feed = null;
+      this.answerReaders("");
+      this.wake();
+    };
+  }
+
+  /** Says whether the user can see the attached page. */
+  setVisible(visible: boolean): void {
+    this.visible = visible;
+    this.page?.post({ type: "visible", visible });
+    this.wake();
+  }
+
+  /** Takes a message from the attached page. */
+  receive(event: TerminalEvent): void {
+    switch (event.type) {
+      case "drawn":
+        if (event.through > this.deadThrough && !this.needsReset) this.modes = event.modes;
+        this.feed?.acknowledge(event.through);
+        return this.wake();
+      case "fitted":
+        return this.resize(event.size);
+      case "snapshot":
+        return this.log.compact(event.through, event.text, event.size);
+      case "keys": {
+        const keys = this.applyLatches(event.text);
+        return keys === event.text ? this.send(keys) : this.interject(keys);
+      }
+      case "report":
+        return this.send(typeof event.data === "string" ? event.data : Uint8Array.from(event.data));
+      case "matches":
+        return this.state.setState({ matches: event.matches });
+      case "screen":
+        return this.answerReaders(event.text);
+    }
+  }
+
+  private append(content: Content): void {
+    this.log.append(content, this.size);
+    this.feed?.flush();
+  }
+
+  private release(shell: SshShell | null): void {
+    if (!shell || this.shell !== shell) return;
+    this.shell = null;
+    this.modes = PLAIN_MODES;
+    this.needsReset = true;
+    this.wake();
+  }
+
+  /** Put off until there is something to draw, so that an editor stays readable while its link is down. */
+  private resetAfterShell(): void {
+    if (!this.needsReset) return;
+    this.needsReset = false;
+    this.deadThrough = this.log.lastId;
+    this.append({ kind: "reset" });
+  }
+
+  private resize(size: TerminalSize): void {
+    if (size.cols === this.size.cols && size.rows === this.size.rows) return;
+    this.size = size;
+    this.append({ kind: "resize" });
+    this.shell?.resize(size).catch(ignore);
+  }
+
+  /** Full-screen programs draw everything again when the window changes. */
+  private requestRepaint(): void {
+    const { shell, size } = this;
+    shell
+      ?.resize({ ...size, cols: size.cols - 1 })
+      .then(() => shell.resize(this.size))
+      .catch(ignore);
+  }
+
+  /** Sends input that the page's keyboard knows nothing of. */
+  private interject(input: string): void {
+    this.send(input);
+    this.page?.post({ type: "endWord" });
+    this.page?.post({ type: "scrollToEnd" });
+  }
+
+  private applyLatches(keys: string): string {
+    const { ctrl, alt } = this.state.getState();
+    if (ctrl === "once") this.state.setState({ ctrl: "off" });
+    if (alt === "once") this.state.setState({ alt: "off" });
+    return withModifiers(keys, { ctrl: ctrl !== "off", alt: alt !== "off" });
+  }
+
+  private answerReaders(text: string): void {
+    for (const resolve of this.screenReaders.splice(0)) resolve(text);
+  }
+}

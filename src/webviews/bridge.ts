@@ -1,0 +1,17 @@
+declare const ReactNativeWebView: { postMessage(message: string): void };
+
+/** Sends a message to the app. JSON escapes NUL, at which iOS would cut the string. */
+export function postToApp<Outgoing extends { type: string }>(message: Outgoing): void {
+  ReactNativeWebView.postMessage(JSON.stringify(message));
+}
+
+/** Starts taking the app's messages and tells it that the page is ready. The other end is `usePage`. */
+export function listenToApp<Incoming>(onMessage: (message: Incoming) => void): void {
+  // Android sends the event to the document and iOS to the window. Capturing on the window sees both.
+  window.addEventListener(
+    "message",
+    (event: MessageEvent<string>) => onMessage(JSON.parse(event.data) as Incoming),
+    true,
+  );
+  postToApp({ type: "ready" });
+}
