@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { hostField, idField, nameField, portField, timeField } from "./fields";
+
+export const DEFAULT_PORT = 22;
+export const DEFAULT_KEEP_ALIVE_SEC = 30;
+
+export const hostSchema = z.object({
+  id: idField,
+  label: nameField,
+  host: hostField,
+  port: portField,
+  username: z.string().trim().min(1, "username"),
+  authMethod: z.enum(["password", "key", "keyPassphrase"]),
+  credentialId: idField.optional(),
+  groupName: nameField.optional(),
+  startupSnippetId: idField.optional(),
+  keepAliveSec: z.int("keepAlive").min(0, "keepAlive").max(600, "keepAlive"),
+  /** The host to connect through. */
+  jumpHostId: idField.optional(),
+  legacyAlgorithms: z.boolean().default(false),
+  resumeWithTmux: z.boolean().default(false),
+  createdAt: timeField,
+  lastConnectedAt: timeField.optional(),
+});
+
+export type Host = z.infer<typeof hostSchema>;
