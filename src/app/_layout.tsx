@@ -1,0 +1,34 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { Slot } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Themed } from "~/components/themed";
+import { useAppearance } from "~/hooks/use-appearance";
+
+// Queries go over SSH, not the internet, so the library's idea of being offline does not apply.
+// Mutations can carry secrets, so none is kept once its screen has gone.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+export default function RootLayout() {
+  const { ready, scheme } = useAppearance();
+  if (!ready) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <KeyboardProvider>
+          <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+          <Themed className="flex-1">
+            <Slot />
+          </Themed>
+        </KeyboardProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,27 @@
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface CheckboxProps {
+  label: string;
+  /** The accessible name, where `label` alone would be ambiguous. */
+  name?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  className?: string;
+}
+
+export function Checkbox({ label, name, value, onChange, className = "" }: CheckboxProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={name}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className={`min-h-11 min-w-11 flex-row items-center gap-2 ${className}`}
+    >
+      <Icon name={value ? "check-square" : "square"} tone={value ? "accent" : "ink"} />
+      <Text className="shrink">{label}</Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useGoBack } from "~/hooks/use-go-back";
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+export interface HeaderProps {
+  title: string;
+  /** `IconButton`s, on the right. */
+  actions?: ReactNode;
+  /** What the arrow does, if not going back a screen. Null hides it. */
+  onBack?: (() => void) | null;
+}
+
+export function Header({ title, actions, onBack }: HeaderProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View className="min-h-14 flex-row items-center px-1">
+      {onBack === null ? null : <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack ?? goBack} />}
+      <Text role="heading" variant="header" numberOfLines={1} className={`flex-1 ${onBack === null ? "px-3" : "px-1"}`}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}

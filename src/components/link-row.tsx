@@ -1,0 +1,16 @@
+import { type Href, useRouter } from "expo-router";
+import { Icon } from "./icon";
+import { Row, type RowProps } from "./row";
+
+/** A row that leads to another screen. */
+export function LinkRow({ href, ...row }: RowProps & { href: Href }) {
+  const router = useRouter();
+  return (
+    <Row
+      role="link"
+      onPress={() => router.navigate(href)}
+      trailing={<Icon name="chevron-right" tone="muted" size={20} />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { Input } from "./input";
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange: (query: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="px-4 pb-2">
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        enterKeyHint="search"
+        autoFocus={autoFocus}
+        value={value}
+        onChangeText={onChange}
+        leading={
+          <View className="pl-3">
+            <Icon name="search" tone="muted" size={20} />
+          </View>
+        }
+        trailing={value ? <IconButton icon="x" label={t("common.clear")} onPress={() => onChange("")} /> : null}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { showConfirm } from "~/sheets/confirm";
+import { useGoBack } from "./use-go-back";
+
+/** Asks before the screen closes with unsaved changes. Returns a way to leave without asking, for after a save. */
+export function useDiscardGuard(dirty: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const saved = useRef(false);
+
+  usePreventRemove(dirty, ({ data }) => {
+    if (saved.current) return navigation.dispatch(data.action);
+    void showConfirm({
+      title: t("common.discard.title"),
+      message: t("common.discard.message"),
+      confirm: t("common.discard.confirm"),
+      cancel: t("common.discard.cancel"),
+      destructive: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  return () => {
+    saved.current = true;
+    goBack();
+  };
+}

@@ -1,0 +1,19 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { CredentialUnavailableError } from "~/keychain/vault";
+import { SshError } from "~/ssh/errors";
+import { NewerFormatError } from "~/store/envelope";
+
+/** Words for the errors that any part of the app can meet. An error's own message is never shown. */
+export function useErrorText(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return useCallback(
+    (error) => {
+      if (error instanceof SshError) return t(`errors.${error.code}`);
+      if (error instanceof CredentialUnavailableError) return t("errors.credentialUnavailable");
+      if (error instanceof NewerFormatError) return t("errors.newerFormat");
+      return t("errors.internal");
+    },
+    [t],
+  );
+}

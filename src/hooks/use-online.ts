@@ -1,0 +1,6 @@
+import { useStore } from "zustand";
+import { useCore } from "./use-core";
+
+export function useOnline(): boolean {
+  return useStore(useCore().network, (network) => network.online);
+}

@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+
+interface Toast {
+  text: string;
+  tone: "ok" | "danger";
+}
+
+export const useToast = create<{ toast?: Toast }>(() => ({}));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Confirms an action that leaves nothing else to see, or reports a failure that has no place of its own. */
+export function showToast(text: string, tone: Toast["tone"] = "ok"): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: { text, tone } });
+  AccessibilityInfo.announceForAccessibility(text);
+  timer = setTimeout(() => useToast.setState({ toast: undefined }), tone === "ok" ? 2500 : 6000);
+}

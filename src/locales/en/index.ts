@@ -1,0 +1,7 @@
+import common from "./common.json";
+import errors from "./errors.json";
+import hosts from "./hosts.json";
+import terminal from "./terminal.json";
+import validation from "./validation.json";
+
+export const en = { common, errors, hosts, terminal, validation };

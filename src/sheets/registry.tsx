@@ -1,0 +1,62 @@
+import type { ComponentType, ReactNode } from "react";
+import { create } from "zustand";
+
+export interface SheetProps<Result = never> {
+  /** Closes the sheet, and hands `result` to whoever opened it. */
+  close: (result?: Result) => void;
+}
+
+export interface OpenSheet {
+  id: number;
+  content: ReactNode;
+  draggable: boolean;
+  /** Answered, and sliding away. */
+  leaving: boolean;
+  dismiss: () => void;
+  remove: () => void;
+}
+
+/** Resolves with undefined when the sheet is dismissed or `signal` aborts. */
+type ShowSheet<Props, Result> = (props: Props, signal?: AbortSignal) => Promise<Result | undefined>;
+
+export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
+
+function change(update: (sheets: OpenSheet[]) => OpenSheet[]): void {
+  useOpenSheets.setState(({ sheets }) => ({ sheets: update(sheets) }));
+}
+
+let lastId = 0;
+
+/**
+ * Registers a sheet and returns the typed function that shows it. The last sheet resolves only once it has left
+ * the screen, so that the caller may open a picker or the share sheet at once.
+ * Turn `draggable` off when the content has vertical gestures of its own.
+ */
+export function defineSheet<Props extends object, Result = never>(
+  Content: ComponentType<Props & SheetProps<Result>>,
+  { draggable = true } = {},
+): ShowSheet<Props, Result> {
+  return (props, signal) =>
+    new Promise((resolve) => {
+      if (signal?.aborted) return resolve(undefined);
+      const id = ++lastId;
+      let answer: { result: Result | undefined } | undefined;
+
+      const remove = () => {
+        signal?.removeEventListener("abort", dismiss);
+        change((sheets) => sheets.filter((sheet) => sheet.id !== id));
+        resolve(answer?.result);
+      };
+      const close = (result?: Result) => {
+        if (answer) return;
+        answer = { result };
+        if (useOpenSheets.getState().sheets[0]?.id !== id) return remove();
+        change((sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, leaving: true } : sheet)));
+      };
+      const dismiss = () => close();
+
+      signal?.addEventListener("abort", dismiss);
+      const content = <Content {...props} close={close} />;
+      change((sheets) => [...sheets, { id, content, draggable, leaving: false, dismiss, remove }]);
+    });
+}

@@ -1,0 +1,24 @@
+// First, or the dev server loses the initial theme.
+import "./global.css";
+
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { createCore } from "~/core";
+import { CoreContext } from "~/hooks/use-core";
+import { startTranslations } from "~/locales";
+import type { Services } from "~/services";
+
+/** Runs the app on the services that an entry point hands in. */
+export function start(services: Services): void {
+  const core = createCore(services);
+  startTranslations(core.store.settings, services.activity);
+  const routes = require.context("./app");
+
+  registerRootComponent(function Whelk() {
+    return (
+      <CoreContext value={core}>
+        <ExpoRoot context={routes} />
+      </CoreContext>
+    );
+  });
+}

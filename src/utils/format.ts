@@ -1,0 +1,31 @@
+import dayjs, { extend } from "dayjs";
+import "dayjs/locale/de";
+import "dayjs/locale/es";
+import "dayjs/locale/zh";
+import localizedFormat from "dayjs/plugin/localizedFormat";
+import relativeTime from "dayjs/plugin/relativeTime";
+import prettyBytes from "pretty-bytes";
+import type { Language } from "~/constants/languages";
+
+extend(localizedFormat);
+extend(relativeTime);
+
+/** An ISO date, or milliseconds since the epoch. */
+type Time = string | number;
+
+export interface Format {
+  /** "5 minutes ago" */
+  ago(time: Time): string;
+  /** "Jan 7, 2027 6:45 PM" */
+  dateTime(time: Time): string;
+  /** "1.34 MB" */
+  bytes(count: number): string;
+}
+
+export function createFormat(language: Language): Format {
+  return {
+    ago: (time) => dayjs(time).locale(language).fromNow(),
+    dateTime: (time) => dayjs(time).locale(language).format("lll"),
+    bytes: (count) => prettyBytes(count, { locale: language }),
+  };
+}
