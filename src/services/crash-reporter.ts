@@ -4,7 +4,10 @@ export interface CrashContext {
 }
 
 export interface CrashReporter {
-  /** While off, nothing is collected, kept or sent. */
+  /** Call it at each launch too. While off, nothing is collected, kept or sent. */
   setEnabled(enabled: boolean): Promise<void>;
-  report(error: Error, context: CrashContext): void;
+  /** Sets the context that goes with a crash, which leaves no time to ask for one. */
+  setContext(context: CrashContext): void;
+  /** Records a non-fatal error. Only its fixed code and its stack frames are kept. */
+  report(error: unknown, context: CrashContext): void;
 }
