@@ -1,0 +1,83 @@
+import { hermesProperties, hermesSyntax } from "./hermes.mjs";
+import { devAndTest, frameworks, interfaceFolders, phoneFolders, phoneLibraries } from "./imports.mjs";
+
+const app = ["index.tsx", "src/**/*.{ts,tsx}", "modules/*/index.ts"];
+const logic =
+  "src/{store,ssh,session,terminal,hosts,keychain,lock,snippets,files,transfers,tunnels,sandbox,exchange,crash,utils}/**";
+const tests = "**/*.test.*";
+
+const banImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
+const banSyntax = (...selectors) => ({ "no-restricted-syntax": ["error", ...selectors] });
+
+const moduleMocks = {
+  selector: "CallExpression[callee.object.name='vi'][callee.property.name=/^(mock|doMock)$/]",
+  message: "Hand a fake in from test/ instead of mocking a module.",
+};
+
+const asyncEffects = {
+  selector:
+    "CallExpression:matches([callee.name=/^use.*Effect$/], [callee.property.name=/^use.*Effect$/]) > [async=true]",
+  message: "An async effect cannot clean up after itself.",
+};
+
+const webBranches = {
+  selector: [
+    "BinaryExpression:has(> MemberExpression[property.name=/^(EXPO_)?OS$/]) > Literal[value='web']",
+    "SwitchStatement[discriminant.property.name=/^(EXPO_)?OS$/] > SwitchCase[test.value='web']",
+    "CallExpression[callee.object.name='Platform'] > ObjectExpression > Property[key.name='web']",
+  ].join(", "),
+  message: "The app is written for phones. What differs in a browser is a stand-in in dev/.",
+};
+
+const contexts = {
+  selector: [
+    "CallExpression:matches([callee.name='useContext'], [callee.property.name='useContext'])",
+    "CallExpression[callee.name='use'][arguments.0.name=/Context$/]",
+  ].join(", "),
+  message: "Read a context through its hook in src/hooks/.",
+};
+
+const everywhere = [moduleMocks, asyncEffects];
+const onPhones = [...everywhere, webBranches, ...hermesSyntax];
+
+/** The architecture's rules. A later block replaces an earlier one's options for the same rule, so each repeats them. */
+export const houseRules = [
+  { rules: banSyntax(...everywhere) },
+  {
+    files: [...app, "{dev,scripts,plugins}/**/*.{ts,tsx}"],
+    ignores: [tests],
+    plugins: { whelk: { rules: { "return-types": { create: requireReturnTypes } } } },
+    rules: { "whelk/return-types": "error" },
+  },
+  { files: app, ignores: [tests], rules: { "no-console": "error", ...banImports(devAndTest) } },
+  {
+    files: ["src/**"],
+    ignores: [tests, "src/native/**"],
+    rules: banImports(devAndTest, phoneLibraries, phoneFolders),
+  },
+  {
+    files: [logic, "src/core.ts"],
+    ignores: [tests],
+    rules: banImports(devAndTest, phoneFolders, frameworks, interfaceFolders),
+  },
+  {
+    files: app,
+    ignores: [tests, "src/webviews/**"],
+    rules: { "no-restricted-properties": ["error", ...hermesProperties], ...banSyntax(...onPhones, contexts) },
+  },
+  { files: ["src/hooks/**"], ignores: [tests], rules: banSyntax(...onPhones) },
+  {
+    files: ["**/*.web.{ts,tsx,js,jsx}"],
+    rules: banSyntax({ selector: "Program", message: "The bundler swaps no files. Hand a stand-in in from dev/." }),
+  },
+];
+
+/** Unlike typescript-eslint's rule, this one leaves out components, which are known by their capital letter. */
+function requireReturnTypes(context) {
+  const report = (node) => context.report({ node, message: "An exported function states its return type." });
+  return {
+    "ExportNamedDeclaration > FunctionDeclaration:not([returnType]) > Identifier.id[name=/^[a-z]/]": report,
+    "ExportNamedDeclaration > * > VariableDeclarator[init.type=/Function/]:not([init.returnType]) > Identifier.id[name=/^[a-z]/]:not([typeAnnotation])":
+      report,
+  };
+}
