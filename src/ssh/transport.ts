@@ -19,13 +19,13 @@ export interface ConnectOptions {
   username: string;
   /** Bounds each wait for the server while connecting and signing in. Time between calls is not counted. */
   timeoutMs: number;
-  /** 0 turns keep-alives off. */
+  /** 0 turns keep-alives off. Each one is a `probe(timeoutMs)`. */
   keepAliveSec: number;
   /** The type of the key already trusted for this host, which is then asked for first. */
   preferredHostKeyType?: string;
   /** Also offer SHA-1, DSA and CBC. */
   legacyAlgorithms?: boolean;
-  /** A signed-in connection to dial through. */
+  /** A signed-in connection to dial through. It stays the caller's to close, and its end loses this connection. */
   via?: SshConnection;
 }
 
@@ -36,7 +36,7 @@ export interface SshConnection {
 
   /** Accepts `hostKey` and starts signing in. To refuse the key, `close()`. */
   verifyHostKey(): Promise<AuthStep>;
-  /** Answers the previous step. */
+  /** Answers the previous step. A key that cannot be opened rejects, and leaves the step open to another answer. */
   authenticate(answer: AuthAnswer): Promise<AuthStep>;
 
   openShell(options: ShellOptions): Promise<SshShell>;
@@ -46,7 +46,7 @@ export interface SshConnection {
   /** Resolves once listening. `onStatus` fires on change, at most twice a second. */
   forward(request: ForwardRequest, onStatus: (status: ForwardStatus) => void): Promise<Forward>;
 
-  /** Measures one round trip in milliseconds. No reply within `timeoutMs` ends the connection. */
+  /** Measures one round trip in milliseconds. If the server sends nothing at all for `timeoutMs`, the link is lost. */
   probe(timeoutMs: number): Promise<number>;
   details(): Promise<ConnectionDetails>;
   /** Ends everything opened on the connection. It never waits for the server, and may be repeated. */

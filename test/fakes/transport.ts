@@ -1,0 +1,51 @@
+import { SshError } from "~/ssh/errors";
+import type { ConnectOptions, SshConnection, SshTransport } from "~/ssh/transport";
+
+import { FakeConnection } from "./transport-connection";
+import { fakeKeys } from "./transport-keys";
+import { FakeServer, type ServerScript } from "./transport-server";
+
+/** An in-memory network of scripted servers. It waits only on promises and global timers, so fake timers drive it. */
+export class FakeTransport implements SshTransport {
+  readonly keys = fakeKeys;
+  /** The options of every `connect` so far. */
+  readonly dials: ConnectOptions[] = [];
+  /** The device's ports that are in use. */
+  readonly busyPorts = new Set<number>();
+
+  private readonly servers = new Map<string, FakeServer>();
+
+  /** `address` is `host:port`. Another port of that host refuses connections, and any other host is not found. */
+  addServer(address: string, script: Partial<ServerScript> = {}): FakeServer {
+    const server = new FakeServer(script);
+    this.servers.set(address, server);
+    return server;
+  }
+
+  async connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection> {
+    this.dials.push(options);
+    if (options.via instanceof FakeConnection) await options.via.request(options.timeoutMs);
+    if (signal?.aborted) throw new SshError("cancelled");
+
+    const server = this.servers.get(`${options.host}:${options.port}`);
+    if (!server) {
+      const resolves = [...this.servers.keys()].some((address) => address.startsWith(`${options.host}:`));
+      throw new SshError(resolves ? "connectionRefused" : "hostNotFound");
+    }
+    const { silent, connectError, legacyOnly } = server.script;
+    if (silent) await timeOut(options.timeoutMs, signal);
+    if (connectError) throw new SshError(connectError);
+    if (legacyOnly && !options.legacyAlgorithms) throw new SshError("noCommonAlgorithm");
+    return new FakeConnection(options, server, this.busyPorts);
+  }
+}
+
+function timeOut(timeoutMs: number, signal?: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    const timer = setTimeout(() => reject(new SshError("unreachable")), timeoutMs);
+    signal?.addEventListener("abort", () => {
+      clearTimeout(timer);
+      reject(new SshError("cancelled"));
+    });
+  });
+}
