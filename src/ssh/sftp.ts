@@ -13,6 +13,7 @@ export interface SftpOptions {
   spareConnection?: () => Promise<SshConnection>;
 }
 
+/** The command runs once, so this `Sftp` keeps to one channel. A command that starts no server is `sftpUnavailable`. */
 export interface SftpLaunch {
   command: string;
   /** When the command prints this on stderr it is sent `secret` and a newline, once. */
@@ -43,13 +44,17 @@ export interface Sftp {
   chmod(path: RemotePath, mode: number): Promise<void>;
   chown(path: RemotePath, uid: number, gid: number): Promise<void>;
 
-  /** Reads a regular file to its end, whatever size it claims. Past `limit` bytes it fails with `tooLarge`. */
-  readFile(path: RemotePath, limit: number): Promise<Uint8Array>;
-  /** `create` fails if the path exists. `overwrite` writes into the existing file and cuts it to length. */
+  /** Reads a regular file to its end, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
+  readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
+  /**
+   * `create` fails if the path exists. `overwrite` writes into the existing file and then cuts it to length.
+   * Where the server can flush a file to its disk, it has done so by the time this resolves.
+   */
   writeFile(path: RemotePath, bytes: Uint8Array, how: "create" | "overwrite"): Promise<void>;
   /**
    * Copies a regular file between the server and the device, into a new file. `onProgress` fires at most ten
-   * times a second. Once it settles nothing more is written, and the caller removes any partial file.
+   * times a second, and once more at the end. A source that changes meanwhile, even by growing, is `sourceChanged`.
+   * After a failure the caller removes the partial file, at once if it likes: it cannot come back.
    */
   copy(request: CopyRequest, onProgress: (progress: CopyProgress) => void, signal?: AbortSignal): Promise<void>;
 
@@ -75,6 +80,7 @@ export interface RemoteEntry extends RemoteStat {
 export interface CopyRequest {
   direction: "up" | "down";
   remotePath: RemotePath;
+  /** An absolute path on the device, not a URI. */
   localPath: string;
 }
 
@@ -90,6 +96,7 @@ export type SftpErrorCode =
   | "sftpMalformed"
   /** The launch command prompted, and there was no secret to give. */
   | "secretNeeded"
+  /** The launch command prompted again. */
   | "secretRefused"
   | "notFound"
   | "permissionDenied"

@@ -1,0 +1,80 @@
+import { fromUint8Array, toUint8Array } from "js-base64";
+
+import { isSshError, SshError } from "../errors";
+import type { Sftp, SftpOptions } from "../sftp";
+import type { SshConnection } from "../transport";
+import type { EngineObject } from "./engine-object";
+
+interface Opened {
+  handle: number;
+  canReplace: boolean;
+}
+
+export async function openSftp(
+  connection: EngineObject,
+  { launch, spareConnection }: SftpOptions,
+  objectOf: (connection: SshConnection) => EngineObject,
+): Promise<Sftp> {
+  const open = async (spare?: SshConnection): Promise<Sftp> => {
+    const params = { launch, spare: spare && objectOf(spare).handle };
+    const { handle, canReplace } = await connection.call<Opened>("sftp.open", params);
+    return createSftp(connection.at(handle), canReplace);
+  };
+
+  try {
+    return await open();
+  } catch (error) {
+    if (!spareConnection || !isSshError(error, "noChannel")) throw error;
+  }
+  const spare = await spareConnection();
+  try {
+    return await open(spare);
+  } catch (error) {
+    await spare.close();
+    throw error;
+  }
+}
+
+function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
+  /** Starts a long job and pulls its news until it is over. Closing it waits for it to stop. */
+  async function runJob<News>(
+    method: string,
+    params: object,
+    onNews: (news: News) => void,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const job = await sftp.open(method, params, signal);
+    try {
+      for (;;) {
+        const { news, done } = await job.call<{ news?: News; done: boolean }>("sftp.next", undefined, signal);
+        if (signal?.aborted) throw new SshError("cancelled");
+        if (news) onNews(news);
+        if (done) return;
+      }
+    } finally {
+      await job.close();
+    }
+  }
+
+  return {
+    canReplace,
+    realPath: (path) => sftp.call("sftp.realPath", { path }),
+    stat: (path) => sftp.call("sftp.stat", { path }),
+    lstat: (path) => sftp.call("sftp.lstat", { path }),
+    readLink: (path) => sftp.call("sftp.readLink", { path }),
+    list: (path, onEntries, signal) => runJob("sftp.list", { path }, onEntries, signal),
+    makeDirectory: (path, mode = 0o777) => sftp.call("sftp.makeDirectory", { path, mode }),
+    removeDirectory: (path) => sftp.call("sftp.removeDirectory", { path }),
+    removeFile: (path) => sftp.call("sftp.removeFile", { path }),
+    rename: (path, to) => sftp.call("sftp.rename", { path, to }),
+    replace: (path, to) => sftp.call("sftp.replace", { path, to }),
+    chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
+    chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
+    readFile: async (path, limit, signal) =>
+      toUint8Array(await sftp.call<string>("sftp.readFile", { path, limit }, signal)),
+    writeFile: (path, bytes, how) =>
+      sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), overwrite: how === "overwrite" }),
+    copy: (request, onProgress, signal) => runJob("sftp.copy", request, onProgress, signal),
+    close: () => sftp.close(),
+  };
+}
