@@ -1,0 +1,62 @@
+package main
+
+import (
+	"errors"
+	"io"
+	"io/fs"
+	"mime"
+	"net/http"
+	"os"
+	"path"
+	"time"
+)
+
+// scratch stands in for a phone's private files. os.Root keeps every path, and every symlink, inside it.
+type scratch struct{ root *os.Root }
+
+func (s scratch) register(routes *http.ServeMux) {
+	routes.Handle("GET /files/{name...}", fileHandler(s.get))
+	routes.Handle("PUT /files/{name...}", fileHandler(s.put))
+	routes.Handle("POST /files/{name...}", fileHandler(s.makeFolder))
+	routes.Handle("DELETE /files/{name...}", fileHandler(s.remove))
+}
+
+type fileHandler func(w http.ResponseWriter, r *http.Request, name string) error
+
+func (handle fileHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
+	if err := handle(w, r, r.PathValue("name")); errors.Is(err, fs.ErrNotExist) {
+		http.NotFound(w, r)
+	} else if err != nil {
+		http.Error(w, err.Error(), http.StatusBadRequest)
+	}
+}
+
+func (s scratch) get(w http.ResponseWriter, r *http.Request, name string) error {
+	file, err := s.root.Open(name)
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	disposition := mime.FormatMediaType("attachment", map[string]string{"filename": path.Base(name)})
+	w.Header().Set("Content-Disposition", disposition)
+	w.Header().Set("Content-Type", "application/octet-stream")
+	http.ServeContent(w, r, name, time.Time{}, file)
+	return nil
+}
+
+func (s scratch) put(_ http.ResponseWriter, r *http.Request, name string) error {
+	file, err := s.root.Create(name)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(file, r.Body)
+	return errors.Join(err, file.Close())
+}
+
+func (s scratch) makeFolder(_ http.ResponseWriter, _ *http.Request, name string) error {
+	return s.root.MkdirAll(name, 0o700)
+}
+
+func (s scratch) remove(_ http.ResponseWriter, _ *http.Request, name string) error {
+	return s.root.RemoveAll(name)
+}

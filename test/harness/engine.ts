@@ -1,0 +1,27 @@
+import WebSocket from "ws";
+import { createNativeTransport } from "~/ssh/native/transport";
+import { connectEngine, engineUrl } from "../../dev/processes/engine-client";
+import { startEngineHost } from "../../dev/processes/engine-host";
+
+export type Engine = Awaited<ReturnType<typeof startEngine>>;
+
+interface EngineStats {
+  goroutines: number;
+  descriptors: number;
+  /** In use after collecting garbage. */
+  heapBytes: number;
+  /** The most that Go has ever taken from the system. */
+  peakBytes: number;
+}
+
+/** Starts the real engine, behind the same transport that the app uses. */
+export async function startEngine() {
+  const host = await startEngineHost();
+  const { call } = connectEngine(host.address, WebSocket);
+  return {
+    ...host,
+    call,
+    transport: createNativeTransport(call),
+    stats: async (): Promise<EngineStats> => (await fetch(engineUrl(host.address, "stats"))).json(),
+  };
+}

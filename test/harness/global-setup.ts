@@ -1,0 +1,1 @@
+export { buildBinaries as default } from "../../dev/processes/binaries";

@@ -1,0 +1,13 @@
+// Real engines, servers and links on loopback, for vitest, Playwright and plain scripts alike.
+export { buildBinaries } from "../../dev/processes/binaries";
+export { startEngineHost } from "../../dev/processes/engine-host";
+export { freePort, listen } from "../../dev/processes/ports";
+export type { PracticeOptions } from "../../dev/processes/practice-settings";
+export { readUntil, signIn } from "./client";
+export { startDropbear } from "./dropbear";
+export { startEngine, type Engine } from "./engine";
+export { startOpenSsh } from "./openssh";
+export { startPracticeServer, type PracticeServer } from "./practice-server";
+export type { RealServer } from "./real-server";
+export { startRelay, type Relay } from "./relay";
+export { tempFolder } from "./temp-folder";

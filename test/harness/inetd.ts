@@ -1,0 +1,37 @@
+import { spawn } from "node:child_process";
+import { createServer, type Socket } from "node:net";
+import { listen, LOOPBACK } from "../../dev/processes/ports";
+
+/**
+ * Listens on a free loopback port and runs a program on each connection, as inetd does. So there is no race for
+ * a port and no daemon to leave behind, and the bytes do not pass through this process. It does the accepting,
+ * though: a client run with `spawnSync` would wait for ever.
+ */
+export async function serveProgram(program: string, args: string[], env: NodeJS.ProcessEnv = {}) {
+  const running = new Set<() => Promise<unknown>>();
+  let log = "";
+
+  const listener = createServer({ pauseOnConnect: true }, (socket: Socket) => {
+    const child = spawn(program, args, { env, stdio: [socket, socket, "pipe"], detached: true });
+    socket.destroy();
+    child.stderr.on("data", (text) => (log += text));
+    const exited = new Promise((resolve) => child.once("exit", resolve));
+    const end = () => {
+      process.kill(-child.pid!, "SIGTERM");
+      return exited;
+    };
+    running.add(end);
+    child.once("exit", () => running.delete(end));
+  });
+
+  return {
+    host: LOOPBACK,
+    port: await listen(listener),
+    /** What the programs wrote to standard error. */
+    log: () => log,
+    async stop() {
+      listener.close();
+      await Promise.all([...running].map((end) => end()));
+    },
+  };
+}

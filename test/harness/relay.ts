@@ -1,0 +1,53 @@
+import { connect, createServer, type Socket } from "node:net";
+import { listen, LOOPBACK } from "../../dev/processes/ports";
+import { Link } from "./link";
+
+export type Relay = Awaited<ReturnType<typeof startRelay>>;
+
+interface RelayOptions {
+  /** The loopback port to relay to. */
+  port: number;
+  /** Added in each direction: 50 makes a round trip of 100 ms. */
+  delayMs?: number;
+  /** Caps each direction, for all connections together. */
+  bitsPerSecond?: number;
+}
+
+/** Puts a network that can be slow, silent or broken in front of a loopback port. */
+export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }: RelayOptions) {
+  const links = [new Link(delayMs, bitsPerSecond), new Link(delayMs, bitsPerSecond)] as const;
+  const sockets = new Set<Socket>();
+  const socketOptions = { allowHalfOpen: true, noDelay: true };
+  let isCut = false;
+
+  const listener = createServer(socketOptions, (client) => {
+    if (isCut) return void client.resetAndDestroy();
+    const server = connect({ ...socketOptions, host: LOOPBACK, port });
+    links[0].carry(client, server);
+    links[1].carry(server, client);
+    for (const socket of [client, server]) sockets.add(socket.once("close", () => sockets.delete(socket)));
+  });
+
+  function cut() {
+    isCut = true;
+    links.forEach((link) => link.clear());
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    host: LOOPBACK,
+    port: await listen(listener),
+    /** Drops every connection with what it had in flight, and resets new ones until `restore`. */
+    cut,
+    /** Passes nothing on and tells nobody, until `restore`. No byte is lost. */
+    stall: () => links.forEach((link) => link.stall()),
+    restore() {
+      isCut = false;
+      links.forEach((link) => link.restore());
+    },
+    async stop() {
+      cut();
+      await new Promise((resolve) => listener.close(resolve));
+    },
+  };
+}
