@@ -27,7 +27,7 @@ export class PageFeed {
     const entries: Entry[] = [];
     let weight = 0;
     for (let entry; this.weightInFlight + weight < WINDOW && (entry = this.log.after(this.sent));) {
-      this.missedOutput ||= entry.id !== this.sent + 1 && entry.kind !== "snapshot";
+      this.missedOutput ||= entry.kind === "gap";
       entries.push({ ...entry });
       entry.at = 0;
       weight += weigh(entry);

@@ -1,4 +1,5 @@
 import type { TerminalSize } from "~/ssh/transport";
+import type { Look } from "./look";
 
 /** One thing for the page to draw. */
 export type Content =
@@ -7,12 +8,14 @@ export type Content =
   | { kind: "line"; text: string }
   /** Escape sequences that rebuild everything drawn before them. */
   | { kind: "snapshot"; text: string }
+  /** Stands for dropped output. `modes` restores the modes that it left on, if a page ever drew it. */
+  | { kind: "gap"; modes: string | null }
   /** Turns off whatever a dead shell left on. */
   | { kind: "reset" }
   | { kind: "resize" };
 
 export type Entry = Content & {
-  /** Rises by one from each entry to the next. */
+  /** Rises from each entry to the next. */
   id: number;
   /** The size to draw it at, so that a replay wraps its lines as the first drawing did. */
   size: TerminalSize;
@@ -20,10 +23,11 @@ export type Entry = Content & {
   at: number;
 };
 
-/** The modes that change what the app sends. */
-export interface InputModes {
+export interface Modes {
   applicationCursor: boolean;
   bracketedPaste: boolean;
+  /** The escape sequences that put a fresh terminal in these modes and all the others. */
+  sequences: string;
 }
 
 export interface SearchMatches {
@@ -44,7 +48,7 @@ export type TerminalCommand =
 
 /** From a page to its `Terminal`. */
 export type TerminalEvent =
-  | { type: "drawn"; through: number; modes: InputModes }
+  | { type: "drawn"; through: number; modes: Modes }
   | { type: "fitted"; size: TerminalSize }
   | { type: "snapshot"; through: number; text: string; size: TerminalSize }
   /** Typed by the user. */
@@ -53,3 +57,28 @@ export type TerminalEvent =
   | { type: "report"; data: string | number[] }
   | { type: "matches"; matches: SearchMatches }
   | { type: "screen"; text: string };
+
+/** From the view around a page to that page. */
+export type ViewCommand =
+  | { type: "look"; look: Look }
+  | { type: "keyboard"; shown: boolean }
+  | { type: "selection"; action: "copy" | "all" | "clear" };
+
+/** The rows that a selection covers, in points from the top of the page. */
+export interface SelectionBounds {
+  top: number;
+  bottom: number;
+  pageHeight: number;
+}
+
+/** From a page to the view around it. Each follows from something that the user did. */
+export type ViewEvent =
+  | { type: "focused" }
+  | { type: "paste"; text: string }
+  | { type: "copy"; text: string }
+  | { type: "link"; url: string }
+  | { type: "pinched"; fontSize: number }
+  | { type: "selected"; bounds: SelectionBounds | null };
+
+export type PageCommand = TerminalCommand | ViewCommand;
+export type PageEvent = TerminalEvent | ViewEvent;

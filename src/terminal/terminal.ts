@@ -3,7 +3,7 @@ import type { ShellExit, SshShell, TerminalSize } from "~/ssh/transport";
 import { encodeKey, withModifiers, type KeyName } from "./keys";
 import { OutputLog } from "./output-log";
 import { PageFeed } from "./page-feed";
-import type { Content, InputModes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
+import type { Content, Modes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
 import { encodePaste, inertText } from "./text";
 
 export type Modifier = "ctrl" | "alt";
@@ -20,7 +20,7 @@ interface TerminalPage {
 }
 
 const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
-const PLAIN_MODES: InputModes = { applicationCursor: false, bracketedPaste: false };
+const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, sequences: "" };
 
 /** A write or resize fails only when the shell is ending, which `run` reports. */
 function ignore(): void {}
@@ -162,6 +162,7 @@ export class Terminal {
     switch (event.type) {
       case "drawn":
         if (event.through > this.deadThrough && !this.needsReset) this.modes = event.modes;
+        this.log.noteModes(event.through, event.modes.sequences);
         this.feed?.acknowledge(event.through);
         return this.wake();
       case "fitted":

@@ -1,0 +1,61 @@
+import "./style.css";
+import { Unicode11Addon } from "@xterm/addon-unicode11";
+import { Terminal } from "@xterm/xterm";
+import type { PageCommand } from "~/terminal/protocol";
+import { listenToApp } from "../bridge";
+import { watchFit } from "./fit";
+import { Grid } from "./grid";
+import { attachKeyboard } from "./keyboard";
+import { attachLinks } from "./links";
+import { applyLook } from "./look";
+import { Painter } from "./painter";
+import { post } from "./post";
+import { attachSearch } from "./search";
+import { TouchSelection } from "./selection";
+import { attachTouch } from "./touch";
+
+function start(): void {
+  const host = document.body.appendChild(document.createElement("div"));
+  host.id = "terminal";
+
+  // The ruler's width is also the scroll bar's, which would otherwise take two columns of a phone's screen.
+  const term = new Terminal({ allowProposedApi: true, overviewRuler: { width: 4 }, drawBoldTextInBrightColors: false });
+  term.loadAddon(new Unicode11Addon());
+  term.unicode.activeVersion = "11";
+  term.open(host);
+
+  const grid = new Grid(term);
+  const painter = new Painter(term);
+  const selection = new TouchSelection(term, grid);
+  const keyboard = attachKeyboard(term, host, () => painter.replaying);
+  const search = attachSearch(term);
+  const fit = watchFit(term, host);
+  attachTouch(term, grid, selection, attachLinks(term, grid));
+
+  listenToApp<PageCommand>((command) => {
+    switch (command.type) {
+      case "draw":
+        return painter.draw(command.entries);
+      case "visible":
+        return painter.setVisible(command.visible);
+      case "look":
+        applyLook(term, command.look);
+        return fit();
+      case "keyboard":
+        return command.shown ? term.focus() : term.blur();
+      case "endWord":
+        return keyboard.endWord();
+      case "scrollToEnd":
+        return term.scrollToBottom();
+      case "search":
+        return search(command.query, command.toward);
+      case "selection":
+        return selection.act(command.action);
+      case "readScreen":
+        return post({ type: "screen", text: grid.visibleText() });
+    }
+  });
+}
+
+// xterm.js measures a font once, so it has to be there first.
+void Promise.allSettled([...document.fonts].map((font) => font.load())).then(start);

@@ -1,0 +1,78 @@
+import type { Terminal } from "@xterm/xterm";
+import type { Modes } from "~/terminal/protocol";
+
+export const ENTER_ALTERNATE = "\x1b[?1049h";
+
+const MOUSE_MODES = { none: 0, x10: 9, vt200: 1000, drag: 1002, any: 1003 };
+const MOUSE_ENCODINGS = [1006, 1016];
+const SHOW_CURSOR = 25;
+
+/** Follows the terminal's modes, including those that xterm.js neither exposes nor serializes. */
+export class ModeWatcher {
+  private cursorHidden = false;
+  private cursorShape = "";
+  private mouseEncoding = 0;
+  private scrollRegion = "";
+
+  constructor(private readonly term: Terminal) {
+    // Each handler returns false, which leaves the sequence to xterm.js as well.
+    const watch = (id: { prefix?: string; intermediates?: string; final: string }, see: (params: number[]) => void) =>
+      term.parser.registerCsiHandler(id, (params) => {
+        see(params.flat());
+        return false;
+      });
+    watch({ prefix: "?", final: "h" }, (modes) => this.switch(modes, true));
+    watch({ prefix: "?", final: "l" }, (modes) => this.switch(modes, false));
+    watch({ final: "r" }, (rows) => (this.scrollRegion = `\x1b[${rows.join(";")}r`));
+    watch({ intermediates: " ", final: "q" }, ([shape]) => (this.cursorShape = `\x1b[${shape} q`));
+    watch({ intermediates: "!", final: "p" }, () => this.softReset());
+    term.parser.registerEscHandler({ final: "c" }, () => {
+      this.softReset();
+      this.mouseEncoding = 0;
+      return false;
+    });
+    term.onResize(() => (this.scrollRegion = ""));
+    term.buffer.onBufferChange(() => (this.scrollRegion = ""));
+  }
+
+  current(): Modes {
+    const { modes, buffer } = this.term;
+    return {
+      applicationCursor: modes.applicationCursorKeysMode,
+      bracketedPaste: modes.bracketedPasteMode,
+      sequences: (buffer.active.type === "alternate" ? ENTER_ALTERNATE : "") + this.inputAndCursor(),
+    };
+  }
+
+  /** What has to follow the serialize addon's output to make it complete. */
+  afterSnapshot(): string {
+    const { cursorX, cursorY } = this.term.buffer.active;
+    return `${this.inputAndCursor()}${this.scrollRegion}\x1b[${cursorY + 1};${cursorX + 1}H`;
+  }
+
+  private inputAndCursor(): string {
+    const { modes } = this.term;
+    const on = [
+      modes.applicationCursorKeysMode && 1,
+      modes.applicationKeypadMode && 66,
+      modes.sendFocusMode && 1004,
+      modes.bracketedPasteMode && 2004,
+      MOUSE_MODES[modes.mouseTrackingMode],
+      this.mouseEncoding,
+    ];
+    const switches = on.map((mode) => (mode ? `\x1b[?${mode}h` : "")).join("");
+    return switches + this.cursorShape + (this.cursorHidden ? `\x1b[?${SHOW_CURSOR}l` : "");
+  }
+
+  private switch(modes: number[], on: boolean): void {
+    for (const mode of modes) {
+      if (mode === SHOW_CURSOR) this.cursorHidden = !on;
+      if (MOUSE_ENCODINGS.includes(mode)) this.mouseEncoding = on ? mode : 0;
+    }
+  }
+
+  private softReset(): void {
+    this.cursorHidden = false;
+    this.cursorShape = this.scrollRegion = "";
+  }
+}

@@ -1,0 +1,113 @@
+import type { Terminal } from "@xterm/xterm";
+import type { Entry } from "~/terminal/protocol";
+import { ModeWatcher } from "./modes";
+import { post } from "./post";
+import { Snapshots } from "./snapshots";
+
+/** xterm.js yields to the browser only between writes. */
+const SLICE_BYTES = 16 * 1024;
+/** A program that asked the terminal something longer ago than this has given up, and the shell would get the answer. */
+const QUERY_LIFETIME_MS = 3_000;
+/** A hidden page rests this many times as long as it works, since it may share its thread with a visible one. */
+const HIDDEN_REST = 5;
+const LONGEST_REST_MS = 500;
+
+const CANCEL_SEQUENCE = "\x18";
+const LEAVE_ALTERNATE = "\x1b[?1049l";
+/** A soft reset, then what it leaves alone: the mouse, newline mode and changed colours. */
+const RESET_MODES = "\x1b[!p\x1b[?1000;1006l\x1b[20l\x1b]104\x07\x1b]110\x07\x1b]111\x07\x1b]112\x07";
+
+type Writes = Generator<string | Uint8Array, void>;
+
+function decode(base64: string): Uint8Array {
+  // Several times faster than Uint8Array.from with a callback, and every byte of output passes here.
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
+/** Draws the app's entries in order, and tells it of each batch that is done. */
+export class Painter {
+  /** True while old output is being drawn, whose queries must go unanswered. */
+  replaying = false;
+
+  private readonly batches: Entry[][] = [];
+  private readonly modes: ModeWatcher;
+  private readonly snapshots: Snapshots;
+  private visible = true;
+  private rest: number | undefined;
+
+  constructor(private readonly term: Terminal) {
+    this.modes = new ModeWatcher(term);
+    this.snapshots = new Snapshots(term, this.modes, () => this.batches.length > 0);
+  }
+
+  setVisible(visible: boolean): void {
+    this.visible = visible;
+  }
+
+  draw(entries: Entry[]): void {
+    if (this.batches.push(entries) > 1) return;
+    const writes = this.drawBatches();
+    // Each step runs once the one before is parsed. A write made from the callback joins the same turn of the parser.
+    const step = () => {
+      const next = writes.next();
+      if (!next.done) this.term.write(next.value, step);
+    };
+    step();
+  }
+
+  private *drawBatches(): Writes {
+    for (let batch; (batch = this.batches[0]); this.batches.shift()) {
+      const started = performance.now();
+      let through = 0;
+      for (const entry of batch) {
+        this.replaying = Date.now() - entry.at > QUERY_LIFETIME_MS;
+        this.term.resize(entry.size.cols, entry.size.rows);
+        yield* this.drawEntry(entry);
+        this.snapshots.noteEntry(entry);
+        through = entry.id;
+      }
+      this.replaying = false;
+      this.acknowledge(through, performance.now() - started);
+    }
+  }
+
+  private *drawEntry(entry: Entry): Writes {
+    switch (entry.kind) {
+      case "output": {
+        const bytes = decode(entry.base64);
+        for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield bytes.subarray(at, at + SLICE_BYTES);
+        return this.snapshots.noteBytes(bytes);
+      }
+      case "snapshot":
+        return yield entry.text;
+      case "line":
+        return yield `${this.freshLine()}${entry.text}\r\n`;
+      case "reset":
+        yield this.reset();
+        return yield this.freshLine();
+      case "gap":
+        return yield entry.modes === null ? CANCEL_SEQUENCE : this.reset() + entry.modes;
+      case "resize":
+        return;
+    }
+  }
+
+  private freshLine(): string {
+    return this.term.buffer.active.cursorX > 0 ? "\r\n" : "";
+  }
+
+  /** Leaving the alternate screen moves the cursor even when it was not in use. */
+  private reset(): string {
+    return CANCEL_SEQUENCE + (this.term.buffer.active.type === "alternate" ? LEAVE_ALTERNATE : "") + RESET_MODES;
+  }
+
+  private acknowledge(through: number, workedMs: number): void {
+    const event = { type: "drawn", through, modes: this.modes.current() } as const;
+    clearTimeout(this.rest);
+    if (this.visible) post(event);
+    else this.rest = window.setTimeout(() => post(event), Math.min(workedMs * HIDDEN_REST, LONGEST_REST_MS));
+  }
+}

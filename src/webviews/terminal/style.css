@@ -1,0 +1,93 @@
+@import "@xterm/xterm/css/xterm.css";
+
+@font-face {
+  font-family: "JetBrains Mono";
+  src: url("../../../assets/fonts/terminal/JetBrainsMonoNL-Regular.woff2");
+}
+@font-face {
+  font-family: "JetBrains Mono";
+  font-weight: bold;
+  src: url("../../../assets/fonts/terminal/JetBrainsMonoNL-Bold.woff2");
+}
+@font-face {
+  font-family: "Hack";
+  src: url("../../../assets/fonts/terminal/Hack-Regular.woff2");
+}
+@font-face {
+  font-family: "Hack";
+  font-weight: bold;
+  src: url("../../../assets/fonts/terminal/Hack-Bold.woff2");
+}
+
+html {
+  background: var(--background);
+  -webkit-text-size-adjust: none;
+}
+
+body {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  overflow: clip;
+  touch-action: none;
+  user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#terminal {
+  position: absolute;
+  inset: 2px 0 2px 4px;
+}
+
+.xterm .xterm-viewport {
+  overflow: hidden;
+  background: none;
+}
+
+/* Rows are replaced as they are drawn, and a touch that began on a removed element goes unheard. */
+.xterm-rows,
+.xterm-selection,
+.xterm-decoration-container {
+  pointer-events: none;
+}
+
+.xterm .xterm-helper-textarea {
+  /* iOS draws its caret whatever the opacity, and zooms in on smaller text. */
+  caret-color: transparent;
+  font-size: 16px;
+  user-select: text;
+}
+
+.handle {
+  position: absolute;
+  z-index: 20;
+  width: 44px;
+  height: 44px;
+}
+
+.handle::after {
+  content: "";
+  position: absolute;
+  width: 20px;
+  height: 20px;
+  background: var(--accent);
+}
+
+.handle.leans-left {
+  margin-left: -32px;
+}
+
+.handle.leans-left::after {
+  right: 12px;
+  border-radius: 50% 0 50% 50%;
+}
+
+.handle:not(.leans-left) {
+  margin-left: -12px;
+}
+
+.handle:not(.leans-left)::after {
+  left: 12px;
+  border-radius: 0 50% 50% 50%;
+}
