@@ -17,13 +17,16 @@ export interface ConnectOptions {
   host: string;
   port: number;
   username: string;
-  /** Bounds each wait for the server while connecting and signing in. Time between calls is not counted. */
+  /**
+   * Bounds each wait for the server while connecting and signing in. Time between calls is not counted.
+   * Keyboard-interactive gets four times as long, since a server may be waiting for a push approval.
+   */
   timeoutMs: number;
   /** 0 turns keep-alives off. Each one is a `probe(timeoutMs)`. */
   keepAliveSec: number;
   /** The type of the key already trusted for this host, which is then asked for first. */
   preferredHostKeyType?: string;
-  /** Also offer SHA-1, DSA and CBC. */
+  /** Also offer SHA-1 and CBC. */
   legacyAlgorithms?: boolean;
   /** A signed-in connection to dial through. It stays the caller's to close, and its end loses this connection. */
   via?: SshConnection;

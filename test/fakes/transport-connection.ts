@@ -44,7 +44,8 @@ export class FakeConnection implements Ssh.SshConnection {
   }
 
   authenticate(answer: Ssh.AuthAnswer): Promise<Ssh.AuthStep> {
-    return this.signInStep(() => this.signIn.answer(answer));
+    const interactive = answer.kind === "keyboard-interactive" || answer.kind === "responses";
+    return this.signInStep(() => this.signIn.answer(answer), interactive ? 4 : 1);
   }
 
   async openShell(options: Ssh.ShellOptions): Promise<Ssh.SshShell> {
@@ -119,9 +120,9 @@ export class FakeConnection implements Ssh.SshConnection {
     if (this.reason) throw this.reason;
   }
 
-  private async signInStep(take: () => Ssh.AuthStep | Promise<Ssh.AuthStep>): Promise<Ssh.AuthStep> {
+  private async signInStep(take: () => Ssh.AuthStep | Promise<Ssh.AuthStep>, patience = 1): Promise<Ssh.AuthStep> {
     const { timeoutMs, keepAliveSec } = this.options;
-    await this.roundTrip("unreachable", timeoutMs);
+    await this.roundTrip("unreachable", patience * timeoutMs);
     try {
       const step = await take();
       if (step.kind === "done" && keepAliveSec) {
