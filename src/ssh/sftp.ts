@@ -19,6 +19,12 @@ export interface SftpLaunch {
   /** When the command prints this on stderr it is sent `secret` and a newline, once. */
   prompt: string;
   secret?: string;
+  /**
+   * The command prints this on stderr just before it becomes the server, as in
+   * `sudo -S -p PROMPT sh -c 'echo READY >&2; exec sftp-server'`. Until then it is sent nothing but the secret.
+   * sudo quotes a command that it refuses, so have the command put this text together from parts.
+   */
+  ready: string;
 }
 
 /** SFTP's primitives over a pool of channels. None of them is recursive. */
@@ -30,10 +36,10 @@ export interface Sftp {
   stat(path: RemotePath): Promise<RemoteStat>;
   lstat(path: RemotePath): Promise<RemoteStat>;
   readLink(path: RemotePath): Promise<RemotePath>;
-  /** Hands over entries as they arrive, at most ten times a second, without `.` and `..`. */
+  /** Hands over entries as they arrive, at most ten times a second and once more at the end, without `.` and `..`. */
   list(path: RemotePath, onEntries: (entries: RemoteEntry[]) => void, signal?: AbortSignal): Promise<void>;
 
-  /** `mode` is in force from the moment that the folder exists. */
+  /** `mode`, less the server's umask, is in force from the moment that the folder exists. */
   makeDirectory(path: RemotePath, mode?: number): Promise<void>;
   removeDirectory(path: RemotePath): Promise<void>;
   removeFile(path: RemotePath): Promise<void>;
