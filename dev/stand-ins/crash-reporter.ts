@@ -1,3 +1,4 @@
+import { scrub } from "~/crash/scrub";
 import type { CrashReporter } from "~/services/crash-reporter";
 
 let collecting = false;
@@ -7,7 +8,10 @@ export const crashReporter: CrashReporter = {
   async setEnabled(enabled) {
     collecting = enabled;
   },
-  report(error, context) {
-    if (collecting) console.info("[crash report]", error.stack, JSON.stringify(context));
+  setContext(context) {
+    if (collecting) console.info("[crash context]", JSON.stringify(context));
+  },
+  report(thrown, context) {
+    if (collecting) console.info("[crash report]", scrub(thrown).stack, JSON.stringify(context));
   },
 };

@@ -1,13 +1,10 @@
 import type { KeyValueStore } from "~/services/storage";
 
-/** The prefixes that keep three kinds of value apart in localStorage. */
-export const storageAreas = { data: "data:", secrets: "secret:", device: "device:" };
-
-export function openStorageArea(area: keyof typeof storageAreas): KeyValueStore {
-  const prefix = storageAreas[area];
+/** Keeps the app's data, its secrets and the pretend device's state apart in localStorage, as `area:key`. */
+export function openStorageArea(area: "data" | "secret" | "device"): KeyValueStore {
   return {
-    get: (key) => localStorage.getItem(prefix + key) ?? undefined,
-    set: (key, value) => localStorage.setItem(prefix + key, value),
-    remove: (key) => localStorage.removeItem(prefix + key),
+    get: (key) => localStorage.getItem(`${area}:${key}`) ?? undefined,
+    set: (key, value) => localStorage.setItem(`${area}:${key}`, value),
+    remove: (key) => localStorage.removeItem(`${area}:${key}`),
   };
 }

@@ -8,7 +8,7 @@ addEventListener("message", (event) => {
   if (event.source !== parent) return;
   event.stopImmediatePropagation();
   dispatchEvent(new MessageEvent("message", { data: event.data }));
-});
+}, true);
 </script>`;
 
 /** A policy in a meta tag governs only what follows it, so the bridge goes first. */
@@ -16,7 +16,8 @@ function withBridge(html: string) {
   return html.replace(/^\s*(<!doctype html>)?/i, (doctype) => doctype + bridge);
 }
 
-export function PageView({ ref, html, label, onMessage }: PageViewProps) {
+/** A `gone` event dispatched on the iframe stands for the system ending the page's process. */
+export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   const source = useMemo(() => withBridge(html), [html]);
 
@@ -33,10 +34,16 @@ export function PageView({ ref, html, label, onMessage }: PageViewProps) {
     if (event.source === frame.current?.contentWindow && typeof event.data === "string") onMessage(event.data);
   });
 
+  const end = useEffectEvent(() => {
+    frame.current?.setAttribute("srcdoc", "");
+    onGone();
+  });
+
   useLayoutEffect(() => {
-    const listener = (event: MessageEvent<unknown>) => receive(event);
-    window.addEventListener("message", listener);
-    return () => window.removeEventListener("message", listener);
+    const listening = new AbortController();
+    window.addEventListener("message", (event) => receive(event), { signal: listening.signal });
+    frame.current?.addEventListener("gone", () => end(), { signal: listening.signal });
+    return () => listening.abort();
   }, []);
 
   return (

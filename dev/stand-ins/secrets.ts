@@ -2,7 +2,7 @@ import type { BiometricGate, SecretStore } from "~/services/security";
 import { biometricSupport, currentEnrolment } from "./biometrics";
 import { openStorageArea } from "./key-value";
 
-const items = openStorageArea("secrets");
+const items = openStorageArea("secret");
 
 /** Where a gated item's enrolment is kept. No key of the app's has a slash. */
 const enrolmentKey = (key: string) => `${key}/enrolment`;

@@ -1,0 +1,31 @@
+import { createCore } from "~/core";
+import type { Services } from "~/services";
+import type { Collection, Identified } from "~/store/collection";
+import type { PracticeLogin } from "../preview-settings";
+import { sampleCredential, sampleHosts, sampleSnippets, sampleTunnels } from "./records";
+
+/** Adds the samples that are missing. The user's own records, and their changes to the samples, stay. */
+export async function loadSample(services: Services, practice: PracticeLogin): Promise<void> {
+  // This core is dropped once it has written, so it must not go on reacting to the device.
+  const silent = { subscribe: () => () => {} };
+  const { store, keychain } = createCore({ ...services, network: silent, activity: silent });
+  const hosts = sampleHosts(practice);
+
+  await keychain.writeSecret(sampleCredential, { password: practice.password });
+  store.transaction(() => {
+    addMissing(store.credentials, [sampleCredential]);
+    addMissing(store.hosts, hosts);
+    addMissing(store.snippets, sampleSnippets);
+    addMissing(store.tunnels, sampleTunnels);
+
+    // The browser's storage outlives a checkout, and the next one has another port and password.
+    for (const { id, host, port } of hosts) {
+      const stored = store.hosts.get(id);
+      if (stored?.host === host && stored.credentialId === sampleCredential.id) store.hosts.update(id, { port });
+    }
+  });
+}
+
+function addMissing<Item extends Identified>(collection: Collection<Item>, items: Item[]) {
+  collection.putAll(items.filter((item) => !collection.get(item.id)));
+}
