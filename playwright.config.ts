@@ -1,0 +1,22 @@
+import { availableParallelism } from "node:os";
+import { defineConfig } from "@playwright/test";
+
+export default defineConfig({
+  testDir: "test/browser",
+  outputDir: ".build/browser-results",
+  globalSetup: "./test/browser/support/global-setup.ts",
+  tsconfig: "tsconfig.json",
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-US",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
