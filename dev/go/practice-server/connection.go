@@ -35,13 +35,9 @@ func (s *settings) serveConnection(ctx context.Context, socket net.Conn, config 
 		switch offer.ChannelType() {
 		case "session":
 			work.Go(func() {
-				select {
-				case slots <- struct{}{}:
-				default:
-					if !waitForSlot(slots) {
-						_ = offer.Reject(ssh.ConnectionFailed, "open failed")
-						return
-					}
+				if !takeSlot(slots) {
+					_ = offer.Reject(ssh.ConnectionFailed, "open failed")
+					return
 				}
 				s.serveSession(ctx, offer, &work)
 				<-slots
@@ -54,11 +50,14 @@ func (s *settings) serveConnection(ctx context.Context, socket net.Conn, config 
 	}
 }
 
-func waitForSlot(slots chan<- struct{}) bool {
+func takeSlot(slots chan struct{}) bool {
+	if len(slots) == cap(slots) {
+		time.Sleep(slotGrace)
+	}
 	select {
 	case slots <- struct{}{}:
 		return true
-	case <-time.After(slotGrace):
+	default:
 		return false
 	}
 }

@@ -71,7 +71,7 @@ func (s *session) runOnTerminal(cmd *exec.Cmd) error {
 	buffer := make([]byte, 32<<10)
 	for {
 		hasExited := len(exited) > 0
-		if !t.waitForOutput() {
+		if t.isSilent() {
 			if hasExited {
 				break
 			}
@@ -88,12 +88,18 @@ func (s *session) runOnTerminal(cmd *exec.Cmd) error {
 	return <-exited
 }
 
-// waitForOutput is false when a read would still block after a fifth of a second.
-func (t *terminal) waitForOutput() bool {
-	for {
-		ready, err := unix.Poll([]unix.PollFd{{Fd: int32(t.master.Fd()), Events: unix.POLLIN}}, 200)
-		if err != unix.EINTR {
-			return ready != 0
-		}
+// isSilent is true when a read would still block after a fifth of a second.
+func (t *terminal) isSilent() (silent bool) {
+	if master, err := t.master.SyscallConn(); err == nil {
+		_ = master.Control(func(fd uintptr) {
+			for {
+				ready, err := unix.Poll([]unix.PollFd{{Fd: int32(fd), Events: unix.POLLIN}}, 200)
+				if err != unix.EINTR {
+					silent = ready == 0
+					return
+				}
+			}
+		})
 	}
+	return silent
 }
