@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { Vault } from "~/keychain/vault";
 import type { Services } from "~/services";
+import { Prompts } from "~/session/prompts";
+import { Sessions } from "~/session/sessions";
+import { Workspace } from "~/session/workspace";
 import { openStore, type Store } from "~/store";
 
 /** The whole app without its screens. */
@@ -10,13 +14,30 @@ export interface Core {
   store: Store;
   network: StoreApi<{ online: boolean }>;
   keychain: Keychain;
+  hostBook: HostBook;
+  prompts: Prompts;
+  sessions: Sessions;
+  workspace: Workspace;
 }
 
 export function createCore(services: Services): Core {
+  const { transport, cipher } = services;
+  const newId = () => cipher.randomId();
   const store = openStore(services.keyValue);
   const network = createStore(() => ({ online: true }));
-  services.network.subscribe(({ online }) => network.setState({ online }));
-  const keychain = new Keychain(store, new Vault(services.secrets, services.cipher), services.cipher);
+  const keychain = new Keychain(store, new Vault(services.secrets, cipher), cipher);
+  const hostBook = new HostBook(store, keychain, newId);
+  const prompts = new Prompts();
+  const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
+  const workspace = new Workspace(sessions);
 
-  return { services, store, network, keychain };
+  services.network.subscribe(({ online }) => {
+    network.setState({ online });
+    sessions.checkLinks();
+  });
+  services.activity.subscribe((state) => {
+    if (state === "active") sessions.checkLinks();
+  });
+
+  return { services, store, network, keychain, hostBook, prompts, sessions, workspace };
 }

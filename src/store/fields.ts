@@ -14,11 +14,13 @@ function isHost(text: string): boolean {
   return ENDS_IN_NUMBER.test(text) ? ipv4.safeParse(text).success : HOSTNAME.test(text);
 }
 
+export const NAME_LIMIT = 60;
+
 export const idField = z.uuid();
 export const timeField = z.iso.datetime({ offset: true });
 export const hostField = z.string().trim().refine(isHost, "host");
 export const portField = z.int("port").min(1, "port").max(65535, "port");
-export const nameField = z.string().trim().min(1, "name").max(60, "name");
+export const nameField = z.string().trim().min(1, "name").max(NAME_LIMIT, "name");
 
 /** A whole number as typed into a form, checked by `rule`. */
 export function typedNumber(rule: z.ZodType<number, number>): z.ZodType<number, string> {

@@ -1,0 +1,63 @@
+import { createStore } from "zustand/vanilla";
+import { SshError } from "~/ssh/errors";
+import type { Challenge, HostKey } from "~/ssh/transport";
+import type { Host } from "~/store/hosts";
+import type { KnownHost } from "~/store/known-hosts";
+
+/** What every sign-in question shows above its fields. */
+export interface SignInContext {
+  host: Host;
+  /** The server refused the previous attempt. */
+  refused: boolean;
+  banner: string;
+}
+
+interface Kinds {
+  /** `known` is the key that was trusted before, when this one differs from it. */
+  hostKey: { question: { host: Host; offered: HostKey; known?: KnownHost }; answer: true };
+  password: { question: SignInContext & { canSave: boolean }; answer: { password: string; save: boolean } };
+  key: {
+    question: SignInContext & { passwordAllowed: boolean };
+    answer: { credentialId: string; save: boolean } | "usePassword";
+  };
+  passphrase: { question: SignInContext & { keyName: string; wrong: boolean }; answer: string };
+  challenge: { question: SignInContext & Challenge; answer: string[] };
+}
+
+export type PromptKind = keyof Kinds;
+export type Question<Kind extends PromptKind> = Kinds[Kind]["question"];
+export type Answer<Kind extends PromptKind> = Kinds[Kind]["answer"];
+
+export type Prompt<Kinds extends PromptKind = PromptKind> = {
+  [Kind in Kinds]: {
+    kind: Kind;
+    question: Question<Kind>;
+    /** Undefined cancels. */
+    answer: (answer: Answer<Kind> | undefined) => void;
+  };
+}[Kinds];
+
+/** Rejects with `cancelled` when the user declines. */
+export type Ask = <Kind extends PromptKind>(kind: Kind, question: Question<Kind>) => Promise<Answer<Kind>>;
+
+/** Questions from every session, oldest first, each waiting for its typed answer. */
+export class Prompts {
+  readonly state = createStore<{ waiting: Prompt[] }>(() => ({ waiting: [] }));
+
+  ask<Kind extends PromptKind>(kind: Kind, question: Question<Kind>, signal: AbortSignal): Promise<Answer<Kind>> {
+    return new Promise((resolve, reject) => {
+      const cancel = () => answer(undefined);
+      const answer = (value: Answer<Kind> | undefined) => {
+        signal.removeEventListener("abort", cancel);
+        this.state.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== prompt) }));
+        if (value === undefined) reject(new SshError("cancelled"));
+        else resolve(value);
+      };
+      const prompt = { kind, question, answer } as Prompt;
+
+      if (signal.aborted) return cancel();
+      signal.addEventListener("abort", cancel);
+      this.state.setState(({ waiting }) => ({ waiting: [...waiting, prompt] }));
+    });
+  }
+}

@@ -1,0 +1,10 @@
+import type { FailureCode } from "./failure";
+
+export const RETRY_DELAYS_MS = [2000, 4000, 8000];
+
+const NETWORK_FAILURES: FailureCode[] = ["connectionLost", "unreachable", "connectionRefused", "hostNotFound"];
+
+/** How long to wait before trying again, or undefined to give up. Only the network is given another chance. */
+export function retryDelay(code: FailureCode, retriesMade: number): number | undefined {
+  return NETWORK_FAILURES.includes(code) ? RETRY_DELAYS_MS[retriesMade] : undefined;
+}

@@ -1,0 +1,85 @@
+import { isSshError, SshError } from "~/ssh/errors";
+import type { Credential } from "~/store/credentials";
+import type { Host } from "~/store/hosts";
+import type { SessionContext } from "../context";
+import type { Ask, SignInContext } from "../prompts";
+
+interface Key {
+  credential: Credential;
+  privateKey: string;
+  passphrase?: string;
+}
+
+/**
+ * The secrets for one host of a session, saved or typed. They stay in memory for the session's life, so that a
+ * reconnect neither asks again nor reads the secure store. Answers to challenges are never kept.
+ */
+export class Login {
+  password: string | undefined;
+  key: Key | undefined;
+  /** What the user asked to save. It is saved only once the server has accepted it. */
+  private readonly unsaved = new Set<"password" | "key">();
+
+  private constructor(
+    private readonly context: SessionContext,
+    readonly host: Host,
+  ) {}
+
+  /** Rejects with `CredentialUnavailableError` when the host's saved secret cannot be read. */
+  static async load(context: SessionContext, host: Host): Promise<Login> {
+    const login = new Login(context, host);
+    await login.read(host.credentialId);
+    return login;
+  }
+
+  async askPassword(ask: Ask, shown: SignInContext): Promise<string> {
+    // A host has one credential, so a password that follows a key is not offered for saving.
+    const canSave = this.context.store.credentials.get(this.host.credentialId)?.type !== "privateKey" && !this.key;
+    const { password, save } = await ask("password", { ...shown, canSave });
+    this.password = password;
+    if (save && canSave) this.unsaved.add("password");
+    return password;
+  }
+
+  /** Leaves `key` unset when the user would rather give a password. */
+  async askKey(ask: Ask, shown: SignInContext, passwordAllowed: boolean): Promise<void> {
+    const answer = await ask("key", { ...shown, passwordAllowed });
+    if (answer === "usePassword") return;
+    await this.read(answer.credentialId);
+    if (!this.key) throw new SshError("keyInvalid");
+    if (answer.save) this.unsaved.add("key");
+  }
+
+  /** Asks until the passphrase opens the key. The server sees none of the tries. */
+  async unlock(key: Key, ask: Ask, shown: SignInContext): Promise<void> {
+    for (let wrong = false; key.credential.hasPassphrase && key.passphrase === undefined; wrong = true) {
+      const passphrase = await ask("passphrase", { ...shown, keyName: key.credential.name, wrong });
+      try {
+        await this.context.transport.keys.inspect(key.privateKey, passphrase);
+        key.passphrase = passphrase;
+      } catch (error) {
+        if (!isSshError(error, "wrongPassphrase", "passphraseNeeded")) throw error;
+      }
+    }
+  }
+
+  forget(secret: "password" | "key"): void {
+    this[secret] = undefined;
+    this.unsaved.delete(secret);
+  }
+
+  async saveAccepted(): Promise<void> {
+    const { hostBook } = this.context;
+    const { key, password, host } = this;
+    if (this.unsaved.delete("password") && password !== undefined) await hostBook.savePassword(host.id, password);
+    if (this.unsaved.delete("key") && key) hostBook.linkKey(host.id, key.credential.id);
+  }
+
+  private async read(credentialId: string | undefined): Promise<void> {
+    const credential = this.context.store.credentials.get(credentialId);
+    if (!credential) return;
+    const secret = await this.context.keychain.readSecret(credential);
+    if ("password" in secret) this.password = secret.password;
+    else this.key = { credential, ...secret };
+  }
+}

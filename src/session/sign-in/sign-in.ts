@@ -1,0 +1,114 @@
+import { SshError } from "~/ssh/errors";
+import type { AuthAnswer, Challenge, SshConnection } from "~/ssh/transport";
+import { SessionFailure } from "../failure";
+import type { Ask, SignInContext } from "../prompts";
+import type { Login } from "./login";
+import { asksForPassword } from "./password-question";
+
+const MOST_FAILURES = 3;
+
+export interface SignInOptions {
+  ask: Ask;
+  /** False on an automatic reconnect, where one refusal ends it. */
+  byUser: boolean;
+  onBanner: (text: string) => void;
+}
+
+/** One connection's way through authentication: which method to try next, and what counts as a failure. */
+export class SignIn {
+  private readonly shown: SignInContext;
+  private failures = 0;
+  /** What the server has been given since it last offered its methods. */
+  private given = new Set<"password" | "key" | "responses">();
+  private keyTried = false;
+  private passwordAccepted = false;
+  /** OpenSSH offers keyboard-interactive even where it has nothing to ask. */
+  private challengesWork = true;
+
+  constructor(
+    private readonly login: Login,
+    private readonly options: SignInOptions,
+  ) {
+    this.shown = { host: login.host, refused: false, banner: "" };
+  }
+
+  /** Resolves once signed in. The host key must already be trusted. */
+  async run(connection: SshConnection): Promise<void> {
+    for (let step = await connection.verifyHostKey(); ;) {
+      if (step.banner) {
+        this.shown.banner += step.banner;
+        this.options.onBanner(step.banner);
+      }
+      if (step.kind === "done") return;
+      if (step.kind === "choose" && step.previous) this.settle(step.previous);
+      const answer = step.kind === "choose" ? await this.choose(step.methods) : await this.respond(step);
+      step = await connection.authenticate(answer);
+    }
+  }
+
+  private settle(outcome: "refused" | "partial"): void {
+    const { given, login } = this;
+    this.given = new Set();
+    if (outcome === "partial") {
+      this.shown.refused = false;
+      this.passwordAccepted ||= given.has("password");
+    } else if (given.size === 0) {
+      this.challengesWork = false;
+    } else {
+      if (!this.options.byUser) throw new SshError("authFailed");
+      if (++this.failures === MOST_FAILURES) throw new SessionFailure("tooManyFailures", login.host);
+      this.shown.refused = true;
+      if (given.has("password")) login.forget("password");
+      if (given.has("key")) login.forget("key");
+    }
+  }
+
+  private async choose(methods: string[]): Promise<AuthAnswer> {
+    const challenges = this.challengesWork && methods.includes("keyboard-interactive");
+    const password = !this.passwordAccepted && methods.includes("password");
+
+    const key = methods.includes("publickey") && (await this.offerKey(challenges || password));
+    if (key) return key;
+    // Before `password`, as OpenSSH does: where PAM wants a code as well, only this method can ask for it.
+    if (challenges) return { kind: "keyboard-interactive" };
+    if (password) return { kind: "password", password: await this.givePassword() };
+    throw new SshError("authFailed");
+  }
+
+  private async offerKey(otherMethods: boolean): Promise<AuthAnswer | undefined> {
+    const { login, shown } = this;
+    const { ask, byUser } = this.options;
+    // A key that is still held after its try was accepted, and the server wants something else.
+    if (this.keyTried && (login.key || otherMethods)) return undefined;
+    this.keyTried = true;
+    const wanted = login.host.authMethod !== "password" || !otherMethods;
+    if (!login.key && wanted && byUser) await login.askKey(ask, shown, otherMethods);
+
+    const { key } = login;
+    if (!key) return undefined;
+    await login.unlock(key, ask, shown);
+    this.given.add("key");
+    return { kind: "publickey", privateKey: key.privateKey, passphrase: key.passphrase };
+  }
+
+  private async givePassword(): Promise<string> {
+    this.given.add("password");
+    return this.login.password ?? this.login.askPassword(this.options.ask, this.shown);
+  }
+
+  /** The password answers one question of an attempt at most. Every other question goes to the user. */
+  private async respond({ name, instruction, questions }: Challenge): Promise<AuthAnswer> {
+    const spent = this.passwordAccepted || this.given.has("password");
+    const usable = !spent && (this.login.password !== undefined || questions.length === 1);
+    const passwordAt = usable ? questions.findIndex(asksForPassword) : -1;
+    const others = questions.filter((_, index) => index !== passwordAt);
+
+    const responses =
+      others.length > 0
+        ? await this.options.ask("challenge", { ...this.shown, name, instruction, questions: others })
+        : [];
+    if (passwordAt >= 0) responses.splice(passwordAt, 0, await this.givePassword());
+    this.given.add("responses");
+    return { kind: "responses", responses };
+  }
+}

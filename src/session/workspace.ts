@@ -1,0 +1,77 @@
+import { createStore } from "zustand/vanilla";
+import type { Session } from "./session";
+import type { Sessions } from "./sessions";
+
+export type PaneView = "terminal" | "files" | "tunnels";
+export type PaneIndex = 0 | 1;
+
+export interface Pane {
+  session: Session;
+  view: PaneView;
+}
+
+interface Arrangement {
+  /** Without a split, only the focused pane is drawn. */
+  panes: readonly [Pane | undefined, Pane | undefined];
+  focused: PaneIndex;
+  /** Sessions by when they were last shown, latest first. */
+  recent: readonly Session[];
+}
+
+function same(a: Pane | undefined, b: Pane): boolean {
+  return a?.session === b.session && a.view === b.view;
+}
+
+/** Which session, and which view of it, each pane shows. No view is ever in both panes. */
+export class Workspace {
+  readonly state = createStore<Arrangement>(() => ({ panes: [undefined, undefined], focused: 0, recent: [] }));
+
+  constructor(private readonly sessions: Sessions) {
+    sessions.removed.subscribe((session) => this.forget(session));
+  }
+
+  /** The pane that the toolbar, snippets and plugins act on. */
+  get active(): Pane | undefined {
+    const { panes, focused } = this.state.getState();
+    return panes[focused];
+  }
+
+  /** Shows a view in the focused pane, or moves the focus to the pane that already has it. */
+  show(session: Session, view: PaneView = "terminal"): void {
+    const { panes, focused, recent } = this.state.getState();
+    const pane = { session, view };
+    const index = same(panes[0], pane) ? 0 : same(panes[1], pane) ? 1 : focused;
+    this.state.setState({
+      panes: index === 0 ? [pane, panes[1]] : [panes[0], pane],
+      focused: index,
+      recent: [session, ...recent.filter((other) => other !== session)],
+    });
+  }
+
+  focus(focused: PaneIndex): void {
+    this.state.setState({ focused });
+  }
+
+  /** Gives an empty pane the most useful view that is not on screen: another terminal, else the files. */
+  fill(index: PaneIndex): void {
+    const { panes, recent } = this.state.getState();
+    if (panes[index]) return;
+    const other = panes[1 - index];
+    const candidates = [...recent, ...this.sessions.all()].map((session): Pane => ({ session, view: "terminal" }));
+    const pane =
+      candidates.find((candidate) => !same(other, candidate)) ?? (other && { ...other, view: "files" as const });
+    if (pane) this.state.setState({ panes: index === 0 ? [pane, other] : [other, pane] });
+  }
+
+  private forget(session: Session): void {
+    const { panes, focused, recent } = this.state.getState();
+    const [first, second] = panes.map((pane) => (pane?.session === session ? undefined : pane));
+    const survivor = first ? 0 : 1;
+    this.state.setState({
+      panes: [first, second],
+      focused: !first === !second ? focused : survivor,
+      recent: recent.filter((other) => other !== session),
+    });
+    this.fill(this.state.getState().focused);
+  }
+}

@@ -1,0 +1,63 @@
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from "node:crypto";
+import { Emitter } from "../../src/utils/emitter";
+import { FakeCrashReporter } from "./crash-reporter";
+import { FakeDeviceFiles } from "./device-files";
+import { FakeSecureDevice } from "./secure-device";
+import { FakeTransport } from "./transport";
+
+export class MemoryKeyValue {
+  entries = new Map<string, string>();
+  get = (key) => this.entries.get(key);
+  set = (key, value) => void this.entries.set(key, value);
+  remove = (key) => void this.entries.delete(key);
+}
+
+const cipher = {
+  randomId: () => randomUUID(),
+  randomBytes: (count) => new Uint8Array(randomBytes(count)),
+  sha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
+  async seal(key, plain) {
+    const nonce = randomBytes(12);
+    const aes = createCipheriv("aes-256-gcm", key, nonce);
+    return new Uint8Array(Buffer.concat([nonce, aes.update(plain), aes.final(), aes.getAuthTag()]));
+  },
+  async open(key, sealed) {
+    const aes = createDecipheriv("aes-256-gcm", key, sealed.subarray(0, 12)).setAuthTag(sealed.subarray(-16));
+    return new Uint8Array(Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final()]));
+  },
+};
+
+/** A device in memory. `network.emit` and `activity.emit` stand for the system's events. */
+export function createFakeServices(overrides = {}) {
+  const device = new FakeSecureDevice();
+  return {
+    transport: new FakeTransport(),
+    keyValue: new MemoryKeyValue(),
+    secrets: device,
+    biometrics: device,
+    cipher,
+    files: new FakeDeviceFiles(),
+    network: new Emitter(),
+    activity: new Emitter(),
+    background: {
+      suspends: false,
+      notice: undefined,
+      hold(notice) {
+        this.notice = notice;
+      },
+      release() {
+        this.notice = undefined;
+      },
+    },
+    display: {
+      previewHidden: false,
+      setColorScheme() {},
+      setPreviewHidden(hidden) {
+        this.previewHidden = hidden;
+      },
+    },
+    PageView: () => null,
+    crashReporter: new FakeCrashReporter(),
+    ...overrides,
+  };
+}
