@@ -1,0 +1,92 @@
+import { SshError } from "~/ssh/errors";
+import type { RemotePath, Sftp } from "~/ssh/sftp";
+
+import type { FakeAccount } from "./sftp-account";
+
+const PAGE = 1000;
+
+export interface Step {
+  method: Exclude<keyof Sftp, "canReplace" | "close">;
+  /** For a rename, the old path. */
+  path: RemotePath;
+}
+
+type TakeStep = <Result>(step: Step, effect: () => Result, signal?: AbortSignal) => Promise<Result>;
+
+/** Splits each method into the steps between which a real link could fail. */
+export function createFakeClient(
+  account: FakeAccount,
+  step: TakeStep,
+  { canReplace, device }: { canReplace: boolean; device: Map<string, Uint8Array> },
+): Omit<Sftp, "close"> {
+  const once =
+    <Rest extends unknown[], Result>(method: Step["method"], effect: (path: RemotePath, ...rest: Rest) => Result) =>
+    (path: RemotePath, ...rest: Rest) =>
+      step({ method, path }, () => effect(path, ...rest));
+
+  function startDownload(remotePath: RemotePath, localPath: string) {
+    if (device.has(localPath)) throw new SshError("localFileFailed");
+    device.set(localPath, new Uint8Array());
+    const node = account.open(remotePath, "read");
+    return { source: () => node.bytes, write: (bytes: Uint8Array) => void device.set(localPath, bytes.slice()) };
+  }
+
+  function startUpload(remotePath: RemotePath, localPath: string) {
+    if (!device.has(localPath)) throw new SshError("localFileFailed");
+    const node = account.create(remotePath, "file", 0o666);
+    return { source: () => device.get(localPath)!, write: (bytes: Uint8Array) => account.write(node, bytes) };
+  }
+
+  return {
+    canReplace,
+    realPath: once("realPath", (path) => account.realPath(path)),
+    stat: once("stat", (path) => account.stat(path, true)),
+    lstat: once("lstat", (path) => account.stat(path, false)),
+    readLink: once("readLink", (path) => account.readLink(path)),
+    makeDirectory: once(
+      "makeDirectory",
+      (path, mode?: number) => void account.create(path, "directory", mode ?? 0o777),
+    ),
+    removeDirectory: once("removeDirectory", (path) => account.remove(path, true)),
+    removeFile: once("removeFile", (path) => account.remove(path, false)),
+    rename: once("rename", (from, to: RemotePath) => account.move(from, to, false)),
+    replace: once("replace", (from, to: RemotePath) => {
+      if (!canReplace) throw new SshError("remoteFailure");
+      account.move(from, to, true);
+    }),
+    chmod: once("chmod", (path, mode: number) => account.chmod(path, mode)),
+    chown: once("chown", (path, uid: number, gid: number) => account.chown(path, uid, gid)),
+
+    async list(path, onEntries, signal) {
+      const entries = await step({ method: "list", path }, () => account.list(path), signal);
+      while (entries.length > 0) onEntries(await step({ method: "list", path }, () => entries.splice(0, PAGE), signal));
+    },
+
+    async readFile(path, limit, signal) {
+      const { bytes } = await step({ method: "readFile", path }, () => account.open(path, "read"), signal);
+      if (bytes.length > limit) throw new SshError("tooLarge");
+      return bytes.slice();
+    },
+
+    async writeFile(path, bytes, how) {
+      const next = <Result>(effect: () => Result) => step({ method: "writeFile", path }, effect);
+      const node = await next(() =>
+        how === "create" ? account.create(path, "file", 0o666) : account.open(path, "write"),
+      );
+      await next(() => account.write(node, bytes.subarray(0, bytes.length >> 1)));
+      await next(() => account.write(node, bytes));
+      if (how === "overwrite") await next(() => (node.bytes = node.bytes.slice(0, bytes.length)));
+    },
+
+    async copy({ direction, remotePath: path, localPath }, onProgress, signal) {
+      const next = <Result>(effect: () => Result) => step({ method: "copy", path }, effect, signal);
+      const { source, write } = await next(() => (direction === "up" ? startUpload : startDownload)(path, localPath));
+      const bytes = source();
+      for (const bytesDone of [bytes.length >> 1, bytes.length]) {
+        await next(() => write(bytes.subarray(0, bytesDone)));
+        if (source() !== bytes) throw new SshError("sourceChanged");
+        onProgress({ bytesDone, bytesTotal: bytes.length });
+      }
+    },
+  };
+}
