@@ -1,0 +1,28 @@
+import { activity } from "~/native/activity";
+import { createBackgroundWork } from "~/native/background";
+import { biometrics } from "~/native/biometrics";
+import { cipher } from "~/native/cipher";
+import { createCrashReporter } from "~/native/crash/reporter";
+import { display } from "~/native/display";
+import { createDeviceFiles } from "~/native/files/device-files";
+import { keyValue } from "~/native/key-value";
+import { createNetworkMonitor } from "~/native/network";
+import { PageView } from "~/native/page-view";
+import { secrets } from "~/native/secrets";
+import { transport } from "~/native/transport";
+import { start } from "~/start";
+
+start({
+  crashReporter: createCrashReporter(),
+  transport,
+  keyValue,
+  secrets,
+  cipher,
+  biometrics,
+  files: createDeviceFiles(),
+  network: createNetworkMonitor(),
+  activity,
+  background: createBackgroundWork(),
+  display,
+  PageView,
+});

@@ -1,0 +1,3 @@
+declare module "promise/setimmediate/rejection-tracking" {
+  export function disable(): void;
+}

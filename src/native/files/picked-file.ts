@@ -1,0 +1,68 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+import { File, FileMode } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
+import { Platform } from "react-native";
+import type { PickedFile } from "~/services/device-files";
+import { ScratchFile } from "./scratch";
+
+/**
+ * iOS's picker gives a copy, which is moved at once to where a later launch would sweep it. Android's gives the
+ * user's original as a `content://` URI, which is copied only when it has to be.
+ */
+export async function adoptPickedFile({ uri, name, size }: DocumentPickerAsset): Promise<PickedFile> {
+  let copy: Promise<ScratchFile> | undefined;
+  const ownCopy = () =>
+    (copy ??= makeOwnCopy(uri).catch((error: unknown) => {
+      copy = undefined;
+      throw error;
+    }));
+  if (Platform.OS === "ios") await ownCopy();
+
+  return {
+    name,
+    size: size ?? null,
+
+    async read(limit) {
+      try {
+        if (!copy) return readStart(new File(uri), limit);
+      } catch {
+        // A provider that streams its file, as cloud drives may, gives no handle that can be read in place.
+      }
+      return readStart((await ownCopy()).file, limit);
+    },
+
+    enginePath: async () => (await ownCopy()).path,
+
+    async release() {
+      const made = copy?.catch(() => undefined);
+      copy = undefined;
+      (await made)?.remove();
+    },
+  };
+}
+
+async function makeOwnCopy(uri: string): Promise<ScratchFile> {
+  const scratch = new ScratchFile("picked", "file");
+  try {
+    if (Platform.OS === "ios") {
+      await new File(uri).move(scratch.file);
+    } else {
+      await new File(uri).copy(scratch.file);
+      // `copy` takes a streamed file for an empty one. `copyAsync` reads to the end, but blocks Expo's shared queue.
+      if (scratch.file.size === 0) await copyAsync({ from: uri, to: scratch.file.uri });
+    }
+    return scratch;
+  } catch (error) {
+    scratch.remove();
+    throw error;
+  }
+}
+
+function readStart(file: File, limit: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(limit);
+  } finally {
+    handle.close();
+  }
+}
