@@ -1,0 +1,30 @@
+import path from "node:path";
+import { ScriptError } from "../lib/main";
+import { capture } from "../lib/run";
+import { filesUnder, readText } from "./files";
+import { createVariants } from "./variants";
+
+/** Exports the Android and iOS bundles, and reads from their source maps what went into them. */
+export async function checkBundles(scratch: string): Promise<void> {
+  for (const { firebase, name, folder, env } of createVariants(scratch)) {
+    const output = path.join(folder, "export");
+    // The maps of Hermes bytecode leave JSON modules out.
+    await capture("npx", ["expo", "export", "--no-bytecode", "--source-maps", "--output-dir", output], { env });
+
+    for (const platform of ["android", "ios"]) {
+      const sources = filesUnder(path.join(output, "_expo/static/js", platform), /\.map$/).flatMap(
+        (map) => (JSON.parse(readText(map)) as { sources: string[] }).sources,
+      );
+      const fault = findFault(sources, firebase);
+      if (fault) throw new ScriptError(`The ${platform} bundle ${name} ${fault}.`);
+    }
+  }
+}
+
+function findFault(sources: string[], firebase: boolean): string | undefined {
+  if (!sources.includes("/index.tsx")) return "lacks /index.tsx";
+  const leak = sources.find((source) => /^\/(dev|test)\/|^\/src\/.*\.test\./.test(source));
+  if (leak) return `holds ${leak}`;
+  const hasFirebase = sources.some((source) => source.includes("/@react-native-firebase/"));
+  if (hasFirebase !== firebase) return firebase ? "lacks Firebase" : "holds Firebase";
+}

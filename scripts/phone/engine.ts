@@ -1,0 +1,24 @@
+import path from "node:path";
+import { findGo } from "../lib/programs";
+import { run } from "../lib/run";
+import { requireText } from "./files";
+import { ENGINE_DIR, runMobileTool } from "./gomobile";
+
+/** Compiles the engine for both phones, and sees that gobind still declares what the Kotlin and Swift use. */
+export async function checkEngine(scratch: string): Promise<void> {
+  for (const GOOS of ["android", "ios"]) {
+    await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { GOOS, GOARCH: "arm64", CGO_ENABLED: "0" } });
+  }
+  // gomobile also builds for 32-bit Android, where a constant can overflow an int.
+  await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { GOOS: "android", GOARCH: "arm", CGO_ENABLED: "0" } });
+
+  await runMobileTool("gobind", ["-lang=java,objc", `-outdir=${scratch}`, "."]);
+  requireText(path.join(scratch, "java/engine/Engine.java"), "static native void call(String request, Reply reply);");
+  requireText(path.join(scratch, "java/engine/Reply.java"), "void done(String json);");
+  requireText(
+    path.join(scratch, "src/gobind/Engine.objc.h"),
+    "void EngineCall(NSString* _Nullable request, id<EngineReply> _Nullable reply);",
+    "- (void)done:(NSString* _Nullable)json;",
+    "@interface EngineReply ",
+  );
+}
