@@ -1,8 +1,20 @@
 import { z } from "zod";
+import { COLOR_SCHEMES } from "~/terminal/color-schemes";
+import { CURSORS, FONT_SIZE, SCROLLBACK_LINES, TERMINAL_FONTS } from "~/terminal/look";
+import { DEFAULT_TOOLBAR_KEYS, TMUX_PREFIXES, TOOLBAR_KEYS } from "~/terminal/toolbar-keys";
+
+function within({ min, max, initial }: typeof FONT_SIZE) {
+  return z.int().min(min).max(max).default(initial);
+}
 
 /** The terminal's share of the settings. Every field has a default. */
 export const terminalSettings = {
-  fontSize: z.int().min(6).max(32).default(13),
-  cursor: z.enum(["block", "bar", "underline"]).default("block"),
-  scrollbackLines: z.int().min(1000).max(50_000).default(5000),
+  fontSize: within(FONT_SIZE),
+  terminalFont: z.enum(TERMINAL_FONTS).default("JetBrains Mono"),
+  colorScheme: z.enum(COLOR_SCHEMES).default("whelk"),
+  cursor: z.enum(CURSORS).default("block"),
+  scrollbackLines: within(SCROLLBACK_LINES),
+  announceOutput: z.boolean().default(false),
+  toolbarKeys: z.array(z.enum(TOOLBAR_KEYS)).default(DEFAULT_TOOLBAR_KEYS),
+  tmuxPrefix: z.enum(TMUX_PREFIXES).default("C-b"),
 };

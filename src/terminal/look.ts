@@ -15,7 +15,7 @@ export interface Look {
   palette: Palette;
   /** The accessible name of the field that takes the keyboard. */
   inputLabel: string;
-  screenReader: boolean;
+  announceOutput: boolean;
 }
 
 export function clampFontSize(size: number): number {

@@ -30,8 +30,11 @@ export interface Modes {
   sequences: string;
 }
 
+/** A search stops counting and marking matches here, though it can still move to the rest. */
+export const MOST_MATCHES = 1000;
+
 export interface SearchMatches {
-  /** Counts from 0, and is -1 when there are too many matches to count. */
+  /** Counts from 0, and is -1 when the current match is not among those counted. */
   index: number;
   count: number;
 }
@@ -76,7 +79,8 @@ export type ViewEvent =
   | { type: "focused" }
   | { type: "paste"; text: string }
   | { type: "copy"; text: string }
-  | { type: "link"; url: string }
+  /** An http or https address, in the ASCII form that a browser would request. */
+  | { type: "link"; url: string; host: string }
   | { type: "pinched"; fontSize: number }
   | { type: "selected"; bounds: SelectionBounds | null };
 

@@ -12,6 +12,8 @@ export type Latch = "off" | "once" | "locked";
 
 interface TerminalState extends Record<Modifier, Latch> {
   matches: SearchMatches | null;
+  /** What has been written in the compose line and not yet sent. */
+  draft: string;
 }
 
 interface TerminalPage {
@@ -22,15 +24,18 @@ interface TerminalPage {
 const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
 const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, sequences: "" };
 
+let lastId = 0;
+
 /** A write or resize fails only when the shell is ending, which `run` reports. */
 function ignore(): void {}
 
 /** A session's screen and keyboard. It outlives the shells that write to it and the pages that show it. */
 export class Terminal {
+  readonly id = ++lastId;
   /** The last size that a page fitted. */
   size: TerminalSize = { cols: 80, rows: 24 };
   /** What the toolbar shows. */
-  readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null }));
+  readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null, draft: "" }));
 
   private readonly log = new OutputLog();
   private shell: SshShell | null = null;
@@ -66,6 +71,11 @@ export class Terminal {
     } finally {
       this.release(shell);
     }
+  }
+
+  /** True while a shell runs, and so input goes somewhere. */
+  get live(): boolean {
+    return this.shell !== null;
   }
 
   /** Sends input as it is. While no shell runs it is dropped, never queued. */

@@ -56,3 +56,11 @@ export const TMUX_PREFIX_CODES: Record<(typeof TMUX_PREFIXES)[number], string> =
   "C-Space": "\0",
   "`": "`",
 };
+
+export function isArrow(key: ToolbarKey): key is "left" | "down" | "up" | "right" {
+  return key === "left" || key === "down" || key === "up" || key === "right";
+}
+
+export function repeatsWhenHeld(key: ToolbarKey): boolean {
+  return isArrow(key) || key === "pageUp" || key === "pageDown" || key === "delete";
+}

@@ -3,10 +3,21 @@ import type { Terminal } from "@xterm/xterm";
 import type { Grid, Point } from "./grid";
 import { post } from "./post";
 
-/** Hands clicked links to the app, which asks before opening one. Returns a way to find the address under a finger. */
-export function attachLinks(term: Terminal, grid: Grid): (point: Point) => string | null {
-  let hovered: string | null = null;
-  const activate = (_: MouseEvent, url: string) => post({ type: "link", url });
+/** Parsing turns look-alike letters into Punycode, and tells the host from a user name dressed up as one. */
+function offer(address: string): boolean {
+  try {
+    const { href, host } = new URL(address);
+    post({ type: "link", url: href, host });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Hands clicked links to the app, which asks before opening one. The result does so for a tap, if it hit a link. */
+export function attachLinks(term: Terminal, grid: Grid): (point: Point) => boolean {
+  let hovered = "";
+  const activate = (_: MouseEvent, url: string) => offer(url);
   const hover = (_: MouseEvent, url: string) => (hovered = url);
 
   term.loadAddon(new WebLinksAddon(activate, { hover }));
@@ -20,9 +31,9 @@ export function attachLinks(term: Terminal, grid: Grid): (point: Point) => strin
   return ({ clientX, clientY }) => {
     // xterm.js looks for links only when the pointer comes from another row.
     pointAt(clientX, clientY > innerHeight / 2 ? 0 : innerHeight);
-    hovered = null;
+    hovered = "";
     pointAt(clientX, clientY);
     grid.screen.dispatchEvent(new MouseEvent("mouseleave"));
-    return hovered;
+    return offer(hovered);
   };
 }

@@ -24,10 +24,12 @@ export function applyLook(term: Terminal, look: Look): void {
     cursorStyle: look.cursor,
     cursorInactiveStyle: look.cursor === "block" ? "outline" : look.cursor,
     scrollback: look.scrollbackLines,
-    screenReaderMode: look.screenReader,
+    screenReaderMode: look.announceOutput,
     theme: themeOf(look.palette),
   };
   term.textarea?.setAttribute("aria-label", look.inputLabel);
+  // xterm.js hides its rows from screen readers even when it gives them no copy of its own.
+  term.element?.querySelector(".xterm-rows")?.setAttribute("aria-hidden", String(look.announceOutput));
   document.documentElement.style.setProperty("--background", look.palette.background);
   document.documentElement.style.setProperty("--accent", look.palette.accent);
 }

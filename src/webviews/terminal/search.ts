@@ -1,10 +1,11 @@
 import { SearchAddon } from "@xterm/addon-search";
 import type { Terminal } from "@xterm/xterm";
+import { MOST_MATCHES } from "~/terminal/protocol";
 import { post } from "./post";
 
 /** Returns the function that moves to the next match. It starts from the newest output, and an empty query ends it. */
 export function attachSearch(term: Terminal): (query: string, toward: "older" | "newer") => void {
-  const addon = new SearchAddon();
+  const addon = new SearchAddon({ highlightLimit: MOST_MATCHES });
   term.loadAddon(addon);
   addon.onDidChangeResults(({ resultIndex, resultCount }) =>
     post({ type: "matches", matches: { index: resultIndex, count: resultCount } }),

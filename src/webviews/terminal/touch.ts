@@ -27,7 +27,7 @@ export function attachTouch(
   term: Terminal,
   grid: Grid,
   selection: TouchSelection,
-  linkAt: (point: Point) => string | null,
+  tapLink: (point: Point) => boolean,
 ): void {
   const scroller = new Scroller(term, grid);
   let gesture: Gesture = { kind: "none" };
@@ -41,8 +41,7 @@ export function attachTouch(
 
   function tap(point: Point) {
     if (selection.active) return selection.act("clear");
-    const url = linkAt(point);
-    if (url) return post({ type: "link", url });
+    if (tapLink(point)) return;
     term.focus();
     if (term.modes.mouseTrackingMode === "none") return;
     for (const type of ["mousedown", "mouseup"]) {

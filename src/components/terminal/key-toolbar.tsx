@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { IconButton } from "~/components/icon-button";
+import { useTerminalPaste } from "~/hooks/use-terminal-paste";
+import type { Terminal } from "~/terminal/terminal";
+import { ComposeLine } from "./compose-line";
+import { FontSizeStepper } from "./font-size-stepper";
+import { KeyRow } from "./key-row";
+import { KeyboardButton } from "./keyboard-button";
+import { SearchLine } from "./search-line";
+import { Unfocusable } from "./unfocusable";
+
+/** From a phone on its side upward, where height is scarce, the keys and the tools share a row. */
+const ONE_ROW_WIDTH = 640;
+const BUTTONS = "shrink grow flex-row flex-wrap items-center justify-between";
+
+interface KeyToolbarProps {
+  terminal: Terminal;
+  /** The session's `IconButton`s. Five fit on the narrowest phone. */
+  children?: ReactNode;
+}
+
+/** The keys that a soft keyboard lacks, and the terminal's tools. */
+export function KeyToolbar({ terminal, children }: KeyToolbarProps) {
+  const { t } = useTranslation();
+  const oneRow = useWindowDimensions().width >= ONE_ROW_WIDTH;
+  const paste = useTerminalPaste(terminal);
+  const [tools, setTools] = useState<"session" | "text" | "compose" | "search">("session");
+  const hasField = tools === "compose" || tools === "search";
+
+  function close() {
+    if (hasField) terminal.setKeyboard(true);
+    setTools("session");
+  }
+
+  return (
+    <View className={`border-t border-line bg-ground ${oneRow ? "flex-row items-center" : "flex-col-reverse"}`}>
+      <KeyRow terminal={terminal} className={`border-line ${oneRow ? "flex-1 border-r" : "border-t"}`} />
+      <View className={`flex-row items-center ${oneRow && hasField ? "flex-1" : ""}`}>
+        {tools === "session" ? (
+          <Unfocusable className={BUTTONS}>
+            <KeyboardButton terminal={terminal} />
+            <IconButton icon="type" label={t("terminal.toolbar.textTools")} onPress={() => setTools("text")} />
+            {children}
+          </Unfocusable>
+        ) : (
+          <Unfocusable>
+            <IconButton icon="x" label={t("terminal.toolbar.closeTools")} onPress={close} />
+          </Unfocusable>
+        )}
+        {tools === "text" ? (
+          <Unfocusable className={BUTTONS}>
+            <IconButton icon="clipboard" label={t("terminal.paste.action")} onPress={() => paste()} />
+            <IconButton icon="edit-3" label={t("terminal.compose.open")} onPress={() => setTools("compose")} />
+            <IconButton icon="search" label={t("terminal.search.open")} onPress={() => setTools("search")} />
+            <FontSizeStepper />
+          </Unfocusable>
+        ) : null}
+        {tools === "compose" ? <ComposeLine terminal={terminal} /> : null}
+        {tools === "search" ? <SearchLine terminal={terminal} /> : null}
+      </View>
+    </View>
+  );
+}

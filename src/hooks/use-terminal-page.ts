@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import { useOpenSheets } from "~/sheets/registry";
+import type { Look } from "~/terminal/look";
+import type { PageCommand } from "~/terminal/protocol";
+import type { Terminal } from "~/terminal/terminal";
+import { useCore } from "./use-core";
+import type { Page } from "./use-page";
+
+/** Joins a terminal to its page, each time that the page loads. Output passes between them with no render. */
+export function useTerminalPage(
+  terminal: Terminal,
+  page: Page<PageCommand> | null,
+  { look, visible, focused }: { look: Look; visible: boolean; focused: boolean },
+): void {
+  const { activity } = useCore().services;
+  const underSheet = useOpenSheets((state) => state.sheets.length > 0);
+  const hasKeyboard = visible && focused && !underSheet;
+
+  useEffect(() => page?.post({ type: "look", look }), [page, look]);
+
+  useEffect(() => {
+    if (!page) return;
+    return terminal.attach({
+      post: (command) => page.post(command),
+      setKeyboard(shown) {
+        if (shown) page.focus();
+        page.post({ type: "keyboard", shown });
+      },
+    });
+  }, [page, terminal]);
+
+  useEffect(() => {
+    terminal.setVisible(visible);
+    return activity.subscribe((state) => terminal.setVisible(visible && state !== "background"));
+  }, [activity, terminal, visible]);
+
+  useEffect(() => {
+    if (page) terminal.setKeyboard(hasKeyboard);
+  }, [page, terminal, hasKeyboard]);
+}
