@@ -37,7 +37,7 @@ export class App {
   async addHost(fields: Partial<Record<"label" | "host" | "port" | "username" | "password", string | number>> = {}) {
     const { host, port, username, password } = this.practice;
     const values = { label: "Practice", host, port, username, password, ...fields };
-    await this.button("Add host").first().click();
+    await this.button("New host").click();
     for (const [name, value] of Object.entries(values)) {
       await this.page.getByRole("textbox", { name: new RegExp(`^${name}$`, "i") }).fill(String(value));
     }
@@ -49,7 +49,7 @@ export class App {
   async connect(label = "Practice", { trust = false } = {}) {
     await this.hostRow(label).click();
     if (trust) await this.button("Trust and connect").click();
-    await expect(this.button("Esc")).toBeEnabled();
+    await expect(this.page.getByRole("tab", { name: `${label}, Connected`, selected: true })).toBeVisible();
   }
 
   button(name: string) {
@@ -57,7 +57,7 @@ export class App {
   }
 
   hostRow(label = "Practice") {
-    return this.page.getByRole("button").filter({ has: this.page.getByText(label, { exact: true }) });
+    return this.page.getByRole("button", { name: `Connect to ${label},` });
   }
 
   /** A core on a copy of what the page has stored by now, for reading its `store` and `keychain`. */
