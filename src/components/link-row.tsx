@@ -3,12 +3,15 @@ import { Icon } from "./icon";
 import { Row, type RowProps } from "./row";
 
 /** A row that leads to another screen. */
-export function LinkRow({ href, ...row }: RowProps & { href: Href }) {
+export function LinkRow({ href, onPress, ...row }: RowProps & { href: Href }) {
   const router = useRouter();
   return (
     <Row
       role="link"
-      onPress={() => router.navigate(href)}
+      onPress={(event) => {
+ onPress?.(event);
+ router.navigate(href);
+ }}
       trailing={<Icon name="chevron-right" tone="muted" size={20} />}
       {...row}
     />

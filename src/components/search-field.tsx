@@ -15,7 +15,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
-    <View className="px-4 pb-2">
+    <View className="px-4 py-2">
       <Input
         role="searchbox"
         aria-label={label}

@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { RouteError } from "~/hosts/route";
 import { CredentialUnavailableError } from "~/keychain/vault";
 import { SshError } from "~/ssh/errors";
 import { NewerFormatError } from "~/store/envelope";
@@ -9,7 +10,7 @@ export function useErrorText(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback(
     (error) => {
-      if (error instanceof SshError) return t(`errors.${error.code}`);
+      if (error instanceof SshError || error instanceof RouteError) return t(`errors.${error.code}`);
       if (error instanceof CredentialUnavailableError) return t("errors.credentialUnavailable");
       if (error instanceof NewerFormatError) return t("errors.newerFormat");
       return t("errors.internal");

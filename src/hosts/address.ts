@@ -1,3 +1,5 @@
+import { hostField } from "~/store/fields";
+
 export interface Address {
   host: string;
   /** As written: the form checks its range. */
@@ -74,4 +76,16 @@ export function formatEndpoint(host: string, port: number): string {
 
 export function formatAddress({ username, host, port }: { username: string; host: string; port: number }): string {
   return `${username}@${formatEndpoint(host, port)}`;
+}
+
+/** Whether one edit of the Host field brought a whole address, rather than a key press or a suggested word. */
+export function isPastedAddress(before: string, after: string): boolean {
+  const replaced = before.trim() === "" || (!after.includes(before.trim()) && !isOneEdit(before, after));
+  return replaced && after.length > 1 && hostField.safeParse(parseAddress(after).host).success;
+}
+
+function isOneEdit(before: string, after: string): boolean {
+  const [short, long] = before.length < after.length ? [before, after] : [after, before];
+  const at = long.split("").findIndex((character, index) => character !== short[index]);
+  return long.slice(at + 1) === short.slice(at);
 }

@@ -22,6 +22,8 @@ export class Session {
   readonly status;
   /** Something worth saying that did not stop the session. */
   readonly notice = createStore<SessionNotice | null>(() => null);
+  /** Whether it has ever been open, and so has a screen worth keeping in view. */
+  hasOpened = false;
 
   private run = new AbortController();
   private dialer: Dialer | undefined;
@@ -40,6 +42,11 @@ export class Session {
   ) {
     this.id = context.newId();
     this.status = createStore<SessionStatus>(() => ({ state: "connecting", hop: host }));
+  }
+
+  /** The tab's name. */
+  get title(): string {
+    return this.number > 1 ? `${this.host.label} (${this.number})` : this.host.label;
   }
 
   /** Undefined unless the session is open. */
@@ -108,7 +115,9 @@ export class Session {
           onBanner: byUser ? (text) => this.terminal.print(text) : undefined,
         });
         const opened = await this.openShell(connection);
-        if (!signal.aborted) this.dialer = dialer;
+        if (signal.aborted) throw new SshError("cancelled");
+        this.dialer = dialer;
+        this.hasOpened = true;
         show({ state: "open", connection, hasShell: opened !== undefined });
         if (byUser) this.welcome(dialer, opened);
         byUser = false;

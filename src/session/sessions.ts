@@ -43,9 +43,11 @@ export class Sessions {
     while (taken.includes(number)) number++;
 
     const session: Session = new Session(this.context, host, number, () => this.freshShell.emit(session));
-    session.status.subscribe(() => {
+    session.status.subscribe((status) => {
       this.list(this.all());
       this.changed.emit(session);
+      // A connection that the user called off leaves nothing to look at.
+      if (status.state === "closed" && !status.failure && !session.hasOpened) this.remove(session);
     });
     this.list([...this.all(), session]);
     session.connect();
@@ -63,12 +65,17 @@ export class Sessions {
   /** Disconnects the session and removes its tab. */
   close(session: Session): void {
     session.disconnect();
-    this.list(this.all().filter((other) => other !== session));
-    this.removed.emit(session);
+    this.remove(session);
   }
 
   checkLinks(): void {
     for (const session of this.all()) session.checkLink();
+  }
+
+  private remove(session: Session): void {
+    if (!this.all().includes(session)) return;
+    this.list(this.all().filter((other) => other !== session));
+    this.removed.emit(session);
   }
 
   private list(all: readonly Session[]): void {

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceRow } from "~/components/choice-row";
 import type { IconName } from "~/components/icon";
+import { NoMatches } from "~/components/no-matches";
 import { SearchField } from "~/components/search-field";
 import { ListSheet, Sheet } from "~/components/sheet";
-import { Text } from "~/components/text";
 import { search } from "~/utils/search";
 import { defineSheet, type SheetProps } from "./registry";
 
@@ -48,11 +48,7 @@ function ManyChoices(props: Props) {
         data={search(props.choices, query, ({ label, detail = "" }) => `${label} ${detail}`)}
         renderItem={({ item }) => renderChoice(item, props)}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <Text tone="muted" className="p-4 text-center">
-            {t("common.noMatches")}
-          </Text>
-        }
+        ListEmptyComponent={NoMatches}
       />
     </ListSheet>
   );

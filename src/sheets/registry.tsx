@@ -17,7 +17,7 @@ export interface OpenSheet {
 }
 
 /** Resolves with undefined when the sheet is dismissed or `signal` aborts. */
-type ShowSheet<Props, Result> = (props: Props, signal?: AbortSignal) => Promise<Result | undefined>;
+export type ShowSheet<Props, Result> = (props: Props, signal?: AbortSignal) => Promise<Result | undefined>;
 
 export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 

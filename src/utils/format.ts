@@ -15,7 +15,7 @@ type Time = string | number;
 
 export interface Format {
   /** "5 minutes ago" */
-  ago(time: Time): string;
+  ago(time: Time, now: number): string;
   /** "Jan 7, 2027 6:45 PM" */
   dateTime(time: Time): string;
   /** "1.34 MB" */
@@ -24,7 +24,8 @@ export interface Format {
 
 export function createFormat(language: Language): Format {
   return {
-    ago: (time) => dayjs(time).locale(language).fromNow(),
+    // `now` can lag behind a time that has only just passed.
+    ago: (time, now) => dayjs(time).locale(language).from(Math.max(now, dayjs(time).valueOf())),
     dateTime: (time) => dayjs(time).locale(language).format("lll"),
     bytes: (count) => prettyBytes(count, { locale: language }),
   };

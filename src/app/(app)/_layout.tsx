@@ -1,11 +1,14 @@
 import { Stack } from "expo-router";
 import { SheetHost } from "~/components/sheet-host";
+import { usePromptSheets } from "~/hooks/use-prompt-sheets";
 import { usePalette } from "~/hooks/use-theme";
 
 export const unstable_settings = { anchor: "index" };
 
 export default function AppLayout() {
   const { ground } = usePalette();
+  usePromptSheets();
+
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />

@@ -1,12 +1,44 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
+import { HostList } from "~/components/hosts/host-list";
+import { UnreadableBanner } from "~/components/hosts/unreadable-banner";
+import { IconButton } from "~/components/icon-button";
+import { Mark } from "~/components/mark";
+import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
+import { SessionDock } from "~/components/session/session-dock";
+import { useCore } from "~/hooks/use-core";
+import { useRecords } from "~/hooks/use-stored";
 
 export default function HostsRoute() {
   const { t } = useTranslation();
+  const router = useRouter();
+  const hosts = useRecords(useCore().store.hosts);
+  const add = () => router.navigate("/hosts/new");
+
   return (
-    <Screen title={t("hosts.title")} onBack={null}>
-      <EmptyState title={t("hosts.empty.title")} help={t("hosts.empty.help")} />
+    <Screen
+      title={t("hosts.title")}
+      onBack={null}
+      actions={
+        <>
+          <IconButton icon="plus" label={t("hosts.new")} onPress={add} />
+          <IconButton icon="settings" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
+        </>
+      }
+    >
+      <OfflineBanner />
+      <UnreadableBanner />
+      {hosts.length > 0 ? (
+        <HostList hosts={hosts} />
+      ) : (
+        <EmptyState figure={<Mark />} title={t("hosts.empty.title")} help={t("hosts.empty.help")}>
+          <Button label={t("hosts.add")} onPress={add} />
+        </EmptyState>
+      )}
+      <SessionDock />
     </Screen>
   );
 }

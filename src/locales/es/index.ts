@@ -1,7 +1,9 @@
 import common from "./common.json";
 import errors from "./errors.json";
 import hosts from "./hosts.json";
+import session from "./session.json";
+import settings from "./settings.json";
 import terminal from "./terminal.json";
 import validation from "./validation.json";
 
-export const es = { common, errors, hosts, terminal, validation };
+export const es = { common, errors, hosts, session, settings, terminal, validation };

@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+import { LinkRow } from "~/components/link-row";
+import { ScrollScreen } from "~/components/screen";
+
+export default function SettingsRoute() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen title={t("settings.title")}>
+      <LinkRow href="/settings/language" icon="globe" title={t("settings.language")} />
+      <LinkRow href="/settings/theme" icon="moon" title={t("settings.theme.title")} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { Fields } from "~/components/fields";
+import { ScrollScreen } from "~/components/screen";
+import { SectionTitle } from "~/components/section-title";
+import { TextButton } from "~/components/text-button";
+import { useHostForm } from "~/hooks/use-host-form";
+import type { Host } from "~/store/hosts";
+import { AddressFields } from "./address-fields";
+import { AuthFields } from "./auth-fields";
+import { ConnectionFields } from "./connection-fields";
+import { GroupField } from "./group-field";
+
+export function HostEditor({ host }: { host?: Host }) {
+  const { t } = useTranslation();
+  const { form, saving, save } = useHostForm(host);
+
+  return (
+    <ScrollScreen
+      title={t(host ? "hosts.edit" : "hosts.new")}
+      actions={<TextButton label={t("common.save")} disabled={saving} onPress={save} className="px-3" />}
+    >
+      <Fields>
+        <AddressFields form={form} />
+        <GroupField form={form} />
+      </Fields>
+      <SectionTitle>{t("hosts.sections.signIn")}</SectionTitle>
+      <AuthFields form={form} />
+      <SectionTitle>{t("hosts.sections.connection")}</SectionTitle>
+      <ConnectionFields form={form} />
+    </ScrollScreen>
+  );
+}

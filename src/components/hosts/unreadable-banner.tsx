@@ -1,0 +1,18 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "~/components/banner";
+import { TextButton } from "~/components/text-button";
+import { useCore } from "~/hooks/use-core";
+
+export function UnreadableBanner() {
+  const { t } = useTranslation();
+  const { store } = useCore();
+  const [count, setCount] = useState(() => store.countUnreadable());
+  if (count === 0) return null;
+
+  return (
+    <Banner tone="waiting" text={t("hosts.unreadable.title", { count })} detail={t("hosts.unreadable.help")}>
+      <TextButton label={t("common.dismiss")} onPress={() => setCount(0)} />
+    </Banner>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from "react-native";
+import { TerminalView } from "~/components/terminal/terminal-view";
+import { useSessionStatus } from "~/hooks/use-sessions";
+import type { Pane } from "~/session/workspace";
+import { SessionBanner } from "./session-banner";
+import { SessionCover } from "./session-cover";
+
+interface PaneBodyProps {
+  pane: Pane;
+  visible: boolean;
+  focused: boolean;
+  onFocus: () => void;
+}
+
+export function PaneBody({ pane: { session }, visible, focused, onFocus }: PaneBodyProps) {
+  useSessionStatus(session);
+  const { hasOpened, terminal } = session;
+
+  return (
+    <View className="flex-1">
+      {hasOpened && visible ? <SessionBanner session={session} /> : null}
+      {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
+      <View aria-hidden={!hasOpened} className="flex-1">
+        <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
+      </View>
+      {!hasOpened && visible ? (
+        <View className="absolute inset-0 bg-ground">
+          <SessionCover session={session} />
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { IconName } from "~/components/icon";
+import type { Tone } from "~/constants/theme";
+import type { SessionState } from "~/session/status";
+
+const onItsWay = { icon: "loader", tone: "waiting" } as const;
+
+/** Each state has a shape as well as a colour. */
+export const stateLooks: Record<SessionState, { icon: IconName; tone: Tone }> = {
+  connecting: onItsWay,
+  verifying: onItsWay,
+  authenticating: onItsWay,
+  open: { icon: "terminal", tone: "ok" },
+  reconnecting: { icon: "refresh-cw", tone: "waiting" },
+  closed: { icon: "minus-circle", tone: "muted" },
+  failed: { icon: "alert-circle", tone: "danger" },
+};
