@@ -9,9 +9,9 @@ export function LinkRow({ href, onPress, ...row }: RowProps & { href: Href }) {
     <Row
       role="link"
       onPress={(event) => {
- onPress?.(event);
- router.navigate(href);
- }}
+        onPress?.(event);
+        router.navigate(href);
+      }}
       trailing={<Icon name="chevron-right" tone="muted" size={20} />}
       {...row}
     />

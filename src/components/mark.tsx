@@ -5,6 +5,11 @@ import { usePalette } from "~/hooks/use-theme";
 export function Mark({ size = 96 }: { size?: number }) {
   const { accent } = usePalette();
   return (
-    <Image aria-hidden source={require("../../assets/images/mark.png")} tintColor={accent} style={{ width: size, height: size }} />
+    <Image
+      aria-hidden
+      source={require("../../assets/images/mark.png")}
+      tintColor={accent}
+      style={{ width: size, height: size }}
+    />
   );
 }

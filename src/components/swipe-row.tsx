@@ -67,7 +67,14 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
         // The end of a swipe also arrives as a press.
         onPress={() => swiped || onPress?.()}
         onLongPress={() => swiped || showMenu()}
-        control={<IconButton icon="more-vertical" tone="muted" label={t("common.moreFor", { name: row.title })} onPress={showMenu} />}
+        control={
+          <IconButton
+            icon="more-vertical"
+            tone="muted"
+            label={t("common.moreFor", { name: row.title })}
+            onPress={showMenu}
+          />
+        }
       />
     </Swipeable>
   );

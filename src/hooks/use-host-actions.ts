@@ -14,7 +14,11 @@ export function useHostActions(host: Host): Action[] {
   const remove = async () => {
     const hosts = hostBook.dependents(host.id);
     if (hosts.length > 0) {
-      return showBlockedByHosts({ title: t("hosts.blocked.title"), message: t("hosts.blocked.message", { label: host.label }), hosts });
+      return showBlockedByHosts({
+        title: t("hosts.blocked.title"),
+        message: t("hosts.blocked.message", { label: host.label }),
+        hosts,
+      });
     }
     const confirmed = await showConfirm({
       title: t("hosts.delete.title", { label: host.label }),

@@ -48,11 +48,23 @@ export function useSessionActions(session: Session): SessionActions {
   const showMenu = () => {
     const { connection } = session;
     const actions: (Action | false | undefined)[] = [
-      connection && { icon: "info", label: t("session.details.title"), run: () => showConnectionDetails({ session, connection }) },
+      connection && {
+        icon: "info",
+        label: t("session.details.title"),
+        run: () => showConnectionDetails({ session, connection }),
+      },
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
-      { icon: "power", label: t(connection ? "session.disconnect" : "session.closeTab"), destructive: true, run: disconnect },
+      {
+        icon: "power",
+        label: t(connection ? "session.disconnect" : "session.closeTab"),
+        destructive: true,
+        run: disconnect,
+      },
     ];
-    return showActions(session.title, actions.filter((action) => typeof action === "object"));
+    return showActions(
+      session.title,
+      actions.filter((action) => typeof action === "object"),
+    );
   };
 
   return { newTab: () => attempt(newTab), disconnect: () => attempt(disconnect), showMenu: () => attempt(showMenu) };

@@ -23,7 +23,14 @@ function BlockedByHosts({ title, message, hosts, close }: BlockedProps & SheetPr
         <Text tone="muted">{message}</Text>
       </Fields>
       {hosts.map((host) => (
-        <LinkRow key={host.id} href={`/hosts/${host.id}`} icon="server" title={host.label} detail={formatAddress(host)} onPress={() => close()} />
+        <LinkRow
+          key={host.id}
+          href={`/hosts/${host.id}`}
+          icon="server"
+          title={host.label}
+          detail={formatAddress(host)}
+          onPress={() => close()}
+        />
       ))}
       <Fields>
         <Button kind="secondary" label={t("common.close")} onPress={() => close()} />

@@ -9,7 +9,13 @@ import type { Question } from "~/session/prompts";
 import { inertText } from "~/terminal/text";
 import { defineSheet, type SheetProps } from "./registry";
 
-function SignInChallenge({ name, instruction, questions, close, ...context }: Question<"challenge"> & SheetProps<string[]>) {
+function SignInChallenge({
+  name,
+  instruction,
+  questions,
+  close,
+  ...context
+}: Question<"challenge"> & SheetProps<string[]>) {
   const { t } = useTranslation();
   const [responses, setResponses] = useState(questions.map(() => ""));
   const inputs = useRef<(TextInput | null)[]>([]);

@@ -25,8 +25,15 @@ function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & She
       {keys.map(({ id, name, fingerprint }) => (
         <Row key={id} icon="key" title={name} detail={fingerprint} onPress={() => close({ credentialId: id, save })} />
       ))}
-      <LinkRow href={`/hosts/${context.host.id}`} icon="plus" title={t("session.signIn.addKey")} onPress={() => close()} />
-      {passwordAllowed ? <Row icon="lock" title={t("session.signIn.usePassword")} onPress={() => close("usePassword")} /> : null}
+      <LinkRow
+        href={`/hosts/${context.host.id}`}
+        icon="plus"
+        title={t("session.signIn.addKey")}
+        onPress={() => close()}
+      />
+      {passwordAllowed ? (
+        <Row icon="lock" title={t("session.signIn.usePassword")} onPress={() => close("usePassword")} />
+      ) : null}
     </SignInSheet>
   );
 }

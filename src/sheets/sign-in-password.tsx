@@ -16,7 +16,15 @@ function SignInPassword({ canSave, close, ...context }: Question<"password"> & S
   return (
     <SignInSheet {...context} onSubmit={submit} onCancel={close}>
       <Fields>
-        <TextField secret autoFocus label={t("hosts.fields.password")} enterKeyHint="go" value={password} onChangeText={setPassword} onSubmitEditing={submit} />
+        <TextField
+          secret
+          autoFocus
+          label={t("hosts.fields.password")}
+          enterKeyHint="go"
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+        />
         {canSave ? <Checkbox label={t("session.signIn.savePassword")} value={save} onChange={setSave} /> : null}
       </Fields>
     </SignInSheet>

@@ -25,7 +25,10 @@ export interface Format {
 export function createFormat(language: Language): Format {
   return {
     // `now` can lag behind a time that has only just passed.
-    ago: (time, now) => dayjs(time).locale(language).from(Math.max(now, dayjs(time).valueOf())),
+    ago: (time, now) =>
+      dayjs(time)
+        .locale(language)
+        .from(Math.max(now, dayjs(time).valueOf())),
     dateTime: (time) => dayjs(time).locale(language).format("lll"),
     bytes: (count) => prettyBytes(count, { locale: language }),
   };

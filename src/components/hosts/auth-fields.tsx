@@ -18,12 +18,21 @@ export function AuthFields({ form: { control } }: { form: HostForm }) {
         <SelectField
           label={t("hosts.fields.credential")}
           value={value}
-          choices={[{ value: "", label: t("hosts.fields.newPassword") }, ...saved.map(({ id, name }) => ({ value: id, label: name }))]}
+          choices={[
+            { value: "", label: t("hosts.fields.newPassword") },
+            ...saved.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           onChange={onChange}
         />
       ) : null}
       {value ? null : (
-        <FormText secret control={control} name="password" label={t("hosts.fields.password")} help={t("hosts.fields.passwordHelp")} />
+        <FormText
+          secret
+          control={control}
+          name="password"
+          label={t("hosts.fields.password")}
+          help={t("hosts.fields.passwordHelp")}
+        />
       )}
     </Fields>
   );

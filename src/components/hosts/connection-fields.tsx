@@ -33,7 +33,12 @@ export function ConnectionFields({ form }: { form: HostForm }) {
           control={control}
           name={name}
           render={({ field: { value, onChange } }) => (
-            <SwitchRow title={t(`hosts.fields.${name}`)} detail={t(`hosts.fields.${name}Help`)} value={value} onChange={onChange} />
+            <SwitchRow
+              title={t(`hosts.fields.${name}`)}
+              detail={t(`hosts.fields.${name}Help`)}
+              value={value}
+              onChange={onChange}
+            />
           )}
         />
       ))}

@@ -22,8 +22,18 @@ export function GroupField({ form }: { form: HostForm }) {
 
   return (
     <View>
-      <FormText control={form.control} name="groupName" label={t("hosts.fields.group")} placeholder={t("common.optional")} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+      <FormText
+        control={form.control}
+        name="groupName"
+        label={t("hosts.fields.group")}
+        placeholder={t("common.optional")}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2"
+      >
         {offered.map((name) => (
           <Chip key={name} label={name} selected={name === typed} onPress={() => pick(name)} />
         ))}

@@ -30,7 +30,9 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
   return (
     <SwipeRow
       id={host.id}
-      aria-label={[t("hosts.connectTo", { label: host.label }), address, host.groupName, when].filter(Boolean).join(", ")}
+      aria-label={[t("hosts.connectTo", { label: host.label }), address, host.groupName, when]
+        .filter(Boolean)
+        .join(", ")}
       icon={look?.icon ?? "server"}
       iconTone={look?.tone}
       title={host.label}

@@ -1,14 +1,14 @@
 import { useIsFocused } from "expo-router";
 import { useStore } from "zustand";
 import { useCore } from "~/hooks/use-core";
-import { useOpenSheets } from "~/sheets/registry";
 import { PaneBody } from "./pane-body";
 
 export function Panes() {
   const { workspace } = useCore();
   const { panes, focused } = useStore(workspace.state);
   const inFront = useIsFocused();
-  const covered = useOpenSheets(({ sheets }) => sheets.length > 0);
   const pane = panes[focused];
-  return pane ? <PaneBody pane={pane} visible={inFront} focused={inFront && !covered} onFocus={() => workspace.focus(focused)} /> : null;
+  return pane ? (
+    <PaneBody pane={pane} visible={inFront} focused={inFront} onFocus={() => workspace.focus(focused)} />
+  ) : null;
 }

@@ -32,7 +32,8 @@ export function SessionBanner({ session }: { session: Session }) {
   }
 
   if (status.state !== "closed" && status.state !== "failed") {
-    const attempt = "attempt" in status && t("session.attempt", { attempt: status.attempt, of: RETRY_DELAYS_MS.length });
+    const attempt =
+      "attempt" in status && t("session.attempt", { attempt: status.attempt, of: RETRY_DELAYS_MS.length });
     return (
       <Banner {...look} text={stateName} detail={attempt || undefined}>
         <TextButton label={t("common.cancel")} onPress={() => session.disconnect()} />
@@ -42,10 +43,14 @@ export function SessionBanner({ session }: { session: Session }) {
 
   const { failure } = status;
   const code = status.state === "closed" && status.exit?.exitCode;
-  const { title, help } = failure ? failureText(failure) : { title: stateName, help: code ? t("session.exitCode", { code }) : "" };
+  const { title, help } = failure
+    ? failureText(failure)
+    : { title: stateName, help: code ? t("session.exitCode", { code }) : "" };
   return (
     <Banner {...(failure ? stateLooks.failed : look)} text={title} detail={help}>
-      {failure ? <TextButton role="link" label={t("hosts.edit")} onPress={() => router.navigate(`/hosts/${failure.host.id}`)} /> : null}
+      {failure ? (
+        <TextButton role="link" label={t("hosts.edit")} onPress={() => router.navigate(`/hosts/${failure.host.id}`)} />
+      ) : null}
       <TextButton label={t("session.closeTab")} onPress={() => sessions.close(session)} />
       <TextButton label={t("session.reconnect")} disabled={!online} onPress={() => session.connect()} />
     </Banner>

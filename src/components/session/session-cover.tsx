@@ -41,7 +41,12 @@ function Failed({ session, failure }: { session: Session; failure: SessionFailur
     <EmptyState figure={<Icon name="alert-circle" tone="danger" size={40} />} {...text}>
       <Button label={t("session.reconnect")} disabled={!online} onPress={() => session.connect()} />
       <Button kind="secondary" label={t("session.closeTab")} onPress={() => sessions.close(session)} />
-      <TextButton role="link" label={t("hosts.edit")} className="items-center" onPress={() => router.navigate(`/hosts/${failure.host.id}`)} />
+      <TextButton
+        role="link"
+        label={t("hosts.edit")}
+        className="items-center"
+        onPress={() => router.navigate(`/hosts/${failure.host.id}`)}
+      />
     </EmptyState>
   );
 }
