@@ -63,7 +63,7 @@ const CONTROL_ALIASES: Record<string, string> = {
 };
 
 /** What Ctrl makes of one character. It leaves alone those that have no control code. */
-export function controlCode(character: string): string {
+function controlCode(character: string): string {
   if (/^[@-_a-z]$/.test(character)) return String.fromCharCode(character.charCodeAt(0) & 0x1f);
   return CONTROL_ALIASES[character] ?? character;
 }

@@ -5,6 +5,7 @@ export const TERMINAL_FONTS = ["JetBrains Mono", "Hack"] as const;
 export const CURSORS = ["block", "bar", "underline"] as const;
 export const FONT_SIZE = { min: 6, max: 32, initial: 13 };
 export const SCROLLBACK_LINES = { min: 1_000, max: 50_000, initial: 5_000 };
+export const SCROLLBACK_CHOICES = [1_000, 2_000, 5_000, 10_000, 20_000, 50_000];
 
 /** How a page should draw. It comes from the settings and the theme. */
 export interface Look {

@@ -1,0 +1,99 @@
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { FlatListProps } from "react-native";
+import List, { reorderItems, useReorderableDrag } from "react-native-reorderable-list";
+import { showActions } from "~/sheets/choices";
+import { Icon } from "./icon";
+import { Touchable } from "./touchable";
+
+const TAP_SLOP = 8;
+
+interface HandleProps {
+  name: string;
+  index: number;
+  last: number;
+  onMove: (from: number, to: number) => void;
+}
+
+/** Dragging it moves the row. Tapping it offers the same in a sheet, for those who cannot drag. */
+function Handle({ name, index, last, onMove }: HandleProps) {
+  const { t } = useTranslation();
+  const drag = useReorderableDrag();
+  const pressedAt = useRef(0);
+  const label = t("terminal.reorder.handle", { name });
+  const moves = [
+    { way: "top", icon: "chevrons-up", to: 0 },
+    { way: "up", icon: "chevron-up", to: Math.max(index - 1, 0) },
+    { way: "down", icon: "chevron-down", to: Math.min(index + 1, last) },
+    { way: "bottom", icon: "chevrons-down", to: last },
+  ] as const;
+
+  function offerMoves() {
+    const actions = moves.map(({ way, icon, to }) => ({
+      icon,
+      label: t(`terminal.reorder.${way}`),
+      disabled: to === index,
+      run: () => onMove(index, to),
+    }));
+    void showActions(label, actions);
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      className="h-12 w-12 items-center justify-center web:touch-none"
+      onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
+      onPressMove={drag}
+      onLongPress={drag}
+      delayLongPress={250}
+      onPress={({ nativeEvent }) => {
+        // The handle travels with the pointer, so a drag also ends as a press.
+        if (!(Math.abs(nativeEvent.pageY - pressedAt.current) > TAP_SLOP)) offerMoves();
+      }}
+    >
+      <Icon name="menu" tone="muted" size={20} />
+    </Touchable>
+  );
+}
+
+type Passed = "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent";
+
+interface ReorderableListProps<Item> extends Pick<FlatListProps<Item>, Passed> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Names the row in its handle's accessible name. */
+  nameOf: (item: Item) => string;
+  /** Put `handle` in the row, as its `control` for instance. It is null while the list cannot be reordered. */
+  renderRow: (item: Item, handle: ReactNode) => ReactElement;
+  /** Takes the items in their new order. Leave it out while the list is filtered. */
+  onReorder?: (items: Item[]) => void;
+}
+
+/** A virtualised list whose rows can be moved. */
+export function ReorderableList<Item>({
+  items,
+  keyOf,
+  nameOf,
+  renderRow,
+  onReorder,
+  ...list
+}: ReorderableListProps<Item>) {
+  const data = items as Item[];
+  const last = items.length - 1;
+  const move = (from: number, to: number) => onReorder?.(reorderItems(data, from, to));
+
+  return (
+    <List
+      data={data}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) =>
+        renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null)
+      }
+      onReorder={({ from, to }) => move(from, to)}
+      initialNumToRender={16}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      {...list}
+    />
+  );
+}
