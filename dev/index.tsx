@@ -9,14 +9,12 @@ async function startPreview() {
   const services = createStandIns(engine);
 
   const address = new URL(location.href);
-  if (address.searchParams.has("sample")) {
-    await loadSample(services, practice);
-    // Otherwise a reload would bring deleted samples back.
-    address.searchParams.delete("sample");
-    history.replaceState(null, "", address);
-  }
+  if (!address.searchParams.has("sample")) return start(services);
 
-  start(services);
+  await loadSample(services, practice);
+  // The app runs at the plain address, or each reload would bring deleted samples back.
+  address.searchParams.delete("sample");
+  location.replace(address);
 }
 
 startPreview().catch((error: unknown) => {

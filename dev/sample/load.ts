@@ -6,9 +6,7 @@ import { sampleCredential, sampleHosts, sampleSnippets, sampleTunnels } from "./
 
 /** Adds the samples that are missing. The user's own records, and their changes to the samples, stay. */
 export async function loadSample(services: Services, practice: PracticeLogin): Promise<void> {
-  // This core is dropped once it has written, so it must not go on reacting to the device.
-  const silent = { subscribe: () => () => {} };
-  const { store, keychain } = createCore({ ...services, network: silent, activity: silent });
+  const { store, keychain } = createCore(services);
   const hosts = sampleHosts(practice);
 
   await keychain.writeSecret(sampleCredential, { password: practice.password });

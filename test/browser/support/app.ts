@@ -20,7 +20,8 @@ export class App {
       await applySeed(storage.core, seed, this.practice);
       await storage.saveTo(this.page.context(), this.origin);
     }
-    await this.page.goto(route);
+    await this.page.goto(route, { waitUntil: "commit" });
+    await this.page.waitForURL((url) => !url.searchParams.has("sample"));
   }
 
   openSample() {
