@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: "./src/global.css", inlineRem: 16 });
+const config = getDefaultConfig(__dirname);
+// app.config.ts sets this flag. It is inlined into the bundle, but is no part of Metro's own cache key.
+config.cacheVersion = `firebase-${process.env.EXPO_PUBLIC_FIREBASE}`;
+
+module.exports = withNativeWind(config, { input: "./src/global.css", inlineRem: 16 });

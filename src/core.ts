@@ -33,10 +33,10 @@ export function createCore(services: Services): Core {
 
   services.network.subscribe(({ online }) => {
     network.setState({ online });
-    sessions.checkLinks();
+    sessions.checkLinks(online);
   });
   services.activity.subscribe((state) => {
-    if (state === "active") sessions.checkLinks();
+    if (state === "active") sessions.checkLinks(network.getState().online);
   });
 
   return { services, store, network, keychain, hostBook, prompts, sessions, workspace };

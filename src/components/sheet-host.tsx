@@ -44,7 +44,7 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
       openAnimationConfig={OPENING}
       closeAnimationConfig={CLOSING}
       backdropProps={{ role: "button", "aria-label": t("common.dismiss") }}
-      indicatorStyle={{ backgroundColor: ink, height: 4, marginTop: 12, opacity: top.draggable ? 1 : 0 }}
+      indicatorStyle={{ backgroundColor: ink, width: 40, height: 4, marginTop: 12, opacity: top.draggable ? 1 : 0 }}
       containerStyle={{
         backgroundColor: ground,
         borderColor: ink,

@@ -18,7 +18,7 @@ export function parseAddress(input: string): Address {
     .replace(/[\u200b-\u200f\ufeff]/g, "")
     .replace(/\s+/g, " ")
     .trim();
-  const command = /^(?:\$ ?)?ssh (?![@:])(.*)$/i.exec(text)?.[1];
+  const command = /^(?:\$ ?)?ssh (?!@|:[^:])(.*)$/i.exec(text)?.[1];
   return command ? parseCommand(command) : parseDestination(text.replace(/ ?([@:]) ?/g, "$1"));
 }
 

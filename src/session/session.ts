@@ -73,9 +73,9 @@ export class Session {
     this.restart({ state: "closed" });
   }
 
-  /** Finds out now whether the link still works, or cuts short the wait before a retry. */
-  checkLink(): void {
-    this.endWait?.();
+  /** Finds out now whether the link still works, or, given a network, cuts short the wait before a retry. */
+  checkLink(online: boolean): void {
+    if (online) this.endWait?.();
     // A failed probe ends the connection, which starts the retries.
     this.connection?.probe(PROBE_TIMEOUT_MS).catch(() => {});
   }

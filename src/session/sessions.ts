@@ -68,8 +68,8 @@ export class Sessions {
     this.remove(session);
   }
 
-  checkLinks(): void {
-    for (const session of this.all()) session.checkLink();
+  checkLinks(online: boolean): void {
+    for (const session of this.all()) session.checkLink(online);
   }
 
   private remove(session: Session): void {

@@ -1,9 +1,12 @@
 import { createStore } from "zustand/vanilla";
+import { sortByText } from "~/utils/sort";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
 
-export type PaneView = "terminal" | "files" | "tunnels";
-export type PaneIndex = 0 | 1;
+export const paneViews = ["terminal", "files", "tunnels"] as const;
+
+export type PaneView = (typeof paneViews)[number];
+type PaneIndex = 0 | 1;
 
 export interface Pane {
   session: Session;
@@ -20,6 +23,28 @@ interface Arrangement {
 
 function same(a: Pane | undefined, b: Pane): boolean {
   return a?.session === b.session && a.view === b.view;
+}
+
+/** A web view costs tens of megabytes, so only this many terminals stay loaded. Others are rebuilt when shown. */
+const TERMINALS_KEPT = 4;
+
+interface MountedPane {
+  key: string;
+  pane: Pane;
+  /** Undefined for a terminal that is kept loaded out of sight. */
+  index?: PaneIndex;
+}
+
+/** The panes to mount, in an order that never changes, since moving a web view reloads it. */
+export function mountedPanes({ panes, focused, recent }: Arrangement, split: boolean): MountedPane[] {
+  const mounted = new Map<string, MountedPane>();
+  const mount = (pane: Pane | undefined, index?: PaneIndex) => {
+    const key = `${pane?.session.id}/${pane?.view}`;
+    if (pane) mounted.set(key, { key, pane, index });
+  };
+  for (const session of recent.slice(0, TERMINALS_KEPT)) mount({ session, view: "terminal" });
+  for (const index of split ? ([0, 1] as const) : [focused]) mount(panes[index], index);
+  return sortByText([...mounted.values()], ({ key }) => key);
 }
 
 /** Which session, and which view of it, each pane shows. No view is ever in both panes. */
@@ -49,7 +74,7 @@ export class Workspace {
   }
 
   focus(focused: PaneIndex): void {
-    this.state.setState({ focused });
+    if (focused !== this.state.getState().focused) this.state.setState({ focused });
   }
 
   /** Gives an empty pane the most useful view that is not on screen: another terminal, else the files. */

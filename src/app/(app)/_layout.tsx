@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { SheetHost } from "~/components/sheet-host";
 import { usePromptSheets } from "~/hooks/use-prompt-sheets";
+import { useStayRunning } from "~/hooks/use-stay-running";
 import { usePalette } from "~/hooks/use-theme";
 
 export const unstable_settings = { anchor: "index" };
@@ -8,6 +9,7 @@ export const unstable_settings = { anchor: "index" };
 export default function AppLayout() {
   const { ground } = usePalette();
   usePromptSheets();
+  useStayRunning();
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { DetailLine } from "~/components/detail-line";
-import { stateLooks } from "~/components/session/state-looks";
+import { stateLooks } from "~/components/session/looks";
 import { SwipeRow } from "~/components/swipe-row";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";

@@ -9,7 +9,7 @@ import { useOnline } from "~/hooks/use-online";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import { RETRY_DELAYS_MS } from "~/session/reconnect";
 import type { Session } from "~/session/session";
-import { stateLooks } from "./state-looks";
+import { stateLooks } from "./looks";
 
 /** Says what has happened to a session that was open, and leaves its screen readable. */
 export function SessionBanner({ session }: { session: Session }) {

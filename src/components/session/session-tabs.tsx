@@ -6,7 +6,7 @@ import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import { useSessions, useSessionStatus } from "~/hooks/use-sessions";
 import type { Session } from "~/session/session";
-import { stateLooks } from "./state-looks";
+import { stateLooks } from "./looks";
 
 /** How much of the tab before the selected one stays in view. */
 const PEEK = 48;

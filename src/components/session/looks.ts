@@ -1,6 +1,7 @@
 import type { IconName } from "~/components/icon";
 import type { Tone } from "~/constants/theme";
 import type { SessionState } from "~/session/status";
+import type { PaneView } from "~/session/workspace";
 
 const onItsWay = { icon: "loader", tone: "waiting" } as const;
 
@@ -14,3 +15,5 @@ export const stateLooks: Record<SessionState, { icon: IconName; tone: Tone }> = 
   closed: { icon: "minus-circle", tone: "muted" },
   failed: { icon: "alert-circle", tone: "danger" },
 };
+
+export const viewIcons: Record<PaneView, IconName> = { terminal: "terminal", files: "folder", tunnels: "shuffle" };

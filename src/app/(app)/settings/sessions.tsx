@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { RadioGroup } from "~/components/choice-row";
+import { ScrollScreen } from "~/components/screen";
+import { SectionTitle } from "~/components/section-title";
+import { SwitchRow } from "~/components/switch";
+import { Text } from "~/components/text";
+import { useLayoutChoices } from "~/hooks/use-layout";
+import { useSetting } from "~/hooks/use-stored";
+
+export default function SessionSettingsRoute() {
+  const { t } = useTranslation();
+  const [keepAwake, setKeepAwake] = useSetting("keepAwake");
+  const [layout, setLayout] = useSetting("layout");
+  const layouts = useLayoutChoices();
+
+  return (
+    <ScrollScreen title={t("session.tabs")}>
+      <SwitchRow icon="sun" title={t("settings.keepAwake")} detail={t("settings.keepAwakeHelp")} value={keepAwake} onChange={setKeepAwake} />
+      <SectionTitle>{t("session.layout.title")}</SectionTitle>
+      <Text variant="detail" className="px-4">
+        {t("settings.layoutHelp")}
+      </Text>
+      <RadioGroup label={t("session.layout.title")} value={layout} choices={layouts} onChange={setLayout} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { createTestCore } from "../../test/fakes/core";
+import { hostFormSchema, hostFormValues } from "./host-form";
+
+const draft = (changes, host?) =>
+  hostFormSchema.parse({ ...hostFormValues(host?.id ?? randomUUID(), host), label: "Web", host: "web.test", username: "admin", ...changes });
+
+test("a password typed in the editor goes to the keychain, and to no stored record", async () => {
+  const { hostBook, store, keychain, services } = createTestCore();
+  const host = await hostBook.save(draft({ password: " marker secret " }));
+
+  expect(await keychain.readSecret(store.credentials.get(host.credentialId))).toEqual({ password: " marker secret " });
+  expect(JSON.stringify([...services.keyValue.entries, ...services.secrets.items])).not.toContain("marker");
+});
+
+test("an edit keeps the host's dates, and can clear a field", async () => {
+  const { hostBook, store, addHost } = createTestCore();
+  const host = await addHost({ groupName: "Old", lastConnectedAt: "2027-01-01T00:00:00Z" });
+  await hostBook.save(draft({ groupName: " " }, host));
+  expect(store.hosts.all()).toEqual([{ ...host, groupName: undefined }]);
+});
+
+test("jump hosts cannot form a loop, and one in use cannot be deleted", async () => {
+  const { hostBook, store, addHost } = createTestCore();
+  const first = await addHost();
+  const second = await addHost({ jumpHostId: first.id });
+  const third = await addHost({ jumpHostId: second.id });
+
+  await expect(hostBook.save(draft({ jumpHostId: third.id }, first))).rejects.toMatchObject({ code: "jumpLoop" });
+  expect(hostBook.dependents(first.id)).toEqual([second]);
+  expect(() => hostBook.remove(first.id)).toThrow();
+  expect(store.hosts.all()).toEqual([first, second, third]);
+});
+
+test("a duplicate has tunnels of its own and a label that fits, and deleting it spares the original's", async () => {
+  const { hostBook, store, addHost } = createTestCore();
+  const host = await addHost({ label: "x".repeat(60) });
+  const tunnel = { id: randomUUID(), hostId: host.id, type: "dynamic", bindPort: 1080, autoStart: false };
+  store.tunnels.put(tunnel);
+
+  const copy = hostBook.duplicate(host, "(copy)");
+  expect(copy.label).toBe(`${"x".repeat(53)} (copy)`);
+  expect(store.tunnels.all()).toMatchObject([tunnel, { hostId: copy.id, bindPort: 1080 }]);
+  hostBook.remove(copy.id);
+  expect(store.tunnels.all()).toEqual([tunnel]);
+});
+
+test("saving a new password for one host leaves a shared one alone", async () => {
+  const { hostBook, store, keychain, addHost } = createTestCore();
+  const first = await addHost({ password: "shared" });
+  const second = await addHost({ credentialId: first.credentialId });
+  const passwordOf = ({ id }) => keychain.readSecret(store.credentials.get(store.hosts.get(id).credentialId));
+
+  await hostBook.savePassword(second.id, "own");
+  expect([await passwordOf(first), await passwordOf(second)]).toEqual([{ password: "shared" }, { password: "own" }]);
+});

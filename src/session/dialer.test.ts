@@ -1,0 +1,108 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { createTestCore, reaches } from "../../test/fakes/core";
+
+let core, server;
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  core = createTestCore();
+  server = core.services.transport.addServer("web.test:22", { signIn: [{ password: "pw" }] });
+});
+afterEach(() => vi.useRealTimers());
+
+const start = async (fields = {}) => core.sessions.open(await core.addHost({ password: "pw", ...fields }));
+
+async function nextPrompt() {
+  await vi.advanceTimersByTimeAsync(0);
+  return core.prompts.state.getState().waiting[0];
+}
+
+async function trust(session) {
+  (await nextPrompt()).answer(true);
+  await reaches(session, "open");
+}
+
+describe("host keys", () => {
+  test("nothing is sent before trust, however long the user takes", async () => {
+    const session = await start();
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect([session.status.getState().state, server.authAttempts]).toEqual(["verifying", []]);
+    await trust(session);
+  });
+
+  test("declining stores nothing and hangs up", async () => {
+    const session = await start();
+    (await nextPrompt()).answer(undefined);
+    await reaches(session, "closed");
+    expect([core.store.knownHosts.all(), server.authAttempts, server.connections.size]).toEqual([[], [], 0]);
+  });
+
+  test("trust is asked once, for one host and port", async () => {
+    core.services.transport.addServer("web.test:2222", server.script);
+    await trust(await start());
+    await reaches(await start(), "open");
+    await start({ port: 2222 });
+    expect(await nextPrompt()).toMatchObject({ kind: "hostKey", question: { known: undefined } });
+  });
+
+  test("a key of another type counts as changed", async () => {
+    await trust(await start());
+    const [known] = core.store.knownHosts.all();
+    server.script.hostKey = { algo: "ssh-rsa", fingerprint: "SHA256:rsa" };
+    const session = await start();
+
+    expect((await nextPrompt()).question).toMatchObject({ known, offered: server.script.hostKey });
+    await trust(session);
+    expect(core.store.knownHosts.all()).toMatchObject([{ algo: "ssh-rsa", fingerprintSha256: "SHA256:rsa" }]);
+  });
+
+  test("a key trusted in another tab meanwhile is not replaced without the warning", async () => {
+    const first = await start();
+    await nextPrompt();
+    server.script.hostKey = { algo: "ssh-ed25519", fingerprint: "SHA256:impostor" };
+    await start();
+    await trust(first);
+    (await nextPrompt()).answer(true);
+    expect((await nextPrompt()).question.known).toEqual(core.store.knownHosts.all()[0]);
+  });
+
+  test("a server that hangs up during the prompt is dialled again", async () => {
+    const session = await start();
+    await nextPrompt();
+    server.dropLinks();
+    await trust(session);
+    expect(core.services.transport.dials).toHaveLength(2);
+  });
+});
+
+describe("jump hosts", () => {
+  let edge, inner, hop;
+
+  beforeEach(async () => {
+    const { transport } = core.services;
+    edge = transport.addServer("edge.test:22", { signIn: [{ password: "edge" }] });
+    inner = transport.addServer("inner.test:22", { signIn: [{ password: "inner" }] });
+    const first = await core.addHost({ label: "Edge", host: "edge.test", password: "edge" });
+    hop = await core.addHost({ label: "Inner", host: "inner.test", password: "inner", jumpHostId: first.id });
+  });
+
+  test("each hop has its own key check and credential, and all close together", async () => {
+    const prompts = core.answerPrompts({ hostKey: () => true });
+    const session = await start({ jumpHostId: hop.id });
+    await reaches(session, "open");
+
+    expect(prompts.map(({ question }) => question.host.label)).toEqual(["Edge", "Inner", "Web"]);
+    expect([edge, inner, server].map(({ authAttempts }) => authAttempts.at(-1).password)).toEqual(["edge", "inner", "pw"]);
+    expect(core.services.transport.dials.map(({ via }) => Boolean(via))).toEqual([false, true, true]);
+    session.disconnect();
+    await vi.advanceTimersByTimeAsync(0);
+    expect([edge, inner, server].map(({ connections }) => connections.size)).toEqual([0, 0, 0]);
+  });
+
+  test("a failure names the hop", async () => {
+    core.answerPrompts({ hostKey: () => true });
+    inner.script.connectError = "connectionRefused";
+    const { failure } = await reaches(await start({ jumpHostId: hop.id }), "failed");
+    expect([failure.code, failure.host.label, edge.connections.size]).toEqual(["connectionRefused", "Inner", 0]);
+  });
+});
