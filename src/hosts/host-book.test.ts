@@ -4,7 +4,13 @@ import { createTestCore } from "../../test/fakes/core";
 import { hostFormSchema, hostFormValues } from "./host-form";
 
 const draft = (changes, host?) =>
-  hostFormSchema.parse({ ...hostFormValues(host?.id ?? randomUUID(), host), label: "Web", host: "web.test", username: "admin", ...changes });
+  hostFormSchema.parse({
+    ...hostFormValues(host?.id ?? randomUUID(), host),
+    label: "Web",
+    host: "web.test",
+    username: "admin",
+    ...changes,
+  });
 
 test("a password typed in the editor goes to the keychain, and to no stored record", async () => {
   const { hostBook, store, keychain, services } = createTestCore();

@@ -9,7 +9,8 @@ const hosts = sortHosts(
     { label: "ci", groupName: "Build" },
   ].map((fields) => ({ id: fields.label, host: "example.com", port: 22, username: "root", ...fields })),
 );
-const names = (query) => listHosts(hosts, query).map((item) => (item.kind === "group" ? `# ${item.name}` : item.host.label));
+const names = (query) =>
+  listHosts(hosts, query).map((item) => (item.kind === "group" ? `# ${item.name}` : item.host.label));
 
 test.each([
   ["", ["pi", "# Build", "ci", "# Production", "Web-2", "web-10"]],

@@ -92,7 +92,11 @@ describe("jump hosts", () => {
     await reaches(session, "open");
 
     expect(prompts.map(({ question }) => question.host.label)).toEqual(["Edge", "Inner", "Web"]);
-    expect([edge, inner, server].map(({ authAttempts }) => authAttempts.at(-1).password)).toEqual(["edge", "inner", "pw"]);
+    expect([edge, inner, server].map(({ authAttempts }) => authAttempts.at(-1).password)).toEqual([
+      "edge",
+      "inner",
+      "pw",
+    ]);
     expect(core.services.transport.dials.map(({ via }) => Boolean(via))).toEqual([false, true, true]);
     session.disconnect();
     await vi.advanceTimersByTimeAsync(0);

@@ -195,6 +195,8 @@ describe("Resume with tmux", () => {
     core.sessions.freshShell.subscribe(() => fresh++);
     Object.assign(server.script, { exec: () => ({ exitCode }), onShell: (shell) => shell.print("$ ") });
     const session = await open({ resumeWithTmux: true });
-    expect({ fresh, notice: session.notice.getState(), inTmux: Boolean(server.shell.options.command) }).toEqual(expected);
+    expect({ fresh, notice: session.notice.getState(), inTmux: Boolean(server.shell.options.command) }).toEqual(
+      expected,
+    );
   });
 });

@@ -9,7 +9,14 @@ beforeEach(() => {
   disk = new MemoryKeyValue();
 });
 
-const known = (host) => ({ id: randomUUID(), host, port: 22, algo: "a", fingerprintSha256: "f", addedAt: "2027-01-01T00:00:00Z" });
+const known = (host) => ({
+  id: randomUUID(),
+  host,
+  port: 22,
+  algo: "a",
+  fingerprintSha256: "f",
+  addedAt: "2027-01-01T00:00:00Z",
+});
 const tunnel = () => ({ id: randomUUID(), hostId: randomUUID(), type: "dynamic", bindPort: 1080, autoStart: false });
 const stored = (key) => JSON.parse(disk.get(key));
 
@@ -108,7 +115,8 @@ describe("a transaction", () => {
     change(store);
 
     expect(moments.length).toBeGreaterThan(2);
-    for (const entries of moments) expect(counts(openStore(Object.assign(new MemoryKeyValue(), { entries })))).toEqual([1, 0]);
+    for (const entries of moments)
+      expect(counts(openStore(Object.assign(new MemoryKeyValue(), { entries })))).toEqual([1, 0]);
     expect(counts(openStore(disk))).toEqual([2, 1]);
   });
 });

@@ -53,7 +53,11 @@ test("hosts are searched, duplicated by a swipe and deleted from a long press", 
   expect((await app.stored()).store.tunnels.all()).toHaveLength(1);
 });
 
-test("a refused password can be retried and saved, and the third failure closes the session", async ({ app, page, practice }) => {
+test("a refused password can be retried and saved, and the third failure closes the session", async ({
+  app,
+  page,
+  practice,
+}) => {
   const password = page.getByRole("textbox", { name: "Password" });
   const tryPassword = async (text) => {
     await expect(password).toHaveValue("");

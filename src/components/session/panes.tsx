@@ -26,7 +26,7 @@ export function Panes() {
 
   const frame = (index: number | undefined): ViewStyle => {
     const whole = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 } as const;
-    if (index === undefined) return { ...whole, opacity: 0, pointerEvents: "none", transform: [{ translateX: size.width }] };
+    if (index === undefined) return { ...whole, transform: [{ translateX: size.width }] };
     if (!split) return whole;
     if (index === 0) return { ...whole, [sideBySide ? "right" : "bottom"]: `${100 - percent}%` };
     return { ...whole, [sideBySide ? "left" : "top"]: `${percent}%` };
@@ -38,13 +38,31 @@ export function Panes() {
         const focused = index === arrangement.focused;
         const focus = () => index !== undefined && workspace.focus(index);
         return (
-          <View key={key} aria-hidden={index === undefined} style={frame(index)} onTouchStart={focus}>
+          <View
+            key={key}
+            aria-hidden={index === undefined}
+            className={index === undefined ? "invisible" : "visible"}
+            style={frame(index)}
+            onTouchStart={focus}
+          >
             {split && index !== undefined ? <PaneTitle pane={pane} focused={focused} onFocus={focus} /> : null}
-            <PaneBody pane={pane} visible={inFront && index !== undefined} focused={inFront && focused} onFocus={focus} />
+            <PaneBody
+              pane={pane}
+              visible={inFront && index !== undefined}
+              focused={inFront && focused}
+              onFocus={focus}
+            />
           </View>
         );
       })}
-      {split ? <SplitDivider sideBySide={sideBySide} length={sideBySide ? size.width : size.height} percent={percent} onChange={setPercent} /> : null}
+      {split ? (
+        <SplitDivider
+          sideBySide={sideBySide}
+          length={sideBySide ? size.width : size.height}
+          percent={percent}
+          onChange={setPercent}
+        />
+      ) : null}
     </View>
   );
 }

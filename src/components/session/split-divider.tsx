@@ -50,10 +50,14 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
           aria-valuemax={MOST}
           aria-valuenow={percent}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-          onAccessibilityAction={({ nativeEvent }) => onChange(clamp(percent + (nativeEvent.actionName === "increment" ? STEP : -STEP)))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onChange(clamp(percent + (nativeEvent.actionName === "increment" ? STEP : -STEP)))
+          }
           className={`items-center justify-center ${sideBySide ? "h-24 w-11" : "h-11 w-24"}`}
         >
-          <View className={`rounded-full ${dragged === undefined ? "bg-ink" : "bg-accent"} ${sideBySide ? "h-14 w-2" : "h-2 w-14"}`} />
+          <View
+            className={`rounded-full ${dragged === undefined ? "bg-ink" : "bg-accent"} ${sideBySide ? "h-14 w-2" : "h-2 w-14"}`}
+          />
         </View>
       </GestureDetector>
     </View>

@@ -1,9 +1,37 @@
+import about from "./about.json";
 import common from "./common.json";
+import editor from "./editor.json";
 import errors from "./errors.json";
+import exchange from "./exchange.json";
+import files from "./files.json";
 import hosts from "./hosts.json";
+import keychain from "./keychain.json";
+import lock from "./lock.json";
+import plugins from "./plugins.json";
 import session from "./session.json";
 import settings from "./settings.json";
+import snippets from "./snippets.json";
 import terminal from "./terminal.json";
+import transfers from "./transfers.json";
+import tunnels from "./tunnels.json";
 import validation from "./validation.json";
 
-export const en = { common, errors, hosts, session, settings, terminal, validation };
+export const en = {
+  about,
+  common,
+  editor,
+  errors,
+  exchange,
+  files,
+  hosts,
+  keychain,
+  lock,
+  plugins,
+  session,
+  settings,
+  snippets,
+  terminal,
+  transfers,
+  tunnels,
+  validation,
+};

@@ -1,15 +1,25 @@
 import { expect, test } from "vitest";
 import { asksForPassword } from "./password-question";
 
-test.each(["Password: ", "(admin@code.test) Password:", "admin@otp.test's password: ", "Password for admin@host:", "LDAP Password:", "Passwort:", "密码："])(
-  "%j asks for the password",
-  (text) => expect(asksForPassword({ text, echo: false })).toBe(true),
-);
+test.each([
+  "Password: ",
+  "(admin@code.test) Password:",
+  "admin@otp.test's password: ",
+  "Password for admin@host:",
+  "LDAP Password:",
+  "Passwort:",
+  "密码：",
+])("%j asks for the password", (text) => expect(asksForPassword({ text, echo: false })).toBe(true));
 
-test.each(["Verification code: ", "One-time password (OATH) for `admin': ", "OTP Password:", "Password + token:", "New password: ", "Passcode:", ""])(
-  "%j does not",
-  (text) => expect(asksForPassword({ text, echo: false })).toBe(false),
-);
+test.each([
+  "Verification code: ",
+  "One-time password (OATH) for `admin': ",
+  "OTP Password:",
+  "Password + token:",
+  "New password: ",
+  "Passcode:",
+  "",
+])("%j does not", (text) => expect(asksForPassword({ text, echo: false })).toBe(false));
 
 test("an answer that is echoed is never the password", () => {
   expect(asksForPassword({ text: "Password:", echo: true })).toBe(false);

@@ -9,8 +9,8 @@ export default function SettingsRoute() {
       <LinkRow href="/settings/language" icon="globe" title={t("settings.language")} />
       <LinkRow href="/settings/theme" icon="moon" title={t("settings.theme.title")} />
       <LinkRow href="/settings/terminal" icon="terminal" title={t("terminal.title")} />
-<LinkRow href="/settings/keys" icon="command" title={t("terminal.keys.title")} />
-<LinkRow href="/settings/sessions" icon="columns" title={t("session.tabs")} />
+      <LinkRow href="/settings/keys" icon="command" title={t("terminal.keys.title")} />
+      <LinkRow href="/settings/sessions" icon="columns" title={t("session.tabs")} />
     </ScrollScreen>
   );
 }

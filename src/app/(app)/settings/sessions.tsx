@@ -15,7 +15,13 @@ export default function SessionSettingsRoute() {
 
   return (
     <ScrollScreen title={t("session.tabs")}>
-      <SwitchRow icon="sun" title={t("settings.keepAwake")} detail={t("settings.keepAwakeHelp")} value={keepAwake} onChange={setKeepAwake} />
+      <SwitchRow
+        icon="sun"
+        title={t("settings.keepAwake")}
+        detail={t("settings.keepAwakeHelp")}
+        value={keepAwake}
+        onChange={setKeepAwake}
+      />
       <SectionTitle>{t("session.layout.title")}</SectionTitle>
       <Text variant="detail" className="px-4">
         {t("settings.layoutHelp")}
