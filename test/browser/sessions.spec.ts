@@ -80,6 +80,6 @@ test.describe("on a tablet", () => {
     await page.mouse.move(1050, 400, { steps: 40 });
     await page.mouse.up();
     await expect.poll(async () => (await widths()).sort()).toEqual([275, 825]);
-    await expect.poll(() => practice.eventsOf("resize").some(({ cols }) => cols < 40)).toBe(true);
+    await expect.poll(() => practice.eventsOf("window-change").some(({ cols }) => cols < 40)).toBe(true);
   });
 });

@@ -38,7 +38,7 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
   return (
     <View
       className={`absolute items-center justify-center ${sideBySide ? "inset-y-0 -ml-[22px] w-11" : "inset-x-0 -mt-[22px] h-11"}`}
-      style={[passThrough, { [sideBySide ? "left" : "top"]: `${dragged ?? percent}%` }]}
+      style={[styles.passThrough, { [sideBySide ? "left" : "top"]: `${dragged ?? percent}%` }]}
     >
       <View className={`absolute bg-ink ${sideBySide ? "inset-y-0 w-0.5" : "inset-x-0 h-0.5"}`} />
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
@@ -64,4 +64,4 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
   );
 }
 
-const { passThrough } = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
+const styles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
