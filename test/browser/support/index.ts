@@ -47,7 +47,9 @@ export const test = base.extend<Fixtures>({
       const errors = [];
       context.on("weberror", (event) => errors.push(event.error().stack || event.error().message));
       context.on("console", (message) => {
-        if (message.type() === "error") errors.push(`${message.text()} (${message.location().url})`);
+        const { url } = message.location();
+        // Chromium itself asks for the icon on each change of route, offline too.
+        if (message.type() === "error" && !url.endsWith("/favicon.ico")) errors.push(`${message.text()} (${url})`);
       });
       await provide(errors);
       expect(errors, "errors in the page").toEqual([]);
