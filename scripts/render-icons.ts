@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { chromium } from "@playwright/test";
+import { findChromium } from "./lib/chromium";
 import { main } from "./lib/main";
 import { ROOT } from "./lib/paths";
-import { findProgram } from "./lib/programs";
 
 interface Icon {
   file: string;
@@ -33,7 +33,7 @@ const ICONS: Icon[] = [
 /** Renders the committed pictures from assets/images/mark.svg. */
 main(async () => {
   const mark = readFileSync(path.join(ROOT, "assets/images/mark.svg"), "utf8");
-  const browser = await chromium.launch({ executablePath: findProgram("Chromium", "chromium") });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const { file, size, scale, ink, accent = ink, ground = "transparent" } of ICONS) {
       const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -8,10 +8,13 @@ import { createVariants } from "./variants";
 export async function checkBundles(scratch: string): Promise<void> {
   for (const { firebase, name, folder, env } of createVariants(scratch)) {
     const output = path.join(folder, "export");
+    // Firebase's part of the app is the same on both platforms.
+    const platforms = firebase ? ["android"] : ["android", "ios"];
     // The maps of Hermes bytecode leave JSON modules out.
-    await capture("npx", ["expo", "export", "--no-bytecode", "--source-maps", "--output-dir", output], { env });
+    const options = ["--no-bytecode", "--no-minify", "--source-maps", "--output-dir", output];
+    await capture("npx", ["expo", "export", ...options, ...platforms.flatMap((each) => ["--platform", each])], { env });
 
-    for (const platform of ["android", "ios"]) {
+    for (const platform of platforms) {
       const sources = filesUnder(path.join(output, "_expo/static/js", platform), /\.map$/).flatMap(
         (map) => (JSON.parse(readText(map)) as { sources: string[] }).sources,
       );

@@ -12,8 +12,8 @@ export class ScratchFile {
   constructor(kind: keyof typeof KEEP_MS, name: string) {
     this.folder = new Directory(Paths.cache, kind, `${Date.now()}-${randomUUID()}`);
     this.folder.create({ intermediates: true });
-    // Joining would leave `[`, `]` and `|` unencoded, which Android rejects. A folder's URI ends in a slash.
-    this.file = new File(this.folder.uri + encodeURIComponent(name));
+    // Joining would leave `[`, `]` and `|` unencoded, which Android rejects.
+    this.file = new File(this.folder.uri.replace(/\/?$/, "/") + encodeURIComponent(name));
   }
 
   get path(): string {

@@ -1,0 +1,19 @@
+import { showConnectionDetails } from "~/sheets/connection-details";
+import { showLink } from "~/sheets/link";
+import { addSession } from "../support/records";
+
+export const routes = {
+  "/session": [
+    async (core) => void (await addSession(core)),
+    async (core) => void (await addSession(core, { silent: true }, "connecting")),
+    async (core) => void (await addSession(core, { connectError: "unreachable" }, "failed")),
+  ],
+};
+
+export const sheets = {
+  "connection-details": async (core) => {
+    const session = await addSession(core);
+    return [showConnectionDetails, { session, connection: session.status.getState().connection }];
+  },
+  link: () => [showLink, { url: "https://example.org/a", host: "example.org" }],
+};

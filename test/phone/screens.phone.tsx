@@ -1,0 +1,91 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { act, cleanup, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { useOpenSheets } from "~/sheets/registry";
+import { browserOnlyContent, install, settle } from "./support/app";
+import { requireFolder } from "./support/folders";
+
+const SRC = path.join(__dirname, "../../src");
+const PATIENCE = { timeout: 30_000 };
+
+const routes = requireFolder(path.join(SRC, "app"));
+const routeFiles = routes.keys().filter((file) => !/\/(_layout|\+native-intent)\./.test(file));
+const sheetFiles = requireFolder(path.join(SRC, "sheets"))
+  .keys()
+  .filter((file) => /= defineSheet\b/.test(readFileSync(path.join(SRC, "sheets", file), "utf8")));
+
+const samples = requireFolder(path.join(__dirname, "samples"));
+
+/**
+ * Any file in samples/ may export `routes` and `sheets`, which map a name to a sample or a list of them. A sample fills
+ * the core of a fresh install. A route's returns its params, and a sheet's returns `[show, props]`.
+ */
+function samplesOf(kind, name) {
+  return samples.keys().flatMap((file) => samples(file)[kind]?.[name] ?? []);
+}
+
+function missing(what) {
+  return () => {
+    throw new Error(`Add ${what} to a file in test/phone/samples/.`);
+  };
+}
+
+const consoleError = jest.fn();
+jest.spyOn(console, "error").mockImplementation((message, ...details) => {
+  // Timers and queries may update a screen at any moment, which is no fault.
+  if (!String(message).includes("not wrapped in act")) consoleError(message, ...details);
+});
+
+let core;
+let mount;
+
+beforeEach(() => {
+  consoleError.mockClear();
+  ({ core, mount } = install());
+});
+
+afterEach(() => {
+  cleanup();
+  for (const sheet of useOpenSheets.getState().sheets) sheet.remove();
+  for (const session of core.sessions.all()) core.sessions.close(session);
+});
+
+async function expectSound() {
+  await settle();
+  expect(browserOnlyContent()).toEqual([]);
+  expect(consoleError).not.toHaveBeenCalled();
+}
+
+for (const file of routeFiles) {
+  const route = file.replace(/^\.|\/\(.*?\)|(\/index)?\.tsx$/g, "") || "/";
+  const given = samplesOf("routes", route);
+  const usual = route.includes("[") ? missing(`routes["${route}"]`) : () => {};
+
+  test.each(given.length > 0 ? given : [usual])(`route ${route} mounts (%#)`, async (prepare) => {
+    const params = await prepare(core);
+    await mount();
+    act(() => router.navigate({ pathname: route, params }));
+
+    await waitFor(() => expect(screen.UNSAFE_getAllByType(routes(file).default)).not.toEqual([]), PATIENCE);
+    await expectSound();
+  });
+}
+
+for (const file of sheetFiles) {
+  const sheet = file.replace(/^\.\/|\.tsx$/g, "");
+  const given = samplesOf("sheets", sheet);
+
+  test.each(given.length > 0 ? given : [missing(`sheets["${sheet}"]`)])(
+    `sheet ${sheet} mounts (%#)`,
+    async (prepare) => {
+      const [show, props] = await prepare(core);
+      await mount();
+      act(() => void show(props));
+
+      const [opened] = useOpenSheets.getState().sheets;
+      await waitFor(() => expect(screen.UNSAFE_getByType(opened.content.type).children).not.toEqual([]), PATIENCE);
+      await expectSound();
+    },
+  );
+}

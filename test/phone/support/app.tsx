@@ -1,0 +1,42 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { AppRegistry } from "react-native";
+import { start } from "~/start";
+import { MemoryKeyValue } from "../../fakes/services";
+import { FakeTransport } from "../../fakes/transport";
+
+const createCore = jest.spyOn(require("~/core"), "createCore");
+const register = jest.spyOn(AppRegistry, "registerComponent");
+
+/** Runs index.tsx, as a phone does at launch, and returns the services that it handed in. */
+export function phoneServices() {
+  require("../../../index");
+  return createCore.mock.calls[0][0];
+}
+
+/** Starts a fresh install on the phone's services, with scripted servers in place of the engine. */
+export function install() {
+  start({ ...phoneServices(), keyValue: new MemoryKeyValue(), transport: new FakeTransport() });
+  const Root = register.mock.lastCall[1]();
+
+  return {
+    core: createCore.mock.results.at(-1).value,
+    async mount() {
+      render(<Root />);
+      await settle();
+    },
+  };
+}
+
+/** Lets promises, effects and the renders that they cause finish. */
+export function settle() {
+  return act(() => new Promise((resolve) => setImmediate(resolve)));
+}
+
+/** What is on screen that a browser draws and React Native throws on. */
+export function browserOnlyContent(node = screen.toJSON(), parent = "the root") {
+  if (node === null) return [];
+  if (Array.isArray(node)) return node.flatMap((child) => browserOnlyContent(child, parent));
+  if (typeof node === "string") return /^Text(Input)?$/.test(parent) ? [] : [`bare text "${node}" in ${parent}`];
+  if (/^[a-z]/.test(node.type)) return [`the HTML element <${node.type}>`];
+  return browserOnlyContent(node.children, node.type);
+}

@@ -1,0 +1,6 @@
+/** Stands in for the Kotlin and Swift under modules/. */
+export const localModules = {
+  SshEngine: { call: jest.fn(async () => "{}") },
+  BackgroundWork: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+  AppSwitcher: { setPreviewHidden: jest.fn(async () => {}) },
+};
