@@ -4,6 +4,7 @@ import { quote } from "shlex";
 import { findProgram } from "../../scripts/lib/programs";
 import { run } from "../../scripts/lib/run";
 import { serveProgram } from "./inetd";
+import { privateAccounts } from "./nss-wrapper";
 import { startRealServer, type RealServerOptions } from "./real-server";
 import { generateKeyFile } from "./ssh-keygen";
 
@@ -45,7 +46,9 @@ export function startOpenSsh({ config, shell = true, ...options }: OpenSshOption
       const args = ["-f", configFile, ...hostKeyFiles.flatMap((file) => ["-h", file])];
       // Names a bad keyword, or the missing /run/sshd that root needs, before any test connects.
       await run(sshd, ["-t", ...args]);
-      return serveProgram(sshd, ["-i", "-e", ...args]);
+      // sshd gives each terminal to the tty group if it sees one, which on some systems only root may do.
+      const hideGroups = process.platform === "linux" && process.getuid?.() !== 0;
+      return serveProgram(sshd, ["-i", "-e", ...args], hideGroups ? await privateAccounts(folder, home) : {});
     },
   });
 }
