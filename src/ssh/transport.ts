@@ -5,7 +5,7 @@ import type { Sftp, SftpOptions } from "./sftp";
 
 /**
  * Everything Whelk asks of SSH. It moves bytes and does cryptography; every decision is the caller's.
- * Each method rejects with an `SshError`, and none outlives its connection.
+ * A `close` never rejects. Every other method rejects with an `SshError`, and none outlives its connection.
  */
 export interface SshTransport {
   /** Resolves once the server has shown its host key. Nothing about the user has been sent by then. */

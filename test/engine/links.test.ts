@@ -58,3 +58,10 @@ it("drops what an earlier runtime left open, and sends queued writes as one call
   await readUntil(shell, "typed quickly");
   expect(methods.filter((method) => method === "shell.write")).toHaveLength(1);
 });
+
+it("ends its connections, and still closes them, when the engine is gone", async () => {
+  const doomed = await startEngine();
+  const connection = await signIn(doomed.transport, server).finally(doomed.stop);
+  expect(["closed", "internal"]).toContain((await connection.ended).code);
+  await expect(connection.close()).resolves.toBeUndefined();
+});

@@ -39,8 +39,9 @@ export class EngineObject {
     return new EngineObject(this.send, handle);
   }
 
-  /** Ends the object and all that was opened on it. It may be repeated. */
+  /** Ends the object and all that was opened on it. It may be repeated, and never rejects. */
   close(): Promise<void> {
-    return this.call("close");
+    // Only an engine that is gone can fail here, and it has nothing left open.
+    return this.call("close").catch(() => {});
   }
 }
