@@ -27,6 +27,7 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(2)
+    .onBegin(() => setDragged(percent))
     .onUpdate((event) => setDragged(moved(event)))
     .onEnd((event) => onChange(moved(event)))
     .onFinalize(() => setDragged(undefined));
@@ -36,31 +37,35 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
     .onEnd(() => onChange([50, 67].find((share) => share > percent) ?? 33));
 
   return (
-    <View
-      className={`absolute items-center justify-center ${sideBySide ? "inset-y-0 -ml-[22px] w-11" : "inset-x-0 -mt-[22px] h-11"}`}
-      style={[styles.passThrough, { [sideBySide ? "left" : "top"]: `${dragged ?? percent}%` }]}
-    >
-      <View className={`absolute bg-ink ${sideBySide ? "inset-y-0 w-0.5" : "inset-x-0 h-0.5"}`} />
-      <GestureDetector gesture={Gesture.Race(drag, tap)}>
-        <View
-          accessible
-          role="slider"
-          aria-label={t("session.layout.divider")}
-          aria-valuemin={LEAST}
-          aria-valuemax={MOST}
-          aria-valuenow={percent}
-          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onChange(clamp(percent + (nativeEvent.actionName === "increment" ? STEP : -STEP)))
-          }
-          className={`items-center justify-center ${sideBySide ? "h-24 w-11" : "h-11 w-24"}`}
-        >
+    <>
+      {/* Keeps the web views beneath from taking the pointer. */}
+      {dragged === undefined ? null : <View className="absolute inset-0" />}
+      <View
+        className={`absolute items-center justify-center ${sideBySide ? "inset-y-0 -ml-[22px] w-11" : "inset-x-0 -mt-[22px] h-11"}`}
+        style={[styles.passThrough, { [sideBySide ? "left" : "top"]: `${dragged ?? percent}%` }]}
+      >
+        <View className={`absolute bg-ink ${sideBySide ? "inset-y-0 w-0.5" : "inset-x-0 h-0.5"}`} />
+        <GestureDetector gesture={Gesture.Race(drag, tap)}>
           <View
-            className={`rounded-full ${dragged === undefined ? "bg-ink" : "bg-accent"} ${sideBySide ? "h-14 w-2" : "h-2 w-14"}`}
-          />
-        </View>
-      </GestureDetector>
-    </View>
+            accessible
+            role="slider"
+            aria-label={t("session.layout.divider")}
+            aria-valuemin={LEAST}
+            aria-valuemax={MOST}
+            aria-valuenow={percent}
+            accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              onChange(clamp(percent + (nativeEvent.actionName === "increment" ? STEP : -STEP)))
+            }
+            className={`items-center justify-center ${sideBySide ? "h-24 w-11" : "h-11 w-24"}`}
+          >
+            <View
+              className={`rounded-full ${dragged === undefined ? "bg-ink" : "bg-accent"} ${sideBySide ? "h-14 w-2" : "h-2 w-14"}`}
+            />
+          </View>
+        </GestureDetector>
+      </View>
+    </>
   );
 }
 
