@@ -20,9 +20,9 @@ export interface SftpLaunch {
   prompt: string;
   secret?: string;
   /**
-   * The command prints this on stderr just before it becomes the server, as in
-   * `sudo -S -p PROMPT sh -c 'echo READY >&2; exec sftp-server'`. Until then it is sent nothing but the secret.
-   * sudo quotes a command that it refuses, so have the command put this text together from parts.
+   * The command prints this on stderr just before it becomes the server, and until then is sent nothing but the secret.
+   * sudo quotes a command that it refuses, so the command must not hold the text whole:
+   * `sudo -S -p PROMPT sh -c 'printf %s REA DY >&2; exec sftp-server'`.
    */
   ready: string;
 }
