@@ -12,6 +12,11 @@ require (
 	whelk/engine v0.0.0
 )
 
-require github.com/kr/fs v0.1.0 // indirect
+require (
+	github.com/kr/fs v0.1.0 // indirect
+	github.com/wzshiming/socks5 v0.8.0 // indirect
+	github.com/youmark/pkcs8 v0.0.0-20240726163527-a2c0da244d78 // indirect
+	golang.org/x/sync v0.25.0 // indirect
+)
 
 replace whelk/engine => ../../modules/ssh-engine/go

@@ -9,5 +9,5 @@ export { startEngine, type Engine } from "./engine";
 export { startOpenSsh } from "./openssh";
 export { startPracticeServer, type PracticeServer } from "./practice-server";
 export type { RealServer } from "./real-server";
-export { startRelay, type Relay } from "./relay";
+export { startRelay } from "./relay";
 export { tempFolder } from "./temp-folder";

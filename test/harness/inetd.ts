@@ -17,7 +17,8 @@ export async function serveProgram(program: string, args: string[], env: NodeJS.
     child.stderr.on("data", (text) => (log += text));
     const exited = new Promise((resolve) => child.once("exit", resolve));
     const end = () => {
-      process.kill(-child.pid!, "SIGTERM");
+      // Dropbear can miss a SIGTERM that arrives just before it waits for input.
+      process.kill(-child.pid!, "SIGKILL");
       return exited;
     };
     running.add(end);

@@ -2,8 +2,6 @@ import { connect, createServer, type Socket } from "node:net";
 import { listen, LOOPBACK } from "../../dev/processes/ports";
 import { Link } from "./link";
 
-export type Relay = Awaited<ReturnType<typeof startRelay>>;
-
 interface RelayOptions {
   /** The loopback port to relay to. */
   port: number;
