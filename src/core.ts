@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { Files } from "~/files/files";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { Vault } from "~/keychain/vault";
@@ -18,6 +19,7 @@ export interface Core {
   prompts: Prompts;
   sessions: Sessions;
   workspace: Workspace;
+  files: Files;
 }
 
 export function createCore(services: Services): Core {
@@ -30,6 +32,7 @@ export function createCore(services: Services): Core {
   const prompts = new Prompts();
   const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
   const workspace = new Workspace(sessions);
+  const files = new Files(sessions);
 
   services.network.subscribe(({ online }) => {
     network.setState({ online });
@@ -39,5 +42,5 @@ export function createCore(services: Services): Core {
     if (state === "active") sessions.checkLinks(network.getState().online);
   });
 
-  return { services, store, network, keychain, hostBook, prompts, sessions, workspace };
+  return { services, store, network, keychain, hostBook, prompts, sessions, workspace, files };
 }
