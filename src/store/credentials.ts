@@ -11,6 +11,8 @@ export const credentialSchema = z.object({
   fingerprint: z.string().optional(),
   secretRef: z.string().regex(/^[\w.-]+$/),
   hasPassphrase: z.boolean(),
+  /** Whether the key's passphrase is in the vault too. If not, each connection asks for it. */
+  passphraseSaved: z.boolean().optional(),
   createdAt: timeField,
 });
 

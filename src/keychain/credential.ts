@@ -1,0 +1,13 @@
+import type { Credential } from "~/store/credentials";
+import type { Host } from "~/store/hosts";
+
+/** How a host signs in once it is linked to `credential`. */
+export function authMethodOf({ type, hasPassphrase }: Credential): Host["authMethod"] {
+  if (type === "password") return "password";
+  return hasPassphrase ? "keyPassphrase" : "key";
+}
+
+/** A key's `authorized_keys` line. The comment is its name, which cannot start another line. */
+export function publicKeyLine({ publicKey, name }: Credential): string {
+  return `${publicKey} ${name.replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")}`;
+}

@@ -1,0 +1,101 @@
+import { atob } from "js-base64";
+import type { PickedFile } from "~/services/device-files";
+
+const KEY_SIZE_LIMIT = 64 * 1024;
+
+export type KeyTextProblem =
+  | "tooLarge"
+  | "notAKey"
+  | "publicKey"
+  | "cutOff"
+  | "damaged"
+  | "severalKeys"
+  | "utf16"
+  | "dsa"
+  | "securityKey"
+  | "putty"
+  | "sshCom"
+  | "der";
+
+/** Its message is its code, so that no part of a key can travel in it. */
+export class KeyTextError extends Error {
+  override readonly name = "KeyTextError";
+
+  constructor(readonly code: KeyTextProblem) {
+    super(code);
+  }
+}
+
+/** Line breaks and tabs as JSON, .env files and source code spell them. */
+const ESCAPES = /\\[nrt]/g;
+/** White space, invisible marks, and what mail, comments and string literals put around a line. None is Base64. */
+const WRAPPING = /[\s\u00ad\u200b-\u200f\u2060>|#"'`“”‘’\\]/g;
+/** Phones and word processors turn two hyphens into a dash. */
+const DASHES = /[\u2010-\u2015\u2212]/g;
+
+const OPENING = /^([A-Z0-9]{0,16})PRIVATEKEY-+/;
+/** With the line breaks gone, only the cipher tells where its IV ends and the key starts. */
+const PEM_ENCRYPTION = /^Proc-Type:4,ENCRYPTEDDEK-Info:(DES[\w-]{1,16},[\dA-F]{16}|[\w-]{1,24},[\dA-F]{32})/i;
+const BASE64 = /^[A-Za-z\d+/]*={0,2}$/;
+
+/** What text with no private key in it is instead. The first match counts. */
+const LOOKALIKES: [RegExp, KeyTextProblem][] = [
+  [/PuTTY-User-Key-File-/, "putty"],
+  [/(?:[ -~]\0){8}/, "utf16"],
+  [/-END[A-Z]{0,16}PRIVATEKEY|b3BlbnNzaC1rZXktdjE/, "cutOff"],
+  [/(?:ssh|ecdsa)-[\w@.-]{3,48}AAAA|-BEGIN[A-Z\d]{0,16}(?:PUBLICKEY|CERTIFICATE)/, "publicKey"],
+  [/^0[^]{0,5}[\x02\x06]/, "der"],
+];
+
+/**
+ * Finds the one private key in text as people paste or save it, and lays it out as well-formed PEM.
+ * Throws a `KeyTextError` that says what the text is instead.
+ */
+export function cleanKeyText(text: string): string {
+  if (text.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
+  const packed = text.replace(ESCAPES, "").replace(WRAPPING, "").replace(DASHES, "-");
+  const blocks = packed.split("-BEGIN").slice(1);
+  const [key, another] = new Set(blocks.flatMap((block) => layOut(block) ?? []));
+  if (another) throw new KeyTextError("severalKeys");
+  if (!key) throw new KeyTextError(LOOKALIKES.find(([pattern]) => pattern.test(packed))?.[1] ?? "notAKey");
+  return key;
+}
+
+/** The private key in a picked file. Any copy that the picker made is deleted. */
+export async function readKeyFile(file: PickedFile): Promise<string> {
+  try {
+    const bytes = await file.read(KEY_SIZE_LIMIT + 1);
+    if (bytes.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
+    return cleanKeyText(new TextDecoder().decode(bytes));
+  } finally {
+    await file.release();
+  }
+}
+
+/** Takes the packed text after a BEGIN. Undefined for other blocks, such as a certificate or EC parameters. */
+function layOut(block: string): string | undefined {
+  const [opening, kind = ""] = OPENING.exec(block) ?? [];
+  if (!opening) return undefined;
+  if (kind.startsWith("SSH2")) throw new KeyTextError("sshCom");
+  if (kind === "DSA") throw new KeyTextError("dsa");
+
+  const end = block.indexOf(`-END${kind}PRIVATEKEY`);
+  if (end < 0) throw new KeyTextError("cutOff");
+  const content = block.slice(opening.length, end);
+  const [encryption = "", cipher] = PEM_ENCRYPTION.exec(content) ?? [];
+  const body = content.slice(encryption.length).replaceAll("-", "");
+  if (!BASE64.test(body)) throw new KeyTextError(/\.\.\.|…/.test(body) ? "cutOff" : "damaged");
+  if (!body || body.length % 4 !== 0) throw new KeyTextError("cutOff");
+  if (kind === "OPENSSH") refuseUnusableType(body);
+
+  const label = `${kind} PRIVATE KEY`.trim();
+  const headers = cipher ? `Proc-Type: 4,ENCRYPTED\nDEK-Info: ${cipher}\n\n` : "";
+  return `-----BEGIN ${label}-----\n${headers}${body.replace(/.{1,64}/g, "$&\n")}-----END ${label}-----\n`;
+}
+
+/** No command converts these. OpenSSH names the type in the clear, even in an encrypted key. */
+function refuseUnusableType(body: string): void {
+  const header = atob(body.slice(0, 200));
+  if (header.includes("ssh-dss")) throw new KeyTextError("dsa");
+  if (/sk-(?:ssh|ecdsa)-/.test(header)) throw new KeyTextError("securityKey");
+}
