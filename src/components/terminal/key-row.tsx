@@ -1,8 +1,9 @@
 import * as Haptics from "expo-haptics";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
+import { Icon } from "~/components/icon";
 import { Touchable } from "~/components/touchable";
 import { useSetting } from "~/hooks/use-stored";
 import type { Modifier, Terminal } from "~/terminal/terminal";
@@ -11,6 +12,7 @@ import { KeyCap, useKeyName } from "./key-cap";
 import { Unfocusable } from "./unfocusable";
 
 const REPEAT = { afterMs: 300, everyMs: 50 };
+const HALF_A_KEY = 22;
 const KEY_BOX = "h-11 min-w-11 grow items-center justify-center rounded-lg px-1";
 const LATCHES = {
   off: { box: "", tone: "ink" },
@@ -82,6 +84,9 @@ function Key({ terminal, name }: { terminal: Terminal; name: Exclude<ToolbarKey,
 export function KeyRow({ terminal, className }: { terminal: Terminal; className?: string }) {
   const { t } = useTranslation();
   const [keys] = useSetting("toolbarKeys");
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   return (
     <Unfocusable role="toolbar" aria-label={t("terminal.toolbar.keys")} className={className}>
       <ScrollView
@@ -89,6 +94,10 @@ export function KeyRow({ terminal, className }: { terminal: Terminal; className?
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(full) => setContentWidth(full)}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
       >
         {keys.map((name) =>
           name === "ctrl" || name === "alt" ? (
@@ -98,6 +107,11 @@ export function KeyRow({ terminal, className }: { terminal: Terminal; className?
           ),
         )}
       </ScrollView>
+      {contentWidth - width - offset > HALF_A_KEY ? (
+        <View className="pointer-events-none absolute inset-y-0 right-0 justify-center bg-ground">
+          <Icon name="chevron-right" tone="muted" size={12} />
+        </View>
+      ) : null}
     </Unfocusable>
   );
 }

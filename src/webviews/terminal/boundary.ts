@@ -1,5 +1,3 @@
-/* eslint-disable no-control-regex -- escape sequences are made of control characters */
-
 /** An escape or control sequence, or a string (OSC, DCS, SOS, PM, APC), that has begun and not ended. */
 const OPEN_SEQUENCE = /\x1b(?:[ -/]*|\[[ -?]*|[\]PX^_][^\x07\x1b]*)$/;
 const OPEN_CHARACTER = /(?:[\xc2-\xf4]|[\xe0-\xf4][\x80-\xbf]|[\xf0-\xf4][\x80-\xbf]{2})$/;

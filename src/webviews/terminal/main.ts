@@ -3,7 +3,7 @@ import { Unicode11Addon } from "@xterm/addon-unicode11";
 import { Terminal } from "@xterm/xterm";
 import type { PageCommand } from "~/terminal/protocol";
 import { listenToApp } from "../bridge";
-import { watchFit } from "./fit";
+import { SCROLL_BAR_WIDTH, watchFit } from "./fit";
 import { Grid } from "./grid";
 import { attachKeyboard } from "./keyboard";
 import { attachLinks } from "./links";
@@ -18,11 +18,19 @@ function start(): void {
   const host = document.body.appendChild(document.createElement("div"));
   host.id = "terminal";
 
-  // The ruler's width is also the scroll bar's, which would otherwise take two columns of a phone's screen.
-  const term = new Terminal({ allowProposedApi: true, overviewRuler: { width: 4 }, drawBoldTextInBrightColors: false });
+  const term = new Terminal({
+    allowProposedApi: true,
+    drawBoldTextInBrightColors: false,
+    // Many programs print white whatever the background. This rescues such text and leaves legible colours alone.
+    minimumContrastRatio: 3,
+    // The scroll bar takes its width from the ruler.
+    overviewRuler: { width: SCROLL_BAR_WIDTH },
+  });
   term.loadAddon(new Unicode11Addon());
   term.unicode.activeVersion = "11";
   term.open(host);
+  // xterm.js draws no cursor until it has had the focus or been told which screen to use.
+  term.write("\x1b[?47l");
 
   const grid = new Grid(term);
   const painter = new Painter(term);
