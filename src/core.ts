@@ -27,13 +27,14 @@ export function createCore(services: Services): Core {
   const newId = () => cipher.randomId();
   const store = openStore(services.keyValue);
   const network = createStore(() => ({ online: true }));
-  const keychain = new Keychain(store, new Vault(services.secrets, cipher), cipher);
+  const keychain = new Keychain(store, new Vault(services.secrets, cipher), cipher, transport.keys);
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
   const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
   const workspace = new Workspace(sessions);
   const files = new Files(sessions);
 
+  void keychain.sweep();
   services.network.subscribe(({ online }) => {
     network.setState({ online });
     sessions.checkLinks(online);
