@@ -6,7 +6,7 @@ import { showConfirm } from "~/sheets/confirm";
 import { useGoBack } from "./use-go-back";
 
 /** Asks before the screen closes with unsaved changes. Returns a way to leave without asking, for after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+export function useDiscardGuard(dirty: boolean, onDiscard?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -20,7 +20,11 @@ export function useDiscardGuard(dirty: boolean): () => void {
       confirm: t("common.discard.confirm"),
       cancel: t("common.discard.cancel"),
       destructive: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
+    }).then((discard) => {
+      if (!discard) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 
   return () => {

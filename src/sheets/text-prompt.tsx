@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { InputModeOptions } from "react-native";
 import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
@@ -15,6 +16,7 @@ interface TextPromptProps {
   label: string;
   initial?: string;
   secret?: boolean;
+  inputMode?: InputModeOptions;
   confirm: string;
   /** Checks or uses the text. Returning a message, or throwing, keeps the sheet open with that error. */
   submit?: (text: string) => Promise<string | void> | string | void;
@@ -26,6 +28,7 @@ function TextPrompt({
   label,
   initial = "",
   secret,
+  inputMode,
   confirm,
   submit,
   close,
@@ -46,6 +49,7 @@ function TextPrompt({
           autoFocus
           label={label}
           secret={secret}
+          inputMode={inputMode}
           value={text}
           error={sending.isError ? errorText(sending.error) : sending.data || undefined}
           submitBehavior="submit"

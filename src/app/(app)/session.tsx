@@ -1,5 +1,7 @@
 import { useFocusEffect, useRouter } from "expo-router";
 import { useCallback } from "react";
+import { useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { OfflineBanner } from "~/components/offline-banner";
 import { SafeArea } from "~/components/screen";
@@ -8,10 +10,16 @@ import { SessionHeader } from "~/components/session/session-header";
 import { SessionToolbar } from "~/components/session/session-toolbar";
 import { useCore } from "~/hooks/use-core";
 
+/** A phone on its side with the keyboard up has a few rows left, and they go to the terminal. */
+const CRAMPED_HEIGHT = 260;
+
 export default function SessionRoute() {
   const router = useRouter();
   const pane = useStore(useCore().workspace.state, ({ panes, focused }) => panes[focused]);
   const empty = !pane;
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const cramped = keyboardHeight > 0 && height - keyboardHeight < CRAMPED_HEIGHT;
 
   useFocusEffect(
     useCallback(() => {
@@ -22,7 +30,7 @@ export default function SessionRoute() {
 
   return (
     <SafeArea>
-      <SessionHeader session={pane.session} />
+      {cramped ? null : <SessionHeader session={pane.session} />}
       <OfflineBanner />
       <Panes />
       <SessionToolbar pane={pane} />

@@ -1,0 +1,40 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { expect, onTestFinished, test } from "vitest";
+import { findProgram } from "../../scripts/lib/programs";
+import { createTestCore, reaches } from "../fakes/core";
+import { FakeTerminalPage } from "../fakes/terminal-page";
+import { startEngine, startOpenSsh, startRelay } from "../harness";
+import { addServerHost } from "../harness/core-host";
+
+test("an edit in vim inside tmux survives a cut link", async () => {
+  findProgram("tmux", "tmux");
+  findProgram("Vim", "vim");
+  const [engine, server] = await Promise.all([startEngine(), startOpenSsh()]);
+  const relay = await startRelay({ port: server.port });
+  onTestFinished(() => Promise.all([engine.stop(), relay.stop(), server.stop()]));
+
+  const core = createTestCore({ transport: engine.transport });
+  const session = core.sessions.open(await addServerHost(core, server, { port: relay.port, resumeWithTmux: true }));
+  onTestFinished(() => session.connection?.exec("tmux kill-server"));
+  const page = new FakeTerminalPage(session.terminal);
+  const shows = (text) => expect.poll(() => page.output).toContain(text);
+  await reaches(session, "open");
+  await shows("[whelk-");
+
+  session.terminal.send("vim --clean -n notes.txt\r");
+  await shows("[New");
+  session.terminal.send("ibefore the cut");
+  await shows("before the cut");
+
+  relay.cut();
+  await reaches(session, "reconnecting");
+  session.terminal.send(" typed into the void");
+  page.entries.length = 0;
+  relay.restore();
+  await reaches(session, "open");
+  await shows("before the cut");
+
+  session.terminal.send(", and after it\x0f:wq\r");
+  await expect.poll(() => readFile(path.join(server.home, "notes.txt"), "utf8")).toBe("before the cut, and after it\n");
+});
