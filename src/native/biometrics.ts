@@ -1,5 +1,6 @@
 import * as LocalAuthentication from "expo-local-authentication";
 import pLimit from "p-limit";
+import { getI18n } from "react-i18next";
 import type { Biometrics } from "~/services/security";
 
 /** Runs biometric prompts one after another, since Android rejects a second while one is showing. */
@@ -17,6 +18,7 @@ export const biometrics: Biometrics = {
     const { success } = await inPromptQueue(() =>
       LocalAuthentication.authenticateAsync({
         promptMessage: prompt,
+        cancelLabel: getI18n().t("common.cancel"),
         biometricsSecurityLevel: "strong",
         disableDeviceFallback: true,
         // An empty label hides iOS's "Enter Password" button, which would lead nowhere.

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { act, cleanup, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 import { useOpenSheets } from "~/sheets/registry";
 import { browserOnlyContent, install, settle } from "./support/app";
 import { requireFolder } from "./support/folders";
@@ -56,6 +57,12 @@ async function expectSound() {
   expect(browserOnlyContent()).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
 }
+
+test("a fresh install shows its empty state, styled", async () => {
+  await mount();
+  const title = await screen.findByText("No hosts yet", {}, PATIENCE);
+  expect(StyleSheet.flatten(title.props.style).fontFamily).toMatch(/^RobotoMono/);
+});
 
 for (const file of routeFiles) {
   const route = file.replace(/^\.|\/\(.*?\)|(\/index)?\.tsx$/g, "") || "/";

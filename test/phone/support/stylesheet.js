@@ -12,6 +12,8 @@ module.exports = {
     const env = { ...process.env, NATIVEWIND_OS: transformerConfig.platform };
     const css = execFileSync("npx", ["tailwindcss", "--input", file], { env, stdio: "pipe" });
     const styles = JSON.stringify(cssToReactNativeRuntime(css, OPTIONS));
-    return { code: `require("nativewind").StyleSheet.registerCompiled(${styles});` };
+    // Under Jest, nativewind does not teach React Native's components `className` by itself.
+    const components = 'require("react-native-css-interop/dist/runtime/components");';
+    return { code: `${components} require("nativewind").StyleSheet.registerCompiled(${styles});` };
   },
 };
