@@ -9,7 +9,6 @@ export async function loadSample(services: Services, practice: PracticeLogin): P
   const { store, keychain } = createCore(services);
   const hosts = sampleHosts(practice);
 
-  await keychain.writeSecret(sampleCredential, { password: practice.password });
   store.transaction(() => {
     addMissing(store.credentials, [sampleCredential]);
     addMissing(store.hosts, hosts);
@@ -22,6 +21,7 @@ export async function loadSample(services: Services, practice: PracticeLogin): P
       if (stored?.host === host && stored.credentialId === sampleCredential.id) store.hosts.update(id, { port });
     }
   });
+  await keychain.writeSecret(sampleCredential, { password: practice.password });
 }
 
 function addMissing<Item extends Identified>(collection: Collection<Item>, items: Item[]) {
