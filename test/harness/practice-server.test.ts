@@ -66,6 +66,6 @@ test.each([
 
 test("a shell's exit is reported while a background job still holds its terminal", async () => {
   const { shell } = await openShell();
-  await shell.write("while [ -e README.txt ]; do sleep 0.1; done & exit 7\r");
+  await shell.write("while [ -e README.txt ]; do sleep 0.1; done & disown; exit 7\r");
   await expect.poll(() => shell.read()).toEqual({ exitCode: 7 });
 });

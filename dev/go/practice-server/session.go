@@ -39,7 +39,7 @@ func (s *settings) serveSession(ctx context.Context, offer ssh.NewChannel, work 
 			continue
 		}
 		if request.Type == "pty-req" {
-			_ = request.Reply(session.openTerminal(ctx, request.Payload), nil)
+			_ = request.Reply(session.openTerminal(request.Payload), nil)
 			continue
 		}
 		run := session.programFor(request)
@@ -48,6 +48,10 @@ func (s *settings) serveSession(ctx context.Context, offer ssh.NewChannel, work 
 		if started {
 			work.Go(func() { session.finish(run(ctx)) })
 		}
+	}
+	// A running shell keeps its terminal until it ends: without one, it may not pass the hang-up to its jobs.
+	if !started {
+		session.closeTerminal()
 	}
 }
 
@@ -70,6 +74,7 @@ func (s *session) programFor(request *ssh.Request) program {
 }
 
 func (s *session) finish(status int) {
+	s.closeTerminal()
 	_ = s.channel.CloseWrite()
 	if status >= 0 {
 		_, _ = s.channel.SendRequest("exit-status", false, ssh.Marshal(struct{ Status uint32 }{uint32(status)}))

@@ -22,7 +22,11 @@ func (s *session) shell(args ...string) program {
 			cmd.Env = append(cmd.Env, name+"="+value)
 		}
 		cmd.SysProcAttr = &syscall.SysProcAttr{Setsid: true}
-		cmd.Cancel = func() error { return syscall.Kill(-cmd.Process.Pid, syscall.SIGHUP) }
+		cmd.Cancel = func() error {
+			// Bash can miss a hang-up that arrives just as it returns to its prompt.
+			time.AfterFunc(hangUpGrace/4, func() { _ = cmd.Process.Signal(syscall.SIGHUP) })
+			return syscall.Kill(-cmd.Process.Pid, syscall.SIGHUP)
+		}
 		cmd.WaitDelay = hangUpGrace
 
 		run := s.runOnPipes

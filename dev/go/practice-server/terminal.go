@@ -1,7 +1,6 @@
 package main
 
 import (
-	"context"
 	"io"
 	"os"
 	"os/exec"
@@ -19,7 +18,7 @@ type terminal struct {
 	term        string
 }
 
-func (s *session) openTerminal(ctx context.Context, payload []byte) bool {
+func (s *session) openTerminal(payload []byte) bool {
 	var request struct {
 		Term       string
 		Cols, Rows uint32
@@ -32,13 +31,16 @@ func (s *session) openTerminal(ctx context.Context, payload []byte) bool {
 	if err != nil {
 		return false
 	}
-	context.AfterFunc(ctx, func() {
-		tty.Close()
-		master.Close()
-	})
 	s.terminal = &terminal{master, tty, request.Term}
 	defer parent.Report(parent.Event{"type": "pty", "term": request.Term, "cols": request.Cols, "rows": request.Rows})
 	return s.terminal.setSize(request.Cols, request.Rows)
+}
+
+func (s *session) closeTerminal() {
+	if s.terminal != nil {
+		s.terminal.tty.Close()
+		s.terminal.master.Close()
+	}
 }
 
 func (s *session) resize(payload []byte) bool {
@@ -78,10 +80,10 @@ func (s *session) runOnTerminal(cmd *exec.Cmd) error {
 			continue
 		}
 		n, err := t.master.Read(buffer)
-		if err == nil {
-			_, err = s.channel.Write(buffer[:n])
-		}
 		if err != nil {
+			break
+		}
+		if _, err := s.channel.Write(buffer[:n]); err != nil && hasExited {
 			break
 		}
 	}
