@@ -4,6 +4,7 @@ export { startEngineHost } from "../../dev/processes/engine-host";
 export { freePort, listen } from "../../dev/processes/ports";
 export type { PracticeOptions } from "../../dev/processes/practice-settings";
 export { readUntil, signIn } from "./client";
+export { addServerHost } from "./core-host";
 export { startDropbear } from "./dropbear";
 export { startEngine, type Engine } from "./engine";
 export { startOpenSsh } from "./openssh";
