@@ -5,6 +5,9 @@ import type { SshConnection } from "~/ssh/transport";
 import { Emitter } from "~/utils/emitter";
 import { openAsRoot } from "./sudo";
 
+/** Longer than the gap between two steps of a save or a transfer. */
+const ROOT_LINGER_MS = 3000;
+
 interface Opening {
   connection: SshConnection;
   sftp: Promise<Sftp>;
@@ -12,11 +15,15 @@ interface Opening {
 
 /** A session's files, as its user or as root. It lasts through reconnects, which an `Sftp` does not. */
 export class FileAccess {
-  /** Fires when `sftp()` may work again: the session has reconnected, or sudo has been given its password anew. */
+  /** Fires when `sftp()` may work again: the session has reconnected, or root has been unlocked. */
   readonly linkBack = new Emitter<void>();
-  private opening: Opening | undefined;
 
-  /** @param folderChanged Has the listings of a folder read again, for the user and for root. */
+  private opening: Opening | undefined;
+  private callsUnderWay = 0;
+  private released = false;
+  private closing: ReturnType<typeof setTimeout> | undefined;
+
+  /** @param folderChanged Has a folder listed again, for the user and for root. */
   constructor(
     readonly session: Session,
     readonly isRoot: boolean,
@@ -35,11 +42,20 @@ export class FileAccess {
     return this.current();
   }
 
-  /** Starts root's server with sudo's password. */
-  async unlock(password: string): Promise<void> {
+  /** Starts root's server, and keeps it running until `release`. Rejects as `openAsRoot` does. */
+  async unlock(password?: string): Promise<void> {
+    // An opening that is under way has no password, and its failure is not this one's.
     await this.opening?.sftp.catch(() => {});
     await this.current(password);
+    this.released = false;
+    clearTimeout(this.closing);
     this.linkBack.emit();
+  }
+
+  /** Stops root's server once the jobs that are using it have finished. */
+  release(): void {
+    this.released = true;
+    this.closeIfIdle();
   }
 
   private async current(password?: string): Promise<Sftp> {
@@ -50,30 +66,55 @@ export class FileAccess {
   }
 
   private open(connection: SshConnection, password?: string): Opening {
-    const options = { spareConnection: () => this.session.dialSpare() };
-    const opened = this.isRoot ? openAsRoot(connection, options, password) : connection.openSftp(options);
-    const forget = () => {
-      if (this.opening === opening) this.opening = undefined;
+    const spareConnection = () => this.session.dialSpare();
+    const opened = this.isRoot
+      ? openAsRoot(connection, spareConnection, password)
+      : connection.openSftp({ spareConnection });
+    const opening: Opening = {
+      connection,
+      sftp: opened.then((sftp) => intercept(sftp, (call) => this.watch(opening, call))),
     };
-    const opening: Opening = { connection, sftp: opened.then((sftp) => watch(sftp, forget)) };
-    opening.sftp.catch(forget);
+    opened.catch(() => this.drop(opening));
     return opening;
+  }
+
+  /** An `Sftp` can end while its session lives on, since it may run on a spare connection or under sudo. */
+  private async watch(opening: Opening, call: Promise<unknown>): Promise<unknown> {
+    this.callsUnderWay++;
+    clearTimeout(this.closing);
+    try {
+      return await call;
+    } catch (error) {
+      if (isSshError(error, "connectionLost", "closed", "noChannel", "sftpUnavailable", "sftpMalformed")) {
+        this.drop(opening);
+      }
+      throw error;
+    } finally {
+      this.callsUnderWay--;
+      this.closeIfIdle();
+    }
+  }
+
+  private closeIfIdle(): void {
+    const { opening } = this;
+    if (!opening || !this.released || this.callsUnderWay > 0) return;
+    clearTimeout(this.closing);
+    this.closing = setTimeout(() => this.drop(opening), ROOT_LINGER_MS);
+  }
+
+  private drop(opening: Opening): void {
+    if (this.opening !== opening) return;
+    this.opening = undefined;
+    opening.sftp.then((sftp) => sftp.close()).catch(() => {});
   }
 }
 
-/** An `Sftp` can end while its session lives on: it may run on a spare connection, or under sudo. */
-function watch(sftp: Sftp, onEnded: () => void): Sftp {
-  const check = (error: unknown) => {
-    if (isSshError(error, "connectionLost", "closed", "sftpUnavailable", "sftpMalformed", "noChannel")) {
-      onEnded();
-      void sftp.close();
-    }
-    throw error;
-  };
+/** Passes the outcome of every method through `watch`. */
+function intercept(sftp: Sftp, watch: (call: Promise<unknown>) => Promise<unknown>): Sftp {
   return new Proxy(sftp, {
     get(target, name) {
       const member: unknown = Reflect.get(target, name);
-      return typeof member === "function" ? (...args: unknown[]) => member.apply(target, args).catch(check) : member;
+      return typeof member === "function" ? (...args: unknown[]) => watch(member.apply(target, args)) : member;
     },
   });
 }

@@ -1,30 +1,22 @@
 import type { Session } from "~/session/session";
 import type { Sessions } from "~/session/sessions";
-import type { RemotePath } from "~/ssh/sftp";
-import { Emitter } from "~/utils/emitter";
-import { FileAccess } from "./file-access";
-
-interface SessionFiles {
-  user: FileAccess;
-  root: FileAccess;
-}
+import { hasEnded } from "~/session/status";
+import { FileBrowser } from "./file-browser";
 
 /** The remote files of every session. */
 export class Files {
-  private readonly changed = new Emitter<RemotePath>();
-  private readonly bySession = new WeakMap<Session, SessionFiles>();
+  private readonly browsers = new WeakMap<Session, FileBrowser>();
 
   constructor(sessions: Sessions) {
-    sessions.removed.subscribe((session) => this.bySession.delete(session));
+    // Root lasts through a dropped link, but not into a connection that the user starts afresh.
+    sessions.changed.subscribe((session) => {
+      if (hasEnded(session.status.getState().state)) this.browsers.get(session)?.leaveRoot();
+    });
   }
 
-  of(session: Session): SessionFiles {
-    const announce = (folder: RemotePath) => this.changed.emit(folder);
-    const files = this.bySession.get(session) ?? {
-      user: new FileAccess(session, false, announce),
-      root: new FileAccess(session, true, announce),
-    };
-    this.bySession.set(session, files);
-    return files;
+  of(session: Session): FileBrowser {
+    const browser = this.browsers.get(session) ?? new FileBrowser(session);
+    this.browsers.set(session, browser);
+    return browser;
   }
 }

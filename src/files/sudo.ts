@@ -1,14 +1,105 @@
-import type { Sftp, SftpOptions } from "~/ssh/sftp";
-import type { SshConnection } from "~/ssh/transport";
+import { quote } from "shlex";
+import { isSshError } from "~/ssh/errors";
+import type { Sftp } from "~/ssh/sftp";
+import type { ExecResult, SshConnection } from "~/ssh/transport";
+import type { FileAccess } from "./file-access";
 
-const SERVERS = ["/usr/lib/openssh", "/usr/libexec/openssh", "/usr/lib/ssh", "/usr/libexec"];
+type SudoErrorCode = "noSudo" | "noServer" | "notAllowed" | "noCommands";
 
-/** Runs the server's own sftp-server under sudo. */
-export function openAsRoot(connection: SshConnection, options: SftpOptions, secret?: string): Promise<Sftp> {
-  const script = `for d in ${SERVERS.join(" ")}; do if [ -x $d/sftp-server ]; then printf whelk-%s ready >&2; exec $d/sftp-server; fi; done`;
-  const command = `sudo -S -p whelk-password: sh -c '${script}'`;
-  return connection.openSftp({
-    ...options,
-    launch: { command, prompt: "whelk-password:", ready: "whelk-ready", secret },
-  });
+/** Why root cannot be had on this server. */
+export class SudoError extends Error {
+  override readonly name = "SudoError";
+
+  constructor(readonly code: SudoErrorCode) {
+    super(code);
+  }
+}
+
+/** The user's own PATH is not searched, since what is found runs as root. */
+const SERVER_FOLDERS = [
+  "/usr/lib/openssh",
+  "/usr/libexec/openssh",
+  "/usr/lib/ssh",
+  "/usr/libexec/ssh",
+  "/usr/libexec",
+  "/usr/lib64/misc",
+  "/usr/lib/misc",
+  "/usr/lib",
+  "/usr/sbin",
+  "/usr/local/libexec",
+  "/run/current-system/sw/libexec",
+];
+
+const EXIT_CODES = { noSudo: 90, noServer: 91, notAllowed: 92 };
+
+const FIND = [
+  `command -v sudo >/dev/null || exit ${EXIT_CODES.noSudo}`,
+  `server=$(PATH=${SERVER_FOLDERS.join(":")}; command -v sftp-server) || exit ${EXIT_CODES.noServer}`,
+];
+
+const PROMPT = "whelk-password:";
+const READY = "whelk-ready";
+/** In two parts, since sudo quotes a command that it refuses. */
+const SAY_READY = "printf whelk-%s ready >&2";
+
+/**
+ * sudo is not left to prompt in vain, which some systems count as a failed sign-in. It is also asked for the server
+ * alone, which is all that a sudoers rule written for SFTP allows.
+ */
+const WITHOUT_PASSWORD = [
+  `said=$(LC_ALL=C sudo -n "$server" 2>&1 </dev/null) && ${SAY_READY} && exec sudo -n "$server"`,
+  `case $said in *"is required"*) printf ${PROMPT} >&2;; esac`,
+];
+
+const WITH_PASSWORD = [`exec sudo -S -p ${PROMPT} /bin/sh -c "${SAY_READY}; exec $server"`];
+
+/** One line for `sh`, whatever the login shell is. */
+function script(steps: string[]): string {
+  return `sh -c ${quote([...FIND, ...steps].join("; "))}`;
+}
+
+/**
+ * Runs the server's own sftp-server under sudo. The password goes to sudo's stdin, and only when it asks.
+ * Rejects with `secretNeeded`, `secretRefused` or a `SudoError` when sudo is the obstacle.
+ */
+export async function openAsRoot(
+  connection: SshConnection,
+  spareConnection: () => Promise<SshConnection>,
+  password?: string,
+): Promise<Sftp> {
+  const command = script(password === undefined ? WITHOUT_PASSWORD : WITH_PASSWORD);
+  const launch = { command, prompt: PROMPT, ready: READY, secret: password };
+  try {
+    return await connection.openSftp({ launch, spareConnection });
+  } catch (error) {
+    if (!isSshError(error, "sftpUnavailable", "shellRefused")) throw error;
+    throw new SudoError(await findObstacle(connection, spareConnection));
+  }
+}
+
+async function findObstacle(
+  connection: SshConnection,
+  spareConnection: () => Promise<SshConnection>,
+): Promise<SudoErrorCode> {
+  const command = script([`exit ${EXIT_CODES.notAllowed}`]);
+  const onSpare = async (error: unknown): Promise<ExecResult> => {
+    if (!isSshError(error, "noChannel")) throw error;
+    const spare = await spareConnection();
+    return spare.exec(command).finally(() => void spare.close());
+  };
+  try {
+    const { exitCode } = await connection.exec(command).catch(onSpare);
+    const obstacles = Object.keys(EXIT_CODES) as (keyof typeof EXIT_CODES)[];
+    return obstacles.find((obstacle) => EXIT_CODES[obstacle] === exitCode) ?? "noCommands";
+  } catch (error) {
+    if (isSshError(error, "shellRefused")) return "noCommands";
+    throw error;
+  }
+}
+
+/** Whether to offer "Continue with sudo" after `error`. An account with no shell cannot run it. */
+export function sudoMayHelp({ session, isRoot }: FileAccess, error: unknown): boolean {
+  const status = session.status.getState();
+  const hasShell = status.state !== "open" || status.hasShell;
+  return hasShell && isSshError(error, isRoot ? "secretNeeded" : "permissionDenied");
 }

@@ -1,0 +1,118 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Session } from "~/session/session";
+import { parentPath } from "~/ssh/remote-path";
+import type { RemotePath } from "~/ssh/sftp";
+import { Emitter } from "~/utils/emitter";
+import { FileAccess } from "./file-access";
+import type { ListedEntry, SortOrder } from "./listing";
+import { removeAll, type RemovalProgress } from "./remove";
+
+/** The folder in which the server starts. Only its listing tells its name. */
+export const HOME = ".";
+
+/** An operation that failed, and the way to try it again. */
+export interface Problem {
+  operation: "open" | "create" | "rename" | "chmod" | "delete";
+  path: RemotePath;
+  error: unknown;
+  retry: () => Promise<unknown>;
+}
+
+export interface Deletion {
+  id: number;
+  entries: readonly ListedEntry[];
+  progress: StoreApi<RemovalProgress>;
+  cancel: () => void;
+}
+
+interface BrowserState {
+  folder: RemotePath;
+  /** Who the browser acts as. */
+  access: FileAccess;
+  order: SortOrder;
+  showHidden: boolean;
+  /** Undefined while the filter is closed. */
+  filter?: string;
+  /** The paths that are ticked. Undefined outside multi-select. */
+  selection?: ReadonlySet<RemotePath>;
+  problem?: Problem;
+  deletions: readonly Deletion[];
+}
+
+/** One session's place in its files. It outlives the pane that shows it. */
+export class FileBrowser {
+  /** Fires with a folder whose contents Whelk has changed. */
+  readonly changed = new Emitter<RemotePath>();
+  /** The first row in view when each folder was last shown. */
+  readonly topRows = new Map<RemotePath, number>();
+  readonly user: FileAccess;
+  readonly root: FileAccess;
+  readonly state: StoreApi<BrowserState>;
+
+  private lastDeletionId = 0;
+
+  constructor(readonly session: Session) {
+    const announce = (folder: RemotePath) => this.changed.emit(folder);
+    this.user = new FileAccess(session, false, announce);
+    this.root = new FileAccess(session, true, announce);
+    this.state = createStore<BrowserState>(() => ({
+      folder: HOME,
+      access: this.user,
+      order: "name",
+      showHidden: false,
+      deletions: [],
+    }));
+  }
+
+  get access(): FileAccess {
+    return this.state.getState().access;
+  }
+
+  open(folder: RemotePath, filter?: string): void {
+    this.state.setState({ folder, filter, selection: undefined, problem: undefined });
+  }
+
+  set(view: Partial<Pick<BrowserState, "order" | "showHidden" | "filter" | "selection" | "problem">>): void {
+    this.state.setState(view);
+  }
+
+  toggleSelected(path: RemotePath): void {
+    const selection = new Set(this.state.getState().selection);
+    if (!selection.delete(path)) selection.add(path);
+    this.set({ selection });
+  }
+
+  /** Rejects as `openAsRoot` does. */
+  async actAsRoot(password?: string): Promise<void> {
+    await this.root.unlock(password);
+    this.state.setState({ access: this.root, problem: undefined });
+  }
+
+  leaveRoot(): void {
+    this.state.setState({ access: this.user, problem: undefined });
+    this.root.release();
+  }
+
+  /** Deletes entries with all that is inside them. Resolves when done or cancelled, and rejects as `removeAll` does. */
+  async remove(entries: readonly ListedEntry[]): Promise<void> {
+    const { access } = this;
+    const id = ++this.lastDeletionId;
+    const progress = createStore<RemovalProgress>(() => ({ removed: 0, found: entries.length }));
+    const stop = new AbortController();
+    const cancel = () => {
+      stop.abort();
+      this.state.setState(({ deletions }) => ({ deletions: deletions.filter((other) => other.id !== id) }));
+    };
+    this.state.setState(({ deletions }) => ({
+      deletions: [...deletions, { id, entries, progress, cancel }],
+      selection: undefined,
+    }));
+
+    try {
+      await removeAll(await access.sftp(), entries, progress.setState, stop.signal);
+    } finally {
+      cancel();
+      for (const folder of new Set(entries.map(({ path }) => parentPath(path)))) access.folderChanged(folder);
+    }
+  }
+}

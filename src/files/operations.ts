@@ -1,0 +1,78 @@
+import { isSshError } from "~/ssh/errors";
+import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
+import type { RemotePath, RemoteStat } from "~/ssh/sftp";
+import type { FileAccess } from "./file-access";
+import { keepSpecialBits } from "./mode";
+
+export interface LinkTarget {
+  /** As it is written in the link. */
+  path: RemotePath;
+  /** Undefined when the target is missing or out of the user's reach. */
+  stat?: RemoteStat;
+  broken: boolean;
+}
+
+export async function readLinkTarget(access: FileAccess, link: RemotePath): Promise<LinkTarget> {
+  const sftp = await access.sftp();
+  const reached = sftp.stat(link).then(
+    (stat) => ({ stat, broken: false }),
+    (error: unknown) => {
+      if (!isSshError(error, "notFound", "permissionDenied", "remoteFailure")) throw error;
+      return { broken: !isSshError(error, "permissionDenied") };
+    },
+  );
+  const [path, target] = await Promise.all([sftp.readLink(link), reached]);
+  return { path, ...target };
+}
+
+/** Finds an absolute path, one under `~`, or one relative to `from`. A file gives its folder and its name. */
+export async function locate(
+  access: FileAccess,
+  from: RemotePath,
+  typed: RemotePath,
+): Promise<{ folder: RemotePath; name?: RemotePath }> {
+  const sftp = await access.sftp();
+  const path = /^~(\/|$)/.test(typed) ? `.${typed.slice(1)}` : typed.startsWith("/") ? typed : joinPath(from, typed);
+  const [realPath, { kind }] = await Promise.all([sftp.realPath(path), sftp.stat(path)]);
+  return kind === "directory" ? { folder: realPath } : { folder: parentPath(realPath), name: baseName(realPath) };
+}
+
+/** Makes an empty file or folder. It replaces nothing. */
+export async function createEntry(access: FileAccess, path: RemotePath, kind: "file" | "directory"): Promise<void> {
+  const sftp = await access.sftp();
+  await (kind === "file" ? sftp.writeFile(path, new Uint8Array(), "create") : sftp.makeDirectory(path));
+  access.folderChanged(parentPath(path));
+}
+
+/**
+ * Renames within a folder. A file that has the name is replaced if `mayReplace` agrees and the server can do it in one
+ * step. Otherwise, and always when either entry is a folder, it rejects with `alreadyExists`.
+ */
+export async function renameEntry(
+  access: FileAccess,
+  from: RemotePath,
+  name: RemotePath,
+  mayReplace: () => Promise<boolean | undefined>,
+): Promise<void> {
+  const sftp = await access.sftp();
+  const to = joinPath(parentPath(from), name);
+  if (to === from) return;
+  try {
+    await sftp.rename(from, to);
+  } catch (error) {
+    if (!isSshError(error, "alreadyExists") || !sftp.canReplace) throw error;
+    const both = await Promise.all([sftp.lstat(from), sftp.lstat(to)]);
+    if (both.some(({ kind }) => kind === "directory") || !(await mayReplace())) throw error;
+    // The session may have reconnected while the user was deciding.
+    await (await access.sftp()).replace(from, to);
+  }
+  access.folderChanged(parentPath(from));
+}
+
+/** Changes the mode of an entry, or of a symlink's target, from the one that was `shown` to the user. */
+export async function changeMode(access: FileAccess, path: RemotePath, shown: number, wanted: number): Promise<void> {
+  const sftp = await access.sftp();
+  const { mode } = await sftp.stat(path);
+  await sftp.chmod(path, keepSpecialBits(wanted, shown, mode));
+  access.folderChanged(parentPath(path));
+}
