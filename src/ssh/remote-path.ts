@@ -7,7 +7,6 @@ export function toRemotePath(text: string): RemotePath {
 }
 
 /** An escaped byte, or a character that could hide part of a name or reorder it. Emoji and scripts need their joiners. */
-// eslint-disable-next-line no-control-regex
 const UNSEEN = /%[0-9A-F]{2}|[\x00-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u2028-\u202e\u2060-\u2069\ufeff]/g;
 
 const SHORT_FORMS: Record<string, string> = { "%25": "%", "\n": "\\n", "\r": "\\r", "\t": "\\t" };
