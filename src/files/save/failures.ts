@@ -1,0 +1,28 @@
+import { isSshError } from "~/ssh/errors";
+
+/** The server said no, as opposed to saying nothing or running out of room. */
+export function isRefusal(error: unknown): boolean {
+  return isSshError(error, "permissionDenied", "remoteFailure", "notFound");
+}
+
+/** False when the server refuses. Any other failure is thrown. */
+export async function isAllowed(call: Promise<unknown>): Promise<boolean> {
+  try {
+    await call;
+    return true;
+  } catch (error) {
+    if (isRefusal(error)) return false;
+    throw error;
+  }
+}
+
+/** For `catch`, where a missing file is an answer. */
+export function ifMissing(error: unknown): undefined {
+  if (!isSshError(error, "notFound")) throw error;
+}
+
+/** As `Promise.all`, but neither is still running when it fails, so that cleaning up cannot race it. */
+export async function both<A, B>(a: Promise<A>, b: Promise<B>): Promise<[A, B]> {
+  await Promise.allSettled([a, b]);
+  return Promise.all([a, b]);
+}

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { joinPath } from "~/ssh/remote-path";
+import type { RemotePath, Sftp } from "~/ssh/sftp";
+import type { Collection } from "~/store/collection";
+import { idField } from "~/store/fields";
+import { isAllowed } from "./failures";
+
+/** What the device remembers of a staging folder, from before it is made until it is gone. */
+export const stagingRecordSchema = z.object({
+  id: idField,
+  hostId: idField,
+  asRoot: z.boolean(),
+  folder: z.string(),
+  /** Present while the folder may hold the only whole copy of `target`. */
+  atRisk: z
+    .object({
+      target: z.string(),
+      /** `superseded`: somebody else has written the file since, so the backup is left for the user. */
+      how: z.enum(["movedAside", "overwritten", "superseded"]),
+    })
+    .optional(),
+});
+
+export type StagingRecord = z.infer<typeof stagingRecordSchema>;
+
+export function stagedPaths(folder: RemotePath): { fresh: RemotePath; backup: RemotePath } {
+  return { fresh: joinPath(folder, "new"), backup: joinPath(folder, "old") };
+}
+
+const keepsModes = new WeakSet<Sftp>();
+
+/**
+ * A private folder for a file's new contents and the backup of its old ones. A bare temporary file would not do: it
+ * starts out readable, and whoever opens it before a chmod sees all that is written later.
+ */
+export class Staging {
+  readonly fresh: RemotePath;
+  readonly backup: RemotePath;
+
+  constructor(
+    private readonly records: Collection<StagingRecord>,
+    readonly record: StagingRecord,
+  ) {
+    ({ fresh: this.fresh, backup: this.backup } = stagedPaths(record.folder));
+  }
+
+  async create(sftp: Sftp): Promise<void> {
+    const { folder } = this.record;
+    this.records.put(this.record);
+    await sftp.makeDirectory(folder, 0o700);
+    if (keepsModes.has(sftp)) return;
+
+    // Some servers ignore the mode of a new folder. One that refuses a chmod too has no modes to hide anything by.
+    const { mode } = await sftp.lstat(folder);
+    if (mode & 0o077) await isAllowed(sftp.chmod(folder, mode & ~0o077));
+    else keepsModes.add(sftp);
+  }
+
+  /** Runs the steps between which `target` is not whole. Unless they all succeed, it is rolled back. */
+  async risking(target: RemotePath, how: "movedAside" | "overwritten", steps: () => Promise<void>): Promise<void> {
+    this.records.put({ ...this.record, atRisk: { target, how } });
+    await steps();
+    this.records.put(this.record);
+  }
+}
