@@ -1,0 +1,33 @@
+import { createStore } from "zustand/vanilla";
+import type { RemotePath } from "~/ssh/sftp";
+import type { FileAccess } from "../file-access";
+import type { Saves } from "../save/saves";
+import { TextFile } from "./text-file";
+
+/** Holds the one file that is being edited, also while App lock has taken its screen away. */
+export class Editor {
+  readonly state = createStore<{ file?: TextFile; wrap: boolean }>(() => ({ wrap: true }));
+
+  constructor(private readonly saves: Saves) {}
+
+  /** A file with unsaved changes stays, and is returned in place of the one asked for. */
+  open(access: FileAccess, path: RemotePath): TextFile {
+    const { file: current } = this.state.getState();
+    if (current?.state.getState().dirty) return current;
+
+    const file = new TextFile(this.saves, access, path);
+    void file.load();
+    this.state.setState({ file });
+    return file;
+  }
+
+  /** Lets go of the file and of any changes to it. */
+  close(file: TextFile): void {
+    if (this.state.getState().file === file) this.state.setState({ file: undefined });
+  }
+
+  /** For a screen that goes away with no word from the user. */
+  closeIfSaved(file: TextFile): void {
+    if (!file.state.getState().dirty) this.close(file);
+  }
+}
