@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { Files } from "~/files/files";
+import { Saves } from "~/files/save/saves";
+import { Editor } from "~/files/text/editor";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { Vault } from "~/keychain/vault";
@@ -8,6 +10,7 @@ import { Prompts } from "~/session/prompts";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { openStore, type Store } from "~/store";
+import { Transfers } from "~/transfers/transfers";
 
 /** The whole app without its screens. */
 export interface Core {
@@ -20,6 +23,9 @@ export interface Core {
   sessions: Sessions;
   workspace: Workspace;
   files: Files;
+  saves: Saves;
+  editor: Editor;
+  transfers: Transfers;
 }
 
 export function createCore(services: Services): Core {
@@ -33,6 +39,9 @@ export function createCore(services: Services): Core {
   const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
   const workspace = new Workspace(sessions);
   const files = new Files(sessions);
+  const saves = new Saves(store, sessions, files, newId);
+  const editor = new Editor(saves);
+  const transfers = new Transfers({ store, sessions, files, saves, device: services.files, newId });
 
   void keychain.sweep();
   services.network.subscribe(({ online }) => {
@@ -43,5 +52,18 @@ export function createCore(services: Services): Core {
     if (state === "active") sessions.checkLinks(network.getState().online);
   });
 
-  return { services, store, network, keychain, hostBook, prompts, sessions, workspace, files };
+  return {
+    services,
+    store,
+    network,
+    keychain,
+    hostBook,
+    prompts,
+    sessions,
+    workspace,
+    files,
+    saves,
+    editor,
+    transfers,
+  };
 }

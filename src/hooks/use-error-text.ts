@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { SudoError } from "~/files/sudo";
 import { RouteError } from "~/hosts/route";
 import { CredentialUnavailableError } from "~/keychain/vault";
 import { SshError } from "~/ssh/errors";
@@ -11,6 +12,7 @@ export function useErrorText(): (error: unknown) => string {
   return useCallback(
     (error) => {
       if (error instanceof SshError || error instanceof RouteError) return t(`errors.${error.code}`);
+      if (error instanceof SudoError) return t(`files.sudo.errors.${error.code}`);
       if (error instanceof CredentialUnavailableError) return t("errors.credentialUnavailable");
       if (error instanceof NewerFormatError) return t("errors.newerFormat");
       return t("errors.internal");
