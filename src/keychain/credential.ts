@@ -11,3 +11,11 @@ export function authMethodOf({ type, hasPassphrase }: Credential): Host["authMet
 export function publicKeyLine({ publicKey, name }: Credential): string {
   return `${publicKey} ${name.replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")}`;
 }
+
+/** `wanted`, with a number after it if a credential has that name already. */
+export function unusedName(wanted: string, credentials: readonly Credential[]): string {
+  const taken = new Set(credentials.map(({ name }) => name));
+  let name = wanted;
+  for (let number = 2; taken.has(name); number++) name = `${wanted} ${number}`;
+  return name;
+}

@@ -1,9 +1,10 @@
 import { atob } from "js-base64";
 import type { PickedFile } from "~/services/device-files";
+import { SshError } from "~/ssh/errors";
 
 const KEY_SIZE_LIMIT = 64 * 1024;
 
-export type KeyTextProblem =
+type KeyTextProblem =
   | "tooLarge"
   | "notAKey"
   | "publicKey"
@@ -35,7 +36,7 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 
 const OPENING = /^([A-Z0-9]{0,16})PRIVATEKEY-+/;
 /** With the line breaks gone, only the cipher tells where its IV ends and the key starts. */
-const PEM_ENCRYPTION = /^Proc-Type:4,ENCRYPTEDDEK-Info:(DES[\w-]{1,16},[\dA-F]{16}|[\w-]{1,24},[\dA-F]{32})/i;
+const PEM_ENCRYPTION = /^Proc-Type:4,ENCRYPTEDDEK-Info:(DES(?:-EDE3)?-CBC,[\dA-F]{16}|AES-\d{3}-CBC,[\dA-F]{32})?/i;
 const BASE64 = /^[A-Za-z\d+/]*={0,2}$/;
 
 /** What text with no private key in it is instead. The first match counts. */
@@ -83,6 +84,7 @@ function layOut(block: string): string | undefined {
   if (end < 0) throw new KeyTextError("cutOff");
   const content = block.slice(opening.length, end);
   const [encryption = "", cipher] = PEM_ENCRYPTION.exec(content) ?? [];
+  if (encryption && !cipher) throw new SshError("keyUnsupported");
   const body = content.slice(encryption.length).replaceAll("-", "");
   if (!BASE64.test(body)) throw new KeyTextError(/\.\.\.|…/.test(body) ? "cutOff" : "damaged");
   if (!body || body.length % 4 !== 0) throw new KeyTextError("cutOff");

@@ -1,20 +1,34 @@
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Checkbox } from "~/components/checkbox";
 import { Fields } from "~/components/fields";
-import { LinkRow } from "~/components/link-row";
 import { Row } from "~/components/row";
 import { SignInSheet } from "~/components/session/sign-in-sheet";
 import { Text } from "~/components/text";
 import { useCore } from "~/hooks/use-core";
-import { useRecords } from "~/hooks/use-stored";
+import { useAddCredential } from "~/hooks/use-credential-pages";
+import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
+import { showToast } from "~/hooks/use-toast";
 import type { Answer, Question } from "~/session/prompts";
 import { defineSheet, type SheetProps } from "./registry";
 
 function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & SheetProps<Answer<"key">>) {
   const { t } = useTranslation();
-  const keys = useRecords(useCore().store.credentials).filter((credential) => credential.type === "privateKey");
+  const { hostBook } = useCore();
+  const router = useRouter();
+  const typeOf = useCredentialType();
+  const keys = useCredentials("privateKey");
   const [save, setSave] = useState(true);
+
+  // Adding a key takes longer than a server waits, so it calls this connection off. It ends on the key's page, since
+  // the server may not have the public half yet.
+  const add = useAddCredential(({ id, name }) => {
+    router.navigate(`/keychain/${id}`);
+    if (!save) return;
+    hostBook.linkKey(context.host.id, id);
+    showToast(t("keychain.linked", { name, label: context.host.label }));
+  });
 
   return (
     <SignInSheet {...context} onCancel={close}>
@@ -22,15 +36,27 @@ function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & She
         <Text tone="muted">{t(keys.length > 0 ? "session.signIn.chooseKey" : "session.signIn.noKeys")}</Text>
         {keys.length > 0 ? <Checkbox label={t("session.signIn.saveKey")} value={save} onChange={setSave} /> : null}
       </Fields>
-      {keys.map(({ id, name, fingerprint }) => (
-        <Row key={id} icon="key" title={name} detail={fingerprint} onPress={() => close({ credentialId: id, save })} />
+      {keys.map((key) => (
+        <Row
+          key={key.id}
+          icon="key"
+          title={key.name}
+          detail={typeOf(key)}
+          onPress={() => close({ credentialId: key.id, save })}
+        />
       ))}
-      <LinkRow
-        href={`/hosts/${context.host.id}`}
-        icon="plus"
-        title={t("session.signIn.addKey")}
-        onPress={() => close()}
-      />
+      {add.keys.map(({ icon, label, run }) => (
+        <Row
+          key={label}
+          role="link"
+          icon={icon}
+          title={label}
+          onPress={() => {
+            close();
+            run();
+          }}
+        />
+      ))}
       {passwordAllowed ? (
         <Row icon="lock" title={t("session.signIn.usePassword")} onPress={() => close("usePassword")} />
       ) : null}

@@ -1,37 +1,72 @@
-import { useController } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { SelectField } from "~/components/select-field";
-import { useCore } from "~/hooks/use-core";
+import { TextButton } from "~/components/text-button";
+import { useCopy } from "~/hooks/use-copy";
+import { useAddCredential } from "~/hooks/use-credential-pages";
+import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 import type { HostForm } from "~/hooks/use-host-form";
-import { useRecords } from "~/hooks/use-stored";
+import { authMethodOf, publicKeyLine } from "~/keychain/credential";
+import type { Credential } from "~/store/credentials";
+import { type Host, hostSchema } from "~/store/hosts";
 
-export function AuthFields({ form: { control } }: { form: HostForm }) {
+/** The auth method and the credential, which always agree: choosing either one adjusts the other. */
+export function AuthFields({ form: { control, setValue } }: { form: HostForm }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: "credentialId" }).field;
-  const saved = useRecords(useCore().store.credentials).filter((credential) => credential.type === "password");
+  const copy = useCopy();
+  const typeOf = useCredentialType();
+  const [method, credentialId] = useWatch({ control, name: ["authMethod", "credentialId"] });
+  const byKey = method !== "password";
+  const saved = useCredentials(byKey ? "privateKey" : "password");
+  const chosen = saved.find(({ id }) => id === credentialId);
+
+  const set = (authMethod: Host["authMethod"], id = "") => {
+    setValue("authMethod", authMethod, { shouldDirty: true });
+    setValue("credentialId", id, { shouldDirty: true });
+  };
+  const choose = (credential?: Credential) => set(credential ? authMethodOf(credential) : method, credential?.id);
+  const add = useAddCredential(choose);
 
   return (
     <Fields>
-      {saved.length > 0 ? (
+      <SelectField
+        label={t("keychain.methods.label")}
+        value={method}
+        choices={hostSchema.shape.authMethod.options.map((value) => ({ value, label: t(`keychain.methods.${value}`) }))}
+        onChange={(next) => next === method || set(next)}
+      />
+      {byKey || saved.length > 0 ? (
         <SelectField
           label={t("hosts.fields.credential")}
-          value={value}
+          help={chosen?.fingerprint}
+          value={chosen}
           choices={[
-            { value: "", label: t("hosts.fields.newPassword") },
-            ...saved.map(({ id, name }) => ({ value: id, label: name })),
+            { value: undefined, label: t(byKey ? "keychain.askForKey" : "hosts.fields.newPassword") },
+            ...saved.map((value) => ({ value, label: value.name, detail: byKey ? typeOf(value) : undefined })),
           ]}
-          onChange={onChange}
+          onChange={choose}
         />
       ) : null}
-      {value ? null : (
+      {byKey ? (
+        <View className="-my-2 flex-row flex-wrap gap-x-6">
+          {chosen ? <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} /> : null}
+          {add.keys.map(({ label, run }) => (
+            <TextButton key={label} role="link" label={label} onPress={run} />
+          ))}
+        </View>
+      ) : null}
+      {byKey || chosen ? null : (
         <FormText
           secret
           control={control}
           name="password"
           label={t("hosts.fields.password")}
           help={t("hosts.fields.passwordHelp")}
+          // A link to a credential that is gone would keep the typed password from being saved.
+          onChange={() => set(method)}
         />
       )}
     </Fields>

@@ -1,0 +1,5 @@
+import { ImportForm } from "~/components/keychain/import-form";
+
+export default function ImportKeyRoute() {
+  return <ImportForm />;
+}

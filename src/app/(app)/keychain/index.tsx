@@ -1,0 +1,48 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/button";
+import { EmptyState } from "~/components/empty-state";
+import { Icon } from "~/components/icon";
+import { IconButton } from "~/components/icon-button";
+import { CredentialRow } from "~/components/keychain/credential-row";
+import { SearchableList } from "~/components/keychain/searchable-list";
+import { Screen } from "~/components/screen";
+import { useAddCredential } from "~/hooks/use-credential-pages";
+import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
+import { showActions } from "~/sheets/choices";
+
+export default function KeychainRoute() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const credentials = useCredentials();
+  const typeOf = useCredentialType();
+  // A new key is of no use until its public half is on a server, which its page is for.
+  const ways = useAddCredential(({ id, publicKey }) => publicKey && router.navigate(`/keychain/${id}`)).all;
+  const add = t("keychain.add.title");
+
+  return (
+    <Screen
+      title={t("keychain.title")}
+      actions={<IconButton icon="plus" label={add} onPress={() => void showActions(add, ways)} />}
+    >
+      {credentials.length > 0 ? (
+        <SearchableList
+          label={t("keychain.search")}
+          items={credentials}
+          textOf={(credential) => `${credential.name} ${typeOf(credential)} ${credential.fingerprint ?? ""}`}
+          renderRow={(credential) => <CredentialRow credential={credential} />}
+        />
+      ) : (
+        <EmptyState
+          figure={<Icon name="key" tone="accent" size={40} />}
+          title={t("keychain.empty.title")}
+          help={t("keychain.empty.help")}
+        >
+          {ways.map(({ label, run }, index) => (
+            <Button key={label} kind={index === 0 ? "primary" : "secondary"} label={label} onPress={run} />
+          ))}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { PasswordForm } from "~/components/keychain/password-form";
+
+export default function AddPasswordRoute() {
+  return <PasswordForm />;
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import { ImportForm } from "~/components/keychain/import-form";
+import { PasswordForm } from "~/components/keychain/password-form";
+import { Missing } from "~/components/missing";
+import { useCore } from "~/hooks/use-core";
+import { useRecord } from "~/hooks/use-stored";
+
+export default function ReplaceSecretRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const credential = useRecord(useCore().store.credentials, id);
+  if (!credential) return <Missing />;
+  const Form = credential.type === "password" ? PasswordForm : ImportForm;
+  return <Form key={id} replacing={credential} />;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
+import { Icon } from "~/components/icon";
+import { KnownHostRow } from "~/components/keychain/known-host-row";
+import { SearchableList } from "~/components/keychain/searchable-list";
+import { Screen } from "~/components/screen";
+import { useCore } from "~/hooks/use-core";
+import { useRecords } from "~/hooks/use-stored";
+import { knownHostText, listKnownHosts } from "~/keychain/known-host-list";
+
+export default function KnownHostsRoute() {
+  const { t } = useTranslation();
+  const { store } = useCore();
+  const known = listKnownHosts(useRecords(store.knownHosts), useRecords(store.hosts));
+
+  return (
+    <Screen title={t("keychain.knownHosts.title")}>
+      {known.length > 0 ? (
+        <SearchableList
+          label={t("keychain.knownHosts.search")}
+          items={known}
+          textOf={knownHostText}
+          renderRow={(entry) => <KnownHostRow {...entry} />}
+        />
+      ) : (
+        <EmptyState
+          figure={<Icon name="shield" tone="accent" size={40} />}
+          title={t("keychain.knownHosts.emptyTitle")}
+          help={t("keychain.knownHosts.emptyHelp")}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { Divider } from "~/components/divider";
+import { Fields } from "~/components/fields";
+import { LinkRow } from "~/components/link-row";
+import { Row } from "~/components/row";
+import { ScrollScreen } from "~/components/screen";
+import { SectionTitle } from "~/components/section-title";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useCredentialActions } from "~/hooks/use-credential-actions";
+import { useGoBack } from "~/hooks/use-go-back";
+import { useRecords } from "~/hooks/use-stored";
+import { formatAddress } from "~/hosts/address";
+import { showTextPrompt } from "~/sheets/text-prompt";
+import type { Credential } from "~/store/credentials";
+import { CredentialFacts } from "./credential-facts";
+import { SavePassphraseSwitch } from "./passphrase-fields";
+import { PublicKey } from "./public-key";
+import { UnavailableBanner } from "./unavailable-banner";
+
+export function CredentialPage({ credential }: { credential: Credential }) {
+  const { t } = useTranslation();
+  const { keychain, store } = useCore();
+  const attempt = useAttempt();
+  const { rename, replace, remove } = useCredentialActions(credential, useGoBack());
+  const hosts = useRecords(store.hosts).filter((host) => host.credentialId === credential.id);
+
+  const setPassphraseSaved = (save: boolean) =>
+    void showTextPrompt({
+      secret: true,
+      title: t(save ? "keychain.passphrase.save" : "keychain.passphrase.ask"),
+      message: t(save ? "keychain.passphrase.saveHelp" : "keychain.passphrase.askHelp"),
+      label: t("keychain.passphrase.label"),
+      confirm: t("common.continue"),
+      submit: (passphrase) => keychain.setPassphraseSaved(credential, save, passphrase),
+    });
+
+  return (
+    <ScrollScreen title={credential.name}>
+      <UnavailableBanner credential={credential} onEnter={replace.run} />
+      <Fields>
+        <CredentialFacts credential={credential} facts={["type", "fingerprint", "added"]} />
+      </Fields>
+      {credential.publicKey ? <PublicKey credential={credential} /> : null}
+      <Divider />
+      {credential.hasPassphrase ? (
+        <>
+          <SavePassphraseSwitch value={Boolean(credential.passphraseSaved)} onChange={setPassphraseSaved} />
+          <Divider />
+        </>
+      ) : null}
+      {[rename, replace, remove].map(({ icon, label, destructive, run }) => (
+        <Row key={label} icon={icon} title={label} tone={destructive ? "danger" : "ink"} onPress={() => attempt(run)} />
+      ))}
+      {hosts.length > 0 ? <SectionTitle>{t("keychain.usedBy")}</SectionTitle> : null}
+      {hosts.map((host) => (
+        <LinkRow key={host.id} href={`/hosts/${host.id}`} icon="server" title={host.label} detail={formatAddress(host)} />
+      ))}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { isSshError, type SshError } from "~/ssh/errors";
+import { KeyTextError } from "./key-text";
+
+interface KeyProblem {
+  field: "privateKey" | "passphrase";
+  /** A key in the locales. */
+  message: string;
+}
+
+/** Why a key was not imported, and which field is at fault. Undefined for an error that is not about the key. */
+export function keyProblem(error: unknown): KeyProblem | undefined {
+  if (isSshError(error, "passphraseNeeded", "wrongPassphrase")) {
+    return { field: "passphrase", message: `errors.${(error as SshError).code}` };
+  }
+  if (error instanceof KeyTextError) return { field: "privateKey", message: `keychain.problems.${error.code}` };
+  if (isSshError(error, "keyInvalid")) return { field: "privateKey", message: "keychain.problems.damaged" };
+  if (isSshError(error, "keyUnsupported")) return { field: "privateKey", message: "keychain.problems.encryption" };
+  return undefined;
+}
+
+/** The command that turns a key with this problem into one that can be imported, if there is one. */
+export function conversionCommand(message: string | undefined, keyText: string): string | undefined {
+  switch (message) {
+    case "keychain.problems.putty":
+    case "keychain.problems.sshCom":
+      return "puttygen KEY -O private-openssh -o NEW_KEY";
+    case "keychain.problems.der":
+      return "openssl pkey -inform DER -in KEY -out NEW_KEY";
+    case "keychain.problems.encryption":
+      return keyText.includes("OPENSSH")
+        ? "cp KEY NEW_KEY && ssh-keygen -p -f NEW_KEY"
+        : "openssl pkcs8 -topk8 -v2 aes-256-cbc -in KEY -out NEW_KEY";
+  }
+  return undefined;
+}
