@@ -13,7 +13,10 @@ export interface CredentialSaving<Values extends FieldValues> {
 }
 
 /** Saves a credential's form and leaves its page. What is wrong with a key is shown at its field. */
-export function useCredentialForm<Values extends FieldValues>({ form, save }: CredentialSaving<Values>): {
+export function useCredentialForm<Values extends FieldValues>({
+  form,
+  save,
+}: CredentialSaving<Values>): {
   saving: boolean;
   submit: () => void;
 } {

@@ -57,7 +57,12 @@ function InstallKey(props: InstallProps & SheetProps) {
 }
 
 /** Offers to switch the profile to the key, unless it uses it already. */
-function Installed({ session, credential, outcome, close }: InstallProps & SheetProps & { outcome: "added" | "present" }) {
+function Installed({
+  session,
+  credential,
+  outcome,
+  close,
+}: InstallProps & SheetProps & { outcome: "added" | "present" }) {
   const { t } = useTranslation();
   const { store, hostBook } = useCore();
   const attempt = useAttempt();
@@ -75,7 +80,11 @@ function Installed({ session, credential, outcome, close }: InstallProps & Sheet
       <Fields>
         <Text tone="muted">{t(linked ? "keychain.linked" : "keychain.install.offer", names)}</Text>
         {linked ? null : <Button label={t("keychain.install.use")} onPress={() => attempt(link)} />}
-        <Button kind="secondary" label={t(linked ? "common.done" : "keychain.install.notNow")} onPress={() => close()} />
+        <Button
+          kind="secondary"
+          label={t(linked ? "common.done" : "keychain.install.notNow")}
+          onPress={() => close()}
+        />
       </Fields>
     </Sheet>
   );

@@ -52,7 +52,9 @@ export function AuthFields({ form: { control, setValue } }: { form: HostForm }) 
       ) : null}
       {byKey ? (
         <View className="-my-2 flex-row flex-wrap gap-x-6">
-          {chosen ? <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} /> : null}
+          {chosen ? (
+            <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} />
+          ) : null}
           {add.keys.map(({ label, run }) => (
             <TextButton key={label} role="link" label={label} onPress={run} />
           ))}

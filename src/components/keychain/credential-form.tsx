@@ -12,7 +12,12 @@ interface CredentialFormProps<Values extends FieldValues> extends CredentialSavi
 }
 
 /** The frame of every page that saves a secret. */
-export function CredentialForm<Values extends FieldValues>({ title, confirm, children, ...props }: CredentialFormProps<Values>) {
+export function CredentialForm<Values extends FieldValues>({
+  title,
+  confirm,
+  children,
+  ...props
+}: CredentialFormProps<Values>) {
   const { saving, submit } = useCredentialForm(props);
   return (
     <ScrollScreen title={title}>

@@ -54,7 +54,13 @@ export function CredentialPage({ credential }: { credential: Credential }) {
       ))}
       {hosts.length > 0 ? <SectionTitle>{t("keychain.usedBy")}</SectionTitle> : null}
       {hosts.map((host) => (
-        <LinkRow key={host.id} href={`/hosts/${host.id}`} icon="server" title={host.label} detail={formatAddress(host)} />
+        <LinkRow
+          key={host.id}
+          href={`/hosts/${host.id}`}
+          icon="server"
+          title={host.label}
+          detail={formatAddress(host)}
+        />
       ))}
     </ScrollScreen>
   );

@@ -16,7 +16,7 @@ export function GenerateForm() {
   const name = unusedName(t("keychain.generate.name"), store.credentials.all());
   const form = useForm({
     resolver: zodResolver(generateFormSchema),
-    defaultValues: { name, algo: "ed25519", passphrase: "", repeated: "", savePassphrase: true },
+    defaultValues: { name, algo: "ed25519" as const, passphrase: "", repeated: "", savePassphrase: true },
   });
   const { control } = form;
   const { value: algo, onChange: setAlgo } = useController({ control, name: "algo" }).field;

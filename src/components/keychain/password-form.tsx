@@ -24,7 +24,9 @@ export function PasswordForm({ replacing }: { replacing?: Credential }) {
       confirm={t("common.save")}
       form={form}
       save={({ name, password }) =>
-        replacing ? keychain.writeSecret(replacing, { password }).then(() => replacing) : keychain.addPassword(name, password)
+        replacing
+          ? keychain.writeSecret(replacing, { password }).then(() => replacing)
+          : keychain.addPassword(name, password)
       }
     >
       <Fields>

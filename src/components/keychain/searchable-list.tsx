@@ -14,7 +14,12 @@ interface SearchableListProps<Item> {
   renderRow: (item: Item) => ReactElement;
 }
 
-export function SearchableList<Item extends Identified>({ label, items, textOf, renderRow }: SearchableListProps<Item>) {
+export function SearchableList<Item extends Identified>({
+  label,
+  items,
+  textOf,
+  renderRow,
+}: SearchableListProps<Item>) {
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const found = useMemo(() => search(items, query, textOf), [items, query, textOf]);

@@ -27,6 +27,14 @@ export function SignInSheet({ host, refused, banner, onSubmit, onCancel, childre
     onCancel();
     router.navigate(`/hosts/${host.id}`);
   };
+  const words = inertText(banner, "\n").trim();
+  // A few lines may say what to type. A page of legal text must not push the fields out of view.
+  const brief = words.length <= 160 && words.split("\n").length <= 4;
+  const notice = words ? (
+    <Fields>
+      <CodeBlock>{words}</CodeBlock>
+    </Fields>
+  ) : null;
 
   return (
     <Sheet title={t("session.signIn.title", { label: host.label })}>
@@ -38,12 +46,13 @@ export function SignInSheet({ host, refused, banner, onSubmit, onCancel, childre
           <TextButton role="link" label={t("hosts.edit")} onPress={edit} />
         </Banner>
       ) : null}
+      {brief ? notice : null}
       {children}
       <Fields>
         {onSubmit ? <Button label={t("session.signIn.submit")} onPress={onSubmit} /> : null}
         <Button kind="secondary" label={t("common.cancel")} onPress={() => onCancel()} />
-        {banner.trim() ? <CodeBlock>{inertText(banner.trim(), "\n")}</CodeBlock> : null}
       </Fields>
+      {brief ? null : notice}
     </Sheet>
   );
 }

@@ -17,6 +17,8 @@ interface Key {
 export class Login {
   password: string | undefined;
   key: Key | undefined;
+  /** Refusals since the last sign-in that worked. They are counted here so that a redial does not start afresh. */
+  failures = 0;
   /** What the user asked to save. It is saved only once the server has accepted it. */
   private readonly unsaved = new Set<"password" | "key">();
 

@@ -9,6 +9,10 @@ test.each([
   "LDAP Password:",
   "Passwort:",
   "密码：",
+  "Mot de passe\u00a0: ",
+  "Пароль: ",
+  "admin's password:",
+  "Password for admin:",
 ])("%j asks for the password", (text) => expect(asksForPassword({ text, echo: false })).toBe(true));
 
 test.each([
@@ -18,6 +22,9 @@ test.each([
   "Password + token:",
   "New password: ",
   "Passcode:",
+  "Password for token:",
+  "Password for OTP:",
+  "Retype new password:",
   "",
 ])("%j does not", (text) => expect(asksForPassword({ text, echo: false })).toBe(false));
 

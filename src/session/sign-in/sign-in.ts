@@ -9,7 +9,7 @@ const MOST_FAILURES = 3;
 
 export interface SignInOptions {
   ask: Ask;
-  /** False on an automatic reconnect, where one refusal ends it. */
+  /** False on an automatic reconnect, where it ends if a secret that worked before is refused. */
   byUser: boolean;
   onBanner: (text: string) => void;
 }
@@ -17,13 +17,15 @@ export interface SignInOptions {
 /** One connection's way through authentication: which method to try next, and what counts as a failure. */
 export class SignIn {
   private readonly shown: SignInContext;
-  private failures = 0;
-  /** What the server has been given since it last offered its methods. */
+  /** What the server has been given since it last offered its methods. `responses` are those that the user typed. */
   private given = new Set<"password" | "key" | "responses">();
   private keyTried = false;
+  private stagePassed = false;
   private passwordAccepted = false;
   /** OpenSSH offers keyboard-interactive even where it has nothing to ask. */
   private challengesWork = true;
+  /** A challenge failed without asking for the password, so the password is another way in. */
+  private preferPassword = false;
 
   constructor(
     private readonly login: Login,
@@ -39,11 +41,12 @@ export class SignIn {
         this.shown.banner += step.banner;
         this.options.onBanner(step.banner);
       }
-      if (step.kind === "done") return;
+      if (step.kind === "done") break;
       if (step.kind === "choose" && step.previous) this.settle(step.previous);
       const answer = step.kind === "choose" ? await this.choose(step.methods) : await this.respond(step);
       step = await connection.authenticate(answer);
     }
+    this.login.failures = 0;
   }
 
   private settle(outcome: "refused" | "partial"): void {
@@ -51,13 +54,15 @@ export class SignIn {
     this.given = new Set();
     if (outcome === "partial") {
       this.shown.refused = false;
+      this.stagePassed = true;
       this.passwordAccepted ||= given.has("password");
     } else if (given.size === 0) {
       this.challengesWork = false;
     } else {
-      if (!this.options.byUser) throw new SshError("authFailed");
-      if (++this.failures === MOST_FAILURES) throw new SessionFailure("tooManyFailures", login.host);
+      if (!this.options.byUser && !given.has("responses")) throw new SshError("authFailed");
+      if (++login.failures >= MOST_FAILURES) throw new SessionFailure("tooManyFailures", login.host);
       this.shown.refused = true;
+      this.preferPassword = given.has("responses") && !given.has("password");
       if (given.has("password")) login.forget("password");
       if (given.has("key")) login.forget("key");
     }
@@ -69,8 +74,9 @@ export class SignIn {
 
     const key = methods.includes("publickey") && (await this.offerKey(challenges || password));
     if (key) return key;
+    const untried = password && this.preferPassword && this.login.password !== undefined;
     // Before `password`, as OpenSSH does: where PAM wants a code as well, only this method can ask for it.
-    if (challenges) return { kind: "keyboard-interactive" };
+    if (challenges && !untried) return { kind: "keyboard-interactive" };
     if (password) return { kind: "password", password: await this.givePassword() };
     throw new SshError("authFailed");
   }
@@ -91,23 +97,27 @@ export class SignIn {
     return { kind: "publickey", privateKey: key.privateKey, passphrase: key.passphrase };
   }
 
-  private async givePassword(): Promise<string> {
+  private async givePassword(instruction = ""): Promise<string> {
+    const { login, shown } = this;
     this.given.add("password");
-    return this.login.password ?? this.login.askPassword(this.options.ask, this.shown);
+    return login.password ?? login.askPassword(this.options.ask, { ...shown, banner: shown.banner + instruction });
   }
 
   /** The password answers one question of an attempt at most. Every other question goes to the user. */
   private async respond({ name, instruction, questions }: Challenge): Promise<AuthAnswer> {
     const spent = this.passwordAccepted || this.given.has("password");
-    const usable = !spent && (this.login.password !== undefined || questions.length === 1);
-    const passwordAt = usable ? questions.findIndex(asksForPassword) : -1;
+    // RADIUS asks for a second factor as "Password:". Taken for a password, it would be replayed at a reconnect.
+    const mayBeCode = this.stagePassed && this.login.password === undefined;
+    const passwordAt = spent || mayBeCode ? -1 : questions.findIndex(asksForPassword);
     const others = questions.filter((_, index) => index !== passwordAt);
+    if (others.length === 0) return { kind: "responses", responses: [await this.givePassword(instruction)] };
 
-    const responses =
-      others.length > 0
-        ? await this.options.ask("challenge", { ...this.shown, name, instruction, questions: others })
-        : [];
-    if (passwordAt >= 0) responses.splice(passwordAt, 0, await this.givePassword());
+    // The password is asked for first, since a code expires.
+    const password = passwordAt >= 0 ? await this.givePassword() : undefined;
+    const responses = [
+      ...(await this.options.ask("challenge", { ...this.shown, name, instruction, questions: others })),
+    ];
+    if (password !== undefined) responses.splice(passwordAt, 0, password);
     this.given.add("responses");
     return { kind: "responses", responses };
   }
