@@ -7,6 +7,7 @@ import { showConfirm } from "~/sheets/confirm";
 import { showConnectionDetails } from "~/sheets/connection-details";
 import { useAttempt } from "./use-attempt";
 import { useCore } from "./use-core";
+import { useInstallKeyAction } from "./use-install-key";
 import { useCanSplit, useLayoutChoices } from "./use-layout";
 
 type SessionActions = Record<"newTab" | "disconnect" | "showMenu", () => void>;
@@ -17,6 +18,7 @@ export function useSessionActions(session: Session): SessionActions {
   const attempt = useAttempt();
   const canSplit = useCanSplit();
   const layouts = useLayoutChoices();
+  const installKey = useInstallKeyAction(session);
 
   const newTab = async () => {
     const hosts = sortHosts(store.hosts.all());
@@ -53,6 +55,7 @@ export function useSessionActions(session: Session): SessionActions {
         label: t("session.details.title"),
         run: () => showConnectionDetails({ session, connection }),
       },
+      connection && installKey,
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
       {
         icon: "power",

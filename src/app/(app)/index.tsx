@@ -25,6 +25,7 @@ export default function HostsRoute() {
       actions={
         <>
           <IconButton icon="plus" label={t("hosts.new")} onPress={add} />
+          <IconButton icon="key" label={t("keychain.title")} onPress={() => router.navigate("/keychain")} />
           <IconButton icon="settings" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
         </>
       }

@@ -5,7 +5,7 @@ import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useFailureText } from "~/hooks/use-failure-text";
-import { useOnline } from "~/hooks/use-online";
+import { useReconnect } from "~/hooks/use-reconnect";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import { RETRY_DELAYS_MS } from "~/session/reconnect";
 import type { Session } from "~/session/session";
@@ -16,7 +16,7 @@ export function SessionBanner({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { sessions } = useCore();
   const router = useRouter();
-  const online = useOnline();
+  const reconnect = useReconnect(session);
   const failureText = useFailureText(session);
   const status = useSessionStatus(session);
   const notice = useStore(session.notice);
@@ -52,7 +52,7 @@ export function SessionBanner({ session }: { session: Session }) {
         <TextButton role="link" label={t("hosts.edit")} onPress={() => router.navigate(`/hosts/${failure.host.id}`)} />
       ) : null}
       <TextButton label={t("session.closeTab")} onPress={() => sessions.close(session)} />
-      <TextButton label={t("session.reconnect")} disabled={!online} onPress={() => session.connect()} />
+      <TextButton {...reconnect(failure)} />
     </Banner>
   );
 }

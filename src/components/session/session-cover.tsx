@@ -7,7 +7,7 @@ import { Spinner } from "~/components/spinner";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useFailureText } from "~/hooks/use-failure-text";
-import { useOnline } from "~/hooks/use-online";
+import { useReconnect } from "~/hooks/use-reconnect";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import { formatAddress } from "~/hosts/address";
 import type { SessionFailure } from "~/session/failure";
@@ -34,12 +34,12 @@ function Failed({ session, failure }: { session: Session; failure: SessionFailur
   const { t } = useTranslation();
   const { sessions } = useCore();
   const router = useRouter();
-  const online = useOnline();
+  const reconnect = useReconnect(session);
   const text = useFailureText(session)(failure);
 
   return (
     <EmptyState figure={<Icon name="alert-circle" tone="danger" size={40} />} {...text}>
-      <Button label={t("session.reconnect")} disabled={!online} onPress={() => session.connect()} />
+      <Button {...reconnect(failure)} />
       <Button kind="secondary" label={t("session.closeTab")} onPress={() => sessions.close(session)} />
       <TextButton
         role="link"

@@ -11,6 +11,8 @@ export default function SettingsRoute() {
       <LinkRow href="/settings/terminal" icon="terminal" title={t("terminal.title")} />
       <LinkRow href="/settings/keys" icon="command" title={t("terminal.keys.title")} />
       <LinkRow href="/settings/sessions" icon="columns" title={t("session.tabs")} />
+      <LinkRow href="/keychain" icon="key" title={t("keychain.title")} />
+      <LinkRow href="/settings/known-hosts" icon="shield" title={t("keychain.knownHosts.title")} />
     </ScrollScreen>
   );
 }
