@@ -50,6 +50,11 @@ export interface Sftp {
   chmod(path: RemotePath, mode: number): Promise<void>;
   chown(path: RemotePath, uid: number, gid: number): Promise<void>;
 
+  /**
+   * Whether an existing regular file opens for writing, which mode bits cannot tell with ACLs and read-only mounts.
+   * Always true on a server that may be a gateway to object storage, where trying would empty the file.
+   */
+  canWrite(path: RemotePath): Promise<boolean>;
   /** Reads a regular file to its end, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
   readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
   /**

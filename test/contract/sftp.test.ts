@@ -109,6 +109,7 @@ describeSftpContract("SFTP", (open) => {
     disk.symlink(`${remote}/link`, "file");
     for (const text of ["short", "", "longer again"]) {
       await sftp.writeFile(`${remote}/link`, Buffer.from(text), "overwrite");
+      expect(await sftp.canWrite(`${remote}/link`)).toBe(true);
       expect(await read(sftp, `${remote}/file`)).toBe(text);
     }
     expect(await list(sftp, remote)).toMatchObject([{ mode: 0o600 }, { kind: "symlink" }]);
@@ -128,6 +129,7 @@ describeSftpContract("SFTP", (open) => {
     disk.fifo(`${remote}/pipe`);
     for (const [index, remotePath] of [`${remote}/pipe`, remote].entries()) {
       await fails(read(sftp, remotePath), "notRegularFile");
+      await fails(sftp.canWrite(remotePath), "notRegularFile");
       await fails(write(sftp, remotePath), "alreadyExists");
       await fails(sftp.writeFile(remotePath, Buffer.from("x"), "overwrite"), "notRegularFile");
       await fails(

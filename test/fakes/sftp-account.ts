@@ -61,9 +61,11 @@ export class FakeAccount {
   }
 
   open(path: RemotePath, purpose: "read" | "write"): DiskNode {
-    const node = this.node(path);
-    check(node.kind === "file", "notRegularFile");
-    return this.allow(node, purpose === "read" ? READ : WRITE);
+    return this.allow(this.regularFile(path), purpose === "read" ? READ : WRITE);
+  }
+
+  canWrite(path: RemotePath): boolean {
+    return this.may(this.regularFile(path), WRITE);
   }
 
   /** Writes from the start without cutting, and on a full disk leaves what fitted. */
@@ -118,6 +120,12 @@ export class FakeAccount {
     return node;
   }
 
+  private regularFile(path: RemotePath): DiskNode {
+    const node = this.node(path);
+    check(node.kind === "file", "notRegularFile");
+    return node;
+  }
+
   private folderAt(realPath: RemotePath, access: number): DiskNode {
     const node = this.disk.find(realPath);
     check(node?.kind === "directory", "notFound");
@@ -142,9 +150,13 @@ export class FakeAccount {
     return this.user.uid === 0 || this.user.uid === node.uid;
   }
 
-  private allow(node: DiskNode, access: number): DiskNode {
+  private may(node: DiskNode, access: number): boolean {
     const shift = this.user.uid === node.uid ? 6 : this.user.gid === node.gid ? 3 : 0;
-    check(this.user.uid === 0 || (node.mode >> shift) & access, "permissionDenied");
+    return this.user.uid === 0 || ((node.mode >> shift) & access) !== 0;
+  }
+
+  private allow(node: DiskNode, access: number): DiskNode {
+    check(this.may(node, access), "permissionDenied");
     return node;
   }
 }

@@ -56,6 +56,7 @@ export function createFakeClient(
     }),
     chmod: once("chmod", (path, mode: number) => account.chmod(path, mode)),
     chown: once("chown", (path, uid: number, gid: number) => account.chown(path, uid, gid)),
+    canWrite: once("canWrite", (path) => account.canWrite(path)),
 
     async list(path, onEntries, signal) {
       const entries = await step({ method: "list", path }, () => account.list(path), signal);

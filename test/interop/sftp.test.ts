@@ -44,6 +44,7 @@ async function expectRoundTrip(sftp: Sftp, home: string, size: number) {
   const [source, remotePath, copy] = [newLocalPath(), `${home}/${randomUUID()}`, newLocalPath()];
   await writeFile(source, randomBytes(size));
   await sftp.copy({ direction: "up", remotePath, localPath: source }, ignore);
+  expect(await sftp.canWrite(remotePath)).toBe(true);
   await sftp.copy({ direction: "down", remotePath, localPath: copy }, ignore);
   const [expected, ...actual] = await Promise.all([source, remotePath, copy].map(checksum));
   expect(actual).toEqual([expected, expected]);

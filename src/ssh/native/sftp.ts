@@ -70,6 +70,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
+    canWrite: (path) => sftp.call("sftp.canWrite", { path }),
     readFile: async (path, limit, signal) =>
       toUint8Array(await sftp.call<string>("sftp.readFile", { path, limit }, signal)),
     writeFile: (path, bytes, how) =>
