@@ -23,7 +23,7 @@ export function ProgressBar({ label, fraction, figure }: ProgressBarProps) {
         aria-valuenow={percent}
         className="h-2 overflow-hidden rounded-full bg-line"
       >
-        <View className="h-2 bg-accent" style={{ width: `${percent}%` }} />
+        <View className={`h-2 ${percent === 100 ? "bg-ok" : "bg-ink"}`} style={{ width: `${percent}%` }} />
       </View>
       <DetailLine text={`${percent}%`} figure={figure} />
     </View>

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { EmptyState } from "~/components/empty-state";
+import { OfflineBanner } from "~/components/offline-banner";
+import { Screen } from "~/components/screen";
+import { TransferList } from "~/components/transfers/transfer-list";
+import { TransfersMenu } from "~/components/transfers/transfers-menu";
+import { useCore } from "~/hooks/use-core";
+
+export default function TransfersRoute() {
+  const { t } = useTranslation();
+  const empty = useStore(useCore().transfers.state, ({ all }) => all.length === 0);
+  return (
+    <Screen title={t("transfers.title")} actions={empty ? null : <TransfersMenu />}>
+      <OfflineBanner />
+      {empty ? <EmptyState title={t("transfers.empty.title")} help={t("transfers.empty.help")} /> : <TransferList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Header } from "~/components/header";
+import { IconButton } from "~/components/icon-button";
+import { Spinner } from "~/components/spinner";
+import { TransfersButton } from "~/components/transfers/transfers-button";
+import type { TextFile } from "~/files/text/text-file";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCopy } from "~/hooks/use-copy";
+import { useEditorActions } from "~/hooks/use-editor-actions";
+import { showActions } from "~/sheets/choices";
+import { baseName, displayPath } from "~/ssh/remote-path";
+
+export function EditorHeader({ file }: { file: TextFile }) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const copy = useCopy();
+  const { access, dirty, busy, version } = useStore(file.state);
+  const { save, reload, download } = useEditorActions(file);
+  const name = displayPath(baseName(file.path));
+  if (version === 0) return <Header title={name} actions={<TransfersButton />} />;
+
+  const showMenu = () =>
+    showActions(name, [
+      {
+        icon: "refresh-cw",
+        label: t("editor.reload"),
+        detail: `${access.session.title}:${displayPath(file.path)}`,
+        disabled: Boolean(busy),
+        run: reload,
+      },
+      { icon: "copy", label: t("editor.copyAll"), run: () => copy(file.text) },
+      { icon: "download", label: t("editor.download"), run: download },
+    ]);
+
+  return (
+    <Header
+      title={name}
+      actions={
+        <>
+          <TransfersButton />
+          {busy ? (
+            <View className="w-12">
+              <Spinner />
+            </View>
+          ) : (
+            <IconButton
+              icon="save"
+              label={t("common.save")}
+              tone={dirty ? "accent" : "ink"}
+              disabled={!dirty}
+              onPress={() => attempt(save)}
+            />
+          )}
+          <IconButton icon="more-vertical" label={t("common.moreFor", { name })} onPress={() => attempt(showMenu)} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { IconButton } from "~/components/icon-button";
+import { useCore } from "~/hooks/use-core";
+
+/** Leads to Transfers, with a badge for those under way. Unless `always`, it is absent while the queue is empty. */
+export function TransfersButton({ always }: { always?: boolean }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { state } = useCore().transfers;
+  const empty = useStore(state, ({ all }) => all.length === 0);
+  const active = useStore(state, ({ counts }) => counts.queued + counts.running);
+  const failed = useStore(state, ({ counts }) => counts.failed);
+  if (empty && !always) return null;
+
+  const label = [
+    t("transfers.title"),
+    active > 0 && t("transfers.activeCount", { count: active }),
+    failed > 0 && t("transfers.failedCount", { count: failed }),
+  ];
+  return (
+    <IconButton
+      icon="repeat"
+      label={label.filter(Boolean).join(", ")}
+      badge={active}
+      tone={failed > 0 ? "danger" : "ink"}
+      onPress={() => router.navigate("/transfers")}
+    />
+  );
+}

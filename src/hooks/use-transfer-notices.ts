@@ -1,0 +1,36 @@
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+import { useOpenSheets } from "~/sheets/registry";
+import { baseName, displayPath } from "~/ssh/remote-path";
+import type { Transfer } from "~/transfers/transfer";
+import { useAttempt } from "./use-attempt";
+import { useCore } from "./use-core";
+import { useErrorText } from "./use-error-text";
+import { showToast } from "./use-toast";
+
+/** Tells of transfers that end, over whichever screen is in front. A lone download goes to the share sheet. */
+export function useTransferNotices(): void {
+  const { t } = useTranslation();
+  const { transfers } = useCore();
+  const attempt = useAttempt();
+  const errorText = useErrorText();
+  const listInView = usePathname() === "/transfers";
+  const sharing = useRef(false);
+
+  const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error }: Transfer) => {
+    const name = displayPath(baseName(remotePath));
+    if (state === "failed" && !listInView)
+      showToast(t("transfers.failed", { name, cause: errorText(error) }), "danger");
+    if (state !== "done" || !alone) return;
+    if (direction === "up") return showToast(t("transfers.uploaded", { name }));
+
+    const covered = sharing.current || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
+    if (covered) return showToast(t("transfers.downloaded", { name }));
+    sharing.current = true;
+    attempt(() => transfers.share(id).finally(() => (sharing.current = false)));
+  });
+
+  useEffect(() => transfers.ended.subscribe((transfer) => tell(transfer)), [transfers]);
+}

@@ -1,0 +1,4 @@
+import type { EditorEvent } from "~/files/text/protocol";
+import { postToApp } from "../bridge";
+
+export const post = postToApp<EditorEvent>;

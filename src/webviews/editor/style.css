@@ -1,0 +1,71 @@
+@font-face {
+  font-family: "JetBrains Mono";
+  src: url("../../../assets/fonts/terminal/JetBrainsMonoNL-Regular.woff2");
+}
+
+html {
+  background: var(--ground);
+  color: var(--ink);
+  -webkit-text-size-adjust: none;
+}
+
+body {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* `:root` lifts these over CodeMirror's own theme. */
+:root .cm-editor {
+  height: 100%;
+  outline: none;
+
+  .cm-scroller {
+    font-family: "JetBrains Mono", monospace;
+    line-height: 1.5;
+    overscroll-behavior: contain;
+  }
+
+  .cm-content {
+    padding-bottom: 3em;
+    caret-color: var(--accent);
+  }
+
+  ::selection {
+    background: color-mix(in srgb, var(--accent) 30%, transparent);
+  }
+
+  .cm-gutters {
+    border-right: 1px solid var(--line);
+    background: var(--ground);
+    color: var(--muted);
+  }
+
+  .cm-lineNumbers .cm-gutterElement {
+    padding: 0 6px 0 10px;
+  }
+
+  .cm-activeLineGutter {
+    background: var(--wash);
+    color: var(--ink);
+  }
+
+  .cm-specialChar {
+    color: var(--waiting);
+  }
+
+  .cm-searchMatch {
+    background: color-mix(in srgb, var(--waiting) 25%, transparent);
+  }
+
+  .cm-searchMatch-selected,
+  .cm-searchMatch-selected * {
+    background: var(--accent);
+    color: var(--ground);
+  }
+
+  .cm-panels {
+    display: none;
+  }
+}
