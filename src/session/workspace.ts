@@ -21,6 +21,12 @@ interface Arrangement {
   recent: readonly Session[];
 }
 
+/** What a session opens in, and what the back button returns to. */
+export function mainView(session: Session): PaneView {
+  const status = session.status.getState();
+  return status.state === "open" && !status.hasShell ? "files" : "terminal";
+}
+
 function same(a: Pane | undefined, b: Pane): boolean {
   return a?.session === b.session && a.view === b.view;
 }
@@ -52,6 +58,9 @@ export class Workspace {
   readonly state = createStore<Arrangement>(() => ({ panes: [undefined, undefined], focused: 0, recent: [] }));
 
   constructor(private readonly sessions: Sessions) {
+    sessions.changed.subscribe((session) => {
+      if (same(this.active, { session, view: "terminal" }) && mainView(session) === "files") this.show(session);
+    });
     sessions.removed.subscribe((session) => this.forget(session));
   }
 
@@ -62,7 +71,7 @@ export class Workspace {
   }
 
   /** Shows a view in the focused pane, or moves the focus to the pane that already has it. */
-  show(session: Session, view: PaneView = "terminal"): void {
+  show(session: Session, view = mainView(session)): void {
     const { panes, focused, recent } = this.state.getState();
     const pane = { session, view };
     const index = same(panes[0], pane) ? 0 : same(panes[1], pane) ? 1 : focused;

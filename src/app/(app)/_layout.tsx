@@ -3,6 +3,7 @@ import { SheetHost } from "~/components/sheet-host";
 import { usePromptSheets } from "~/hooks/use-prompt-sheets";
 import { useStayRunning } from "~/hooks/use-stay-running";
 import { usePalette } from "~/hooks/use-theme";
+import { useTransferNotices } from "~/hooks/use-transfer-notices";
 
 export const unstable_settings = { anchor: "index" };
 
@@ -10,6 +11,7 @@ export default function AppLayout() {
   const { ground } = usePalette();
   usePromptSheets();
   useStayRunning();
+  useTransferNotices();
 
   return (
     <>

@@ -8,14 +8,17 @@ import { SafeArea } from "~/components/screen";
 import { Panes } from "~/components/session/panes";
 import { SessionHeader } from "~/components/session/session-header";
 import { SessionToolbar } from "~/components/session/session-toolbar";
+import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
+import { mainView } from "~/session/workspace";
 
 /** A phone on its side with the keyboard up has a few rows left, and they go to the terminal. */
 const CRAMPED_HEIGHT = 260;
 
 export default function SessionRoute() {
   const router = useRouter();
-  const pane = useStore(useCore().workspace.state, ({ panes, focused }) => panes[focused]);
+  const { workspace } = useCore();
+  const pane = useStore(workspace.state, ({ panes, focused }) => panes[focused]);
   const empty = !pane;
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -26,6 +29,7 @@ export default function SessionRoute() {
       if (empty) router.dismissTo("/");
     }, [empty, router]),
   );
+  useBackHandler(Boolean(pane && pane.view !== mainView(pane.session)), () => pane && workspace.show(pane.session));
   if (!pane) return null;
 
   return (

@@ -1,14 +1,16 @@
 import { View } from "react-native";
+import { TransfersButton } from "~/components/transfers/transfers-button";
 import { useSessions, useShowSession } from "~/hooks/use-sessions";
 import { SessionTabs } from "./session-tabs";
 
-/** The open tabs at the foot of Hosts, each leading back to its session. */
+/** What is under way, at the foot of Hosts: each tab leads back to its session. */
 export function SessionDock() {
   const showSession = useShowSession();
-  if (useSessions().all.length === 0) return null;
+  const hasTabs = useSessions().all.length > 0;
   return (
-    <View className="flex-row border-t border-line px-1">
-      <SessionTabs onSelect={showSession} />
+    <View className={`flex-row justify-end border-line px-1 ${hasTabs ? "border-t" : ""}`}>
+      {hasTabs ? <SessionTabs onSelect={showSession} /> : null}
+      <TransfersButton />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/icon-button";
+import { TransfersButton } from "~/components/transfers/transfers-button";
 import { useCore } from "~/hooks/use-core";
 import { useGoBack } from "~/hooks/use-go-back";
 import { useOnline } from "~/hooks/use-online";
@@ -19,6 +20,7 @@ export function SessionHeader({ session }: { session: Session }) {
     <View className="flex-row items-center border-b border-line px-1">
       <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />
       <SessionTabs selected={session} onSelect={(next) => workspace.show(next)} />
+      <TransfersButton />
       <IconButton icon="plus" label={t("session.newTab")} disabled={!online} onPress={newTab} />
       <IconButton icon="more-vertical" label={t("session.menu")} onPress={showMenu} />
     </View>

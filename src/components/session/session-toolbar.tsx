@@ -1,16 +1,41 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { IconButton } from "~/components/icon-button";
 import { KeyToolbar } from "~/components/terminal/key-toolbar";
+import { useCore } from "~/hooks/use-core";
 import { useSessionActions } from "~/hooks/use-session-actions";
-import type { Pane } from "~/session/workspace";
+import type { Pane, PaneView } from "~/session/workspace";
+import { viewIcons } from "./looks";
 
-export function SessionToolbar({ pane: { session } }: { pane: Pane }) {
+export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
   const { t } = useTranslation();
+  const { workspace } = useCore();
   const { disconnect } = useSessionActions(session);
 
-  return (
-    <KeyToolbar terminal={session.terminal}>
+  const viewButton = (target: PaneView) => (
+    <IconButton
+      icon={viewIcons[target]}
+      label={t(`session.views.${target}`)}
+      tone={target === view ? "accent" : "ink"}
+      onPress={() => workspace.show(session, target)}
+    />
+  );
+  const buttons = (
+    <>
+      {viewButton("files")}
+      {viewButton("tunnels")}
       <IconButton icon="power" label={t("session.disconnect")} onPress={disconnect} />
-    </KeyToolbar>
+    </>
+  );
+
+  return view === "terminal" ? (
+    <KeyToolbar terminal={session.terminal}>{buttons}</KeyToolbar>
+  ) : (
+    <View className="items-center border-t border-line">
+      <View className="w-full max-w-md flex-row justify-around">
+        {viewButton("terminal")}
+        {buttons}
+      </View>
+    </View>
   );
 }
