@@ -1,0 +1,134 @@
+import { describe, expect, test } from "vitest";
+import { bytesOf, connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
+import { contentsOf } from "./request";
+
+const PATH = "/srv/app/app.conf";
+const OLD = "listen 80; # the old text";
+
+const ways = {
+  "posix-rename": () => {},
+  "moving aside": ({ sftp }) => void (sftp.canReplace = false),
+  "a read-only folder": ({ disk }) => void disk.folder("/srv/app", { uid: 0, gid: 0 }),
+  "another owner": ({ disk }) => void (disk.find(PATH).uid = 33),
+  "a bind mount": ({ disk }) => void (disk.find(PATH).mounted = true),
+};
+
+async function setUp(way) {
+  const world = await connectToFakeFiles();
+  world.disk.file(PATH, OLD, { mode: 0o660 });
+  ways[way](world);
+  const save = (text, access = world.user) =>
+    world.core.saves
+      .write(access, {
+        path: PATH,
+        contents: contentsOf(bytesOf(text)),
+        expected: [bytesOf(OLD)],
+        ask: async () => true,
+      })
+      .then(
+        () => "saved",
+        (error) => error.code,
+      );
+  const staged = () => world.disk.paths().filter((path) => path.includes(".whelk-"));
+  return { ...world, save, staged };
+}
+
+/** Stops a save at the first step after which the file is not whole. */
+async function tear(way, asRoot = false) {
+  for (let step = 1; step < 100; step++) {
+    const world = await setUp(way);
+    world.sftp.sudo = { password: "secret" };
+    if (asRoot) await world.root.unlock("secret");
+    world.sftp.cutAtStep(step, "after");
+    await world.save("THE NEW TEXT", asRoot ? world.root : world.user);
+    if (![OLD, "THE NEW TEXT"].includes(world.disk.text(PATH))) return world;
+  }
+  throw new Error("The file was whole at every step");
+}
+
+describe.each(Object.keys(ways))("a link cut at any step of a save by way of %s", (way) => {
+  test.each(["SHORTER", "A TEXT THAT IS LONGER THAN THE OLD ONE WAS"])("loses nothing: %s", async (text) => {
+    const uncut = await setUp(way);
+    const { uid } = uncut.disk.find(PATH);
+    expect(await uncut.save(text)).toBe("saved");
+
+    for (let step = 1; step <= uncut.sftp.steps.length; step++) {
+      for (const when of ["before", "after"] as const) {
+        const { sftp, disk, save, staged, reconnect, openTab, relaunch } = await setUp(way);
+        const at = `${when} step ${step}`;
+        sftp.cutAtStep(step, when);
+        const whole = (await save(text)) === "saved" ? [text] : [OLD, text];
+
+        const backups = way === "posix-rename" ? [] : staged().filter((path) => path.endsWith("/old"));
+        expect(
+          [PATH, ...backups].some((path) => whole.includes(disk.text(path))),
+          at,
+        ).toBe(true);
+        const folders = staged()
+          .map((path) => disk.find(path))
+          .filter(({ kind }) => kind === "directory");
+        expect(
+          folders.filter(({ mode }) => mode !== 0o700),
+          at,
+        ).toEqual([]);
+
+        await [reconnect, openTab, relaunch][(step + when.length) % 3]();
+        await idle();
+        expect(whole, at).toContain(disk.text(PATH));
+        expect(disk.find(PATH), at).toMatchObject({ mode: 0o660, uid });
+        expect(staged(), at).toEqual([]);
+      }
+    }
+  });
+});
+
+describe.each(["moving aside", "a read-only folder"])("the rollback after %s", (way) => {
+  test("can itself be cut at any step", async () => {
+    for (let step = 1; step <= 12; step++) {
+      for (const when of ["before", "after"] as const) {
+        const { sftp, disk, staged, reconnect, relaunch } = await tear(way);
+        sftp.cutAtStep(step, when);
+        await reconnect().then(idle);
+        await relaunch().then(idle);
+        expect([disk.text(PATH), staged()], `${when} step ${step}`).toEqual([OLD, []]);
+      }
+    }
+  });
+
+  test("leaves somebody's later work alone, and tells where the backup is", async () => {
+    const { core, disk, reconnect } = await tear(way);
+    disk.file(PATH, "repaired by hand");
+    await reconnect().then(idle);
+
+    const [left] = core.saves.log.interrupted.getState();
+    expect(left.atRisk).toEqual({ target: PATH, how: "superseded" });
+    expect([disk.text(PATH), disk.text(`${left.folder}/old`)]).toEqual(["repaired by hand", OLD]);
+    core.saves.log.forget(left.id);
+    expect(core.saves.log.interrupted.getState()).toEqual([]);
+  });
+
+  test("waits for sudo's password when root was saving", async () => {
+    const { disk, staged, relaunch } = await tear(way === "moving aside" ? way : "a bind mount", true);
+    const { core, root } = await relaunch();
+    await idle();
+    expect(core.saves.log.interrupted.getState()).toMatchObject([{ asRoot: true }]);
+
+    await root.unlock("secret").then(idle);
+    expect([disk.text(PATH), staged(), core.saves.log.interrupted.getState()]).toEqual([OLD, [], []]);
+  });
+
+  test("comes before the editor reads the file", async () => {
+    const { core, user, reconnect } = await tear(way);
+    await reconnect();
+    const file = core.editor.open(user, PATH);
+    await idle();
+    expect(file.text).toBe(OLD);
+  });
+});
+
+test("a new tab does not clear away a save that is under way", async () => {
+  const { sftp, disk, save, openTab } = await setUp("moving aside");
+  sftp.beforeStep = ({ method }) => (method === "rename" ? openTab().then(idle) : undefined);
+  expect(await save("new")).toBe("saved");
+  expect(disk.text(PATH)).toBe("new");
+});

@@ -1,0 +1,89 @@
+import { expect, test } from "vitest";
+import { connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
+
+const PATH = "/home/demo/notes.txt";
+const MIB = 1024 * 1024;
+const neverAsk = async (question) => expect.unreachable(question);
+
+async function open(prepare = (disk) => disk.file(PATH, "one\r\ntwo")) {
+  const world = await connectToFakeFiles();
+  prepare(world.disk);
+  const file = world.core.editor.open(world.user, PATH);
+  await idle();
+  return { ...world, file, state: file.state.getState };
+}
+
+test.each([
+  [undefined, (disk) => disk.file(PATH, "x".repeat(MIB))],
+  ["tooLarge", (disk) => disk.file(PATH, "x".repeat(MIB + 1))],
+  ["binary", (disk) => disk.file(PATH, "a\0b")],
+  ["special", (disk) => disk.fifo(PATH)],
+])("the refusal is %s", async (refusal, prepare) => {
+  const { state } = await open(prepare);
+  expect(state()).toMatchObject({ refusal, version: refusal ? 0 : 1 });
+});
+
+test("edits are saved, and undoing them by hand leaves nothing to save", async () => {
+  const { file, state, disk } = await open();
+  file.edit(1, [[0, 1, "O"]]);
+  expect(state().dirty).toBe(true);
+  file.edit(1, [[0, 1, "o"]]);
+  expect(state().dirty).toBe(false);
+
+  file.edit(1, [
+    [0, 3, "1"],
+    [7, 7, "\nthree"],
+  ]);
+  expect(await file.save(neverAsk)).toBe(true);
+  expect([disk.text(PATH), state().dirty]).toEqual(["1\r\ntwo\r\nthree", false]);
+});
+
+test("what is typed during a save is still unsaved after it", async () => {
+  const { file, state, disk } = await open();
+  file.edit(1, [[0, 0, "a"]]);
+  const saving = file.save(neverAsk);
+  file.edit(1, [[1, 1, "b"]]);
+  await saving;
+  expect([disk.text(PATH), state().dirty]).toEqual(["aone\r\ntwo", true]);
+
+  expect(await file.save(neverAsk)).toBe(true);
+  expect(disk.text(PATH)).toBe("abone\r\ntwo");
+});
+
+test("a save whose last reply was lost is not taken for somebody else's change", async () => {
+  const { file, state, sftp, disk, reconnect } = await open();
+  file.edit(1, [[0, 0, "a"]]);
+  sftp.beforeStep = ({ method, path }) =>
+    void (method === "lstat" && path.endsWith("/new") && sftp.cutAtStep(1, "after"));
+  expect(await file.save(neverAsk)).toBe(false);
+  expect([disk.text(PATH), state().failure.error.code]).toEqual(["aone\r\ntwo", "connectionLost"]);
+
+  sftp.beforeStep = undefined;
+  await reconnect();
+  file.edit(1, [[0, 1, ""]]);
+  expect(state().dirty).toBe(true);
+  expect(await file.save(neverAsk)).toBe(true);
+  expect(disk.text(PATH)).toBe("one\r\ntwo");
+});
+
+test("a reload that fails keeps the text, and one that works drops edits meant for the old text", async () => {
+  const { file, state, disk } = await open();
+  file.edit(1, [[0, 0, "mine "]]);
+  disk.file(PATH, "\0");
+  await file.load();
+  expect([file.text, state().dirty]).toEqual(["mine one\ntwo", true]);
+
+  disk.file(PATH, "theirs");
+  await file.load();
+  file.edit(1, [[0, 0, "late"]]);
+  expect([file.text, state().dirty]).toEqual(["theirs", false]);
+});
+
+test("only the user's word lets go of unsaved changes", async () => {
+  const { core, user, file } = await open();
+  file.edit(1, [[0, 0, "a"]]);
+  core.editor.closeIfSaved(file);
+  expect(core.editor.open(user, "/other")).toBe(file);
+  core.editor.close(file);
+  expect(core.editor.open(user, "/other").path).toBe("/other");
+});

@@ -1,0 +1,75 @@
+import { onTestFinished } from "vitest";
+import { SshError } from "~/ssh/errors";
+import { createTestCore, reaches } from "./core";
+import { FakeSftpServer } from "./sftp";
+
+export const bytesOf = (text) => new TextEncoder().encode(text);
+
+/** The picker's and the share sheet's files, kept where a `FakeSftpServer` copies to and from. */
+function deviceFilesOf({ device }) {
+  let folders = 0;
+  const shared = [];
+  return {
+    shared,
+    picked(name, text, size = bytesOf(text).length) {
+      const path = `/picked/${++folders}`;
+      device.set(path, bytesOf(text));
+      const read = async (limit) => device.get(path).subarray(0, limit);
+      return { name, size, read, enginePath: async () => path, release: async () => void device.delete(path) };
+    },
+    async reserve(name) {
+      const enginePath = `/outgoing/${++folders}/${name}`;
+      return {
+        enginePath,
+        share: async () => void shared.push(enginePath),
+        remove: async () => void device.delete(enginePath),
+      };
+    },
+  };
+}
+
+/** Makes a cut last as long as its connection. Otherwise the app would open SFTP again at once, and carry on. */
+function oncePerConnection(sftp) {
+  const served = new WeakSet();
+  return (options, ended) => {
+    if (!options.launch && served.has(ended)) throw new SshError("connectionLost");
+    if (!options.launch) served.add(ended);
+    return sftp.open(options, ended);
+  };
+}
+
+/** A core with a session open on an SFTP server in memory. */
+export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
+  const device = deviceFilesOf(sftp);
+  const core = createTestCore({ files: device });
+  const host = await core.addHost();
+  const server = core.services.transport.addServer("web.test:22", { sftp: oncePerConnection(sftp) });
+  const { algo, fingerprint } = server.script.hostKey;
+  core.store.knownHosts.put({ ...host, algo, fingerprintSha256: fingerprint, addedAt: host.createdAt });
+
+  async function openTab(app = core) {
+    const session = app.sessions.open(host);
+    onTestFinished(() => session.disconnect());
+    await reaches(session, "open");
+    return { core: app, session, user: app.files.of(session).user, root: app.files.of(session).root };
+  }
+
+  const tab = await openTab();
+  return {
+    ...tab,
+    sftp,
+    disk: sftp.disk,
+    device,
+    server,
+    openTab,
+    /** Starts the app again on what it has stored, and connects. */
+    relaunch: () => openTab(createTestCore(core.services)),
+    async reconnect() {
+      tab.session.connect();
+      await reaches(tab.session, "open");
+    },
+  };
+}
+
+/** The fakes use no timers, so all that can happen has happened by the next turn of the event loop. */
+export const idle = () => new Promise((resolve) => setImmediate(resolve));

@@ -1,0 +1,40 @@
+import { chmod, mkdir } from "node:fs/promises";
+import { afterAll, beforeAll, onTestFinished } from "vitest";
+import { createTestCore, reaches } from "../fakes/core";
+import { FakeDeviceFiles } from "../fakes/device-files";
+import { addServerHost, startEngine, startOpenSsh, startRelay, tempFolder } from "../harness";
+
+/** Starts one engine for the file. The function that it returns opens a session of the whole core on OpenSSH. */
+export function sessionsOnOpenSsh() {
+  let engine;
+  beforeAll(async () => void (engine = await startEngine()));
+  afterAll(() => engine.stop());
+
+  /** `configure` is given a folder that anybody may enter, and returns `sshd_config` keywords. */
+  return async (configure = (_folder) => ({}), link = {}) => {
+    const shared = await tempFolder();
+    onTestFinished(shared.remove);
+    await chmod(shared.path, 0o777);
+    const folder = `${shared.path}/files`;
+    await mkdir(folder);
+
+    const server = await startOpenSsh({ config: configure(shared.path) });
+    const relay = await startRelay({ port: server.port, ...link });
+    onTestFinished(() => relay.stop().then(server.stop));
+
+    const device = new FakeDeviceFiles(engine.scratch);
+    const core = createTestCore({ transport: engine.transport, files: device });
+    const session = core.sessions.open(await addServerHost(core, server, { port: relay.port }));
+    onTestFinished(() => session.disconnect());
+    await reaches(session, "open");
+
+    async function restoreLink() {
+      await reaches(session, "reconnecting");
+      relay.restore();
+      session.checkLink(true);
+      await reaches(session, "open");
+    }
+    const { user } = core.files.of(session);
+    return { core, user, home: shared.path, folder, device, scratch: engine.scratch, relay, restoreLink };
+  };
+}

@@ -1,0 +1,103 @@
+import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { expect, test } from "vitest";
+import { sessionsOnOpenSsh } from "./files-support";
+
+const MIB = 1024 * 1024;
+const SLOW = { bitsPerSecond: 40_000_000 };
+
+const connect = sessionsOnOpenSsh();
+const checksum = async (file) =>
+  createHash("sha256")
+    .update(await readFile(file))
+    .digest("hex");
+const checksums = (files) => Promise.all(files.map(checksum));
+
+async function setUp(sizes, config = {}, link = {}) {
+  const world = await connect(() => config, link);
+  const { core, user, folder, device } = world;
+  const { transfers } = core;
+  const local = `${world.scratch}/${randomUUID()}`;
+  await mkdir(local);
+  const names = sizes.map((_, index) => `file ${index} 😀`);
+  const [sources, remotes] = [local, folder].map((parent) => names.map((name) => `${parent}/${name}`));
+  await Promise.all(sources.map((source, index) => writeFile(source, randomBytes(sizes[index]))));
+
+  const start = {
+    async up() {
+      device.toPick = [...sources];
+      transfers.upload(user, folder, await device.pick(), async () => true);
+    },
+    down: () =>
+      transfers.download(
+        user,
+        remotes.map((remote, index) => ({ path: remote, size: sizes[index] })),
+      ),
+  };
+  const reach = (state, count = sizes.length) => expect.poll(() => transfers.idsIn(state)).toHaveLength(count);
+  async function shareAll() {
+    for (const id of transfers.idsIn("done")) await transfers.share(id);
+    return device.shared;
+  }
+  return { ...world, transfers, sources, remotes, start, reach, shareAll };
+}
+
+test.each([
+  ["odd sizes", [0, 1, 32_769, 2 * MIB + 1, ...Array(50).fill(4096)], {}],
+  ["256 MiB", [256 * MIB], {}],
+  ["MaxSessions 1", [5 * MIB + 3, 0, 4097], { MaxSessions: 1 }],
+  ["MaxSessions 2", [5 * MIB + 3, 0, 4097], { MaxSessions: 2 }],
+])("checksums match up and down through the queue: %s", async (_, sizes, config) => {
+  const { folder, sources, remotes, start, reach, shareAll } = await setUp(sizes, config);
+  await start.up();
+  await reach("done");
+  expect(await readdir(folder)).toHaveLength(sizes.length);
+  start.down();
+  await reach("done", 2 * sizes.length);
+
+  const expected = await checksums(sources);
+  expect(await checksums(remotes)).toEqual(expected);
+  expect(await checksums(await shareAll())).toEqual(expected);
+});
+
+test.each([
+  ["up", "cancelled"],
+  ["up", "failed"],
+  ["down", "cancelled"],
+  ["down", "failed"],
+])("a transfer %s that is %s leaves no partial file, and its retry is whole", async (direction, state) => {
+  const world = await setUp([8 * MIB], {}, SLOW);
+  const { transfers, folder, scratch, relay, sources, remotes } = world;
+  if (direction === "down") await writeFile(remotes[0], await readFile(sources[0]));
+  const everything = () => Promise.all([readdir(folder), readdir(scratch)]);
+  const before = await everything();
+
+  const interrupted = new Promise((resolve) => {
+    const stop = transfers.state.subscribe(({ all: [{ id, bytesDone }] }) => {
+      if (bytesDone === 0) return;
+      stop();
+      if (state === "cancelled") transfers.cancel(id);
+      else relay.cut();
+      resolve(id);
+    });
+  });
+  await world.start[direction]();
+  const id = await interrupted;
+  await world.reach(state);
+  if (state === "failed") await world.restoreLink();
+  await expect.poll(everything).toEqual(before);
+
+  transfers.retry(id);
+  await world.reach("done");
+  expect(await checksums(direction === "up" ? remotes : await world.shareAll())).toEqual(await checksums(sources));
+});
+
+test("a name that is not UTF-8 and holds a newline is downloaded under a safe one", async () => {
+  const { transfers, user, folder, reach, shareAll } = await setUp([0]);
+  await writeFile(Buffer.concat([Buffer.from(`${folder}/..\\a\n`), Buffer.of(0xe9)]), "contents");
+  transfers.download(user, [{ path: `${folder}/..\\a\n%E9`, size: 8 }]);
+  await reach("done");
+  const [shared] = await shareAll();
+  expect([path.basename(shared), await readFile(shared, "utf8")]).toEqual([".._a__", "contents"]);
+});
