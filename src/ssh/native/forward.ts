@@ -20,6 +20,7 @@ export async function openForward(
   void report();
 
   return {
+    rebind: () => forward.call("forward.rebind"),
     close() {
       closed = true;
       return forward.close();
