@@ -11,6 +11,7 @@ import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { openStore, type Store } from "~/store";
 import { Transfers } from "~/transfers/transfers";
+import { Tunnels } from "~/tunnels/tunnels";
 
 /** The whole app without its screens. */
 export interface Core {
@@ -26,6 +27,7 @@ export interface Core {
   saves: Saves;
   editor: Editor;
   transfers: Transfers;
+  tunnels: Tunnels;
 }
 
 export function createCore(services: Services): Core {
@@ -42,6 +44,7 @@ export function createCore(services: Services): Core {
   const saves = new Saves(store, sessions, files, newId);
   const editor = new Editor(saves);
   const transfers = new Transfers({ store, sessions, files, saves, device: services.files, newId });
+  const tunnels = new Tunnels(store, sessions, services);
 
   void keychain.sweep();
   services.network.subscribe(({ online }) => {
@@ -65,5 +68,6 @@ export function createCore(services: Services): Core {
     saves,
     editor,
     transfers,
+    tunnels,
   };
 }

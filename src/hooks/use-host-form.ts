@@ -22,9 +22,11 @@ export function spreadAddress(form: HostForm, text: string): void {
 }
 
 export function useHostForm(host: Host | undefined): { form: HostForm; saving: boolean; save: () => void } {
-  const { hostBook, services } = useCore();
+  const { hostBook, store, services } = useCore();
   const attempt = useAttempt();
-  const [defaultValues] = useState(() => hostFormValues(host?.id ?? services.cipher.randomId(), host));
+  const [defaultValues] = useState(() =>
+    hostFormValues(host?.id ?? services.cipher.randomId(), host, store.tunnels.all()),
+  );
   const form: HostForm = useForm({ defaultValues, resolver: zodResolver(hostFormSchema) });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const leave = useDiscardGuard(isDirty);

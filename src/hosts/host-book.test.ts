@@ -5,7 +5,7 @@ import { hostFormSchema, hostFormValues } from "./host-form";
 
 const draft = (changes, host?) =>
   hostFormSchema.parse({
-    ...hostFormValues(host?.id ?? randomUUID(), host),
+    ...hostFormValues(host?.id ?? randomUUID(), host, []),
     label: "Web",
     host: "web.test",
     username: "admin",

@@ -13,15 +13,20 @@ export class HostBook {
     private readonly newId: () => string,
   ) {}
 
-  /** Rejects with a `RouteError` when the jump hosts form a loop. */
-  async save({ password, ...draft }: HostDraft): Promise<Host> {
+  /** Saves the host and its tunnel list. Rejects with a `RouteError` when the jump hosts form a loop. */
+  async save({ password, tunnels, ...draft }: HostDraft): Promise<Host> {
     const { hosts } = this.store;
     const host: Host = { createdAt: new Date().toISOString(), ...hosts.get(draft.id), ...draft };
     routeTo(host, (id) => hosts.get(id));
     if (host.authMethod === "password" && !host.credentialId && password) {
       host.credentialId = (await this.keychain.addPassword(host.label, password)).id;
     }
-    hosts.put(host);
+    const kept = new Set(tunnels.map(({ id }) => id));
+    this.store.transaction(() => {
+      hosts.put(host);
+      this.store.tunnels.putAll(tunnels.map((tunnel) => ({ ...tunnel, hostId: host.id })));
+      this.store.tunnels.removeWhere(({ id, hostId }) => hostId === host.id && !kept.has(id));
+    });
     return host;
   }
 

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { typedNumber } from "~/store/fields";
 import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host, hostSchema } from "~/store/hosts";
+import type { Tunnel } from "~/store/tunnels";
+import { tunnelFormSchema, tunnelFormValues } from "~/tunnels/tunnel-form";
 
 /** A form holds an empty string where the record holds nothing. */
 function blankable(rule: z.ZodType<string | undefined, string | undefined>): z.ZodType<string | undefined, string> {
@@ -23,13 +25,14 @@ export const hostFormSchema = hostSchema.omit({ createdAt: true, lastConnectedAt
   resumeWithTmux: z.boolean(),
   /** A new password to save, when no credential is chosen. */
   password: z.string(),
+  tunnels: z.array(tunnelFormSchema),
 });
 
 export type HostFormValues = z.input<typeof hostFormSchema>;
 export type HostDraft = z.output<typeof hostFormSchema>;
 
-/** The form for `host`, or for a new host with this id. */
-export function hostFormValues(id: string, host?: Host): HostFormValues {
+/** The form for `host`, or for a new host with this id. It takes its own from `tunnels`. */
+export function hostFormValues(id: string, host: Host | undefined, tunnels: readonly Tunnel[]): HostFormValues {
   return {
     id,
     label: host?.label ?? "",
@@ -45,5 +48,6 @@ export function hostFormValues(id: string, host?: Host): HostFormValues {
     jumpHostId: host?.jumpHostId ?? "",
     legacyAlgorithms: host?.legacyAlgorithms ?? false,
     resumeWithTmux: host?.resumeWithTmux ?? false,
+    tunnels: tunnels.filter(({ hostId }) => hostId === id).map((tunnel) => tunnelFormValues(tunnel.id, tunnel)),
   };
 }

@@ -79,12 +79,12 @@ export class FakeConnection implements Ssh.SshConnection {
     const remote = request.type === "remote";
     const ports = remote ? this.server.busyPorts : this.devicePorts;
     if (ports.has(request.bindPort)) throw new SshError(remote ? "remoteBindRefused" : "portInUse");
-    const forward = { request, report };
+    const forward = { request, report, onRebind() {} };
     ports.add(request.bindPort);
     this.server.forwards.add(forward);
     const stop = () => void (this.server.forwards.delete(forward) && ports.delete(request.bindPort));
     this.whenEnded(stop);
-    return { close: async () => stop() };
+    return { rebind: async () => forward.onRebind(), close: async () => stop() };
   }
 
   async probe(timeoutMs: number): Promise<number> {

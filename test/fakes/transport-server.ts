@@ -39,8 +39,8 @@ export class FakeServer {
   readonly script: ServerScript;
   /** The connections that are still open. */
   readonly connections = new Set<FakeConnection>();
-  /** The forwards that are listening. Call `report` to play traffic. */
-  readonly forwards = new Set<{ request: ForwardRequest; report: (status: ForwardStatus) => void }>();
+  /** The forwards that are listening. Call `report` to play traffic, and replace `onRebind` to watch for it. */
+  readonly forwards = new Set<{ request: ForwardRequest; report: (status: ForwardStatus) => void; onRebind(): void }>();
   /** Accepting the host key starts with a `none` attempt, as it does on the wire. */
   readonly authAttempts: (AuthAnswer | { kind: "none" })[] = [];
   readonly shells: FakeShell[] = [];

@@ -9,6 +9,7 @@ import { Mark } from "~/components/mark";
 import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
 import { SessionDock } from "~/components/session/session-dock";
+import { TunnelsButton } from "~/components/tunnels/tunnels-button";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 
@@ -26,6 +27,7 @@ export default function HostsRoute() {
         <>
           <IconButton icon="plus" label={t("hosts.new")} onPress={add} />
           <IconButton icon="key" label={t("keychain.title")} onPress={() => router.navigate("/keychain")} />
+          <TunnelsButton />
           <IconButton icon="settings" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
         </>
       }

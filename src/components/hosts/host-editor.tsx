@@ -3,6 +3,7 @@ import { Fields } from "~/components/fields";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { TextButton } from "~/components/text-button";
+import { TunnelFields } from "~/components/tunnels/tunnel-fields";
 import { useHostForm } from "~/hooks/use-host-form";
 import type { Host } from "~/store/hosts";
 import { AddressFields } from "./address-fields";
@@ -27,6 +28,8 @@ export function HostEditor({ host }: { host?: Host }) {
       <AuthFields form={form} />
       <SectionTitle>{t("hosts.sections.connection")}</SectionTitle>
       <ConnectionFields form={form} />
+      <SectionTitle>{t("tunnels.title")}</SectionTitle>
+      <TunnelFields form={form} />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { TerminalView } from "~/components/terminal/terminal-view";
+import { TunnelsPane } from "~/components/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import type { Pane } from "~/session/workspace";
 import { SessionBanner } from "./session-banner";
@@ -12,7 +13,7 @@ interface PaneBodyProps {
   onFocus: () => void;
 }
 
-export function PaneBody({ pane: { session }, visible, focused, onFocus }: PaneBodyProps) {
+export function PaneBody({ pane: { session, view }, visible, focused, onFocus }: PaneBodyProps) {
   useSessionStatus(session);
   const { hasOpened, terminal } = session;
 
@@ -21,7 +22,10 @@ export function PaneBody({ pane: { session }, visible, focused, onFocus }: PaneB
       {hasOpened && visible ? <SessionBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
       <View aria-hidden={!hasOpened} className="flex-1">
-        <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
+        {view === "terminal" ? (
+          <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
+        ) : null}
+        {view === "tunnels" ? <TunnelsPane session={session} /> : null}
       </View>
       {!hasOpened && visible ? (
         <View className="absolute inset-0 bg-ground">

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+import { Missing } from "~/components/missing";
+import { TunnelEditor } from "~/components/tunnels/tunnel-editor";
+import { useCore } from "~/hooks/use-core";
+import { useRecord } from "~/hooks/use-stored";
+
+export default function EditTunnelRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const tunnel = useRecord(useCore().store.tunnels, id);
+  return tunnel ? <TunnelEditor key={id} tunnel={tunnel} /> : <Missing />;
+}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from "expo-router";
+import { TunnelEditor } from "~/components/tunnels/tunnel-editor";
+
+export default function NewTunnelRoute() {
+  const { host } = useLocalSearchParams<{ host?: string }>();
+  return <TunnelEditor hostId={host} />;
+}

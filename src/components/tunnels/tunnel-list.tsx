@@ -1,0 +1,89 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "~/components/banner";
+import { Button } from "~/components/button";
+import { Divider } from "~/components/divider";
+import { EmptyState } from "~/components/empty-state";
+import { IconButton } from "~/components/icon-button";
+import { NoMatches } from "~/components/no-matches";
+import { Text } from "~/components/text";
+import { useCore } from "~/hooks/use-core";
+import { useRecords } from "~/hooks/use-stored";
+import type { Session } from "~/session/session";
+import type { Host } from "~/store/hosts";
+import { listTunnels } from "~/tunnels/tunnel-list";
+import { TunnelRow } from "./tunnel-row";
+
+interface TunnelListProps {
+  /** Narrows the list to this session's host, and starts tunnels in it. */
+  session?: Session;
+  query?: string;
+}
+
+export const TunnelList = memo(function TunnelList({ session, query = "" }: TunnelListProps) {
+  const { t } = useTranslation();
+  const { store, services } = useCore();
+  const router = useRouter();
+  const hosts = useRecords(store.hosts);
+  const tunnels = useRecords(store.tunnels);
+  const hostId = session?.host.id;
+  const items = useMemo(
+    () => listTunnels(hostId ? hosts.filter((host) => host.id === hostId) : hosts, tunnels, query),
+    [hosts, hostId, tunnels, query],
+  );
+  const add = (host?: string) => router.navigate({ pathname: "/tunnels/new", params: { host } });
+
+  if (hosts.length === 0) {
+    return (
+      <EmptyState title={t("tunnels.empty.title")} help={t("tunnels.empty.noHosts")}>
+        <Button label={t("hosts.add")} onPress={() => router.navigate("/hosts/new")} />
+      </EmptyState>
+    );
+  }
+  if (items.length === 0 && !query) {
+    return (
+      <EmptyState title={t("tunnels.empty.title")} help={t("tunnels.empty.help")}>
+        <Button label={t("tunnels.add")} onPress={() => add(hostId)} />
+      </EmptyState>
+    );
+  }
+
+  const renderHeading = ({ id, label }: Host) => (
+    <View className="flex-row items-center pl-4 pr-1 pt-1">
+      <Text role="heading" aria-level={2} variant="strong" numberOfLines={1} className="flex-1">
+        {session ? t("tunnels.title") : label}
+      </Text>
+      <IconButton
+        icon="plus"
+        tone={session ? "ink" : "muted"}
+        label={t("tunnels.addTo", { label })}
+        onPress={() => add(id)}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items}
+      extraData={session}
+      keyExtractor={({ host, tunnel }) => (tunnel ?? host).id}
+      getItemType={({ tunnel }) => (tunnel ? "tunnel" : "host")}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={services.background.suspends ? PauseNotice : null}
+      ListEmptyComponent={NoMatches}
+      ItemSeparatorComponent={Divider}
+      renderItem={({ item: { host, tunnel } }) =>
+        tunnel ? <TunnelRow tunnel={tunnel} session={session} /> : renderHeading(host)
+      }
+    />
+  );
+});
+
+function PauseNotice() {
+  const { t } = useTranslation();
+  return <Banner tone="waiting" icon="pause-circle" text={t("tunnels.pause.title")} detail={t("tunnels.pause.help")} />;
+}
