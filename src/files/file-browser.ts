@@ -4,14 +4,15 @@ import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import { Emitter } from "~/utils/emitter";
 import { FileAccess } from "./file-access";
-import type { ListedEntry, SortOrder } from "./listing";
+import { isHidden, type ListedEntry, type SortOrder } from "./listing";
 import { removeAll, type RemovalProgress } from "./remove";
+import { sudoMayHelp } from "./sudo";
 
 /** The folder in which the server starts. Only its listing tells its name. */
 export const HOME = ".";
 
 /** An operation that failed, and the way to try it again. */
-export interface Problem {
+interface Problem {
   operation: "open" | "create" | "rename" | "chmod" | "delete";
   path: RemotePath;
   error: unknown;
@@ -82,6 +83,30 @@ export class FileBrowser {
     this.set({ selection });
   }
 
+  /** Makes sure that a name which the user has just given is not hidden from them. */
+  reveal(name: RemotePath): void {
+    if (isHidden(name)) this.set({ showHidden: true });
+  }
+
+  /**
+   * Runs an operation that a form asks for. A failure that sudo may cure becomes the browser's `problem`, whose retry
+   * runs as whoever the browser acts as by then. Any other rejects, for the form to show.
+   */
+  async perform(
+    operation: Problem["operation"],
+    path: RemotePath,
+    run: (access: FileAccess) => Promise<void>,
+  ): Promise<void> {
+    const retry = (): Promise<void> => run(this.access).catch(report);
+    const report = (error: unknown) => this.set({ problem: { operation, path, error, retry } });
+    const { access } = this;
+    this.set({ problem: undefined });
+    await run(access).catch((error: unknown) => {
+      if (!sudoMayHelp(access, error)) throw error;
+      report(error);
+    });
+  }
+
   /** Rejects as `openAsRoot` does. */
   async actAsRoot(password?: string): Promise<void> {
     await this.root.unlock(password);
@@ -106,6 +131,7 @@ export class FileBrowser {
     this.state.setState(({ deletions }) => ({
       deletions: [...deletions, { id, entries, progress, cancel }],
       selection: undefined,
+      problem: undefined,
     }));
 
     try {

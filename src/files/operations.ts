@@ -1,8 +1,13 @@
+import pLimit from "p-limit";
 import { isSshError } from "~/ssh/errors";
 import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat } from "~/ssh/sftp";
 import type { FileAccess } from "./file-access";
+import type { ListedEntry } from "./listing";
 import { keepSpecialBits } from "./mode";
+
+/** About a screenful. */
+export const LINKS_AT_ONCE = 32;
 
 export interface LinkTarget {
   /** As it is written in the link. */
@@ -23,6 +28,19 @@ export async function readLinkTarget(access: FileAccess, link: RemotePath): Prom
   );
   const [path, target] = await Promise.all([sftp.readLink(link), reached]);
   return { path, ...target };
+}
+
+/** Those of `entries` that are regular files, or links to one. */
+export async function regularFiles(
+  access: FileAccess,
+  entries: readonly ListedEntry[],
+): Promise<{ path: RemotePath; size: number }[]> {
+  const contents = await pLimit(LINKS_AT_ONCE).map(entries, async (entry) =>
+ entry.kind === "symlink" ? (await readLinkTarget(access, entry.path)).stat : entry);
+  return entries.flatMap(({ path }, index) => {
+    const content = contents[index];
+    return content?.kind === "file" ? { path, size: content.size } : [];
+  });
 }
 
 /** Finds an absolute path, one under `~`, or one relative to `from`. A file gives its folder and its name. */

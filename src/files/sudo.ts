@@ -1,4 +1,5 @@
 import { quote } from "shlex";
+import type { Session } from "~/session/session";
 import { isSshError } from "~/ssh/errors";
 import type { Sftp } from "~/ssh/sftp";
 import type { ExecResult, SshConnection } from "~/ssh/transport";
@@ -97,9 +98,13 @@ async function findObstacle(
   }
 }
 
-/** Whether to offer "Continue with sudo" after `error`. An account with no shell cannot run it. */
-export function sudoMayHelp({ session, isRoot }: FileAccess, error: unknown): boolean {
+/** False for an account with no shell. */
+export function canSudo(session: Session): boolean {
   const status = session.status.getState();
-  const hasShell = status.state !== "open" || status.hasShell;
-  return hasShell && isSshError(error, isRoot ? "secretNeeded" : "permissionDenied");
+  return status.state !== "open" || status.hasShell;
+}
+
+/** Whether to offer "Continue with sudo" after `error`. */
+export function sudoMayHelp({ session, isRoot }: FileAccess, error: unknown): boolean {
+  return canSudo(session) && isSshError(error, isRoot ? "secretNeeded" : "permissionDenied");
 }

@@ -1,0 +1,64 @@
+import { useDeferredValue, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { InterruptedSaves } from "~/components/editor/interrupted-saves";
+import { SearchField } from "~/components/search-field";
+import type { FileBrowser } from "~/files/file-browser";
+import { visibleEntries } from "~/files/listing";
+import { useBackHandler } from "~/hooks/use-back-handler";
+import { useCore } from "~/hooks/use-core";
+import { useListing } from "~/hooks/use-listing";
+import type { Session } from "~/session/session";
+import { DeletionRow } from "./deletion-row";
+import { FolderBody } from "./folder-body";
+import { PathBar } from "./path-bar";
+import { ProblemBanner } from "./problem-banner";
+import { RootBanner } from "./root-banner";
+import { SelectionBar } from "./selection-bar";
+
+/** A session's file browser. All that it must remember while it is out of sight is in its `FileBrowser`. */
+export function FilesPane({ session }: { session: Session }) {
+  const browser = useCore().files.of(session);
+  const folder = useStore(browser.state, (state) => state.folder);
+  return <Folder key={`${session.id}/${folder}`} browser={browser} />;
+}
+
+function Folder({ browser }: { browser: FileBrowser }) {
+  const { t } = useTranslation();
+  const { access, filter, showHidden, selection, deletions } = useStore(browser.state);
+  const listing = useListing(browser);
+  const query = useDeferredValue(filter ?? "");
+  const rows = useMemo(() => visibleEntries(listing.entries, showHidden, query), [listing.entries, showHidden, query]);
+
+  useBackHandler(selection !== undefined || filter !== undefined, () =>
+    browser.set(selection ? { selection: undefined } : { filter: undefined }),
+  );
+
+  return (
+    <View className="flex-1 bg-ground">
+      {access.isRoot ? <RootBanner onLeave={() => browser.leaveRoot()} /> : null}
+      <View className="min-h-12 flex-row items-center border-b border-line px-1">
+        {selection ? (
+          <SelectionBar browser={browser} selection={selection} entries={listing.entries} rows={rows} />
+        ) : (
+          <PathBar browser={browser} listing={listing} filtering={filter !== undefined} />
+        )}
+      </View>
+      {filter === undefined ? null : (
+        <SearchField
+          label={t("files.filterField")}
+          autoFocus={filter === ""}
+          value={filter}
+          onChange={(text) => browser.set({ filter: text })}
+        />
+      )}
+      <InterruptedSaves session={browser.session} />
+      <ProblemBanner browser={browser} />
+      {deletions.map((deletion) => (
+        <DeletionRow key={deletion.id} deletion={deletion} />
+      ))}
+      <FolderBody browser={browser} listing={listing} rows={rows} query={query} />
+    </View>
+  );
+}
