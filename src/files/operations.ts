@@ -36,7 +36,8 @@ export async function regularFiles(
   entries: readonly ListedEntry[],
 ): Promise<{ path: RemotePath; size: number }[]> {
   const contents = await pLimit(LINKS_AT_ONCE).map(entries, async (entry) =>
- entry.kind === "symlink" ? (await readLinkTarget(access, entry.path)).stat : entry);
+    entry.kind === "symlink" ? (await readLinkTarget(access, entry.path)).stat : entry,
+  );
   return entries.flatMap(({ path }, index) => {
     const content = contents[index];
     return content?.kind === "file" ? { path, size: content.size } : [];

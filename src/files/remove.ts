@@ -5,7 +5,7 @@ import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 
 const REMOVALS_IN_FLIGHT = 128;
 /** Each holds a handle on the server, and its names in memory. */
-const FOLDERS_AT_ONCE = 16;
+const FOLDERS_AT_ONCE = 32;
 const REPORT_EVERY_MS = 100;
 
 interface Doomed {

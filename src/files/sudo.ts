@@ -17,7 +17,7 @@ export class SudoError extends Error {
 }
 
 /** The user's own PATH is not searched, since what is found runs as root. */
-const SERVER_FOLDERS = [
+export const SERVER_FOLDERS = [
   "/usr/lib/openssh",
   "/usr/libexec/openssh",
   "/usr/lib/ssh",

@@ -38,7 +38,11 @@ export function useListing(browser: FileBrowser): FolderListing {
     queryFn: async ({ signal }) => {
       const show = (partial: Listing) => void client.setQueryData(queryKey, partial);
       const onPartial = client.getQueryData<Listing>(queryKey)?.complete ? undefined : show;
-      return readFolder(await access.sftp(), folder, { order: () => browser.state.getState().order, onPartial, signal });
+      return readFolder(await access.sftp(), folder, {
+        order: () => browser.state.getState().order,
+        onPartial,
+        signal,
+      });
     },
   });
 

@@ -13,6 +13,7 @@ import type { LinkTarget } from "~/files/operations";
 import type { EntryPress } from "~/hooks/use-entry-press";
 import { useFormat } from "~/hooks/use-format";
 import { useLinkTarget } from "~/hooks/use-link-target";
+import { displayPath } from "~/ssh/remote-path";
 
 const ICONS: Record<ListedEntry["kind"], IconName> = {
   directory: "folder",

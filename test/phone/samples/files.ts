@@ -1,0 +1,5 @@
+import { showPermissions } from "~/sheets/file-permissions";
+
+export const sheets = {
+  "file-permissions": () => [showPermissions, { name: "www", kind: "directory", mode: 0o2775, submit: async () => {} }],
+};
