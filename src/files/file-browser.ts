@@ -4,7 +4,8 @@ import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import { Emitter } from "~/utils/emitter";
 import { FileAccess } from "./file-access";
-import { isHidden, type ListedEntry, type SortOrder } from "./listing";
+import { isHidden } from "./filter";
+import type { ListedEntry, SortOrder } from "./listing";
 import { removeAll, type RemovalProgress } from "./remove";
 import { sudoMayHelp } from "./sudo";
 

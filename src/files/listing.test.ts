@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { FakeSftpServer } from "../../test/fakes/sftp";
-import { inOrder, readFolder, sortOrders, visibleEntries } from "./listing";
+import { inOrder, readFolder, sortOrders } from "./listing";
 
 const labels = (entries) => entries.map(({ label }) => label).join(" ");
 const byName = { order: () => "name" };
@@ -26,17 +26,6 @@ test.each([
   ["smallest", "www caf\\xE9 log10 .env Log2"],
 ])("folders come first, then the order %s", async (order, expected) => {
   expect(labels((await readFolder(sample().open(), "/srv", { order: () => order })).entries)).toBe(expected);
-});
-
-test.each([
-  [false, "", "www caf\\xE9 Log2 log10"],
-  [true, "", "www .env caf\\xE9 Log2 log10"],
-  [false, "LOG ", "Log2 log10"],
-  [false, "env", ""],
-  [false, ".env", ".env"],
-])("with hidden files %s, the filter %j", async (showHidden, filter, expected) => {
-  const { entries } = await readFolder(sample().open(), "/srv", byName);
-  expect(labels(visibleEntries(entries, showHidden, filter))).toBe(expected);
 });
 
 test("however entries arrive, and whenever the order changes, the result is that of one sort", async () => {

@@ -1,6 +1,5 @@
 import { displayPath, joinPath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
-import { search } from "~/utils/search";
 import { naturalKey } from "~/utils/sort";
 
 export interface ListedEntry extends RemoteEntry {
@@ -101,18 +100,4 @@ export async function readFolder(
   take(early.flat());
   await listed;
   return { ...listing, complete: true };
-}
-
-/** A filter that starts with a dot asks for hidden files, and so finds them. */
-export function visibleEntries(
-  entries: readonly ListedEntry[],
-  showHidden: boolean,
-  filter = "",
-): readonly ListedEntry[] {
-  const matches = search(entries, filter, ({ label }) => label);
-  return showHidden || filter.trimStart().startsWith(".") ? matches : matches.filter(({ name }) => !isHidden(name));
-}
-
-export function isHidden(name: RemotePath): boolean {
-  return name.startsWith(".");
 }

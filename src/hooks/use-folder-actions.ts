@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { type FileBrowser, HOME } from "~/files/file-browser";
 import { sortOrders } from "~/files/listing";
@@ -19,6 +20,7 @@ interface FolderActions {
 
 export function useFolderActions(browser: FileBrowser, { location, refresh }: FolderListing): FolderActions {
   const { t } = useTranslation();
+  const router = useRouter();
   const askName = useNamePrompt();
   const sudo = useSudo();
   const { upload } = useTransferActions();
@@ -77,6 +79,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
         run: () => browser.set({ showHidden: !showHidden }),
       },
       { icon: "refresh-cw", label: t("files.refresh"), run: refresh },
+      { icon: "repeat", label: t("transfers.title"), run: () => router.navigate("/transfers") },
     ];
     if (!access.isRoot && canSudo(browser.session)) {
       actions.push({ icon: "hash", label: t("files.sudo.start"), run: () => sudo(browser.session) });

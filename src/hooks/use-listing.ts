@@ -28,7 +28,9 @@ export function filesKey({ session, isRoot }: FileAccess, kind: "folder" | "link
 /** The browser's folder. The first time its entries show as they arrive; later the old ones stay until all have. */
 export function useListing(browser: FileBrowser): FolderListing {
   const client = useQueryClient();
-  const { access, folder, order } = useStore(browser.state);
+  const access = useStore(browser.state, (state) => state.access);
+  const folder = useStore(browser.state, (state) => state.folder);
+  const order = useStore(browser.state, (state) => state.order);
   const queryKey = useMemo(() => filesKey(access, "folder", folder), [access, folder]);
 
   const { data, error, isFetching, refetch } = useQuery({

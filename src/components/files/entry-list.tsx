@@ -8,6 +8,7 @@ import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
 import { useEntryPress } from "~/hooks/use-entry-press";
+import { useGrowingList } from "~/hooks/use-growing-list";
 import { usePalette } from "~/hooks/use-theme";
 import type { RemotePath } from "~/ssh/sftp";
 import { EntryRow, SymlinkRow } from "./entry-row";
@@ -22,6 +23,8 @@ interface EntryListProps {
   onRefresh: () => Promise<unknown>;
 }
 
+const ROWS_A_STEP = 4000;
+
 const keyOf = ({ name }: ListedEntry) => name;
 const typeOf = ({ kind }: ListedEntry) => kind;
 
@@ -32,6 +35,7 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   const list = useRef<FlashListRef<ListedEntry>>(null);
   const [pulled, setPulled] = useState(false);
   const [topRow] = useState(() => Math.min(browser.topRows.get(location) ?? 0, rows.length - 1));
+  const data = useGrowingList(rows, ROWS_A_STEP, topRow);
 
   const view = `${useStore(browser.state, ({ order }) => order)} ${query}`;
   const shownView = useRef(view);
@@ -48,7 +52,7 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   return (
     <FlashList
       ref={list}
-      data={rows}
+      data={data}
       keyExtractor={keyOf}
       getItemType={typeOf}
       initialScrollIndex={topRow > 0 ? topRow : undefined}

@@ -1,16 +1,14 @@
-import { useDeferredValue, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { InterruptedSaves } from "~/components/editor/interrupted-saves";
-import { SearchField } from "~/components/search-field";
 import type { FileBrowser } from "~/files/file-browser";
-import { visibleEntries } from "~/files/listing";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
+import { useFilteredEntries } from "~/hooks/use-filtered-entries";
 import { useListing } from "~/hooks/use-listing";
 import type { Session } from "~/session/session";
 import { DeletionRow } from "./deletion-row";
+import { FilterField } from "./filter-field";
 import { FolderBody } from "./folder-body";
 import { PathBar } from "./path-bar";
 import { ProblemBanner } from "./problem-banner";
@@ -25,13 +23,14 @@ export function FilesPane({ session }: { session: Session }) {
 }
 
 function Folder({ browser }: { browser: FileBrowser }) {
-  const { t } = useTranslation();
-  const { access, filter, showHidden, selection, deletions } = useStore(browser.state);
+  const access = useStore(browser.state, (state) => state.access);
+  const selection = useStore(browser.state, (state) => state.selection);
+  const deletions = useStore(browser.state, (state) => state.deletions);
+  const filtering = useStore(browser.state, (state) => state.filter !== undefined);
   const listing = useListing(browser);
-  const query = useDeferredValue(filter ?? "");
-  const rows = useMemo(() => visibleEntries(listing.entries, showHidden, query), [listing.entries, showHidden, query]);
+  const { rows, query } = useFilteredEntries(browser, listing.entries);
 
-  useBackHandler(selection !== undefined || filter !== undefined, () =>
+  useBackHandler(selection !== undefined || filtering, () =>
     browser.set(selection ? { selection: undefined } : { filter: undefined }),
   );
 
@@ -42,17 +41,10 @@ function Folder({ browser }: { browser: FileBrowser }) {
         {selection ? (
           <SelectionBar browser={browser} selection={selection} entries={listing.entries} rows={rows} />
         ) : (
-          <PathBar browser={browser} listing={listing} filtering={filter !== undefined} />
+          <PathBar browser={browser} listing={listing} filtering={filtering} />
         )}
       </View>
-      {filter === undefined ? null : (
-        <SearchField
-          label={t("files.filterField")}
-          autoFocus={filter === ""}
-          value={filter}
-          onChange={(text) => browser.set({ filter: text })}
-        />
-      )}
+      {filtering ? <FilterField browser={browser} /> : null}
       <InterruptedSaves session={browser.session} />
       <ProblemBanner browser={browser} />
       {deletions.map((deletion) => (

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/icon-button";
-import { TransfersButton } from "~/components/transfers/transfers-button";
 import type { FileBrowser } from "~/files/file-browser";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useFolderActions } from "~/hooks/use-folder-actions";
@@ -38,7 +37,6 @@ export function PathBar({ browser, listing, filtering }: PathBarProps) {
           />
         ) : null}
       </View>
-      <TransfersButton />
       <IconButton
         icon="search"
         tone={filtering ? "accent" : "ink"}
