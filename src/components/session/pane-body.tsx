@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { FilesPane } from "~/components/files/files-pane";
 import { TerminalView } from "~/components/terminal/terminal-view";
 import { TunnelsPane } from "~/components/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
@@ -25,6 +26,7 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
         {view === "terminal" ? (
           <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
         ) : null}
+        {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
         {view === "tunnels" ? <TunnelsPane session={session} /> : null}
       </View>
       {!hasOpened && visible ? (
