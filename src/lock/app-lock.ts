@@ -1,0 +1,184 @@
+import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
+import type { Vault } from "~/keychain/vault";
+import { readRecord, removeRecord, writeRecord } from "~/keychain/vault-record";
+import type { Services } from "~/services";
+import type { BiometricGate } from "~/services/security";
+import type { Sessions } from "~/session/sessions";
+import type { Store } from "~/store";
+import { watchAbsence } from "./absence";
+import { type BiometricFault, LockError } from "./errors";
+import { GatedKey } from "./gated-key";
+import { recoverKey, wrapKey } from "./recovery";
+
+export interface LockState {
+  /** `sealed` is the lock at launch, with the vault key still unread. `locked` is a later one, over a running app. */
+  phase: "checking" | "off" | "sealed" | "open" | "locked";
+  inFront: boolean;
+  /** Why the last try showed that biometrics cannot open the lock. */
+  fault: BiometricFault | undefined;
+  /** False when the secure store has lost what the passphrase opens, as after restoring a backup. */
+  recoverable: boolean;
+}
+
+/** How the user shows who they are. */
+export type Proof = BiometricGate | { passphrase: string };
+
+/**
+ * App lock. The vault's record says whether it is on. The `appLock` setting only follows that record, and keeps the
+ * lock shut when the record is gone. Methods reject with `LockError` for what the user can act on.
+ */
+export class AppLock {
+  readonly state = createStore<LockState>(() => ({
+    phase: "checking",
+    inFront: true,
+    fault: undefined,
+    recoverable: true,
+  }));
+  private readonly inTurn = pLimit(1);
+  private readonly gated: GatedKey;
+  private erased = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly store: Store,
+    private readonly vault: Vault,
+    private readonly sessions: Sessions,
+  ) {
+    this.gated = new GatedKey(services.secrets, services.biometrics);
+    watchAbsence(services, ({ inFront, overdue }) => {
+      // One change, so that no state lies between covered and locked.
+      this.state.setState(({ phase }) => ({ inFront, phase: overdue && phase === "open" ? "locked" : phase }));
+    });
+  }
+
+  /** Finds out, at launch, whether the lock is on. It never prompts. */
+  check(): Promise<void> {
+    return this.inTurn(() => this.follow("sealed"));
+  }
+
+  /** A later lock reads the gated key again too: a plain biometric check would pass a finger enrolled meanwhile. */
+  unlock(proof: Proof): Promise<void> {
+    return this.inTurn(async () => {
+      // The lock may be shut only because the secure store failed.
+      await this.follow("sealed");
+      if (this.phase === "off" || this.phase === "open") return;
+      this.vault.openWith(await this.keyFor(proof));
+      this.state.setState({ phase: "open" });
+    });
+  }
+
+  /** Rejects with the reason why this device cannot have the lock, before the user thinks up a passphrase. */
+  requireBiometrics(): Promise<void> {
+    return this.gated.requireSupport();
+  }
+
+  turnOn(passphrase: string, gate: BiometricGate): Promise<void> {
+    return this.change("off", async () => {
+      const key = await this.vault.ensureKey();
+      const record = await wrapKey(this.services, key, passphrase);
+      await this.gate(key, gate);
+      this.store.settings.set("appLock", true);
+      await writeRecord(this.services.secrets, record);
+    });
+  }
+
+  turnOff(proof: Proof): Promise<void> {
+    return this.change("open", async () => {
+      await writeRecord(this.services.secrets, { kind: "plain", key: await this.keyFor(proof) });
+      this.store.settings.set("appLock", false);
+      await this.gated.remove();
+    });
+  }
+
+  changePassphrase(passphrase: string, proof: Proof): Promise<void> {
+    return this.change("open", async () => {
+      await writeRecord(this.services.secrets, await wrapKey(this.services, await this.keyFor(proof), passphrase));
+    });
+  }
+
+  /** Lets the biometrics that are enrolled now open the lock. */
+  renewBiometrics(gate: BiometricGate): Promise<void> {
+    return this.change("open", async () => this.gate(await this.vault.ensureKey(), gate));
+  }
+
+  /** Turns off a lock whose key is not on this device. The records stay, and each secret has to be entered again. */
+  continueWithoutKey(gate: BiometricGate): Promise<void> {
+    return this.inTurn(async () => {
+      // In any other case there are secrets, sessions or erased records in memory.
+      if (this.phase !== "sealed" || this.erased) throw new LockError("notConfirmed");
+      const { secrets, biometrics } = this.services;
+      const { kind } = await readRecord(secrets);
+      if (kind !== "absent" && kind !== "damaged") throw new LockError("notConfirmed");
+      const enrolled = ["strong", "weak"].includes(await biometrics.support());
+      if (enrolled && !(await biometrics.confirm(gate.prompt))) throw new LockError("notConfirmed");
+      await removeRecord(secrets);
+      this.store.settings.set("appLock", false);
+      await this.follow("sealed");
+    });
+  }
+
+  /**
+   * The last resort. Anyone who holds the device can ask for it, so it leaves them nothing, and removes the lock last.
+   * The app stays locked over what is in memory, and has to be started again.
+   */
+  eraseEverything(): Promise<void> {
+    return this.inTurn(async () => {
+      this.erased = true;
+      for (const session of this.sessions.all()) this.sessions.close(session);
+      for (const { secretRef } of this.store.credentials.all()) await this.vault.remove(secretRef);
+      this.services.keyValue.clear();
+      await this.gated.remove();
+      await removeRecord(this.services.secrets);
+    });
+  }
+
+  private get phase(): LockState["phase"] {
+    return this.state.getState().phase;
+  }
+
+  private async keyFor(proof: Proof): Promise<Uint8Array> {
+    if ("passphrase" in proof) return recoverKey(this.services, proof.passphrase);
+    const found = await this.gated.read(proof);
+    const failed = typeof found === "string";
+    this.state.setState({ fault: failed ? found : undefined });
+    if (failed) throw new LockError(found);
+    return found;
+  }
+
+  private async gate(key: Uint8Array, gate: BiometricGate): Promise<void> {
+    await this.gated.write(key, gate);
+    this.state.setState({ fault: undefined });
+  }
+
+  /** Runs steps that are allowed in one phase only. However far they get, the state then says what is stored. */
+  private change(from: "off" | "open", steps: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.phase !== from) throw new LockError("notConfirmed");
+      await steps().finally(() => this.follow("open"));
+    });
+  }
+
+  /** Brings the state and the setting in line with the record. A lock that turns out to be on enters `ifNewlyOn`. */
+  private async follow(ifNewlyOn: "sealed" | "open"): Promise<void> {
+    const { settings } = this.store;
+    const { appLock } = settings.get();
+    const { kind } = await readRecord(this.services.secrets).catch(() => ({ kind: "unknown" as const }));
+    const on = {
+      plain: false,
+      wrapped: true,
+      damaged: true,
+      absent: appLock,
+      unknown: appLock || settings.unreadableCount > 0,
+    }[kind];
+
+    this.services.display.setPreviewHidden(on);
+    const phaseIfOn = this.phase === "checking" || this.phase === "off" ? ifNewlyOn : this.phase;
+    this.state.setState({ phase: on ? phaseIfOn : "off", recoverable: kind !== "absent" && kind !== "damaged" });
+    try {
+      if (on !== appLock && kind !== "unknown") settings.set("appLock", on);
+    } catch {
+      // Settings that cannot be written must not keep the owner out.
+    }
+  }
+}
