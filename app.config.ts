@@ -83,7 +83,8 @@ export default {
     googleServicesFile: firebaseFiles?.android,
   },
   plugins: [
-    "expo-router",
+    // Its site map is drawn outside the root layout, and so outside App lock.
+    ["expo-router", { sitemap: false }],
     "expo-secure-store",
     ["expo-localization", { supportedLocales: Object.keys(USAGE) }],
     [

@@ -10,6 +10,7 @@ import { createNetworkMonitor } from "~/native/network";
 import { PageView } from "~/native/page-view";
 import { secrets } from "~/native/secrets";
 import { transport } from "~/native/transport";
+import { uptime } from "~/native/uptime";
 import { start } from "~/start";
 
 start({
@@ -22,6 +23,7 @@ start({
   files: createDeviceFiles(),
   network: createNetworkMonitor(),
   activity,
+  uptime,
   background: createBackgroundWork(),
   display,
   PageView,

@@ -2,9 +2,10 @@
 // A policy.json beside main.ts replaces directives of the Content Security Policy, and null removes one.
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
+import { readdir } from "node:fs/promises";
 import path from "node:path";
 import { build } from "esbuild";
+import { readIfPresent, writeIfChanged } from "./lib/files";
 import { main } from "./lib/main";
 import { ROOT } from "./lib/paths";
 
@@ -12,10 +13,6 @@ const PAGES = path.join(ROOT, "src/webviews");
 const GENERATED = path.join(PAGES, "generated");
 // The oldest iOS that Expo supports, and the last web view that Android 7 was given.
 const TARGETS = ["safari16.4", "chrome119"];
-
-async function readIfPresent(file: string): Promise<string | undefined> {
-  return existsSync(file) ? readFile(file, "utf8") : undefined;
-}
 
 async function policyFor(name: string, script: string): Promise<string> {
   const changes = JSON.parse((await readIfPresent(path.join(PAGES, name, "policy.json"))) ?? "{}") as object;
@@ -56,12 +53,10 @@ async function render(name: string): Promise<string> {
 async function buildPage(name: string): Promise<void> {
   const file = path.join(GENERATED, `${name}.ts`);
   const source = `export const html: string = ${JSON.stringify(await render(name))};\n`;
-  // Touching an unchanged file would make a running bundler reload the app.
-  if (source !== (await readIfPresent(file))) await writeFile(file, source);
+  await writeIfChanged(file, source);
 }
 
 main(async () => {
-  await mkdir(GENERATED, { recursive: true });
   const names = (await readdir(PAGES)).filter((name) => existsSync(path.join(PAGES, name, "main.ts")));
   await Promise.all(names.map(buildPage));
 });

@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { CrashReports } from "~/crash/crash-reports";
 import { Files } from "~/files/files";
 import { Saves } from "~/files/save/saves";
 import { Editor } from "~/files/text/editor";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { Vault } from "~/keychain/vault";
+import { AppLock } from "~/lock/app-lock";
 import type { Services } from "~/services";
 import { Prompts } from "~/session/prompts";
 import { Sessions } from "~/session/sessions";
@@ -23,6 +25,8 @@ export interface Core {
   prompts: Prompts;
   sessions: Sessions;
   workspace: Workspace;
+  lock: AppLock;
+  crashes: CrashReports;
   files: Files;
   saves: Saves;
   editor: Editor;
@@ -35,17 +39,21 @@ export function createCore(services: Services): Core {
   const newId = () => cipher.randomId();
   const store = openStore(services.keyValue);
   const network = createStore(() => ({ online: true }));
-  const keychain = new Keychain(store, new Vault(services.secrets, cipher), cipher, transport.keys);
+  const vault = new Vault(services.secrets, cipher, store.settings);
+  const keychain = new Keychain(store, vault, cipher, transport.keys);
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
   const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
   const workspace = new Workspace(sessions);
+  const lock = new AppLock(services, store, vault, sessions);
+  const crashes = new CrashReports(services.crashReporter, store.settings, sessions, workspace);
   const files = new Files(sessions);
   const saves = new Saves(store, sessions, files, newId);
   const editor = new Editor(saves);
   const transfers = new Transfers({ store, sessions, files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, sessions, services);
 
+  void lock.check();
   void keychain.sweep();
   services.network.subscribe(({ online }) => {
     network.setState({ online });
@@ -64,6 +72,8 @@ export function createCore(services: Services): Core {
     prompts,
     sessions,
     workspace,
+    lock,
+    crashes,
     files,
     saves,
     editor,

@@ -6,7 +6,11 @@ import { sampleCredential, sampleHosts, sampleSnippets, sampleTunnels } from "./
 
 /** Adds the samples that are missing. The user's own records, and their changes to the samples, stay. */
 export async function loadSample(services: Services, practice: PracticeLogin): Promise<void> {
-  const { store, keychain } = createCore(services);
+  const { store, keychain, lock } = createCore(services);
+  await lock.check();
+  // No secret can be saved behind App lock.
+  if (lock.state.getState().phase !== "off") return;
+
   const hosts = sampleHosts(practice);
 
   store.transaction(() => {

@@ -24,6 +24,7 @@ export function createStandIns(engine: EngineAddress): Services {
     files: createDeviceFiles(engine),
     network,
     activity,
+    uptime: () => performance.now(),
     background,
     display,
     PageView,

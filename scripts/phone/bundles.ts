@@ -1,5 +1,6 @@
 import path from "node:path";
 import { ScriptError } from "../lib/main";
+import { LICENCES_FILE } from "../lib/paths";
 import { capture } from "../lib/run";
 import { filesUnder, readText } from "./files";
 import { createVariants } from "./variants";
@@ -30,4 +31,12 @@ function findFault(sources: string[], firebase: boolean): string | undefined {
   if (leak) return `holds ${leak}`;
   const hasFirebase = sources.some((source) => source.includes("/@react-native-firebase/"));
   if (hasFirebase !== firebase) return firebase ? "lacks Firebase" : "holds Firebase";
+  const unlisted = unlistedPackages(sources);
+  if (unlisted.length > 0) return `holds packages that About does not list: ${unlisted.join(", ")}`;
+}
+
+function unlistedPackages(sources: string[]): string[] {
+  const { works } = JSON.parse(readText(LICENCES_FILE)) as { works: { name: string }[] };
+  const bundled = new Set(sources.flatMap((source) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []));
+  return [...bundled].filter((name) => !works.some((work) => work.name === name));
 }

@@ -1,10 +1,14 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { Slot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { GuardedRoutes } from "~/components/lock/guarded-routes";
+import { LockGate } from "~/components/lock/lock-gate";
 import { Themed } from "~/components/themed";
 import { useAppearance } from "~/hooks/use-appearance";
+import { useLockState } from "~/hooks/use-lock";
+
+export { CrashScreen as ErrorBoundary } from "~/components/crash-screen";
 
 // Queries go over SSH, not the internet, so the library's idea of being offline does not apply.
 // Mutations can carry secrets, so none is kept once its screen has gone.
@@ -17,7 +21,8 @@ const queryClient = new QueryClient({
 
 export default function RootLayout() {
   const { ready, scheme } = useAppearance();
-  if (!ready) return null;
+  const checking = useLockState(({ phase }) => phase === "checking");
+  if (!ready || checking) return null;
 
   return (
     <GestureHandlerRootView>
@@ -25,7 +30,9 @@ export default function RootLayout() {
         <KeyboardProvider>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
           <Themed className="flex-1">
-            <Slot />
+            <LockGate>
+              <GuardedRoutes />
+            </LockGate>
           </Themed>
         </KeyboardProvider>
       </QueryClientProvider>

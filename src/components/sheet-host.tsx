@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
 import { usePalette } from "~/hooks/use-theme";
 import { type OpenSheet, useOpenSheets } from "~/sheets/registry";
+import { Cover } from "./lock/cover";
 import { Themed } from "./themed";
 import { Toast } from "./toast";
 
@@ -52,7 +53,12 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
         borderBottomWidth: 0,
         maxWidth: 600,
       }}
-      ExtraOverlayComponent={<Toast />}
+      ExtraOverlayComponent={
+        <>
+          <Toast />
+          <Cover />
+        </>
+      }
       onRequestClose={dismissTop}
       onClose={first.remove}
     >

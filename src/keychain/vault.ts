@@ -1,14 +1,17 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 import pLimit from "p-limit";
 import type { Cipher, SecretStore } from "~/services/security";
-
-const VAULT_KEY = "vault.key";
+import type { SettingsStore } from "~/store/settings";
+import { readRecord, writeRecord } from "./vault-record";
 
 export class CredentialUnavailableError extends Error {
   override readonly name = "CredentialUnavailableError";
 }
 
-/** Keeps each secret in the secure store, sealed with one random key that is kept there too. */
+/**
+ * Keeps each secret in the secure store, sealed with one random key that is kept there too. With App lock on, nothing
+ * can be read or written until the lock has handed that key over.
+ */
 export class Vault {
   private key: Uint8Array | undefined;
   private readonly inTurn = pLimit(1);
@@ -16,11 +19,11 @@ export class Vault {
   constructor(
     private readonly secrets: SecretStore,
     private readonly cipher: Cipher,
+    private readonly settings: SettingsStore,
   ) {}
 
   async write(ref: string, secret: string): Promise<void> {
-    const key = await this.inTurn(async () => (await this.loadKey()) ?? this.createKey());
-    const sealed = await this.cipher.seal(key, new TextEncoder().encode(secret));
+    const sealed = await this.cipher.seal(await this.ensureKey(), new TextEncoder().encode(secret));
     await this.secrets.set(ref, fromUint8Array(sealed));
   }
 
@@ -35,23 +38,35 @@ export class Vault {
     return this.secrets.remove(ref);
   }
 
-  private async unseal(ref: string): Promise<Uint8Array | undefined> {
-    const key = await this.inTurn(() => this.loadKey());
-    const sealed = await this.secrets.get(ref);
-    return key && sealed ? this.cipher.open(key, toUint8Array(sealed)) : undefined;
-  }
-
-  private async loadKey(): Promise<Uint8Array | undefined> {
-    if (this.key) return this.key;
-    const stored = await this.secrets.get(VAULT_KEY);
-    if (stored) this.key = toUint8Array(stored);
-    return this.key;
-  }
-
-  private async createKey(): Promise<Uint8Array> {
-    const key = this.cipher.randomBytes(32);
-    await this.secrets.set(VAULT_KEY, fromUint8Array(key));
+  /** The key stays in memory until the app ends, so that a reconnect never prompts. */
+  openWith(key: Uint8Array): void {
     this.key = key;
-    return key;
+  }
+
+  /** The key. One is made only where the secure store has none and App lock is off. */
+  ensureKey(): Promise<Uint8Array> {
+    return this.loadKey(async () => {
+      if (this.settings.get().appLock) return undefined;
+      const key = this.cipher.randomBytes(32);
+      await writeRecord(this.secrets, { kind: "plain", key });
+      return key;
+    });
+  }
+
+  private async unseal(ref: string): Promise<Uint8Array | undefined> {
+    const key = await this.loadKey();
+    const sealed = await this.secrets.get(ref);
+    return sealed ? this.cipher.open(key, toUint8Array(sealed)) : undefined;
+  }
+
+  private loadKey(ifAbsent?: () => Promise<Uint8Array | undefined>): Promise<Uint8Array> {
+    return this.inTurn(async () => {
+      if (this.key) return this.key;
+      const record = await readRecord(this.secrets);
+      if (record.kind === "plain") this.key = record.key;
+      if (record.kind === "absent") this.key ??= await ifAbsent?.();
+      if (!this.key) throw new CredentialUnavailableError();
+      return this.key;
+    });
   }
 }

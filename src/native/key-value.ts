@@ -1,11 +1,12 @@
 import { createMMKV } from "react-native-mmkv";
-import type { KeyValueStore } from "~/services/storage";
+import type { DeviceStorage } from "~/services/storage";
 
 // Left to itself, MMKV discards the whole file when a checksum fails.
 const mmkv = createMMKV({ id: "whelk", recoveryStrategy: "recover-on-error" });
 
-export const keyValue: KeyValueStore = {
+export const keyValue: DeviceStorage = {
   get: (key) => mmkv.getString(key),
   set: (key, value) => mmkv.set(key, value),
   remove: (key) => void mmkv.remove(key),
+  clear: () => mmkv.clearAll(),
 };

@@ -4,18 +4,20 @@ import type { AppActivity, BackgroundWork, Display, NetworkMonitor } from "./dev
 import type { DeviceFiles } from "./device-files";
 import type { PageView } from "./page-view";
 import type { Biometrics, Cipher, SecretStore } from "./security";
-import type { KeyValueStore } from "./storage";
+import type { DeviceStorage } from "./storage";
 
 /** Whatever differs between a phone, the browser preview and a test. An entry point hands these to `start`. */
 export interface Services {
   transport: SshTransport;
-  keyValue: KeyValueStore;
+  keyValue: DeviceStorage;
   secrets: SecretStore;
   cipher: Cipher;
   biometrics: Biometrics;
   files: DeviceFiles;
   network: NetworkMonitor;
   activity: AppActivity;
+  /** Milliseconds on a clock that cannot be set, and that runs on while the device sleeps. */
+  uptime: () => number;
   background: BackgroundWork;
   display: Display;
   PageView: PageView;

@@ -4,3 +4,7 @@ export interface KeyValueStore {
   set(key: string, value: string): void;
   remove(key: string): void;
 }
+
+export interface DeviceStorage extends KeyValueStore {
+  clear(): void;
+}

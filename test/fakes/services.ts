@@ -10,6 +10,7 @@ export class MemoryKeyValue {
   get = (key) => this.entries.get(key);
   set = (key, value) => void this.entries.set(key, value);
   remove = (key) => void this.entries.delete(key);
+  clear = () => this.entries.clear();
 }
 
 const cipher = {
@@ -39,6 +40,7 @@ export function createFakeServices(overrides = {}) {
     files: new FakeDeviceFiles(),
     network: new Emitter(),
     activity: new Emitter(),
+    uptime: () => performance.now(),
     background: {
       suspends: false,
       notice: undefined,

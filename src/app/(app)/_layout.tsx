@@ -1,5 +1,4 @@
 import { Stack } from "expo-router";
-import { SheetHost } from "~/components/sheet-host";
 import { usePromptSheets } from "~/hooks/use-prompt-sheets";
 import { useStayRunning } from "~/hooks/use-stay-running";
 import { usePalette } from "~/hooks/use-theme";
@@ -13,10 +12,5 @@ export default function AppLayout() {
   useStayRunning();
   useTransferNotices();
 
-  return (
-    <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
-      <SheetHost />
-    </>
-  );
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />;
 }

@@ -14,8 +14,8 @@ export function phoneServices() {
 }
 
 /** Starts a fresh install on the phone's services, with scripted servers in place of the engine. */
-export function install() {
-  start({ ...phoneServices(), keyValue: new MemoryKeyValue(), transport: new FakeTransport() });
+export function install(overrides = {}) {
+  start({ ...phoneServices(), keyValue: new MemoryKeyValue(), transport: new FakeTransport(), ...overrides });
   const Root = register.mock.lastCall[1]();
 
   return {

@@ -1,0 +1,1 @@
+export { PassphraseEditor as default } from "~/components/lock/passphrase-editor";

@@ -1,0 +1,43 @@
+import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import licences from "~/generated/licences.json";
+import { DetailLine } from "~/components/detail-line";
+import { Divider } from "~/components/divider";
+import { NoMatches } from "~/components/no-matches";
+import { Row } from "~/components/row";
+import { SearchField } from "~/components/search-field";
+import { showLicence } from "~/sheets/licence";
+import { search } from "~/utils/search";
+
+export function LicenceList() {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const deferred = useDeferredValue(query);
+  const works = useMemo(
+    () => search(licences.works, deferred, ({ name, licence }) => `${name} ${licence}`),
+    [deferred],
+  );
+
+  return (
+    <>
+      <SearchField label={t("common.search")} value={query} onChange={setQuery} />
+      <FlashList
+        data={works}
+        keyExtractor={({ name, version }) => `${name}@${version}`}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={NoMatches}
+        renderItem={({ item: { name, version, licence, text } }) => (
+          <Row
+            title={name}
+            onPress={() => void showLicence({ name, text: licences.texts[text] || t("about.noText", { licence }) })}
+          >
+            <DetailLine text={version || t("about.font")} figure={licence} />
+          </Row>
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { showConfirm } from "~/sheets/confirm";
+import { defineSheet } from "~/sheets/registry";
+import { Emitter } from "~/utils/emitter";
+import { FakeCrashReporter } from "../fakes/crash-reporter";
+import { FakeSecureDevice } from "../fakes/secure-device";
+import { browserOnlyContent, install, settle } from "./support/app";
+
+const PATIENCE = { timeout: 30_000 };
+const find = (text) => screen.findByText(text, {}, PATIENCE);
+
+jest.spyOn(console, "error").mockImplementation(() => {});
+afterEach(cleanup);
+
+async function launchLocked() {
+  const device = new FakeSecureDevice();
+  const services = { secrets: device, biometrics: device, activity: new Emitter(), uptime: jest.fn(() => 0) };
+  await install(services).core.lock.turnOn("four unrelated words", { prompt: "Turn on" });
+
+  device.approves = false;
+  await install(services).mount();
+
+  async function unlock() {
+    await find(/Biometrics were not confirmed/);
+    device.approves = true;
+    fireEvent.press(screen.getByText("Unlock"));
+    await settle();
+    device.approves = false;
+  }
+  return { ...services, unlock };
+}
+
+test("a link that arrives at the lock screen opens after unlocking", async () => {
+  const { unlock } = await launchLocked();
+  await find("Whelk is locked");
+  act(() => router.navigate("/settings/theme"));
+  await settle();
+  expect(screen.queryByText("Dark", { includeHiddenElements: true })).toBeNull();
+
+  await unlock();
+  await find("Dark");
+});
+
+test("a later lock hides screens and sheets, and gives back all but a sheet that was withdrawn", async () => {
+  const { unlock, activity, uptime } = await launchLocked();
+  await unlock();
+  await find("No hosts yet");
+  const withdrawal = new AbortController();
+  act(() => void showConfirm({ title: "Withdrawn", message: "Sure?", confirm: "Yes" }, withdrawal.signal));
+  act(() => void showConfirm({ title: "Waiting", message: "Sure?", confirm: "Yes" }));
+  await find("Waiting");
+
+  act(() => activity.emit("background"));
+  expect(screen.getAllByTestId("cover", { includeHiddenElements: true })).toHaveLength(2);
+  uptime.mockReturnValue(5 * 60_000);
+  act(() => activity.emit("active"));
+  act(() => withdrawal.abort());
+  expect(screen.queryByText("Waiting", { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText("No hosts yet")).toBeNull();
+  expect(browserOnlyContent()).toEqual([]);
+
+  await unlock();
+  await find("Waiting");
+  expect(screen.queryByText("Withdrawn", { includeHiddenElements: true })).toBeNull();
+});
+
+test("a sheet that fails to draw is reported, and the app goes on without it", async () => {
+  const crashReporter = new FakeCrashReporter();
+  const { core, mount } = install({ crashReporter });
+  core.store.settings.set("crashReporting", true);
+  await mount();
+  const showBroken = defineSheet(() => {
+    throw new TypeError("admin@db.example");
+  });
+  act(() => void showBroken({}));
+
+  await find("Something went wrong");
+  await settle();
+  expect(crashReporter.entries.map(({ error }) => error.message)).toEqual(["TypeError"]);
+  fireEvent.press(screen.getByText("Continue"));
+  await find("No hosts yet");
+});
