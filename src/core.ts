@@ -7,6 +7,7 @@ import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
+import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
 import { Prompts } from "~/session/prompts";
 import { Sessions } from "~/session/sessions";
@@ -32,6 +33,7 @@ export interface Core {
   editor: Editor;
   transfers: Transfers;
   tunnels: Tunnels;
+  plugins: Plugins;
 }
 
 export function createCore(services: Services): Core {
@@ -52,6 +54,7 @@ export function createCore(services: Services): Core {
   const editor = new Editor(saves);
   const transfers = new Transfers({ store, sessions, files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, sessions, services);
+  const plugins = new Plugins({ store, cipher, workspace, lock });
 
   void lock.check();
   void keychain.sweep();
@@ -79,5 +82,6 @@ export function createCore(services: Services): Core {
     editor,
     transfers,
     tunnels,
+    plugins,
   };
 }

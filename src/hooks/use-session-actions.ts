@@ -9,6 +9,7 @@ import { useAttempt } from "./use-attempt";
 import { useCore } from "./use-core";
 import { useInstallKeyAction } from "./use-install-key";
 import { useCanSplit, useLayoutChoices } from "./use-layout";
+import { usePluginCommands } from "./use-plugin-commands";
 
 type SessionActions = Record<"newTab" | "disconnect" | "showMenu", () => void>;
 
@@ -19,6 +20,7 @@ export function useSessionActions(session: Session): SessionActions {
   const canSplit = useCanSplit();
   const layouts = useLayoutChoices();
   const installKey = useInstallKeyAction(session);
+  const pluginCommands = usePluginCommands(session);
 
   const newTab = async () => {
     const hosts = sortHosts(store.hosts.all());
@@ -57,6 +59,7 @@ export function useSessionActions(session: Session): SessionActions {
       },
       connection && installKey,
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
+      ...pluginCommands,
       {
         icon: "power",
         label: t(connection ? "session.disconnect" : "session.closeTab"),

@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { PluginHost } from "~/components/plugins/plugin-host";
 import { usePromptSheets } from "~/hooks/use-prompt-sheets";
 import { useStayRunning } from "~/hooks/use-stay-running";
 import { usePalette } from "~/hooks/use-theme";
@@ -12,5 +13,10 @@ export default function AppLayout() {
   useStayRunning();
   useTransferNotices();
 
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+      <PluginHost />
+    </>
+  );
 }
