@@ -98,6 +98,18 @@ it("reports that the server forbids forwarding", async () => {
   await expect(signIn(engine.transport, server, { via: connection })).rejects.toThrow("forwardingForbidden");
 });
 
+it.each(["local", "remote"] as const)("keeps a %s tunnel's connections when it listens afresh", async (type) => {
+  const { dial, status, forward } = await openTunnel(type);
+  const earlier = dial();
+  await expect.poll(() => status()?.connections).toBe(1);
+  await forward.rebind();
+  expect(String(await buffer(earlier.end("old")))).toBe("old");
+  expect(String(await buffer(dial().end("new")))).toBe("new");
+
+  await Promise.allSettled([forward.rebind(), forward.close(), forward.rebind()]);
+  await expect(once(dial(), "connect")).rejects.toThrow("ECONNREFUSED");
+});
+
 it("lets a client that stops reading stall nothing else", async () => {
   const flood = Buffer.alloc(32 << 20);
   const { dial, status, connection } = await openTunnel("local", (socket) => void socket.end(flood));
