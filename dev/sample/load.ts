@@ -25,7 +25,10 @@ export async function loadSample(services: Services, practice: PracticeLogin): P
       if (stored?.host === host && stored.credentialId === sampleCredential.id) store.hosts.update(id, { port });
     }
   });
-  await keychain.writeSecret(sampleCredential, { password: practice.password });
+
+  const secret = { password: practice.password };
+  const saved = await keychain.readSecret(sampleCredential).catch(() => undefined);
+  if (JSON.stringify(saved) !== JSON.stringify(secret)) await keychain.writeSecret(sampleCredential, secret);
 }
 
 function addMissing<Item extends Identified>(collection: Collection<Item>, items: Item[]) {
