@@ -26,6 +26,8 @@ export function conversionCommand(message: string | undefined, keyText: string):
       return "puttygen KEY -O private-openssh -o NEW_KEY";
     case "keychain.problems.der":
       return "openssl pkey -inform DER -in KEY -out NEW_KEY";
+    case "keychain.problems.explicitCurve":
+      return "openssl ec -param_enc named_curve -in KEY -out NEW_KEY";
     case "keychain.problems.encryption":
       return keyText.includes("OPENSSH")
         ? "cp KEY NEW_KEY && ssh-keygen -p -f NEW_KEY"

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { describe, expect, test, vi } from "vitest";
 import { cleanKeyText, KeyTextError, readKeyFile } from "./key-text";
 
-const newKey = () => generateKeyPairSync("ec", { namedCurve: "P-256" });
+const newKey = (paramEncoding = "named") => generateKeyPairSync("ec", { namedCurve: "P-256", paramEncoding });
 const { privateKey, publicKey } = newKey();
 const pem = (type, cipher?) =>
   privateKey.export({ format: "pem", type, ...(cipher && { cipher, passphrase: "phrase" }) });
@@ -58,6 +58,7 @@ test.each([
   ["putty", "PuTTY-User-Key-File-3: ssh-ed25519\nEncryption: none"],
   ["sshCom", "---- BEGIN SSH2 ENCRYPTED PRIVATE KEY ----\nP2/56w=="],
   ["der", privateKey.export({ format: "der", type: "pkcs8" })],
+  ["explicitCurve", newKey("explicit").privateKey.export({ format: "pem", type: "sec1" })],
   ["dsa", armour("DSA PRIVATE KEY", "key")],
   ["dsa", armour("OPENSSH PRIVATE KEY", "openssh-key-v1\0 ssh-dss")],
   ["securityKey", armour("OPENSSH PRIVATE KEY", "openssh-key-v1\0 sk-ssh-ed25519@openssh.com")],

@@ -16,7 +16,8 @@ type KeyTextProblem =
   | "securityKey"
   | "putty"
   | "sshCom"
-  | "der";
+  | "der"
+  | "explicitCurve";
 
 /** Its message is its code, so that no part of a key can travel in it. */
 export class KeyTextError extends Error {
@@ -38,6 +39,8 @@ const OPENING = /^([A-Z0-9]{0,16})PRIVATEKEY-+/;
 /** With the line breaks gone, only the cipher tells where its IV ends and the key starts. */
 const PEM_ENCRYPTION = /^Proc-Type:4,ENCRYPTEDDEK-Info:(DES(?:-EDE3)?-CBC,[\dA-F]{16}|AES-\d{3}-CBC,[\dA-F]{32})?/i;
 const BASE64 = /^[A-Za-z\d+/]*={0,2}$/;
+/** Found only in an ECDSA key that spells out its curve instead of naming it. */
+const PRIME_FIELD_OID = "\x2a\x86\x48\xce\x3d\x01\x01";
 
 /** What text with no private key in it is instead. The first match counts. */
 const LOOKALIKES: [RegExp, KeyTextProblem][] = [
@@ -50,7 +53,7 @@ const LOOKALIKES: [RegExp, KeyTextProblem][] = [
 
 /**
  * Finds the one private key in text as people paste or save it, and lays it out as well-formed PEM.
- * Throws a `KeyTextError` that says what the text is instead.
+ * Throws a `KeyTextError` that says what the text is instead, or `keyUnsupported` for a cipher that the engine lacks.
  */
 export function cleanKeyText(text: string): string {
   if (text.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
@@ -88,16 +91,16 @@ function layOut(block: string): string | undefined {
   const body = content.slice(encryption.length).replaceAll("-", "");
   if (!BASE64.test(body)) throw new KeyTextError(/\.\.\.|…/.test(body) ? "cutOff" : "damaged");
   if (!body || body.length % 4 !== 0) throw new KeyTextError("cutOff");
-  if (kind === "OPENSSH") refuseUnusableType(body);
+  refuseUnusableType(atob(body.slice(0, 200)));
 
   const label = `${kind} PRIVATE KEY`.trim();
   const headers = cipher ? `Proc-Type: 4,ENCRYPTED\nDEK-Info: ${cipher}\n\n` : "";
   return `-----BEGIN ${label}-----\n${headers}${body.replace(/.{1,64}/g, "$&\n")}-----END ${label}-----\n`;
 }
 
-/** No command converts these. OpenSSH names the type in the clear, even in an encrypted key. */
-function refuseUnusableType(body: string): void {
-  const header = atob(body.slice(0, 200));
+/** A key names its type near its start. OpenSSH does so in the clear, even in an encrypted one. */
+function refuseUnusableType(header: string): void {
+  if (header.includes(PRIME_FIELD_OID)) throw new KeyTextError("explicitCurve");
   if (header.includes("ssh-dss")) throw new KeyTextError("dsa");
   if (/sk-(?:ssh|ecdsa)-/.test(header)) throw new KeyTextError("securityKey");
 }

@@ -21,6 +21,7 @@ test("secrets used in every flow reach no stored record, log line, error or prom
   ];
   const core = createTestCore(services);
   const { keychain, hostBook, sessions, store } = core;
+  store.settings.set("crashReporting", true);
   onTestFinished(async () => {
     vi.restoreAllMocks();
     await Promise.all([engine.stop(), server.stop()]);

@@ -41,7 +41,7 @@ export function AuthFields({ form: { control, setValue } }: { form: HostForm }) 
       {byKey || saved.length > 0 ? (
         <SelectField
           label={t("hosts.fields.credential")}
-          help={chosen?.fingerprint}
+          help={byKey && chosen ? typeOf(chosen) : undefined}
           value={chosen}
           choices={[
             { value: undefined, label: t(byKey ? "keychain.askForKey" : "hosts.fields.newPassword") },
@@ -52,12 +52,12 @@ export function AuthFields({ form: { control, setValue } }: { form: HostForm }) 
       ) : null}
       {byKey ? (
         <View className="-my-2 flex-row flex-wrap gap-x-6">
-          {chosen ? (
-            <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} />
-          ) : null}
           {add.keys.map(({ label, run }) => (
             <TextButton key={label} role="link" label={label} onPress={run} />
           ))}
+          {chosen ? (
+            <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} />
+          ) : null}
         </View>
       ) : null}
       {byKey || chosen ? null : (

@@ -22,7 +22,7 @@ export function KeySource() {
   const { files } = useCore().services;
   const attempt = useAttempt();
   const validationText = useValidationText();
-  const { control, setValue, setError, getFieldState } = useFormContext<ImportFormValues>();
+  const { control, setValue, setError, clearErrors, getFieldState } = useFormContext<ImportFormValues>();
   const [privateKey, fileName] = useWatch({ control, name: ["privateKey", "fileName"] });
   const problem = useFormState({ control, name: "privateKey" }).errors.privateKey?.message;
   const command = conversionCommand(problem, privateKey);
@@ -30,13 +30,16 @@ export function KeySource() {
 
   const fill = (text: string, from = "") => {
     setValue("fileName", from, { shouldDirty: true });
-    setValue("privateKey", text, { shouldDirty: true, shouldValidate: true });
+    setValue("privateKey", text, { shouldDirty: true });
+    clearErrors(["privateKey", "passphrase"]);
   };
   const take = (source: () => Promise<void>) =>
     attempt(() =>
       source().catch((error: unknown) => {
         const message = keyProblem(error)?.message;
         if (!message) throw error;
+        // An earlier key must not be imported in place of the one that was refused.
+        fill("");
         setError("privateKey", { message });
       }),
     );
