@@ -1,8 +1,8 @@
 import { weigh, type OutputLog } from "./output-log";
 import type { Entry } from "./protocol";
 
-/** Enough to keep xterm.js busy, and under the half megabyte of backlog at which it slows down. */
-const WINDOW = 384 * 1024;
+/** Three full reads. With fewer the page runs dry between messages, and more would only delay Ctrl-C. */
+const WINDOW = 1024 * 1024;
 
 /** Hands one page the log from its start, no faster than the page draws it. */
 export class PageFeed {

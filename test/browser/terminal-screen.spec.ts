@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { PROMPT } from "./terminal-driver";
+import { PROMPT, terminalOf } from "./terminal-driver";
 import { expect, test } from "./terminal-support";
 
 /** A shell command that waits for the test to create the file `go`. */
@@ -84,6 +84,25 @@ test("20 MB of output completes with the page removed", async ({ app, page, term
   await expect.poll(() => existsSync(path.join(practice.home, "finished"))).toBe(true);
   await page.getByRole("tab").click();
   await terminal.expectText(/x\nthe end\n.*\$$/);
+});
+
+test("output causes no React render", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.commits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commits++ };
+  });
+  await app.openSession();
+  const terminal = terminalOf(page);
+  const commits = () => page.evaluate(() => window.commits);
+  await terminal.run("read; seq 100000; echo half; read; seq 200000");
+  await terminal.press("Enter");
+  await terminal.expectText(/^half$/m);
+
+  const before = await commits();
+  await terminal.press("Enter");
+  await terminal.expectText(/^200000$/m);
+  expect(before).toBeGreaterThan(0);
+  expect(await commits()).toBe(before);
 });
 
 test("Ctrl-C stops a flood", async ({ app, terminal }) => {

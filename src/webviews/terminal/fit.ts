@@ -1,7 +1,6 @@
 import type { Terminal } from "@xterm/xterm";
 import { post } from "./post";
 
-export const SCROLL_BAR_WIDTH = 4;
 /** A sliding keyboard or a dragged divider resizes the page on every frame. The server hears only of the last. */
 const SETTLE_MS = 60;
 
@@ -26,7 +25,7 @@ function measureCell({ options }: Terminal): { width: number; height: number } {
 export function watchFit(term: Terminal, host: HTMLElement): () => void {
   function fit() {
     const cell = measureCell(term);
-    const cols = Math.floor((host.clientWidth - SCROLL_BAR_WIDTH) / cell.width);
+    const cols = Math.floor(host.clientWidth / cell.width);
     const rows = Math.floor(host.clientHeight / cell.height);
     // A hidden page keeps the size that it had.
     if (cols > 2 && rows > 0) post({ type: "fitted", size: { cols, rows } });

@@ -13,7 +13,6 @@ function themeOf({ background, foreground, accent, ansi }: Palette): ITheme {
     cursor: accent,
     cursorAccent: background,
     selectionBackground: `${accent}55`,
-    overviewRulerBorder: background,
   };
 }
 

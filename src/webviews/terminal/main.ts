@@ -3,7 +3,7 @@ import { Unicode11Addon } from "@xterm/addon-unicode11";
 import { Terminal } from "@xterm/xterm";
 import type { PageCommand } from "~/terminal/protocol";
 import { listenToApp } from "../bridge";
-import { SCROLL_BAR_WIDTH, watchFit } from "./fit";
+import { watchFit } from "./fit";
 import { Grid } from "./grid";
 import { attachKeyboard } from "./keyboard";
 import { attachLinks } from "./links";
@@ -23,8 +23,6 @@ function start(): void {
     drawBoldTextInBrightColors: false,
     // Many programs print white whatever the background. This rescues such text and leaves legible colours alone.
     minimumContrastRatio: 3,
-    // The scroll bar takes its width from the ruler.
-    overviewRuler: { width: SCROLL_BAR_WIDTH },
   });
   term.loadAddon(new Unicode11Addon());
   term.unicode.activeVersion = "11";

@@ -1,11 +1,13 @@
 import type { Terminal } from "@xterm/xterm";
+import { toUint8Array } from "js-base64";
 import type { Entry } from "~/terminal/protocol";
 import { ModeWatcher } from "./modes";
 import { post } from "./post";
+import { withoutDoomedLines } from "./skip";
 import { Snapshots } from "./snapshots";
 
 /** xterm.js yields to the browser only between writes. */
-const SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 64 * 1024;
 /** A program that asked the terminal something longer ago than this has given up, and the shell would get the answer. */
 const QUERY_LIFETIME_MS = 3_000;
 /** A hidden page rests this many times as long as it works, since it may share its thread with a visible one. */
@@ -18,14 +20,6 @@ const LEAVE_ALTERNATE = "\x1b[?1049l";
 const RESET_MODES = "\x1b[!p\x1b[?1000;1006l\x1b[20l\x1b]104\x07\x1b]110\x07\x1b]111\x07\x1b]112\x07";
 
 type Writes = Generator<string | Uint8Array, void>;
-
-function decode(base64: string): Uint8Array {
-  // Several times faster than Uint8Array.from with a callback, and every byte of output passes here.
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
-}
 
 /** Draws the app's entries in order, and tells it of each batch that is done. */
 export class Painter {
@@ -77,8 +71,11 @@ export class Painter {
   private *drawEntry(entry: Entry): Writes {
     switch (entry.kind) {
       case "output": {
-        const bytes = decode(entry.base64);
-        for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield bytes.subarray(at, at + SLICE_BYTES);
+        const bytes = toUint8Array(entry.base64);
+        // The cursor may have a whole screen to cross before anything scrolls.
+        for (const part of withoutDoomedLines(bytes, this.term.options.scrollback! + 2 * this.term.rows)) {
+          for (let at = 0; at < part.length; at += SLICE_BYTES) yield part.subarray(at, at + SLICE_BYTES);
+        }
         return this.snapshots.noteBytes(bytes);
       }
       case "snapshot":

@@ -37,7 +37,16 @@ body {
 
 #terminal {
   position: absolute;
-  inset: 2px 0 2px 4px;
+  inset: 2px 4px;
+}
+
+.xterm .scrollbar.vertical {
+  right: -4px !important;
+}
+
+.xterm .scrollbar.vertical,
+.xterm .scrollbar.vertical > .slider {
+  width: 4px !important;
 }
 
 .xterm .xterm-viewport {
