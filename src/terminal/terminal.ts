@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { ShellExit, SshShell, TerminalSize } from "~/ssh/transport";
+import { Emitter } from "~/utils/emitter";
 import { encodeKey, withModifiers, type KeyName } from "./keys";
 import { OutputLog } from "./output-log";
 import { PageFeed } from "./page-feed";
@@ -36,6 +37,10 @@ export class Terminal {
   size: TerminalSize = { cols: 80, rows: 24 };
   /** What the toolbar shows. */
   readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null, draft: "" }));
+  /** Fires with each piece of a shell's output, in base64, whether or not a page shows it. */
+  readonly printed = new Emitter<string>();
+  /** Fires when the user types or pastes. */
+  readonly typed = new Emitter<void>();
 
   private readonly log = new OutputLog();
   private shell: SshShell | null = null;
@@ -181,7 +186,9 @@ export class Terminal {
         return this.log.compact(event.through, event.text, event.size);
       case "keys": {
         const keys = this.applyLatches(event.text);
-        return keys === event.text ? this.send(keys) : this.interject(keys);
+        if (keys !== event.text) return this.interject(keys);
+        this.typed.emit();
+        return this.send(keys);
       }
       case "report":
         return this.send(typeof event.data === "string" ? event.data : Uint8Array.from(event.data));
@@ -195,6 +202,7 @@ export class Terminal {
   private append(content: Content): void {
     this.log.append(content, this.size);
     this.feed?.flush();
+    if (content.kind === "output") this.printed.emit(content.base64);
   }
 
   private release(shell: SshShell | null): void {
@@ -231,6 +239,7 @@ export class Terminal {
 
   /** Sends input that the page's keyboard knows nothing of. */
   private interject(input: string): void {
+    this.typed.emit();
     this.send(input);
     this.page?.post({ type: "endWord" });
     this.page?.post({ type: "scrollToEnd" });

@@ -6,6 +6,11 @@ export function inertText(text: string, newline: string): string {
     .join(newline);
 }
 
+/** The lines that `text` would run. A line break at its end starts no other. */
+export function linesOf(text: string): string[] {
+  return inertText(text, "\n").replace(/\n$/, "").split("\n");
+}
+
 /** What a terminal sends for pasted text. With no ESC left in it, the text cannot end the bracket early. */
 export function encodePaste(text: string, bracketed: boolean): string {
   const body = inertText(text, "\r");
