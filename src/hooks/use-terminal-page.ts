@@ -4,6 +4,7 @@ import type { Look } from "~/terminal/look";
 import type { PageCommand } from "~/terminal/protocol";
 import type { Terminal } from "~/terminal/terminal";
 import { useCore } from "./use-core";
+import { useLocked } from "./use-lock";
 import type { Page } from "./use-page";
 
 /** Joins a terminal to its page, each time that the page loads. Output passes between them with no render. */
@@ -14,7 +15,8 @@ export function useTerminalPage(
 ): void {
   const { activity } = useCore().services;
   const underSheet = useOpenSheets((state) => state.sheets.length > 0);
-  const hasKeyboard = visible && focused && !underSheet;
+  const locked = useLocked();
+  const hasKeyboard = visible && focused && !underSheet && !locked;
 
   useEffect(() => page?.post({ type: "look", look }), [page, look]);
 

@@ -10,10 +10,13 @@ export function terminalOf(page: Page, index = 0) {
 
   /** The rows on screen, without trailing blanks. A page that is being replaced has none. */
   async function rows() {
-    const texts = await frame.locator(".xterm-rows > div").allTextContents().catch((error: Error) => {
-      if (/detached|context was destroyed/.test(error.message)) return [];
-      throw error;
-    });
+    const texts = await frame
+      .locator(".xterm-rows > div")
+      .allTextContents()
+      .catch((error: Error) => {
+        if (/detached|context was destroyed/.test(error.message)) return [];
+        throw error;
+      });
     return texts.map((row) => row.replaceAll("\u00a0", " ").trimEnd());
   }
 

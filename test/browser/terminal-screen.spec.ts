@@ -89,7 +89,11 @@ test("20 MB of output completes with the page removed", async ({ app, page, term
 test("output causes no React render", async ({ app, page }) => {
   await page.addInitScript(() => {
     window.commits = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commits++ };
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+    };
   });
   await app.openSession();
   const terminal = terminalOf(page);
