@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -7,6 +8,7 @@ import type { TextFile } from "~/files/text/text-file";
 import { useOpenSheets } from "~/sheets/registry";
 import { html } from "~/webviews/generated/editor";
 import { useCore } from "./use-core";
+import { useLocked } from "./use-lock";
 import { type Page, usePage } from "./use-page";
 import { usePalette, useScheme } from "./use-theme";
 
@@ -28,6 +30,8 @@ export function useEditorPage(file: TextFile): EditorPage {
   const wrap = useStore(useCore().editor.state, (state) => state.wrap);
   const version = useStore(file.state, (state) => state.version);
   const underSheet = useOpenSheets((state) => state.sheets.length > 0);
+  const inFront = useIsFocused();
+  const covered = useLocked() || underSheet || !inFront;
   const [history, setHistory] = useState({ canUndo: false, canRedo: false });
   const [matches, setMatches] = useState<Matches>();
   const label = t("editor.text");
@@ -51,8 +55,8 @@ export function useEditorPage(file: TextFile): EditorPage {
   }, [page, file, version]);
 
   useEffect(() => {
-    if (underSheet) page?.post({ type: "blur" });
-  }, [page, underSheet]);
+    if (covered) page?.post({ type: "blur" });
+  }, [page, covered]);
 
   return { view, page, history, matches };
 }

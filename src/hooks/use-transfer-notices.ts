@@ -8,6 +8,7 @@ import type { Transfer } from "~/transfers/transfer";
 import { useAttempt } from "./use-attempt";
 import { useCore } from "./use-core";
 import { useErrorText } from "./use-error-text";
+import { useLocked } from "./use-lock";
 import { showToast } from "./use-toast";
 
 /** Tells of transfers that end, over whichever screen is in front. A lone download goes to the share sheet. */
@@ -17,6 +18,7 @@ export function useTransferNotices(): void {
   const attempt = useAttempt();
   const errorText = useErrorText();
   const listInView = usePathname() === "/transfers";
+  const locked = useLocked();
   const sharing = useRef(false);
 
   const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error }: Transfer) => {
@@ -26,8 +28,8 @@ export function useTransferNotices(): void {
     if (state !== "done" || !alone) return;
     if (direction === "up") return showToast(t("transfers.uploaded", { name }));
 
-    const covered = sharing.current || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
-    if (covered) return showToast(t("transfers.downloaded", { name }));
+    const covered = locked || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
+    if (covered || sharing.current) return showToast(t("transfers.downloaded", { name }));
     sharing.current = true;
     attempt(() => transfers.share(id).finally(() => (sharing.current = false)));
   });

@@ -1,19 +1,13 @@
 import type { FileAccess } from "~/files/file-access";
-import type { Files } from "~/files/files";
+import { revive, type ReviveContext } from "~/files/revive";
 import type { Saves } from "~/files/save/saves";
 import type { DeviceFiles, PickedFile } from "~/services/device-files";
-import type { Sessions } from "~/session/sessions";
-import { hasEnded } from "~/session/status";
 import type { RemotePath } from "~/ssh/sftp";
-import type { Store } from "~/store";
 import { downloadJob, type RemoteFile } from "./download";
 import { TransferQueue } from "./queue";
 import { type AskAboutUpload, uploadJob } from "./upload";
 
-interface TransfersContext {
-  store: Store;
-  sessions: Sessions;
-  files: Files;
+interface TransfersContext extends ReviveContext {
   saves: Saves;
   device: DeviceFiles;
   newId: () => string;
@@ -34,11 +28,4 @@ export class Transfers extends TransferQueue {
     const jobs = files.map((file) => uploadJob(this.context.saves, folder, file, ask));
     this.add(access, jobs);
   }
-}
-
-/** Once a session has ended, another tab of its host takes over, and failing that the host is connected again. */
-function revive({ store, sessions, files }: TransfersContext, access: FileAccess): FileAccess {
-  const host = store.hosts.get(access.session.host.id);
-  if (!host || !hasEnded(access.session.status.getState().state)) return access;
-  return files.of(sessions.reach(host))[access.isRoot ? "root" : "user"];
 }

@@ -48,7 +48,7 @@ export function EditorToolbar({ page, history, onSearch }: EditorToolbarProps) {
         role="switch"
         aria-label={t("editor.wrap")}
         aria-checked={wrap}
-        className={`h-12 w-12 items-center justify-center border-y-2 border-transparent ${wrap ? "border-b-accent" : ""}`}
+        className={`m-0.5 h-11 w-11 items-center justify-center rounded-lg ${wrap ? "bg-wash" : ""}`}
         onPress={() => state.setState({ wrap: !wrap })}
       >
         <Icon name="align-left" tone={wrap ? "accent" : "ink"} />

@@ -12,6 +12,7 @@ import { EditorHeader } from "./editor-header";
 import { EditorSearch } from "./editor-search";
 import { EditorToolbar } from "./editor-toolbar";
 import { FailureBanner } from "./failure-banner";
+import { InterruptedSaves } from "./interrupted-saves";
 import { LinkBanner } from "./link-banner";
 import { NotLoaded } from "./not-loaded";
 
@@ -30,7 +31,8 @@ export function FileEditor({ file }: { file: TextFile }) {
     <SafeArea>
       <EditorHeader file={file} />
       {access.isRoot ? <RootBanner /> : null}
-      <LinkBanner session={access.session} />
+      <LinkBanner file={file} />
+      <InterruptedSaves session={access.session} />
       {loaded ? <FailureBanner file={file} /> : null}
       <View className="flex-1">
         {/* The page starts up while the file is on its way. */}

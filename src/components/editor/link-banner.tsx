@@ -1,17 +1,22 @@
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { Banner } from "~/components/banner";
 import { stateLooks } from "~/components/session/looks";
 import { TextButton } from "~/components/text-button";
+import { revive } from "~/files/revive";
+import type { TextFile } from "~/files/text/text-file";
+import { useCore } from "~/hooks/use-core";
 import { useOnline } from "~/hooks/use-online";
 import { useSessionStatus } from "~/hooks/use-sessions";
-import type { Session } from "~/session/session";
 import { hasEnded } from "~/session/status";
 
 /** Gets the connection back without leaving the editor. Unlike the session's own banner, it cannot close the tab. */
-export function LinkBanner({ session }: { session: Session }) {
+export function LinkBanner({ file }: { file: TextFile }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { state } = useSessionStatus(session);
+  const core = useCore();
+  const { access } = useStore(file.state);
+  const { state } = useSessionStatus(access.session);
   if (state === "open") return null;
 
   return (
@@ -21,7 +26,11 @@ export function LinkBanner({ session }: { session: Session }) {
       detail={online ? undefined : t("common.offline.title")}
     >
       {hasEnded(state) ? (
-        <TextButton label={t("session.reconnect")} disabled={!online} onPress={() => session.connect()} />
+        <TextButton
+          label={t("session.reconnect")}
+          disabled={!online}
+          onPress={() => file.actAs(revive(core, access))}
+        />
       ) : null}
     </Banner>
   );

@@ -18,7 +18,7 @@ export function TransferProgress({ transfer, name }: { transfer: Transfer; name:
   return (
     <>
       <DetailLine
-        text={cancelling ? t("transfers.cancelling") : `${bytes(bytesDone)}/${bytes(bytesTotal)}`}
+        text={cancelling ? t("transfers.cancelling") : `${bytes(bytesDone)} / ${bytes(bytesTotal)}`}
         figure={bytesPerSecond === undefined ? undefined : `${bytes(bytesPerSecond)}/s`}
       />
       <ProgressBar label={name} fraction={bytesDone / bytesTotal} figure={left ? timeLeft(left) : undefined} />

@@ -11,12 +11,11 @@ type Outcome = "whole" | "superseded";
  * Makes a file whole after a save that stopped at an unknown step: old again, or new if the last step did take
  * effect. It can itself be cut off and run again, and it never writes over what somebody else has put there since.
  */
-export async function rollBack(
+export function rollBack(
   sftp: Sftp,
   folder: RemotePath,
   { target, how }: NonNullable<StagingRecord["atRisk"]>,
 ): Promise<Outcome> {
-  if (how === "superseded") return "superseded";
   return (how === "movedAside" ? moveBack : writeBack)(sftp, folder, target);
 }
 

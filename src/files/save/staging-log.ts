@@ -41,17 +41,18 @@ export class StagingLog {
     return this.clear(access, record.id);
   }
 
-  /** Finishes what earlier saves by this account left undone. It never rejects. */
+  /** Finishes what earlier saves by this account left undone. It waits for rollbacks alone, and never rejects. */
   async recover(access: FileAccess): Promise<void> {
-    const own = ({ id, hostId, asRoot }: StagingRecord) =>
-      hostId === access.session.host.id && asRoot === access.isRoot && !this.inUse.has(id);
-    const left = this.records.all().filter(own);
-    await Promise.all(left.map(({ id }) => this.clear(access, id)));
-
-    const cleared = left.filter(({ id }) => !this.records.get(id));
-    for (const parent of new Set(cleared.map(({ folder, atRisk }) => parentPath(atRisk?.target ?? folder)))) {
-      access.folderChanged(parent);
+    const rollbacks: Promise<void>[] = [];
+    for (const { id, hostId, asRoot, folder, atRisk } of this.records.all()) {
+      if (hostId !== access.session.host.id || asRoot !== access.isRoot || this.inUse.has(id)) continue;
+      if (!atRisk && this.clearing.has(id)) continue;
+      const cleared = this.clear(access, id).then(() => {
+        if (!this.records.get(id)) access.folderChanged(parentPath(atRisk?.target ?? folder));
+      });
+      if (atRisk) rollbacks.push(cleared);
     }
+    await Promise.all(rollbacks);
   }
 
   /** Leaves a folder, and the backup in it, to the user. */
@@ -71,12 +72,13 @@ export class StagingLog {
         this.publish();
       });
     this.clearing.set(id, turn);
+    this.publish();
     return turn;
   }
 
   private async rollBackAndRemove(access: FileAccess, id: string): Promise<void> {
     const record = this.records.get(id);
-    if (!record) return;
+    if (!record || record.atRisk?.how === "superseded") return;
     const sftp = await access.sftp();
     if (record.atRisk) {
       const superseded = (await rollBack(sftp, record.folder, record.atRisk)) === "superseded";

@@ -34,7 +34,7 @@ export function encodeText({ text, format }: DecodedText): Uint8Array {
 function lineEndingOf(raw: string): TextFormat["lineEnding"] {
   if (!raw.includes("\r")) return "\n";
   if (!raw.includes("\n")) return "\r";
-  // After a lone CR at the end of a line, the editor could not tell that line from a mixed file's.
+  // CR CR LF counts as mixed, since the editor would take the CR that is left over for half of a CRLF.
   return /(^|[^\r]|\r\r)\n/.test(raw) ? "\n" : "\r\n";
 }
 

@@ -4,7 +4,7 @@ import type { FileAccess } from "../file-access";
 import type { Saves } from "../save/saves";
 import { TextFile } from "./text-file";
 
-/** Holds the one file that is being edited, also while App lock has taken its screen away. */
+/** Holds the one file that is being edited, also if its screen is taken away. */
 export class Editor {
   readonly state = createStore<{ file?: TextFile; wrap: boolean }>(() => ({ wrap: true }));
 

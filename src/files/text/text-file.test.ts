@@ -79,6 +79,14 @@ test("a reload that fails keeps the text, and one that works drops edits meant f
   expect([file.text, state().dirty]).toEqual(["theirs", false]);
 });
 
+test("a reload does not replace what is typed while it runs", async () => {
+  const { file } = await open();
+  const loading = file.load();
+  file.edit(1, [[0, 0, "mine "]]);
+  await loading;
+  expect(file.text).toBe("mine one\ntwo");
+});
+
 test("only the user's word lets go of unsaved changes", async () => {
   const { core, user, file } = await open();
   file.edit(1, [[0, 0, "a"]]);

@@ -43,13 +43,15 @@ export class TextFile {
     this.state.setState({ access });
   }
 
-  /** Takes the server's text in place of the user's, which stays if that fails. */
+  /** Takes the server's text in place of the user's, which stays if that fails or they type meanwhile. */
   load(): Promise<boolean> {
     return this.attempt("load", async (access) => {
+      const abandoned = this.text;
       const sftp = await access.sftp();
       await this.saves.log.recover(access);
       const read = await readText(sftp, this.path);
       if (typeof read === "string") return this.state.setState({ refusal: read });
+      if (this.text !== abandoned) return;
 
       this.text = this.savedText = read.text;
       this.format = read.format;

@@ -4,7 +4,6 @@ import { diff } from "@codemirror/legacy-modes/mode/diff";
 import { dockerFile } from "@codemirror/legacy-modes/mode/dockerfile";
 import { javascript, json } from "@codemirror/legacy-modes/mode/javascript";
 import { lua } from "@codemirror/legacy-modes/mode/lua";
-import { nginx } from "@codemirror/legacy-modes/mode/nginx";
 import { properties } from "@codemirror/legacy-modes/mode/properties";
 import { python } from "@codemirror/legacy-modes/mode/python";
 import { shell } from "@codemirror/legacy-modes/mode/shell";
@@ -13,7 +12,10 @@ import { toml } from "@codemirror/legacy-modes/mode/toml";
 import { html, xml } from "@codemirror/legacy-modes/mode/xml";
 import { yaml } from "@codemirror/legacy-modes/mode/yaml";
 
-/** The shape of most files in /etc: a directive, its values, and comments after `#`. */
+/**
+ * The shape of most files in /etc: a directive, its values, and comments after `#`. It serves nginx too, whose own
+ * mode takes the wildcard in an `include` for the start of a comment.
+ */
 const directives = simpleMode({
   start: [
     { regex: /\s*[#;].*/, sol: true, token: "comment" },
@@ -41,8 +43,7 @@ const BY_PATH: [RegExp, StreamParser<unknown>][] = [
   [/\.(ba|z|k)?sh$|(bash|zsh)rc$|[./_]profile$|\.env(\.\w+)?$|\/etc\/(default\/|environment$)/, shell],
   [/\/(docker|container)file[^/]*$/, dockerFile],
   [/\.(ini|cnf|properties|service|socket|timer|mount|target|network|netdev|desktop|repo)$|\.git\/?config$/, properties],
-  [/\/nginx\/|nginx[^/]*\.conf$/, nginx],
-  [/^\/etc\/|\.(conf|cfg|cf|rules)$|config$|\/(crontab|caddyfile)$/, directives],
+  [/\/(etc|nginx)\/|\.(conf|cfg|cf|rules)$|config$|\/(crontab|caddyfile)$/, directives],
 ];
 
 /** Tells a file's format by its path, or a script's by its first line. */

@@ -16,14 +16,19 @@ const cursorBeforePairs = EditorState.transactionFilter.of((transaction) => {
   return selection.eq(newSelection) ? transaction : [transaction, { selection, sequential: true }];
 });
 
+let byKey = false;
+const inputKind = EditorView.domEventObservers({ keydown: () => (byKey = true), pointerdown: () => (byKey = false) });
+
 /** Arrows and Backspace pass over both at once. Only the pairs on either side of the cursor's line can be reached. */
 const atomicPairs = EditorView.atomicRanges.of(({ state: { doc, selection } }) => {
+  // A tap at the end of a line would be pushed on to the next one.
+  if (!byKey) return Decoration.none;
   const { from, to } = doc.lineAt(selection.main.head);
   const breaks = [from - 1, to].filter((position) => outsidePair(doc, position) !== position);
   return Decoration.set(breaks.map((position) => PAIR.range(position - 1, position + 1)));
 });
 
-export const wholeLineEndings: Extension = [cursorBeforePairs, atomicPairs];
+export const wholeLineEndings: Extension = [cursorBeforePairs, inputKind, atomicPairs];
 
 /** Repeats the line's own ending and indentation. CodeMirror's commands would also tidy the blanks around them. */
 export const breakLine: StateCommand = ({ state, dispatch }) => {
