@@ -14,7 +14,7 @@ test.each([
   ["/etc/ssh/sshd_config", "Port 22 # usual", { Port: "keyword", 22: "number", "# usual": "comment" }],
   ["/etc/nginx/nginx.conf", "include sites/*.conf;\nlisten 80;", { include: "keyword", listen: "keyword" }],
   ["/srv/Compose.YML.bak", "image: 'db'", { image: "atom", "'db'": "string" }],
-  ["/etc/systemd/system/web.service", "[Unit]\nAfter=network", { "[Unit]": "header" }],
+  ["/etc/systemd/system/web.service", "[Unit]\nAfter=network", { "[Unit]": "heading" }],
   ["/etc/cron.daily/backup", "#!/usr/bin/env bash\nif true; then :; fi", { fi: "keyword" }],
 ])("%s is highlighted", (path, text, tokens) => {
   expect(tokensOf(path, text)).toMatchObject(tokens);
