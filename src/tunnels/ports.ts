@@ -13,6 +13,8 @@ export class Port {
   readonly freed = new Emitter<void>();
   /** It keeps the port while its link is down, lest a waiting tunnel take its clients to another destination. */
   holder: Holder | undefined;
+  /** Whether its last listener went down with its link, so that a server may think it still in use. */
+  orphaned = false;
 
   release(holder: Holder): void {
     if (this.holder !== holder) return;

@@ -19,13 +19,13 @@ export function rebindDelay({ code, waitedMs }: Refusal): number | undefined {
   return Math.min(Math.max(waitedMs, SHORTEST_WAIT_MS), LONGEST_WAIT_MS[code]);
 }
 
-/** @param hadPort Whether the tunnel listened there before its link dropped. */
+/** @param orphaned Whether the port's last listener went down with its link. */
 export function statusAfterRefusal(
   refusal: Refusal,
-  hadPort: boolean,
+  orphaned: boolean,
 ): Pick<TunnelStatus, "state" | "lastError" | "awaits"> {
   const { code, waitedMs } = refusal;
-  if (code === "remoteBindRefused" && hadPort && waitedMs < DEAD_LINK_MS) {
+  if (code === "remoteBindRefused" && orphaned && waitedMs < DEAD_LINK_MS) {
     return { state: "starting", awaits: "deadLink" };
   }
   return { state: "failed", lastError: code, awaits: rebindDelay(refusal) ? "port" : undefined };

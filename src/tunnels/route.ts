@@ -11,10 +11,11 @@ export function requestOf(tunnel: ForwardRequest): ForwardRequest {
     : { type, bindPort, destHost: tunnel.destHost, destPort: tunnel.destPort };
 }
 
-/** `8080 → localhost:80`, which serves as the tunnel's name. */
+/** `8080 → localhost:80`, which serves as the tunnel's name. A long host loses its middle, so that the port shows. */
 export function formatRoute(tunnel: ForwardRequest): string {
-  const destination = tunnel.type === "dynamic" ? "SOCKS5" : formatEndpoint(tunnel.destHost, tunnel.destPort);
-  return `${tunnel.bindPort} → ${destination}`;
+  if (tunnel.type === "dynamic") return `${tunnel.bindPort} → SOCKS5`;
+  const host = tunnel.destHost.replace(/^(.{14}).{6,}(.{5})$/, "$1…$2");
+  return `${tunnel.bindPort} → ${formatEndpoint(host, tunnel.destPort)}`;
 }
 
 /** Where its clients connect: on the server for a remote tunnel, else on the device. */

@@ -38,6 +38,7 @@ export class TunnelRun {
     if (!isOn(this.status)) return false;
     const status = this.session.status.getState();
     if (status.state === "open" && status.connection === this.connection) return true;
+    if (status.state === "reconnecting" && this.status.state === "active") this.port.orphaned = true;
     this.disconnect();
 
     if (status.state === "closed" || status.state === "failed") {
@@ -65,12 +66,13 @@ export class TunnelRun {
     this.hasConnected = true;
     this.connection = connection;
     this.listener = new Listener(port, {
-      open: (firstTry) => this.open(connection, firstTry && port.holder === this),
+      open: (firstTry) => this.open(connection, firstTry && port.orphaned),
       onListening: () => {
         port.holder = this;
+        port.orphaned = false;
         this.enter({ state: "active" });
       },
-      onRefused: (refusal) => this.enter(statusAfterRefusal(refusal, port.holder === this)),
+      onRefused: (refusal) => this.enter(statusAfterRefusal(refusal, port.orphaned)),
     });
   }
 

@@ -14,6 +14,7 @@ test.each([
   [{ bindPort: "", destHost: "", destPort: "" }, ["bindPort", "host", "port"]],
   [{ destHost: "two words", destPort: "0" }, ["host", "port"]],
   [{ bindPort: " １０２４ ", destHost: "::1", destPort: "22" }, []],
+  [{ destHost: "db:5432", destPort: "" }, []],
   [{ type: "dynamic", destHost: "two words", destPort: "" }, []],
 ])("%j has the errors %j", (fields, messages) => {
   const issues = tunnelFormSchema.safeParse(typed(fields)).error?.issues ?? [];

@@ -6,14 +6,19 @@ import { type Tunnel, tunnelSchema } from "~/store/tunnels";
 const [fixed, dynamic] = tunnelSchema.options;
 const bindPort = typedNumber(fixed.shape.bindPort);
 
-/** A tunnel as typed, less its host. A dynamic one ignores whatever is left in the destination fields. */
-export const tunnelFormSchema = z.discriminatedUnion("type", [
+const rules = z.discriminatedUnion("type", [
   fixed.omit({ hostId: true }).extend({ bindPort, destPort: typedNumber(fixed.shape.destPort) }),
   dynamic.omit({ hostId: true }).extend({ bindPort }),
 ]);
 
 export type TunnelFormValues = Pick<Tunnel, "id" | "type" | "autoStart"> &
   Record<"bindPort" | "destHost" | "destPort", string>;
+
+/** A tunnel as typed, less its host. A dynamic one ignores whatever is left in the destination fields. */
+export const tunnelFormSchema = z.preprocess(
+  (values: TunnelFormValues) => ({ ...values, ...parseTunnelDestination(values.destHost) }),
+  rules,
+);
 
 /** The form for `tunnel`, or for a new tunnel with this id. */
 export function tunnelFormValues(id: string, tunnel?: Tunnel): TunnelFormValues {
@@ -31,5 +36,5 @@ export function tunnelFormValues(id: string, tunnel?: Tunnel): TunnelFormValues 
 /** Reads `db`, `db:5432`, `[::1]:80`, or a URL of any scheme. It validates nothing. */
 export function parseTunnelDestination(text: string): { destHost: string; destPort?: string } {
   const { host, port } = parseAddress(text.replace(/^\s*[\w+.:-]+:\/\//, "ssh://"));
-  return { destHost: host, destPort: port };
+  return { destHost: host, ...(port && { destPort: port }) };
 }

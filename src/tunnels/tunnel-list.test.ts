@@ -5,14 +5,15 @@ import { listTunnels } from "./tunnel-list";
 const hosts = ["web", "idle", "db"].map((label) => ({ id: label, label }));
 const tunnels = [
   { hostId: "web", type: "local", bindPort: 8443, destHost: "::1", destPort: 443 },
-  { hostId: "db", type: "remote", bindPort: 3000, destHost: "localhost", destPort: 3000 },
+  { hostId: "db", type: "remote", bindPort: 3000, destHost: "orders.cluster-7.eu-west.example.test", destPort: 3000 },
   { hostId: "web", type: "dynamic", bindPort: 1080 },
   { hostId: "gone", type: "local", bindPort: 8080, destHost: "localhost", destPort: 80 },
 ];
 
 test.each([
-  ["", ["db", "3000 → localhost:3000", "web", "8443 → [::1]:443", "1080 → SOCKS5"]],
+  ["", ["db", "3000 → orders.cluster….test:3000", "web", "8443 → [::1]:443", "1080 → SOCKS5"]],
   ["web socks", ["web", "1080 → SOCKS5"]],
+  ["eu-west", ["db", "3000 → orders.cluster….test:3000"]],
   ["idle", []],
 ])("lists what matches %j under its host", (query, lines) => {
   const items = listTunnels(hosts, tunnels, query);

@@ -17,6 +17,10 @@ export function listTunnels(hosts: readonly Host[], tunnels: readonly Tunnel[], 
   const rowsOf = (host: Host) => byHost.get(host.id)?.map((tunnel) => ({ host, tunnel })) ?? [];
   const rows = sortHosts(hosts.filter((host) => byHost.get(host.id)?.length)).flatMap(rowsOf);
 
-  const found = search(rows, query, ({ host, tunnel }) => `${host.label} ${formatRoute(tunnel)}`);
+  const found = search(
+    rows,
+    query,
+    ({ host, tunnel }) => `${host.label} ${formatRoute(tunnel)} ${"destHost" in tunnel ? tunnel.destHost : ""}`,
+  );
   return found.flatMap((row, index) => (row.host === found[index - 1]?.host ? [row] : [{ host: row.host }, row]));
 }

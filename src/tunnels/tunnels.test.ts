@@ -194,6 +194,16 @@ describe("after a dropped link", () => {
     expect(shown(id)).toBe("active");
   });
 
+  test("a new tab waits for that port too", async () => {
+    const id = web.addTunnel({ type: "remote", autoStart: true });
+    const session = await web.open();
+    await runOutOfRetries(web);
+    web.server.busyPorts.add(8080);
+    world.sessions.close(session);
+    await web.open();
+    expect(shown(id)).toBe("starting, awaits deadLink");
+  });
+
   test("the bytes go on adding up, and the old link's reports are ignored", async () => {
     const id = web.addTunnel();
     await start(id);

@@ -69,6 +69,10 @@ test("a host's tunnels are saved and discarded with it, and start when it connec
   await expect(page.getByText("Enter a port from 1024 to 65535")).toBeVisible();
   expect(await stored()).toEqual([]);
   await app.button("Remove Unfinished tunnel").click();
+  await expect(field(page, "Bind port")).toHaveValue(String(bindPort));
+  await app.button("Add tunnel").click();
+  await field(page, "Destination host").fill("db");
+  await app.button("Remove Unfinished tunnel").click();
   await app.button("Save").click();
 
   await app.button("Actions for Practice").click();

@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { addHost, addSession } from "../support/records";
 
-function addTunnel({ store, services }, host, fields = {}) {
+export function addTunnel({ store, services }, host, fields = {}) {
   const id = services.cipher.randomId();
   const usual = { type: "local", bindPort: 8080, destHost: "localhost", destPort: 80, autoStart: false };
   store.tunnels.put({ ...usual, id, hostId: host.id, ...fields });
@@ -21,4 +21,13 @@ export const routes = {
   "/tunnels": [() => {}, (core) => void addHost(core), async (core) => void (await startRivals(core))],
   "/tunnels/new": (core) => void addHost(core),
   "/tunnels/[id]": startRivals,
+  "/session": async (core) => {
+    await startRivals(core);
+    core.workspace.show(core.sessions.all()[0], "tunnels");
+  },
+  "/hosts/[id]": (core) => {
+    const host = addHost(core);
+    addTunnel(core, host);
+    return { id: host.id };
+  },
 };
