@@ -1,0 +1,16 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "~/components/icon-button";
+import { Screen } from "~/components/screen";
+import { SnippetList } from "~/components/snippets/snippet-list";
+
+export default function SnippetsRoute() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const add = () => router.navigate("/snippets/new");
+  return (
+    <Screen title={t("snippets.title")} actions={<IconButton icon="plus" label={t("snippets.new")} onPress={add} />}>
+      <SnippetList onAdd={add} />
+    </Screen>
+  );
+}

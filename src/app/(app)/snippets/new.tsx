@@ -1,0 +1,5 @@
+import { SnippetEditor } from "~/components/snippets/snippet-editor";
+
+export default function NewSnippetRoute() {
+  return <SnippetEditor />;
+}

@@ -1,0 +1,62 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { type Action, showActions } from "~/sheets/choices";
+import { showConfirm } from "~/sheets/confirm";
+import { hostsStartingWith, removeSnippet, saveSnippet } from "~/snippets/changes";
+import type { Delivery } from "~/snippets/send";
+import { nameOfCopy } from "~/store/fields";
+import type { Snippet } from "~/store/snippets";
+import { useAttempt } from "./use-attempt";
+import { useCore } from "./use-core";
+import { showToast } from "./use-toast";
+
+/** What a list of snippets can do while it is a session's drawer. */
+export interface Drawer {
+  send: (snippet: Snippet, delivery: Delivery) => void;
+  close: () => void;
+}
+
+export function useSnippetMenu(snippet: Snippet, drawer?: Drawer): { edit: () => void; showMenu: () => void } {
+  const { t } = useTranslation();
+  const { store, services } = useCore();
+  const router = useRouter();
+  const attempt = useAttempt();
+
+  function edit() {
+    drawer?.close();
+    router.navigate(`/snippets/${snippet.id}`);
+  }
+
+  function duplicate() {
+    const name = nameOfCopy(snippet.name, t("hosts.copySuffix"));
+    saveSnippet(store, services.cipher.randomId(), { ...snippet, name });
+    showToast(t("snippets.duplicated"));
+  }
+
+  async function remove() {
+    const count = hostsStartingWith(store, snippet.id).length;
+    const confirmed = await showConfirm({
+      title: t("snippets.delete.title", { name: snippet.name }),
+      message: count > 0 ? t("snippets.delete.inUse", { count }) : t("snippets.delete.message"),
+      confirm: t("common.delete"),
+      destructive: true,
+    });
+    if (confirmed) removeSnippet(store, snippet.id);
+  }
+
+  function actions(): Action[] {
+    const changes: Action[] = [
+      { icon: "edit-2", label: t("common.edit"), run: edit },
+      { icon: "copy", label: t("common.duplicate"), run: duplicate },
+      { icon: "trash-2", label: t("common.delete"), destructive: true, run: remove },
+    ];
+    if (!drawer) return changes;
+    return [
+      { icon: "play", label: t("snippets.run"), run: () => drawer.send(snippet, "run") },
+      { icon: "type", label: t("snippets.insert"), run: () => drawer.send(snippet, "insert") },
+      ...changes,
+    ];
+  }
+
+  return { edit, showMenu: () => attempt(() => showActions(snippet.name, actions())) };
+}

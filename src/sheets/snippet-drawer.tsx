@@ -1,0 +1,48 @@
+import { useRouter } from "expo-router";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "~/components/icon-button";
+import { ListSheet } from "~/components/sheet";
+import { SnippetList } from "~/components/snippets/snippet-list";
+import { Text } from "~/components/text";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useSnippetDialogue } from "~/hooks/use-snippet-dialogue";
+import type { Drawer } from "~/hooks/use-snippet-menu";
+import type { Session } from "~/session/session";
+import { sendSnippet } from "~/snippets/send";
+import { defineSheet, type SheetProps } from "./registry";
+
+function SnippetDrawer({ session, close }: { session: Session } & SheetProps) {
+  const { t } = useTranslation();
+  const { workspace } = useCore();
+  const router = useRouter();
+  const attempt = useAttempt();
+  const dialogue = useSnippetDialogue();
+  const sent = useRef(false);
+
+  const send: Drawer["send"] = (snippet, delivery) => {
+    // The rows still take taps while the sheet slides away.
+    if (sent.current) return;
+    sent.current = true;
+    close();
+    if (session.terminal.live) workspace.show(session);
+    attempt(() => sendSnippet({ session, snippet, delivery }, dialogue));
+  };
+
+  function add() {
+    close();
+    router.navigate("/snippets/new");
+  }
+
+  return (
+    <ListSheet title={t("snippets.title")} actions={<IconButton icon="plus" label={t("snippets.new")} onPress={add} />}>
+      <Text variant="detail" className="px-4">
+        {t("snippets.hint")}
+      </Text>
+      <SnippetList drawer={{ send, close }} onAdd={add} />
+    </ListSheet>
+  );
+}
+
+export const showSnippetDrawer = defineSheet<{ session: Session }>(SnippetDrawer, { draggable: false });

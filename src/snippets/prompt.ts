@@ -1,0 +1,59 @@
+import { toUint8Array } from "js-base64";
+import type { Terminal } from "~/terminal/terminal";
+
+const SETTLE_MS = 200;
+const PATIENCE_MS = 10_000;
+const TAIL_LENGTH = 8192;
+
+const PASTE_ON = "\x1b[?2004h";
+const PASTE_OFF = "\x1b[?2004l";
+const ESCAPE_SEQUENCE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*\x07?|[ -/]*[0-~])/g;
+/** Not the end of a rule of hashes, nor of a percentage. */
+const PROMPT_END = /(?:[$>❯»]|(?:^|[^#])#|(?:^|\D)%) ?$/;
+const QUESTION_END = /(?:[:?]|[[(]y(?:es)?\/no?[\])]) ?$/i;
+
+/** A line editor turns bracketed paste on as it starts to read. A shell without one is known by its last character. */
+function endsAtPrompt(output: string): boolean {
+  const text = output.replace(ESCAPE_SEQUENCE, "");
+  const editing = output.lastIndexOf(PASTE_ON) > output.lastIndexOf(PASTE_OFF);
+  return editing ? !QUESTION_END.test(text) : PROMPT_END.test(text);
+}
+
+/**
+ * Resolves with true once the shell rests at a prompt and the user has typed nothing. Text sent earlier could be thrown
+ * away by a login script, or taken as the answer to its question. Resolves with false if the user got there first,
+ * after a long silence at anything else, or when `signal` aborts.
+ */
+export function waitForPrompt(terminal: Terminal, signal: AbortSignal): Promise<boolean> {
+  return new Promise((resolve) => {
+    const decoder = new TextDecoder();
+    let tail = "";
+    let typed = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function end(ready: boolean) {
+      clearTimeout(timer);
+      for (const unsubscribe of subscriptions) unsubscribe();
+      resolve(ready);
+    }
+
+    function waitAgain() {
+      const atPrompt = endsAtPrompt(tail);
+      clearTimeout(timer);
+      timer = setTimeout(() => end(atPrompt && !typed), atPrompt ? SETTLE_MS : PATIENCE_MS);
+    }
+
+    const subscriptions = [
+      terminal.printed.subscribe((base64) => {
+        tail = (tail + decoder.decode(toUint8Array(base64), { stream: true })).slice(-TAIL_LENGTH);
+        waitAgain();
+      }),
+      terminal.typed.subscribe(() => {
+        typed = true;
+        waitAgain();
+      }),
+    ];
+    signal.addEventListener("abort", () => end(false));
+    waitAgain();
+  });
+}
