@@ -37,9 +37,17 @@ export const sampleSnippets: Snippet[] = [
   { name: "Uptime", body: "uptime", tags: ["health"], runOnTap: true },
   { name: "Disk space", body: "df -h", tags: ["health", "disk"], runOnTap: true },
   { name: "Largest files", body: "du -ak . | sort -rn | head", tags: ["disk"], runOnTap: false },
-  { name: "Search the logs", body: "grep -rIi -e {{text}} . | tail -n 20", tags: ["logs"], runOnTap: false, variables: [{ name: "text", defaultValue: "error" }] },
+  {
+    name: "Search the logs",
+    body: "grep -rIi -e {{text}} . | tail -n 20",
+    tags: ["logs"],
+    runOnTap: false,
+    variables: [{ name: "text", defaultValue: "error" }],
+  },
   { name: "About this machine", body: "hostname\nuname -sr\nid", tags: [], runOnTap: false },
-].map((snippet, sortIndex) => snippetSchema.parse({ ...snippet, id: sampleId(201 + sortIndex), sortIndex, updatedAt: createdAt }));
+].map((snippet, sortIndex) =>
+  snippetSchema.parse({ ...snippet, id: sampleId(201 + sortIndex), sortIndex, updatedAt: createdAt }),
+);
 
 const byHand = { autoStart: false };
 const toLoopback = { ...byHand, destHost: "127.0.0.1" };

@@ -4,7 +4,7 @@ import { type Action, showActions } from "~/sheets/choices";
 import { showConfirm } from "~/sheets/confirm";
 import { hostsStartingWith, removeSnippet, saveSnippet } from "~/snippets/changes";
 import type { Delivery } from "~/snippets/send";
-import { nameOfCopy } from "~/store/fields";
+import { nameOfCopy } from "~/store/copy-name";
 import type { Snippet } from "~/store/snippets";
 import { useAttempt } from "./use-attempt";
 import { useCore } from "./use-core";

@@ -32,7 +32,10 @@ function SnippetValues({ snippet, delivery, target, close }: SnippetValuesProps 
   const refused = errors.some(Boolean);
   const overflows = !refused && overflowsLine(snippet, values);
   const ready = !refused && !overflows;
-  const preview = fillIn(snippet, values.map((value, index) => (errors[index] ? "" : value)));
+  const preview = fillIn(
+    snippet,
+    values.map((value, index) => (errors[index] ? "" : value)),
+  );
   const count = linesOf(snippet.body).length;
   const runsSeveral = delivery === "run" && count > 1;
 

@@ -16,7 +16,9 @@ export function reorderSnippets({ snippets }: Store, ordered: readonly Identifie
   const moved = new Set(ordered.flatMap(({ id }) => snippets.get(id) ?? []));
   const next = moved.values();
   const all = sortSnippets(snippets.all()).map((snippet) => (moved.has(snippet) && next.next().value) || snippet);
-  snippets.putAll(all.flatMap((snippet, sortIndex) => (snippet.sortIndex === sortIndex ? [] : { ...snippet, sortIndex })));
+  snippets.putAll(
+    all.flatMap((snippet, sortIndex) => (snippet.sortIndex === sortIndex ? [] : { ...snippet, sortIndex })),
+  );
 }
 
 export function hostsStartingWith({ hosts }: Store, id: string): Host[] {

@@ -1,14 +1,6 @@
 /** Why a quoted value might not stay text. Each is a key under `snippets.hazards` in the locales. */
 export type Hazard =
-  | "quoted"
-  | "openQuote"
-  | "hereDocument"
-  | "comment"
-  | "prefixed"
-  | "expansion"
-  | "history"
-  | "tab"
-  | "unsure";
+  "quoted" | "openQuote" | "hereDocument" | "comment" | "prefixed" | "expansion" | "history" | "tab" | "unsure";
 
 interface Span {
   start: number;

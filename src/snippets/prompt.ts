@@ -1,4 +1,4 @@
-import { toUint8Array } from "js-base64";
+import { decode } from "js-base64";
 import type { Terminal } from "~/terminal/terminal";
 
 const SETTLE_MS = 200;
@@ -26,7 +26,6 @@ function endsAtPrompt(output: string): boolean {
  */
 export function waitForPrompt(terminal: Terminal, signal: AbortSignal): Promise<boolean> {
   return new Promise((resolve) => {
-    const decoder = new TextDecoder();
     let tail = "";
     let typed = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -45,7 +44,7 @@ export function waitForPrompt(terminal: Terminal, signal: AbortSignal): Promise<
 
     const subscriptions = [
       terminal.printed.subscribe((base64) => {
-        tail = (tail + decoder.decode(toUint8Array(base64), { stream: true })).slice(-TAIL_LENGTH);
+        tail = (tail + decode(base64)).slice(-TAIL_LENGTH);
         waitAgain();
       }),
       terminal.typed.subscribe(() => {

@@ -30,5 +30,8 @@ export function filterSnippets(snippets: readonly Snippet[], query: string, tag?
 
 /** The start of the body, on one line. */
 export function excerpt({ body }: Snippet): string {
-  return body.trim().slice(0, EXCERPT_LENGTH).replace(/\s*\n\s*/g, " ¶ ");
+  return body
+    .trim()
+    .slice(0, EXCERPT_LENGTH)
+    .replace(/\s*\n\s*/g, " ¶ ");
 }

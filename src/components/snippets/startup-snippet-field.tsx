@@ -12,7 +12,8 @@ export function StartupSnippetField({ form }: { form: HostForm }) {
   const snippets = useRecords(useCore().store.snippets);
   const { value, onChange } = useController({ control: form.control, name: "startupSnippetId" }).field;
   const choices = useMemo(
-    () => sortSnippets(snippets).map((snippet) => ({ value: snippet.id, label: snippet.name, detail: excerpt(snippet) })),
+    () =>
+      sortSnippets(snippets).map((snippet) => ({ value: snippet.id, label: snippet.name, detail: excerpt(snippet) })),
     [snippets],
   );
 

@@ -66,7 +66,12 @@ function Variable({ form, index, onWrite, onRemove }: VariableFieldsProps & { in
           onPress={() => onWrite(placeholder(name))}
           className="shrink"
         />
-        <IconButton icon="minus-circle" tone="muted" label={t("snippets.variables.remove", { number })} onPress={onRemove} />
+        <IconButton
+          icon="minus-circle"
+          tone="muted"
+          label={t("snippets.variables.remove", { number })}
+          onPress={onRemove}
+        />
       </View>
     </View>
   );
