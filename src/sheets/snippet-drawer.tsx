@@ -8,7 +8,7 @@ import { Text } from "~/components/text";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useSnippetDialogue } from "~/hooks/use-snippet-dialogue";
-import type { Drawer } from "~/hooks/use-snippet-menu";
+import type { Drawer } from "~/hooks/use-snippet-actions";
 import type { Session } from "~/session/session";
 import { sendSnippet } from "~/snippets/send";
 import { defineSheet, type SheetProps } from "./registry";
@@ -36,7 +36,15 @@ function SnippetDrawer({ session, close }: { session: Session } & SheetProps) {
   }
 
   return (
-    <ListSheet title={t("snippets.title")} actions={<IconButton icon="plus" label={t("snippets.new")} onPress={add} />}>
+    <ListSheet
+      title={t("snippets.title")}
+      actions={
+        <>
+          <IconButton icon="plus" label={t("snippets.new")} onPress={add} />
+          <IconButton icon="x" label={t("common.close")} onPress={() => close()} />
+        </>
+      }
+    >
       <Text variant="detail" className="px-4">
         {t("snippets.hint")}
       </Text>

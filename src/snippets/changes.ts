@@ -16,8 +16,11 @@ export function reorderSnippets({ snippets }: Store, ordered: readonly Identifie
   const moved = new Set(ordered.flatMap(({ id }) => snippets.get(id) ?? []));
   const next = moved.values();
   const all = sortSnippets(snippets.all()).map((snippet) => (moved.has(snippet) && next.next().value) || snippet);
+  // Counting from the middle one's index means that a move from end to end rewrites one record, not all.
+  const middle = Math.floor(all.length / 2);
+  const first = ((all[middle]?.sortIndex ?? 0) - middle) % 2 ** 31;
   snippets.putAll(
-    all.flatMap((snippet, sortIndex) => (snippet.sortIndex === sortIndex ? [] : { ...snippet, sortIndex })),
+    all.flatMap((snippet, at) => (snippet.sortIndex === first + at ? [] : { ...snippet, sortIndex: first + at })),
   );
 }
 

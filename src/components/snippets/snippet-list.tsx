@@ -9,7 +9,7 @@ import { ReorderableList } from "~/components/reorderable-list";
 import { SearchField } from "~/components/search-field";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
-import type { Drawer } from "~/hooks/use-snippet-menu";
+import { type Drawer, useSnippetActions } from "~/hooks/use-snippet-actions";
 import { useRecords } from "~/hooks/use-stored";
 import { reorderSnippets } from "~/snippets/changes";
 import { filterSnippets, sameTag, sortSnippets, tagNames } from "~/snippets/snippet-list";
@@ -61,6 +61,7 @@ interface ResultsProps {
 const Results = memo(function Results({ snippets, query, tag, drawer }: ResultsProps) {
   const { store } = useCore();
   const attempt = useAttempt();
+  const actions = useSnippetActions(drawer);
   const sorted = useMemo(() => sortSnippets(snippets), [snippets]);
   return (
     <ReorderableList
@@ -73,7 +74,7 @@ const Results = memo(function Results({ snippets, query, tag, drawer }: ResultsP
         <View className="bg-ground">
           <View className="flex-row items-center pr-1">
             <View className="-mr-1 flex-1">
-              <SnippetRow snippet={snippet} drawer={drawer} />
+              <SnippetRow snippet={snippet} actions={actions} />
             </View>
             {handle}
           </View>

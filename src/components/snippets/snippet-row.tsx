@@ -3,26 +3,34 @@ import { useTranslation } from "react-i18next";
 import { DetailLine } from "~/components/detail-line";
 import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
-import { type Drawer, useSnippetMenu } from "~/hooks/use-snippet-menu";
-import { joinTags } from "~/snippets/snippet-form";
+import type { SnippetActions } from "~/hooks/use-snippet-actions";
 import { excerpt } from "~/snippets/snippet-list";
 import type { Snippet } from "~/store/snippets";
 
-export const SnippetRow = memo(function SnippetRow({ snippet, drawer }: { snippet: Snippet; drawer?: Drawer }) {
+export const SnippetRow = memo(function SnippetRow({
+  snippet,
+  actions,
+}: {
+  snippet: Snippet;
+  actions: SnippetActions;
+}) {
   const { t } = useTranslation();
-  const { edit, showMenu } = useSnippetMenu(snippet, drawer);
+  const { send, edit } = actions;
   const { name, runOnTap } = snippet;
   const onTap = runOnTap ? "run" : "insert";
   const command = excerpt(snippet);
-  const notes = [runOnTap && t("snippets.fields.runOnTap"), joinTags(snippet.tags)].filter(Boolean).join(" · ");
-  const run = drawer && (() => drawer.send(snippet, "run"));
+  const notes = [runOnTap && t("snippets.fields.runOnTap"), ...snippet.tags.map((tag) => `#${tag}`)]
+    .filter(Boolean)
+    .join(" ");
+  const run = send && (() => send(snippet, "run"));
+  const showMenu = () => actions.showMenu(snippet);
 
   return (
     <Row
-      aria-label={[t(`snippets.row.${drawer ? onTap : "edit"}`, { name }), command, notes].filter(Boolean).join(", ")}
-      icon={drawer ? undefined : runOnTap ? "zap" : "code"}
+      aria-label={[t(`snippets.row.${send ? onTap : "edit"}`, { name }), command, notes].filter(Boolean).join(", ")}
+      icon={send ? undefined : runOnTap ? "zap" : "code"}
       title={name}
-      onPress={drawer ? () => drawer.send(snippet, onTap) : edit}
+      onPress={() => (send ? send(snippet, onTap) : edit(snippet))}
       onLongPress={run ?? showMenu}
       control={
         <>
