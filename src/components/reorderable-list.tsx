@@ -65,7 +65,7 @@ interface ReorderableListProps<Item> extends Pick<FlatListProps<Item>, Passed> {
   nameOf: (item: Item) => string;
   /** Put `handle` in the row, as its `control` for instance. It is null while the list cannot be reordered. */
   renderRow: (item: Item, handle: ReactNode) => ReactElement;
-  /** Takes the items in their new order. Leave it out while the list is filtered. */
+  /** Takes the items in their new order. */
   onReorder?: (items: Item[]) => void;
 }
 
@@ -90,8 +90,10 @@ export function ReorderableList<Item>({
         renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null)
       }
       onReorder={({ from, to }) => move(from, to)}
-      initialNumToRender={16}
-      windowSize={5}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={16}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
       {...list}
     />

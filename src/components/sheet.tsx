@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-actions-sheet";
 import type { Tone } from "~/constants/theme";
+import { KeepDrags } from "./keep-drags";
 import { Text } from "./text";
 
 interface SheetFrameProps {
@@ -39,7 +40,7 @@ export function ListSheet({ children, ...title }: SheetFrameProps) {
   return (
     <View className="shrink" style={{ height: Math.max(height * 0.7, 420) }}>
       <SheetTitle {...title} />
-      {children}
+      <KeepDrags>{children}</KeepDrags>
     </View>
   );
 }

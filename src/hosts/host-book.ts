@@ -1,6 +1,6 @@
 import type { Keychain } from "~/keychain/keychain";
 import type { Store } from "~/store";
-import { NAME_LIMIT } from "~/store/fields";
+import { nameOfCopy } from "~/store/copy-name";
 import type { Host } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
 import { routeTo } from "./route";
@@ -54,7 +54,7 @@ export class HostBook {
     const copy: Host = {
       ...host,
       id: this.newId(),
-      label: `${host.label.slice(0, NAME_LIMIT - suffix.length - 1).replace(/[\ud800-\udbff]$/, "")} ${suffix}`,
+      label: nameOfCopy(host.label, suffix),
       createdAt: new Date().toISOString(),
       lastConnectedAt: undefined,
     };

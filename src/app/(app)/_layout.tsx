@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { PluginHost } from "~/components/plugins/plugin-host";
 import { usePromptSheets } from "~/hooks/use-prompt-sheets";
+import { useStartupSnippets } from "~/hooks/use-startup-snippets";
 import { useStayRunning } from "~/hooks/use-stay-running";
 import { usePalette } from "~/hooks/use-theme";
 import { useTransferNotices } from "~/hooks/use-transfer-notices";
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: "index" };
 export default function AppLayout() {
   const { ground } = usePalette();
   usePromptSheets();
+  useStartupSnippets();
   useStayRunning();
   useTransferNotices();
 

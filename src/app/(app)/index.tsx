@@ -27,6 +27,7 @@ export default function HostsRoute() {
         <>
           <IconButton icon="plus" label={t("hosts.new")} onPress={add} />
           <IconButton icon="key" label={t("keychain.title")} onPress={() => router.navigate("/keychain")} />
+          <IconButton icon="code" label={t("snippets.title")} onPress={() => router.navigate("/snippets")} />
           <TunnelsButton />
           <IconButton icon="settings" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
         </>

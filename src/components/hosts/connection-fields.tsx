@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { SelectField } from "~/components/select-field";
+import { StartupSnippetField } from "~/components/snippets/startup-snippet-field";
 import { SwitchRow } from "~/components/switch";
 import { useCore } from "~/hooks/use-core";
 import type { HostForm } from "~/hooks/use-host-form";
@@ -18,6 +19,7 @@ export function ConnectionFields({ form }: { form: HostForm }) {
   return (
     <>
       <Fields>
+        <StartupSnippetField form={form} />
         <JumpHostField form={form} />
         <FormText
           control={control}

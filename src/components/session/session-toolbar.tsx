@@ -5,6 +5,7 @@ import { KeyToolbar } from "~/components/terminal/key-toolbar";
 import { useCore } from "~/hooks/use-core";
 import { useSessionActions } from "~/hooks/use-session-actions";
 import type { Pane, PaneView } from "~/session/workspace";
+import { showSnippetDrawer } from "~/sheets/snippet-drawer";
 import { viewIcons } from "./looks";
 
 export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
@@ -22,6 +23,7 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
   );
   const buttons = (
     <>
+      <IconButton icon="code" label={t("snippets.title")} onPress={() => void showSnippetDrawer({ session })} />
       {viewButton("files")}
       {viewButton("tunnels")}
       <IconButton icon="power" label={t("session.disconnect")} onPress={disconnect} />
