@@ -48,6 +48,7 @@ const script = fc.array(
 
 test("whatever happens, each state is true and no listener leaks", async () => {
   const property = fc.asyncProperty(script, async (moves) => {
+    vi.clearAllTimers();
     const world = await createTunnelWorld({ transport: new SlowTransport(), background: { suspends: true } });
     const { tunnels, sessions, store, web, db } = world;
     const alone = [

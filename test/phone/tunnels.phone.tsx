@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, cleanup, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
 import { addTunnel } from "./samples/tunnels";
@@ -13,5 +13,6 @@ test("only iOS says that tunnels pause off screen", async () => {
 
   await screen.findByText("8080 → localhost:80", {}, { timeout: 30_000 });
   const notices = screen.queryAllByText("Tunnels pause when Whelk leaves the screen");
+  cleanup();
   expect(notices).toHaveLength(Platform.OS === "ios" ? 1 : 0);
 });
