@@ -1,16 +1,20 @@
 import { useEffect, useMemo, useState } from "react";
 
-const PAUSE_MS = 50;
+/** Rows this near the top may each need a view, which costs as much as laying out a thousand beyond them. */
+const DRAWN_ROWS = 40;
+const DRAWN_STEP = 5;
+const STEP = 4000;
+const PAUSE_MS = 16;
 
 /**
- * The start of `items`, longer by `step` after each pause until it is whole. FlashList lays out all new items in one
- * go, which for tens of thousands would hold up a key press.
+ * The start of `items`, at first reaching past `firstIndex`, and longer after each frame until it is whole. FlashList
+ * takes on all new items in one go, which would hold up a key press.
  */
-export function useGrowingList<Item>(items: readonly Item[], step: number, atFirst: number): readonly Item[] {
-  const [laidOut, setLaidOut] = useState(atFirst);
-  const length = Math.min(items.length, laidOut + step);
+export function useGrowingList<Item>(items: readonly Item[], firstIndex: number): readonly Item[] {
+  const [taken, setTaken] = useState(firstIndex + DRAWN_ROWS);
+  const length = Math.min(items.length, taken + (taken < DRAWN_ROWS ? DRAWN_STEP : STEP));
   useEffect(() => {
-    const timer = setTimeout(setLaidOut, PAUSE_MS, length);
+    const timer = setTimeout(setTaken, PAUSE_MS, length);
     return () => clearTimeout(timer);
   }, [length]);
   return useMemo(() => (length < items.length ? items.slice(0, length) : items), [items, length]);

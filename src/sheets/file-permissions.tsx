@@ -43,7 +43,7 @@ function Permissions({ name, kind, mode: initial, submit, close }: PermissionsPr
   const box = (bit: number) => ({
     value: (mode & bit) !== 0,
     onChange: () => setDraft({ text: formatOctal(mode ^ bit), ticked: mode ^ bit }),
-    className: "min-w-[30%]",
+    className: "min-w-[27%]",
   });
 
   return (

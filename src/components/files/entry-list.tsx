@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { useStore } from "zustand";
 import { Divider } from "~/components/divider";
+import { NoMatches } from "~/components/no-matches";
 import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
@@ -23,8 +24,6 @@ interface EntryListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-const ROWS_A_STEP = 4000;
-
 const keyOf = ({ name }: ListedEntry) => name;
 const typeOf = ({ kind }: ListedEntry) => kind;
 
@@ -35,7 +34,7 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   const list = useRef<FlashListRef<ListedEntry>>(null);
   const [pulled, setPulled] = useState(false);
   const [topRow] = useState(() => Math.min(browser.topRows.get(location) ?? 0, rows.length - 1));
-  const data = useGrowingList(rows, ROWS_A_STEP, topRow);
+  const data = useGrowingList(rows, topRow);
 
   const view = `${useStore(browser.state, ({ order }) => order)} ${query}`;
   const shownView = useRef(view);
@@ -55,7 +54,7 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
       data={data}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      initialScrollIndex={topRow > 0 ? topRow : undefined}
+      initialScrollIndex={topRow > 0 && topRow < data.length ? topRow : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Divider}
@@ -73,8 +72,9 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
         const Row = item.kind === "symlink" ? SymlinkRow : EntryRow;
         return <Row browser={browser} entry={item} onPress={onPress} />;
       }}
+      ListEmptyComponent={NoMatches}
       ListFooterComponent={
-        total === undefined ? null : (
+        total === undefined || rows.length === 0 ? null : (
           <Text variant="detail" className="p-4 text-center">
             {total === rows.length
               ? t("files.count.all", { count: total })

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
-import { NoMatches } from "~/components/no-matches";
 import { Spinner } from "~/components/spinner";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
@@ -65,20 +64,16 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
   return (
     <>
       <View className="flex-1">
-        {rows.length > 0 ? (
-          <EntryList
-            browser={browser}
-            location={location}
-            rows={rows}
-            query={query}
-            total={complete ? entries.length : undefined}
-            onRefresh={refresh}
-          />
-        ) : (
-          <NoMatches />
-        )}
+        <EntryList
+          browser={browser}
+          location={location}
+          rows={rows}
+          query={query}
+          total={complete ? entries.length : undefined}
+          onRefresh={refresh}
+        />
       </View>
-      {complete ? null : <LoadingLine listing={listing} />}
+      <LoadingLine listing={listing} />
     </>
   );
 }
