@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { FileBrowser } from "~/files/file-browser";
 import { type Filter, filterEntries, filterInSlices } from "~/files/filter";
 import type { ListedEntry } from "~/files/listing";
@@ -18,10 +18,9 @@ function filterOf({ filter = "", showHidden }: { filter?: string; showHidden: bo
 export function useFilteredEntries(browser: FileBrowser, entries: Entries): { rows: Entries; query: string } {
   const [{ filter, found }, settle] = useState<Settled>(() => ({ filter: filterOf(browser.state.getState()) }));
 
+  // Not a transition: FlashList changes its layouts as it renders, and throws if that render is abandoned.
   const start = useEffectEvent((next: Filter) =>
-    filterInSlices(entries, next, (rows) =>
-      startTransition(() => settle({ filter: next, found: { among: entries, rows } })),
-    ),
+    filterInSlices(entries, next, (rows) => settle({ filter: next, found: { among: entries, rows } })),
   );
   useEffect(() => {
     let callOff: (() => void) | undefined;

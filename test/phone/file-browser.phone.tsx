@@ -1,3 +1,4 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { RefreshControl } from "react-native";
@@ -8,7 +9,11 @@ import { addSession } from "./support/records";
 
 const PATIENCE = { timeout: 30_000 };
 const button = (name) => screen.findByRole("button", { name }, PATIENCE);
-const press = async (name) => fireEvent.press(await button(name));
+
+async function press(name) {
+  const target = await button(name);
+  await act(async () => fireEvent.press(target));
+}
 
 let core, files, session;
 
@@ -26,7 +31,10 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
   cleanup();
+  // The timers of cached listings would keep Jest running.
+  client.clear();
   core.sessions.close(session);
 });
 
