@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import type { Proof } from "~/lock/app-lock";
 import { LockError } from "~/lock/errors";
 import { showTextPrompt } from "~/sheets/text-prompt";
-import { useCore } from "./use-core";
 import { useErrorText } from "./use-error-text";
 
 function useLockErrorText(): (error: unknown) => string {
@@ -32,12 +31,11 @@ export function useLockAction(action: () => Promise<unknown>): LockAction {
 }
 
 /**
- * Makes a change that the owner must confirm: with biometrics, or with the recovery passphrase where those no longer
- * work. Resolves with whether it was made.
+ * Makes a change that the owner must confirm: with biometrics, or failing that with the recovery passphrase.
+ * Resolves with whether it was made.
  */
 export function useWithProof(): (prompt: string, change: (proof: Proof) => Promise<void>) => Promise<boolean> {
   const { t } = useTranslation();
-  const { lock } = useCore();
   const errorText = useLockErrorText();
 
   return async (prompt, change) => {
@@ -45,7 +43,7 @@ export function useWithProof(): (prompt: string, change: (proof: Proof) => Promi
       await change({ prompt });
       return true;
     } catch (error) {
-      if (!(error instanceof LockError) || error.code !== lock.state.getState().fault) throw error;
+      if (!(error instanceof LockError)) throw error;
       const typed = await showTextPrompt({
         title: prompt,
         message: errorText(error),

@@ -31,7 +31,7 @@ export async function readRecord(secrets: SecretStore): Promise<VaultRecord | { 
   }
 }
 
-/** Reads the record back, since Android reports a write that failed as done. */
+/** Resolves only once the record has been read back. */
 export async function writeRecord(secrets: SecretStore, record: VaultRecord): Promise<void> {
   const text = JSON.stringify(recordSchema.encode(record));
   await secrets.set(RECORD, text);

@@ -19,13 +19,17 @@ function fingerOn(page) {
   return finger;
 }
 
+async function choosePassphrase(page, passphrase) {
+  await field(page, "New recovery passphrase").fill(passphrase);
+  await field(page, "Repeat the passphrase").fill(passphrase);
+}
+
 /** From Hosts, and back to it. */
 async function turnOn(app, page) {
   await app.button("Settings").click();
   await page.getByRole("link", { name: "Security" }).click();
   await lockSwitch(page).click();
-  await field(page, "New recovery passphrase").fill(PASSPHRASE);
-  await field(page, "Repeat the passphrase").fill(PASSPHRASE);
+  await choosePassphrase(page, PASSPHRASE);
   await app.button("Turn on App lock").click();
   await expect(lockSwitch(page)).toBeChecked();
   await app.button("Back").click();
@@ -79,7 +83,15 @@ test("a link waits behind the lock, and the passphrase outlives a new fingerprin
   await app.connect();
 
   await page.goto("/settings/security");
+  await page.getByRole("link", { name: "Change recovery passphrase" }).click();
+  await choosePassphrase(page, "a second passphrase");
+  await app.button("Save").click();
+  await expect(page.getByRole("status")).toContainText("Recovery passphrase changed");
+
+  finger.passes = false;
   await lockSwitch(page).click();
+  await field(page, "Current recovery passphrase").fill("a second passphrase");
+  await app.button("Continue").click();
   await expect(lockSwitch(page)).not.toBeChecked();
   await setDevice(page, "biometrics", "weak");
   await lockSwitch(page).click();
