@@ -7,7 +7,7 @@ import { createTestCore, reaches } from "../fakes/core";
 import { createFakeServices } from "../fakes/services";
 import { addServerHost, startEngine, startPracticeServer } from "../harness";
 
-const [password, passphrase, code, wrong] = ["password", "passphrase", "code", "wrong"].map((name) => `MARKER-${name}`);
+const [password, passphrase, code, recovery, wrong] = [1, 2, 3, 4, 5].map((serial) => `MARKER-secret-${serial}`);
 
 test("secrets used in every flow reach no stored record, log line, error or prompt", async () => {
   const rounds = [{ questions: [{ text: "Code:", answer: code }] }];
@@ -59,7 +59,8 @@ test("secrets used in every flow reach no stored record, log line, error or prom
   await keychain.setPassphraseSaved(imported, false, passphrase);
 
   await connect("open", () => expect.poll(() => store.hosts.get(id).credentialId).toBeDefined());
-  await hostBook.save(hostFormSchema.parse({ ...hostFormValues(id, store.hosts.get(id)), credentialId: "", password }));
+  const draft = { ...hostFormValues(id, store.hosts.get(id), []), credentialId: "", password };
+  await hostBook.save(hostFormSchema.parse(draft));
   await connect("open", (connection) => installKey(connection, imported));
   await server.restart({ password: "another" });
   await connect("closed");
@@ -71,6 +72,10 @@ test("secrets used in every flow reach no stored record, log line, error or prom
   await services.secrets.remove(store.credentials.get(imported.id).secretRef);
   await connect("failed");
   await keychain.remove(generated);
+
+  await core.lock.turnOn(recovery, { prompt: "Unlock" });
+  await fails(core.lock.turnOff({ passphrase: wrong }));
+  await core.lock.turnOff({ passphrase: recovery });
 
   const traces = [spies.map((spy) => spy.mock.calls), errors, prompts, services.crashReporter, server.eventsOf("exec")];
   const text = inspect(traces, { depth: null, maxArrayLength: null, maxStringLength: null, showHidden: true });
