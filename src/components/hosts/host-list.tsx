@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "~/components/divider";
 import { NoMatches } from "~/components/no-matches";
 import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
 import { useNow } from "~/hooks/use-now";
+import { useSettled } from "~/hooks/use-settled";
 import { listHosts, sortHosts } from "~/hosts/host-list";
 import type { Host } from "~/store/hosts";
 import { HostRow } from "./host-row";
@@ -16,7 +17,7 @@ export function HostList({ hosts }: { hosts: readonly Host[] }) {
   return (
     <>
       <SearchField label={t("hosts.search")} value={query} onChange={setQuery} />
-      <Results hosts={hosts} query={useDeferredValue(query)} />
+      <Results hosts={hosts} query={useSettled(query)} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "~/components/icon-button";
 import { OfflineBanner } from "~/components/offline-banner";
@@ -7,6 +7,7 @@ import { Screen } from "~/components/screen";
 import { SearchField } from "~/components/search-field";
 import { TunnelList } from "~/components/tunnels/tunnel-list";
 import { useCore } from "~/hooks/use-core";
+import { useSettled } from "~/hooks/use-settled";
 import { useRecords } from "~/hooks/use-stored";
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -24,7 +25,7 @@ export default function TunnelsRoute() {
     <Screen title={t("tunnels.title")} actions={hasHosts ? add : null}>
       <OfflineBanner />
       {many || query ? <SearchField label={t("tunnels.search")} value={query} onChange={setQuery} /> : null}
-      <TunnelList query={useDeferredValue(query)} />
+      <TunnelList query={useSettled(query)} />
     </Screen>
   );
 }
