@@ -1,8 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { Divider } from "~/components/divider";
 import { NoMatches } from "~/components/no-matches";
 import { SearchField } from "~/components/search-field";
+import { useSettled } from "~/hooks/use-settled";
 import type { Identified } from "~/store/collection";
 import { search } from "~/utils/search";
 
@@ -21,7 +22,7 @@ export function SearchableList<Item extends Identified>({
   renderRow,
 }: SearchableListProps<Item>) {
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const query = useSettled(typed);
   const found = useMemo(() => search(items, query, textOf), [items, query, textOf]);
   return (
     <>
