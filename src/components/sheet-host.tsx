@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
 import { usePalette } from "~/hooks/use-theme";
+import { announceToasts } from "~/hooks/use-toast";
 import { type OpenSheet, useOpenSheets } from "~/sheets/registry";
 import { Cover } from "./lock/cover";
 import { Themed } from "./themed";
@@ -18,6 +19,7 @@ const CLOSING = { duration: 120 };
 export function SheetHost() {
   const sheets = useOpenSheets((state) => state.sheets);
   const [first] = sheets;
+  useEffect(() => announceToasts(), []);
   return first ? <SheetModal key={first.id} first={first} sheets={sheets} /> : <Toast />;
 }
 

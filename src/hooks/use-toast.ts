@@ -14,6 +14,10 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 export function showToast(text: string, tone: Toast["tone"] = "ok"): void {
   clearTimeout(timer);
   useToast.setState({ toast: { text, tone } });
-  AccessibilityInfo.announceForAccessibility(text);
   timer = setTimeout(() => useToast.setState({ toast: undefined }), tone === "ok" ? 2500 : 6000);
+}
+
+/** Reads toasts out to a screen reader, until the function that it returns is called. App lock silences them so. */
+export function announceToasts(): () => void {
+  return useToast.subscribe(({ toast }) => toast && AccessibilityInfo.announceForAccessibility(toast.text));
 }

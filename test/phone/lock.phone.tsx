@@ -1,5 +1,6 @@
-import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, Linking } from "react-native";
+import { showToast, useToast } from "~/hooks/use-toast";
 import { showConfirm } from "~/sheets/confirm";
 import { defineSheet } from "~/sheets/registry";
 import { Emitter } from "~/utils/emitter";
@@ -34,7 +35,8 @@ async function launchLocked() {
 test("a link that arrives at the lock screen opens after unlocking", async () => {
   const { unlock } = await launchLocked();
   await find("Whelk is locked");
-  act(() => router.navigate("/settings/theme"));
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: "whelk://settings/theme" }));
   await settle();
   expect(screen.queryByText("Dark", { includeHiddenElements: true })).toBeNull();
 
@@ -59,10 +61,13 @@ test("a later lock hides screens and sheets, and gives back all but a sheet that
   expect(screen.queryByText("Waiting", { includeHiddenElements: true })).toBeNull();
   expect(screen.queryByText("No hosts yet")).toBeNull();
   expect(browserOnlyContent()).toEqual([]);
+  act(() => showToast("Saved payroll.csv"));
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 
   await unlock();
   await find("Waiting");
   expect(screen.queryByText("Withdrawn", { includeHiddenElements: true })).toBeNull();
+  await waitFor(() => expect(useToast.getState().toast).toBeUndefined(), PATIENCE);
 });
 
 test("a sheet that fails to draw is reported, and the app goes on without it", async () => {
