@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import licences from "~/generated/licences.json";
 import { DetailLine } from "~/components/detail-line";
@@ -7,17 +7,15 @@ import { Divider } from "~/components/divider";
 import { NoMatches } from "~/components/no-matches";
 import { Row } from "~/components/row";
 import { SearchField } from "~/components/search-field";
+import { useSettled } from "~/hooks/use-settled";
 import { showLicence } from "~/sheets/licence";
 import { search } from "~/utils/search";
 
 export function LicenceList() {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const deferred = useDeferredValue(query);
-  const works = useMemo(
-    () => search(licences.works, deferred, ({ name, licence }) => `${name} ${licence}`),
-    [deferred],
-  );
+  const settled = useSettled(query);
+  const works = useMemo(() => search(licences.works, settled, ({ name, licence }) => `${name} ${licence}`), [settled]);
 
   return (
     <>
