@@ -1,0 +1,57 @@
+import { decodeText } from "~/files/text/codec";
+import type { PickedFile } from "~/services/device-files";
+import { readPickedFile } from "~/utils/picked-file";
+import { type FileProblem, ImportError } from "./import-error";
+import { planExport } from "./json/plan-export";
+import { readExport } from "./json/read";
+import { FILE_BYTES } from "./limits";
+import { readLines } from "./openssh/lines";
+import { type Device, planConfig } from "./openssh/plan-config";
+import { UsernameNeeded } from "./openssh/resolver";
+import type { ImportPlan } from "./plan";
+
+interface ImportContext extends Device {
+  /** Called at most once, for the hosts of an OpenSSH config that have no `User`. Undefined cancels the import. */
+  askUsername(): Promise<string | undefined>;
+}
+
+const UTF_16 = /(?:[ -~]\0){4}/;
+
+/** What the neighbours of a config in `~/.ssh` look like. The first match counts. */
+const LOOKALIKES: [RegExp, FileProblem][] = [
+  [/PRIVATE KEY|PuTTY-User-Key-File-/, "privateKey"],
+  [/^(?:sk-)?(?:ssh|ecdsa)-\S+ AAAA|PUBLIC KEY/m, "publicKey"],
+  [/\s(?:sk-)?(?:ssh|ecdsa)-\S+ AAAA/, "knownHosts"],
+];
+
+/**
+ * Works out what a Whelk export or an OpenSSH config would add, and stores nothing. Rejects with an `ImportError` for
+ * any other file, and resolves with undefined if the user cancels.
+ */
+export async function planImport(file: PickedFile, context: ImportContext): Promise<ImportPlan | undefined> {
+  const text = await readText(file);
+  const trimmed = text.trim();
+  if (!trimmed) throw new ImportError("empty");
+  if (trimmed.startsWith("{")) return planExport(readExport(trimmed), context.store);
+
+  const lines = readLines(text);
+  if (!lines.some(({ keyword }) => ["host", "match", "include"].includes(keyword))) {
+    const start = trimmed.slice(0, 4096);
+    throw new ImportError(LOOKALIKES.find(([pattern]) => pattern.test(start))?.[1] ?? "unknown");
+  }
+  try {
+    return planConfig(lines, context);
+  } catch (error) {
+    if (!(error instanceof UsernameNeeded)) throw error;
+    const username = await context.askUsername();
+    return username === undefined ? undefined : planConfig(lines, context, username.trim());
+  }
+}
+
+async function readText(file: PickedFile): Promise<string> {
+  const bytes = await readPickedFile(file, FILE_BYTES);
+  if (!bytes) throw new ImportError("tooLarge");
+  const decoded = decodeText(bytes);
+  if (typeof decoded !== "string") return decoded.text;
+  throw new ImportError(UTF_16.test(new TextDecoder().decode(bytes.subarray(0, 256))) ? "utf16" : decoded);
+}

@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { NAME_LIMIT } from "~/store/fields";
+import { snippetSchema } from "~/store/snippets";
+import { tunnelSchema } from "~/store/tunnels";
+import { ImportError } from "../import-error";
+import { MOST_RECORDS } from "../limits";
+import type { RecordKind, Records } from "../plan";
+import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
+
+/** A schema reports every wrong item of a list, which for a million would exhaust the stack. */
+const LONGEST_LIST = 10_000;
+
+/** The records of an export, each valid by itself. Throws an `ImportError` for the first fault. */
+export function readExport(text: string): Records {
+  const file = fieldsOf(parseJson(text));
+  if (file.format !== FORMAT) throw new ImportError("otherJson");
+  const version = z.int().min(1).safeParse(file.formatVersion).data;
+  if (!version) throw new ImportError("badField", { field: "formatVersion", message: "invalid" });
+  if (version > FORMAT_VERSION) throw new ImportError("newerFormat");
+  return {
+    hosts: readList("hosts", file.hosts, exportedHostSchema),
+    snippets: readList("snippets", file.snippets, snippetSchema),
+    tunnels: readList("tunnels", file.tunnels, tunnelSchema),
+  };
+}
+
+export function fieldError(
+  kind: RecordKind,
+  index: number,
+  record: unknown,
+  field: string,
+  message: string,
+): ImportError {
+  const { label, name = label } = fieldsOf(record);
+  const shown = typeof name === "string" ? name.trim().slice(0, NAME_LIMIT) : undefined;
+  return new ImportError("badField", { record: { kind, number: index + 1, name: shown }, field, message });
+}
+
+function readList<Item>(kind: RecordKind, list: unknown, schema: z.ZodType<Item>): Item[] {
+  if (!Array.isArray(list)) throw new ImportError("badField", { field: kind, message: "exchange.faults.list" });
+  if (list.length > MOST_RECORDS) throw new ImportError("tooMany");
+
+  return list.map((record: unknown, index) => {
+    const fields = fieldsOf(record);
+    const overlong = Object.entries(fields).find(([, value]) => Array.isArray(value) && value.length > LONGEST_LIST);
+    if (overlong) throw fieldError(kind, index, record, overlong[0].slice(0, NAME_LIMIT), "invalid");
+
+    const result = schema.safeParse(record);
+    if (result.success) return result.data;
+    const { path, message } = result.error.issues[0]!;
+    const field = path.join(".");
+    const absent = path.length === 1 && !(field in fields);
+    throw fieldError(kind, index, record, field, absent ? "exchange.faults.missing" : message);
+  });
+}
+
+function fieldsOf(value: unknown): Record<string, unknown> {
+  return typeof value === "object" && value !== null && !Array.isArray(value) ? (value as Record<string, unknown>) : {};
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError(endsEarly(text) ? "cutOff" : "badJson");
+  }
+}
+
+/** Whether the text stops inside its outer braces. The parser's own words differ between JavaScript engines. */
+function endsEarly(text: string): boolean {
+  let depth = 0;
+  let inString = false;
+  for (let at = 0; at < text.length; at++) {
+    const character = text[at];
+    if (character === '"') inString = !inString;
+    else if (inString && character === "\n") return false;
+    else if (inString && character === "\\") at++;
+    else if (!inString && character === "{") depth++;
+    else if (!inString && character === "}" && --depth === 0) return false;
+  }
+  return true;
+}

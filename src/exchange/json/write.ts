@@ -1,0 +1,25 @@
+import dayjs from "dayjs";
+import type { DeviceFiles } from "~/services/device-files";
+import type { Store } from "~/store";
+import { onDevice } from "~/transfers/on-device";
+import { FORMAT, FORMAT_VERSION } from "./format";
+
+export function writeExport({ hosts, snippets, tunnels }: Store, appVersion: string): string {
+  const contents = {
+    format: FORMAT,
+    formatVersion: FORMAT_VERSION,
+    appVersion,
+    exportedAt: new Date().toISOString(),
+    hosts: hosts.all().map(({ credentialId, ...host }) => host),
+    snippets: snippets.all(),
+    tunnels: tunnels.all(),
+  };
+  return `${JSON.stringify(contents, null, 2)}\n`;
+}
+
+/** Opens the share sheet. The receiver may read the file late, so it is left for a later launch to sweep away. */
+export async function shareExport(files: DeviceFiles, text: string): Promise<void> {
+  const file = await onDevice(files.reserve(`whelk-${dayjs().format("YYYY-MM-DD")}.json`));
+  await onDevice(file.write(text));
+  await onDevice(file.share());
+}

@@ -1,0 +1,94 @@
+import type { ForwardRequest } from "~/ssh/forward";
+import { hostSchema } from "~/store/hosts";
+import type { Reason } from "../plan";
+import { readForward, readPort } from "./forwards";
+import type { Line } from "./lines";
+
+/** For each of these the first value wins. */
+export type OptionName = "hostname" | "user" | "port" | "proxyjump" | "keepAlive" | "usesKey" | "clearallforwardings";
+
+export interface Option {
+  /** Undefined when it is not valid. It still wins, so that no host quietly falls back on another address. */
+  value: string | undefined;
+  line: Line;
+}
+
+interface Directive {
+  option?: [OptionName, Option];
+  forward?: ForwardRequest;
+  /** Why the line is not imported as written. */
+  reason?: Reason;
+}
+
+const LONGEST_VALUE = 1024;
+const LONGEST_KEEP_ALIVE = hostSchema.shape.keepAliveSec.maxValue ?? 0;
+const SECONDS: Record<string, number> = { m: 60, h: 3600, d: 86_400, w: 604_800 };
+
+/** What a line inside a block means to Whelk. */
+export function readDirective(line: Line): Directive {
+  const { keyword, words } = line;
+  const [first = ""] = words;
+  const word = words.length === 1 && first.length <= LONGEST_VALUE ? first.trim() : "";
+  const set = (name: OptionName, value: string | undefined, reason?: Reason): Directive => ({
+    option: [name, { value: value || undefined, line }],
+    reason: value ? reason : "badValue",
+  });
+
+  switch (keyword) {
+    case "hostname":
+    case "user":
+    case "proxyjump":
+      return set(keyword, word);
+    case "port":
+      return set(keyword, readPort(word)?.toString());
+    case "clearallforwardings":
+      return set(keyword, /^(?:yes|true|no|false)$/.exec(word.toLowerCase())?.[0]);
+    case "serveraliveinterval": {
+      const seconds = readSeconds(word.toLowerCase());
+      if (seconds === undefined) return { reason: "badValue" };
+      const kept = Math.min(seconds, LONGEST_KEEP_ALIVE);
+      return set("keepAlive", String(kept), kept < seconds ? "longKeepAlive" : undefined);
+    }
+    case "localforward":
+      return readForward("local", words);
+    case "remoteforward":
+      return readForward("remote", words);
+    case "dynamicforward":
+      return readForward("dynamic", words);
+    case "proxycommand":
+      // Whichever of the two comes first shuts the other out.
+      return set("proxyjump", "none", isNone(word) ? undefined : "proxyCommand");
+    case "identityfile":
+      return isNone(word) ? {} : set("usesKey", "yes", "keyFile");
+    case "localcommand":
+    case "remotecommand":
+    case "knownhostscommand":
+      return { reason: "command" };
+    case "include":
+      return { reason: "include" };
+    default:
+      return { reason: "unsupported" };
+  }
+}
+
+export function isNone(value: string): boolean {
+  return value.toLowerCase() === "none";
+}
+
+/** `90`, `90s` or `1m30s`. */
+function readSeconds(text: string): number | undefined {
+  const parts = [...text.matchAll(/(\d+)([smhdw]?)/g)];
+  if (!text || parts.map(([part]) => part).join("") !== text) return undefined;
+  return parts.reduce((sum, [, count, unit = ""]) => sum + Number(count) * (SECONDS[unit] ?? 1), 0);
+}
+
+/** Replaces `%h` and the like. Undefined if `text` has a token that `tokens` lacks, or grows beyond any address. */
+export function expandTokens(text: string, tokens: Record<string, string>): string | undefined {
+  let expanded = "";
+  for (const [part, letter] of text.matchAll(/%(.?)|[^%]+/g)) {
+    const value = letter === undefined ? part : letter === "%" ? letter : tokens[letter];
+    if (value === undefined || expanded.length + value.length > LONGEST_VALUE) return undefined;
+    expanded += value;
+  }
+  return expanded;
+}

@@ -1,0 +1,59 @@
+import { ImportError } from "../import-error";
+import { MOST_LINES } from "../limits";
+import type { Note, Reason } from "../plan";
+
+export interface Line {
+  number: number;
+  text: string;
+  /** In lower case. */
+  keyword: string;
+  /** Empty when a quote is left open. */
+  words: string[];
+}
+
+/** The lines of a config, without blank ones and comments. */
+export function readLines(config: string): Line[] {
+  const texts = config.split(/\r\n?|\n/, MOST_LINES + 1);
+  if (texts.length > MOST_LINES) throw new ImportError("tooComplex");
+  return texts.flatMap((raw, index) => {
+    // Text copied from a web page brings invisible marks and no-break spaces.
+    const text = raw
+      .replace(/[\u200b-\u200f\ufeff]/g, "")
+      .replaceAll("\u00a0", " ")
+      .trim();
+    if (!text || text.startsWith("#")) return [];
+    const [start = "", keyword = ""] = /^([^\s=]*)\s*=?\s*/.exec(text) ?? [];
+    const words = splitWords(text.slice(start.length));
+    return { number: index + 1, text, keyword: keyword.replaceAll('"', "").toLowerCase(), words };
+  });
+}
+
+/** Not a shell's rules: a backslash escapes inside single quotes too, and stays before any ordinary character. */
+function splitWords(text: string): string[] {
+  const words: string[] = [];
+  let parts: string[] = [];
+  let quote = "";
+  const endWord = () => {
+    if (parts.length > 0) words.push(parts.join(""));
+    parts = [];
+  };
+
+  for (const [token] of text.matchAll(/\\["'\\ ]|[^"'\\ \t]+|[^]/g)) {
+    if (parts.length === 0 && token.startsWith("#")) break;
+    if (!quote && (token === " " || token === "\t")) {
+      endWord();
+    } else if (quote ? token === quote : token === '"' || token === "'") {
+      quote = quote ? "" : token;
+      parts.push("");
+    } else {
+      const isEscape = token.startsWith("\\") && !(quote && token === "\\ ");
+      parts.push(isEscape ? token.slice(-1) : token);
+    }
+  }
+  endWord();
+  return quote ? [] : words;
+}
+
+export function noteOn({ number, text }: Line, reason: Reason): Note {
+  return { reason, line: number, text };
+}

@@ -1,0 +1,75 @@
+import { parseAddress } from "~/hosts/address";
+import { hostField } from "~/store/fields";
+import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host } from "~/store/hosts";
+import { MOST_JUMPS } from "../limits";
+import type { Reason } from "../plan";
+import { expandTokens, isNone } from "./directives";
+import { readPort } from "./forwards";
+import type { Line } from "./lines";
+import type { Resolver } from "./resolver";
+
+/** One machine on the way. Its label may be too long for a record. */
+export type Stop = Pick<Host, "label" | "host" | "port" | "username" | "authMethod" | "keepAliveSec">;
+
+/** Why an alias is left out, and the line to blame if it is not the alias's own. */
+interface Refusal {
+  reason: Reason;
+  line?: Line;
+}
+
+interface Hop {
+  text: string;
+  alias: string;
+  username?: string;
+  port?: number;
+}
+
+/** The machines that `ssh alias` connects to, in order, ending with the alias itself. */
+export function routeOf(resolver: Resolver, alias: string): Stop[] | Refusal {
+  const route: Stop[] = [];
+  let hops: Hop[] = [{ text: alias, alias }];
+  let jumpLine: Line | undefined;
+  const refuse = (reason: Reason, line?: Line): Refusal =>
+    jumpLine ? { reason: "noJumpHost", line: jumpLine } : { reason, line };
+
+  for (let hop; (hop = hops.pop());) {
+    if (route.length + hops.length > MOST_JUMPS) return { reason: "jumpLoop", line: jumpLine };
+    const settings = resolver.resolve(hop.alias);
+    const { hostname, user, port, proxyjump, keepAlive, usesKey } = settings.options;
+    const invalid = [hostname, user, port, proxyjump].find((option) => option && !option.value);
+    if (invalid) return refuse("badSetting", invalid.line);
+    const host = hostField.safeParse(settings.address).data;
+    if (!host) return refuse("badAddress", hostname?.line);
+
+    const stop: Stop = {
+      label: [...hops, hop].map(({ text }) => text).join(" → "),
+      host,
+      port: hop.port ?? Number(port?.value ?? DEFAULT_PORT),
+      username: hop.username ?? resolver.userOf(settings),
+      authMethod: usesKey ? "key" : "password",
+      keepAliveSec: Number(keepAlive?.value ?? DEFAULT_KEEP_ALIVE_SEC),
+    };
+    route.unshift(stop);
+
+    // Only the first hop of a list goes by its own ProxyJump. Each other one is reached through the hop before it.
+    if (hops.length > 0 || !proxyjump?.value || isNone(proxyjump.value)) continue;
+    const tokens = { h: host, n: hop.alias, p: String(stop.port), r: stop.username };
+    const next = (expandTokens(proxyjump.value, tokens) ?? "").split(",", MOST_JUMPS + 1).map(readHop);
+    if (!next.every((each) => each !== undefined)) return refuse("badSetting", proxyjump.line);
+    hops = next;
+    jumpLine ??= proxyjump.line;
+  }
+  return route;
+}
+
+/** `[user@]host[:port]`, or the same as an `ssh://` address. The host keeps its letter case, as it may be an alias. */
+function readHop(written: string): Hop | undefined {
+  const text = written.replace(/^ssh:\/\/([^/]*)\/?$/, "$1");
+  const at = text.lastIndexOf("@");
+  const [, bracketed, alias = bracketed, digits] =
+    /^(?:\[([^\]]+)\]|([^:]+))(?::(.*))?$/.exec(text.slice(at + 1)) ?? [];
+  const username = (text === written ? text.slice(0, Math.max(at, 0)) : parseAddress(written).username)?.trim();
+  const port = digits ? readPort(digits) : undefined;
+  if (!alias || (digits && !port) || (at >= 0 && !username)) return undefined;
+  return { text, alias, port, username: username || undefined };
+}
