@@ -55,9 +55,15 @@ async function moveOver(sftp: Sftp, staging: Staging, target: RemotePath): Promi
   if (sftp.canReplace && (await isAllowed(sftp.replace(staging.fresh, target)))) return true;
 
   let moved = false;
-  await staging.risking(target, "movedAside", async () => {
-    moved = await isAllowed(sftp.rename(target, staging.backup));
-    if (moved) await sftp.rename(staging.fresh, target);
-  });
+  try {
+    // Even a refusal leaves it to the rollback to look, since a server that ends after the move gives the same error.
+    await staging.risking(target, "movedAside", async () => {
+      await sftp.rename(target, staging.backup);
+      moved = true;
+      await sftp.rename(staging.fresh, target);
+    });
+  } catch (error) {
+    if (moved || !isRefusal(error)) throw error;
+  }
   return moved;
 }

@@ -71,6 +71,18 @@ test("moves the old file back when the new one will not move in", async () => {
   expect([disk.text(PATH), leftovers()]).toEqual(["old text", []]);
 });
 
+test("moves the old file back when moving it aside took effect and still failed", async () => {
+  const { sftp, disk, save, leftovers } = await setUp();
+  sftp.canReplace = false;
+  sftp.failOnce("rename", "remoteFailure", PATH);
+  sftp.beforeStep = ({ method, path }) => {
+    if (method !== "rename" || path !== PATH) return;
+    disk.file(`${leftovers()[0]}/old`, "old text").find("/srv/app").children.delete("app.conf");
+  };
+  await expect(save({ answer: () => false })).rejects.toThrow("cancelled");
+  expect([disk.text(PATH), leftovers()]).toEqual(["old text", []]);
+});
+
 test("writes the old contents back when writing in place fails half way", async () => {
   const { disk, save, leftovers } = await setUp({ mounted: true });
   disk.capacity = 50;

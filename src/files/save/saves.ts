@@ -49,12 +49,12 @@ export class Saves {
       },
     };
 
-    try {
-      const obstacle = await saveByRename(context);
-      if (obstacle) await saveInPlace(context, obstacle);
-    } finally {
-      await Promise.all(reserved.map((staging) => this.log.release(access, staging)));
-      if (reserved.length > 0) access.folderChanged(parentPath(request.path));
-    }
+    const cleanUp = async () => {
+      const released = await Promise.all(reserved.splice(0).map((staging) => this.log.release(access, staging)));
+      if (released.length > 0) access.folderChanged(parentPath(request.path));
+    };
+
+    const obstacle = await saveByRename(context).finally(cleanUp);
+    if (obstacle) await saveInPlace(context, obstacle).finally(cleanUp);
   }
 }
