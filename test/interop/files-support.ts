@@ -4,6 +4,9 @@ import { createTestCore, reaches } from "../fakes/core";
 import { FakeDeviceFiles } from "../fakes/device-files";
 import { addServerHost, startEngine, startOpenSsh, startRelay, tempFolder } from "../harness";
 
+/** The hex of a byte that a remote path escapes: one that is not UTF-8, except on macOS, which allows none in a name. */
+export const ODD_BYTE = process.platform === "linux" ? "E9" : "25";
+
 /** Starts one engine for the file. The function that it returns opens a session of the whole core on OpenSSH. */
 export function sessionsOnOpenSsh() {
   let engine;

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { chmod, chown, lstat, readdir, readFile, stat, symlink, utimes, writeFile } from "node:fs/promises";
 import { describe, expect, test } from "vitest";
-import { sessionsOnOpenSsh } from "./files-support";
+import { ODD_BYTE, sessionsOnOpenSsh } from "./files-support";
 
 const IS_ROOT = process.getuid() === 0;
 const NOBODY = 65534;
@@ -140,9 +140,9 @@ test("a change of the same size in the same second is noticed", async () => {
 test("a name of 255 bytes that is not UTF-8 can be saved", async () => {
   const { folder, edit, save } = await setUp({ privileged: true });
   const name = `"a b'\n${"x".repeat(248)}`;
-  const onDisk = Buffer.concat([Buffer.from(`${folder}/${name}`), Buffer.of(0xe9)]);
+  const onDisk = Buffer.concat([Buffer.from(`${folder}/${name}`), Buffer.from(ODD_BYTE, "hex")]);
   await writeFile(onDisk, "old");
-  expect(await save(await edit(`${folder}/${name}%E9`))).toBe(true);
+  expect(await save(await edit(`${folder}/${name}%${ODD_BYTE}`))).toBe(true);
   expect(await readFile(onDisk, "utf8")).toBe("# edited\nold");
 });
 
