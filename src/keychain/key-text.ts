@@ -1,6 +1,7 @@
 import { atob } from "js-base64";
 import type { PickedFile } from "~/services/device-files";
 import { SshError } from "~/ssh/errors";
+import { readPickedFile } from "~/utils/picked-file";
 
 const KEY_SIZE_LIMIT = 64 * 1024;
 
@@ -67,13 +68,9 @@ export function cleanKeyText(text: string): string {
 
 /** The private key in a picked file. Any copy that the picker made is deleted. */
 export async function readKeyFile(file: PickedFile): Promise<string> {
-  try {
-    const bytes = await file.read(KEY_SIZE_LIMIT + 1);
-    if (bytes.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
-    return cleanKeyText(new TextDecoder().decode(bytes));
-  } finally {
-    await file.release();
-  }
+  const bytes = await readPickedFile(file, KEY_SIZE_LIMIT);
+  if (!bytes) throw new KeyTextError("tooLarge");
+  return cleanKeyText(new TextDecoder().decode(bytes));
 }
 
 /** Takes the packed text after a BEGIN. Undefined for other blocks, such as a certificate or EC parameters. */

@@ -15,6 +15,7 @@ export default function SettingsRoute() {
       <LinkRow href="/settings/known-hosts" icon="shield" title={t("keychain.knownHosts.title")} />
       <LinkRow href="/settings/plugins" icon="package" title={t("plugins.title")} />
       <LinkRow href="/settings/security" icon="lock" title={t("lock.security")} />
+      <LinkRow href="/settings/exchange" icon="repeat" title={t("exchange.title")} />
       <LinkRow href="/settings/crash-reports" icon="alert-octagon" title={t("about.reports.title")} />
       <LinkRow href="/settings/about" icon="info" title={t("about.title")} />
     </ScrollScreen>
