@@ -1,4 +1,26 @@
-import { describe } from "vitest";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { runAtStartup } from "~/snippets/send";
+import { findProgram } from "../../scripts/lib/programs";
+import { createTestCore } from "../fakes/core";
+import { addServerHost, startEngine, startOpenSsh } from "../harness";
 import { testQuoting } from "../harness/quoting-properties";
 
 describe.each(["zsh", "zsh with options", "fish"] as const)("variables in %s", (shell) => testQuoting(shell));
+
+test.each([false, true])("a startup snippet finds OpenSSH's prompt (in tmux: %s)", async (resumeWithTmux) => {
+  findProgram("tmux", "tmux");
+  const [engine, server] = await Promise.all([startEngine(), startOpenSsh()]);
+  onTestFinished(() => Promise.all([engine.stop(), server.stop()]));
+
+  const value = `it's "$HOME" \`id\` !! \\`;
+  const snippet = { body: "printf %s {{v}} >>seen", variables: [{ name: "v" }] };
+  const dialogue = { askValues: async () => [value], confirm: async () => undefined };
+  const core = createTestCore({ transport: engine.transport });
+  core.sessions.freshShell.subscribe((fresh) => runAtStartup(fresh, snippet, dialogue));
+  const session = core.sessions.open(await addServerHost(core, server, { resumeWithTmux }));
+  if (resumeWithTmux) onTestFinished(() => session.connection?.exec("tmux kill-server"));
+
+  await expect.poll(() => readFile(path.join(server.home, "seen"), "utf8")).toBe(value);
+});
