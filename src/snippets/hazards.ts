@@ -21,6 +21,7 @@ const SINGLE_QUOTED = /'[^'\n]*'/y;
 /** Ends at the same place when a backslash escapes, as it does in fish and in $'…'. */
 const SINGLE_QUOTED_EVERYWHERE = /^'(?:[^\\]|\\[^])*'$/;
 const NOT_HISTORY = /![ =]|!(?=\n|$)|\$!(?=;)/y;
+const ESCAPE_OR_RECALL = /\\[^]|#!\/|(![^\s=";]|^\^)/gm;
 const EXPANSION = /`|\$\$?[{[]|\$\$\(|\$\(\(/y;
 /** Expansions that hold nothing that could hide their end. */
 const PLAIN_EXPANSION = /`[\w $%+,./:=@|~*-]*`|\$\{(?:[\w #%*+,./:=?@^~-]|\$\w|\[[\w@*]+\])*\}/y;
@@ -120,7 +121,7 @@ class Scanner {
     const start = this.at;
     const string = this.take(SINGLE_QUOTED)?.[0];
     if (!string) return this.giveUp("openQuote");
-    this.mark(start, "quoted");
+    if (this.doubleQuotes === 0) this.mark(start, "quoted");
     if (!SINGLE_QUOTED_EVERYWHERE.test(string) || (this.doubleQuotes > 0 && /["!]/.test(string))) this.giveUp("unsure");
   }
 
@@ -189,13 +190,21 @@ class Scanner {
   }
 }
 
+/** Whether history expansion could bring back a line, values and all, and cut it or put it between other quotes. */
+function recallsHistory(command: string, spans: readonly Span[]): boolean {
+  const singleQuoted = spans.filter(({ start, hazard }) => hazard === "quoted" && command[start] === "'");
+  return [...command.matchAll(ESCAPE_OR_RECALL)].some((match) => match[1] && !spanAt(singleQuoted, match.index));
+}
+
+function spanAt(spans: readonly Span[], index: number): Span | undefined {
+  return spans.find(({ start, end }) => start <= index && index < end);
+}
+
 /** Returns a function that says why a quoted word could not safely start at an index of `command`, if it could not. */
 export function scanHazards(command: string): (index: number) => Hazard | undefined {
   const { spans } = new Scanner(command);
+  if (recallsHistory(command, spans)) spans.push({ start: 0, end: Infinity, hazard: "history" });
   // Without bracketed paste a tab starts completion, which can close a quote or swallow the keys after it.
   if (command.includes("\t")) spans.push({ start: command.indexOf("\t"), end: Infinity, hazard: "tab" });
-  return (index) =>
-    /[\\$~]/.test(command.charAt(index - 1))
-      ? "prefixed"
-      : spans.find(({ start, end }) => start <= index && index < end)?.hazard;
+  return (index) => (/[\\$~]/.test(command.charAt(index - 1)) ? "prefixed" : spanAt(spans, index)?.hazard);
 }

@@ -22,6 +22,7 @@ test.each([
   "curl \\\n  {{v}}#part",
   "cat <<'EOF' >{{v}}\nport = \"80\"\nEOF\nchmod 600 {{v}}",
   "cat <<<{{v}}",
+  `awk '!seen[$0]++' \\!a {{v}} && echo "Done!"`,
   "f={{v}}\nawk '\n\t{ print }\n' \"$f\"",
 ])("accepts %j", (body) => expect(findMisplaced(template(body))).toBeUndefined());
 
@@ -67,7 +68,7 @@ const REFUSED = {
     `echo "\${a:-'}" {{v}} "'}"`,
     "echo $(( $(ls {{v}}) ))",
   ],
-  history: ['echo "done!" {{v}}', "!{{v}}", "!! {{v}}"],
+  history: ['echo "done!" {{v}}', "!{{v}}", "!! {{v}}", 'ls {{v}}\necho "!!"', "ls {{v}}\n^a^", "ls\n^a^{{v}}"],
   tab: ["\tx={{v}}", 'cat "a\t" {{v}}'],
   unsure: [
     "echo 'a\\' {{v}}",
@@ -97,8 +98,8 @@ test("fills in declared names only, and never looks inside a value", () => {
   expect(findUndeclared(snippet)).toBe("c");
 });
 
-test("measures a filled line in bytes, and leaves other lines be", () => {
-  const snippet = template(`${"x".repeat(5000)}\nls {{v}}`);
+test("measures each filled line in bytes", () => {
+  const snippet = template(`${"x".repeat(4000)}\nls {{v}}`);
   expect(overflowsLine(snippet, ["a".repeat(4090)])).toBe(false);
   expect(overflowsLine(snippet, ["你".repeat(1364)])).toBe(true);
 });

@@ -70,10 +70,8 @@ export function fillIn(template: Template, values: readonly string[]): string {
   return joinApart([...pieces, template.body.slice(done)]);
 }
 
-/** Whether a line that holds a value would be too long to arrive whole. */
-export function overflowsLine({ body, variables }: Template, values: readonly string[]): boolean {
-  return body.split("\n").some((line) => {
-    const filled = fillIn({ body: line, variables }, values);
-    return filled !== line && new TextEncoder().encode(filled).length > LONGEST_LINE_BYTES;
-  });
+/** Whether any line would be too long to arrive whole, once the values are in. */
+export function overflowsLine(template: Template, values: readonly string[]): boolean {
+  const lines = fillIn(template, values).split("\n");
+  return lines.some((line) => new TextEncoder().encode(line).length > LONGEST_LINE_BYTES);
 }

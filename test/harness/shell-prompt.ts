@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { readFile } from "node:fs/promises";
+import { open, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { findProgram } from "../../scripts/lib/programs";
 import { tempFolder } from "./temp-folder";
@@ -27,22 +27,26 @@ export async function feedShell(name: ShellName, text: string): Promise<string[]
   const executable = findProgram(program, program);
   const home = await tempFolder();
   const log = path.join(home.path, ".log");
+  // A file, since Node's pipes are sockets, which fish 3 refuses to read.
+  const script = path.join(home.path, ".input");
+  await writeFile(script, `${setup}\ntrue >"$LOG"\ntrue\n${text}\n`);
+  const input = await open(script);
   try {
     // Detached, or an interactive shell would take over the terminal that runs the tests.
     const shell = spawn(executable, args, {
       cwd: home.path,
       env: { HOME: home.path, PATH: home.path, LOG: log, LANG: "C.UTF-8" },
-      stdio: ["pipe", "ignore", "ignore"],
+      stdio: [input.fd, "ignore", "ignore"],
       detached: true,
       timeout: 30_000,
       killSignal: "SIGKILL",
     });
-    shell.stdin.on("error", () => {}).end(`${setup}\ntrue >"$LOG"\ntrue\n${text}\n`);
     await once(shell, "exit");
     // Fish runs none of a text that has a syntax error.
     const calls = (await readFile(log, "utf8").catch(() => "")).split("\0\n").slice(0, -1);
     return calls.map((call) => call.split("\0"));
   } finally {
+    await input.close();
     await home.remove();
   }
 }
