@@ -30,6 +30,7 @@ export class FileAccess {
     readonly folderChanged: (folder: RemotePath) => void,
   ) {
     session.status.subscribe((status, before) => {
+      if (status.state !== "open" && this.opening) this.drop(this.opening);
       if (status.state === "open" && before.state !== "open") this.linkBack.emit();
     });
   }
@@ -105,6 +106,7 @@ export class FileAccess {
   private drop(opening: Opening): void {
     if (this.opening !== opening) return;
     this.opening = undefined;
+    clearTimeout(this.closing);
     opening.sftp.then((sftp) => sftp.close()).catch(() => {});
   }
 }

@@ -15,7 +15,7 @@ async function press(name) {
   await act(async () => fireEvent.press(target));
 }
 
-let core, files, session;
+let core, files, session, client;
 
 beforeEach(async () => {
   const app = install();
@@ -26,12 +26,12 @@ beforeEach(async () => {
   session = await addSession(core, { sftp: files.open });
   core.workspace.show(session, "files");
   await app.mount();
+  ({ client } = screen.UNSAFE_getByType(QueryClientProvider).props);
   act(() => router.navigate("/session"));
   await button(/^link, symlink, broken -> nowhere/);
 });
 
 afterEach(() => {
-  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
   cleanup();
   // The timers of cached listings would keep Jest running.
   client.clear();
