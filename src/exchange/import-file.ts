@@ -1,7 +1,9 @@
 import { decodeText } from "~/files/text/codec";
 import type { PickedFile } from "~/services/device-files";
+import { onDevice } from "~/transfers/on-device";
 import { readPickedFile } from "~/utils/picked-file";
 import { type FileProblem, ImportError } from "./import-error";
+import { FORMAT } from "./json/format";
 import { planExport } from "./json/plan-export";
 import { readExport } from "./json/read";
 import { FILE_BYTES } from "./limits";
@@ -17,8 +19,9 @@ interface ImportContext extends Device {
 
 const UTF_16 = /(?:[ -~]\0){4}/;
 
-/** What the neighbours of a config in `~/.ssh` look like. The first match counts. */
+/** An export with other text around it, and the neighbours of a config in `~/.ssh`. The first match counts. */
 const LOOKALIKES: [RegExp, FileProblem][] = [
+  [new RegExp(FORMAT), "badJson"],
   [/PRIVATE KEY|PuTTY-User-Key-File-/, "privateKey"],
   [/^(?:sk-)?(?:ssh|ecdsa)-\S+ AAAA|PUBLIC KEY/m, "publicKey"],
   [/\s(?:sk-)?(?:ssh|ecdsa)-\S+ AAAA/, "knownHosts"],
@@ -49,9 +52,13 @@ export async function planImport(file: PickedFile, context: ImportContext): Prom
 }
 
 async function readText(file: PickedFile): Promise<string> {
-  const bytes = await readPickedFile(file, FILE_BYTES);
+  const bytes = await onDevice(readPickedFile(file, FILE_BYTES));
   if (!bytes) throw new ImportError("tooLarge");
   const decoded = decodeText(bytes);
   if (typeof decoded !== "string") return decoded.text;
-  throw new ImportError(UTF_16.test(new TextDecoder().decode(bytes.subarray(0, 256))) ? "utf16" : decoded);
+
+  const lossy = new TextDecoder().decode(bytes);
+  if (UTF_16.test(lossy.slice(0, 256))) throw new ImportError("utf16");
+  const endsWithinCharacter = lossy.indexOf("\ufffd") === lossy.length - 1;
+  throw new ImportError(lossy.startsWith("{") && endsWithinCharacter ? "cutOff" : decoded);
 }

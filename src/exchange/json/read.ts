@@ -47,11 +47,17 @@ function readList<Item>(kind: RecordKind, list: unknown, schema: z.ZodType<Item>
 
     const result = schema.safeParse(record);
     if (result.success) return result.data;
-    const { path, message } = result.error.issues[0]!;
-    const field = path.join(".");
-    const absent = path.length === 1 && !(field in fields);
-    throw fieldError(kind, index, record, field, absent ? "exchange.faults.missing" : message);
+    const issue = result.error.issues[0]!;
+    const field = issue.path.join(".");
+    const absent = issue.path.length === 1 && !(field in fields);
+    throw fieldError(kind, index, record, field, absent ? "exchange.faults.missing" : messageOf(issue));
   });
+}
+
+/** No form has a field for an id or a time, so their rules bring no message of their own. */
+function messageOf(issue: z.core.$ZodIssue): string {
+  const unworded = issue.code === "invalid_format" && ["uuid", "datetime"].includes(issue.format);
+  return unworded ? `exchange.faults.${issue.format}` : issue.message;
 }
 
 function fieldsOf(value: unknown): Record<string, unknown> {

@@ -1,5 +1,5 @@
 import { ImportError } from "../import-error";
-import { MOST_LINES } from "../limits";
+import { MOST_LINES, MOST_WORDS } from "../limits";
 import type { Note, Reason } from "../plan";
 
 export interface Line {
@@ -15,6 +15,7 @@ export interface Line {
 export function readLines(config: string): Line[] {
   const texts = config.split(/\r\n?|\n/, MOST_LINES + 1);
   if (texts.length > MOST_LINES) throw new ImportError("tooComplex");
+  let wordCount = 0;
   return texts.flatMap((raw, index) => {
     // Text copied from a web page brings invisible marks and no-break spaces.
     const text = raw
@@ -24,6 +25,8 @@ export function readLines(config: string): Line[] {
     if (!text || text.startsWith("#")) return [];
     const [start = "", keyword = ""] = /^([^\s=]*)\s*=?\s*/.exec(text) ?? [];
     const words = splitWords(text.slice(start.length));
+    wordCount += words.length;
+    if (wordCount > MOST_WORDS) throw new ImportError("tooComplex");
     return { number: index + 1, text, keyword: keyword.replaceAll('"', "").toLowerCase(), words };
   });
 }

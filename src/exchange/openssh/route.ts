@@ -54,7 +54,7 @@ export function routeOf(resolver: Resolver, alias: string): Stop[] | Refusal {
     // Only the first hop of a list goes by its own ProxyJump. Each other one is reached through the hop before it.
     if (hops.length > 0 || !proxyjump?.value || isNone(proxyjump.value)) continue;
     const tokens = { h: host, n: hop.alias, p: String(stop.port), r: stop.username };
-    const next = (expandTokens(proxyjump.value, tokens) ?? "").split(",", MOST_JUMPS + 1).map(readHop);
+    const next = proxyjump.value.split(",", MOST_JUMPS + 1).map((written) => readHop(written, tokens));
     if (!next.every((each) => each !== undefined)) return refuse("badSetting", proxyjump.line);
     hops = next;
     jumpLine ??= proxyjump.line;
@@ -63,12 +63,13 @@ export function routeOf(resolver: Resolver, alias: string): Stop[] | Refusal {
 }
 
 /** `[user@]host[:port]`, or the same as an `ssh://` address. The host keeps its letter case, as it may be an alias. */
-function readHop(written: string): Hop | undefined {
-  const text = written.replace(/^ssh:\/\/([^/]*)\/?$/, "$1");
+function readHop(written: string, tokens: Record<string, string>): Hop | undefined {
+  const authority = /^ssh:\/\/([^/]*)\/?$/.exec(written)?.[1];
+  const text = authority ?? expandTokens(written, tokens) ?? "";
   const at = text.lastIndexOf("@");
   const [, bracketed, alias = bracketed, digits] =
     /^(?:\[([^\]]+)\]|([^:]+))(?::(.*))?$/.exec(text.slice(at + 1)) ?? [];
-  const username = (text === written ? text.slice(0, Math.max(at, 0)) : parseAddress(written).username)?.trim();
+  const username = (authority ? parseAddress(written).username : text.slice(0, Math.max(at, 0)))?.trim();
   const port = digits ? readPort(digits) : undefined;
   if (!alias || (digits && !port) || (at >= 0 && !username)) return undefined;
   return { text, alias, port, username: username || undefined };

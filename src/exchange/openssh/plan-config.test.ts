@@ -1,0 +1,121 @@
+import { expect, test } from "vitest";
+import { createImporter } from "../../../test/fakes/exchange";
+import { formatAddress } from "~/hosts/address";
+
+const repeat = (count, block) => Array.from({ length: count }, (_, n) => block(n)).join("\n");
+
+test.each([
+  ["host=web\n\tHOSTNAME\t= %h.Test # live\n pORT=2200\n User 'a b'", "a b@web.test:2200"],
+  ["Port 1\nHost web\n Port 2\n User ada\n User bob", "ada@web:1"],
+  ["Host * !web\n User no\nHost WEB\n User no\nHost w?b other web\n Port 2", "me@web:2"],
+  [
+    "Host web\n HostName 10.0.0.1\nMatch host 10.* user me\n Port 2\nMatch !originalhost web\n User no",
+    "me@10.0.0.1:2",
+  ],
+  ["Host web\n ProxyJump none\nHost *\n ProxyJump gate", "me@web:22"],
+  ["Host web\n ProxyCommand nc %h %p\n ProxyJump gate", "me@web:22"],
+  ["Host web\n ProxyJump ops@[::1]:2,ssh://a%40b@gate:3", "ops@[::1]:2 a@b@gate:3 me@web:22"],
+  ["Host web\n User ada\n ProxyJump %r@Gate\nHost Gate\n HostName g.test\n Port 2", "ada@g.test:2 ada@web:22"],
+  ["Host web\n ProxyJump a,b\nHost a\n ProxyJump x\nHost b\n ProxyJump y", "me@x:22 me@a:22 me@b:22 me@web:22"],
+])("%j reaches %s", async (config, expected) => {
+  const { take, host, route } = createImporter();
+  await take(config);
+  expect(route(host("web")).map(formatAddress).join(" ")).toBe(expected);
+});
+
+test.each([
+  ["Compression yes", "unsupported"],
+  ["Include ~/.ssh/more", "include"],
+  ["ProxyCommand ssh -W %h:%p gate", "proxyCommand"],
+  ["LocalCommand true", "command"],
+  ["IdentityFile ~/.ssh/id", "keyFile"],
+  ["ServerAliveInterval 1h", "longKeepAlive"],
+  ["ServerAliveInterval soon", "badValue"],
+  ["LocalForward 80 localhost:80", "lowPort"],
+  ["LocalForward 8080", "badValue"],
+  ["LocalForward *:8080 localhost:80", "bindAddress"],
+  ["LocalForward 2375 /run/docker.sock", "socket"],
+  ["RemoteForward 1080", "remoteSocks"],
+  ["Host *.internal\n User ada", "unmatched"],
+  ['Match exec "true"\n Port 1', "command", "skippedBlock"],
+  ["Match localuser ada\n Port 1", "condition", "skippedBlock"],
+  ['Host "open\n Port 1', "badValue", "skippedBlock"],
+])("%j is listed as %s, and does not stop the rest", async (lines, ...reasons) => {
+  const { notes, hosts } = await createImporter().take(`Host web\n${lines}\nHost db`);
+  expect(notes).toMatchObject(reasons.map((reason, at) => ({ reason, line: 2 + at })));
+  expect(hosts.map(formatAddress)).toEqual(["me@web:22", "me@db:22"]);
+});
+
+test.each([
+  ["Port 70000", "badSetting"],
+  ["User two words", "badSetting"],
+  ["HostName %r.test", "badAddress"],
+  ["HostName web.test:22", "badAddress"],
+  ["ProxyJump gate:port", "badSetting"],
+  ["ProxyJump ga$te", "noJumpHost"],
+  ["ProxyJump web", "jumpLoop"],
+])("with %j a host is left out, not pointed somewhere else", async (line, reason) => {
+  const { notes, hosts } = await createImporter().take(`Host web\n${line}\nHost db\nHost *\nPort 2`);
+  expect(notes).toContainEqual({ reason, line: 2, text: "web" });
+  expect(hosts).toMatchObject([{ label: "db" }]);
+});
+
+test("a host has Whelk's defaults, a label that fits, and signs in by key if it names one", async () => {
+  const { hosts } = await createImporter().take(
+    `Host ${"a".repeat(61)}\nHost b\n IdentityFile id\n ServerAliveInterval 1m5s`,
+  );
+  expect(hosts).toMatchObject([
+    { label: `${"a".repeat(58)} …`, authMethod: "password", keepAliveSec: 30 },
+    { authMethod: "key", keepAliveSec: 65 },
+  ]);
+});
+
+test("a username is asked for once, and only when a host lacks one", async () => {
+  const { plan, asked } = createImporter();
+  await plan("Host a b\nHost *\n User ada");
+  expect(asked.times).toBe(0);
+  await plan("Host a b c");
+  expect(asked.times).toBe(1);
+  expect(await createImporter({ username: null }).plan("Host a")).toBeUndefined();
+});
+
+test("a second import adds only what is new, and never changes a saved host", async () => {
+  const { store, take, host } = createImporter();
+  const config = "Host a b\n ProxyJump gate\n DynamicForward 1080\nHost gate\n";
+  expect(await take(config)).toMatchObject({
+    hosts: { length: 3 },
+    tunnels: [{ autoStart: true }, { autoStart: true }],
+  });
+  expect(await take(config)).toMatchObject({ hosts: [], tunnels: [], duplicates: { hosts: 3, tunnels: 2 } });
+  const { tunnels } = await take(`${config} RemoteForward 9000 [::1]:80`);
+  expect(tunnels).toMatchObject([{ hostId: host("gate").id, destHost: "::1", autoStart: false }]);
+
+  const saved = store.hosts.all();
+  await take(`${config} HostName other.test`);
+  expect(store.hosts.all().slice(0, 3)).toEqual(saved);
+});
+
+// Trying each of these blocks on each host would overrun the step budget many times.
+test.each([
+  (n) => `Host web-${n}\n HostName 10.0.${n >> 8}.${n & 255}\n LocalForward 8080 localhost:80`,
+  (n) => `Host web-${n} web-${n}-*.example.com *-${n}.*\n Port 2`,
+  (n) => `Host web-${n}\nHost *\n User ada\n DynamicForward 1080`,
+  (n) => `Host web-${n}\n HostName %h.test\nMatch host web-${n}.test\n Port 2`,
+])("10,000 blocks stay within the budget (%#)", async (block) => {
+  const { hosts, notes } = await createImporter().plan(repeat(10_000, block));
+  expect([hosts.length, notes]).toEqual([10_000, []]);
+});
+
+test("a pattern with many stars does not backtrack", async () => {
+  const { hosts } = await createImporter().plan(
+    `Host ${"a".repeat(60)}\nHost ${"*a".repeat(30)}*?*a?b *a*a*b*\n Port 2`,
+  );
+  expect(hosts).toMatchObject([{ port: 22 }]);
+});
+
+test.each([
+  ["tooComplex", repeat(3000, (n) => `Host web-${n}\nHost * !db-${n}\n Port 2`)],
+  ["tooMany", `${repeat(300, (n) => `DynamicForward ${2000 + n}`)}\n${repeat(300, (n) => `Host web-${n}`)}`],
+])("a config that multiplies out is refused as %s", async (code, config) => {
+  await expect(createImporter().plan(config)).rejects.toThrow(code);
+});

@@ -1,0 +1,60 @@
+// Once a format is released its samples never change. A new format gets samples of its own.
+import { describe, expect, test } from "vitest";
+import { StagingLog } from "~/files/save/staging-log";
+import { stagingRecordSchema } from "~/files/save/staging";
+import { LooseSecrets } from "~/keychain/loose-secrets";
+import { Shelf } from "~/sandbox/shelf";
+import { openStore } from "~/store";
+import { Collection } from "~/store/collection";
+import { createImporter } from "../fakes/exchange";
+import { createFakeServices } from "../fakes/services";
+import exported from "./export-1.json";
+import stored from "./stored-1.json";
+
+function open(keys = stored) {
+  const { keyValue, cipher } = createFakeServices();
+  for (const [key, envelope] of Object.entries(keys)) keyValue.set(key, JSON.stringify(envelope));
+  return { keyValue, cipher, store: openStore(keyValue) };
+}
+
+describe("stored format 1", () => {
+  test("every collection and setting opens whole", () => {
+    const { store } = open();
+    expect(store.countUnreadable()).toBe(0);
+    for (const name of ["hosts", "credentials", "knownHosts", "snippets", "tunnels", "plugins"]) {
+      expect(store[name].all(), name).toMatchObject(stored[name].data);
+    }
+    expect(store.settings.get()).toMatchObject(stored.settings.data);
+  });
+
+  test("a plugin keeps its source, storage and log", async () => {
+    const { store, cipher } = open();
+    const shelf = new Shelf(store, cipher);
+    const [plugin] = store.plugins.all();
+    expect(await shelf.verifiedSource(plugin)).toBe(stored["plugin/sample.notes/source"].data);
+    expect([...shelf.storageOf(plugin.id).values]).toEqual(stored["plugin/sample.notes/storage"].data);
+    expect(shelf.logs.of(plugin.id).getState()).toMatchObject(stored["plugin/sample.notes/log"].data);
+  });
+
+  test("pending clean-ups are still pending", () => {
+    const { store, cipher } = open();
+    const folders = stored.stagingFolders.data;
+    expect(new LooseSecrets(store.storage).all()).toEqual(stored.looseSecrets.data);
+    expect(new Collection(store.storage, "stagingFolders", stagingRecordSchema).all()).toMatchObject(folders);
+    expect(new StagingLog(store, cipher.randomId).interrupted.getState()).toMatchObject(folders.slice(1));
+  });
+
+  test("the journal undoes a change that was cut short", () => {
+    const added = "plugin/sample.unfinished/source";
+    const halfDone = { looseSecrets: { version: 1, data: [] }, [added]: { version: 1, data: "" } };
+    const { keyValue } = open({ ...stored, ...halfDone });
+    const { journal, ...before } = stored;
+    expect(Object.fromEntries([...keyValue.entries].map(([key, text]) => [key, JSON.parse(text)]))).toEqual(before);
+  });
+});
+
+test("an export of format 1 imports whole", async () => {
+  const { store, take } = createImporter();
+  expect((await take(JSON.stringify(exported))).notes).toEqual([]);
+  for (const kind of ["hosts", "snippets", "tunnels"]) expect(store[kind].all()).toMatchObject(exported[kind]);
+});

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import sample from "../formats/export-1.json";
+import { browserOnlyContent, install } from "./support/app";
+
+const PATIENCE = { timeout: 30_000 };
+
+test("an import is refused, previewed and reported with a phone's views", async () => {
+  const { core, mount } = install();
+  async function choose(contents, expected) {
+    const bytes = new TextEncoder().encode(JSON.stringify(contents));
+    const file = { name: "whelk.json", size: null, read: async () => bytes, release: async () => {} };
+    jest.spyOn(core.services.files, "pick").mockResolvedValueOnce([file]);
+    await press("Choose file", expected);
+  }
+  async function press(name, expected) {
+    fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
+    await screen.findByText(expected, {}, PATIENCE);
+    expect(browserOnlyContent()).toEqual([]);
+  }
+
+  await mount();
+  act(() => router.navigate("/settings/exchange"));
+  await choose({ ...sample, hosts: [{}] }, "Host 1, field “id”: This field is missing");
+  await choose(sample, "Startup snippets");
+  await press("Import", "Imported 3 hosts, 2 snippets, 3 tunnels");
+  expect(core.store.hosts.all()).toEqual(sample.hosts);
+});
