@@ -5,7 +5,7 @@ import { routeTo } from "../../src/hosts/route";
 import { openStore } from "../../src/store";
 import { MemoryKeyValue } from "./services";
 
-export function pickedFile(contents) {
+function pickedFile(contents) {
   const bytes = Buffer.from(contents);
   return { name: "file", size: null, read: async (limit) => bytes.subarray(0, limit), release: async () => {} };
 }

@@ -15,8 +15,6 @@ import { useCountsText } from "~/hooks/use-counts-text";
 import { useGrowingList } from "~/hooks/use-growing-list";
 import { PreviewRow } from "./preview-row";
 
-const ROWS_A_STEP = 5000;
-
 interface ImportPreviewProps {
   fileName: string;
   plan: ImportPlan;
@@ -29,7 +27,7 @@ export function ImportPreview({ fileName, plan, onConfirm, onCancel }: ImportPre
   const { store } = useCore();
   const countsText = useCountsText();
   const { items, sections } = useMemo(() => previewOf(plan, store), [plan, store]);
-  const data = useGrowingList(items, ROWS_A_STEP, 0);
+  const data = useGrowingList(items, 0);
   useBackHandler(true, onCancel);
 
   const added = countsText(countRecords(plan));
