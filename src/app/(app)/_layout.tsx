@@ -1,10 +1,10 @@
 import { Stack } from "expo-router";
 import { PluginHost } from "~/components/plugins/plugin-host";
-import { usePromptSheets } from "~/hooks/use-prompt-sheets";
-import { useStartupSnippets } from "~/hooks/use-startup-snippets";
-import { useStayRunning } from "~/hooks/use-stay-running";
+import { usePromptSheets } from "~/hooks/session/use-prompt-sheets";
+import { useStayRunning } from "~/hooks/session/use-stay-running";
+import { useStartupSnippets } from "~/hooks/snippets/use-startup-snippets";
+import { useTransferNotices } from "~/hooks/transfers/use-transfer-notices";
 import { usePalette } from "~/hooks/use-theme";
-import { useTransferNotices } from "~/hooks/use-transfer-notices";
 
 export const unstable_settings = { anchor: "index" };
 

@@ -6,9 +6,9 @@ import { IconButton } from "~/components/icon-button";
 import { Spinner } from "~/components/spinner";
 import { TransfersButton } from "~/components/transfers/transfers-button";
 import type { TextFile } from "~/files/text/text-file";
+import { useEditorActions } from "~/hooks/editor/use-editor-actions";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCopy } from "~/hooks/use-copy";
-import { useEditorActions } from "~/hooks/use-editor-actions";
 import { showActions } from "~/sheets/choices";
 import { baseName, displayPath } from "~/ssh/remote-path";
 

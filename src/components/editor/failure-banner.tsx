@@ -4,8 +4,8 @@ import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
 import { sudoMayHelp } from "~/files/sudo";
 import type { TextFile } from "~/files/text/text-file";
+import { useEditorActions } from "~/hooks/editor/use-editor-actions";
 import { useAttempt } from "~/hooks/use-attempt";
-import { useEditorActions } from "~/hooks/use-editor-actions";
 import { useErrorText } from "~/hooks/use-error-text";
 
 /** Why a save or a reload failed, above the text, which it left as it was. */

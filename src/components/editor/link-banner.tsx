@@ -5,9 +5,9 @@ import { stateLooks } from "~/components/session/looks";
 import { TextButton } from "~/components/text-button";
 import { revive } from "~/files/revive";
 import type { TextFile } from "~/files/text/text-file";
+import { useSessionStatus } from "~/hooks/session/use-sessions";
 import { useCore } from "~/hooks/use-core";
 import { useOnline } from "~/hooks/use-online";
-import { useSessionStatus } from "~/hooks/use-sessions";
 import { hasEnded } from "~/session/status";
 
 /** Gets the connection back without leaving the editor. Unlike the session's own banner, it cannot close the tab. */

@@ -5,8 +5,8 @@ import { EmptyState } from "~/components/empty-state";
 import { Spinner } from "~/components/spinner";
 import { sudoMayHelp } from "~/files/sudo";
 import type { TextFile } from "~/files/text/text-file";
+import { useEditorActions } from "~/hooks/editor/use-editor-actions";
 import { useAttempt } from "~/hooks/use-attempt";
-import { useEditorActions } from "~/hooks/use-editor-actions";
 import { useErrorText } from "~/hooks/use-error-text";
 import { useGoBack } from "~/hooks/use-go-back";
 

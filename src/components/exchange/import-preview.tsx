@@ -9,9 +9,9 @@ import { Screen } from "~/components/screen";
 import { Text } from "~/components/text";
 import { countRecords, type ImportPlan } from "~/exchange/plan";
 import { previewOf, SECTIONS_TO_CHECK } from "~/exchange/preview";
+import { useCountsText } from "~/hooks/exchange/use-counts-text";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
-import { useCountsText } from "~/hooks/use-counts-text";
 import { useGrowingList } from "~/hooks/use-growing-list";
 import { PreviewRow } from "./preview-row";
 

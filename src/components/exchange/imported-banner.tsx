@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
 import type { Counts } from "~/exchange/plan";
-import { useCountsText } from "~/hooks/use-counts-text";
+import { useCountsText } from "~/hooks/exchange/use-counts-text";
 
 export function ImportedBanner({ added, duplicates }: { added: Counts; duplicates: Counts }) {
   const { t } = useTranslation();

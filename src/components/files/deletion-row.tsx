@@ -5,7 +5,7 @@ import { IconButton } from "~/components/icon-button";
 import { ProgressBar } from "~/components/progress-bar";
 import { Row } from "~/components/row";
 import type { Deletion } from "~/files/file-browser";
-import { entriesText } from "~/hooks/use-delete-entries";
+import { entriesText } from "~/hooks/files/use-delete-entries";
 
 export function DeletionRow({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();

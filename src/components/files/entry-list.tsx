@@ -8,7 +8,7 @@ import { NoMatches } from "~/components/no-matches";
 import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
-import { useEntryPress } from "~/hooks/use-entry-press";
+import { useEntryPress } from "~/hooks/files/use-entry-press";
 import { useGrowingList } from "~/hooks/use-growing-list";
 import { usePalette } from "~/hooks/use-theme";
 import type { RemotePath } from "~/ssh/sftp";

@@ -10,9 +10,9 @@ import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
 import { formatMode } from "~/files/mode";
 import type { LinkTarget } from "~/files/operations";
-import type { EntryPress } from "~/hooks/use-entry-press";
+import type { EntryPress } from "~/hooks/files/use-entry-press";
+import { useLinkTarget } from "~/hooks/files/use-link-target";
 import { useFormat } from "~/hooks/use-format";
-import { useLinkTarget } from "~/hooks/use-link-target";
 import { displayPath } from "~/ssh/remote-path";
 
 const ICONS: Record<ListedEntry["kind"], IconName> = {

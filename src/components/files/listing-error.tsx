@@ -5,8 +5,8 @@ import { EmptyState } from "~/components/empty-state";
 import { Icon } from "~/components/icon";
 import { type FileBrowser, HOME } from "~/files/file-browser";
 import { sudoMayHelp } from "~/files/sudo";
+import { useSudo } from "~/hooks/files/use-sudo";
 import { useErrorText } from "~/hooks/use-error-text";
-import { useSudo } from "~/hooks/use-sudo";
 import { isSshError } from "~/ssh/errors";
 
 const EXPLAINED = [

@@ -4,7 +4,7 @@ import { Banner } from "~/components/banner";
 import { Spinner } from "~/components/spinner";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
-import type { FolderListing } from "~/hooks/use-listing";
+import type { FolderListing } from "~/hooks/files/use-listing";
 
 /** A smaller folder is read again so quickly that the line would only flicker. */
 const LARGE_FOLDER = 2000;

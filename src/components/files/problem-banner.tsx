@@ -5,8 +5,8 @@ import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
 import type { FileBrowser } from "~/files/file-browser";
 import { sudoMayHelp } from "~/files/sudo";
+import { useSudo } from "~/hooks/files/use-sudo";
 import { useErrorText } from "~/hooks/use-error-text";
-import { useSudo } from "~/hooks/use-sudo";
 import { displayPath } from "~/ssh/remote-path";
 
 /** The last operation that failed, with its cause and a way on. */

@@ -5,10 +5,10 @@ import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
 import { regularFiles } from "~/files/operations";
+import { useDeleteEntries } from "~/hooks/files/use-delete-entries";
+import { useTransferActions } from "~/hooks/transfers/use-transfer-actions";
 import { useAttempt } from "~/hooks/use-attempt";
-import { useDeleteEntries } from "~/hooks/use-delete-entries";
 import { showToast } from "~/hooks/use-toast";
-import { useTransferActions } from "~/hooks/use-transfer-actions";
 import type { RemotePath } from "~/ssh/sftp";
 
 interface SelectionBarProps {

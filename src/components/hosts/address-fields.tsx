@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FormText } from "~/components/form-text";
-import { type HostForm, spreadAddress } from "~/hooks/use-host-form";
+import { type HostForm, spreadAddress } from "~/hooks/hosts/use-host-form";
 import { isPastedAddress } from "~/hosts/address";
 
 export function AddressFields({ form }: { form: HostForm }) {

@@ -4,7 +4,7 @@ import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { TextButton } from "~/components/text-button";
 import { TunnelFields } from "~/components/tunnels/tunnel-fields";
-import { useHostForm } from "~/hooks/use-host-form";
+import { useHostForm } from "~/hooks/hosts/use-host-form";
 import type { Host } from "~/store/hosts";
 import { AddressFields } from "./address-fields";
 import { AuthFields } from "./auth-fields";

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { DetailLine } from "~/components/detail-line";
 import { stateLooks } from "~/components/session/looks";
 import { SwipeRow } from "~/components/swipe-row";
+import { useHostActions } from "~/hooks/hosts/use-host-actions";
+import { useSessions, useShowSession } from "~/hooks/session/use-sessions";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
-import { useHostActions } from "~/hooks/use-host-actions";
 import { useOnline } from "~/hooks/use-online";
-import { useSessions, useShowSession } from "~/hooks/use-sessions";
 import { formatAddress } from "~/hosts/address";
 import type { Host } from "~/store/hosts";
 

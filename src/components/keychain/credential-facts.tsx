@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Fact } from "~/components/fact";
-import { useCredentialType } from "~/hooks/use-credentials";
+import { useCredentialType } from "~/hooks/keychain/use-credentials";
 import { useFormat } from "~/hooks/use-format";
 import type { Credential } from "~/store/credentials";
 

@@ -3,7 +3,7 @@ import { type FieldValues, FormProvider } from "react-hook-form";
 import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
 import { ScrollScreen } from "~/components/screen";
-import { type CredentialSaving, useCredentialForm } from "~/hooks/use-credential-form";
+import { type CredentialSaving, useCredentialForm } from "~/hooks/keychain/use-credential-form";
 
 interface CredentialFormProps<Values extends FieldValues> extends CredentialSaving<Values> {
   title: string;

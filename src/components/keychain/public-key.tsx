@@ -5,10 +5,10 @@ import { CodeBlock } from "~/components/code-block";
 import { Fields } from "~/components/fields";
 import { Row } from "~/components/row";
 import { SectionTitle } from "~/components/section-title";
+import { useInstallOnHost } from "~/hooks/keychain/use-install-key";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
-import { useInstallOnHost } from "~/hooks/use-install-key";
 import { publicKeyLine } from "~/keychain/credential";
 import type { Credential } from "~/store/credentials";
 

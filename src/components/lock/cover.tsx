@@ -1,6 +1,6 @@
 import { Mark } from "~/components/mark";
 import { Themed } from "~/components/themed";
-import { useLockState } from "~/hooks/use-lock";
+import { useLockState } from "~/hooks/lock/use-lock";
 
 /**
  * With App lock on, hides its window from the moment that the app leaves the front. It is therefore already drawn

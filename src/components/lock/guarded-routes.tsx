@@ -1,7 +1,7 @@
 import { withLayoutContext } from "expo-router";
 import { StackRouter, useNavigationBuilder } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
-import { useLockState } from "~/hooks/use-lock";
+import { useLockState } from "~/hooks/lock/use-lock";
 
 /** A `Slot` that keeps a link to a protected route until its guard opens. `Stack` takes that option, but ignores it. */
 const Routes = withLayoutContext(function PatientSlot({ id, children }: { id?: string; children: ReactNode }) {

@@ -4,7 +4,7 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { FullWindowOverlay } from "react-native-screens";
 import { SheetHost } from "~/components/sheet-host";
 import { Themed } from "~/components/themed";
-import { useLocked, useLockState } from "~/hooks/use-lock";
+import { useLocked, useLockState } from "~/hooks/lock/use-lock";
 import { useOpenSheets } from "~/sheets/registry";
 import { Cover } from "./cover";
 import { LockScreen } from "./lock-screen";

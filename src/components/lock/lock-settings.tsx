@@ -8,8 +8,8 @@ import { ScrollScreen } from "~/components/screen";
 import { SwitchRow } from "~/components/switch";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
+import { useLockAction, useWithProof } from "~/hooks/lock/use-lock-action";
 import { useCore } from "~/hooks/use-core";
-import { useLockAction, useWithProof } from "~/hooks/use-lock-action";
 
 export function LockSettings() {
   const { t } = useTranslation();

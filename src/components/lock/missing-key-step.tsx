@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { Text } from "~/components/text";
+import { useLockAction } from "~/hooks/lock/use-lock-action";
 import { useCore } from "~/hooks/use-core";
-import { useLockAction } from "~/hooks/use-lock-action";
 import { LockFrame } from "./lock-frame";
 
 export function MissingKeyStep() {

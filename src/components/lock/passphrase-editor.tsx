@@ -8,9 +8,9 @@ import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { ScrollScreen } from "~/components/screen";
 import { Text } from "~/components/text";
+import { useLockAction, useWithProof } from "~/hooks/lock/use-lock-action";
 import { useCore } from "~/hooks/use-core";
 import { useDiscardGuard } from "~/hooks/use-discard-guard";
-import { useLockAction, useWithProof } from "~/hooks/use-lock-action";
 import { showToast } from "~/hooks/use-toast";
 import { newPassphraseSchema } from "~/lock/recovery";
 

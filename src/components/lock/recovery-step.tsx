@@ -4,9 +4,9 @@ import { Button } from "~/components/button";
 import { Checkbox } from "~/components/checkbox";
 import { TextButton } from "~/components/text-button";
 import { TextField } from "~/components/text-field";
+import { useLockState } from "~/hooks/lock/use-lock";
+import { useLockAction } from "~/hooks/lock/use-lock-action";
 import { useCore } from "~/hooks/use-core";
-import { useLockState } from "~/hooks/use-lock";
-import { useLockAction } from "~/hooks/use-lock-action";
 import { showToast } from "~/hooks/use-toast";
 import { LockFrame } from "./lock-frame";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { usePluginPage } from "~/hooks/plugins/use-plugin-page";
 import { useCore } from "~/hooks/use-core";
-import { usePluginPage } from "~/hooks/use-plugin-page";
 import { useRecords } from "~/hooks/use-stored";
 
 /** The unseen web view that plugins run in. It exists only while some plugin is enabled. */

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { LinkRow } from "~/components/link-row";
 import { Switch } from "~/components/switch";
 import { Text } from "~/components/text";
-import { usePluginActions } from "~/hooks/use-plugin";
+import { usePluginActions } from "~/hooks/plugins/use-plugin";
 import { MOST_ERRORS } from "~/sandbox/limits";
 import { failedTooOften } from "~/sandbox/shelf";
 import type { Plugin } from "~/store/plugins";

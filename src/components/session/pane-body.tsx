@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { FilesPane } from "~/components/files/files-pane";
 import { TerminalView } from "~/components/terminal/terminal-view";
 import { TunnelsPane } from "~/components/tunnels/tunnels-pane";
-import { useSessionStatus } from "~/hooks/use-sessions";
+import { useSessionStatus } from "~/hooks/session/use-sessions";
 import type { Pane } from "~/session/workspace";
 import { SessionBanner } from "./session-banner";
 import { SessionCover } from "./session-cover";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { TransfersButton } from "~/components/transfers/transfers-button";
-import { useSessions, useShowSession } from "~/hooks/use-sessions";
+import { useSessions, useShowSession } from "~/hooks/session/use-sessions";
 import { SessionTabs } from "./session-tabs";
 
 /** What is under way, at the foot of Hosts: each tab leads back to its session. */

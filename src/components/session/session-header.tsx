@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/icon-button";
 import { TransfersButton } from "~/components/transfers/transfers-button";
+import { useSessionActions } from "~/hooks/session/use-session-actions";
 import { useCore } from "~/hooks/use-core";
 import { useGoBack } from "~/hooks/use-go-back";
 import { useOnline } from "~/hooks/use-online";
-import { useSessionActions } from "~/hooks/use-session-actions";
 import type { Session } from "~/session/session";
 import { SessionTabs } from "./session-tabs";
 

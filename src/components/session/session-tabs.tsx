@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { Icon } from "~/components/icon";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
-import { useSessions, useSessionStatus } from "~/hooks/use-sessions";
+import { useSessions, useSessionStatus } from "~/hooks/session/use-sessions";
 import type { Session } from "~/session/session";
 import { stateLooks } from "./looks";
 

@@ -1,7 +1,7 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/text-field";
-import type { SnippetForm } from "~/hooks/use-snippet-form";
+import type { SnippetForm } from "~/hooks/snippets/use-snippet-form";
 import { useValidationText } from "~/hooks/use-validation-text";
 import { findMisplaced, placeholder } from "~/snippets/variables";
 import { BODY_LIMIT } from "~/store/snippets";

@@ -6,7 +6,7 @@ import { FormText } from "~/components/form-text";
 import { ScrollScreen } from "~/components/screen";
 import { SwitchRow } from "~/components/switch";
 import { TextButton } from "~/components/text-button";
-import { useSnippetForm } from "~/hooks/use-snippet-form";
+import { useSnippetForm } from "~/hooks/snippets/use-snippet-form";
 import type { Snippet } from "~/store/snippets";
 import { BodyField } from "./body-field";
 import { TagsField } from "./tags-field";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DetailLine } from "~/components/detail-line";
 import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
-import type { SnippetActions } from "~/hooks/use-snippet-actions";
+import type { SnippetActions } from "~/hooks/snippets/use-snippet-actions";
 import { excerpt } from "~/snippets/snippet-list";
 import type { Snippet } from "~/store/snippets";
 

@@ -2,8 +2,8 @@ import { useMemo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "~/components/select-field";
+import type { HostForm } from "~/hooks/hosts/use-host-form";
 import { useCore } from "~/hooks/use-core";
-import type { HostForm } from "~/hooks/use-host-form";
 import { useRecords } from "~/hooks/use-stored";
 import { excerpt, sortSnippets } from "~/snippets/snippet-list";
 

@@ -6,7 +6,7 @@ import { FormText } from "~/components/form-text";
 import { IconButton } from "~/components/icon-button";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
-import type { SnippetForm } from "~/hooks/use-snippet-form";
+import type { SnippetForm } from "~/hooks/snippets/use-snippet-form";
 import { findUndeclared, placeholder, VARIABLE_NAME } from "~/snippets/variables";
 import { MOST_VARIABLES } from "~/store/snippets";
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "~/components/icon-button";
-import { useTerminalPaste } from "~/hooks/use-terminal-paste";
+import { useTerminalPaste } from "~/hooks/terminal/use-terminal-paste";
 import type { Terminal } from "~/terminal/terminal";
 import { ComposeLine } from "./compose-line";
 import { FontSizeStepper } from "./font-size-stepper";

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useTerminalLook } from "~/hooks/terminal/use-terminal-look";
 import { usePage } from "~/hooks/use-page";
-import { useTerminalLook } from "~/hooks/use-terminal-look";
 import type { PageCommand, PageEvent } from "~/terminal/protocol";
 import { html } from "~/webviews/generated/terminal";
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useTerminalLook } from "~/hooks/terminal/use-terminal-look";
+import { useTerminalPage } from "~/hooks/terminal/use-terminal-page";
+import { useTerminalPaste } from "~/hooks/terminal/use-terminal-paste";
 import { useCopy } from "~/hooks/use-copy";
 import { usePage } from "~/hooks/use-page";
 import { useSetting } from "~/hooks/use-stored";
-import { useTerminalLook } from "~/hooks/use-terminal-look";
-import { useTerminalPage } from "~/hooks/use-terminal-page";
-import { useTerminalPaste } from "~/hooks/use-terminal-paste";
 import { showLink } from "~/sheets/link";
 import { clampFontSize } from "~/terminal/look";
 import type { PageCommand, PageEvent, SelectionBounds } from "~/terminal/protocol";

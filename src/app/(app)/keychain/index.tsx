@@ -7,8 +7,8 @@ import { IconButton } from "~/components/icon-button";
 import { CredentialRow } from "~/components/keychain/credential-row";
 import { SearchableList } from "~/components/keychain/searchable-list";
 import { Screen } from "~/components/screen";
-import { useAddCredential } from "~/hooks/use-credential-pages";
-import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
+import { useAddCredential } from "~/hooks/keychain/use-credential-pages";
+import { useCredentials, useCredentialType } from "~/hooks/keychain/use-credentials";
 import { showActions } from "~/sheets/choices";
 
 export default function KeychainRoute() {

@@ -6,7 +6,7 @@ import { ImportSection } from "~/components/exchange/import-section";
 import { ImportedBanner } from "~/components/exchange/imported-banner";
 import { RefusalBanner } from "~/components/exchange/refusal-banner";
 import { Screen } from "~/components/screen";
-import { useImport } from "~/hooks/use-import";
+import { useImport } from "~/hooks/exchange/use-import";
 
 export default function ExchangeRoute() {
   const { t } = useTranslation();

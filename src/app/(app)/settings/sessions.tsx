@@ -4,7 +4,7 @@ import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { SwitchRow } from "~/components/switch";
 import { Text } from "~/components/text";
-import { useLayoutChoices } from "~/hooks/use-layout";
+import { useLayoutChoices } from "~/hooks/session/use-layout";
 import { useSetting } from "~/hooks/use-stored";
 
 export default function SessionSettingsRoute() {

@@ -4,7 +4,7 @@ import { IconButton } from "~/components/icon-button";
 import { PluginList } from "~/components/plugins/plugin-list";
 import { Screen } from "~/components/screen";
 import { TextButton } from "~/components/text-button";
-import { useInstallPlugin } from "~/hooks/use-install-plugin";
+import { useInstallPlugin } from "~/hooks/plugins/use-install-plugin";
 
 export default function PluginsRoute() {
   const { t } = useTranslation();
