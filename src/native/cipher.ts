@@ -18,6 +18,9 @@ export const cipher: Cipher = {
   },
 
   async open(key, sealed) {
-    return Crypto.aesDecryptAsync(Crypto.AESSealedData.fromCombined(sealed), await Crypto.AESEncryptionKey.import(key));
+    const data = Crypto.AESSealedData.fromCombined(sealed);
+    const plain = await Crypto.aesDecryptAsync(data, await Crypto.AESEncryptionKey.import(key));
+    // Expo returns the cipher's whole buffer, in which older Android versions leave room for the tag.
+    return plain.slice(0, sealed.length - data.ivSize - data.tagSize);
   },
 };

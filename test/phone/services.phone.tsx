@@ -32,6 +32,14 @@ test("sealed bytes open only with their key", async () => {
   await expect(cipher.open(cipher.randomBytes(32), sealed)).rejects.toBeDefined();
 });
 
+test("opened bytes leave out the spare room that older Android versions return", async () => {
+  const key = cipher.randomBytes(32);
+  const sealed = await cipher.seal(key, Uint8Array.of(1, 2, 3));
+  const aes = require("expo-crypto/build/aes/ExpoCryptoAES").default;
+  jest.spyOn(aes, "decryptAsync").mockResolvedValueOnce(Uint8Array.of(1, 2, 3, ...new Uint8Array(16)));
+  expect([...(await cipher.open(key, sealed))]).toEqual([1, 2, 3]);
+});
+
 test("a secret stays on this device, and a gated one needs biometrics", async () => {
   await secrets.set("vault", "key", { prompt: "Unlock" });
   expect(setItemAsync).toHaveBeenLastCalledWith("vault", "key", {
