@@ -1,6 +1,7 @@
 import { type ReactNode, useImperativeHandle, useMemo, useRef } from "react";
 import { WebView, type WebViewProps } from "react-native-webview";
 import type { PageViewProps } from "~/services/page-view";
+import { SoftKeyboard } from "../../modules/soft-keyboard";
 
 const LOCKED_DOWN: WebViewProps = {
   // An address that this list refuses is opened in the system's browser, so the handler does the refusing.
@@ -45,7 +46,11 @@ export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps)
     ref,
     () => ({
       post: (message) => webView.current?.postMessage(message),
-      focus: () => webView.current?.requestFocus(),
+      focus() {
+        webView.current?.requestFocus();
+        // On Android, a page can raise the keyboard by itself only after it has been tapped.
+        void SoftKeyboard.show?.();
+      },
     }),
     [],
   );

@@ -1,6 +1,7 @@
 import { addEventListener, configure } from "@react-native-community/netinfo";
 import { render, screen } from "@testing-library/react-native";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
+import { createRef } from "react";
 import { Platform, Text, View } from "react-native";
 import { browserOnlyContent, phoneServices, settle } from "./support/app";
 import { localModules } from "./support/local-modules";
@@ -87,6 +88,13 @@ test("a page has no origin and cannot navigate away", () => {
 
   expect(source).toEqual({ html: "<p>" });
   expect(urls.filter((url) => onShouldStartLoadWithRequest({ url }))).toEqual(["about:blank"]);
+});
+
+test("focusing a page asks for the keyboard", () => {
+  const page = createRef();
+  render(<PageView ref={page} html="<p>" label="Terminal" />);
+  page.current.focus();
+  expect(localModules.SoftKeyboard.show).toHaveBeenCalledTimes(1);
 });
 
 test("the screen check finds bare text and HTML elements", () => {

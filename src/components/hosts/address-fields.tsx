@@ -25,7 +25,7 @@ export function AddressFields({ form }: { form: HostForm }) {
           name="host"
           label={t("hosts.fields.host")}
           placeholder="user@example.com"
-          inputMode="email"
+          inputMode="url"
           className="flex-1"
           onChangeText={changeHost}
           onBlur={() => spreadAddress(form, form.getValues("host"))}

@@ -22,7 +22,7 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
     <View className="flex-1">
       {hasOpened && visible ? <SessionBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
-      <View aria-hidden={!hasOpened} className="flex-1">
+      <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">
         {view === "terminal" ? (
           <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
         ) : null}

@@ -3,4 +3,5 @@ export const localModules = {
   SshEngine: { call: jest.fn(async () => "{}") },
   BackgroundWork: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
   AppSwitcher: { setPreviewHidden: jest.fn(async () => {}), uptime: jest.fn(() => 0) },
+  SoftKeyboard: { show: jest.fn(async () => {}) },
 };
