@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform, TextInput, View } from "react-native";
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
 import { usePalette } from "~/hooks/use-theme";
 import { announceToasts } from "~/hooks/use-toast";
@@ -11,16 +11,28 @@ import { Toast } from "./toast";
 
 const OPENING = { damping: 60, mass: 1, stiffness: 900, overshootClamping: true };
 const CLOSING = { duration: 120 };
+const WINDOW_FOCUS_MS = 150;
 
 /**
- * Draws the open sheets and the toast. Sheets share one native modal, since iOS presents only one at a time: the top sheet
- * shows, and those beneath keep their state.
+ * iOS presents one controller at a time: a modal would never appear over the share sheet, and would take a picker away
+ * with it as it closed. There, sheets are a view above the screens.
  */
+const OWN_WINDOW = Platform.OS !== "ios";
+
+/** Draws the open sheets and the toast. Sheets share one frame: the top one shows, and those beneath keep their state. */
 export function SheetHost() {
   const sheets = useOpenSheets((state) => state.sheets);
   const [first] = sheets;
   useEffect(() => announceToasts(), []);
-  return first ? <SheetModal key={first.id} first={first} sheets={sheets} /> : <Toast />;
+  if (!first) return <Toast />;
+
+  const modal = <SheetModal key={first.id} first={first} sheets={sheets} />;
+  if (OWN_WINDOW) return modal;
+  return (
+    <View accessibilityViewIsModal onAccessibilityEscape={dismissTop} className="absolute inset-0">
+      {modal}
+    </View>
+  );
 }
 
 function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }) {
@@ -40,6 +52,7 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
   return (
     <ActionSheet
       ref={modal}
+      isModal={OWN_WINDOW}
       gestureEnabled={top.draggable}
       headerAlwaysVisible
       disableElevation
@@ -61,6 +74,7 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
           <Cover />
         </>
       }
+      onOpen={Platform.OS === "android" ? raiseKeyboard : undefined}
       onRequestClose={dismissTop}
       onClose={first.remove}
     >
@@ -71,6 +85,15 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
       ))}
     </ActionSheet>
   );
+}
+
+/** `autoFocus` comes before a new window has the focus, when Android refuses it the keyboard. */
+function raiseKeyboard(): void {
+  setTimeout(() => {
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.blur();
+    input?.focus();
+  }, WINDOW_FOCUS_MS);
 }
 
 /** The library keeps its first handler for the back button, so this reads the stack afresh. */

@@ -17,7 +17,14 @@ export default function AppLayout() {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: ground },
+          // From iOS 26, any drag to the right would go back, such as one that selects text in a terminal.
+          fullScreenGestureEnabled: false,
+        }}
+      />
       <PluginHost />
     </>
   );

@@ -50,7 +50,7 @@ function WaitingSheets() {
 
 /**
  * A modal takes touches, keys and the back button from all that is beneath it. iOS refuses to present one over a
- * picker, a share sheet or a sheet that is closing, so there it is a view on top of the window.
+ * picker or a share sheet, so there it is a view on top of the window.
  */
 function TopWindow({ children }: { children: ReactNode }) {
   if (Platform.OS === "ios") {
