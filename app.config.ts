@@ -86,6 +86,7 @@ export default {
     // Its site map is drawn outside the root layout, and so outside App lock.
     ["expo-router", { sitemap: false }],
     "expo-secure-store",
+    "./plugins/with-hardware-keyboard.js",
     ["expo-localization", { supportedLocales: Object.keys(USAGE) }],
     [
       "expo-splash-screen",

@@ -7,7 +7,7 @@ import { localModuleFiles, readText, requireText } from "./files";
 import { checkAndroidPermissions, checkIosPermissions } from "./permissions";
 import { createVariants, type Variant } from "./variants";
 
-const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "react-native.config.js"];
+const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins", "react-native.config.js"];
 
 interface ExpoModules {
   modules: { projects?: { sourceDir: string }[] }[];
@@ -28,6 +28,7 @@ export async function checkProjects(scratch: string): Promise<void> {
     await checkLinking(variant, "ios");
     checkAndroidPermissions(folder, await checkLinking(variant, "android"));
     checkIosPermissions(folder);
+    requireText(path.join(folder, "android/app/src/main/AndroidManifest.xml"), "|navigation");
     if (variant.firebase) {
       requireText(path.join(folder, "android/app/build.gradle"), "google-services", "firebase.crashlytics");
       requireText(path.join(folder, "ios/Whelk/AppDelegate.swift"), "FirebaseApp.configure()");
