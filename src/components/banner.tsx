@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "~/constants/theme";
+import { useLocked } from "~/hooks/lock/use-lock";
+import { useAnnouncement } from "~/hooks/use-announcement";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -15,6 +17,7 @@ interface BannerProps {
 
 /** A full-width strip for a condition or an inline error. */
 export function Banner({ text, detail, tone = "danger", icon = "alert-triangle", children }: BannerProps) {
+  useAnnouncement(useLocked() ? undefined : text);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 bg-wash px-4">
       <View role="alert" className="min-h-11 shrink grow basis-52 flex-row items-center gap-3 py-2">

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "~/hooks/use-announcement";
 import { Text } from "./text";
 
 export interface FieldProps {
@@ -12,6 +13,7 @@ export interface FieldProps {
 
 /** A control with its label above and its error below. */
 export function Field({ label, help, error, className = "", children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>

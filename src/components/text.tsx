@@ -28,5 +28,9 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", tone, className = "", ...props }: TextProps) {
   const color = tones[tone ?? (variant === "detail" ? "muted" : "ink")];
-  return <NativeText className={`${variants[variant]} ${color} ${className}`} {...props} />;
+  // React Native reads `aria-live` on a View, but not on a Text.
+  const live = props["aria-live"] === "polite" ? "polite" : undefined;
+  return (
+    <NativeText accessibilityLiveRegion={live} className={`${variants[variant]} ${color} ${className}`} {...props} />
+  );
 }

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Mark } from "~/components/mark";
 import { SafeArea } from "~/components/screen";
 import { Text } from "~/components/text";
+import { useAnnouncement } from "~/hooks/use-announcement";
 
 const CENTRED = { flexGrow: 1, justifyContent: "center" } as const;
 
@@ -16,6 +17,7 @@ interface LockFrameProps {
 
 /** One step of the lock screen. */
 export function LockFrame({ title, help, error, children }: LockFrameProps) {
+  useAnnouncement(error);
   return (
     <SafeArea underKeyboard>
       <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled" contentContainerStyle={CENTRED}>

@@ -48,7 +48,8 @@ export function SplitDivider({ sideBySide, length, percent, onChange }: SplitDiv
         <GestureDetector gesture={Gesture.Race(drag, tap)}>
           <View
             accessible
-            role="slider"
+            // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label={t("session.layout.divider")}
             aria-valuemin={LEAST}
             aria-valuemax={MOST}
