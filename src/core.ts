@@ -65,6 +65,10 @@ export function createCore(services: Services): Core {
   services.activity.subscribe((state) => {
     if (state === "active") sessions.checkLinks(network.getState().online);
   });
+  // Android can unmount the screens while sessions run on, so letting go cannot be left to a hook.
+  sessions.state.subscribe(({ live }) => {
+    if (live.length === 0) services.background.release();
+  });
 
   return {
     services,
