@@ -16,7 +16,7 @@ export function useStayRunning(): void {
   const awake = keepAwake && count > 0;
 
   useEffect(() => {
-    if (count === 0) return services.background.release();
+    if (count === 0) return;
     // The notice shows on the lock screen, so it names no host.
     services.background.hold({
       channel: t("session.tabs"),
