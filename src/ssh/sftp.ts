@@ -47,6 +47,8 @@ export interface Sftp {
   rename(from: RemotePath, to: RemotePath): Promise<void>;
   /** Renames over `to` in one step (posix-rename). */
   replace(from: RemotePath, to: RemotePath): Promise<void>;
+  /** Has the server write a file that `copy` made to its disk, where it can. */
+  flush(path: RemotePath): Promise<void>;
   chmod(path: RemotePath, mode: number): Promise<void>;
   chown(path: RemotePath, uid: number, gid: number): Promise<void>;
 

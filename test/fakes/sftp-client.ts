@@ -54,6 +54,7 @@ export function createFakeClient(
       if (!canReplace) throw new SshError("remoteFailure");
       account.move(from, to, true);
     }),
+    flush: once("flush", (path) => void account.open(path, "write")),
     chmod: once("chmod", (path, mode: number) => account.chmod(path, mode)),
     chown: once("chown", (path, uid: number, gid: number) => account.chown(path, uid, gid)),
     canWrite: once("canWrite", (path) => account.canWrite(path)),

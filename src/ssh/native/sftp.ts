@@ -68,6 +68,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     removeFile: (path) => sftp.call("sftp.removeFile", { path }),
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
+    flush: (path) => sftp.call("sftp.flush", { path }),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
