@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./covered-screens.css";
 import { start } from "~/start";
 import { fetchPreviewSettings } from "./preview-settings";
 import { loadSample } from "./sample/load";

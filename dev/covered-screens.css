@@ -1,0 +1,8 @@
+/*
+ * On a phone, a screen under another keeps its layout. In a browser the router takes it away, so that every row
+ * measures nothing and a list draws all of them.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  content-visibility: hidden;
+}
