@@ -70,6 +70,8 @@ export interface Sftp {
    * After a failure the caller removes the partial file, at once if it likes: it cannot come back.
    */
   copy(request: CopyRequest, onProgress: (progress: CopyProgress) => void, signal?: AbortSignal): Promise<void>;
+  /** A hint that `size` bytes will soon be copied up, so that the channels for them can open meanwhile. */
+  expectUpload(size: number): Promise<void>;
 
   close(): Promise<void>;
 }

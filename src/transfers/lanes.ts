@@ -11,7 +11,7 @@ export class Lanes {
   private readonly bySession = new WeakMap<Session, Record<"small" | "medium" | "large", LimitFunction>>();
 
   for(session: Session, size: number | null): LimitFunction {
-    const lanes = this.bySession.get(session) ?? { small: pLimit(32), medium: pLimit(4), large: pLimit(2) };
+    const lanes = this.bySession.get(session) ?? { small: pLimit(64), medium: pLimit(4), large: pLimit(2) };
     this.bySession.set(session, lanes);
     if (size === null) return lanes.medium;
     return size <= MIB / 4 ? lanes.small : size <= 32 * MIB ? lanes.medium : lanes.large;

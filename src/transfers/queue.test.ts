@@ -48,11 +48,11 @@ const publish = () => vi.advanceTimersByTimeAsync(100);
 
 test("huge files hold up neither small ones nor another session", async () => {
   const [queue, access] = [newQueue(), newAccess()];
-  const [huge, small, elsewhere] = [newJobs(5, 5 * GIB), newJobs(50, 4096), newJobs(1, 5 * GIB)];
+  const [huge, small, elsewhere] = [newJobs(5, 5 * GIB), newJobs(70, 4096), newJobs(1, 5 * GIB)];
   queue.add(access, [...huge, ...small]);
   queue.add(newAccess(), elsewhere);
   await publish();
-  expect([huge, small, elsewhere].map(countRunning)).toEqual([2, 32, 1]);
+  expect([huge, small, elsewhere].map(countRunning)).toEqual([2, 64, 1]);
 });
 
 test("thousands of transfers are published ten times a second at most, and then it falls silent", async () => {
@@ -94,13 +94,13 @@ test("queued transfers wait out a reconnect, and fail when the session does", as
     return queue.state.getState().counts;
   };
   access.session.status.setState({ state: "reconnecting" });
-  queue.add(access, newJobs(40, 1));
-  expect(await after("reconnecting")).toMatchObject({ queued: 40 });
-  expect(await after("failed")).toMatchObject({ failed: 40 });
+  queue.add(access, newJobs(72, 1));
+  expect(await after("reconnecting")).toMatchObject({ queued: 72 });
+  expect(await after("failed")).toMatchObject({ failed: 72 });
 
   await after("connecting");
   for (const id of queue.idsIn("failed")) queue.retry(id);
-  expect(await after("open")).toMatchObject({ running: 32, queued: 8 });
+  expect(await after("open")).toMatchObject({ running: 64, queued: 8 });
 });
 
 test("whatever happens in whatever order, each state shown is true", async () => {

@@ -1,4 +1,4 @@
-import type { Contents, SaveQuestion } from "~/files/save/request";
+import type { Contents, SaveQuestion, SaveRequest } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { PickedFile } from "~/services/device-files";
 import { SshError } from "~/ssh/errors";
@@ -21,8 +21,12 @@ export function uploadJob(saves: Saves, folder: RemotePath, file: PickedFile, as
     size: file.size,
 
     async run(access, onProgress, signal) {
+      await (await access.sftp()).expectUpload(file.size ?? 0);
       const contents = contentsOfPicked(file, onProgress, signal);
-      await saves.write(access, { path, contents, signal, ask: (question) => ask(question, path, signal) });
+      const request: SaveRequest = { path, contents, signal, ask: (question) => ask(question, path, signal) };
+      await new Promise<void>((onPlaced, reject) => {
+        saves.write(access, { ...request, onPlaced }).then(onPlaced, reject);
+      });
       await file.release().catch(() => {});
     },
 

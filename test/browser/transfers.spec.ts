@@ -24,7 +24,7 @@ test("an upload asks before it replaces, and shows in the folder", async ({ app,
   await app.button("Replace").click();
   await expect(page.getByText("Uploaded", { exact: true })).toHaveCount(2);
   expect(await onServer("a.txt")).toBe("mine");
-  expect((await readdir(practice.home)).filter((name) => name.startsWith(".whelk"))).toEqual([]);
+  await expect.poll(async () => (await readdir(practice.home)).filter((name) => name.startsWith(".whelk"))).toEqual([]);
 
   await app.button("Actions for Transfers").click();
   await files.choose("Clear finished");

@@ -80,6 +80,8 @@ export function createFakeClient(
       if (how === "overwrite") await next(() => (node.bytes = node.bytes.slice(0, bytes.length)));
     },
 
+    async expectUpload() {},
+
     async copy({ direction, remotePath: path, localPath }, onProgress, signal) {
       const next = <Result>(effect: () => Result) => step({ method: "copy", path }, effect, signal);
       const { source, write } = await next(() => (direction === "up" ? startUpload : startDownload)(path, localPath));

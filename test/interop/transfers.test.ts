@@ -52,7 +52,7 @@ test.each([
   const { folder, sources, remotes, start, reach, shareAll } = await setUp(sizes, config);
   await start.up();
   await reach("done");
-  expect(await readdir(folder)).toHaveLength(sizes.length);
+  await expect.poll(() => readdir(folder)).toHaveLength(sizes.length);
   start.down();
   await reach("done", 2 * sizes.length);
 

@@ -10,17 +10,23 @@ import { findTarget, type Target } from "./target";
 /** Stages the contents beside the target and renames them over it, or says why that cannot be done. */
 export async function saveByRename(context: SaveContext): Promise<Obstacle | undefined> {
   const { sftp, request, consent } = context;
-  const first = await findTarget(sftp, request.path);
+  // An upload seldom meets a symlink, so its staging folder is made meanwhile. Any failure will come again.
+  const guess = request.expected ? undefined : context.stageIn(parentPath(request.path)).catch(() => undefined);
+  const [first, early] = await both(findTarget(sftp, request.path), Promise.resolve(guess));
 
   // An upload sends nothing before it is wanted. An edit is sent while the old contents come down for comparing.
   const checking = consent.check(first);
   if (!request.expected) await checking;
-  const [, staging] = await both(checking, stageBeside(context, first));
+  const [, staging] = await both(checking, stageBeside(context, first, early));
   if (!staging) return "readOnlyFolder";
 
   for (let raced = false; ; raced = true) {
-    const [target, staged] = await Promise.all([consent.currentTarget(), sftp.lstat(staging.fresh)]);
-    if (target.stat) {
+    // A rename replaces nothing, so a name that was free needs no second look.
+    const presumedFree = !first.nameTaken && !raced && !request.signal?.aborted;
+    const [target, staged] = presumedFree
+      ? [first]
+      : await Promise.all([consent.currentTarget(), sftp.lstat(staging.fresh)]);
+    if (target.stat && staged) {
       if (!(await isAllowed(copyTraits(sftp, staging.fresh, staged, target.stat)))) return "foreignOwner";
       return (await moveOver(sftp, staging, target.path)) ? undefined : "unmovable";
     }
@@ -34,8 +40,13 @@ export async function saveByRename(context: SaveContext): Promise<Obstacle | und
 }
 
 /** Undefined when the folder of an existing file takes no new entry. */
-async function stageBeside({ sftp, request, stageIn }: SaveContext, target: Target): Promise<Staging | undefined> {
-  const staging = await stageIn(parentPath(target.path)).catch((error: unknown) => {
+async function stageBeside(
+  { sftp, request, stageIn }: SaveContext,
+  target: Target,
+  early?: Staging,
+): Promise<Staging | undefined> {
+  let staging = target.path === request.path ? early : undefined;
+  staging ??= await stageIn(parentPath(target.path)).catch((error: unknown) => {
     if (target.stat && isRefusal(error)) return undefined;
     throw error;
   });

@@ -18,6 +18,8 @@ export interface SaveRequest {
   ask: (question: SaveQuestion) => Promise<boolean>;
   /** Heeded until the file itself is touched. */
   signal?: AbortSignal;
+  /** Fires when a rename has put the file in place, and all that is left is to remove the staging folder. */
+  onPlaced?: () => void;
 }
 
 export interface Contents {

@@ -8,7 +8,7 @@ import { saveByRename } from "./by-rename";
 import { Consent } from "./consent";
 import type { SaveContext } from "./context";
 import { saveInPlace } from "./in-place";
-import type { SaveRequest } from "./request";
+import type { Obstacle, SaveRequest } from "./request";
 import type { Staging } from "./staging";
 import { StagingLog } from "./staging-log";
 
@@ -54,7 +54,13 @@ export class Saves {
       if (released.length > 0) access.folderChanged(parentPath(request.path));
     };
 
-    const obstacle = await saveByRename(context).finally(cleanUp);
+    let obstacle: Obstacle | undefined;
+    try {
+      obstacle = await saveByRename(context);
+      if (!obstacle) request.onPlaced?.();
+    } finally {
+      await cleanUp();
+    }
     if (obstacle) await saveInPlace(context, obstacle).finally(cleanUp);
   }
 }

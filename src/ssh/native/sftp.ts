@@ -77,6 +77,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     writeFile: (path, bytes, how) =>
       sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), overwrite: how === "overwrite" }),
     copy: (request, onProgress, signal) => runJob("sftp.copy", request, onProgress, signal),
+    expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
   };
 }
