@@ -6,8 +6,11 @@ import { post } from "./post";
 import { withoutDoomedLines } from "./skip";
 import { Snapshots } from "./snapshots";
 
-/** xterm.js yields to the browser only between writes. */
-const SLICE_BYTES = 64 * 1024;
+/**
+ * xterm.js yields to the browser only between writes. A hidden page should yield often. A visible one paints each time,
+ * which costs more than parsing this much, so it takes each of the engine's reads whole.
+ */
+const HIDDEN_SLICE_BYTES = 64 * 1024;
 /** A program that asked the terminal something longer ago than this has given up, and the shell would get the answer. */
 const QUERY_LIFETIME_MS = 3_000;
 /** A hidden page rests this many times as long as it works, since it may share its thread with a visible one. */
@@ -74,7 +77,8 @@ export class Painter {
         const bytes = toUint8Array(entry.base64);
         // The cursor may have a whole screen to cross before anything scrolls.
         for (const part of withoutDoomedLines(bytes, this.term.options.scrollback! + 2 * this.term.rows)) {
-          for (let at = 0; at < part.length; at += SLICE_BYTES) yield part.subarray(at, at + SLICE_BYTES);
+          const slice = this.visible ? part.length : HIDDEN_SLICE_BYTES;
+          for (let at = 0; at < part.length; at += slice) yield part.subarray(at, at + slice);
         }
         return this.snapshots.noteBytes(bytes);
       }
