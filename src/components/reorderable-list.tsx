@@ -1,12 +1,16 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { FlatListProps } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
 import List, { reorderItems, useReorderableDrag } from "react-native-reorderable-list";
+import { CLEAR_OF_BACK_SWIPE } from "~/constants/gestures";
 import { showActions } from "~/sheets/choices";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 const TAP_SLOP = 8;
+/** A finger moves this far as it lifts, and a drag that began then would never end. */
+const JITTER = 3;
 
 interface HandleProps {
   name: string;
@@ -43,7 +47,7 @@ function Handle({ name, index, last, onMove }: HandleProps) {
       aria-label={label}
       className="h-12 w-12 items-center justify-center web:touch-none"
       onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
-      onPressMove={drag}
+      onPressMove={({ nativeEvent }) => Math.abs(nativeEvent.pageY - pressedAt.current) <= JITTER || drag()}
       onLongPress={drag}
       delayLongPress={250}
       onPress={({ nativeEvent }) => {
@@ -78,6 +82,7 @@ export function ReorderableList<Item>({
   onReorder,
   ...list
 }: ReorderableListProps<Item>) {
+  const [pan] = useState(() => Gesture.Pan().hitSlop(CLEAR_OF_BACK_SWIPE));
   const data = items as Item[];
   const last = items.length - 1;
   const move = (from: number, to: number) => onReorder?.(reorderItems(data, from, to));
@@ -85,6 +90,7 @@ export function ReorderableList<Item>({
   return (
     <List
       data={data}
+      panGesture={pan}
       keyExtractor={keyOf}
       renderItem={({ item, index }) =>
         renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null)

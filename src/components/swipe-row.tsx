@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { CLEAR_OF_BACK_SWIPE } from "~/constants/gestures";
 import { useAttempt } from "~/hooks/use-attempt";
 import { type Action, showActions } from "~/sheets/choices";
 import { Icon } from "./icon";
@@ -55,6 +56,7 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
   return (
     <Swipeable
       ref={swipeable}
+      hitSlop={CLEAR_OF_BACK_SWIPE}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}

@@ -77,6 +77,8 @@ export interface SelectionBounds {
 /** From a page to the view around it. Each follows from something that the user did. */
 export type ViewEvent =
   | { type: "focused" }
+  /** Android does not focus a web view for a tap that its page has claimed, so the app has to. */
+  | { type: "tapped" }
   | { type: "paste"; text: string }
   | { type: "copy"; text: string }
   /** An http or https address, in the ASCII form that a browser would request. */

@@ -13,7 +13,6 @@ import { Unfocusable } from "./unfocusable";
 
 /** From a phone on its side upward, where height is scarce, the keys and the tools share a row. */
 const ONE_ROW_WIDTH = 640;
-const BUTTONS = "shrink grow flex-row flex-wrap items-center justify-between";
 
 interface KeyToolbarProps {
   terminal: Terminal;
@@ -28,6 +27,8 @@ export function KeyToolbar({ terminal, children }: KeyToolbarProps) {
   const paste = useTerminalPaste(terminal);
   const [tools, setTools] = useState<"session" | "text" | "compose" | "search">("session");
   const hasField = tools === "compose" || tools === "search";
+  // In React Native, a growing child makes a row that should fit its content take all the room.
+  const buttons = `shrink flex-row flex-wrap items-center justify-between ${oneRow ? "" : "grow"}`;
 
   function close() {
     if (hasField) terminal.setKeyboard(true);
@@ -39,7 +40,7 @@ export function KeyToolbar({ terminal, children }: KeyToolbarProps) {
       <KeyRow terminal={terminal} className={`border-line ${oneRow ? "flex-1 border-r" : "border-t"}`} />
       <View className={`flex-row items-center ${oneRow && hasField ? "flex-1" : ""}`}>
         {tools === "session" ? (
-          <Unfocusable className={BUTTONS}>
+          <Unfocusable className={buttons}>
             <KeyboardButton terminal={terminal} />
             <IconButton icon="type" label={t("terminal.toolbar.textTools")} onPress={() => setTools("text")} />
             {children}
@@ -50,7 +51,7 @@ export function KeyToolbar({ terminal, children }: KeyToolbarProps) {
           </Unfocusable>
         )}
         {tools === "text" ? (
-          <Unfocusable className={BUTTONS}>
+          <Unfocusable className={buttons}>
             <IconButton icon="clipboard" label={t("terminal.paste.action")} onPress={() => paste()} />
             <IconButton icon="edit-3" label={t("terminal.compose.open")} onPress={() => setTools("compose")} />
             <IconButton icon="search" label={t("terminal.search.open")} onPress={() => setTools("search")} />

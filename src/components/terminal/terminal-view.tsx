@@ -45,6 +45,8 @@ function TerminalPage({ terminal, visible, focused, onFocus, label }: TerminalVi
     switch (event.type) {
       case "focused":
         return onFocus?.();
+      case "tapped":
+        return page?.focus();
       case "paste":
         return paste(event.text);
       case "copy":

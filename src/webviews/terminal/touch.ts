@@ -43,6 +43,7 @@ export function attachTouch(
     if (selection.active) return selection.act("clear");
     if (tapLink(point)) return;
     term.focus();
+    post({ type: "tapped" });
     if (term.modes.mouseTrackingMode === "none") return;
     for (const type of ["mousedown", "mouseup"]) {
       term.element?.dispatchEvent(new MouseEvent(type, { ...point, bubbles: true }));
