@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -30,6 +30,9 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
   const [swiped, setSwiped] = useRecyclingState(false, [id]);
   const showMenu = () => attempt(() => showActions(row.title, actions));
   useEffect(() => swipeable.current?.reset(), [id]);
+  // Swipeable builds its gestures again whenever these change.
+  const onOpening = useCallback(() => setSwiped(true), [setSwiped]);
+  const onClosed = useCallback(() => setSwiped(false), [setSwiped]);
 
   const renderActions = () => (
     <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
@@ -60,8 +63,8 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={onOpening}
+      onSwipeableClose={onClosed}
     >
       <Row
         {...row}

@@ -27,7 +27,7 @@ export function ImportPreview({ fileName, plan, onConfirm, onCancel }: ImportPre
   const { store } = useCore();
   const countsText = useCountsText();
   const { items, sections } = useMemo(() => previewOf(plan, store), [plan, store]);
-  const data = useGrowingList(items, 0);
+  const data = useGrowingList(items);
   useBackHandler(true, onCancel);
 
   const added = countsText(countRecords(plan));

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useLayoutEffect, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { useStore } from "zustand";
@@ -11,6 +11,7 @@ import type { ListedEntry } from "~/files/listing";
 import { useEntryPress } from "~/hooks/files/use-entry-press";
 import { useGrowingList } from "~/hooks/use-growing-list";
 import { usePalette } from "~/hooks/use-theme";
+import { useTopOnChange } from "~/hooks/use-top-on-change";
 import type { RemotePath } from "~/ssh/sftp";
 import { EntryRow, SymlinkRow } from "./entry-row";
 
@@ -31,17 +32,11 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   const { t } = useTranslation();
   const { ink, ground } = usePalette();
   const onPress = useEntryPress(browser, location);
-  const list = useRef<FlashListRef<ListedEntry>>(null);
   const [pulled, setPulled] = useState(false);
   const [topRow] = useState(() => Math.min(browser.topRows.get(location) ?? 0, rows.length - 1));
-  const data = useGrowingList(rows, topRow);
-
   const view = `${useStore(browser.state, ({ order }) => order)} ${query}`;
-  const shownView = useRef(view);
-  useLayoutEffect(() => {
-    if (shownView.current !== view) list.current?.scrollToTop({ animated: false });
-    shownView.current = view;
-  }, [view]);
+  const data = useGrowingList(rows, { firstIndex: topRow, view, keyOf });
+  const list = useTopOnChange<ListedEntry>(view);
 
   const pull = () => {
     setPulled(true);

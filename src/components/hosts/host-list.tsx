@@ -5,9 +5,11 @@ import { Divider } from "~/components/divider";
 import { NoMatches } from "~/components/no-matches";
 import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
+import { useGrowingList } from "~/hooks/use-growing-list";
 import { useNow } from "~/hooks/use-now";
 import { useSettled } from "~/hooks/use-settled";
-import { listHosts, sortHosts } from "~/hosts/host-list";
+import { useTopOnChange } from "~/hooks/use-top-on-change";
+import { type HostListItem, listHosts, sortHosts } from "~/hosts/host-list";
 import type { Host } from "~/store/hosts";
 import { HostRow } from "./host-row";
 
@@ -22,14 +24,19 @@ export function HostList({ hosts }: { hosts: readonly Host[] }) {
   );
 }
 
+const keyOf = ({ key }: HostListItem) => key;
+
 const Results = memo(function Results({ hosts, query }: { hosts: readonly Host[]; query: string }) {
   const now = useNow();
   const sorted = useMemo(() => sortHosts(hosts), [hosts]);
   const items = useMemo(() => listHosts(sorted, query), [sorted, query]);
+  const data = useGrowingList(items, { view: query, keyOf });
+  const list = useTopOnChange<HostListItem>(query);
   return (
     <FlashList
-      data={items}
-      keyExtractor={(item) => item.key}
+      ref={list}
+      data={data}
+      keyExtractor={keyOf}
       getItemType={(item) => item.kind}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
