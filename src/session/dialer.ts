@@ -1,5 +1,5 @@
 import { routeTo } from "~/hosts/route";
-import { isSshError, SshError } from "~/ssh/errors";
+import { heed, isSshError } from "~/ssh/errors";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { SessionContext } from "./context";
@@ -12,7 +12,7 @@ import { SignIn } from "./sign-in/sign-in";
 export const CONNECT_TIMEOUT_MS = 15_000;
 const MOST_REDIALS = 2;
 
-interface DialOptions {
+export interface DialOptions {
   /** Aborting also closes the connection, at any later time. */
   signal: AbortSignal;
   /** Only a connection that the user asked for may ask about a host key or try another secret. */
@@ -88,7 +88,7 @@ export class Dialer {
   }
 
   private async connect(host: Host, via: SshConnection | undefined, signal: AbortSignal): Promise<SshConnection> {
-    if (signal.aborted) throw new SshError("cancelled");
+    heed(signal);
     const connection = await this.context.transport.connect(
       {
         host: host.host,

@@ -2,7 +2,14 @@ import type { FailureCode } from "./failure";
 
 export const RETRY_DELAYS_MS = [2000, 4000, 8000];
 
-const NETWORK_FAILURES: FailureCode[] = ["connectionLost", "unreachable", "connectionRefused", "hostNotFound"];
+/** Where SSH answered a moment ago, `notSsh` is a captive portal, or a busy OpenSSH turning a crowd away in words. */
+const NETWORK_FAILURES: FailureCode[] = [
+  "connectionLost",
+  "unreachable",
+  "connectionRefused",
+  "hostNotFound",
+  "notSsh",
+];
 
 /** How long to wait before trying again, or undefined to give up. Only the network is given another chance. */
 export function retryDelay(code: FailureCode, retriesMade: number): number | undefined {

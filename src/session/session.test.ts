@@ -163,6 +163,25 @@ describe("a dropped link", () => {
     expect([dials(), prompts.length, server.connections.size]).toEqual([2, 1, 0]);
   });
 
+  test("is retried again when a busy server answers in words", async () => {
+    const session = await open();
+    server.script.connectError = "notSsh";
+    server.dropLinks();
+    await pass(2000);
+    server.script.connectError = undefined;
+    await pass(4000);
+    expect(statusOf(session).state).toBe("open");
+  });
+
+  test("is not blamed on the server's limit when it fails a spare connection", async () => {
+    const session = await open();
+    server.script.connectError = "connectionLost";
+    await expect(session.dialSpare()).rejects.toThrow("noChannel");
+    const spare = session.dialSpare();
+    server.dropLinks();
+    await expect(spare).rejects.toThrow("connectionLost");
+  });
+
   test("is retried at the address that it had, not at one edited since", async () => {
     const session = await open();
     core.store.hosts.update(session.host.id, { host: "elsewhere.test" });

@@ -1,10 +1,10 @@
 import { createStore } from "zustand/vanilla";
-import { SshError } from "~/ssh/errors";
+import { heed, SshError } from "~/ssh/errors";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
 import type { SessionContext } from "./context";
-import { CONNECT_TIMEOUT_MS, Dialer } from "./dialer";
+import { CONNECT_TIMEOUT_MS, Dialer, type DialOptions } from "./dialer";
 import { failureAt } from "./failure";
 import { retryDelay } from "./reconnect";
 import { type OpenedShell, openShell } from "./shell";
@@ -14,6 +14,12 @@ const PROBE_TIMEOUT_MS = 5000;
 
 export type SessionNotice = "noTmux" | "notSaved";
 
+interface Link {
+  connection: SshConnection;
+  /** Undefined when the server allows no shell. */
+  opened: OpenedShell | undefined;
+}
+
 /** One tab: a terminal, and the connection that feeds it through drops and reconnects. */
 export class Session {
   readonly id: string;
@@ -22,8 +28,8 @@ export class Session {
   readonly status;
   /** Something worth saying that did not stop the session. */
   readonly notice = createStore<SessionNotice | null>(() => null);
-  /** Whether it has ever been open, and so has a screen worth keeping in view. */
-  hasOpened = false;
+  /** The fingerprint of the server that it was last open on. An edit of its host can lead it to another. */
+  hostKey: string | undefined;
 
   private run = new AbortController();
   private dialer: Dialer | undefined;
@@ -47,6 +53,11 @@ export class Session {
   /** The tab's name. */
   get title(): string {
     return this.number > 1 ? `${this.host.label} (${this.number})` : this.host.label;
+  }
+
+  /** Whether it has ever been open, and so has a screen worth keeping in view. */
+  get hasOpened(): boolean {
+    return this.hostKey !== undefined;
   }
 
   /** Undefined unless the session is open. */
@@ -82,8 +93,11 @@ export class Session {
 
   /** Signs in once more, for a server that has no channel left. The caller closes the connection. */
   async dialSpare(): Promise<SshConnection> {
-    if (!this.dialer) throw new SshError("closed");
-    return this.dialer.dial({ signal: this.run.signal, byUser: false }).catch(() => {
+    const { dialer, connection } = this;
+    if (!dialer || !connection) throw new SshError(dialer ? "connectionLost" : "closed");
+    return dialer.dial({ signal: this.run.signal, byUser: false }).catch(async () => {
+      // The server's limit is to blame only if the first connection still works.
+      await connection.probe(CONNECT_TIMEOUT_MS);
       throw new SshError("noChannel");
     });
   }
@@ -99,45 +113,74 @@ export class Session {
 
   /** Resolves when the shell exits, and rejects once no retry is left. */
   private async stayConnected(signal: AbortSignal): Promise<ShellExit> {
-    const show = (status: SessionStatus) => {
-      if (signal.aborted) throw new SshError("cancelled");
-      this.status.setState(status, true);
-    };
     const dialer = await Dialer.prepare(this.context, this.host);
+    let link = await this.establish(dialer, {
+      signal,
+      byUser: true,
+      onStep: (state, hop) => this.show({ state, hop }, signal),
+      onBanner: (text) => this.terminal.print(text),
+    });
+    this.welcome(dialer, link.opened);
 
-    for (let byUser = true, retries = 0; ;) {
-      let connection: SshConnection | undefined;
+    for (;;) {
       try {
-        connection = await dialer.dial({
-          signal,
-          byUser,
-          onStep: byUser ? (state, hop) => show({ state, hop }) : undefined,
-          onBanner: byUser ? (text) => this.terminal.print(text) : undefined,
-        });
-        const opened = await this.openShell(connection);
-        if (signal.aborted) throw new SshError("cancelled");
-        this.dialer = dialer;
-        this.hasOpened = true;
-        show({ state: "open", connection, hasShell: opened !== undefined });
-        if (byUser) this.welcome(dialer, opened);
-        byUser = false;
-        retries = 0;
-
-        if (opened) {
-          const exit = await this.terminal.run(opened.shell);
-          if (!opened.wasRefusal(exit)) return exit;
-          void opened.shell.close();
-          show({ state: "open", connection, hasShell: false });
-        }
-        throw await connection.ended;
-      } catch (error) {
-        void connection?.close();
-        const delay = byUser ? undefined : retryDelay(failureAt(this.host, error).code, retries++);
-        if (delay === undefined) throw error;
-        show({ state: "reconnecting", attempt: retries });
-        await this.wait(delay);
+        return await this.serve(link, signal);
+      } catch (cause) {
+        link = await this.reconnect(dialer, cause, signal);
       }
     }
+  }
+
+  private async establish(dialer: Dialer, options: DialOptions): Promise<Link> {
+    const connection = await dialer.dial(options);
+    try {
+      const opened = await this.openShell(connection);
+      heed(options.signal);
+      this.dialer = dialer;
+      this.hostKey = connection.hostKey.fingerprint;
+      return { connection, opened };
+    } catch (error) {
+      void connection.close();
+      throw error;
+    }
+  }
+
+  /** Keeps the session open until its shell exits, or rejects when its connection ends first. */
+  private async serve({ connection, opened }: Link, signal: AbortSignal): Promise<ShellExit> {
+    try {
+      if (opened) {
+        this.show({ state: "open", connection, hasShell: true }, signal);
+        const exit = await this.terminal.run(opened.shell).finally(() => void opened.shell.close());
+        if (!opened.wasRefusal(exit)) return exit;
+      }
+      this.show({ state: "open", connection, hasShell: false }, signal);
+      throw await connection.ended;
+    } finally {
+      void connection.close();
+    }
+  }
+
+  /** Rejects with the latest cause when that earns no further try. */
+  private async reconnect(dialer: Dialer, cause: unknown, signal: AbortSignal): Promise<Link> {
+    for (let retries = 0; ; retries++) {
+      const delay = retryDelay(failureAt(this.host, cause).code, retries);
+      if (delay === undefined || signal.aborted) throw cause;
+      // The wait starts first, so that whoever hears of the new state can end it.
+      const waiting = this.wait(delay);
+      this.show({ state: "reconnecting", attempt: retries + 1 }, signal);
+      await waiting;
+      try {
+        return await this.establish(dialer, { signal, byUser: false });
+      } catch (error) {
+        cause = error;
+      }
+    }
+  }
+
+  /** A run that has been called off stops here, and shows nothing more. */
+  private show(status: SessionStatus, signal: AbortSignal): void {
+    heed(signal);
+    this.status.setState(status, true);
   }
 
   private async openShell(connection: SshConnection): Promise<OpenedShell | undefined> {

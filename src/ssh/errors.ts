@@ -39,3 +39,8 @@ export class SshError extends Error {
 export function isSshError(error: unknown, ...codes: SshErrorCode[]): boolean {
   return error instanceof SshError && codes.includes(error.code);
 }
+
+/** Throws `cancelled` once `signal` has aborted. */
+export function heed(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new SshError("cancelled");
+}
