@@ -61,7 +61,7 @@ test.each([
     set(key, value);
   };
 
-  await expect(change()).rejects.toThrow("disk full");
+  await expect(change()).rejects.toThrow("localDiskFull");
   expect(snapshot()).toEqual(before);
 });
 

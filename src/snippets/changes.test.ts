@@ -60,7 +60,7 @@ test("deleting clears the hosts' references, or changes nothing", async () => {
     if (key === "snippets") throw new Error("full");
     set(key, value);
   };
-  expect(() => removeSnippet(core.store, a.id)).toThrow("full");
+  expect(() => removeSnippet(core.store, a.id)).toThrow("localDiskFull");
   expect([names(), references()]).toEqual(["ab", [a.id, b.id, a.id]]);
 
   keyValue.set = set;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { KeyValueStore } from "~/services/storage";
+import { SshError } from "~/ssh/errors";
 
 const FORMAT_VERSION = 1;
 
@@ -46,7 +47,13 @@ export function openEnvelope<Data>(storage: KeyValueStore, key: string, shape: z
     damagedCount: damaged.length,
     save(next) {
       if (version > FORMAT_VERSION) throw new NewerFormatError();
-      storage.set(key, JSON.stringify({ version, data: next, ...(damaged.length > 0 && { damaged }) }));
+      const json = JSON.stringify({ version, data: next, ...(damaged.length > 0 && { damaged }) });
+      try {
+        storage.set(key, json);
+      } catch {
+        // MMKV gives no cause. It fails when its file cannot grow.
+        throw new SshError("localDiskFull");
+      }
     },
   };
 }

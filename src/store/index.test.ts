@@ -98,7 +98,7 @@ describe("a transaction", () => {
       set(key, value);
     };
 
-    expect(() => change(store)).toThrow("disk full");
+    expect(() => change(store)).toThrow("localDiskFull");
     expect(counts(store)).toEqual([1, 0]);
     expect(counts(openStore(disk))).toEqual([1, 0]);
   });

@@ -57,7 +57,7 @@ describe("in a host's draft", () => {
       set(key, value);
     };
     const draft = hostFormSchema.parse({ ...hostFormValues(randomUUID(), web.host, []), tunnels: [typed()] });
-    await expect(hostBook.save(draft)).rejects.toThrow("Disk full");
+    await expect(hostBook.save(draft)).rejects.toThrow("localDiskFull");
     expect([store.hosts.get(draft.id), store.tunnels.all()]).toEqual([undefined, []]);
   });
 });

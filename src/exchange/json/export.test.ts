@@ -117,7 +117,7 @@ test("a write that fails leaves nothing behind", async () => {
     if (key === "tunnels") throw new Error("The disk is full");
     set(key, value);
   };
-  await expect(take(file(sample))).rejects.toThrow("full");
+  await expect(take(file(sample))).rejects.toThrow("localDiskFull");
   for (const { hosts, snippets } of [store, openStore(keyValue)])
     expect([hosts.all(), snippets.all()]).toEqual([[], []]);
 });
