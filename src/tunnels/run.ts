@@ -38,7 +38,8 @@ export class TunnelRun {
     if (!isOn(this.status)) return false;
     const status = this.session.status.getState();
     if (status.state === "open" && status.connection === this.connection) return true;
-    if (status.state === "reconnecting" && this.status.state === "active") this.port.orphaned = true;
+    // The server may also have granted a request whose answer was lost.
+    if (status.state === "reconnecting" && this.listener && this.status.state !== "failed") this.port.orphaned = true;
     this.disconnect();
 
     if (status.state === "closed" || status.state === "failed") {

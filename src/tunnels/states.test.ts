@@ -49,7 +49,10 @@ const script = fc.array(
 test("whatever happens, each state is true and no listener leaks", async () => {
   const property = fc.asyncProperty(script, async (moves) => {
     vi.clearAllTimers();
-    const world = await createTunnelWorld({ transport: new SlowTransport(), background: { suspends: true } });
+    const world = await createTunnelWorld({
+      transport: new SlowTransport(),
+      background: { suspends: true, release() {} },
+    });
     const { tunnels, sessions, store, web, db } = world;
     const alone = [
       web.addTunnel({ type: "remote" }),

@@ -194,6 +194,18 @@ describe("after a dropped link", () => {
     expect(shown(id)).toBe("active");
   });
 
+  test("so does one that had asked for the port, and not yet heard back", async () => {
+    const id = web.addTunnel({ type: "remote" });
+    await web.open();
+    web.server.script.silent = true;
+    await start(id);
+    web.server.dropLinks();
+    web.server.busyPorts.add(8080);
+    web.server.script.silent = false;
+    await pass(2000);
+    expect(shown(id)).toBe("starting, awaits deadLink");
+  });
+
   test("a new tab waits for that port too", async () => {
     const id = web.addTunnel({ type: "remote", autoStart: true });
     const session = await web.open();
@@ -239,7 +251,7 @@ test.each([
 
 describe("on returning to the app", () => {
   async function leaveAndReturn(suspends, states, onRebind) {
-    await setUp({ background: { suspends } });
+    await setUp({ background: { suspends, release() {} } });
     const id = web.addTunnel();
     await start(id);
     [...web.server.forwards][0].onRebind = onRebind;
