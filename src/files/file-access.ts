@@ -1,3 +1,4 @@
+import { CONNECT_TIMEOUT_MS } from "~/session/dialer";
 import type { Session } from "~/session/session";
 import { isSshError, SshError } from "~/ssh/errors";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
@@ -7,10 +8,13 @@ import { openAsRoot } from "./sudo";
 
 /** Longer than the gap between two steps of a save or a transfer. */
 const ROOT_LINGER_MS = 3000;
+const PROBE_EVERY_MS = 30_000;
 
 interface Opening {
   connection: SshConnection;
   sftp: Promise<Sftp>;
+  /** Why it was closed, for the jobs that were still using it. */
+  cause?: unknown;
 }
 
 /** A session's files, as its user or as root. It lasts through reconnects, which an `Sftp` does not. */
@@ -21,6 +25,7 @@ export class FileAccess {
   private opening: Opening | undefined;
   private callsUnderWay = 0;
   private released = false;
+  private probing: ReturnType<typeof setInterval> | undefined;
   private closing: ReturnType<typeof setTimeout> | undefined;
 
   /** @param folderChanged Has a folder listed again, for the user and for root. */
@@ -30,7 +35,9 @@ export class FileAccess {
     readonly folderChanged: (folder: RemotePath) => void,
   ) {
     session.status.subscribe((status, before) => {
-      if (status.state !== "open" && this.opening) this.drop(this.opening);
+      if (status.state !== "open" && this.opening) {
+        this.drop(this.opening, new SshError(status.state === "reconnecting" ? "connectionLost" : "closed"));
+      }
       if (status.state === "open" && before.state !== "open") this.linkBack.emit();
     });
   }
@@ -41,6 +48,11 @@ export class FileAccess {
    */
   sftp(): Promise<Sftp> {
     return this.current();
+  }
+
+  /** Throws `otherServer` unless the session still leads to the server whose key this is. */
+  requireServer(hostKey: string | undefined): void {
+    if (hostKey !== undefined && hostKey !== this.session.hostKey) throw new SshError("otherServer");
   }
 
   /** Starts root's server, and keeps it running until `release`. Rejects as `openAsRoot` does. */
@@ -75,26 +87,36 @@ export class FileAccess {
       connection,
       sftp: opened.then((sftp) => intercept(sftp, (call) => this.watch(opening, call))),
     };
-    opened.catch(() => this.drop(opening));
+    this.underWay(opened).catch(() => this.drop(opening));
     return opening;
   }
 
-  /** An `Sftp` can end while its session lives on, since it may run on a spare connection or under sudo. */
+  /** An `Sftp` can end while its session lives on: it may run on a spare connection, and root's server starts once. */
   private async watch(opening: Opening, call: Promise<unknown>): Promise<unknown> {
-    this.callsUnderWay++;
+    try {
+      return await this.underWay(call);
+    } catch (error) {
+      const rootGone = this.isRoot && isSshError(error, "sftpEnded", "sftpMalformed");
+      if (rootGone || isSshError(error, "connectionLost", "closed", "noChannel", "sftpUnavailable")) {
+        this.drop(opening, error);
+      }
+      throw isSshError(error, "closed") ? (opening.cause ?? error) : error;
+    }
+  }
+
+  private async underWay(call: Promise<unknown>): Promise<unknown> {
+    // With keep-alives off, nothing else would end a call on a link that has gone silent.
+    if (this.callsUnderWay++ === 0) this.probing = setInterval(this.probe, PROBE_EVERY_MS);
     clearTimeout(this.closing);
     try {
       return await call;
-    } catch (error) {
-      if (isSshError(error, "connectionLost", "closed", "noChannel", "sftpUnavailable", "sftpMalformed")) {
-        this.drop(opening);
-      }
-      throw error;
     } finally {
-      this.callsUnderWay--;
+      if (--this.callsUnderWay === 0) clearInterval(this.probing);
       this.closeIfIdle();
     }
   }
+
+  private readonly probe = (): void => void this.session.connection?.probe(CONNECT_TIMEOUT_MS).catch(() => {});
 
   private closeIfIdle(): void {
     const { opening } = this;
@@ -103,8 +125,9 @@ export class FileAccess {
     this.closing = setTimeout(() => this.drop(opening), ROOT_LINGER_MS);
   }
 
-  private drop(opening: Opening): void {
+  private drop(opening: Opening, cause?: unknown): void {
     if (this.opening !== opening) return;
+    opening.cause = cause;
     this.opening = undefined;
     clearTimeout(this.closing);
     opening.sftp.then((sftp) => sftp.close()).catch(() => {});

@@ -9,6 +9,8 @@ import { untilOpen } from "./until-open";
 export class Entry {
   private attempt = new AbortController();
   private speedometer = new Speedometer();
+  /** Of the server that it was first queued for. */
+  private hostKey: string | undefined;
 
   constructor(
     public transfer: Transfer,
@@ -19,6 +21,7 @@ export class Entry {
   enqueue(access: FileAccess, lane: LimitFunction): void {
     this.attempt = new AbortController();
     this.speedometer = new Speedometer();
+    this.hostKey ??= access.session.hostKey;
     const { signal } = this.attempt;
     this.change({ access, state: "queued", bytesDone: 0, error: undefined });
     void lane(() => this.run(access, signal));
@@ -46,15 +49,18 @@ export class Entry {
     if (unreachable) return this.end({ state: "failed", error: unreachable });
 
     this.change({ state: "running" });
-    await this.job
-      .run(access, ({ bytesDone, bytesTotal }) => this.change({ bytesDone, bytesTotal }), signal)
-      .then(
-        () => this.end({ state: "done", bytesDone: this.transfer.bytesTotal }),
-        (error: unknown) =>
-          this.end(
-            signal.aborted || isSshError(error, "cancelled") ? { state: "cancelled" } : { state: "failed", error },
-          ),
-      );
+    await this.copy(access, signal).then(
+      () => this.end({ state: "done", bytesDone: this.transfer.bytesTotal }),
+      (error: unknown) =>
+        this.end(
+          signal.aborted || isSshError(error, "cancelled") ? { state: "cancelled" } : { state: "failed", error },
+        ),
+    );
+  }
+
+  private async copy(access: FileAccess, signal: AbortSignal): Promise<void> {
+    access.requireServer(this.hostKey);
+    await this.job.run(access, ({ bytesDone, bytesTotal }) => this.change({ bytesDone, bytesTotal }), signal);
   }
 
   private end(changes: Partial<Transfer>): void {

@@ -10,7 +10,11 @@ const GIB = 1024 ** 3;
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const newAccess = () => ({ session: { status: createStore(() => ({ state: "open" })) } });
+const connection = { details: async () => ({}) };
+const newAccess = () => ({
+  session: { status: createStore(() => ({ state: "open", connection })) },
+  requireServer() {},
+});
 
 function newQueue() {
   let ids = 0;

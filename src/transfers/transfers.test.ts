@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { bytesOf, connectToFakeFiles, idle } from "../../test/fakes/remote-files";
+import { FakeSftpServer } from "../../test/fakes/sftp";
 import { askInTurn } from "./ask-in-turn";
 
 const HOME = "/home/demo";
@@ -116,6 +117,17 @@ describe("an upload", () => {
     expect(await upload()).toBe("notRegularFile");
     expect(await upload({ file: device.picked("../100%", "x") })).toBe("done");
     expect(disk.paths(HOME)).toEqual([`${HOME}/.._100%25`, PATH]);
+  });
+
+  test("is not retried on another server after its host is edited", async () => {
+    const { upload, retry, halfWay, cancel, moveHost } = await setUp();
+    const other = new FakeSftpServer();
+    halfWay(cancel);
+    await upload();
+    await moveHost("other.test", other);
+    expect([await retry(), other.steps]).toEqual(["otherServer", []]);
+    await moveHost("web.test");
+    expect(await retry()).toBe("done");
   });
 
   test("that is denied can be retried as root", async () => {

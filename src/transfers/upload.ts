@@ -1,7 +1,7 @@
 import type { Contents, SaveQuestion, SaveRequest } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { PickedFile } from "~/services/device-files";
-import { SshError } from "~/ssh/errors";
+import { heed, SshError } from "~/ssh/errors";
 import { joinPath, toRemotePath } from "~/ssh/remote-path";
 import type { CopyProgress, RemotePath } from "~/ssh/sftp";
 import { onDevice } from "./on-device";
@@ -55,6 +55,8 @@ function contentsOfPicked(
       await sftp.copy({ direction: "up", remotePath, localPath }, count, signal);
       expectWhole(sent);
     },
+
+    flush: (sftp, remotePath) => sftp.flush(remotePath).then(() => heed(signal)),
 
     async read(limit) {
       const bytes = await onDevice(file.read(limit));

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
 import { SshError } from "~/ssh/errors";
 import { createTestCore, reaches } from "./core";
@@ -43,15 +44,26 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
   const device = deviceFilesOf(sftp);
   const core = createTestCore({ files: device });
   const host = await core.addHost();
-  const server = core.services.transport.addServer("web.test:22", { sftp: oncePerConnection(sftp) });
-  const { algo, fingerprint } = server.script.hostKey;
-  core.store.knownHosts.put({ ...host, algo, fingerprintSha256: fingerprint, addedAt: host.createdAt });
+  const server = addServer("web.test", { sftp: oncePerConnection(sftp) });
+
+  function addServer(name, script) {
+    const added = core.services.transport.addServer(`${name}:22`, script);
+    const { algo, fingerprint: fingerprintSha256 } = added.script.hostKey;
+    const address = { id: randomUUID(), host: name, port: 22 };
+    core.store.knownHosts.put({ ...address, algo, fingerprintSha256, addedAt: host.createdAt });
+    return added;
+  }
 
   async function openTab(app = core) {
     const session = app.sessions.open(host);
     onTestFinished(() => session.disconnect());
     await reaches(session, "open");
     return { core: app, session, user: app.files.of(session).user, root: app.files.of(session).root };
+  }
+
+  async function reconnect() {
+    tab.session.connect();
+    await reaches(tab.session, "open");
   }
 
   const tab = await openTab();
@@ -64,9 +76,13 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
     openTab,
     /** Starts the app again on what it has stored, and connects. */
     relaunch: () => openTab(createTestCore(core.services)),
-    async reconnect() {
-      tab.session.connect();
-      await reaches(tab.session, "open");
+    reconnect,
+    /** Edits the host's address and connects. A new name leads to `files`: under the same key, if they are the same. */
+    async moveHost(name, files = undefined) {
+      const hostKey = files === sftp ? server.script.hostKey : { algo: "ssh-ed25519", fingerprint: `SHA256:${name}` };
+      if (files) addServer(name, { hostKey, sftp: oncePerConnection(files) });
+      core.store.hosts.update(host.id, { host: name });
+      await reconnect().then(idle);
     },
   };
 }

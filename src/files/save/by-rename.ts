@@ -27,6 +27,8 @@ export async function saveByRename(context: SaveContext): Promise<Obstacle | und
       ? [first]
       : await Promise.all([consent.currentTarget(), sftp.lstat(staging.fresh)]);
     if (target.stat && staged) {
+      // Else a power cut could leave neither the old contents nor the new.
+      await request.contents.flush?.(sftp, staging.fresh);
       if (!(await isAllowed(copyTraits(sftp, staging.fresh, staged, target.stat)))) return "foreignOwner";
       return (await moveOver(sftp, staging, target.path)) ? undefined : "unmovable";
     }
@@ -67,7 +69,7 @@ async function moveOver(sftp: Sftp, staging: Staging, target: RemotePath): Promi
 
   let moved = false;
   try {
-    // Even a refusal leaves it to the rollback to look, since a server that ends after the move gives the same error.
+    // Even a refusal leaves it to the rollback to look, since NFS can fail a move that took effect.
     await staging.risking(target, "movedAside", async () => {
       await sftp.rename(target, staging.backup);
       moved = true;

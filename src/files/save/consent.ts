@@ -1,4 +1,4 @@
-import { isSshError, SshError } from "~/ssh/errors";
+import { heed, isSshError, SshError } from "~/ssh/errors";
 import type { Sftp } from "~/ssh/sftp";
 import { sameBytes } from "./bytes";
 import type { Conflict, SaveQuestion, SaveRequest } from "./request";
@@ -29,7 +29,7 @@ export class Consent {
   /** Asks about any conflict. An answer takes time, so `target` is out of date after one. */
   async check(target: Target): Promise<"clear" | "asked"> {
     const conflict = await this.conflictAt(target);
-    this.heedCancel();
+    heed(this.request.signal);
     if (!conflict || conflict === this.overruled) return "clear";
     await this.require(conflict);
     this.overruled = conflict;
@@ -38,13 +38,9 @@ export class Consent {
 
   /** Throws `cancelled` unless the user says yes. */
   async require(question: SaveQuestion): Promise<void> {
-    this.heedCancel();
+    heed(this.request.signal);
     if (!(await this.request.ask(question))) throw new SshError("cancelled");
     this.compared = undefined;
-  }
-
-  private heedCancel(): void {
-    if (this.request.signal?.aborted) throw new SshError("cancelled");
   }
 
   private async conflictAt(target: Target): Promise<Conflict | undefined> {

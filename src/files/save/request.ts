@@ -25,6 +25,8 @@ export interface SaveRequest {
 export interface Contents {
   /** Writes them to a new file. */
   stage(sftp: Sftp, path: RemotePath): Promise<void>;
+  /** Gets that file onto the server's disk, where `stage` has not. */
+  flush?(sftp: Sftp, path: RemotePath): Promise<void>;
   /** For writing in place. It may stop after `limit` bytes. */
   read(limit: number): Promise<Uint8Array>;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { bytesOf, connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
+import { FakeSftpServer } from "../../../test/fakes/sftp";
 import { contentsOf } from "./request";
 
 const PATH = "/srv/app/app.conf";
@@ -117,6 +118,17 @@ describe.each(["moving aside", "a read-only folder"])("the rollback after %s", (
     expect([disk.text(PATH), staged(), core.saves.log.interrupted.getState()]).toEqual([OLD, [], []]);
   });
 
+  test("waits while the host leads to another server, and finds its own at a new address", async () => {
+    const { core, sftp, disk, staged, moveHost } = await tear(way);
+    const other = new FakeSftpServer();
+    await moveHost("other.test", other);
+    expect(other.steps.map(({ method }) => method)).toEqual(["lstat"]);
+    expect(core.saves.log.interrupted.getState()).toHaveLength(1);
+
+    await moveHost("renamed.test", sftp);
+    expect([disk.text(PATH), staged(), core.saves.log.interrupted.getState()]).toEqual([OLD, [], []]);
+  });
+
   test("comes before the editor reads the file", async () => {
     const { core, user, reconnect } = await tear(way);
     await reconnect();
@@ -131,4 +143,11 @@ test("a new tab does not clear away a save that is under way", async () => {
   sftp.beforeStep = ({ method }) => (method === "rename" ? openTab().then(idle) : undefined);
   expect(await save("new")).toBe("saved");
   expect(disk.text(PATH)).toBe("new");
+});
+
+test("a save that is under way when its host is deleted is still rolled back", async () => {
+  const { core, session, sftp, disk, save, staged } = await setUp("moving aside");
+  sftp.failOnce("rename", "remoteDiskFull", /\/new$/);
+  sftp.beforeStep = ({ method }) => void (method === "rename" && core.hostBook.remove(session.host.id));
+  expect([await save("new"), disk.text(PATH), staged()]).toEqual(["remoteDiskFull", OLD, []]);
 });

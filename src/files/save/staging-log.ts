@@ -1,4 +1,6 @@
 import { createStore } from "zustand/vanilla";
+import { formatAddress } from "~/hosts/address";
+import type { Session } from "~/session/session";
 import { isSshError } from "~/ssh/errors";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
@@ -23,7 +25,9 @@ export class StagingLog {
     private readonly newId: () => string,
   ) {
     this.records = new Collection(storage, "stagingFolders", stagingRecordSchema);
-    hosts.state.subscribe(() => this.records.removeWhere(({ hostId }) => !hosts.get(hostId)));
+    hosts.state.subscribe(() =>
+      this.records.removeWhere(({ id, hostId }) => !hosts.get(hostId) && !this.inUse.has(id)),
+    );
     this.publish();
   }
 
@@ -32,7 +36,13 @@ export class StagingLog {
     const id = this.newId();
     const folder = joinPath(parent, `.whelk-${id.slice(-12)}`);
     this.inUse.add(id);
-    return new Staging(this.records, { id, hostId: session.host.id, asRoot: isRoot, folder });
+    return new Staging(this.records, {
+      id,
+      hostId: session.host.id,
+      origin: originOf(session),
+      asRoot: isRoot,
+      folder,
+    });
   }
 
   /** Rolls back if need be, and removes the folder. What cannot be done now is left for `recover`. */
@@ -79,7 +89,10 @@ export class StagingLog {
   private async rollBackAndRemove(access: FileAccess, id: string): Promise<void> {
     const record = this.records.get(id);
     if (!record || record.atRisk?.how === "superseded") return;
+    const moved = record.origin !== originOf(access.session);
     const sftp = await access.sftp();
+    // Elsewhere, a missing folder does not mean that all is well. One that can be entered shows that this is the place.
+    if (moved) await sftp.lstat(`${record.folder}/.`);
     if (record.atRisk) {
       const superseded = (await rollBack(sftp, record.folder, record.atRisk)) === "superseded";
       this.records.update(id, { atRisk: superseded ? { ...record.atRisk, how: "superseded" } : undefined });
@@ -96,6 +109,10 @@ export class StagingLog {
       .filter(({ id, atRisk }) => atRisk && !this.inUse.has(id) && !this.clearing.has(id));
     if (waiting.length + this.interrupted.getState().length > 0) this.interrupted.setState(waiting, true);
   }
+}
+
+function originOf({ host, hostKey }: Session): string {
+  return `${formatAddress(host)} ${hostKey}`;
 }
 
 async function removeFolder(sftp: Sftp, folder: RemotePath): Promise<void> {

@@ -9,6 +9,8 @@ import { isAllowed } from "./failures";
 export const stagingRecordSchema = z.object({
   id: idField,
   hostId: idField,
+  /** The account, address and host key that it was made under. The host may have been edited since. */
+  origin: z.string(),
   asRoot: z.boolean(),
   folder: z.string(),
   /** Present while the folder may hold the only whole copy of `target`. */

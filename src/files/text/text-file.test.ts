@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
+import { FakeSftpServer } from "../../../test/fakes/sftp";
 
 const PATH = "/home/demo/notes.txt";
 const MIB = 1024 * 1024;
@@ -94,4 +95,16 @@ test("only the user's word lets go of unsaved changes", async () => {
   expect(core.editor.open(user, "/other")).toBe(file);
   core.editor.close(file);
   expect(core.editor.open(user, "/other").path).toBe("/other");
+});
+
+test("after its host is edited, text is saved only to the server that it came from", async () => {
+  const { file, state, sftp, disk, moveHost } = await open();
+  const twin = new FakeSftpServer();
+  twin.disk.file(PATH, "one\r\ntwo");
+  file.edit(1, [[0, 3, "1"]]);
+  await moveHost("twin.test", twin);
+  expect([await file.save(neverAsk), state().failure.error.code, twin.steps]).toEqual([false, "otherServer", []]);
+
+  await moveHost("renamed.test", sftp);
+  expect([await file.save(neverAsk), disk.text(PATH)]).toEqual([true, "1\r\ntwo"]);
 });

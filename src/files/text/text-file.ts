@@ -30,6 +30,8 @@ export class TextFile {
   private savedText: string | undefined = "";
   /** What the server holds unless somebody else has written to it. */
   private expected: Uint8Array[] = [];
+  /** Of the server that the text came from. */
+  private hostKey: string | undefined;
 
   constructor(
     private readonly saves: Saves,
@@ -47,6 +49,7 @@ export class TextFile {
   load(): Promise<boolean> {
     return this.attempt("load", async (access) => {
       const abandoned = this.text;
+      const { hostKey } = access.session;
       const sftp = await access.sftp();
       await this.saves.log.recover(access);
       const read = await readText(sftp, this.path);
@@ -56,6 +59,7 @@ export class TextFile {
       this.text = this.savedText = read.text;
       this.format = read.format;
       this.expected = [read.bytes];
+      this.hostKey = hostKey;
       this.cursor = Math.min(this.cursor, read.text.length);
       this.state.setState(({ version }) => ({ version: version + 1 }));
     });
@@ -80,13 +84,14 @@ export class TextFile {
   /** Resolves with whether it saved. Typing may go on meanwhile. */
   save(ask: SaveRequest["ask"]): Promise<boolean> {
     return this.attempt("save", async (access) => {
+      access.requireServer(this.hostKey);
       const { text, format, path, expected } = this;
       const bytes = encodeText({ text, format });
       try {
         await this.saves.write(access, { path, contents: contentsOf(bytes), expected, ask });
       } catch (error) {
         // Perhaps only the last reply was lost.
-        if (isSshError(error, "connectionLost", "closed")) {
+        if (isSshError(error, "connectionLost", "closed", "sftpEnded", "sftpMalformed")) {
           this.expected = [...expected, bytes];
           this.savedText = undefined;
         }
