@@ -1,6 +1,6 @@
 import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { AccessibilityInfo, Modal, Platform } from "react-native";
+import { AccessibilityInfo, Modal, Platform, ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { showChoices } from "~/sheets/choices";
 import { showConfirm } from "~/sheets/confirm";
@@ -36,6 +36,12 @@ test("a sheet above a list's sheet can be dragged", async () => {
   act(() => void showConfirm(QUESTION));
   await screen.findByText("Delete?", {}, PATIENCE);
 
-  const [sheetPan] = screen.UNSAFE_getAllByType(GestureDetector);
-  expect(() => sheetPan.props.gesture.handlers.onEnd()).not.toThrow();
+  // The library locks its scroll views only for a drag on one that it has measured.
+  const content = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  content.instance.measure = jest.fn((report) => report(0, 0, 390, 300, 0, 0));
+  content.props.onLayout({});
+  await waitFor(() => expect(content.instance.measure).toHaveBeenCalled(), PATIENCE);
+
+  const { onChange } = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture.handlers;
+  expect(() => onChange({ absoluteX: 50, absoluteY: 50, translationY: 20 })).not.toThrow();
 });
