@@ -7,6 +7,8 @@ export interface Child {
   readonly pid: number;
   /** Resolves when the process has ended, for whatever reason. */
   readonly exited: Promise<void>;
+  /** All that it has written to standard error, which is also passed on. */
+  log(): string;
   /** Ends the process and its children, and waits for that. It may be repeated. */
   stop(): Promise<void>;
 }
@@ -20,7 +22,12 @@ export async function startChild<Ready, Event = never>(
   settings: object,
   onEvent?: (event: Event) => void,
 ): Promise<{ child: Child; ready: Ready }> {
-  const program = spawn(await binaryPath(name), { stdio: ["pipe", "pipe", "inherit"] });
+  const program = spawn(await binaryPath(name));
+  let log = "";
+  program.stderr.on("data", (text: Buffer) => {
+    log += text.toString();
+    process.stderr.write(text);
+  });
   const exited = new Promise<void>((resolve) => program.once("close", () => resolve()));
 
   const ready = await new Promise<Ready>((resolve, reject) => {
@@ -39,5 +46,5 @@ export async function startChild<Ready, Event = never>(
     program.stdin.end();
     return exited;
   };
-  return { child: { pid: program.pid!, exited, stop }, ready };
+  return { child: { pid: program.pid!, exited, log: () => log, stop }, ready };
 }

@@ -7,9 +7,16 @@ export interface EngineHost extends Child {
   readonly scratch: string;
 }
 
-/** Starts the engine on a free loopback port. Of web pages, only those from `origins` may call it. */
-export async function startEngineHost({ origins = [] }: { origins?: string[] } = {}): Promise<EngineHost> {
-  const { child, ready } = await startChild<EngineAddress>("engine-host", { origins });
+export interface EngineHostOptions {
+  /** Of web pages, only those from these origins may call. */
+  origins?: string[];
+  /** The disk is full for any file that would grow past this. */
+  roomBytes?: number;
+}
+
+/** Starts the engine on a free loopback port. */
+export async function startEngineHost(options: EngineHostOptions = {}): Promise<EngineHost> {
+  const { child, ready } = await startChild<EngineAddress>("engine-host", options);
   const { url, token, scratch } = ready;
   return { ...child, address: { url, token, scratch }, scratch };
 }

@@ -30,6 +30,12 @@ export interface PracticeOptions {
   rekeyBytes?: number;
   /** Report the bytes that shells and commands are sent. */
   recordInput?: boolean;
+  sftpFaults?: {
+    /** The disk is full for any file that would grow past this. */
+    roomBytes?: number;
+    /** Each is given once, in this order, to the next request of its type, such as `READ`. */
+    badReplies?: { request: string; kind: "cutShort" | "wrongType" | "unasked" | "oversized" | "exit" }[];
+  };
   /** Added to the environment of shells and commands. */
   env?: Record<string, string>;
 }

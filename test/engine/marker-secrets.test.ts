@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from "node:crypto";
 import { inspect } from "node:util";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { writeExport } from "~/exchange/json/write";
 import { hostFormSchema, hostFormValues } from "~/hosts/host-form";
 import { installKey } from "~/keychain/install-key";
 import { createTestCore, reaches } from "../fakes/core";
@@ -9,7 +10,7 @@ import { addServerHost, startEngine, startPracticeServer } from "../harness";
 
 const [password, passphrase, code, recovery, wrong] = [1, 2, 3, 4, 5].map((serial) => `MARKER-secret-${serial}`);
 
-test("secrets used in every flow reach no stored record, log line, error or prompt", async () => {
+test("secrets used in every flow reach no stored record, export, log line, error or prompt", async () => {
   const rounds = [{ questions: [{ text: "Code:", answer: code }] }];
   const [engine, server] = await Promise.all([startEngine(), startPracticeServer({ password, rounds })]);
   const services = createFakeServices({ transport: engine.transport });
@@ -77,7 +78,15 @@ test("secrets used in every flow reach no stored record, log line, error or prom
   await fails(core.lock.turnOff({ passphrase: wrong }));
   await core.lock.turnOff({ passphrase: recovery });
 
-  const traces = [spies.map((spy) => spy.mock.calls), errors, prompts, services.crashReporter, server.eventsOf("exec")];
+  // The engine must not quote a request that it cannot read.
+  const request = JSON.stringify({ method: "keys.inspect", params: { privateKey, passphrase: [passphrase] } });
+  errors.push(await engine.call(request), await engine.call(request.slice(0, -1)));
+  await engine.stop();
+
+  const exported = writeExport(store, "1.0.0");
+  expect(exported).toContain(id);
+  const outputs = [exported, engine.log(), services.crashReporter, server.eventsOf("exec")];
+  const traces = [spies.map((spy) => spy.mock.calls), errors, prompts, outputs];
   const text = inspect(traces, { depth: null, maxArrayLength: null, maxStringLength: null, showHidden: true });
   for (const trace of [imported.fingerprint, "wrongPassphrase", "credentialUnavailable"]) expect(text).toContain(trace);
   const keyLines = keyTexts.flatMap((key) => key.match(/^[\w+/]{64}$/gm));

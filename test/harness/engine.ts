@@ -1,7 +1,7 @@
 import WebSocket from "ws";
 import { createNativeTransport } from "~/ssh/native/transport";
 import { connectEngine, engineUrl } from "../../dev/processes/engine-client";
-import { startEngineHost } from "../../dev/processes/engine-host";
+import { type EngineHostOptions, startEngineHost } from "../../dev/processes/engine-host";
 
 export type Engine = Awaited<ReturnType<typeof startEngine>>;
 
@@ -15,8 +15,8 @@ interface EngineStats {
 }
 
 /** Starts the real engine, behind the same transport that the app uses. */
-export async function startEngine() {
-  const host = await startEngineHost();
+export async function startEngine(options?: EngineHostOptions) {
+  const host = await startEngineHost(options);
   const { call } = connectEngine(host.address, WebSocket);
   return {
     ...host,

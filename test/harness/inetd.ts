@@ -30,6 +30,7 @@ export async function serveProgram(program: string, args: string[], env: NodeJS.
     port: await listen(listener),
     /** What the programs wrote to standard error. */
     log: () => log,
+    connectionCount: () => running.size,
     async stop() {
       listener.close();
       await Promise.all([...running].map((end) => end()));

@@ -9,7 +9,14 @@ export type PracticeServer = Awaited<ReturnType<typeof startPracticeServer>>;
 export async function startPracticeServer(options: PracticeOptions = {}) {
   const folder = await tempFolder();
   const events: PracticeEvent[] = [];
-  const start = () => startPracticeProcess(folder.path, options, (event) => events.push(event));
+  let connections = 0;
+  function start() {
+    connections = 0;
+    return startPracticeProcess(folder.path, options, (event) => {
+      events.push(event);
+      connections += { connect: 1, disconnect: -1 }[event.type] ?? 0;
+    });
+  }
   let running = await start();
 
   const eventsOf = <Type extends PracticeEvent["type"]>(type: Type) =>
@@ -19,6 +26,7 @@ export async function startPracticeServer(options: PracticeOptions = {}) {
     /** All that the server has reported, across restarts. Events arrive on their own pipe, so poll for them. */
     events,
     eventsOf,
+    connectionCount: () => connections,
     /** The bytes that shells and commands were sent. It needs `recordInput`. */
     input: () => Buffer.concat(eventsOf("input").map(({ base64 }) => Buffer.from(base64, "base64"))),
     /** Takes the server down and keeps its files, for a later `restart`. */

@@ -1,4 +1,5 @@
 import { connect, createServer, type Socket } from "node:net";
+import { Emitter } from "~/utils/emitter";
 import { listen, LOOPBACK } from "../../dev/processes/ports";
 import { Link } from "./link";
 
@@ -16,14 +17,18 @@ export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }
   const links = [new Link(delayMs, bitsPerSecond), new Link(delayMs, bitsPerSecond)] as const;
   const sockets = new Set<Socket>();
   const socketOptions = { allowHalfOpen: true, noDelay: true };
+  const traffic = new Emitter<{ from: Socket; bytes: number }>();
   let isCut = false;
 
   const listener = createServer(socketOptions, (client) => {
     if (isCut) return void client.resetAndDestroy();
     const server = connect({ ...socketOptions, host: LOOPBACK, port });
+    for (const socket of [client, server]) {
+      sockets.add(socket.once("close", () => sockets.delete(socket)));
+      socket.on("data", (chunk) => traffic.emit({ from: socket, bytes: chunk.length }));
+    }
     links[0].carry(client, server);
     links[1].carry(server, client);
-    for (const socket of [client, server]) sockets.add(socket.once("close", () => sockets.delete(socket)));
   });
 
   function cut() {
@@ -35,6 +40,8 @@ export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }
   return {
     host: LOOPBACK,
     port: await listen(listener),
+    /** Fires as each piece of data comes in from either side, in time for a `cut` or `stall` to catch it. */
+    traffic,
     /** Drops every connection with what it had in flight, and resets new ones until `restore`. */
     cut,
     /** Passes nothing on and tells nobody, until `restore`. No byte is lost. */

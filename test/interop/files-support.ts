@@ -7,6 +7,12 @@ import { addServerHost, startEngine, startOpenSsh, startRelay, tempFolder } from
 /** The hex of a byte that a remote path escapes: one that is not UTF-8, except on macOS, which allows none in a name. */
 export const ODD_BYTE = process.platform === "linux" ? "E9" : "25";
 
+/** A `Subsystem` line for OpenSSH's sftp-server, wherever the system keeps it. `runner` goes in front of it. */
+export function sftpServer(flags, runner = "") {
+  const search = "PATH=$PATH:/usr/lib/openssh:/usr/libexec/openssh:/usr/lib/ssh:/usr/libexec";
+  return `sftp env ${search} ${runner} sftp-server ${flags}`;
+}
+
 /** Starts one engine for the file. The function that it returns opens a session of the whole core on OpenSSH. */
 export function sessionsOnOpenSsh() {
   let engine;

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { chmod, chown, lstat, readdir, readFile, stat, symlink, utimes, writeFile } from "node:fs/promises";
 import { describe, expect, test } from "vitest";
-import { ODD_BYTE, sessionsOnOpenSsh } from "./files-support";
+import { ODD_BYTE, sessionsOnOpenSsh, sftpServer } from "./files-support";
 
 const IS_ROOT = process.getuid() === 0;
 const NOBODY = 65534;
@@ -14,10 +14,7 @@ const connect = sessionsOnOpenSsh();
 async function setUp({ deny = "", privileged = false } = {}) {
   const drop = IS_ROOT && !privileged;
   const runner = drop ? `setpriv --reuid ${NOBODY} --regid ${NOBODY} --clear-groups` : "";
-  const search = "PATH=$PATH:/usr/lib/openssh:/usr/libexec/openssh:/usr/lib/ssh:/usr/libexec";
-  const world = await connect((home) => ({
-    Subsystem: `sftp env ${search} ${runner} sftp-server -d ${home} ${deny && `-P ${deny}`}`,
-  }));
+  const world = await connect((home) => ({ Subsystem: sftpServer(`-d ${home} ${deny && `-P ${deny}`}`, runner) }));
   const path = `${world.folder}/app.conf`;
   await writeFile(path, OLD);
   if (drop) await Promise.all([world.folder, path].map((own) => chown(own, NOBODY, NOBODY)));

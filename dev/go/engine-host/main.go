@@ -7,6 +7,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"syscall"
 
 	"whelk/dev/parent"
 )
@@ -14,11 +15,18 @@ import (
 type settings struct {
 	// Origins are the web pages that may call.
 	Origins []string
+	// RoomBytes, unless it is 0, has the system refuse to let any file grow past it.
+	RoomBytes uint64
 }
 
 func main() { parent.Run(serve) }
 
 func serve(ctx context.Context, settings settings) error {
+	if room := settings.RoomBytes; room > 0 {
+		if err := syscall.Setrlimit(syscall.RLIMIT_FSIZE, &syscall.Rlimit{Cur: room, Max: room}); err != nil {
+			return err
+		}
+	}
 	folder, err := os.MkdirTemp("", "whelk-engine-")
 	if err != nil {
 		return err

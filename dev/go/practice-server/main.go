@@ -35,6 +35,7 @@ type settings struct {
 	LegacyOnly  bool
 	RekeyBytes  uint64
 	RecordInput bool
+	SftpFaults  sftpFaults
 }
 
 func main() { parent.Run(serve) }

@@ -1,9 +1,11 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"encoding/binary"
 	"io"
+	"iter"
 	"net"
 	"sync"
 
@@ -13,18 +15,20 @@ import (
 
 const maxPacketBytes = 256 << 10
 
-// serveSftp runs pkg/sftp's server, except for the requests that answerLikeOpenSSH takes.
+// serveSftp runs pkg/sftp's server, except for the requests that ownReply takes.
 func (s *session) serveSftp(context.Context) int {
 	front, back := net.Pipe()
+	var serving sync.WaitGroup
+	defer serving.Wait()
 	defer front.Close()
 	server, err := sftp.NewServer(back, sftp.WithServerWorkingDirectory(s.Home))
 	if err != nil {
 		return 1
 	}
-	go func() {
+	serving.Go(func() {
 		_ = server.Serve()
 		back.Close()
-	}()
+	})
 
 	var sending sync.Mutex
 	send := func(packet []byte) {
@@ -32,40 +36,50 @@ func (s *session) serveSftp(context.Context) int {
 		defer sending.Unlock()
 		_, _ = s.channel.Write(packet)
 	}
-	go eachPacket(front, send)
-	eachPacket(s.channel, func(packet []byte) {
-		if reply := s.ownReply(packet); reply != nil {
-			send(reply)
-		} else {
-			_, _ = front.Write(packet)
+	go func() {
+		for packet := range packets(front) {
+			send(packet)
 		}
-	})
+	}()
+	for packet := range packets(s.channel) {
+		if reply, answered := s.ownReply(packet); !answered {
+			_, _ = front.Write(packet)
+		} else if reply == nil {
+			return 1
+		} else {
+			send(reply)
+		}
+	}
 	return 0
 }
 
-// ownReply is nil for a packet that is left to pkg/sftp.
-func (s *session) ownReply(packet []byte) []byte {
+// ownReply leaves a packet that it has not answered to pkg/sftp.
+func (s *session) ownReply(packet []byte) (reply []byte, answered bool) {
 	var request sshfx.RequestPacket
 	if request.UnmarshalBinary(packet[4:]) != nil {
-		return nil
+		return nil, false
 	}
-	answer := answerLikeOpenSSH(s.Home, request.Request)
+	if reply, due := s.SftpFaults.badReply(&request); due {
+		return reply, true
+	}
+	answer := cmp.Or(s.SftpFaults.answerAsFullDisk(request.Request), answerLikeOpenSSH(s.Home, request.Request))
 	if answer == nil {
-		return nil
+		return nil, false
 	}
-	reply, _ := sshfx.ComposePacket(answer.MarshalPacket(request.RequestID, nil))
-	return reply
+	reply, _ = sshfx.ComposePacket(answer.MarshalPacket(request.RequestID, nil))
+	return reply, true
 }
 
-// eachPacket hands over SFTP packets, each with its length in front, until the stream ends or is malformed.
-func eachPacket(stream io.Reader, handle func(packet []byte)) {
-	var length uint32
-	for binary.Read(stream, binary.BigEndian, &length) == nil && length <= maxPacketBytes {
-		packet := make([]byte, 4+length)
-		binary.BigEndian.PutUint32(packet, length)
-		if _, err := io.ReadFull(stream, packet[4:]); err != nil {
-			return
+// packets gives SFTP packets, each with its length in front, until the stream ends or is malformed.
+func packets(stream io.Reader) iter.Seq[[]byte] {
+	return func(yield func([]byte) bool) {
+		var length uint32
+		for binary.Read(stream, binary.BigEndian, &length) == nil && length <= maxPacketBytes {
+			packet := make([]byte, 4+length)
+			binary.BigEndian.PutUint32(packet, length)
+			if _, err := io.ReadFull(stream, packet[4:]); err != nil || !yield(packet) {
+				return
+			}
 		}
-		handle(packet)
 	}
 }

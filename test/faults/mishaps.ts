@@ -1,0 +1,130 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import fc from "fast-check";
+import { expect } from "vitest";
+import { hasEnded } from "~/session/status";
+import { messageOf, until } from "./world";
+
+const SEED = Number(process.env.FAULT_SEED ?? 1);
+const HANG_MS = 60_000;
+
+const untilDown = ({ status }) => until(status, ({ state }) => state === "reconnecting" || hasEnded(state));
+
+/** Cuts the wait short, and resolves once that retry has worked or failed. */
+function retryNow(session) {
+  const waiting = session.status.getState();
+  session.checkLink(true);
+  return until(session.status, (status) => status !== waiting);
+}
+
+/** What happens to the link. Each strikes before it first waits, and all but the first lose the connection. */
+const MISHAPS = {
+  async "a stall that passes"({ relay }, { pauseMs }) {
+    relay.stall();
+    await sleep(pauseMs);
+    relay.restore();
+  },
+  "a cut"({ relay }) {
+    relay.cut();
+  },
+  async "a stall and then a cut"({ relay }, { pauseMs }) {
+    relay.stall();
+    await sleep(pauseMs);
+    relay.cut();
+  },
+  async "a cut that outlasts the retries"({ relay, session }) {
+    relay.cut();
+    let status = await untilDown(session);
+    while (status.state === "reconnecting") status = await retryNow(session);
+    expect(["Connection lost", "Host unreachable"]).toContain(messageOf(status.failure));
+  },
+  async "a silence that is noticed"({ relay, session }, { pauseMs }) {
+    relay.stall();
+    // A keep-alive, with less patience. A reply that was already on its way can still open the session.
+    await sleep(pauseMs);
+    if (session.connection) await expect(session.connection.probe(pauseMs)).rejects.toThrow("connectionLost");
+    else session.disconnect();
+    relay.restore();
+  },
+  async "a silence that the user ends"({ relay, session }, { pauseMs }) {
+    relay.stall();
+    await sleep(pauseMs);
+    session.disconnect();
+    relay.restore();
+  },
+};
+
+/**
+ * Runs `work`, and `strike` once its traffic has come to `step`, or else when it is over. A step is a change of
+ * direction or 32 KiB, which depends little on the machine's speed or on how it splits the data.
+ */
+async function interrupt(relay, step, work, strike) {
+  let [steps, sender, struck] = [0];
+  const strikeOnce = () => (struck ??= Promise.resolve(strike()));
+  const unsubscribe = relay.traffic.subscribe(({ from, bytes }) => {
+    steps += Number(from !== sender) + bytes / 32_768;
+    sender = from;
+    if (steps >= step) strikeOnce();
+  });
+  const outcome = await work().finally(unsubscribe);
+  await strikeOnce();
+  return { outcome, steps };
+}
+
+/** Restores the link once both ends know that it was lost, and tries it. */
+async function reconnect({ relay, server, session }) {
+  await untilDown(session);
+  relay.restore();
+  // On a busy machine, the session's own retry may come first.
+  await expect.poll(() => server.connectionCount() === 0 || session.connection, { interval: 2 }).toBeTruthy();
+  if (hasEnded(session.status.getState().state)) session.connect();
+  while (session.status.getState().state === "reconnecting") await retryNow(session);
+  return until(session.status, ({ state }) => state === "open" || hasEnded(state));
+}
+
+async function playRound(world, activity, round) {
+  const { relay } = world;
+  const { run, check } = await activity(round.serial);
+  const { outcome } = await interrupt(relay, round.step, run, () => MISHAPS[round.mishap](world, round));
+  const unharmed = round.mishap === "a stall that passes";
+  // A second cut falls in the reconnect, or in the clean-up that follows it.
+  const recover = () => reconnect(world).then(() => sleep(round.pauseMs));
+  if (!unharmed && round.againAt) await interrupt(relay, round.againAt, recover, relay.cut);
+  if (!unharmed) await reconnect(world);
+  expect(world.session.status.getState()).toMatchObject({ state: "open", hasShell: true });
+  await check(outcome, unharmed);
+}
+
+/** Plays an activity on a sound link, and counts its steps. */
+async function rehearse({ relay }, activity, serial) {
+  const { run, check } = await activity(serial);
+  const { outcome, steps } = await interrupt(relay, Infinity, run, () => {});
+  await check(outcome, true);
+  return steps;
+}
+
+/**
+ * Does `activity` `count` times, each with a mishap at a seeded moment past `fromPercent` of its traffic.
+ * `FAULT_SEED` picks other ones.
+ *
+ * An activity prepares a round and gives its `run`, which must end whatever the link does, and its
+ * `check(outcome, unharmed)`, which is called once the session is open again.
+ */
+export async function playMishaps(world, activity, count, fromPercent = 1) {
+  // The first time has extra work, such as starting SFTP.
+  const steps = Math.min(await rehearse(world, activity, -2), await rehearse(world, activity, -1));
+  const plan = fc.record({
+    mishap: fc.constantFrom(...Object.keys(MISHAPS)),
+    percent: fc.integer({ min: fromPercent, max: 100 }),
+    pauseMs: fc.integer({ min: 1, max: 20 }),
+    againAt: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 35 })),
+  });
+  // Each test has a sequence of its own.
+  const seed = SEED + fc.hash(expect.getState().currentTestName);
+  for (const [index, drawn] of fc.sample(plan, { seed, numRuns: count, unbiased: true }).entries()) {
+    const round = { serial: index + 1, ...drawn, step: Math.floor((steps * drawn.percent) / 100) };
+    const hang = sleep(HANG_MS, undefined, { ref: false }).then(() => expect.unreachable("It hangs"));
+    await Promise.race([playRound(world, activity, round), hang]).catch((error) => {
+      throw new Error(`With FAULT_SEED=${SEED}, in round ${JSON.stringify(round)}`, { cause: error });
+    });
+  }
+}
