@@ -2,7 +2,7 @@
 export interface KeyTools {
   /** Makes an Ed25519 or RSA-4096 key in OpenSSH's format. */
   generate(options: GenerateOptions): Promise<{ privateKey: string } & KeyInfo>;
-  /** Opens one well-formed OpenSSH, PEM or PKCS#8 private key; PuTTY's is `keyUnsupported`. A needless passphrase is ignored. */
+  /** Opens one well-formed OpenSSH, PEM or PKCS#8 private key. A needless passphrase is ignored. */
   inspect(privateKey: string, passphrase?: string): Promise<KeyInfo>;
   /** Stretches a passphrase into 32 bytes with Argon2id. The salt has at least 16 bytes. */
   derive(passphrase: string, salt: Uint8Array): Promise<Uint8Array>;
