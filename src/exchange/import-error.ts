@@ -1,3 +1,4 @@
+import { CodedError } from "~/utils/coded-error";
 import type { RecordKind } from "./plan";
 
 export type FileProblem =
@@ -28,12 +29,12 @@ export interface Fault {
   message: string;
 }
 
-/** Why nothing can be imported from a file. Its message is its code, so that nothing of the file travels in it. */
-export class ImportError extends Error {
+/** Why nothing can be imported from a file. */
+export class ImportError extends CodedError<FileProblem> {
   override readonly name = "ImportError";
 
   constructor(
-    readonly code: FileProblem,
+    code: FileProblem,
     readonly fault?: Fault,
   ) {
     super(code);

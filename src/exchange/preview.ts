@@ -1,8 +1,8 @@
-import { isPlainLine } from "~/sandbox/plain-text";
 import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import type { Snippet } from "~/store/snippets";
 import type { Tunnel } from "~/store/tunnels";
+import { hexCode, isPlainLine } from "~/utils/plain-text";
 import type { ImportPlan, Note } from "./plan";
 
 /** What acts by itself or touches a saved host. These come first, and the summary counts them. */
@@ -58,7 +58,5 @@ export function previewOf(plan: ImportPlan, store: Store): Preview {
 
 /** Spells out the marks that would make a command read otherwise than it runs. */
 export function revealMarks(text: string): string {
-  return text.replace(/[^\t\n -~]/g, (mark) =>
-    isPlainLine(mark) ? mark : `<U+${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}>`,
-  );
+  return text.replace(/[^\t\n -~]/g, (mark) => (isPlainLine(mark) ? mark : `<U+${hexCode(mark)}>`));
 }

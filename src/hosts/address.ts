@@ -1,4 +1,5 @@
 import { hostField } from "~/store/fields";
+import { withoutInvisibleMarks } from "~/utils/plain-text";
 
 export interface Address {
   host: string;
@@ -13,11 +14,7 @@ const FLAG_WITH_VALUE = /^-[46AaCfGgKkMNnqsTtVvXxYy]*([BbcDEeFIiJLlmOoPpQRSWw])(
 /** Reads `host`, `user@host:2222`, `[::1]:22`, `ssh://user@host` or a whole `ssh` command. It validates nothing. */
 export function parseAddress(input: string): Address {
   // NFKC turns the full-width `：` and `＠` of a Chinese keyboard into plain ones.
-  const text = input
-    .normalize("NFKC")
-    .replace(/[\u200b-\u200f\ufeff]/g, "")
-    .replace(/\s+/g, " ")
-    .trim();
+  const text = withoutInvisibleMarks(input.normalize("NFKC")).replace(/\s+/g, " ").trim();
   const command = /^(?:\$ ?)?ssh (?!@|:[^:])(.*)$/i.exec(text)?.[1];
   return command ? parseCommand(command) : parseDestination(text.replace(/ ?([@:]) ?/g, "$1"));
 }
@@ -54,8 +51,7 @@ function parseDestination(text: string): Address {
   const [, host = place, port] = /^\[(.*)\](?::(.*))?$/.exec(place) ?? /^([^:]*):([^:]*)$/.exec(place) ?? [];
 
   return {
-    // An IPv6 zone names an interface, and keeps its case.
-    host: host.replace(/^[^%]*/, (name) => name.toLowerCase()),
+    host: lowerCaseHost(host),
     ...(port && { port }),
     ...(user && { username: authority ? decodeUser(user) : user }),
   };
@@ -67,6 +63,11 @@ function decodeUser(user: string): string {
   } catch {
     return user;
   }
+}
+
+/** An IPv6 zone names an interface, and keeps its case. */
+export function lowerCaseHost(host: string): string {
+  return host.replace(/^[^%]*/, (name) => name.toLowerCase());
 }
 
 /** `host:port`, with an IPv6 address in brackets. */

@@ -1,11 +1,8 @@
 import type { Host } from "~/store/hosts";
+import { CodedError } from "~/utils/coded-error";
 
-export class RouteError extends Error {
+export class RouteError extends CodedError<"jumpLoop" | "jumpHostMissing"> {
   override readonly name = "RouteError";
-
-  constructor(readonly code: "jumpLoop" | "jumpHostMissing") {
-    super(code);
-  }
 }
 
 /** The hosts to connect to, in order, ending with `target`. */

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
+import { isPlainLine } from "~/utils/plain-text";
 import { call, createPluginWorld, settle } from "../../test/fakes/plugin-world";
 import { STORAGE_BYTES } from "./limits";
-import { isPlainLine } from "./plain-text";
 
 const ALL = { permissions: "readActiveSession insertText storage" };
 let core, session, shell, install, load, choose, start, log;

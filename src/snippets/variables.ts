@@ -1,3 +1,4 @@
+import { utf8Length } from "~/utils/plain-text";
 import { type Hazard, scanHazards } from "./hazards";
 
 const BRACED = /\{\{([^{}]+)\}\}/g;
@@ -73,5 +74,5 @@ export function fillIn(template: Template, values: readonly string[]): string {
 /** Whether any line would be too long to arrive whole, once the values are in. */
 export function overflowsLine(template: Template, values: readonly string[]): boolean {
   const lines = fillIn(template, values).split("\n");
-  return lines.some((line) => new TextEncoder().encode(line).length > LONGEST_LINE_BYTES);
+  return lines.some((line) => utf8Length(line) > LONGEST_LINE_BYTES);
 }

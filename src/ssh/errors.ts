@@ -1,3 +1,4 @@
+import { CodedError } from "~/utils/coded-error";
 import type { ForwardErrorCode } from "./forward";
 import type { KeyErrorCode } from "./keys";
 import type { SftpErrorCode } from "./sftp";
@@ -26,13 +27,8 @@ type ConnectionErrorCode =
 
 export type SshErrorCode = ConnectionErrorCode | KeyErrorCode | SftpErrorCode | ForwardErrorCode;
 
-/** Its message is its code, so that no host, path or secret can travel in it. */
-export class SshError extends Error {
+export class SshError extends CodedError<SshErrorCode> {
   override readonly name = "SshError";
-
-  constructor(readonly code: SshErrorCode) {
-    super(code);
-  }
 }
 
 /** True for an `SshError` with one of `codes`. */

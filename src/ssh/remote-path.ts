@@ -1,3 +1,4 @@
+import { hexCode } from "~/utils/plain-text";
 import type { RemotePath } from "./sftp";
 
 /** The path that a person means by `text`, in which `%` is only a percent sign. */
@@ -16,7 +17,7 @@ export function displayPath(path: RemotePath): string {
   return path.replace(UNSEEN, (found) => {
     if (SHORT_FORMS[found]) return SHORT_FORMS[found];
     if (found.startsWith("%")) return `\\x${found.slice(1)}`;
-    return `\\u${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}`;
+    return `\\u${hexCode(found)}`;
   });
 }
 

@@ -1,3 +1,4 @@
+import { withoutInvisibleMarks } from "~/utils/plain-text";
 import { ImportError } from "../import-error";
 import { MOST_LINES, MOST_WORDS } from "../limits";
 import type { Note, Reason } from "../plan";
@@ -17,11 +18,8 @@ export function readLines(config: string): Line[] {
   if (texts.length > MOST_LINES) throw new ImportError("tooComplex");
   let wordCount = 0;
   return texts.flatMap((raw, index) => {
-    // Text copied from a web page brings invisible marks and no-break spaces.
-    const text = raw
-      .replace(/[\u200b-\u200f\ufeff]/g, "")
-      .replaceAll("\u00a0", " ")
-      .trim();
+    // Text copied from a web page brings no-break spaces too.
+    const text = withoutInvisibleMarks(raw).replaceAll("\u00a0", " ").trim();
     if (!text || text.startsWith("#")) return [];
     const [start = "", keyword = ""] = /^([^\s=]*)\s*=?\s*/.exec(text) ?? [];
     const words = splitWords(text.slice(start.length));

@@ -1,3 +1,4 @@
+import { lowerCaseHost } from "~/hosts/address";
 import { BlockIndex } from "./block-index";
 import type { Block, Config, Settings } from "./blocks";
 import { Budget } from "./budget";
@@ -76,8 +77,7 @@ export class Resolver {
       found.options = { ...options, ...found.options };
       for (const forward of forwards) found.forwards.push(forward);
     }
-    // An IPv6 zone names an interface, and keeps its case.
-    found.address = found.address.replace(/^[^%]*/, (name) => name.toLowerCase());
+    found.address = lowerCaseHost(found.address);
     return found;
   }
 

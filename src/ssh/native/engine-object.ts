@@ -1,4 +1,4 @@
-import { SshError, type SshErrorCode } from "../errors";
+import { heed, SshError, type SshErrorCode } from "../errors";
 
 /** The engine's one function: a JSON request in, a JSON reply out. */
 export type EngineCall = (request: string) => Promise<string>;
@@ -14,7 +14,7 @@ export class EngineObject {
 
   /** Calls a method and rejects only with an `SshError`. After `signal` aborts it still waits for the engine to stop. */
   async call<Result = void>(method: string, params?: object, signal?: AbortSignal): Promise<Result> {
-    if (signal?.aborted) throw new SshError("cancelled");
+    heed(signal);
     const token = signal && ++lastToken;
     const cancel = (): void => void new EngineObject(this.send).call("cancel", { token }).catch(() => {});
     signal?.addEventListener("abort", cancel);

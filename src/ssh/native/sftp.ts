@@ -1,6 +1,6 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
-import { isSshError, SshError } from "../errors";
+import { heed, isSshError } from "../errors";
 import type { Sftp, SftpOptions } from "../sftp";
 import type { SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
@@ -47,7 +47,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     try {
       for (;;) {
         const { news, done } = await job.call<{ news?: News; done: boolean }>("sftp.next", undefined, signal);
-        if (signal?.aborted) throw new SshError("cancelled");
+        heed(signal);
         if (news) onNews(news);
         if (done) return;
       }

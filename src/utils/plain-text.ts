@@ -1,0 +1,21 @@
+/** Control characters, line separators, and the marks that make text display in another order than it is read. */
+const NOT_PLAIN = /[^ -~\u00a0-\u2027\u202f-\u2065\u206a-\uffff]/;
+
+/** Whether `text` is one line that holds nothing but what it shows. */
+export function isPlainLine(text: string): boolean {
+  return !NOT_PLAIN.test(text);
+}
+
+/** Drops the zero-width and direction marks that come with text copied from a web page. */
+export function withoutInvisibleMarks(text: string): string {
+  return text.replace(/[\u200b-\u200f\ufeff]/g, "");
+}
+
+/** A character's number as Unicode writes it, such as `202E`. */
+export function hexCode(character: string): string {
+  return character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
+}
+
+export function utf8Length(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
