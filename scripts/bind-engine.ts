@@ -3,9 +3,10 @@ import { existsSync, mkdirSync, rmSync } from "node:fs";
 import { homedir } from "node:os";
 import path from "node:path";
 import { main, ScriptError } from "./lib/main";
+import { ENGINE_DIR } from "./lib/paths";
 import { findProgram } from "./lib/programs";
 import { run } from "./lib/run";
-import { ENGINE_DIR, runMobileTool } from "./phone/gomobile";
+import { runMobileTool } from "./phone/gomobile";
 
 /** Compiles the engine into the library that modules/ssh-engine links. */
 main(() => {

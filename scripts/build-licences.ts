@@ -3,12 +3,11 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { writeIfChanged } from "./lib/files";
 import { main } from "./lib/main";
-import { LICENCES_FILE, ROOT } from "./lib/paths";
+import { ENGINE_DIR, LICENCES_FILE, ROOT } from "./lib/paths";
 import { findGo } from "./lib/programs";
 import { capture } from "./lib/run";
 import { npmPackages } from "./licences/npm";
 import { noticesIn, readNotice, type Work } from "./licences/work";
-import { ENGINE_DIR } from "./phone/gomobile";
 
 const FONTS = path.join(ROOT, "assets/fonts");
 const FONT_NOTICE = "-LICENSE.txt";

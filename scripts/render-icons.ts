@@ -1,7 +1,7 @@
-import { readFileSync } from "node:fs";
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import { findChromium } from "./lib/chromium";
+import { readText } from "./lib/files";
 import { main } from "./lib/main";
 import { ROOT } from "./lib/paths";
 
@@ -32,7 +32,7 @@ const ICONS: Icon[] = [
 
 /** Renders the committed pictures from assets/images/mark.svg. */
 main(async () => {
-  const mark = readFileSync(path.join(ROOT, "assets/images/mark.svg"), "utf8");
+  const mark = readText(ROOT, "assets/images/mark.svg");
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const { file, size, scale, ink, accent = ink, ground = "transparent" } of ICONS) {

@@ -2,13 +2,11 @@ import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, readFile, readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { BUILD_DIR, ROOT } from "../../scripts/lib/paths";
+import { BUILD_DIR, DEV_GO_DIR, ENGINE_DIR } from "../../scripts/lib/paths";
 import { findGo } from "../../scripts/lib/programs";
 import { run } from "../../scripts/lib/run";
 
 const NAMES = ["engine-host", "practice-server"] as const;
-const MODULE = path.join(ROOT, "dev/go");
-const SOURCES = [MODULE, path.join(ROOT, "modules/ssh-engine/go")];
 const OUTPUT = path.join(BUILD_DIR, "dev");
 const STAMP = "sources.sha256";
 
@@ -37,7 +35,7 @@ async function build() {
   const staging = await mkdtemp(path.join(OUTPUT, "staging-"));
   try {
     const packages = NAMES.map((name) => `./${name}`);
-    await run(findGo(), ["build", "-buildvcs=false", "-o", staging, ...packages], { cwd: MODULE });
+    await run(findGo(), ["build", "-buildvcs=false", "-o", staging, ...packages], { cwd: DEV_GO_DIR });
     await writeFile(path.join(staging, STAMP), digest);
     for (const file of files) await rename(path.join(staging, file), path.join(OUTPUT, file));
   } finally {
@@ -47,7 +45,7 @@ async function build() {
 
 async function hashSources() {
   const hash = createHash("sha256").update(process.platform + process.arch);
-  for (const folder of SOURCES) {
+  for (const folder of [DEV_GO_DIR, ENGINE_DIR]) {
     const files = await readdir(folder, { recursive: true });
     for (const file of files.filter((name) => /\.(go|mod|sum)$/.test(name)).sort()) {
       hash.update(file).update(await readFile(path.join(folder, file)));

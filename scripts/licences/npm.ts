@@ -1,6 +1,7 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
+import { readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
 import { ROOT } from "../lib/paths";
 import { noticesIn, type Work } from "./work";
@@ -27,7 +28,7 @@ export function npmPackages(): Work[] {
 
   for (const folder of folders) {
     const file = path.join(folder, "package.json");
-    const { name, version, license, dependencies = {} } = JSON.parse(readFileSync(file, "utf8")) as Manifest;
+    const { name, version, license, dependencies = {} } = JSON.parse(readText(file)) as Manifest;
     for (const needed of Object.keys(dependencies)) {
       if (!NOT_SHIPPED.some((pattern) => pattern.test(needed))) folders.add(locate(needed, file));
     }

@@ -1,5 +1,6 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import path from "node:path";
+import { readText } from "../lib/files";
 
 /** Something of others' that ships in the app. What it does not state is empty. */
 export interface Work {
@@ -12,7 +13,7 @@ export interface Work {
 
 /** Joins lines that were wrapped for 80 columns, which a phone would wrap again. */
 export function readNotice(file: string): string {
-  return readFileSync(file, "utf8")
+  return readText(file)
     .replace(/^[ \t]+|[ \t]+$|\r/gm, "")
     .replace(/(?<=.{50})\n(?![-*=\n]|\d+\. |Copyright)/g, " ")
     .replace(/\n{3,}/g, "\n\n")

@@ -1,8 +1,8 @@
 import path from "node:path";
+import { filesUnder, readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
 import { LICENCES_FILE } from "../lib/paths";
 import { capture } from "../lib/run";
-import { filesUnder, readText } from "./files";
 import { createVariants } from "./variants";
 
 /** Exports the Android and iOS bundles, and reads from their source maps what went into them. */

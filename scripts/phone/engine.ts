@@ -1,16 +1,22 @@
 import path from "node:path";
+import { ENGINE_DIR } from "../lib/paths";
 import { findGo } from "../lib/programs";
 import { run } from "../lib/run";
 import { requireText } from "./files";
-import { ENGINE_DIR, runMobileTool } from "./gomobile";
+import { runMobileTool } from "./gomobile";
+
+const TARGETS = [
+  { GOOS: "android", GOARCH: "arm64" },
+  { GOOS: "ios", GOARCH: "arm64" },
+  // gomobile also builds for 32-bit Android, where a constant can overflow an int.
+  { GOOS: "android", GOARCH: "arm" },
+];
 
 /** Compiles the engine for both phones, and sees that gobind still declares what the Kotlin and Swift use. */
 export async function checkEngine(scratch: string): Promise<void> {
-  for (const GOOS of ["android", "ios"]) {
-    await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { GOOS, GOARCH: "arm64", CGO_ENABLED: "0" } });
+  for (const target of TARGETS) {
+    await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { ...target, CGO_ENABLED: "0" } });
   }
-  // gomobile also builds for 32-bit Android, where a constant can overflow an int.
-  await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { GOOS: "android", GOARCH: "arm", CGO_ENABLED: "0" } });
 
   await runMobileTool("gobind", ["-lang=java,objc", `-outdir=${scratch}`, "."]);
   requireText(path.join(scratch, "java/engine/Engine.java"), "static native void call(String request, Reply reply);");

@@ -1,18 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { filesUnder, readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
 import { ROOT } from "../lib/paths";
-
-export function readText(...parts: string[]): string {
-  return readFileSync(path.join(...parts), "utf8");
-}
-
-/** The full paths under `folder` whose relative path matches. */
-export function filesUnder(folder: string, pattern: RegExp): string[] {
-  return readdirSync(folder, { recursive: true, encoding: "utf8" })
-    .filter((file) => pattern.test(file))
-    .map((file) => path.join(folder, file));
-}
 
 export function localModuleFiles(pattern: RegExp): string[] {
   return filesUnder(path.join(ROOT, "modules"), pattern);

@@ -1,9 +1,7 @@
 import path from "node:path";
-import { BUILD_DIR, ROOT } from "../lib/paths";
+import { BUILD_DIR, ENGINE_DIR } from "../lib/paths";
 import { findGo } from "../lib/programs";
 import { run } from "../lib/run";
-
-export const ENGINE_DIR = path.join(ROOT, "modules/ssh-engine/go");
 
 const TOOLS_DIR = path.join(BUILD_DIR, "gomobile");
 

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
-import { readText, requireText } from "./files";
+import { requireText } from "./files";
 
 const ANDROID = [
   "ACCESS_NETWORK_STATE",

@@ -1,9 +1,10 @@
 import { cpSync, symlinkSync } from "node:fs";
 import path from "node:path";
+import { readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
 import { ROOT } from "../lib/paths";
 import { capture } from "../lib/run";
-import { localModuleFiles, readText, requireText } from "./files";
+import { localModuleFiles, requireText } from "./files";
 import { checkAndroidPermissions, checkIosPermissions } from "./permissions";
 import { createVariants, type Variant } from "./variants";
 

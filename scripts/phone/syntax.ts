@@ -1,8 +1,9 @@
 import kotlin from "@ast-grep/lang-kotlin";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
+import { readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
-import { localModuleFiles, readText } from "./files";
+import { localModuleFiles } from "./files";
 
 /** Parses the local modules' Kotlin and Swift. Only their compilers could check the types. */
 export function checkSyntax(): void {
