@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { bytesOf, connectToFakeFiles } from "../../../test/fakes/remote-files";
+import { bytesOf, connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
 import { contentsOf } from "./request";
 
 const PATH = "/srv/app/app.conf";
@@ -108,10 +108,11 @@ test.each([ROOT, {}])("root's file is denied without a question, in a folder of 
   expect([disk.text(PATH), asked, leftovers()]).toEqual(["old text", [], []]);
 });
 
-test("makes the staging folder private first, on a server that ignores a new folder's mode", async () => {
+test.each(["lstat", "makeDirectory"])("makes a staging folder private if its mode is ignored: slow %s", async (slow) => {
   const { sftp, disk, save, leftovers } = await setUp();
   const modes = [];
-  sftp.beforeStep = ({ method, path }) => {
+  sftp.beforeStep = async ({ method, path }) => {
+    if (method === slow) await idle();
     if (method === "lstat" && path === leftovers()[0]) disk.folder(path, { mode: 0o2755 });
     if (method === "writeFile") modes.push(disk.find(leftovers()[0]).mode);
   };

@@ -3,7 +3,7 @@ import { joinPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { Collection } from "~/store/collection";
 import { idField } from "~/store/fields";
-import { isAllowed } from "./failures";
+import { both, ifMissing, isAllowed } from "./failures";
 
 /** What the device remembers of a staging folder, from before it is made until it is gone. */
 export const stagingRecordSchema = z.object({
@@ -49,11 +49,13 @@ export class Staging {
   async create(sftp: Sftp): Promise<void> {
     const { folder } = this.record;
     this.records.put(this.record);
-    await sftp.makeDirectory(folder, 0o700);
-    if (keepsModes.has(sftp)) return;
+    const making = sftp.makeDirectory(folder, 0o700);
+    if (keepsModes.has(sftp)) return making;
 
+    // The two share a round trip, unless the look overtakes the making.
+    const [, early] = await both(making, sftp.lstat(folder).catch(ifMissing));
     // Some servers ignore the mode of a new folder. One that refuses a chmod too has no modes to hide anything by.
-    const { mode } = await sftp.lstat(folder);
+    const { mode } = early ?? (await sftp.lstat(folder));
     if (mode & 0o077) await isAllowed(sftp.chmod(folder, mode & ~0o077));
     else keepsModes.add(sftp);
   }
