@@ -108,17 +108,20 @@ test.each([ROOT, {}])("root's file is denied without a question, in a folder of 
   expect([disk.text(PATH), asked, leftovers()]).toEqual(["old text", [], []]);
 });
 
-test.each(["lstat", "makeDirectory"])("makes a staging folder private if its mode is ignored: slow %s", async (slow) => {
-  const { sftp, disk, save, leftovers } = await setUp();
-  const modes = [];
-  sftp.beforeStep = async ({ method, path }) => {
-    if (method === slow) await idle();
-    if (method === "lstat" && path === leftovers()[0]) disk.folder(path, { mode: 0o2755 });
-    if (method === "writeFile") modes.push(disk.find(leftovers()[0]).mode);
-  };
-  await save();
-  expect(new Set(modes)).toEqual(new Set([0o2700]));
-});
+test.each(["lstat", "makeDirectory"])(
+  "makes a staging folder private if its mode is ignored: slow %s",
+  async (slow) => {
+    const { sftp, disk, save, leftovers } = await setUp();
+    const modes = [];
+    sftp.beforeStep = async ({ method, path }) => {
+      if (method === slow) await idle();
+      if (method === "lstat" && path === leftovers()[0]) disk.folder(path, { mode: 0o2755 });
+      if (method === "writeFile") modes.push(disk.find(leftovers()[0]).mode);
+    };
+    await save();
+    expect(new Set(modes)).toEqual(new Set([0o2700]));
+  },
+);
 
 describe("asks before it destroys", () => {
   test.each([
