@@ -6,6 +6,8 @@ import { useAnnouncement } from "~/hooks/use-announcement";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
+const SHORT_DETAIL = 40;
+
 interface BannerProps {
   text: string;
   detail?: string;
@@ -18,9 +20,11 @@ interface BannerProps {
 /** A full-width strip for a condition or an inline error. */
 export function Banner({ text, detail, tone = "danger", icon = "alert-triangle", children }: BannerProps) {
   useAnnouncement(useLocked() ? undefined : text);
+  // On a phone, a long text takes the whole width and its buttons go below.
+  const width = (detail?.length ?? 0) > SHORT_DETAIL ? "basis-72" : "basis-52";
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 bg-wash px-4">
-      <View role="alert" className="min-h-11 shrink grow basis-52 flex-row items-center gap-3 py-2">
+      <View role="alert" className={`min-h-11 shrink grow flex-row items-center gap-3 py-2 ${width}`}>
         <Icon name={icon} tone={tone} size={20} />
         <View className="flex-1">
           <Text variant="label" tone={tone}>

@@ -8,17 +8,16 @@ interface CheckboxProps {
   name?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  className?: string;
 }
 
-export function Checkbox({ label, name, value, onChange, className = "" }: CheckboxProps) {
+export function Checkbox({ label, name, value, onChange }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
       aria-label={name}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      className={`min-h-11 min-w-11 flex-row items-center gap-2 ${className}`}
+      className="min-h-11 min-w-11 flex-row items-center gap-2"
     >
       <Icon name={value ? "check-square" : "square"} tone={value ? "accent" : "ink"} />
       <Text className="shrink">{label}</Text>

@@ -20,7 +20,11 @@ export function ChoiceRow<Value>({ choice, checked, onPress }: ChoiceRowProps<Va
       icon={choice.icon}
       tone={choice.destructive ? "danger" : "ink"}
       disabled={choice.disabled}
-      trailing={checked ? <Icon name="check" tone="accent" size={20} /> : null}
+      trailing={
+        checked === undefined ? null : (
+          <Icon name={checked ? "check-circle" : "circle"} tone={checked ? "accent" : "muted"} size={20} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -9,11 +9,11 @@ interface DetailLineProps {
   tone?: Tone;
 }
 
-/** One grey line of a `Row`. */
+/** A grey line of a `Row`. It wraps once before it is cut short. */
 export function DetailLine({ text, figure, tone }: DetailLineProps) {
   return (
     <View className="flex-row gap-3">
-      <Text variant="detail" tone={tone} numberOfLines={1} className="flex-1">
+      <Text variant="detail" tone={tone} numberOfLines={2} className="flex-1">
         {text}
       </Text>
       {figure ? <Text variant="detail">{figure}</Text> : null}

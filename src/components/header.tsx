@@ -5,6 +5,9 @@ import { useGoBack } from "~/hooks/use-go-back";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
+/** Beside actions, a longer title is set smaller. */
+const LONG_TITLE = 15;
+
 export interface HeaderProps {
   title: string;
   /** `IconButton`s, on the right. */
@@ -19,7 +22,13 @@ export function Header({ title, actions, onBack }: HeaderProps) {
   return (
     <View className="min-h-14 flex-row items-center px-1">
       {onBack === null ? null : <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack ?? goBack} />}
-      <Text role="heading" variant="header" numberOfLines={1} className={`flex-1 ${onBack === null ? "px-3" : "px-1"}`}>
+      <Text
+        role="heading"
+        variant={actions && title.length > LONG_TITLE ? "strong" : "header"}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        className={`flex-1 ${onBack === null ? "px-3" : "px-1"}`}
+      >
         {title}
       </Text>
       {actions}

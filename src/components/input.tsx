@@ -29,7 +29,7 @@ export function Input({ invalid, leading, trailing, multiline, onFocus, onBlur, 
         textAlignVertical={multiline ? "top" : "center"}
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
-        className={`min-w-0 flex-1 px-3 py-2 font-regular text-[16px] text-ink outline-none ${multiline ? "max-h-64 min-h-36" : "min-h-11"}`}
+        className={`min-w-0 flex-1 px-3 py-2 font-regular text-[16px] text-ink outline-none web:placeholder-shown:text-ink ${multiline ? "max-h-64 min-h-36" : "min-h-11"}`}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

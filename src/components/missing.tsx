@@ -10,7 +10,7 @@ export function Missing() {
   const router = useRouter();
   return (
     <SafeArea>
-      <EmptyState title={t("common.missing.title")} help={t("common.missing.help")}>
+      <EmptyState icon="compass" title={t("common.missing.title")} help={t("common.missing.help")}>
         <Button label={t("common.missing.action")} onPress={() => router.dismissTo("/")} />
       </EmptyState>
     </SafeArea>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { type PressableProps, View } from "react-native";
+import { View } from "react-native";
 import type { Tone } from "~/constants/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
-export interface RowProps extends Omit<PressableProps, "children"> {
+export interface RowProps extends Omit<TouchableProps, "children"> {
   title: string;
   /** A grey line under the title. It wraps. */
   detail?: string;

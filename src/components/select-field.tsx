@@ -6,13 +6,16 @@ import { Touchable } from "./touchable";
 
 interface SelectFieldProps<Value> extends FieldProps {
   value: Value;
+  /** Shown until a choice is made. */
+  placeholder?: string;
   choices: readonly Choice<Value>[];
   onChange: (value: Value) => void;
 }
 
 /** Looks like an input, and opens a sheet of choices. */
-export function SelectField<Value>({ value, choices, onChange, ...field }: SelectFieldProps<Value>) {
-  const shown = choices.find((choice) => choice.value === value)?.label ?? "";
+export function SelectField<Value>({ value, placeholder = "", choices, onChange, ...field }: SelectFieldProps<Value>) {
+  const chosen = choices.find((choice) => choice.value === value);
+  const shown = chosen?.label ?? placeholder;
   const open = async () => {
     const choice = await showChoices({ title: field.label, choices, selected: { value } });
     if (choice) onChange(choice.value);
@@ -25,7 +28,7 @@ export function SelectField<Value>({ value, choices, onChange, ...field }: Selec
         onPress={() => void open()}
         className={`min-h-12 flex-row items-center gap-2 rounded-lg border-2 px-3 ${field.error ? "border-danger" : "border-ink"}`}
       >
-        <Text numberOfLines={1} variant="input" className="flex-1">
+        <Text numberOfLines={1} variant="input" tone={chosen ? "ink" : "muted"} className="flex-1">
           {shown}
         </Text>
         <Icon name="chevron-down" size={20} />

@@ -1,10 +1,11 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, TextInput, View } from "react-native";
+import { Keyboard, Platform, TextInput, useWindowDimensions, View } from "react-native";
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "~/hooks/use-theme";
 import { announceToasts } from "~/hooks/use-toast";
-import { type OpenSheet, useOpenSheets } from "~/sheets/registry";
+import { dismissTop, type OpenSheet, useOpenSheets } from "~/sheets/registry";
 import { Cover } from "./lock/cover";
 import { Themed } from "./themed";
 import { Toast } from "./toast";
@@ -12,6 +13,8 @@ import { Toast } from "./toast";
 const OPENING = { damping: 60, mass: 1, stiffness: 900, overshootClamping: true };
 const CLOSING = { duration: 120 };
 const WINDOW_FOCUS_MS = 150;
+/** Room for the handle, and for a strip of backdrop that closes the sheet without a swipe. */
+const HEADROOM = 68;
 
 /**
  * iOS presents one controller at a time: a modal would never appear over the share sheet, and would take a picker away
@@ -42,6 +45,11 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
   // A sheet that opens while the modal slides away waits for the next modal.
   const shown = first.leaving ? [first] : sheets;
   const top = shown.at(-1) ?? first;
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - HEADROOM;
+  // The library places a sheet only when its own size changes, so after a rotation it would stay off screen. A spacer
+  // that changes after each layout of the window has it placed again.
+  const [windowLayouts, setWindowLayouts] = useState(0);
 
   useEffect(() => {
     if (first.leaving) return modal.current?.hide();
@@ -70,6 +78,10 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
       }}
       ExtraOverlayComponent={
         <>
+          <View
+            className="pointer-events-none absolute inset-0"
+            onLayout={() => setWindowLayouts((count) => count + 1)}
+          />
           <Toast />
           <Cover />
         </>
@@ -78,11 +90,14 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
       onRequestClose={dismissTop}
       onClose={first.remove}
     >
-      {shown.map((sheet) => (
-        <Themed key={sheet.id} className={sheet === top ? "shrink" : "hidden"}>
-          {sheet.content}
-        </Themed>
-      ))}
+      <View className="shrink" style={{ maxHeight }}>
+        {shown.map((sheet) => (
+          <Themed key={sheet.id} className={sheet === top ? "shrink" : "hidden"}>
+            {sheet.content}
+          </Themed>
+        ))}
+      </View>
+      <View style={{ height: windowLayouts % 3 }} />
     </ActionSheet>
   );
 }
@@ -94,12 +109,4 @@ function raiseKeyboard(): void {
     input?.blur();
     input?.focus();
   }, WINDOW_FOCUS_MS);
-}
-
-/** The library keeps its first handler for the back button, so this reads the stack afresh. */
-function dismissTop(): boolean {
-  const { sheets } = useOpenSheets.getState();
-  if (sheets[0]?.leaving) return false;
-  sheets.at(-1)?.dismiss();
-  return sheets.length === 1;
 }

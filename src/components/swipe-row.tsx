@@ -20,7 +20,7 @@ interface SwipeRowProps extends Omit<RowProps, "id" | "onPress"> {
   onPress: (() => void) | undefined;
 }
 
-const ACTION_WIDTH = 88;
+const ACTION_WIDTH = 96;
 
 /** A row whose actions appear on a swipe to the left, and in a sheet on a long press or from its button. */
 export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
@@ -47,7 +47,12 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
               }}
             >
               <Icon name={icon} tone={destructive ? "ground" : "ink"} size={20} />
-              <Text variant="detail" tone={destructive ? "ground" : "ink"} numberOfLines={1}>
+              <Text
+                variant="detail"
+                tone={destructive ? "ground" : "ink"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -69,6 +74,7 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
       <Row
         {...row}
         disabled={!onPress}
+        dimmed={false}
         // The end of a swipe also arrives as a press.
         onPress={() => swiped || onPress?.()}
         onLongPress={() => swiped || showMenu()}

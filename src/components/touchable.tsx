@@ -1,12 +1,17 @@
 import { Pressable, type PressableProps } from "react-native";
 
+export interface TouchableProps extends PressableProps {
+  /** False keeps a disabled control readable. */
+  dimmed?: boolean | null;
+}
+
 /** The base of everything that can be tapped: it dims while pressed and while disabled. */
-export function Touchable({ role = "button", disabled, className = "", ...props }: PressableProps) {
+export function Touchable({ role = "button", disabled, dimmed = disabled, className = "", ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      className={`active:opacity-50 ${disabled ? "opacity-40" : ""} ${className}`}
+      className={`active:opacity-50 ${dimmed ? "opacity-40" : ""} ${className}`}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { showConfirm } from "~/sheets/confirm";
+import { askToDiscard } from "~/sheets/discard";
 import { useGoBack } from "./use-go-back";
 
 /** Asks before the screen closes with unsaved changes. Returns a way to leave without asking, for after a save. */
@@ -14,13 +14,7 @@ export function useDiscardGuard(dirty: boolean, onDiscard?: () => void): () => v
 
   usePreventRemove(dirty, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    void showConfirm({
-      title: t("common.discard.title"),
-      message: t("common.discard.message"),
-      confirm: t("common.discard.confirm"),
-      cancel: t("common.discard.cancel"),
-      destructive: true,
-    }).then((discard) => {
+    void askToDiscard(t, t("common.discard.message")).then((discard) => {
       if (!discard) return;
       onDiscard?.();
       navigation.dispatch(data.action);

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
-import { LinkRow } from "~/components/link-row";
+import { HostLinks } from "~/components/hosts/host-links";
 import { Sheet } from "~/components/sheet";
 import { Text } from "~/components/text";
-import { formatAddress } from "~/hosts/address";
 import type { Host } from "~/store/hosts";
 import { defineSheet, type SheetProps } from "./registry";
 
@@ -22,16 +21,7 @@ function BlockedByHosts({ title, message, hosts, close }: BlockedProps & SheetPr
       <Fields>
         <Text tone="muted">{message}</Text>
       </Fields>
-      {hosts.map((host) => (
-        <LinkRow
-          key={host.id}
-          href={`/hosts/${host.id}`}
-          icon="server"
-          title={host.label}
-          detail={formatAddress(host)}
-          onPress={() => close()}
-        />
-      ))}
+      <HostLinks hosts={hosts} onPress={() => close()} />
       <Fields>
         <Button kind="secondary" label={t("common.close")} onPress={() => close()} />
       </Fields>

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/button";
@@ -10,6 +10,7 @@ import { Text } from "~/components/text";
 import { TextField } from "~/components/text-field";
 import { formatMode, formatOctal, parseOctal, permissionBits, specialBits } from "~/files/mode";
 import { useErrorText } from "~/hooks/use-error-text";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import type { RemoteStat } from "~/ssh/sftp";
 import { defineSheet, type SheetProps } from "./registry";
 
@@ -20,7 +21,11 @@ interface PermissionsProps extends Pick<RemoteStat, "kind" | "mode"> {
 }
 
 const CLASSES = ["owner", "group", "others"] as const;
-const RIGHTS = ["read", "write", "execute"] as const;
+const RIGHTS = [
+  ["read", "r"],
+  ["write", "w"],
+  ["execute", "x"],
+] as const;
 
 function Permissions({ name, kind, mode: initial, submit, close }: PermissionsProps & SheetProps) {
   const { t } = useTranslation();
@@ -29,6 +34,7 @@ function Permissions({ name, kind, mode: initial, submit, close }: PermissionsPr
   const [{ text, ticked }, setDraft] = useState({ text: formatOctal(initial), ticked: initial });
   const typed = parseOctal(text, ticked);
   const mode = typed ?? ticked;
+  useSheetGuard(typed !== initial);
 
   const sending = useMutation({
     mutationFn: async () => {
@@ -43,31 +49,36 @@ function Permissions({ name, kind, mode: initial, submit, close }: PermissionsPr
   const box = (bit: number) => ({
     value: (mode & bit) !== 0,
     onChange: () => setDraft({ text: formatOctal(mode ^ bit), ticked: mode ^ bit }),
-    className: "min-w-[27%]",
   });
 
   return (
     <Sheet title={t("files.permissions.title")}>
       <Fields>
         <Text tone="muted" numberOfLines={2}>{`${formatMode({ kind, mode })} ${name}`}</Text>
-        <View className="gap-1">
+        <View>
           {CLASSES.map((who) => (
-            <BitGroup key={who} label={t(`files.permissions.${who}`)}>
-              {RIGHTS.map((right) => (
+            <View key={who} className="flex-row items-center gap-4">
+              <Text variant="label" className="flex-1">
+                {t(`files.permissions.${who}`)}
+              </Text>
+              {RIGHTS.map(([right, letter]) => (
                 <Checkbox
                   key={right}
-                  label={t(`files.permissions.${right}`)}
+                  label={letter}
                   name={`${t(`files.permissions.${who}`)}: ${t(`files.permissions.${right}`)}`}
                   {...box(permissionBits[who][right])}
                 />
               ))}
-            </BitGroup>
+            </View>
           ))}
-          <BitGroup label={t("files.permissions.special")}>
+          <Text variant="label" className="pt-3">
+            {t("files.permissions.special")}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-6">
             {Object.entries(specialBits).map(([label, bit]) => (
               <Checkbox key={label} label={label} {...box(bit)} />
             ))}
-          </BitGroup>
+          </View>
         </View>
         <TextField
           label={t("files.permissions.octal")}
@@ -83,15 +94,6 @@ function Permissions({ name, kind, mode: initial, submit, close }: PermissionsPr
         <Button kind="secondary" label={t("common.cancel")} onPress={() => close()} />
       </Fields>
     </Sheet>
-  );
-}
-
-function BitGroup({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View>
-      <Text variant="label">{label}</Text>
-      <View className="flex-row flex-wrap gap-x-2">{children}</View>
-    </View>
   );
 }
 

@@ -25,6 +25,27 @@ function change(update: (sheets: OpenSheet[]) => OpenSheet[]): void {
   useOpenSheets.setState(({ sheets }) => ({ sheets: update(sheets) }));
 }
 
+const guards = new Map<number | undefined, () => Promise<true | undefined>>();
+
+/** Has `dismissTop` ask `mayClose` first for the sheet that is on top now, until the result is called. */
+export function guardTop(mayClose: () => Promise<true | undefined>): () => void {
+  const id = useOpenSheets.getState().sheets.at(-1)?.id;
+  guards.set(id, mayClose);
+  return () => guards.delete(id);
+}
+
+/** For the backdrop, a swipe and the back button. Returns whether it closed the last sheet. */
+export function dismissTop(): boolean {
+  const { sheets } = useOpenSheets.getState();
+  const top = sheets.at(-1);
+  if (!top || sheets[0]?.leaving) return false;
+
+  const mayClose = guards.get(top.id);
+  if (mayClose) void mayClose().then((agreed) => agreed && top.dismiss());
+  else top.dismiss();
+  return !mayClose && sheets.length === 1;
+}
+
 let lastId = 0;
 
 /**

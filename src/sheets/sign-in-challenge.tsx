@@ -5,6 +5,7 @@ import { CodeBlock } from "~/components/code-block";
 import { Fields } from "~/components/fields";
 import { SignInSheet } from "~/components/session/sign-in-sheet";
 import { TextField } from "~/components/text-field";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import type { Question } from "~/session/prompts";
 import { inertText } from "~/terminal/text";
 import { defineSheet, type SheetProps } from "./registry";
@@ -18,6 +19,7 @@ function SignInChallenge({
 }: Question<"challenge"> & SheetProps<string[]>) {
   const { t } = useTranslation();
   const [responses, setResponses] = useState(questions.map(() => ""));
+  useSheetGuard(responses.some(Boolean));
   const inputs = useRef<(TextInput | null)[]>([]);
   const intro = inertText(`${name}\n${instruction}`, "\n").trim();
   const submit = () => close(responses);

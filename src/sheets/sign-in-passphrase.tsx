@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { Fields } from "~/components/fields";
 import { SignInSheet } from "~/components/session/sign-in-sheet";
 import { TextField } from "~/components/text-field";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import type { Question } from "~/session/prompts";
 import { defineSheet, type SheetProps } from "./registry";
 
 function SignInPassphrase({ keyName, wrong, close, ...context }: Question<"passphrase"> & SheetProps<string>) {
   const { t } = useTranslation();
   const [passphrase, setPassphrase] = useState("");
+  useSheetGuard(passphrase !== "");
   const submit = () => close(passphrase);
 
   return (

@@ -4,6 +4,7 @@ import { Checkbox } from "~/components/checkbox";
 import { Fields } from "~/components/fields";
 import { SignInSheet } from "~/components/session/sign-in-sheet";
 import { TextField } from "~/components/text-field";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import type { Answer, Question } from "~/session/prompts";
 import { defineSheet, type SheetProps } from "./registry";
 
@@ -11,6 +12,7 @@ function SignInPassword({ canSave, close, ...context }: Question<"password"> & S
   const { t } = useTranslation();
   const [password, setPassword] = useState("");
   const [save, setSave] = useState(false);
+  useSheetGuard(password !== "");
   const submit = () => close({ password, save });
 
   return (

@@ -7,6 +7,7 @@ import { Field } from "~/components/field";
 import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { TextField } from "~/components/text-field";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import { useValidationText } from "~/hooks/use-validation-text";
 import type { Delivery } from "~/snippets/send";
 import { fillIn, overflowsLine } from "~/snippets/variables";
@@ -27,6 +28,7 @@ function SnippetValues({ snippet, delivery, target, close }: SnippetValuesProps 
   const inputs = useRef<(TextInput | null)[]>([]);
   const defaults = snippet.variables.map(({ defaultValue }) => defaultValue);
   const [values, setValues] = useState(defaults);
+  useSheetGuard(values.some((value, index) => value !== defaults[index]));
 
   const errors = values.map((value) => variableValueField.safeParse(value).error?.issues[0]?.message);
   const refused = errors.some(Boolean);

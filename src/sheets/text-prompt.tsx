@@ -8,6 +8,7 @@ import { Sheet } from "~/components/sheet";
 import { Text } from "~/components/text";
 import { TextField } from "~/components/text-field";
 import { useErrorText } from "~/hooks/use-error-text";
+import { useSheetGuard } from "~/hooks/use-sheet-guard";
 import { defineSheet, type SheetProps } from "./registry";
 
 interface TextPromptProps {
@@ -36,6 +37,7 @@ function TextPrompt({
   const { t } = useTranslation();
   const errorText = useErrorText();
   const [text, setText] = useState(initial);
+  useSheetGuard(text !== initial);
   const sending = useMutation({ mutationFn: async () => (await submit?.(text)) || close(text) });
   const send = () => {
     if (!sending.isPending) sending.mutate();

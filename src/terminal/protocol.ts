@@ -44,6 +44,7 @@ export type TerminalCommand =
   | { type: "draw"; entries: Entry[] }
   | { type: "visible"; visible: boolean }
   | { type: "scrollToEnd" }
+  | { type: "scrollPage"; toward: "older" | "newer" }
   /** The line was changed from outside the keyboard, whose idea of the current word is now wrong. */
   | { type: "endWord" }
   | { type: "search"; query: string; toward: "older" | "newer" }

@@ -140,6 +140,10 @@ export class Terminal {
     this.page?.post({ type: "search", query, toward });
   }
 
+  scrollPage(toward: "older" | "newer"): void {
+    this.page?.post({ type: "scrollPage", toward });
+  }
+
   /** Gives the terminal the keyboard, or puts the keyboard away. */
   setKeyboard(shown: boolean): void {
     this.page?.setKeyboard(shown);

@@ -27,10 +27,10 @@ async function choosePassphrase(page, passphrase) {
 /** From Hosts, and back to it. */
 async function turnOn(app, page) {
   await app.button("Settings").click();
-  await page.getByRole("link", { name: "Security" }).click();
+  await page.getByRole("link", { name: "App lock" }).click();
   await lockSwitch(page).click();
   await choosePassphrase(page, PASSPHRASE);
-  await app.button("Turn on App lock").click();
+  await app.button("Turn on").click();
   await expect(lockSwitch(page)).toBeChecked();
   await app.button("Back").click();
   await app.button("Back").click();
@@ -82,7 +82,7 @@ test("a link waits behind the lock, and the passphrase outlives a new fingerprin
   await app.button("Unlock").click();
   await app.connect();
 
-  await page.goto("/settings/security");
+  await page.goto("/settings/app-lock");
   await page.getByRole("link", { name: "Change recovery passphrase" }).click();
   await choosePassphrase(page, "a second passphrase");
   await app.button("Save").click();

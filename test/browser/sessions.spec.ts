@@ -83,3 +83,20 @@ test.describe("on a tablet", () => {
     await expect.poll(() => practice.eventsOf("window-change").some(({ cols }) => cols < 40)).toBe(true);
   });
 });
+
+test("the scrollback can be paged and copied without a drag", async ({ app, page, context }) => {
+  const terminal = terminalOf(page);
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.openSession();
+  await terminal.run("seq -f row-%g 70");
+  await terminal.expectText(/row-70.*\$$/s);
+  await app.button("Font size and text tools").click();
+  await app.button("Search output").click();
+  await app.button("Scroll up a page").click();
+  await terminal.expectText(/^row-1$/m);
+  await app.button("Session menu").click();
+  await app.button("Copy text on screen").click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain("row-1\nrow-2\n");
+  await app.button("Scroll down a page").click();
+  await terminal.expectText("row-70");
+});

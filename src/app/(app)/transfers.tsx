@@ -13,7 +13,11 @@ export default function TransfersRoute() {
   return (
     <Screen title={t("transfers.title")} actions={empty ? null : <TransfersMenu />}>
       <OfflineBanner />
-      {empty ? <EmptyState title={t("transfers.empty.title")} help={t("transfers.empty.help")} /> : <TransferList />}
+      {empty ? (
+        <EmptyState icon="repeat" title={t("transfers.empty.title")} help={t("transfers.empty.help")} />
+      ) : (
+        <TransferList />
+      )}
     </Screen>
   );
 }

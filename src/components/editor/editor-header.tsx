@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { Header } from "~/components/header";
 import { IconButton } from "~/components/icon-button";
-import { Spinner } from "~/components/spinner";
+import { SubmitButton } from "~/components/submit-button";
 import { TransfersButton } from "~/components/transfers/transfers-button";
 import type { TextFile } from "~/files/text/text-file";
 import { useEditorActions } from "~/hooks/editor/use-editor-actions";
@@ -40,19 +39,7 @@ export function EditorHeader({ file }: { file: TextFile }) {
       actions={
         <>
           <TransfersButton />
-          {busy ? (
-            <View className="w-12">
-              <Spinner />
-            </View>
-          ) : (
-            <IconButton
-              icon="save"
-              label={t("common.save")}
-              tone={dirty ? "accent" : "ink"}
-              disabled={!dirty}
-              onPress={() => attempt(save)}
-            />
-          )}
+          <SubmitButton busy={Boolean(busy)} disabled={!dirty} onPress={() => attempt(save)} />
           <IconButton icon="more-vertical" label={t("common.moreFor", { name })} onPress={() => attempt(showMenu)} />
         </>
       }

@@ -1,10 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FindField } from "~/components/find-field";
 import { IconButton } from "~/components/icon-button";
-import { Input } from "~/components/input";
-import { Unfocusable } from "~/components/terminal/unfocusable";
-import { Text } from "~/components/text";
 import { type EditorCommand, type Matches, MOST_MATCHES } from "~/files/text/protocol";
 import type { Page } from "~/hooks/use-page";
 
@@ -17,38 +14,28 @@ interface EditorSearchProps {
 export function EditorSearch({ page, matches, onClose }: EditorSearchProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const go = (step: "next" | "previous") => () => page?.post({ type: "search", query, step });
-  const none = !query || !matches?.count;
+  const step = (toward: "next" | "previous") => ({
+    label: t(`editor.search.${toward}`),
+    disabled: !query || !matches?.count,
+    onPress: () => page?.post({ type: "search", query, step: toward }),
+  });
 
   useEffect(() => page?.post({ type: "search", query }), [page, query]);
   useEffect(() => () => page?.post({ type: "search", query: "" }), [page]);
 
-  const count = matches && (
-    <Text role="status" variant="detail" tone={none ? "danger" : "muted"} className="pr-3">
-      {`${matches.index}/${matches.count}${matches.count === MOST_MATCHES ? "+" : ""}`}
-    </Text>
-  );
   return (
     <>
       <IconButton icon="x" label={t("editor.search.close")} onPress={onClose} />
-      <View className="flex-1 py-1">
-        <Input
-          autoFocus
-          role="searchbox"
-          aria-label={t("editor.search.label")}
-          placeholder={t("common.search")}
-          enterKeyHint="search"
-          submitBehavior="submit"
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={go("next")}
-          trailing={query ? count : null}
-        />
-      </View>
-      <Unfocusable className="flex-row">
-        <IconButton icon="chevron-up" label={t("editor.search.previous")} disabled={none} onPress={go("previous")} />
-        <IconButton icon="chevron-down" label={t("editor.search.next")} disabled={none} onPress={go("next")} />
-      </Unfocusable>
+      <FindField
+        label={t("editor.search.label")}
+        query={query}
+        onChange={setQuery}
+        onSubmit={step("next").onPress}
+        position={matches && `${matches.index}/${matches.count}${matches.count === MOST_MATCHES ? "+" : ""}`}
+        found={Boolean(matches?.count)}
+        up={step("previous")}
+        down={step("next")}
+      />
     </>
   );
 }

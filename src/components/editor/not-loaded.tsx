@@ -26,7 +26,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
 
   if (refusal) {
     return (
-      <EmptyState title={t(`editor.refused.${refusal}.title`)} help={t(`editor.refused.${refusal}.help`)}>
+      <EmptyState icon="file" title={t(`editor.refused.${refusal}.title`)} help={t(`editor.refused.${refusal}.help`)}>
         {refusal === "special" ? null : <Button label={t("editor.download")} onPress={downloadInstead} />}
       </EmptyState>
     );
@@ -34,7 +34,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
   if (!failure) return <EmptyState figure={<Spinner />} title={t("editor.opening")} />;
 
   return (
-    <EmptyState title={errorText(failure.error)} help={t("editor.failed.open")}>
+    <EmptyState failed title={errorText(failure.error)} help={t("editor.failed.open")}>
       {sudoMayHelp(access, failure.error) ? (
         <Button label={t("files.sudo.continue")} onPress={() => attempt(continueWithSudo)} />
       ) : (

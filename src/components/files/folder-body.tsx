@@ -38,7 +38,7 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
         <Button kind="secondary" label={t("files.loading.stop")} onPress={stop} />
       </EmptyState>
     ) : (
-      <EmptyState title={t("files.loading.stopped")}>
+      <EmptyState icon="pause-circle" title={t("files.loading.stopped")}>
         <Button label={t("common.retry")} onPress={() => void refresh()} />
       </EmptyState>
     );
@@ -46,7 +46,7 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
 
   if (entries.length === 0) {
     return (
-      <EmptyState title={t("files.empty.title")} help={t("files.empty.help")}>
+      <EmptyState icon="folder" title={t("files.empty.title")} help={t("files.empty.help")}>
         <Button label={t("files.upload")} onPress={() => upload(browser.access, location)} />
         <Button kind="secondary" label={t("files.refresh")} busy={loading} onPress={() => void refresh()} />
       </EmptyState>
@@ -55,7 +55,11 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
 
   if (complete && rows.length === 0 && !query.trim()) {
     return (
-      <EmptyState title={t("files.empty.onlyHidden")} help={t("files.count.all", { count: entries.length })}>
+      <EmptyState
+        icon="eye-off"
+        title={t("files.empty.onlyHidden")}
+        help={t("files.count.all", { count: entries.length })}
+      >
         <Button label={t("files.showHidden")} onPress={() => browser.set({ showHidden: true })} />
       </EmptyState>
     );

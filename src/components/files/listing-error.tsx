@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
-import { Icon } from "~/components/icon";
 import { type FileBrowser, HOME } from "~/files/file-browser";
 import { sudoMayHelp } from "~/files/sudo";
 import { useSudo } from "~/hooks/files/use-sudo";
@@ -32,11 +31,7 @@ export function ListingError({ browser, error, onRetry }: ListingErrorProps) {
   const offerSudo = sudoMayHelp(browser.access, error);
 
   return (
-    <EmptyState
-      figure={<Icon name="alert-circle" tone="danger" size={40} />}
-      title={errorText(error)}
-      help={code && t(`files.help.${code}`)}
-    >
+    <EmptyState failed title={errorText(error)} help={code && t(`files.help.${code}`)}>
       {offerSudo ? (
         <Button label={t("files.sudo.continue")} busy={sudo.isPending} onPress={() => sudo.mutate(browser.session)} />
       ) : null}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Fields } from "~/components/fields";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
-import { TextButton } from "~/components/text-button";
+import { SubmitButton } from "~/components/submit-button";
 import { TunnelFields } from "~/components/tunnels/tunnel-fields";
 import { useHostForm } from "~/hooks/hosts/use-host-form";
 import type { Host } from "~/store/hosts";
@@ -16,10 +16,7 @@ export function HostEditor({ host }: { host?: Host }) {
   const { form, saving, save } = useHostForm(host);
 
   return (
-    <ScrollScreen
-      title={t(host ? "hosts.edit" : "hosts.new")}
-      actions={<TextButton label={t("common.save")} disabled={saving} onPress={save} className="px-3" />}
-    >
+    <ScrollScreen title={t(host ? "hosts.edit" : "hosts.new")} actions={<SubmitButton busy={saving} onPress={save} />}>
       <Fields>
         <AddressFields form={form} />
         <GroupField form={form} />

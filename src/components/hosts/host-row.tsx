@@ -23,6 +23,7 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
     ?.status.getState().state;
 
   const look = state && stateLooks[state];
+  const reachable = online || state !== undefined;
   const address = formatAddress(host);
   const lastSeen = host.lastConnectedAt ? format.ago(host.lastConnectedAt, now) : t("hosts.neverConnected");
   const when = state ? t(`session.states.${state}`) : lastSeen;
@@ -33,11 +34,12 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
       aria-label={[t("hosts.connectTo", { label: host.label }), address, host.groupName, when]
         .filter(Boolean)
         .join(", ")}
-      icon={look?.icon ?? "server"}
+      icon={look?.icon ?? (online ? "server" : "cloud-off")}
+      tone={reachable ? "ink" : "muted"}
       iconTone={look?.tone}
       title={host.label}
       actions={actions}
-      onPress={online || state ? () => showSession(sessions.reach(host)) : undefined}
+      onPress={reachable ? () => showSession(sessions.reach(host)) : undefined}
     >
       <DetailLine text={address} />
       <DetailLine text={when} tone={look?.tone} />

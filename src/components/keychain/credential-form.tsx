@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { type FieldValues, FormProvider } from "react-hook-form";
-import { Button } from "~/components/button";
-import { Fields } from "~/components/fields";
 import { ScrollScreen } from "~/components/screen";
+import { SubmitButton } from "~/components/submit-button";
 import { type CredentialSaving, useCredentialForm } from "~/hooks/keychain/use-credential-form";
 
 interface CredentialFormProps<Values extends FieldValues> extends CredentialSaving<Values> {
   title: string;
-  confirm: string;
+  /** If not "Save". */
+  confirm?: string;
   children: ReactNode;
 }
 
@@ -20,11 +20,8 @@ export function CredentialForm<Values extends FieldValues>({
 }: CredentialFormProps<Values>) {
   const { saving, submit } = useCredentialForm(props);
   return (
-    <ScrollScreen title={title}>
+    <ScrollScreen title={title} actions={<SubmitButton label={confirm} busy={saving} onPress={submit} />}>
       <FormProvider {...props.form}>{children}</FormProvider>
-      <Fields>
-        <Button label={confirm} busy={saving} onPress={submit} />
-      </Fields>
     </ScrollScreen>
   );
 }

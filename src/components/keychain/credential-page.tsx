@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Divider } from "~/components/divider";
 import { Fields } from "~/components/fields";
-import { LinkRow } from "~/components/link-row";
+import { HostLinks } from "~/components/hosts/host-links";
 import { Row } from "~/components/row";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
@@ -10,7 +10,6 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useGoBack } from "~/hooks/use-go-back";
 import { useRecords } from "~/hooks/use-stored";
-import { formatAddress } from "~/hosts/address";
 import { showTextPrompt } from "~/sheets/text-prompt";
 import type { Credential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
@@ -53,15 +52,7 @@ export function CredentialPage({ credential }: { credential: Credential }) {
         <Row key={label} icon={icon} title={label} tone={destructive ? "danger" : "ink"} onPress={() => attempt(run)} />
       ))}
       {hosts.length > 0 ? <SectionTitle>{t("keychain.usedBy")}</SectionTitle> : null}
-      {hosts.map((host) => (
-        <LinkRow
-          key={host.id}
-          href={`/hosts/${host.id}`}
-          icon="server"
-          title={host.label}
-          detail={formatAddress(host)}
-        />
-      ))}
+      <HostLinks hosts={hosts} />
     </ScrollScreen>
   );
 }

@@ -21,7 +21,6 @@ export function PasswordForm({ replacing }: { replacing?: Credential }) {
   return (
     <CredentialForm
       title={t(replacing ? "keychain.replace.password" : "keychain.add.password")}
-      confirm={t("common.save")}
       form={form}
       save={({ name, password }) =>
         replacing

@@ -27,7 +27,7 @@ export function LockSettings() {
   });
 
   return (
-    <ScrollScreen title={t("lock.security")}>
+    <ScrollScreen title={t("lock.title")}>
       <SwitchRow icon="lock" title={t("lock.title")} detail={t("lock.help")} value={on} onChange={toggle.run} />
       {toggle.error ? <Banner text={t(on ? "lock.stillOn" : "lock.stillOff")} detail={toggle.error} /> : null}
       {on && fault ? (

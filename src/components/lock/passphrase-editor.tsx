@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "~/components/banner";
-import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { ScrollScreen } from "~/components/screen";
+import { SubmitButton } from "~/components/submit-button";
 import { Text } from "~/components/text";
 import { useLockAction, useWithProof } from "~/hooks/lock/use-lock-action";
 import { useCore } from "~/hooks/use-core";
@@ -37,7 +37,17 @@ export function PassphraseEditor() {
   );
 
   return (
-    <ScrollScreen title={t("lock.title")}>
+    <ScrollScreen
+      title={t("lock.title")}
+      actions={
+        <SubmitButton
+          label={t(purpose === "turnOn" ? "lock.editor.turnOn" : "common.save")}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      }
+    >
+      {save.error ? <Banner text={save.error} /> : null}
       <Fields>
         <Text tone="muted">{t("lock.editor.why")}</Text>
         <Text>{t("lock.editor.keep")}</Text>
@@ -59,10 +69,6 @@ export function PassphraseEditor() {
           enterKeyHint="done"
           onSubmitEditing={save.run}
         />
-      </Fields>
-      {save.error ? <Banner text={save.error} /> : null}
-      <Fields>
-        <Button label={purpose === "turnOn" ? prompt : t("common.save")} busy={save.busy} onPress={save.run} />
       </Fields>
     </ScrollScreen>
   );

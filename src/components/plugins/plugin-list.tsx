@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { Divider } from "~/components/divider";
 import { EmptyState } from "~/components/empty-state";
-import { Icon } from "~/components/icon";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import { sortByText } from "~/utils/sort";
@@ -15,11 +14,7 @@ export function PluginList({ onInstall }: { onInstall: () => void }) {
 
   if (plugins.length === 0) {
     return (
-      <EmptyState
-        figure={<Icon name="package" tone="accent" size={40} />}
-        title={t("plugins.empty.title")}
-        help={t("plugins.empty.help")}
-      >
+      <EmptyState icon="package" title={t("plugins.empty.title")} help={t("plugins.empty.help")}>
         <Button label={t("plugins.empty.action")} onPress={onInstall} />
       </EmptyState>
     );

@@ -29,7 +29,6 @@ export function PluginPage({ plugin }: { plugin: Plugin }) {
         <Banner text={t("plugins.disabled.title", { errors: MOST_ERRORS })} detail={t("plugins.disabled.help")} />
       ) : null}
       <SwitchRow icon="power" title={t("plugins.enabled")} value={plugin.enabled} onChange={setEnabled} />
-      <Row icon="trash-2" tone="danger" title={t("plugins.uninstall.action")} onPress={uninstall} />
       <Divider />
       <Fields>
         {plugin.description ? <Fact name={t("plugins.facts.description")} value={plugin.description} /> : null}
@@ -41,6 +40,9 @@ export function PluginPage({ plugin }: { plugin: Plugin }) {
       </Fields>
       <SectionTitle>{t("plugins.permissions.title")}</SectionTitle>
       <PermissionList permissions={plugin.permissions} />
+      <Divider />
+      <Row icon="trash-2" tone="danger" title={t("plugins.uninstall.action")} onPress={uninstall} />
+      <Divider />
       <SectionTitle>{t("plugins.log.title")}</SectionTitle>
       <PluginLog plugin={plugin} />
     </ScrollScreen>

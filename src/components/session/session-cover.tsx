@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
-import { Icon } from "~/components/icon";
 import { Spinner } from "~/components/spinner";
 import { TextButton } from "~/components/text-button";
 import { useFailureText } from "~/hooks/session/use-failure-text";
@@ -38,7 +37,7 @@ function Failed({ session, failure }: { session: Session; failure: SessionFailur
   const text = useFailureText(session)(failure);
 
   return (
-    <EmptyState figure={<Icon name="alert-circle" tone="danger" size={40} />} {...text}>
+    <EmptyState failed {...text}>
       <Button {...reconnect(failure)} />
       <Button kind="secondary" label={t("session.closeTab")} onPress={() => sessions.close(session)} />
       <TextButton

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Icon } from "~/components/icon";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
@@ -21,11 +21,12 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
   const { all } = useSessions();
   const scroller = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const { width } = useWindowDimensions();
   const offset = selected && offsets[selected.id];
 
   useEffect(() => {
     if (offset !== undefined) scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
-  }, [offset]);
+  }, [offset, width]);
 
   return (
     <ScrollView

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { ScrollScreen } from "~/components/screen";
+import { SubmitButton } from "~/components/submit-button";
 import { SwitchRow } from "~/components/switch";
-import { TextButton } from "~/components/text-button";
 import { useSnippetForm } from "~/hooks/snippets/use-snippet-form";
 import type { Snippet } from "~/store/snippets";
 import { BodyField } from "./body-field";
@@ -24,10 +24,7 @@ export function SnippetEditor({ snippet }: { snippet?: Snippet }) {
   }
 
   return (
-    <ScrollScreen
-      title={t(snippet ? "snippets.edit" : "snippets.new")}
-      actions={<TextButton label={t("common.save")} onPress={save} className="px-3" />}
-    >
+    <ScrollScreen title={t(snippet ? "snippets.edit" : "snippets.new")} actions={<SubmitButton onPress={save} />}>
       <Fields>
         <FormText control={form.control} name="name" label={t("common.name")} autoCapitalize="sentences" />
         <BodyField form={form} onCursor={(index) => (cursor.current = index)} />

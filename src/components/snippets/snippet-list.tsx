@@ -30,7 +30,7 @@ export function SnippetList({ drawer, onAdd }: { drawer?: Drawer; onAdd: () => v
 
   if (snippets.length === 0) {
     return (
-      <EmptyState title={t("snippets.empty.title")} help={t("snippets.empty.help")}>
+      <EmptyState icon="code" title={t("snippets.empty.title")} help={t("snippets.empty.help")}>
         <Button label={t("snippets.add")} onPress={onAdd} />
       </EmptyState>
     );

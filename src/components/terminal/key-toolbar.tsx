@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "~/components/icon-button";
 import { useTerminalPaste } from "~/hooks/terminal/use-terminal-paste";
+import { useBackHandler } from "~/hooks/use-back-handler";
 import type { Terminal } from "~/terminal/terminal";
 import { ComposeLine } from "./compose-line";
 import { FontSizeStepper } from "./font-size-stepper";
@@ -29,6 +30,8 @@ export function KeyToolbar({ terminal, children }: KeyToolbarProps) {
   const hasField = tools === "compose" || tools === "search";
   // In React Native, a growing child makes a row that should fit its content take all the room.
   const buttons = `shrink flex-row flex-wrap items-center justify-between ${oneRow ? "" : "grow"}`;
+
+  useBackHandler(tools !== "session", () => setTools("session"));
 
   function close() {
     if (hasField) terminal.setKeyboard(true);

@@ -1,56 +1,41 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
-import { IconButton } from "~/components/icon-button";
-import { Input } from "~/components/input";
-import { Text } from "~/components/text";
+import { FindField } from "~/components/find-field";
 import { MOST_MATCHES, type SearchMatches } from "~/terminal/protocol";
 import type { Terminal } from "~/terminal/terminal";
-import { Unfocusable } from "./unfocusable";
 
-function MatchCount({ index, count }: SearchMatches) {
-  const text = count >= MOST_MATCHES ? `${count}+` : `${index + 1}/${count}`;
-  return (
-    <Text role="status" variant="detail" tone={count === 0 ? "danger" : "muted"} className="pr-3">
-      {text}
-    </Text>
-  );
+function positionOf({ index, count }: SearchMatches): string {
+  return count >= MOST_MATCHES ? `${count}+` : `${index + 1}/${count}`;
 }
 
 export function SearchLine({ terminal }: { terminal: Terminal }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const matches = useStore(terminal.state, (state) => state.matches);
-  const step = (toward: "older" | "newer") => ({
-    label: t(`terminal.search.${toward}`),
-    disabled: !matches?.count,
-    onPress: () => terminal.search(query, toward),
-  });
+  // With nothing to find they turn pages, for those who cannot drag.
+  const step = (toward: "older" | "newer") =>
+    query
+      ? {
+          label: t(`terminal.search.${toward}`),
+          disabled: !matches?.count,
+          onPress: () => terminal.search(query, toward),
+        }
+      : { label: t(`terminal.page.${toward}`), onPress: () => terminal.scrollPage(toward) };
 
   useEffect(() => terminal.search(query), [terminal, query]);
   useEffect(() => () => terminal.search(""), [terminal]);
 
   return (
-    <>
-      <View className="flex-1 py-1">
-        <Input
-          autoFocus
-          role="searchbox"
-          aria-label={t("terminal.search.open")}
-          placeholder={t("common.search")}
-          enterKeyHint="search"
-          submitBehavior="submit"
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() => terminal.search(query)}
-          trailing={query && matches ? <MatchCount {...matches} /> : null}
-        />
-      </View>
-      <Unfocusable className="flex-row">
-        <IconButton icon="chevron-up" {...step("older")} />
-        <IconButton icon="chevron-down" {...step("newer")} />
-      </Unfocusable>
-    </>
+    <FindField
+      label={t("terminal.search.open")}
+      query={query}
+      onChange={setQuery}
+      onSubmit={() => terminal.search(query)}
+      position={matches ? positionOf(matches) : undefined}
+      found={Boolean(matches?.count)}
+      up={step("older")}
+      down={step("newer")}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { Banner } from "~/components/banner";
 import { Fields } from "~/components/fields";
 import { ScrollScreen } from "~/components/screen";
 import { SelectField } from "~/components/select-field";
-import { TextButton } from "~/components/text-button";
+import { SubmitButton } from "~/components/submit-button";
 import { useTunnelForm } from "~/hooks/tunnels/use-tunnel-form";
 import { useTunnelStatus } from "~/hooks/tunnels/use-tunnel-status";
 import { useCore } from "~/hooks/use-core";
@@ -23,10 +23,7 @@ export function TunnelEditor({ tunnel, hostId }: { tunnel?: Tunnel; hostId?: str
   const { form, save } = useTunnelForm(tunnel, hostId);
 
   return (
-    <ScrollScreen
-      title={t(tunnel ? "tunnels.edit" : "tunnels.new")}
-      actions={<TextButton label={t("common.save")} onPress={save} className="px-3" />}
-    >
+    <ScrollScreen title={t(tunnel ? "tunnels.edit" : "tunnels.new")} actions={<SubmitButton onPress={save} />}>
       {tunnel ? <RunningNotice id={tunnel.id} /> : null}
       <FormProvider {...form}>
         <Fields>
@@ -53,5 +50,11 @@ function HostField() {
     () => sortHosts(hosts).map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
     [hosts],
   );
-  return <SelectField label={t("tunnels.fields.host")} {...{ value, choices, error, onChange }} />;
+  return (
+    <SelectField
+      label={t("tunnels.fields.host")}
+      placeholder={t("tunnels.chooseHost")}
+      {...{ value, choices, error, onChange }}
+    />
+  );
 }

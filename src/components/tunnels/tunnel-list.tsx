@@ -38,14 +38,14 @@ export const TunnelList = memo(function TunnelList({ session, query = "" }: Tunn
 
   if (hosts.length === 0) {
     return (
-      <EmptyState title={t("tunnels.empty.title")} help={t("tunnels.empty.noHosts")}>
+      <EmptyState icon="shuffle" title={t("tunnels.empty.title")} help={t("tunnels.empty.noHosts")}>
         <Button label={t("hosts.add")} onPress={() => router.navigate("/hosts/new")} />
       </EmptyState>
     );
   }
   if (items.length === 0 && !query) {
     return (
-      <EmptyState title={t("tunnels.empty.title")} help={t("tunnels.empty.help")}>
+      <EmptyState icon="shuffle" title={t("tunnels.empty.title")} help={t("tunnels.empty.help")}>
         <Button label={t("tunnels.add")} onPress={() => add(hostId)} />
       </EmptyState>
     );

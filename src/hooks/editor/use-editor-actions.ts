@@ -3,7 +3,7 @@ import type { TextFile } from "~/files/text/text-file";
 import { useSudo } from "~/hooks/files/use-sudo";
 import { useTransferActions } from "~/hooks/transfers/use-transfer-actions";
 import { showToast } from "~/hooks/use-toast";
-import { showConfirm } from "~/sheets/confirm";
+import { askToDiscard } from "~/sheets/discard";
 import { showSaveQuestion } from "~/sheets/save-question";
 
 interface EditorActions {
@@ -32,15 +32,7 @@ export function useEditorActions(file: TextFile): EditorActions {
   }
 
   async function reload() {
-    const agreed =
-      !file.state.getState().dirty ||
-      (await showConfirm({
-        title: t("common.discard.title"),
-        message: t("editor.reloadHelp"),
-        confirm: t("common.discard.confirm"),
-        cancel: t("common.discard.cancel"),
-        destructive: true,
-      }));
+    const agreed = !file.state.getState().dirty || (await askToDiscard(t, t("editor.reloadHelp")));
     if (agreed) await file.load();
   }
 

@@ -56,7 +56,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
     if (content?.kind === "file") {
       const { size } = content;
       actions.push(
-        { icon: "edit", label: t("files.openInEditor"), run: () => openEditor(browser.access, path) },
+        { icon: "file-text", label: t("files.openInEditor"), run: () => openEditor(browser.access, path) },
         { icon: "download", label: t("files.download"), run: () => download(browser.access, [{ path, size }]) },
       );
     }

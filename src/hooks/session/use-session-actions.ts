@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useInstallKeyAction } from "~/hooks/keychain/use-install-key";
 import { usePluginCommands } from "~/hooks/plugins/use-plugin-commands";
 import { useAttempt } from "~/hooks/use-attempt";
+import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import { formatAddress } from "~/hosts/address";
 import { sortHosts } from "~/hosts/host-list";
@@ -17,6 +18,7 @@ export function useSessionActions(session: Session): SessionActions {
   const { t } = useTranslation();
   const { store, sessions, workspace } = useCore();
   const attempt = useAttempt();
+  const copy = useCopy();
   const canSplit = useCanSplit();
   const layouts = useLayoutChoices();
   const installKey = useInstallKeyAction(session);
@@ -57,6 +59,12 @@ export function useSessionActions(session: Session): SessionActions {
         label: t("session.details.title"),
         run: () => showConnectionDetails({ session, connection }),
       },
+      workspace.active?.view === "terminal" &&
+        session.hasOpened && {
+          icon: "copy",
+          label: t("terminal.copyScreen"),
+          run: async () => copy(await session.terminal.readScreen()),
+        },
       connection && installKey,
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
       ...pluginCommands,

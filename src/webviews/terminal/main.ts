@@ -53,6 +53,8 @@ function start(): void {
         return keyboard.endWord();
       case "scrollToEnd":
         return term.scrollToBottom();
+      case "scrollPage":
+        return term.scrollPages(command.toward === "older" ? -1 : 1);
       case "search":
         return search(command.query, command.toward);
       case "selection":

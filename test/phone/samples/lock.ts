@@ -13,7 +13,7 @@ export const routes = {
     inState({ phase: "sealed", fault: "changed" }),
     inState({ phase: "sealed", fault: "changed", recoverable: false }),
   ],
-  "/settings/security": [inState({ phase: "off" }), inState({ phase: "open", fault: "changed", recoverable: false })],
+  "/settings/app-lock": [inState({ phase: "off" }), inState({ phase: "open", fault: "changed", recoverable: false })],
 };
 
 export const sheets = {

@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
-import { Icon } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
 import { CredentialRow } from "~/components/keychain/credential-row";
 import { SearchableList } from "~/components/keychain/searchable-list";
@@ -33,11 +32,7 @@ export default function KeychainRoute() {
           renderRow={(credential) => <CredentialRow credential={credential} />}
         />
       ) : (
-        <EmptyState
-          figure={<Icon name="key" tone="accent" size={40} />}
-          title={t("keychain.empty.title")}
-          help={t("keychain.empty.help")}
-        >
+        <EmptyState icon="key" title={t("keychain.empty.title")} help={t("keychain.empty.help")}>
           {ways.map(({ label, run }, index) => (
             <Button key={label} kind={index === 0 ? "primary" : "secondary"} label={label} onPress={run} />
           ))}

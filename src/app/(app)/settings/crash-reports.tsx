@@ -17,7 +17,7 @@ export default function CrashReportsRoute() {
   if (!crashReporter) {
     return (
       <Screen title={t("title")}>
-        <EmptyState title={t("absent")} help={t("absentHelp")} />
+        <EmptyState icon="alert-octagon" title={t("absent")} help={t("absentHelp")} />
       </Screen>
     );
   }

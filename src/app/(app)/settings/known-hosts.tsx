@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/empty-state";
-import { Icon } from "~/components/icon";
 import { KnownHostRow } from "~/components/keychain/known-host-row";
 import { SearchableList } from "~/components/keychain/searchable-list";
 import { Screen } from "~/components/screen";
@@ -24,7 +23,7 @@ export default function KnownHostsRoute() {
         />
       ) : (
         <EmptyState
-          figure={<Icon name="shield" tone="accent" size={40} />}
+          icon="shield"
           title={t("keychain.knownHosts.emptyTitle")}
           help={t("keychain.knownHosts.emptyHelp")}
         />

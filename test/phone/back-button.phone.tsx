@@ -1,0 +1,76 @@
+import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { DeviceEventEmitter, Modal } from "react-native";
+import { showConfirm } from "~/sheets/confirm";
+import { useOpenSheets } from "~/sheets/registry";
+import { showTextPrompt } from "~/sheets/text-prompt";
+import { install, settle } from "./support/app";
+import { addSession } from "./support/records";
+
+const PATIENCE = { timeout: 30_000 };
+const shown = (text) => screen.findByText(text, {}, PATIENCE);
+const button = (name) => screen.findByRole("button", { name }, PATIENCE);
+const noSheet = () => waitFor(() => expect(useOpenSheets.getState().sheets).toHaveLength(0), PATIENCE);
+
+/** Android gives the press to a modal's window if there is one, and else to the app. */
+async function pressBack() {
+  const modal = screen.UNSAFE_queryByType(Modal);
+  act(() => void (modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit("hardwareBackPress")));
+  await settle();
+}
+
+let core, session;
+beforeEach(async () => {
+  const app = install();
+  core = app.core;
+  session = await addSession(core);
+  await app.mount();
+  act(() => router.navigate("/session"));
+  await button("Session menu");
+});
+
+afterEach(() => {
+  cleanup();
+  core.sessions.close(session);
+});
+
+test("back closes the top sheet, the one beneath, a panel and only then the screen", async () => {
+  fireEvent.press(await button("Tunnels"));
+  fireEvent.press(await button("Snippets"));
+  await shown("No snippets yet");
+  act(() => void showConfirm({ title: "On top", message: "Of the drawer", confirm: "Yes" }));
+  await shown("On top");
+
+  await pressBack();
+  expect(screen.queryByText("On top")).toBeNull();
+  expect(useOpenSheets.getState().sheets).toMatchObject([{ leaving: false }]);
+  await pressBack();
+  await noSheet();
+  expect(core.workspace.active.view).toBe("tunnels");
+  await pressBack();
+  expect([core.workspace.active.view, router.canGoBack()]).toEqual(["terminal", true]);
+  await pressBack();
+  expect([router.canGoBack(), session.status.getState().state]).toEqual([false, "open"]);
+});
+
+test("back closes a toolbar tool before the screen", async () => {
+  fireEvent.press(await button("Font size and text tools"));
+  fireEvent.press(await button("Search output"));
+  await pressBack();
+  await button("Font size and text tools");
+  expect(router.canGoBack()).toBe(true);
+  await pressBack();
+  expect(router.canGoBack()).toBe(false);
+});
+
+test("back asks before it drops what was typed into a sheet", async () => {
+  act(() => void showTextPrompt({ title: "New folder", label: "Name", confirm: "Create" }));
+  fireEvent.changeText(await screen.findByLabelText("Name", {}, PATIENCE), "half typed");
+  await pressBack();
+  await shown("Discard changes?");
+  await pressBack();
+  expect(screen.getByDisplayValue("half typed")).toBeTruthy();
+  await pressBack();
+  fireEvent.press(await button("Discard"));
+  await noSheet();
+});
