@@ -2,7 +2,6 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 
 export default defineConfig({
-  testDir: "test/browser",
   outputDir: ".build/browser-results",
   globalSetup: "./test/browser/support/global-setup.ts",
   tsconfig: "tsconfig.json",
@@ -19,4 +18,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },
+  projects: [
+    { name: "browser", testDir: "test/browser" },
+    { name: "axe", testDir: "test/screens" },
+  ],
 });

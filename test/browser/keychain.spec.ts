@@ -29,18 +29,15 @@ test("a key is imported from the host editor, which keeps its draft, and is look
   await expect(page.getByRole("alert")).toContainText("This is a public key");
   await chooseFile(app, page, "work.ppk", "PuTTY-User-Key-File-3: ssh-ed25519");
   await expect(page.getByText("puttygen KEY")).toBeVisible();
-  await app.screenshot("keychain-import-refused");
   await chooseFile(app, page, "work.pem", newKey("MARKER"));
   await field(page, "Passphrase").fill("slip");
   await app.button("Import").click();
   await expect(page.getByRole("alert")).toHaveText("Wrong passphrase");
-  await app.screenshot("keychain-import");
   await field(page, "Passphrase").fill("MARKER");
   await app.button("Import").click();
 
   await expect(app.button("Credential: work.pem")).toBeVisible();
   await expect(app.button("Auth method: Key + passphrase")).toBeVisible();
-  await app.screenshot("keychain-host-editor");
   await app.button("Save").click();
   await expect(app.hostRow("Draft")).toBeVisible();
   const [first] = (await app.stored()).store.credentials.all();
@@ -60,7 +57,6 @@ test("a key is imported from the host editor, which keeps its draft, and is look
   await app.button("Save").click();
   await page.getByRole("dialog").getByRole("button", { name: "Replace key" }).click();
   await expect(link(page, "Draft")).toBeVisible();
-  await app.screenshot("keychain-key");
 
   const [replaced] = (await app.stored()).store.credentials.all();
   expect(replaced).toMatchObject({ id: first.id, name: "Work", passphraseSaved: false });
@@ -76,7 +72,6 @@ test("a new key is installed over a password session, then signs in with a code"
   await expect(page.getByRole("alert")).toContainText("Authentication failed");
   await field(page, "Password").fill(practice.password);
   await page.getByRole("checkbox", { name: "Save this password" }).click();
-  await app.screenshot("sign-in-password");
   await app.button("Sign in").click();
   await expectConnected(page);
 
@@ -87,12 +82,10 @@ test("a new key is installed over a password session, then signs in with a code"
   await page.getByRole("switch", { name: "Save passphrase" }).click();
   await app.button("Generate").click();
   await expect(page.getByRole("alert")).toHaveText("The passphrases differ");
-  await app.screenshot("keychain-generate");
   await field(page, "Repeat passphrase").fill("phrase");
   await app.button("Generate").click();
   await app.button("Install").click();
   await expect(app.button("Use this key")).toBeVisible();
-  await app.screenshot("keychain-installed");
   await app.button("Use this key").click();
   await app.button("Disconnect").click();
   await page.getByRole("dialog").getByRole("button", { name: "Disconnect" }).click();
@@ -110,11 +103,9 @@ test("a new key is installed over a password session, then signs in with a code"
   await app.hostRow().click();
   await page.getByRole("dialog").getByText("<b>Staff only</b>").click();
   await field(page, "Passphrase for Whelk key").fill("phrase");
-  await app.screenshot("sign-in-passphrase");
   await app.button("Sign in").click();
   await field(page, "Device:").click();
   for (const { text, answer } of questions) await field(page, text).fill(answer);
-  await app.screenshot("sign-in-challenge");
   await app.button("Sign in").click();
   await expectConnected(page);
 });
@@ -126,7 +117,6 @@ test.describe("on a server that takes only keys", () => {
     await app.open({ hosts: [{ password: null }], knownHosts: [{}] });
     await app.hostRow().click();
     await link(page, "Generate a key").hover();
-    await app.screenshot("sign-in-key");
     await link(page, "Generate a key").click();
     await app.button("Generate").click();
 
@@ -145,7 +135,6 @@ test("a lost secret is entered again, and a forgotten host key is asked about", 
   });
   const forget = page.getByRole("button", { name: /^Forget ./ });
   await expect(forget).toHaveCount(2);
-  await app.screenshot("known-hosts");
   await page.getByRole("searchbox").fill("practice");
   await expect(forget).toHaveCount(1);
   await forget.click();

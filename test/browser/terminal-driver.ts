@@ -3,8 +3,8 @@ import { expect, type Page } from "@playwright/test";
 export const PROMPT = "demo@practice:~$";
 
 /** Types into and reads the terminal on screen. With split panes, `index` picks one. */
-export function terminalOf(page: Page, index = 0) {
-  const element = page.locator('iframe[title^="Terminal"]:visible').nth(index);
+export function terminalOf(page: Page, index = 0, title = "Terminal") {
+  const element = page.locator(`iframe[title^="${title}"]:visible`).nth(index);
   const frame = element.contentFrame();
   const field = frame.locator("textarea");
 

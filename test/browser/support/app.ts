@@ -1,7 +1,5 @@
-import path from "node:path";
 import { expect, type Page } from "@playwright/test";
 import type { PracticeServer } from "../../harness";
-import { BUILD_DIR } from "../../../scripts/lib/paths";
 import { applySeed, type Seed } from "./seed";
 import { openStorageCopy } from "./stored";
 
@@ -64,10 +62,5 @@ export class App {
   /** A core on a copy of what the page has stored by now, for reading its `store` and `keychain`. */
   async stored() {
     return openStorageCopy(await this.page.evaluate(() => Object.entries(localStorage))).core;
-  }
-
-  /** Saves .build/screenshots/`name`.png, or `name`.png when that is an absolute path. */
-  async screenshot(name: string) {
-    await this.page.screenshot({ path: path.resolve(BUILD_DIR, "screenshots", `${name}.png`), animations: "disabled" });
   }
 }

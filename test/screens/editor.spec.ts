@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+import { appendFile } from "node:fs/promises";
+import { test } from "./support";
+import { HOME } from "./support/stage";
+
+test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
+  await openSamples();
+  await ui.connect();
+  await ui.press("session.views.files");
+  await ui.press("latest.log");
+  await ui.choose("files.openInEditor");
+  await scene("too-large", ui.heading("editor.refused.tooLarge.title"));
+  await ui.press("common.back");
+
+  stage.fail("sftp.readFile", "connectionLost");
+  await ui.press("nginx.conf");
+  await ui.choose("files.openInEditor");
+  await scene("not-opened", ui.text("editor.failed.open"));
+  stage.hold("sftp.readFile");
+  await ui.press("common.retry");
+  await scene("opening", ui.heading("editor.opening"));
+  stage.mend();
+  await ui.editor.getByText("worker_processes").click();
+  await page.keyboard.press("End");
+  await page.keyboard.insertText(" # per core");
+  await scene("text", ui.control("editor.undo"));
+  await ui.press("common.moreFor", { name: "nginx.conf" });
+  await scene("menu", ui.control("editor.copyAll"));
+  await ui.dismiss();
+  await ui.press("common.search");
+  await page.getByRole("searchbox").fill("proxy_pass");
+  await scene("search", page.getByText("1/4"));
+  await ui.press("editor.search.close");
+
+  stage.fail("sftp.writeFile", "remoteDiskFull");
+  await ui.press("common.save");
+  await scene("not-saved", ui.text("editor.failed.save"));
+  stage.mend();
+  await appendFile(`${practice.home}/nginx.conf`, "# theirs\n");
+  await ui.press("common.retry");
+  await scene("changed", ui.heading("editor.ask.changed.title"));
+});
+
+test("an interrupted save", async ({ openSamples, ui, scene }) => {
+  await openSamples({
+    prepare({ store }) {
+      const atRisk = { target: `${HOME}/nginx.conf`, how: "overwritten" };
+      const folder = `${HOME}/.whelk-4f1c9a27be03`;
+      const record = { id: randomUUID(), hostId: store.hosts.all()[0].id, origin: "", asRoot: true, folder, atRisk };
+      store.storage.set("stagingFolders", JSON.stringify({ version: 1, data: [record] }));
+    },
+  });
+  await ui.connect();
+  await ui.press("session.views.files");
+  await ui.control("backups").waitFor();
+  await scene("interrupted", ui.control("editor.interrupted.restore"));
+});

@@ -1,0 +1,17 @@
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+import tests from "../../playwright.config";
+import { ROOT } from "../../scripts/lib/paths";
+
+/** `npm run screenshots`: the scenes that `npm test` audits, photographed in each language. */
+export default defineConfig({
+  ...tests,
+  outputDir: path.join(ROOT, tests.outputDir),
+  globalSetup: path.join(ROOT, tests.globalSetup),
+  tsconfig: path.join(ROOT, tests.tsconfig),
+  timeout: 180_000,
+  projects: [
+    ...["en", "de", "zh"].map((locale) => ({ name: locale, use: { locale, photographing: true } })),
+    { name: "readme", testMatch: "readme.ts" },
+  ],
+});

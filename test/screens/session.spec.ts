@@ -1,0 +1,79 @@
+import { test } from "./support";
+import { SIZES } from "./support/camera";
+import { showHealth } from "./support/health";
+
+test("the terminal and its tools", async ({ openSamples, page, context, practice, ui, scene }) => {
+  const terminal = ui.terminal();
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openSamples();
+  await ui.connect();
+  await showHealth(terminal, practice.home);
+  await scene("terminal", terminal.element);
+  const link = await terminal.pointOf("status.example");
+  await page.touchscreen.tap(link.x, link.y);
+  await scene("link", ui.heading("terminal.link.title"));
+  await ui.dismiss();
+
+  await ui.press("terminal.toolbar.textTools");
+  await scene("text-tools", ui.control("terminal.fontSize.larger"));
+  await ui.press("terminal.search.open");
+  await page.getByRole("searchbox").fill("502");
+  await scene("search", page.getByText("2/2"));
+  await ui.press("terminal.toolbar.closeTools");
+  await ui.press("terminal.toolbar.textTools");
+  await ui.press("terminal.compose.open");
+  await ui.press("Ctrl");
+  await scene("compose", ui.field("terminal.compose.field"));
+
+  const touch = await context.newCDPSession(page);
+  await touch.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [await terminal.pointOf("health")] });
+  await terminal.frame.locator(".xterm-selection div").first().waitFor();
+  await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await scene("selection", page.getByRole("menu"));
+});
+
+test("tabs, menus and a lost link", async ({ openSamples, page, practice, stage, ui, scene }) => {
+  await openSamples();
+  await ui.connect();
+  await ui.press("session.newTab");
+  await scene("new-tab", ui.heading("session.newTab"));
+  await ui.choose("db-primary");
+  await page.getByRole("tab", { name: `db-primary, ${ui.t("session.states.open")}` }).waitFor();
+  await ui.press("session.menu");
+  await scene("menu", ui.control("session.details.title"));
+  await ui.choose("session.details.title");
+  await scene("details", ui.text("SSH-2.0"));
+  await ui.dismiss();
+  await ui.press("session.disconnect");
+  await scene("disconnect", ui.text("session.disconnectHelp"));
+  await ui.dismiss();
+  await ui.terminal().run("exit 3");
+  await scene("closed", ui.text("session.exitCode", { code: 3 }));
+  await ui.press("common.back");
+  await scene("dock", ui.heading("hosts.title"));
+
+  await ui.connect();
+  stage.hold("connect");
+  await practice.shutDown();
+  await scene("reconnecting", ui.text("session.states.reconnecting"));
+  await page.getByRole("tab", { name: "db-primary" }).click();
+  stage.fail("connect", "connectionRefused");
+  await ui.press("session.reconnect");
+  await scene("failed", ui.text("errors.connectionRefused"));
+});
+
+test("split panes", async ({ openSamples, page, practice, ui, scene }) => {
+  await page.setViewportSize(SIZES.tablet);
+  await openSamples({ settings: { layout: "splitH" } });
+  await ui.connect();
+  await showHealth(ui.terminal(), practice.home);
+  await scene("side-by-side", ui.control("nginx.conf"));
+  await ui.press(`web-01 · ${ui.t("session.views.files")}`);
+  await scene("choose-pane", ui.heading("session.layout.choose"));
+  await ui.dismiss();
+  await ui.press("session.menu");
+  await ui.choose("session.layout.title");
+  await ui.choose("session.layout.splitV");
+  await ui.sheet.waitFor({ state: "hidden" });
+  await scene("stacked", page.getByRole("slider"));
+});
