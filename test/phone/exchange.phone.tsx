@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 import sample from "../formats/export-1.json";
 import { browserOnlyContent, install } from "./support/app";
-
-const PATIENCE = { timeout: 30_000 };
+import { findButton, findText } from "./support/queries";
 
 test("an import is refused, previewed and reported with a phone's views", async () => {
   const { core, mount } = install();
@@ -14,8 +13,8 @@ test("an import is refused, previewed and reported with a phone's views", async 
     await press("Choose file", expected);
   }
   async function press(name, expected) {
-    fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
-    await screen.findByText(expected, {}, PATIENCE);
+    fireEvent.press(await findButton(name));
+    await findText(expected);
     expect(browserOnlyContent()).toEqual([]);
   }
 

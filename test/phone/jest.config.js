@@ -26,6 +26,4 @@ function project(platform) {
 module.exports = {
   projects: ["ios", "android"].map(project),
   testTimeout: 180_000,
-  // An app is never shut down, and what it leaves pending keeps Jest alive where it uses no workers, as on two cores.
-  forceExit: true,
 };

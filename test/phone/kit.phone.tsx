@@ -1,32 +1,27 @@
-import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo, Modal, Platform, ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { showChoices } from "~/sheets/choices";
 import { showConfirm } from "~/sheets/confirm";
-import { useOpenSheets } from "~/sheets/registry";
 import { install } from "./support/app";
+import { findText, PATIENCE } from "./support/queries";
 
-const PATIENCE = { timeout: 30_000 };
 const QUESTION = { title: "Delete?", message: "Sure?", confirm: "Yes" };
 
 jest.spyOn(console, "error").mockImplementation(() => {});
 beforeEach(() => install().mount());
-afterEach(() => {
-  cleanup();
-  for (const sheet of useOpenSheets.getState().sheets) sheet.remove();
-});
 
 test("a field's error is read out", async () => {
   act(() => router.navigate("/hosts/new"));
-  fireEvent.press(await screen.findByText("Save", {}, PATIENCE));
+  fireEvent.press(await findText("Save"));
   const [error] = await screen.findAllByRole("alert", {}, PATIENCE);
   await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(error.props.children));
 });
 
 test("on iOS a sheet presents no controller, which leaves that to pickers and the share sheet", async () => {
   act(() => void showConfirm(QUESTION));
-  await screen.findByText("Delete?", {}, PATIENCE);
+  await findText("Delete?");
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 0 : 1);
 });
 
@@ -34,7 +29,7 @@ test("a sheet above a list's sheet can be dragged", async () => {
   const choices = Array.from({ length: 30 }, (_, value) => ({ value, label: `web-${value}` }));
   act(() => void showChoices({ title: "Hosts", choices }));
   act(() => void showConfirm(QUESTION));
-  await screen.findByText("Delete?", {}, PATIENCE);
+  await findText("Delete?");
 
   // The library locks its scroll views only for a drag on one that it has measured.
   const content = screen.UNSAFE_getAllByType(ScrollView).at(-1);

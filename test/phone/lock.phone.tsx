@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking } from "react-native";
 import { showToast, useToast } from "~/hooks/use-toast";
 import { showConfirm } from "~/sheets/confirm";
@@ -7,12 +7,9 @@ import { Emitter } from "~/utils/emitter";
 import { FakeCrashReporter } from "../fakes/crash-reporter";
 import { FakeSecureDevice } from "../fakes/secure-device";
 import { browserOnlyContent, install, settle } from "./support/app";
-
-const PATIENCE = { timeout: 30_000 };
-const find = (text) => screen.findByText(text, {}, PATIENCE);
+import { findText, PATIENCE } from "./support/queries";
 
 jest.spyOn(console, "error").mockImplementation(() => {});
-afterEach(cleanup);
 
 async function launchLocked() {
   const device = new FakeSecureDevice();
@@ -23,7 +20,7 @@ async function launchLocked() {
   await install(services).mount();
 
   async function unlock() {
-    await find(/Biometrics were not confirmed/);
+    await findText(/Biometrics were not confirmed/);
     device.approves = true;
     fireEvent.press(screen.getByText("Unlock"));
     await settle();
@@ -34,24 +31,24 @@ async function launchLocked() {
 
 test("a link that arrives at the lock screen opens after unlocking", async () => {
   const { unlock } = await launchLocked();
-  await find("Whelk is locked");
+  await findText("Whelk is locked");
   const [, onLink] = Linking.addEventListener.mock.lastCall;
   await act(async () => onLink({ url: "whelk://settings/theme" }));
   await settle();
   expect(screen.queryByText("Dark", { includeHiddenElements: true })).toBeNull();
 
   await unlock();
-  await find("Dark");
+  await findText("Dark");
 });
 
 test("a later lock hides screens and sheets, and gives back all but a sheet that was withdrawn", async () => {
   const { unlock, activity, uptime } = await launchLocked();
   await unlock();
-  await find("No hosts yet");
+  await findText("No hosts yet");
   const withdrawal = new AbortController();
   act(() => void showConfirm({ title: "Withdrawn", message: "Sure?", confirm: "Yes" }, withdrawal.signal));
   act(() => void showConfirm({ title: "Waiting", message: "Sure?", confirm: "Yes" }));
-  await find("Waiting");
+  await findText("Waiting");
 
   act(() => activity.emit("background"));
   expect(screen.getAllByTestId("cover", { includeHiddenElements: true })).toHaveLength(2);
@@ -65,7 +62,7 @@ test("a later lock hides screens and sheets, and gives back all but a sheet that
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith("Saved payroll.csv");
 
   await unlock();
-  await find("Waiting");
+  await findText("Waiting");
   expect(screen.queryByText("Withdrawn", { includeHiddenElements: true })).toBeNull();
   await waitFor(() => expect(useToast.getState().toast).toBeUndefined(), PATIENCE);
 });
@@ -80,9 +77,9 @@ test("a sheet that fails to draw is reported, and the app goes on without it", a
   });
   act(() => void showBroken({}));
 
-  await find("Something went wrong");
+  await findText("Something went wrong");
   await settle();
   expect(crashReporter.entries.map(({ error }) => error.message)).toEqual(["TypeError"]);
   fireEvent.press(screen.getByText("Continue"));
-  await find("No hosts yet");
+  await findText("No hosts yet");
 });

@@ -1,14 +1,14 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { act, cleanup, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { useOpenSheets } from "~/sheets/registry";
 import { browserOnlyContent, install, settle } from "./support/app";
 import { requireFolder } from "./support/folders";
+import { findText, PATIENCE } from "./support/queries";
 
 const SRC = path.join(__dirname, "../../src");
-const PATIENCE = { timeout: 30_000 };
 
 const routes = requireFolder(path.join(SRC, "app"));
 const routeFiles = routes.keys().filter((file) => !/\/(_layout|\+native-intent)\./.test(file));
@@ -46,12 +46,6 @@ beforeEach(() => {
   ({ core, mount } = install());
 });
 
-afterEach(() => {
-  cleanup();
-  for (const sheet of useOpenSheets.getState().sheets) sheet.remove();
-  for (const session of core.sessions.all()) core.sessions.close(session);
-});
-
 async function expectSound() {
   await settle();
   expect(browserOnlyContent()).toEqual([]);
@@ -60,7 +54,7 @@ async function expectSound() {
 
 test("a fresh install shows its empty state, styled", async () => {
   await mount();
-  const title = await screen.findByText("No hosts yet", {}, PATIENCE);
+  const title = await findText("No hosts yet");
   expect(StyleSheet.flatten(title.props.style).fontFamily).toMatch(/^RobotoMono/);
 });
 

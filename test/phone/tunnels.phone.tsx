@@ -1,8 +1,9 @@
-import { act, cleanup, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
 import { addTunnel } from "./samples/tunnels";
 import { install } from "./support/app";
+import { findText } from "./support/queries";
 import { addHost } from "./support/records";
 
 test("only iOS says that tunnels pause off screen", async () => {
@@ -11,8 +12,7 @@ test("only iOS says that tunnels pause off screen", async () => {
   await mount();
   act(() => router.navigate("/tunnels"));
 
-  await screen.findByText("8080 → localhost:80", {}, { timeout: 30_000 });
+  await findText("8080 → localhost:80");
   const notices = screen.queryAllByText("Tunnels pause when Whelk leaves the screen");
-  cleanup();
   expect(notices).toHaveLength(Platform.OS === "ios" ? 1 : 0);
 });

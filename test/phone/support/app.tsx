@@ -1,11 +1,24 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { QueryClient } from "@tanstack/react-query";
+import { act, cleanup, render, screen } from "@testing-library/react-native";
 import { AppRegistry } from "react-native";
+import { useOpenSheets } from "~/sheets/registry";
 import { start } from "~/start";
 import { MemoryKeyValue } from "../../fakes/services";
 import { FakeTransport } from "../../fakes/transport";
 
 const createCore = jest.spyOn(require("~/core"), "createCore");
 const register = jest.spyOn(AppRegistry, "registerComponent");
+const mountQueries = jest.spyOn(QueryClient.prototype, "mount");
+
+// An app is never shut down, so this ends what would reach into the next test, or keep Jest running with its timers.
+afterEach(() => {
+  cleanup();
+  for (const sheet of useOpenSheets.getState().sheets) sheet.remove();
+  for (const { value: core } of createCore.mock.results) {
+    for (const session of core.sessions.all()) core.sessions.close(session);
+  }
+  for (const client of mountQueries.mock.contexts) client.clear();
+});
 
 /** Runs index.tsx, as a phone does at launch, and returns the services that it handed in. */
 export function phoneServices() {

@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const HELPER = JSON.stringify(path.join(__dirname, "folders.ts"));
+const LOADER = JSON.stringify(path.join(__dirname, "folders.ts"));
 
 /** A Babel plugin that expands `require.context(folder)`, which Metro has and Jest lacks. */
 module.exports = ({ template }) => ({
@@ -8,7 +8,7 @@ module.exports = ({ template }) => ({
     CallExpression(call, { filename }) {
       if (!call.get("callee").matchesPattern("require.context") || filename.includes("node_modules")) return;
       const folder = JSON.stringify(path.resolve(path.dirname(filename), call.node.arguments[0].value));
-      call.replaceWith(template.expression.ast(`require(${HELPER}).requireFolder(${folder})`));
+      call.replaceWith(template.expression.ast(`require(${LOADER}).requireFolder(${folder})`));
     },
   },
 });
