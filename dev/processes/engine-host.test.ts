@@ -2,20 +2,17 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { readFile, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import WebSocket from "ws";
 import { createNativeTransport } from "~/ssh/native/transport";
 import { signIn, startEngine, startPracticeServer, tempFolder } from "../../test/harness";
+import { forFile, forTest } from "../../test/harness/lifetimes";
 import { connectEngine, engineUrl, scratchFiles } from "./engine-client";
-import { startEngineHost, type EngineHost } from "./engine-host";
+import { startEngineHost } from "./engine-host";
 
 const APP = "http://localhost:8081";
 
-let host: EngineHost;
-beforeAll(async () => {
-  host = await startEngineHost({ origins: [APP] });
-});
-afterAll(() => host.stop());
+const host = await forFile(startEngineHost({ origins: [APP] }));
 
 describe("callers", () => {
   test.each([
@@ -77,8 +74,7 @@ describe("scratch files", () => {
 
 describe("a socket", () => {
   async function openIdleShell(address = host.address) {
-    const server = await startPracticeServer();
-    onTestFinished(server.stop);
+    const server = await forTest(startPracticeServer());
     const client = connectEngine(address, WebSocket);
     const connection = await signIn(createNativeTransport(client.call), server);
     const shell = await connection.openShell({ cols: 80, rows: 24, command: "cat" });

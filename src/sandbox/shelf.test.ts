@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 import { createTestCore } from "../../test/fakes/core";
+import { refuseWrites } from "../../test/fakes/full-disk";
 import { installPlugin, pluginText } from "../../test/fakes/plugins";
 import { STORAGE_BYTES } from "./limits";
 
@@ -55,11 +56,7 @@ test.each([
 ])("when the record cannot be written, %s changes nothing", async (_, change) => {
   const snapshot = () => [new Map(keyValue.entries), record(), shelf.logs.of(ID).getState()];
   const before = snapshot();
-  const { set } = keyValue;
-  keyValue.set = (key, value) => {
-    if (key === "plugins") throw new Error("disk full");
-    set(key, value);
-  };
+  refuseWrites(keyValue, "plugins");
 
   await expect(change()).rejects.toThrow("localDiskFull");
   expect(snapshot()).toEqual(before);

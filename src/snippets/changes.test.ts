@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
 import { snippetSchema } from "~/store/snippets";
 import { createTestCore } from "../../test/fakes/core";
+import { refuseWrites } from "../../test/fakes/full-disk";
 import { removeSnippet, reorderSnippets, saveSnippet } from "./changes";
 import { snippetFormSchema, snippetFormValues } from "./snippet-form";
 import { filterSnippets, sortSnippets, tagNames } from "./snippet-list";
@@ -54,16 +55,11 @@ test("deleting clears the hosts' references, or changes nothing", async () => {
   for (const { id } of [a, b, a]) await core.addHost({ startupSnippetId: id });
   const references = () => core.store.hosts.all().map((host) => host.startupSnippetId);
 
-  const { keyValue } = core.services;
-  const set = keyValue.set.bind(keyValue);
-  keyValue.set = (key, value) => {
-    if (key === "snippets") throw new Error("full");
-    set(key, value);
-  };
+  const freeDisk = refuseWrites(core.services.keyValue, "snippets");
   expect(() => removeSnippet(core.store, a.id)).toThrow("localDiskFull");
   expect([names(), references()]).toEqual(["ab", [a.id, b.id, a.id]]);
 
-  keyValue.set = set;
+  freeDisk();
   removeSnippet(core.store, a.id);
   expect([names(), references()]).toEqual(["b", [undefined, b.id, undefined]]);
 });

@@ -8,6 +8,7 @@ import { FakeSftpServer } from "../fakes/sftp";
 import { FAKE_HOME } from "../fakes/sftp-disk";
 import { FakeTransport } from "../fakes/transport";
 import { type Engine, type PracticeServer, signIn, startEngine, startPracticeServer, startRelay } from "../harness";
+import { forTest } from "../harness/lifetimes";
 
 interface World {
   connection: SshConnection;
@@ -58,8 +59,7 @@ async function fakeWorld(): Promise<World> {
 }
 
 async function realWorld(engine: Engine, server: PracticeServer): Promise<World> {
-  const relay = await startRelay(server);
-  onTestFinished(relay.stop);
+  const relay = await forTest(startRelay(server));
   return {
     connection: await signIn(engine.transport, { ...server, port: relay.port }),
     home: server.home,

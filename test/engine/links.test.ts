@@ -1,24 +1,15 @@
 import { createServer, type Socket } from "node:net";
-import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 
 import { createNativeTransport } from "~/ssh/native/transport";
 
-import {
-  type Engine,
-  listen,
-  type PracticeServer,
-  readUntil,
-  signIn,
-  startEngine,
-  startPracticeServer,
-} from "../harness";
+import { listen, readUntil, signIn, startEngine, startPracticeServer } from "../harness";
+import { forFile } from "../harness/lifetimes";
 
 const size = { cols: 80, rows: 24 };
 
-let engine: Engine;
-let server: PracticeServer;
-beforeAll(async () => void ([engine, server] = await Promise.all([startEngine(), startPracticeServer()])));
-afterAll(() => Promise.all([engine.stop(), server.stop()]));
+const engine = await forFile(startEngine());
+const server = await forFile(startPracticeServer());
 
 it.each([
   ["notSsh", (socket: Socket) => socket.end("HTTP/1.1 400 Bad Request\r\n\r\n")],

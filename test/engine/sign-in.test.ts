@@ -1,10 +1,9 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createTestCore, reaches } from "../fakes/core";
 import { addServerHost, type PracticeOptions, startEngine, startPracticeServer } from "../harness";
+import { forFile } from "../harness/lifetimes";
 
-let engine;
-beforeAll(async () => void (engine = await startEngine()));
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 const code = (answer) => [{ questions: [{ text: "Verification code: ", answer }] }];
 const KEY_THEN_CODE = { auth: [["publickey"], ["keyboard-interactive"]], rounds: code("111") };

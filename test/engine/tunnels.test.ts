@@ -2,25 +2,16 @@ import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { connect, createServer, type Socket } from "node:net";
 import { buffer } from "node:stream/consumers";
-import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 
 import type { ForwardRequest, ForwardStatus } from "~/ssh/forward";
 
-import {
-  type Engine,
-  freePort,
-  listen,
-  type PracticeOptions,
-  signIn,
-  startEngine,
-  startPracticeServer,
-} from "../harness";
+import { freePort, listen, type PracticeOptions, signIn, startEngine, startPracticeServer } from "../harness";
+import { forFile } from "../harness/lifetimes";
 
 const SOCKS = { connect: 1, bind: 2, udp: 3, succeeded: 0 };
 
-let engine: Engine;
-beforeAll(async () => void (engine = await startEngine()));
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 /** Answers only once it has seen the end of the stream, so a tunnel with no half-close gets nothing back. */
 function echoAtEnd(socket: Socket) {

@@ -1,16 +1,28 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
 import { chmod, mkdir } from "node:fs/promises";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
+import { SERVER_FOLDERS } from "~/files/sudo";
 import { createTestCore, reaches } from "../fakes/core";
 import { FakeDeviceFiles } from "../fakes/device-files";
 import { addServerHost, startEngine, startOpenSsh, startRelay, tempFolder } from "../harness";
+import { forTest } from "../harness/lifetimes";
 
 /** The hex of a byte that a remote path escapes: one that is not UTF-8, except on macOS, which allows none in a name. */
 export const ODD_BYTE = process.platform === "linux" ? "E9" : "25";
 
 /** A `Subsystem` line for OpenSSH's sftp-server, wherever the system keeps it. `runner` goes in front of it. */
 export function sftpServer(flags, runner = "") {
-  const search = "PATH=$PATH:/usr/lib/openssh:/usr/libexec/openssh:/usr/lib/ssh:/usr/libexec";
+  const search = `PATH=$PATH:${SERVER_FOLDERS.join(":")}`;
   return `sftp env ${search} ${runner} sftp-server ${flags}`;
+}
+
+export const MIB = 1024 * 1024;
+
+export async function checksum(path: string) {
+  const hash = createHash("sha256");
+  for await (const chunk of createReadStream(path, { highWaterMark: MIB })) hash.update(chunk);
+  return hash.digest("hex");
 }
 
 /** Starts one engine for the file. The function that it returns opens a session of the whole core on OpenSSH. */
@@ -27,9 +39,8 @@ export function sessionsOnOpenSsh() {
     const folder = `${shared.path}/files`;
     await mkdir(folder);
 
-    const server = await startOpenSsh({ config: configure(shared.path) });
-    const relay = await startRelay({ port: server.port, ...link });
-    onTestFinished(() => relay.stop().then(server.stop));
+    const server = await forTest(startOpenSsh({ config: configure(shared.path) }));
+    const relay = await forTest(startRelay({ port: server.port, ...link }));
 
     const device = new FakeDeviceFiles(engine.scratch);
     const core = createTestCore({ transport: engine.transport, files: device });

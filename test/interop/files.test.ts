@@ -1,6 +1,6 @@
 import { setMaxListeners } from "node:events";
 import { chmod, mkdir, readdir, readFile, stat, symlink, writeFile } from "node:fs/promises";
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { parseOctal } from "~/files/mode";
 import { typedPath } from "~/files/names";
 import { changeMode, createEntry, readLinkTarget, renameEntry } from "~/files/operations";
@@ -9,22 +9,17 @@ import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore, reaches } from "../fakes/core";
 import { entriesOf } from "../fakes/file-browser";
 import { makeSudoPath } from "../fakes/sudo";
-import { type Engine, startEngine, startOpenSsh } from "../harness";
-import { addServerHost } from "../harness/core-host";
+import { addServerHost, startEngine, startOpenSsh } from "../harness";
+import { forFile, forTest } from "../harness/lifetimes";
 
 // Every folder that a delete is reading listens for its cancel, and Node warns past ten.
 setMaxListeners(100);
 
-let engine: Engine;
-beforeAll(async () => {
-  engine = await startEngine();
-});
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 /** A session on an OpenSSH server of its own, with an empty folder `work` in its home. */
 async function connect(options = {}) {
-  const server = await startOpenSsh(options);
-  onTestFinished(server.stop);
+  const server = await forTest(startOpenSsh(options));
   const work = `${server.home}/work`;
   await mkdir(work);
   const core = createTestCore({ transport: engine.transport });

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from "node:crypto";
 import { chmod, readFile, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { authMethodOf, publicKeyLine } from "~/keychain/credential";
 import { installKey } from "~/keychain/install-key";
 import { conversionCommand, keyProblem } from "~/keychain/key-problem";
@@ -9,17 +9,15 @@ import { findProgram } from "../../scripts/lib/programs";
 import { capture } from "../../scripts/lib/run";
 import { createTestCore, reaches } from "../fakes/core";
 import { addServerHost, startEngine, startOpenSsh, tempFolder } from "../harness";
+import { forFile, forTest } from "../harness/lifetimes";
 import { describeKeyFile } from "../harness/ssh-keygen";
 
 const PASSPHRASE = "pässphrase 密";
+const PubkeyAcceptedAlgorithms = "ssh-ed25519,ecdsa-sha2-nistp*,rsa-sha2-512,rsa-sha2-256";
 
-let engine, openssh, core, folder;
-
-beforeAll(async () => {
-  const PubkeyAcceptedAlgorithms = "ssh-ed25519,ecdsa-sha2-nistp*,rsa-sha2-512,rsa-sha2-256";
-  [engine, openssh] = await Promise.all([startEngine(), startOpenSsh({ config: { PubkeyAcceptedAlgorithms } })]);
-});
-afterAll(() => Promise.all([engine.stop(), openssh.stop()]));
+const engine = await forFile(startEngine());
+const openssh = await forFile(startOpenSsh({ config: { PubkeyAcceptedAlgorithms } }));
+let core, folder;
 
 beforeEach(async () => {
   core = createTestCore({ transport: engine.transport });
@@ -31,11 +29,7 @@ afterEach(() => {
   return folder.remove();
 });
 
-async function ownServer(options = {}) {
-  const server = await startOpenSsh(options);
-  onTestFinished(() => server.stop());
-  return server;
-}
+const ownServer = (options = {}) => forTest(startOpenSsh(options));
 
 async function connect(server, fields = {}) {
   return (await reaches(core.sessions.open(await addServerHost(core, server, fields)), "open")).connection;

@@ -1,27 +1,25 @@
 import { execFileSync } from "node:child_process";
-import { createHash, randomBytes, randomUUID } from "node:crypto";
-import { createReadStream } from "node:fs";
+import { randomBytes, randomUUID } from "node:crypto";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
+import { SERVER_FOLDERS } from "~/files/sudo";
 import type { Sftp } from "~/ssh/sftp";
 import type { SshConnection } from "~/ssh/transport";
 
-import { type Engine, readUntil, signIn, startEngine, startOpenSsh, startRelay } from "../harness";
+import { readUntil, signIn, startEngine, startOpenSsh, startRelay } from "../harness";
+import { forFile, forTest } from "../harness/lifetimes";
+import { checksum, MIB } from "./files-support";
 
-const MIB = 1024 * 1024;
 const TERMINAL = { cols: 80, rows: 24 };
-const SERVER = "PATH=/usr/lib/openssh:/usr/libexec/openssh:/usr/lib/ssh:/usr/libexec; exec sftp-server";
+const SERVER = `PATH=${SERVER_FOLDERS.join(":")}; exec sftp-server`;
 const ignore = () => {};
 
-let engine: Engine;
-beforeAll(async () => void (engine = await startEngine()));
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 async function serve(options?: Parameters<typeof startOpenSsh>[0], delayMs?: number) {
-  const server = await startOpenSsh(options);
-  const relay = await startRelay({ port: server.port, delayMs });
-  onTestFinished(() => relay.stop().then(server.stop));
+  const server = await forTest(startOpenSsh(options));
+  const relay = await forTest(startRelay({ port: server.port, delayMs }));
   const connections: SshConnection[] = [];
   onTestFinished(async () => void (await Promise.all(connections.map((connection) => connection.close()))));
   async function connect() {
@@ -33,12 +31,6 @@ async function serve(options?: Parameters<typeof startOpenSsh>[0], delayMs?: num
 }
 
 const newLocalPath = () => `${engine.scratch}/${randomUUID()}`;
-
-async function checksum(path: string) {
-  const hash = createHash("sha256");
-  for await (const chunk of createReadStream(path, { highWaterMark: MIB })) hash.update(chunk);
-  return hash.digest("hex");
-}
 
 async function expectRoundTrip(sftp: Sftp, home: string, size: number) {
   const [source, remotePath, copy] = [newLocalPath(), `${home}/${randomUUID()}`, newLocalPath()];

@@ -1,11 +1,8 @@
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { readUntil, signIn, startDropbear, startEngine, startOpenSsh, type Engine, type RealServer } from "../harness";
+import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { readUntil, signIn, startDropbear, startEngine, startOpenSsh, type RealServer } from "../harness";
+import { forFile } from "../harness/lifetimes";
 
-let engine: Engine;
-beforeAll(async () => {
-  engine = await startEngine();
-});
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 describe.each([
   { name: "OpenSSH", start: startOpenSsh, hostKeyTypes: ["ed25519", "ecdsa", "rsa"] },

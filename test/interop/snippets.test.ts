@@ -5,14 +5,14 @@ import { runAtStartup } from "~/snippets/send";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore } from "../fakes/core";
 import { addServerHost, startEngine, startOpenSsh } from "../harness";
+import { forTest } from "../harness/lifetimes";
 import { testQuoting } from "../harness/quoting-properties";
 
 describe.each(["zsh", "zsh with options", "fish"] as const)("variables in %s", (shell) => testQuoting(shell));
 
 test.each([false, true])("a startup snippet finds OpenSSH's prompt (in tmux: %s)", async (resumeWithTmux) => {
   findProgram("tmux", "tmux");
-  const [engine, server] = await Promise.all([startEngine(), startOpenSsh()]);
-  onTestFinished(() => Promise.all([engine.stop(), server.stop()]));
+  const [engine, server] = await Promise.all([forTest(startEngine()), forTest(startOpenSsh())]);
 
   const value = `it's "$HOME" \`id\` !! \\`;
   const snippet = { body: "printf %s {{v}} >>seen", variables: [{ name: "v" }] };

@@ -4,15 +4,14 @@ import { expect, onTestFinished, test } from "vitest";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore, reaches } from "../fakes/core";
 import { FakeTerminalPage } from "../fakes/terminal-page";
-import { startEngine, startOpenSsh, startRelay } from "../harness";
-import { addServerHost } from "../harness/core-host";
+import { addServerHost, startEngine, startOpenSsh, startRelay } from "../harness";
+import { forTest } from "../harness/lifetimes";
 
 test("an edit in vim inside tmux survives a cut link", async () => {
   findProgram("tmux", "tmux");
   findProgram("Vim", "vim");
-  const [engine, server] = await Promise.all([startEngine(), startOpenSsh()]);
-  const relay = await startRelay({ port: server.port });
-  onTestFinished(() => Promise.all([engine.stop(), relay.stop(), server.stop()]));
+  const [engine, server] = await Promise.all([forTest(startEngine()), forTest(startOpenSsh())]);
+  const relay = await forTest(startRelay({ port: server.port }));
 
   const core = createTestCore({ transport: engine.transport });
   const session = core.sessions.open(await addServerHost(core, server, { port: relay.port, resumeWithTmux: true }));

@@ -1,17 +1,12 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { expect, test } from "vitest";
-import { ODD_BYTE, sessionsOnOpenSsh } from "./files-support";
+import { checksum, MIB, ODD_BYTE, sessionsOnOpenSsh } from "./files-support";
 
-const MIB = 1024 * 1024;
 const SLOW = { bitsPerSecond: 40_000_000 };
 
 const connect = sessionsOnOpenSsh();
-const checksum = async (file) =>
-  createHash("sha256")
-    .update(await readFile(file))
-    .digest("hex");
 const checksums = (files) => Promise.all(files.map(checksum));
 
 async function setUp(sizes, config = {}, link = {}) {

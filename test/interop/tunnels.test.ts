@@ -1,25 +1,19 @@
 import { execFile } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
 import { promisify } from "node:util";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore, reaches } from "../fakes/core";
 import { addServerHost, freePort, startDropbear, startEngine, startOpenSsh, startRelay } from "../harness";
+import { forFile, forTest } from "../harness/lifetimes";
 import { startNat } from "../harness/nat";
 import { startWebServer } from "../harness/web-server";
 
 const PAGE = randomBytes(3_000_001);
 const CURL_COULD_NOT_CONNECT = 7;
 
-let engine, web;
-beforeAll(async () => void ([engine, web] = await Promise.all([startEngine(), startWebServer(PAGE)])));
-afterAll(() => Promise.all([engine.stop(), web.stop()]));
-
-async function using(starting) {
-  const started = await starting;
-  onTestFinished(() => started.stop());
-  return started;
-}
+const engine = await forFile(startEngine());
+const web = await forFile(startWebServer(PAGE));
 
 /** Fetches the page through `tunnel`, and tells whether it came whole. */
 async function curl({ type, bindPort, destPort }) {
@@ -65,7 +59,7 @@ test.each([
   ["OpenSSH", startOpenSsh],
   ["Dropbear", startDropbear],
 ])("curl gets through all three types on %s, until the session closes", async (_, startServer) => {
-  const { core, session, all, statuses, each, expectAllToCarry } = await startTunnels(await using(startServer()));
+  const { core, session, all, statuses, each, expectAllToCarry } = await startTunnels(await forTest(startServer()));
   await expectAllToCarry();
   const megabytes = ({ bytesSent, bytesReceived }) =>
     [bytesSent, bytesReceived].map((bytes) => Math.floor(bytes / 1e6));
@@ -79,7 +73,7 @@ test.each([
 
 test("forbidden forwarding shows on each tunnel, and the session stays open", async () => {
   const { session, all, each } = await startTunnels(
-    await using(startOpenSsh({ config: { AllowTcpForwarding: "no" } })),
+    await forTest(startOpenSsh({ config: { AllowTcpForwarding: "no" } })),
   );
   await each("state").toEqual(["active", "failed", "active"]);
   for (const tunnel of all) await expect(curl(tunnel)).rejects.toThrow();
@@ -89,12 +83,12 @@ test("forbidden forwarding shows on each tunnel, and the session stays open", as
 
 test("a refused destination shows on each tunnel until it answers", async () => {
   const destPort = await freePort();
-  const { all, each, expectAllToCarry } = await startTunnels(await using(startOpenSsh()), { destPort });
+  const { all, each, expectAllToCarry } = await startTunnels(await forTest(startOpenSsh()), { destPort });
   await each("state").toEqual(["active", "active", "active"]);
   for (const tunnel of all) await expect(curl(tunnel)).rejects.toThrow();
   await each("lastError").toEqual(all.map(() => "destinationRefused"));
 
-  await using(startWebServer(PAGE, destPort));
+  await forTest(startWebServer(PAGE, destPort));
   await expectAllToCarry();
   await each("lastError").toEqual([undefined, undefined, undefined]);
 });
@@ -103,14 +97,14 @@ test.each([
   ["no shell", { shell: false }],
   ["no session channels", { config: { MaxSessions: 0 } }],
 ])("an account with %s still forwards", async (_, options) => {
-  const { session, expectAllToCarry } = await startTunnels(await using(startOpenSsh(options)));
+  const { session, expectAllToCarry } = await startTunnels(await forTest(startOpenSsh(options)));
   await expect.poll(() => session.status.getState()).toMatchObject({ state: "open", hasShell: false });
   await expectAllToCarry();
 });
 
 test("every tunnel comes back after a cut link, with no error on the way", async () => {
-  const server = await using(startOpenSsh());
-  const relay = await using(startRelay({ port: server.port }));
+  const server = await forTest(startOpenSsh());
+  const relay = await forTest(startRelay({ port: server.port }));
   const { session, errorsSeen, expectAllToCarry } = await startTunnels(server, { port: relay.port });
   await expectAllToCarry();
 
@@ -123,8 +117,8 @@ test("every tunnel comes back after a cut link, with no error on the way", async
 });
 
 test("a remote tunnel wins back the port that the server holds for a link that died unseen", async () => {
-  const server = await using(startOpenSsh());
-  const nat = await using(startNat(server.port));
+  const server = await forTest(startOpenSsh());
+  const nat = await forTest(startNat(server.port));
   const { core, session, statuses, each, errorsSeen, expectAllToCarry } = await startTunnels(server, {
     port: nat.port,
   });

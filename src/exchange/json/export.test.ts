@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { createTestCore } from "../../../test/fakes/core";
+import { refuseWrites } from "../../../test/fakes/full-disk";
 import { createImporter } from "../../../test/fakes/exchange";
 import sample from "../../../test/formats/export-1.json";
 import { openStore } from "~/store";
@@ -112,11 +113,7 @@ test.each([
 
 test("a write that fails leaves nothing behind", async () => {
   const { keyValue, store, take } = createImporter();
-  const { set } = keyValue;
-  keyValue.set = (key, value) => {
-    if (key === "tunnels") throw new Error("The disk is full");
-    set(key, value);
-  };
+  refuseWrites(keyValue, "tunnels");
   await expect(take(file(sample))).rejects.toThrow("localDiskFull");
   for (const { hosts, snippets } of [store, openStore(keyValue)])
     expect([hosts.all(), snippets.all()]).toEqual([[], []]);
