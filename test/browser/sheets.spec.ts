@@ -2,7 +2,7 @@ import { expect, test } from "./support";
 
 test("a sheet follows a rotation, and a tap beside it asks before typed text is lost", async ({ app, page }) => {
   const name = page.getByRole("textbox", { name: "Name" });
-  const tapBackdrop = () => app.button("Dismiss").click({ position: { x: 10, y: 10 } });
+  const tapBackdrop = () => app.button("Dismiss").click({ position: { x: 10, y: 150 } });
   await app.open({ route: "/keychain", hosts: [{}] });
   await app.button("Actions for Practice").click();
   await app.button("Rename").click();
