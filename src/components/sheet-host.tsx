@@ -13,8 +13,10 @@ import { Toast } from "./toast";
 const OPENING = { damping: 60, mass: 1, stiffness: 900, overshootClamping: true };
 const CLOSING = { duration: 120 };
 const WINDOW_FOCUS_MS = 150;
-/** Room for the handle, and for a strip of backdrop that closes the sheet without a swipe. */
-const HEADROOM = 68;
+const MOST_WIDTH = 600;
+const HANDLE_HEIGHT = 24;
+/** This much backdrop stays in view, beside the sheet or above it, so that a tap can always close it. */
+const LEAST_BACKDROP = 44;
 
 /**
  * iOS presents one controller at a time: a modal would never appear over the share sheet, and would take a picker away
@@ -46,7 +48,9 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
   const shown = first.leaving ? [first] : sheets;
   const top = shown.at(-1) ?? first;
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - HEADROOM;
+  const { width, height } = useWindowDimensions();
+  const above = width >= MOST_WIDTH + 2 * LEAST_BACKDROP ? 0 : LEAST_BACKDROP;
+  const maxHeight = height - insets.top - insets.bottom - HANDLE_HEIGHT - above;
   // The library places a sheet only when its own size changes, so after a rotation it would stay off screen. A spacer
   // that changes after each layout of the window has it placed again.
   const [windowLayouts, setWindowLayouts] = useState(0);
@@ -74,7 +78,7 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
         borderColor: ink,
         borderWidth: 2,
         borderBottomWidth: 0,
-        maxWidth: 600,
+        maxWidth: MOST_WIDTH,
       }}
       ExtraOverlayComponent={
         <>

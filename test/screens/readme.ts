@@ -5,12 +5,13 @@ import { ROOT } from "../../scripts/lib/paths";
 import { test } from "./support";
 import { showHealth } from "./support/health";
 import { settle } from "./support/settle";
+import { setTheme, type Theme } from "./support/theme";
 
 const PHONE = { width: 360, height: 720 };
 const TABLET = { width: 1080, height: 720 };
 
-async function snap(page: Page, colorScheme: "light" | "dark") {
-  await page.emulateMedia({ colorScheme });
+async function snap(page: Page, colorScheme: Theme) {
+  await setTheme(page, colorScheme);
   await settle(page, 300);
   const png = (await page.screenshot()).toString("base64");
   return `<img style="background: ${palettes[colorScheme].ground}" src="data:image/png;base64,${png}">`;

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect, type Page } from "@playwright/test";
 import { settle } from "./settle";
+import { setTheme } from "./theme";
 
 const AXE = readFileSync(require.resolve("axe-core/axe.min.js"), "utf8");
 const LEAST_TARGET = 44;
@@ -19,7 +20,7 @@ export async function audit(page: Page, scene: string) {
 
   // Only colours differ between the themes. The next scene starts in the theme that this one ends in.
   const dark = await page.evaluate(() => matchMedia("(prefers-color-scheme: dark)").matches);
-  await page.emulateMedia({ colorScheme: dark ? "light" : "dark" });
+  await setTheme(page, dark ? "light" : "dark");
   await settle(page, 0);
   expect.soft(await page.evaluate(violations, { runOnly: "color-contrast" }), scene).toEqual([]);
 }

@@ -3,6 +3,7 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 import { BUILD_DIR } from "../../../scripts/lib/paths";
 import { settle } from "./settle";
+import { setTheme, THEMES } from "./theme";
 
 export const SIZES = {
   390: { width: 390, height: 844 },
@@ -11,7 +12,6 @@ export const SIZES = {
   landscape: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
 };
-const THEMES = ["light", "dark"] as const;
 const STILL_MS = 80;
 
 /** A browser has no font scale, so this stands for a phone's 130%. */
@@ -44,10 +44,11 @@ export async function photograph(page: Page, language: string, scene: string) {
   for (const size of chosen("SIZES", ["390", "360", "large-text", "landscape", "tablet"])) {
     await page.setViewportSize(SIZES[size]);
     await page.evaluate((on) => document.body.classList.toggle("large-text", on), size === "large-text");
+    await settle(page, STILL_MS);
     // Each size starts in the theme that the last one ended in.
-    for (const [index, colorScheme] of themes.reverse().entries()) {
-      await page.emulateMedia({ colorScheme });
-      await settle(page, index === 0 ? STILL_MS : 0);
+    for (const colorScheme of themes.reverse()) {
+      await setTheme(page, colorScheme);
+      await settle(page, 0);
       const { data } = await camera.send("Page.captureScreenshot", { optimizeForSpeed: true });
       await writeFile(path.join(folder, `${scene}.${size}.${colorScheme}.png`), data, "base64");
     }
