@@ -1,6 +1,5 @@
 import { createCore } from "~/core";
 import type { Services } from "~/services";
-import type { Collection, Identified } from "~/store/collection";
 import type { PracticeLogin } from "../preview-settings";
 import { sampleCredential, sampleHosts, sampleSnippets, sampleTunnels } from "./records";
 
@@ -14,10 +13,10 @@ export async function loadSample(services: Services, practice: PracticeLogin): P
   const hosts = sampleHosts(practice);
 
   store.transaction(() => {
-    addMissing(store.credentials, [sampleCredential]);
-    addMissing(store.hosts, hosts);
-    addMissing(store.snippets, sampleSnippets);
-    addMissing(store.tunnels, sampleTunnels);
+    store.credentials.addMissing([sampleCredential]);
+    store.hosts.addMissing(hosts);
+    store.snippets.addMissing(sampleSnippets);
+    store.tunnels.addMissing(sampleTunnels);
 
     // The browser's storage outlives a checkout, and the next one has another port and password.
     for (const { id, host, port } of hosts) {
@@ -29,8 +28,4 @@ export async function loadSample(services: Services, practice: PracticeLogin): P
   const secret = { password: practice.password };
   const saved = await keychain.readSecret(sampleCredential).catch(() => undefined);
   if (JSON.stringify(saved) !== JSON.stringify(secret)) await keychain.writeSecret(sampleCredential, secret);
-}
-
-function addMissing<Item extends Identified>(collection: Collection<Item>, items: Item[]) {
-  collection.putAll(items.filter((item) => !collection.get(item.id)));
 }

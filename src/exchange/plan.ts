@@ -1,5 +1,4 @@
 import type { Store } from "~/store";
-import type { Collection, Identified } from "~/store/collection";
 import type { Host } from "~/store/hosts";
 import type { Snippet } from "~/store/snippets";
 import type { Tunnel } from "~/store/tunnels";
@@ -66,12 +65,8 @@ export function planTunnel(plan: ImportPlan, store: Store, tunnel: Tunnel): void
 /** Stores the whole plan, or nothing of it. */
 export function applyPlan(store: Store, plan: ImportPlan): void {
   store.transaction(() => {
-    addNew(store.snippets, plan.snippets);
-    addNew(store.hosts, plan.hosts);
-    addNew(store.tunnels, plan.tunnels);
+    store.snippets.addMissing(plan.snippets);
+    store.hosts.addMissing(plan.hosts);
+    store.tunnels.addMissing(plan.tunnels);
   });
-}
-
-function addNew<Item extends Identified>(collection: Collection<Item>, items: Item[]): void {
-  collection.putAll(items.filter(({ id }) => !collection.get(id)));
 }

@@ -1,6 +1,6 @@
 import { displayPath, joinPath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
-import { naturalKey } from "~/utils/sort";
+import { compareText, naturalKey } from "~/utils/sort";
 
 export interface ListedEntry extends RemoteEntry {
   /** Through no symlink, so that it still means this entry if a link above it is pointed elsewhere. */
@@ -20,7 +20,6 @@ export interface Listing {
 
 type Compare = (a: ListedEntry, b: ListedEntry) => number;
 
-const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 const byName: Compare = (a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.name, b.name);
 /** The size of a folder or a link says nothing of what it holds. */
 const sizeOf = ({ kind, size }: ListedEntry) => (kind === "file" ? size : 0);

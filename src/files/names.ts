@@ -1,5 +1,6 @@
 import { displayPath, toRemotePath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
+import { utf8Length } from "~/utils/plain-text";
 
 /** The limit of Linux's file systems. OpenSSH reports a longer name only as a bad message. */
 const MAX_NAME_BYTES = 255;
@@ -22,6 +23,6 @@ export function nameFault(name: RemotePath): "empty" | "slash" | "reserved" | "t
   if (name === "") return "empty";
   if (name.includes("/")) return "slash";
   if (name === "." || name === ".." || name.includes("\0")) return "reserved";
-  const bytes = new TextEncoder().encode(name.replace(/%[0-9A-F]{2}/g, "%")).length;
+  const bytes = utf8Length(name.replace(/%[0-9A-F]{2}/g, "%"));
   return bytes > MAX_NAME_BYTES ? "tooLong" : undefined;
 }

@@ -1,19 +1,16 @@
-import { quote } from "shlex";
 import type { Session } from "~/session/session";
 import { isSshError } from "~/ssh/errors";
 import type { Sftp } from "~/ssh/sftp";
+import { throughSh } from "~/ssh/through-sh";
 import type { ExecResult, SshConnection } from "~/ssh/transport";
+import { CodedError } from "~/utils/coded-error";
 import type { FileAccess } from "./file-access";
 
 type SudoErrorCode = "noSudo" | "noServer" | "notAllowed" | "noCommands";
 
 /** Why root cannot be had on this server. */
-export class SudoError extends Error {
+export class SudoError extends CodedError<SudoErrorCode> {
   override readonly name = "SudoError";
-
-  constructor(readonly code: SudoErrorCode) {
-    super(code);
-  }
 }
 
 /** The user's own PATH is not searched, since what is found runs as root. */
@@ -54,9 +51,9 @@ const WITHOUT_PASSWORD = [
 
 const WITH_PASSWORD = [`exec sudo -S -p ${PROMPT} /bin/sh -c "${SAY_READY}; exec $server"`];
 
-/** One line for `sh`, whatever the login shell is. */
+/** Finds sudo and the server, and then runs `steps`. */
 function script(steps: string[]): string {
-  return `sh -c ${quote([...FIND, ...steps].join("; "))}`;
+  return throughSh([...FIND, ...steps].join("; "));
 }
 
 /**

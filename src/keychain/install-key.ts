@@ -1,3 +1,4 @@
+import { throughSh } from "~/ssh/through-sh";
 import type { SshConnection } from "~/ssh/transport";
 import type { Credential } from "~/store/credentials";
 import { publicKeyLine } from "./credential";
@@ -21,7 +22,7 @@ type Installation = { outcome: "added" | "present" } | { outcome: "failed"; serv
 
 /** Adds a public key to the account's `authorized_keys`, unless it is there already. */
 export async function installKey(connection: SshConnection, key: Credential): Promise<Installation> {
-  const { stdout, stderr } = await connection.exec(`sh -c '${SCRIPT}'`, `${publicKeyLine(key)}\n`);
+  const { stdout, stderr } = await connection.exec(throughSh(SCRIPT), `${publicKeyLine(key)}\n`);
   // A forced command can exit with 0 having run none of it, and a login script can print anything first.
   const lines = stdout.split(/\r?\n/);
   const outcome = (["added", "present"] as const).find((word) => lines.includes(`whelk:${word}`));

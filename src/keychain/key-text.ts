@@ -1,6 +1,7 @@
 import { atob } from "js-base64";
 import type { PickedFile } from "~/services/device-files";
 import { SshError } from "~/ssh/errors";
+import { CodedError } from "~/utils/coded-error";
 import { readPickedFile } from "~/utils/picked-file";
 
 const KEY_SIZE_LIMIT = 64 * 1024;
@@ -20,13 +21,8 @@ type KeyTextProblem =
   | "der"
   | "explicitCurve";
 
-/** Its message is its code, so that no part of a key can travel in it. */
-export class KeyTextError extends Error {
+export class KeyTextError extends CodedError<KeyTextProblem> {
   override readonly name = "KeyTextError";
-
-  constructor(readonly code: KeyTextProblem) {
-    super(code);
-  }
 }
 
 /** Line breaks and tabs as JSON, .env files and source code spell them. */

@@ -1,12 +1,9 @@
 import type { BiometricSupport } from "~/services/security";
+import { CodedError } from "~/utils/coded-error";
 
 /** Why biometrics cannot give the vault key, however often they are tried. */
 export type BiometricFault = Exclude<BiometricSupport, "strong"> | "changed";
 
-export class LockError extends Error {
+export class LockError extends CodedError<BiometricFault | "notConfirmed" | "wrongPassphrase" | "noPassphrase"> {
   override readonly name = "LockError";
-
-  constructor(readonly code: BiometricFault | "notConfirmed" | "wrongPassphrase" | "noPassphrase") {
-    super(code);
-  }
 }

@@ -2,15 +2,16 @@ import { RouteError } from "~/hosts/route";
 import { CredentialUnavailableError } from "~/keychain/vault";
 import { SshError, type SshErrorCode } from "~/ssh/errors";
 import type { Host } from "~/store/hosts";
+import { CodedError } from "~/utils/coded-error";
 
 export type FailureCode = SshErrorCode | RouteError["code"] | "credentialUnavailable" | "tooManyFailures";
 
-/** Why a session could not go on, and at which host of its route. The message holds the code alone. */
-export class SessionFailure extends Error {
+/** Why a session could not go on, and at which host of its route. */
+export class SessionFailure extends CodedError<FailureCode> {
   override readonly name = "SessionFailure";
 
   constructor(
-    readonly code: FailureCode,
+    code: FailureCode,
     readonly host: Host,
   ) {
     super(code);

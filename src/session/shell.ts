@@ -1,5 +1,5 @@
-import { quote } from "shlex";
 import { isSshError } from "~/ssh/errors";
+import { throughSh } from "~/ssh/through-sh";
 import type { ShellExit, SshConnection, SshShell, TerminalSize } from "~/ssh/transport";
 
 const COMMAND_NOT_FOUND = 127;
@@ -16,9 +16,9 @@ export interface OpenedShell {
   wasRefusal(exit: ShellExit): boolean;
 }
 
-/** Through `sh`, whatever the login shell is, and with the folders that only a login would add to PATH. */
+/** With the folders that only a login would add to PATH. */
 function tmux(command: string): string {
-  return `sh -c ${quote(`PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"; exec tmux ${command}`)}`;
+  return throughSh(`PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"; exec tmux ${command}`);
 }
 
 async function findTmux(connection: SshConnection, name: string): Promise<OpenedShell["tmux"]> {

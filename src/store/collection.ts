@@ -51,6 +51,11 @@ export class Collection<Item extends Identified> {
     if (items.length > 0) this.write(byId);
   }
 
+  /** Leaves alone each record that already has one of these ids. */
+  addMissing(items: readonly Item[]): void {
+    this.putAll(items.filter(({ id }) => !this.get(id)));
+  }
+
   /** Does nothing when the record is gone. */
   update(id: string, changes: Partial<Item>): void {
     const item = this.get(id);

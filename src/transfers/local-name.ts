@@ -1,5 +1,6 @@
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
+import { utf8Length } from "~/utils/plain-text";
 
 /** Well under the usual 255, since iOS stores accents as characters of their own. */
 const MOST_BYTES = 200;
@@ -15,6 +16,6 @@ export function localName(path: RemotePath): string {
   // The share sheet picks apps by the extension, so a long name loses its middle.
   const extension = /(\.\w{1,8}){1,2}$/.exec(name)?.[0] ?? "";
   const stem = Array.from(name.slice(0, name.length - extension.length)).slice(0, MOST_BYTES);
-  while (new TextEncoder().encode(stem.join("") + extension).length > MOST_BYTES) stem.pop();
+  while (utf8Length(stem.join("") + extension) > MOST_BYTES) stem.pop();
   return stem.join("") + extension;
 }

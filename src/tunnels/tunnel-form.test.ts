@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { hostFormSchema, hostFormValues } from "~/hosts/host-form";
+import { refuseWrites } from "../../test/fakes/full-disk";
 import { createTunnelWorld, pass } from "../../test/fakes/tunnel-world";
 import { parseTunnelDestination, tunnelFormSchema, tunnelFormValues } from "./tunnel-form";
 
@@ -51,11 +52,7 @@ describe("in a host's draft", () => {
 
   test("a new host is not saved when its tunnels cannot be", async () => {
     const { store, hostBook, services, web } = await createTunnelWorld();
-    const { set } = services.keyValue;
-    services.keyValue.set = (key, value) => {
-      if (key === "tunnels") throw new Error("Disk full");
-      set(key, value);
-    };
+    refuseWrites(services.keyValue, "tunnels");
     const draft = hostFormSchema.parse({ ...hostFormValues(randomUUID(), web.host, []), tunnels: [typed()] });
     await expect(hostBook.save(draft)).rejects.toThrow("localDiskFull");
     expect([store.hosts.get(draft.id), store.tunnels.all()]).toEqual([undefined, []]);

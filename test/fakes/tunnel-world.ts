@@ -2,7 +2,16 @@ import { randomUUID } from "node:crypto";
 import { vi } from "vitest";
 import { createTestCore } from "./core";
 
+export const TYPES = ["local", "remote", "dynamic"];
+
 export const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
+
+export async function runOutOfRetries(site) {
+  site.server.script.connectError = "unreachable";
+  site.server.dropLinks();
+  await pass(14_000);
+  site.server.script.connectError = undefined;
+}
 
 /** A core with two hosts on scripted servers, `web` and `db`. It needs fake timers. */
 export async function createTunnelWorld(overrides = {}) {
@@ -37,5 +46,11 @@ export async function createTunnelWorld(overrides = {}) {
     await pass();
   }
 
-  return { ...core, user, start, web: await addSite("web"), db: await addSite("db") };
+  /** Such as "failed portInUse, awaits port". */
+  function shown(id) {
+    const { state, lastError, awaits } = core.tunnels.statusOf(id);
+    return `${state}${lastError ? ` ${lastError}` : ""}${awaits ? `, awaits ${awaits}` : ""}`;
+  }
+
+  return { ...core, user, start, shown, web: await addSite("web"), db: await addSite("db") };
 }

@@ -1,17 +1,13 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { listen, readUntil, signIn, startEngine, startPracticeServer, type Engine, type PracticeOptions } from ".";
+import { expect, onTestFinished, test } from "vitest";
+import { listen, readUntil, signIn, startEngine, startPracticeServer, type PracticeOptions } from ".";
+import { forFile, forTest } from "./lifetimes";
 
-let engine: Engine;
-beforeAll(async () => {
-  engine = await startEngine();
-});
-afterAll(() => engine.stop());
+const engine = await forFile(startEngine());
 
 async function openShell(options?: PracticeOptions) {
-  const server = await startPracticeServer(options);
-  onTestFinished(server.stop);
+  const server = await forTest(startPracticeServer(options));
   const connection = await signIn(engine.transport, server);
   const shell = await connection.openShell({ cols: 80, rows: 24 });
   await readUntil(shell, "demo@practice");

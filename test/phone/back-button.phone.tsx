@@ -1,15 +1,13 @@
-import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { DeviceEventEmitter, Modal } from "react-native";
 import { showConfirm } from "~/sheets/confirm";
 import { useOpenSheets } from "~/sheets/registry";
 import { showTextPrompt } from "~/sheets/text-prompt";
 import { install, settle } from "./support/app";
+import { findButton, findText, PATIENCE } from "./support/queries";
 import { addSession } from "./support/records";
 
-const PATIENCE = { timeout: 30_000 };
-const shown = (text) => screen.findByText(text, {}, PATIENCE);
-const button = (name) => screen.findByRole("button", { name }, PATIENCE);
 const noSheet = () => waitFor(() => expect(useOpenSheets.getState().sheets).toHaveLength(0), PATIENCE);
 
 /** Android gives the press to a modal's window if there is one, and else to the app. */
@@ -26,20 +24,15 @@ beforeEach(async () => {
   session = await addSession(core);
   await app.mount();
   act(() => router.navigate("/session"));
-  await button("Session menu");
-});
-
-afterEach(() => {
-  cleanup();
-  core.sessions.close(session);
+  await findButton("Session menu");
 });
 
 test("back closes the top sheet, the one beneath, a panel and only then the screen", async () => {
-  fireEvent.press(await button("Tunnels"));
-  fireEvent.press(await button("Snippets"));
-  await shown("No snippets yet");
+  fireEvent.press(await findButton("Tunnels"));
+  fireEvent.press(await findButton("Snippets"));
+  await findText("No snippets yet");
   act(() => void showConfirm({ title: "On top", message: "Of the drawer", confirm: "Yes" }));
-  await shown("On top");
+  await findText("On top");
 
   await pressBack();
   expect(screen.queryByText("On top")).toBeNull();
@@ -54,10 +47,10 @@ test("back closes the top sheet, the one beneath, a panel and only then the scre
 });
 
 test("back closes a toolbar tool before the screen", async () => {
-  fireEvent.press(await button("Font size and text tools"));
-  fireEvent.press(await button("Search output"));
+  fireEvent.press(await findButton("Font size and text tools"));
+  fireEvent.press(await findButton("Search output"));
   await pressBack();
-  await button("Font size and text tools");
+  await findButton("Font size and text tools");
   expect(router.canGoBack()).toBe(true);
   await pressBack();
   expect(router.canGoBack()).toBe(false);
@@ -67,10 +60,10 @@ test("back asks before it drops what was typed into a sheet", async () => {
   act(() => void showTextPrompt({ title: "New folder", label: "Name", confirm: "Create" }));
   fireEvent.changeText(await screen.findByLabelText("Name", {}, PATIENCE), "half typed");
   await pressBack();
-  await shown("Discard changes?");
+  await findText("Discard changes?");
   await pressBack();
   expect(screen.getByDisplayValue("half typed")).toBeTruthy();
   await pressBack();
-  fireEvent.press(await button("Discard"));
+  fireEvent.press(await findButton("Discard"));
   await noSheet();
 });
