@@ -87,6 +87,24 @@ describe("a socket", () => {
     expect(Number(stdout)).toBe(5_000_000);
   });
 
+  test("copies no file from or to a place outside the scratch folder", async () => {
+    const sftp = await (await openIdleShell()).connection.openSftp();
+    const outside = await tempFolder();
+    onTestFinished(outside.remove);
+    await writeFile(`${outside.path}/old`, "");
+    await symlink(outside.path, `${host.scratch}/way-out`);
+    const up = (folder) => sftp.copy({ direction: "up", localPath: `${folder}/old`, remotePath: "copy" }, () => {});
+    const down = (folder) =>
+      sftp.copy({ direction: "down", localPath: `${folder}/new`, remotePath: "README.txt" }, () => {});
+
+    const byDots = `${host.scratch}/${path.relative(host.scratch, outside.path)}`;
+    for (const folder of [outside.path, `${host.scratch}/way-out`, byDots]) {
+      await expect(up(folder)).rejects.toThrow("localFileFailed");
+      await expect(down(folder)).rejects.toThrow("localFileFailed");
+    }
+    await expect(down(host.scratch)).resolves.toBeUndefined();
+  });
+
   test("takes its own connections with it, and no others", async () => {
     const [closed, other] = await Promise.all([openIdleShell(), openIdleShell()]);
     closed.client.close();

@@ -42,7 +42,7 @@ func serve(ctx context.Context, settings settings) error {
 	}
 
 	routes := http.NewServeMux()
-	routes.Handle("GET /engine", engineSocket(folder))
+	routes.Handle("GET /engine", engineSocket(scratch{root}))
 	routes.HandleFunc("GET /stats", reportStats)
 	scratch{root}.register(routes)
 

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"os"
 	"path"
+	"path/filepath"
 	"time"
 )
 
@@ -19,6 +20,15 @@ func (s scratch) register(routes *http.ServeMux) {
 	routes.Handle("PUT /files/{name...}", fileHandler(s.put))
 	routes.Handle("POST /files/{name...}", fileHandler(s.makeFolder))
 	routes.Handle("DELETE /files/{name...}", fileHandler(s.remove))
+}
+
+// openFile is the engine's only way to a local file. It takes a full path.
+func (s scratch) openFile(name string, flags int, mode os.FileMode) (*os.File, error) {
+	inside, err := filepath.Rel(s.root.Name(), name)
+	if err != nil {
+		return nil, err
+	}
+	return s.root.OpenFile(inside, flags, mode)
 }
 
 type fileHandler func(w http.ResponseWriter, r *http.Request, name string) error

@@ -14,7 +14,7 @@ const maxMessageBytes = 64 << 20
 
 // engineSocket gives each WebSocket an engine of its own, which ends with it. A message is an id,
 // a space and the request; the reply carries the same id.
-func engineSocket(fileRoot string) http.HandlerFunc {
+func engineSocket(files scratch) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		// guard has already checked the origin.
 		socket, err := websocket.Accept(w, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
@@ -24,7 +24,7 @@ func engineSocket(fileRoot string) http.HandlerFunc {
 		defer socket.CloseNow()
 		socket.SetReadLimit(maxMessageBytes)
 
-		engine := core.New(core.Options{FileRoot: fileRoot})
+		engine := core.New(files.openFile)
 		defer engine.Close()
 		for {
 			_, message, err := socket.Read(r.Context())
