@@ -7,6 +7,9 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [root];
 
+// The app config is inlined into the bundle, but is no part of Metro's own cache key.
+config.cacheVersion = JSON.stringify([require("./app.json"), require("../package.json").version]);
+
 // Metro hands any file that it knows to whoever asks, so it must not know the practice login.
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(practice|build)([\\/]|$)/].flat();
 
