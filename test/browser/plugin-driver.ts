@@ -35,7 +35,12 @@ export function pluginsOf(page: Page) {
     async resultOf(command: string) {
       await choose(command);
       await expect(sheet.getByRole("heading", { name: command })).toBeVisible();
-      const text = await sheet.locator("[dir=auto]").filter({ visible: true }).last().textContent();
+      // A toast that is still showing is drawn in the sheet's window too.
+      const text = await sheet
+        .locator("[dir=auto]:not([role=status] *)")
+        .filter({ visible: true })
+        .last()
+        .textContent();
       await button("Close").click();
       await expect(sheet).toBeHidden();
       return text;
