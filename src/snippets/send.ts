@@ -50,7 +50,7 @@ export async function sendSnippet(request: Request, dialogue: Dialogue, doubt?: 
 
   while (!signal?.aborted) {
     if (!isConnected(session)) return dialogue.sayNotConnected();
-    if (delivery === "insert" && !terminal.pasteWouldRun(text)) return terminal.paste(text);
+    if (delivery === "insert" && !terminal.pasteMayRun(text)) return terminal.paste(text);
     if (agreedFor !== session.connection) doubt = agreedFor ? "reconnected" : "insertWouldRun";
     if (!doubt) return delivery === "run" ? terminal.runText(text) : terminal.paste(text);
 

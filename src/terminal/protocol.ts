@@ -26,6 +26,7 @@ export type Entry = Content & {
 export interface Modes {
   applicationCursor: boolean;
   bracketedPaste: boolean;
+  alternateScreen: boolean;
   /** The escape sequences that put a fresh terminal in these modes and all the others. */
   sequences: string;
 }

@@ -139,11 +139,11 @@ describe("input", () => {
 
   it("knows when a paste would run, and runs text with one Enter outside the bracket", async () => {
     const { terminal, shell, page } = start();
-    expect(terminal.pasteWouldRun("ls")).toBe(false);
-    expect(terminal.pasteWouldRun("ls\n")).toBe(true);
+    expect(terminal.pasteMayRun("ls")).toBe(false);
+    expect(terminal.pasteMayRun("ls\n")).toBe(true);
     shell.print("$ ");
     await page.drawAll({ bracketedPaste: true });
-    expect(terminal.pasteWouldRun("ls\n")).toBe(false);
+    expect(terminal.pasteMayRun("ls\n")).toBe(false);
     terminal.runText("a\nb\n");
     expect(shell.input).toBe("\x1b[200~a\rb\x1b[201~\r");
   });

@@ -23,7 +23,7 @@ interface TerminalPage {
 }
 
 const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
-const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, sequences: "" };
+const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, alternateScreen: false, sequences: "" };
 
 let lastId = 0;
 
@@ -104,12 +104,15 @@ export class Terminal {
     this.interject(this.applyLatches(keys));
   }
 
-  /** True when pasting `text` would press Enter, because the running program has no bracketed paste. Ask first. */
-  pasteWouldRun(text: string): boolean {
-    return !this.modes.bracketedPaste && /[\r\n]/.test(text);
+  /**
+   * True when pasting `text` may press Enter, so ask first. Bracketed paste proves nothing on the alternate screen: newer
+   * tmux always turns it on, and takes the brackets off for a program that does not want them.
+   */
+  pasteMayRun(text: string): boolean {
+    return (!this.modes.bracketedPaste || this.modes.alternateScreen) && /[\r\n]/.test(text);
   }
 
-  /** Inserts `text` as a paste, with no control character but tabs and line breaks. See `pasteWouldRun`. */
+  /** Inserts `text` as a paste, with no control character but tabs and line breaks. See `pasteMayRun`. */
   paste(text: string): void {
     this.interject(encodePaste(text, this.modes.bracketedPaste));
   }

@@ -32,6 +32,16 @@ test("tabs keep their screens through switches and a visit to Hosts", async ({ a
   await expect(app.hostRow()).toContainText("ago");
 });
 
+test("a flood in one tab leaves another working", async ({ app, page }) => {
+  const terminal = terminalOf(page);
+  await app.openSession();
+  await terminal.run("yes");
+  await terminal.expectText(/^(y\n){20}/);
+  await openSecondTab(app, page);
+  await terminal.run("echo calm-$((1+1))");
+  await terminal.expectText("calm-2");
+});
+
 test("a session outlives a restart of its server, with its scrollback", async ({ app, page, practice }) => {
   const terminal = terminalOf(page);
   await app.openSession();

@@ -148,3 +148,16 @@ test("a paste that would run asks first, and 2,000 lines arrive in order", async
   await expect.poll(() => readFile(path.join(practice.home, "pasted"), "utf8")).toBe(lines);
   await expect(terminal.field).toBeFocused();
 });
+
+test("a paste of several lines asks on the alternate screen, where tmux may be hiding a plain shell", async ({
+  app,
+  page,
+  listen,
+}) => {
+  await writeClipboard(page, "one\ntwo");
+  const received = await listen(String.raw`\033[?1049h\033[?2004h`);
+  await app.button("Font size and text tools").tap();
+  await app.button("Paste").tap();
+  await app.button("Paste and run").click();
+  await received("\x1b[200~one\rtwo\x1b[201~");
+});

@@ -21,7 +21,7 @@ export class FakeTerminalPage {
 
   /** Acknowledges entries until no more come. */
   async drawAll(on: Partial<Modes> = {}): Promise<void> {
-    const modes = { applicationCursor: false, bracketedPaste: false, sequences: "", ...on };
+    const modes = { applicationCursor: false, bracketedPaste: false, alternateScreen: false, sequences: "", ...on };
     for (let drawn = 0; ;) {
       await new Promise((resolve) => setTimeout(resolve));
       if (drawn === this.entries.length) return;

@@ -16,7 +16,7 @@ export function useTerminalPaste(terminal: Terminal): (text?: string) => void {
     attempt(async () => {
       const text = given ?? (await Clipboard.getStringAsync());
       if (!text) return showToast(t("terminal.paste.empty"), "danger");
-      if (terminal.live && terminal.pasteWouldRun(text) && !(await confirm(text))) return;
+      if (terminal.live && terminal.pasteMayRun(text) && !(await confirm(text))) return;
       if (!terminal.live) return showToast(t("terminal.notConnected"), "danger");
       terminal.paste(text);
     });

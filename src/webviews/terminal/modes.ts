@@ -37,10 +37,12 @@ export class ModeWatcher {
 
   current(): Modes {
     const { modes, buffer } = this.term;
+    const alternateScreen = buffer.active.type === "alternate";
     return {
       applicationCursor: modes.applicationCursorKeysMode,
       bracketedPaste: modes.bracketedPasteMode,
-      sequences: (buffer.active.type === "alternate" ? ENTER_ALTERNATE : "") + this.inputAndCursor(),
+      alternateScreen,
+      sequences: (alternateScreen ? ENTER_ALTERNATE : "") + this.inputAndCursor(),
     };
   }
 
