@@ -117,6 +117,13 @@ test("Ctrl-C stops a flood", async ({ app, terminal }) => {
   await terminal.expectText(/^calm$/m);
 });
 
+test("inverse text swaps the ink and the ground", async ({ terminal }) => {
+  await terminal.run(String.raw`printf '\033[7m%s\033[m\n' head-$((1+1))`);
+  const text = terminal.frame.locator(".xterm-rows").getByText("head-2", { exact: true });
+  await expect(text).toHaveCSS("background-color", "rgb(0, 0, 0)");
+  await expect(text).toHaveCSS("color", "rgb(255, 255, 255)");
+});
+
 test("a character split across packets shows whole, and wide ones take two cells", async ({ terminal, practice }) => {
   await terminal.run(
     String.raw`clear; printf 'a\344\275'; ${AWAIT_GO}; stty -echo; printf '\240😀\033[6n'; read -rd R at; echo "$at" > at`,

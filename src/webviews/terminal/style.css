@@ -40,6 +40,11 @@ body {
   inset: 2px 4px;
 }
 
+/* For inverse text, the contrast floor compares the foreground colour with itself, and "rescues" it to a dim grey. */
+.xterm-bg-257[style*="color"] {
+  color: var(--background) !important;
+}
+
 .xterm .scrollbar.vertical {
   right: -4px !important;
 }
