@@ -14,6 +14,7 @@ import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useRecords } from "~/hooks/use-stored";
 import { showConfirm } from "~/sheets/confirm";
+import { utf8Length } from "~/utils/plain-text";
 
 export function ExportSection() {
   const { t } = useTranslation(undefined, { keyPrefix: "exchange.export" });
@@ -29,7 +30,7 @@ export function ExportSection() {
   async function share() {
     setBusy(true);
     const text = writeExport(store, Constants.expoConfig?.version ?? "");
-    const fits = new TextEncoder().encode(text).length <= FILE_BYTES;
+    const fits = utf8Length(text) <= FILE_BYTES;
     const question = { title: t("large"), message: t("largeHelp", { limit }), confirm: t("action") };
     if (fits || (await showConfirm(question))) await shareExport(services.files, text);
   }
