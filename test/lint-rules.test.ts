@@ -11,6 +11,7 @@ async function rulesBrokenBy(filePath, code) {
 }
 
 const imports = "no-restricted-imports";
+const layers = "whelk/layers";
 const syntax = "no-restricted-syntax";
 const properties = "no-restricted-properties";
 
@@ -22,7 +23,11 @@ test.each([
   ["src/store/a.ts", 'import "react-native-mmkv";', imports],
   ["src/utils/a.ts", 'import "expo-crypto";', imports],
   ["src/tunnels/a.ts", 'import "zustand";', imports],
-  ["src/hosts/a.ts", 'import "~/hooks/use-core";', imports],
+  ["src/hosts/a.ts", 'import "~/hooks/use-core";', layers],
+  ["src/store/a.ts", 'import "../snippets/variables";', layers],
+  ["src/hooks/a.ts", 'import "~/components/sheets/confirm";', layers],
+  ["src/areas/files/a.ts", 'export * from "~/areas/session/panes";', layers],
+  ["src/unlisted/a.ts", 'import "~/store";', layers],
   ["src/components/a.tsx", 'import "react-native-webview";', imports],
   ["src/hooks/a.ts", 'import "~/native/cipher";', imports],
   ["src/hooks/a.ts", 'import "../../modules/ssh-engine";', imports],

@@ -1,9 +1,9 @@
 import { hermesProperties, hermesSyntax } from "./hermes.mjs";
-import { devAndTest, frameworks, interfaceFolders, phoneFolders, phoneLibraries } from "./imports.mjs";
+import { devAndTest, frameworks, phoneFolders, phoneLibraries } from "./imports.mjs";
+import { logicLayers, requireDownwardImports } from "./layers.mjs";
 
 const app = ["index.tsx", "src/**/*.{ts,tsx}", "modules/*/index.ts"];
-const logic =
-  "src/{store,ssh,session,terminal,hosts,keychain,lock,snippets,files,transfers,tunnels,sandbox,exchange,crash,utils}/**";
+const logic = `src/{${logicLayers.join(",")}}/**`;
 const tests = "**/*.test.*";
 
 const banImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
@@ -37,16 +37,18 @@ const contexts = {
   message: "Read a context through its hook in src/hooks/.",
 };
 
+const ownRules = { "return-types": { create: requireReturnTypes }, layers: { create: requireDownwardImports } };
+
 const everywhere = [moduleMocks, asyncEffects];
 const onPhones = [...everywhere, webBranches, ...hermesSyntax];
 
 /** The architecture's rules. A later block replaces an earlier one's options for the same rule, so each repeats them. */
 export const houseRules = [
-  { rules: banSyntax(...everywhere) },
+  { plugins: { whelk: { rules: ownRules } }, rules: banSyntax(...everywhere) },
+  { files: ["src/**"], ignores: [tests], rules: { "whelk/layers": "error" } },
   {
     files: [...app, "{dev,scripts,plugins}/**/*.{ts,tsx}"],
     ignores: [tests],
-    plugins: { whelk: { rules: { "return-types": { create: requireReturnTypes } } } },
     rules: { "whelk/return-types": "error" },
   },
   { files: app, ignores: [tests], rules: { "no-console": "error", ...banImports(devAndTest) } },
@@ -57,8 +59,9 @@ export const houseRules = [
   },
   {
     files: [logic, "src/core.ts"],
-    ignores: [tests],
-    rules: banImports(devAndTest, phoneFolders, frameworks, interfaceFolders),
+    // This one service is a component, and so names React's types.
+    ignores: [tests, "src/services/page-view.ts"],
+    rules: banImports(devAndTest, phoneFolders, frameworks),
   },
   {
     files: app,

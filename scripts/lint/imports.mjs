@@ -29,11 +29,6 @@ export const frameworks = {
     "Logic imports no React, React Native or Expo, and takes zustand from zustand/vanilla. Hooks are the bridge.",
 };
 
-export const interfaceFolders = {
-  regex: "^(~/|(\\.\\./)+)(app|components|hooks|sheets)(/|$)",
-  message: "Logic does not import the interface.",
-};
-
 export const phoneFolders = {
   regex: "^(~/|(\\.\\./)+)(native|(\\.\\./)?modules)(/|$)",
   message: "Only the phone's entry imports the phone's services. Reach them through Services.",

@@ -2,11 +2,11 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { GuardedRoutes } from "~/components/lock/guarded-routes";
-import { LockGate } from "~/components/lock/lock-gate";
+import { GuardedRoutes } from "~/areas/lock/guarded-routes";
+import { LockGate } from "~/areas/lock/lock-gate";
 import { Themed } from "~/components/themed";
-import { useLockState } from "~/hooks/lock/use-lock";
 import { useAppearance } from "~/hooks/use-appearance";
+import { useLockState } from "~/hooks/use-lock";
 
 export { CrashScreen as ErrorBoundary } from "~/components/crash-screen";
 

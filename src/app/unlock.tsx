@@ -1,1 +1,1 @@
-export { LockScreen as default } from "~/components/lock/lock-screen";
+export { LockScreen as default } from "~/areas/lock/lock-screen";

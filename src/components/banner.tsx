@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "~/constants/theme";
-import { useLocked } from "~/hooks/lock/use-lock";
 import { useAnnouncement } from "~/hooks/use-announcement";
+import { useLocked } from "~/hooks/use-lock";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import type { Choice } from "~/sheets/choices";
 import { Icon } from "./icon";
 import { Row } from "./row";
+import type { Choice } from "./sheets/choices";
 
 interface ChoiceRowProps<Value> {
   choice: Choice<Value>;

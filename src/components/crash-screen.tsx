@@ -2,11 +2,11 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useCore } from "~/hooks/use-core";
-import { useOpenSheets } from "~/sheets/registry";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 import { Mark } from "./mark";
 import { SafeArea } from "./screen";
+import { useOpenSheets } from "./sheets/registry";
 import { Themed } from "./themed";
 
 /** Takes the place of every screen when one fails to draw. It shows nothing of the error, which may quote a secret. */

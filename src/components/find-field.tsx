@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "./icon-button";
 import { Input } from "./input";
-import { Unfocusable } from "./terminal/unfocusable";
 import { Text } from "./text";
+import { Unfocusable } from "./unfocusable";
 
 interface Step {
   label: string;

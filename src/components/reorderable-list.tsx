@@ -4,8 +4,8 @@ import type { FlatListProps } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import List, { reorderItems, useReorderableDrag } from "react-native-reorderable-list";
 import { CLEAR_OF_BACK_SWIPE } from "~/constants/gestures";
-import { showActions } from "~/sheets/choices";
 import { Icon } from "./icon";
+import { showActions } from "./sheets/choices";
 import { Touchable } from "./touchable";
 
 const TAP_SLOP = 8;

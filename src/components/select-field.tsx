@@ -1,6 +1,6 @@
-import { type Choice, showChoices } from "~/sheets/choices";
 import { Field, type FieldProps } from "./field";
 import { Icon } from "./icon";
+import { type Choice, showChoices } from "./sheets/choices";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 

@@ -5,8 +5,8 @@ import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "~/hooks/use-theme";
 import { announceToasts } from "~/hooks/use-toast";
-import { dismissTop, type OpenSheet, useOpenSheets } from "~/sheets/registry";
-import { Cover } from "./lock/cover";
+import { Cover } from "./cover";
+import { dismissTop, type OpenSheet, useOpenSheets } from "./sheets/registry";
 import { Themed } from "./themed";
 import { Toast } from "./toast";
 

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { CLEAR_OF_BACK_SWIPE } from "~/constants/gestures";
 import { useAttempt } from "~/hooks/use-attempt";
-import { type Action, showActions } from "~/sheets/choices";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { Row, type RowProps } from "./row";
+import { type Action, showActions } from "./sheets/choices";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 

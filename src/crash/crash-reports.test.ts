@@ -1,7 +1,7 @@
 import { setImmediate as settle } from "node:timers/promises";
 import { inspect } from "node:util";
 import { expect, test } from "vitest";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { createTestCore } from "../../test/fakes/core";
 
 test("nothing is collected before opting in, or after opting out", async () => {
@@ -40,7 +40,7 @@ test("a report holds a code, frames and the session's state, and no host, user, 
   workspace.show(session);
 
   crashes.report(new TypeError(text));
-  crashes.report(Object.assign(new SshError("notFound"), { path, cause: new Error(text) }));
+  crashes.report(Object.assign(new AppError("notFound"), { path, cause: new Error(text) }));
   crashes.report(text);
   crashes.report(session.host, { sessionState: "open", host });
   await settle();
@@ -48,7 +48,7 @@ test("a report holds a code, frames and the session's state, and no host, user, 
   const { entries, context } = services.crashReporter;
   expect(entries.map((entry) => [entry.error.message, entry.context])).toEqual([
     ["TypeError", { sessionState: "connecting" }],
-    ["SshError.notFound", { sessionState: "connecting" }],
+    ["AppError.notFound", { sessionState: "connecting" }],
     ["NotAnError", { sessionState: "connecting" }],
     ["NotAnError", { sessionState: "open" }],
   ]);

@@ -1,6 +1,6 @@
 import { inspect } from "node:util";
 import { expect, test } from "vitest";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { scrub } from "./scrub";
 
 const PRIVATE = ["db7.example.org", "marguerite", "/srv/payroll", "hunter2"];
@@ -25,7 +25,7 @@ test.each([
 });
 
 test.each([
-  ["SshError.unreachable", new SshError("unreachable")],
+  ["AppError.unreachable", new AppError("unreachable")],
   ["TypeError", new TypeError(TEXT)],
   ["TypeError", scrub(new TypeError(TEXT))],
   ["Error", new (class Custom extends Error {})(TEXT)],
@@ -50,7 +50,7 @@ test("keeps the positions of a Hermes stack", () => {
 
 test("keeps the frame where an error was made", () => {
   function connectToHost() {
-    return new SshError("unreachable");
+    return new AppError("unreachable");
   }
   expect(scrub(connectToHost()).stack.split("\n")[1]).toMatch(/^ {4}at connectToHost \(bundle:\d+:\d+\)$/);
 });

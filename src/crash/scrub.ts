@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 
 const BUILT_IN = [TypeError, RangeError, SyntaxError, ReferenceError, URIError, Error];
 
@@ -20,7 +20,7 @@ export function scrub(thrown: unknown): Error {
 
 // An error's own `name` and `code` are free text, so neither is used.
 function codeOf(thrown: unknown): string {
-  if (thrown instanceof SshError) return `SshError.${thrown.code}`;
+  if (thrown instanceof AppError) return `AppError.${thrown.code}`;
   return BUILT_IN.find((type) => thrown instanceof type)?.name ?? "NotAnError";
 }
 

@@ -1,4 +1,4 @@
-import { CodedError } from "~/utils/coded-error";
+import { CodedError } from "~/errors/coded-error";
 import type { RecordKind } from "./plan";
 
 export type FileProblem =

@@ -1,7 +1,7 @@
 import { decodeText } from "~/files/text/codec";
 import type { PickedFile } from "~/services/device-files";
+import { readPickedFile } from "~/services/picked-file";
 import { onDevice } from "~/transfers/on-device";
-import { readPickedFile } from "~/utils/picked-file";
 import { type FileProblem, ImportError } from "./import-error";
 import { FORMAT } from "./json/format";
 import { planExport } from "./json/plan-export";

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { createImporter } from "../../test/fakes/exchange";
 import sample from "../../test/formats/export-1.json";
 import { nameField } from "~/store/fields";
-import { snippetSchema } from "~/store/snippets";
+import { importedSnippetSchema } from "~/snippets/validation";
 import { ImportError } from "./import-error";
 import { writeExport } from "./json/write";
 
@@ -39,7 +39,7 @@ const snippets = listOf({
   runOnTap: fc.boolean(),
   sortIndex: fc.integer(),
   updatedAt: time,
-}).map((list) => list.filter((snippet) => snippetSchema.safeParse(snippet).success));
+}).map((list) => list.filter((snippet) => importedSnippetSchema.safeParse(snippet).success));
 const tunnels = listOf({
   type: fc.constantFrom("local", "remote", "dynamic"),
   bindPort: port(1024),

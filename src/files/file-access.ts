@@ -1,6 +1,6 @@
+import { AppError, hasCode } from "~/errors/app-error";
 import { CONNECT_TIMEOUT_MS } from "~/session/dialer";
 import type { Session } from "~/session/session";
-import { isSshError, SshError } from "~/ssh/errors";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { SshConnection } from "~/ssh/transport";
 import { Emitter } from "~/utils/emitter";
@@ -36,7 +36,7 @@ export class FileAccess {
   ) {
     session.status.subscribe((status, before) => {
       if (status.state !== "open" && this.opening) {
-        this.drop(this.opening, new SshError(status.state === "reconnecting" ? "connectionLost" : "closed"));
+        this.drop(this.opening, new AppError(status.state === "reconnecting" ? "connectionLost" : "closed"));
       }
       if (status.state === "open" && before.state !== "open") this.linkBack.emit();
     });
@@ -52,7 +52,7 @@ export class FileAccess {
 
   /** Throws `otherServer` unless the session still leads to the server whose key this is. */
   requireServer(hostKey: string | undefined): void {
-    if (hostKey !== undefined && hostKey !== this.session.hostKey) throw new SshError("otherServer");
+    if (hostKey !== undefined && hostKey !== this.session.hostKey) throw new AppError("otherServer");
   }
 
   /** Starts root's server, and keeps it running until `release`. Rejects as `openAsRoot` does. */
@@ -73,7 +73,7 @@ export class FileAccess {
 
   private async current(password?: string): Promise<Sftp> {
     const { connection } = this.session;
-    if (!connection) throw new SshError("connectionLost");
+    if (!connection) throw new AppError("connectionLost");
     if (this.opening?.connection !== connection) this.opening = this.open(connection, password);
     return this.opening.sftp;
   }
@@ -96,11 +96,11 @@ export class FileAccess {
     try {
       return await this.underWay(call);
     } catch (error) {
-      const rootGone = this.isRoot && isSshError(error, "sftpEnded", "sftpMalformed");
-      if (rootGone || isSshError(error, "connectionLost", "closed", "noChannel", "sftpUnavailable")) {
+      const rootGone = this.isRoot && hasCode(error, "sftpEnded", "sftpMalformed");
+      if (rootGone || hasCode(error, "connectionLost", "closed", "noChannel", "sftpUnavailable")) {
         this.drop(opening, error);
       }
-      throw isSshError(error, "closed") ? (opening.cause ?? error) : error;
+      throw hasCode(error, "closed") ? (opening.cause ?? error) : error;
     }
   }
 

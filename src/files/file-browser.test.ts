@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { reaches } from "../../test/fakes/core";
 import { entriesOf, openFakeBrowser } from "../../test/fakes/file-browser";
 import { ROOT_USER } from "../../test/fakes/sftp-disk";
@@ -98,7 +98,7 @@ describe("root", () => {
 
   test("is not offered to an account with no shell", async () => {
     const other = await openFakeBrowser({ refuseShell: true });
-    expect(sudoMayHelp(other.browser.user, new SshError("permissionDenied"))).toBe(false);
+    expect(sudoMayHelp(other.browser.user, new AppError("permissionDenied"))).toBe(false);
   });
 });
 

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat } from "~/ssh/sftp";
 import type { FileAccess } from "./file-access";
@@ -22,8 +22,8 @@ export async function readLinkTarget(access: FileAccess, link: RemotePath): Prom
   const reached = sftp.stat(link).then(
     (stat) => ({ stat, broken: false }),
     (error: unknown) => {
-      if (!isSshError(error, "notFound", "permissionDenied", "remoteFailure")) throw error;
-      return { broken: !isSshError(error, "permissionDenied") };
+      if (!hasCode(error, "notFound", "permissionDenied", "remoteFailure")) throw error;
+      return { broken: !hasCode(error, "permissionDenied") };
     },
   );
   const [path, target] = await Promise.all([sftp.readLink(link), reached]);
@@ -79,7 +79,7 @@ export async function renameEntry(
   try {
     await sftp.rename(from, to);
   } catch (error) {
-    if (!isSshError(error, "alreadyExists") || !sftp.canReplace) throw error;
+    if (!hasCode(error, "alreadyExists") || !sftp.canReplace) throw error;
     const both = await Promise.all([sftp.lstat(from), sftp.lstat(to)]);
     if (both.some(({ kind }) => kind === "directory") || !(await mayReplace())) throw error;
     // The session may have reconnected while the user was deciding.

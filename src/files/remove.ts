@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import { joinPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 
@@ -53,7 +53,7 @@ export async function removeAll(
       return stopped() ? undefined : await work();
     } catch (error) {
       // What somebody else has removed meanwhile is as good as done.
-      if (!stopped() && !isSshError(error, "notFound")) failure = new RemovalError(path, error);
+      if (!stopped() && !hasCode(error, "notFound")) failure = new RemovalError(path, error);
       return undefined;
     }
   }

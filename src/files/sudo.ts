@@ -1,17 +1,10 @@
+import { AppError, hasCode } from "~/errors/app-error";
+import type { SudoErrorCode } from "~/errors/codes";
 import type { Session } from "~/session/session";
-import { isSshError } from "~/ssh/errors";
 import type { Sftp } from "~/ssh/sftp";
 import { throughSh } from "~/ssh/through-sh";
 import type { ExecResult, SshConnection } from "~/ssh/transport";
-import { CodedError } from "~/utils/coded-error";
 import type { FileAccess } from "./file-access";
-
-type SudoErrorCode = "noSudo" | "noServer" | "notAllowed" | "noCommands";
-
-/** Why root cannot be had on this server. */
-export class SudoError extends CodedError<SudoErrorCode> {
-  override readonly name = "SudoError";
-}
 
 /** The user's own PATH is not searched, since what is found runs as root. */
 export const SERVER_FOLDERS = [
@@ -28,11 +21,11 @@ export const SERVER_FOLDERS = [
   "/run/current-system/sw/libexec",
 ];
 
-const EXIT_CODES = { noSudo: 90, noServer: 91, notAllowed: 92 };
+const EXIT_CODES = { sudoMissing: 90, sudoNoSftpServer: 91, sudoNotAllowed: 92 };
 
 const FIND = [
-  `command -v sudo >/dev/null || exit ${EXIT_CODES.noSudo}`,
-  `server=$(PATH=${SERVER_FOLDERS.join(":")}; command -v sftp-server) || exit ${EXIT_CODES.noServer}`,
+  `command -v sudo >/dev/null || exit ${EXIT_CODES.sudoMissing}`,
+  `server=$(PATH=${SERVER_FOLDERS.join(":")}; command -v sftp-server) || exit ${EXIT_CODES.sudoNoSftpServer}`,
 ];
 
 const PROMPT = "whelk-password:";
@@ -58,7 +51,7 @@ function script(steps: string[]): string {
 
 /**
  * Runs the server's own sftp-server under sudo. The password goes to sudo's stdin, and only when it asks.
- * Rejects with `secretNeeded`, `secretRefused` or a `SudoError` when sudo is the obstacle.
+ * Rejects with `secretNeeded`, `secretRefused` or a `SudoErrorCode` when sudo is the obstacle.
  */
 export async function openAsRoot(
   connection: SshConnection,
@@ -70,8 +63,8 @@ export async function openAsRoot(
   try {
     return await connection.openSftp({ launch, spareConnection });
   } catch (error) {
-    if (!isSshError(error, "sftpUnavailable", "shellRefused")) throw error;
-    throw new SudoError(await findObstacle(connection, spareConnection));
+    if (!hasCode(error, "sftpUnavailable", "shellRefused")) throw error;
+    throw new AppError(await findObstacle(connection, spareConnection), { cause: error });
   }
 }
 
@@ -79,18 +72,18 @@ async function findObstacle(
   connection: SshConnection,
   spareConnection: () => Promise<SshConnection>,
 ): Promise<SudoErrorCode> {
-  const command = script([`exit ${EXIT_CODES.notAllowed}`]);
+  const command = script([`exit ${EXIT_CODES.sudoNotAllowed}`]);
   const onSpare = async (error: unknown): Promise<ExecResult> => {
-    if (!isSshError(error, "noChannel")) throw error;
+    if (!hasCode(error, "noChannel")) throw error;
     const spare = await spareConnection();
     return spare.exec(command).finally(() => void spare.close());
   };
   try {
     const { exitCode } = await connection.exec(command).catch(onSpare);
     const obstacles = Object.keys(EXIT_CODES) as (keyof typeof EXIT_CODES)[];
-    return obstacles.find((obstacle) => EXIT_CODES[obstacle] === exitCode) ?? "noCommands";
+    return obstacles.find((obstacle) => EXIT_CODES[obstacle] === exitCode) ?? "sudoNoCommands";
   } catch (error) {
-    if (isSshError(error, "shellRefused")) return "noCommands";
+    if (hasCode(error, "shellRefused")) return "sudoNoCommands";
     throw error;
   }
 }
@@ -103,5 +96,5 @@ export function canSudo(session: Session): boolean {
 
 /** Whether to offer "Continue with sudo" after `error`. */
 export function sudoMayHelp({ session, isRoot }: FileAccess, error: unknown): boolean {
-  return canSudo(session) && isSshError(error, isRoot ? "secretNeeded" : "permissionDenied");
+  return canSudo(session) && hasCode(error, isRoot ? "secretNeeded" : "permissionDenied");
 }

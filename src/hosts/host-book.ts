@@ -1,9 +1,9 @@
+import { routeTo } from "~/addresses/route";
 import type { Keychain } from "~/keychain/keychain";
 import type { Store } from "~/store";
 import { nameOfCopy } from "~/store/copy-name";
 import type { Host } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
-import { routeTo } from "./route";
 
 /** Changes to hosts, with what each change means for other records. */
 export class HostBook {

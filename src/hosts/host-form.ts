@@ -2,7 +2,7 @@ import { z } from "zod";
 import { typedNumber } from "~/store/fields";
 import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host, hostSchema } from "~/store/hosts";
 import type { Tunnel } from "~/store/tunnels";
-import { tunnelFormSchema, tunnelFormValues } from "~/tunnels/tunnel-form";
+import { tunnelFormSchema, tunnelFormValues } from "./tunnel-form";
 
 /** A form holds an empty string where the record holds nothing. */
 function blankable(rule: z.ZodType<string | undefined, string | undefined>): z.ZodType<string | undefined, string> {

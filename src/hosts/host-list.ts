@@ -1,7 +1,7 @@
+import { formatAddress } from "~/addresses/address";
 import type { Host } from "~/store/hosts";
 import { search } from "~/utils/search";
 import { sortByText } from "~/utils/sort";
-import { formatAddress } from "./address";
 
 export type HostListItem = { kind: "group"; key: string; name: string } | { kind: "host"; key: string; host: Host };
 

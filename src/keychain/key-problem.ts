@@ -1,4 +1,4 @@
-import { isSshError, type SshError } from "~/ssh/errors";
+import { hasCode, type AppError } from "~/errors/app-error";
 import { KeyTextError } from "./key-text";
 
 interface KeyProblem {
@@ -9,12 +9,12 @@ interface KeyProblem {
 
 /** Why a key was not imported, and which field is at fault. Undefined for an error that is not about the key. */
 export function keyProblem(error: unknown): KeyProblem | undefined {
-  if (isSshError(error, "passphraseNeeded", "wrongPassphrase")) {
-    return { field: "passphrase", message: `errors.${(error as SshError).code}` };
+  if (hasCode(error, "passphraseNeeded", "wrongPassphrase")) {
+    return { field: "passphrase", message: `errors.${(error as AppError).code}` };
   }
   if (error instanceof KeyTextError) return { field: "privateKey", message: `keychain.problems.${error.code}` };
-  if (isSshError(error, "keyInvalid")) return { field: "privateKey", message: "keychain.problems.damaged" };
-  if (isSshError(error, "keyUnsupported")) return { field: "privateKey", message: "keychain.problems.encryption" };
+  if (hasCode(error, "keyInvalid")) return { field: "privateKey", message: "keychain.problems.damaged" };
+  if (hasCode(error, "keyUnsupported")) return { field: "privateKey", message: "keychain.problems.encryption" };
   return undefined;
 }
 

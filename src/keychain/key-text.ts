@@ -1,8 +1,8 @@
 import { atob } from "js-base64";
+import { AppError } from "~/errors/app-error";
+import { CodedError } from "~/errors/coded-error";
 import type { PickedFile } from "~/services/device-files";
-import { SshError } from "~/ssh/errors";
-import { CodedError } from "~/utils/coded-error";
-import { readPickedFile } from "~/utils/picked-file";
+import { readPickedFile } from "~/services/picked-file";
 
 const KEY_SIZE_LIMIT = 64 * 1024;
 
@@ -80,7 +80,7 @@ function layOut(block: string): string | undefined {
   if (end < 0) throw new KeyTextError("cutOff");
   const content = block.slice(opening.length, end);
   const [encryption = "", cipher] = PEM_ENCRYPTION.exec(content) ?? [];
-  if (encryption && !cipher) throw new SshError("keyUnsupported");
+  if (encryption && !cipher) throw new AppError("keyUnsupported");
   const body = content.slice(encryption.length).replaceAll("-", "");
   if (!BASE64.test(body)) throw new KeyTextError(/\.\.\.|…/.test(body) ? "cutOff" : "damaged");
   if (!body || body.length % 4 !== 0) throw new KeyTextError("cutOff");

@@ -50,7 +50,7 @@ test("a secret that is gone can be entered again", async () => {
   const { keychain, services } = createTestCore();
   const credential = await keychain.addPassword("Root", "old");
   await services.secrets.remove(credential.secretRef);
-  await expect(keychain.readSecret(credential)).rejects.toMatchObject({ name: "CredentialUnavailableError" });
+  await expect(keychain.readSecret(credential)).rejects.toMatchObject({ code: "credentialUnavailable" });
   await keychain.writeSecret(credential, { password: "new" });
   expect(await keychain.readSecret(credential)).toEqual({ password: "new" });
 });

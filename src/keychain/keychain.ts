@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { AppError } from "~/errors/app-error";
 import type { Cipher } from "~/services/security";
 import type { GenerateOptions, KeyTools } from "~/ssh/keys";
 import type { Store } from "~/store";
@@ -7,7 +8,7 @@ import type { Host } from "~/store/hosts";
 import { authMethodOf } from "./credential";
 import { cleanKeyText } from "./key-text";
 import { LooseSecrets } from "./loose-secrets";
-import { CredentialUnavailableError, type Vault } from "./vault";
+import type { Vault } from "./vault";
 
 type Password = { password: string };
 type Key = { privateKey: string; passphrase?: string };
@@ -46,7 +47,7 @@ export class Keychain {
     return this.add(name, { password });
   }
 
-  /** Takes a key as it was pasted or saved. Rejects with a `KeyTextError`, or the `SshError` of opening it. */
+  /** Takes a key as it was pasted or saved. Rejects with a `KeyTextError`, or the `AppError` of opening it. */
   addKey(name: string, key: Key & PassphraseChoice): Promise<Credential> {
     return this.add(name, key);
   }
@@ -62,7 +63,7 @@ export class Keychain {
     return (await this.describe(key)).facts.fingerprint;
   }
 
-  /** A key comes without its passphrase unless that is saved. Rejects with `CredentialUnavailableError`. */
+  /** A key comes without its passphrase unless that is saved. Rejects with `credentialUnavailable`. */
   readSecret({ id }: Credential): Promise<Password | Key> {
     return this.inTurn(() => this.read(id));
   }
@@ -136,7 +137,7 @@ export class Keychain {
     const text = JSON.stringify(secret);
     this.loose.add(secretRef);
     await this.vault.write(secretRef, text);
-    if ((await this.vault.read(secretRef)) !== text) throw new CredentialUnavailableError();
+    if ((await this.vault.read(secretRef)) !== text) throw new AppError("credentialUnavailable");
 
     const { id, name, createdAt } = identify();
     const old = credentials.get(id);
@@ -157,7 +158,7 @@ export class Keychain {
   /** The record as it is now: a caller's copy may name a secret that has been replaced since. */
   private find(id: string): Credential {
     const credential = this.store.credentials.get(id);
-    if (!credential) throw new CredentialUnavailableError();
+    if (!credential) throw new AppError("credentialUnavailable");
     return credential;
   }
 }

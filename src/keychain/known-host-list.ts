@@ -1,4 +1,4 @@
-import { formatEndpoint } from "~/hosts/address";
+import { formatEndpoint } from "~/addresses/address";
 import type { Host } from "~/store/hosts";
 import type { KnownHost } from "~/store/known-hosts";
 import { sortByText } from "~/utils/sort";

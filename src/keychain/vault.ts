@@ -1,12 +1,9 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 import pLimit from "p-limit";
+import { AppError } from "~/errors/app-error";
 import type { Cipher, SecretStore } from "~/services/security";
 import type { SettingsStore } from "~/store/settings";
 import { readRecord, writeRecord } from "./vault-record";
-
-export class CredentialUnavailableError extends Error {
-  override readonly name = "CredentialUnavailableError";
-}
 
 /**
  * Keeps each secret in the secure store, sealed with one random key that is kept there too. With App lock on, nothing
@@ -27,10 +24,12 @@ export class Vault {
     await this.secrets.set(ref, fromUint8Array(sealed));
   }
 
-  /** Rejects with `CredentialUnavailableError`, whatever the cause. */
+  /** Rejects with `credentialUnavailable`, whatever the cause. */
   async read(ref: string): Promise<string> {
-    const plain = await this.unseal(ref).catch(() => undefined);
-    if (!plain) throw new CredentialUnavailableError();
+    const plain = await this.unseal(ref).catch((cause: unknown) => {
+      throw new AppError("credentialUnavailable", { cause });
+    });
+    if (!plain) throw new AppError("credentialUnavailable");
     return new TextDecoder().decode(plain);
   }
 
@@ -65,7 +64,7 @@ export class Vault {
       const record = await readRecord(this.secrets);
       if (record.kind === "plain") this.key = record.key;
       if (record.kind === "absent") this.key ??= await ifAbsent?.();
-      if (!this.key) throw new CredentialUnavailableError();
+      if (!this.key) throw new AppError("credentialUnavailable");
       return this.key;
     });
   }

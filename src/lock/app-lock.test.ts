@@ -1,5 +1,4 @@
 import { describe, expect, test } from "vitest";
-import { CredentialUnavailableError } from "~/keychain/vault";
 import { createPhone, GATE, PASSPHRASE, SECRET } from "../../test/fakes/locked-phone";
 
 const refusal = (promise) =>
@@ -11,7 +10,7 @@ const refusal = (promise) =>
 async function expectShut(app, device) {
   const before = new Map(device.items);
   expect(app.phase()).toBe("sealed");
-  await expect(app.secret()).rejects.toThrow(CredentialUnavailableError);
+  await expect(app.secret()).rejects.toThrow("credentialUnavailable");
   await expect(app.keychain.addPassword("New", "another")).rejects.toThrow();
   expect(device.items).toEqual(before);
 }
@@ -150,7 +149,7 @@ test("a restored backup stays shut until the user gives up its secrets, and keep
   await app.lock.continueWithoutKey(GATE);
   expect(app.phase()).toBe("off");
   expect(app.store.hosts.all()).toEqual([host]);
-  await expect(app.secret()).rejects.toThrow(CredentialUnavailableError);
+  await expect(app.secret()).rejects.toThrow("credentialUnavailable");
   expect(await app.keychain.readSecret(await app.keychain.addPassword("New", "again"))).toEqual({ password: "again" });
 });
 
@@ -176,7 +175,7 @@ test.each([
   device.get = () => Promise.reject(new Error("User interaction is not allowed"));
   const app = await launch();
   expect(app.phase()).toBe(phase);
-  await expect(app.secret()).rejects.toThrow(CredentialUnavailableError);
+  await expect(app.secret()).rejects.toThrow("credentialUnavailable");
   await expect(app.keychain.addPassword("New", "another")).rejects.toThrow();
 
   delete device.get;

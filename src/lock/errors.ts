@@ -1,5 +1,5 @@
+import { CodedError } from "~/errors/coded-error";
 import type { BiometricSupport } from "~/services/security";
-import { CodedError } from "~/utils/coded-error";
 
 /** Why biometrics cannot give the vault key, however often they are tried. */
 export type BiometricFault = Exclude<BiometricSupport, "strong"> | "changed";

@@ -1,5 +1,5 @@
-import { routeTo } from "~/hosts/route";
-import { heed, isSshError } from "~/ssh/errors";
+import { routeTo } from "~/addresses/route";
+import { hasCode, throwIfAborted } from "~/errors/app-error";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { SessionContext } from "./context";
@@ -82,13 +82,13 @@ export class Dialer {
       } catch (error) {
         void connection.close();
         // Servers hang up on a user who takes long over a prompt. What they answered is kept for the next try.
-        if (!asked || redials === MOST_REDIALS || !isSshError(error, "connectionLost")) throw error;
+        if (!asked || redials === MOST_REDIALS || !hasCode(error, "connectionLost")) throw error;
       }
     }
   }
 
   private async connect(host: Host, via: SshConnection | undefined, signal: AbortSignal): Promise<SshConnection> {
-    heed(signal);
+    throwIfAborted(signal);
     const connection = await this.context.transport.connect(
       {
         host: host.host,

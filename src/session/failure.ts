@@ -1,10 +1,9 @@
-import { RouteError } from "~/hosts/route";
-import { CredentialUnavailableError } from "~/keychain/vault";
-import { SshError, type SshErrorCode } from "~/ssh/errors";
+import { codeOf } from "~/errors/app-error";
+import { CodedError } from "~/errors/coded-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { Host } from "~/store/hosts";
-import { CodedError } from "~/utils/coded-error";
 
-export type FailureCode = SshErrorCode | RouteError["code"] | "credentialUnavailable" | "tooManyFailures";
+export type FailureCode = ErrorCode | "tooManyFailures";
 
 /** Why a session could not go on, and at which host of its route. */
 export class SessionFailure extends CodedError<FailureCode> {
@@ -13,13 +12,13 @@ export class SessionFailure extends CodedError<FailureCode> {
   constructor(
     code: FailureCode,
     readonly host: Host,
+    options?: ErrorOptions,
   ) {
-    super(code);
+    super(code, options);
   }
 }
 
 export function failureAt(host: Host, error: unknown): SessionFailure {
   if (error instanceof SessionFailure) return error;
-  if (error instanceof SshError || error instanceof RouteError) return new SessionFailure(error.code, host);
-  return new SessionFailure(error instanceof CredentialUnavailableError ? "credentialUnavailable" : "internal", host);
+  return new SessionFailure(codeOf(error), host, { cause: error });
 }

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { Challenge, HostKey } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { KnownHost } from "~/store/known-hosts";
@@ -50,7 +50,7 @@ export class Prompts {
       const answer = (value: Answer<Kind> | undefined) => {
         signal.removeEventListener("abort", cancel);
         this.state.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== prompt) }));
-        if (value === undefined) reject(new SshError("cancelled"));
+        if (value === undefined) reject(new AppError("cancelled"));
         else resolve(value);
       };
       const prompt = { kind, question, answer } as Prompt;

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { heed, SshError } from "~/ssh/errors";
+import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
@@ -94,11 +94,11 @@ export class Session {
   /** Signs in once more, for a server that has no channel left. The caller closes the connection. */
   async dialSpare(): Promise<SshConnection> {
     const { dialer, connection } = this;
-    if (!dialer || !connection) throw new SshError(dialer ? "connectionLost" : "closed");
+    if (!dialer || !connection) throw new AppError(dialer ? "connectionLost" : "closed");
     return dialer.dial({ signal: this.run.signal, byUser: false }).catch(async () => {
       // The server's limit is to blame only if the first connection still works.
       await connection.probe(CONNECT_TIMEOUT_MS);
-      throw new SshError("noChannel");
+      throw new AppError("noChannel");
     });
   }
 
@@ -135,7 +135,7 @@ export class Session {
     const connection = await dialer.dial(options);
     try {
       const opened = await this.openShell(connection);
-      heed(options.signal);
+      throwIfAborted(options.signal);
       this.dialer = dialer;
       this.hostKey = connection.hostKey.fingerprint;
       return { connection, opened };
@@ -179,7 +179,7 @@ export class Session {
 
   /** A run that has been called off stops here, and shows nothing more. */
   private show(status: SessionStatus, signal: AbortSignal): void {
-    heed(signal);
+    throwIfAborted(signal);
     this.status.setState(status, true);
   }
 

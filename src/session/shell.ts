@@ -1,4 +1,4 @@
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import { throughSh } from "~/ssh/through-sh";
 import type { ShellExit, SshConnection, SshShell, TerminalSize } from "~/ssh/transport";
 
@@ -39,7 +39,7 @@ export async function openShell(
     const command = found && found !== "missing" ? tmux(`-u new-session -A -D -s ${tmuxName}`) : undefined;
     return { ...observe(await connection.openShell({ ...size, command })), tmux: found };
   } catch (error) {
-    if (isSshError(error, "shellRefused", "noChannel")) return undefined;
+    if (hasCode(error, "shellRefused", "noChannel")) return undefined;
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
-import { snippetSchema } from "~/store/snippets";
+import { importedSnippetSchema } from "./validation";
 import { createTestCore } from "../../test/fakes/core";
 import { refuseWrites } from "../../test/fakes/full-disk";
 import { removeSnippet, reorderSnippets, saveSnippet } from "./changes";
@@ -85,6 +85,6 @@ test.each([
     "snippets.errors.value",
   ]),
 ])("the stored format refuses case %#", (fields, message) => {
-  const { error } = snippetSchema.safeParse({ ...add("a"), ...fields });
+  const { error } = importedSnippetSchema.safeParse({ ...add("a"), ...fields });
   expect(error.issues.map((issue) => issue.message)).toEqual([message]);
 });

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { type Snippet, snippetContentSchema } from "~/store/snippets";
+import type { Snippet } from "~/store/snippets";
 import { distinctTags } from "./snippet-list";
+import { typedSnippetSchema } from "./validation";
 
 const typedSchema = z.object({
   name: z.string(),
@@ -22,8 +23,8 @@ export function joinTags(tags: readonly string[]): string {
 }
 
 export const snippetFormSchema = typedSchema
-  .transform((typed): z.input<typeof snippetContentSchema> => ({ ...typed, tags: splitTags(typed.tags) }))
-  .pipe(snippetContentSchema);
+  .transform((typed): z.input<typeof typedSnippetSchema> => ({ ...typed, tags: splitTags(typed.tags) }))
+  .pipe(typedSnippetSchema);
 
 export function snippetFormValues(snippet?: Snippet): SnippetFormValues {
   const { name = "", body = "", tags = [], runOnTap = false, variables = [] } = snippet ?? {};

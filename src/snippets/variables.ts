@@ -1,11 +1,10 @@
+import { VARIABLE_NAME } from "~/store/snippets";
 import { utf8Length } from "~/utils/plain-text";
 import { type Hazard, scanHazards } from "./hazards";
 
 const BRACED = /\{\{([^{}]+)\}\}/g;
 /** A Linux terminal with no line editor drops the rest of a longer line, and with it a closing quote. */
 const LONGEST_LINE_BYTES = 4095;
-
-export const VARIABLE_NAME = /^[\p{L}_][\p{L}\d_-]{0,29}$/u;
 
 interface Template {
   body: string;

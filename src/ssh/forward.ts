@@ -1,3 +1,5 @@
+import type { ForwardErrorCode } from "~/errors/codes";
+
 /** Every kind listens on 127.0.0.1: `remote` on the server's, the others on the device's. */
 export type ForwardRequest =
   | {
@@ -26,10 +28,3 @@ export interface ForwardStatus {
   /** Why the latest connection could not be passed on. The next one that succeeds clears it. */
   lastError?: ForwardErrorCode;
 }
-
-export type ForwardErrorCode =
-  | "portInUse"
-  /** The server will not listen, and does not say whether the port is taken or forwarding is off. */
-  | "remoteBindRefused"
-  | "forwardingForbidden"
-  | "destinationRefused";

@@ -20,5 +20,3 @@ export interface KeyInfo {
   fingerprint: string;
   encrypted: boolean;
 }
-
-export type KeyErrorCode = "passphraseNeeded" | "wrongPassphrase" | "keyUnsupported" | "keyInvalid";

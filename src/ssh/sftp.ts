@@ -103,29 +103,3 @@ export interface CopyProgress {
   bytesDone: number;
   bytesTotal: number;
 }
-
-export type SftpErrorCode =
-  | "sftpUnavailable"
-  /** A login script printed text into the SFTP stream. */
-  | "sftpNoise"
-  | "sftpMalformed"
-  /** The server's process ended, and the connection did not. The next call starts another, unless it was a `launch`. */
-  | "sftpEnded"
-  /** The host was edited, and no longer leads to where the file or folder was chosen. */
-  | "otherServer"
-  /** The launch command prompted, and there was no secret to give. */
-  | "secretNeeded"
-  /** The launch command prompted again. */
-  | "secretRefused"
-  | "notFound"
-  | "permissionDenied"
-  | "alreadyExists"
-  | "directoryNotEmpty"
-  | "notRegularFile"
-  | "tooLarge"
-  | "remoteDiskFull"
-  /** The server refused and gave no cause. */
-  | "remoteFailure"
-  | "sourceChanged"
-  | "localDiskFull"
-  | "localFileFailed";

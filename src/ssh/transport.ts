@@ -1,11 +1,11 @@
-import type { SshError } from "./errors";
+import type { AppError } from "~/errors/app-error";
 import type { Forward, ForwardRequest, ForwardStatus } from "./forward";
 import type { KeyTools } from "./keys";
 import type { Sftp, SftpOptions } from "./sftp";
 
 /**
  * Everything Whelk asks of SSH. It moves bytes and does cryptography; every decision is the caller's.
- * A `close` never rejects. Every other method rejects with an `SshError`, and none outlives its connection.
+ * A `close` never rejects. Every other method rejects with an `AppError`, and none outlives its connection.
  */
 export interface SshTransport {
   /** Resolves once the server has shown its host key. Nothing about the user has been sent by then. */
@@ -35,7 +35,7 @@ export interface ConnectOptions {
 export interface SshConnection {
   readonly hostKey: HostKey;
   /** Resolves, and never rejects, with the reason that the connection ended: `closed` after `close()`. */
-  readonly ended: Promise<SshError>;
+  readonly ended: Promise<AppError>;
 
   /** Accepts `hostKey` and starts signing in. To refuse the key, `close()`. */
   verifyHostKey(): Promise<AuthStep>;

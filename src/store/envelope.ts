@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { AppError } from "~/errors/app-error";
 import type { KeyValueStore } from "~/services/storage";
-import { SshError } from "~/ssh/errors";
 
 const FORMAT_VERSION = 1;
 
@@ -10,10 +10,6 @@ const envelopeSchema = z.object({
   /** Earlier contents of the key that could not be read at all. */
   damaged: z.array(z.string()).default([]),
 });
-
-export class NewerFormatError extends Error {
-  override readonly name = "NewerFormatError";
-}
 
 export interface Envelope<Data> {
   /** Undefined when nothing readable is stored. */
@@ -46,13 +42,13 @@ export function openEnvelope<Data>(storage: KeyValueStore, key: string, shape: z
     data,
     damagedCount: damaged.length,
     save(next) {
-      if (version > FORMAT_VERSION) throw new NewerFormatError();
+      if (version > FORMAT_VERSION) throw new AppError("newerFormat");
       const json = JSON.stringify({ version, data: next, ...(damaged.length > 0 && { damaged }) });
       try {
         storage.set(key, json);
       } catch {
         // MMKV gives no cause. It fails when its file cannot grow.
-        throw new SshError("localDiskFull");
+        throw new AppError("localDiskFull");
       }
     },
   };

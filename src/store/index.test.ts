@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
-import { MemoryKeyValue } from "../../test/fakes/services";
-import { NewerFormatError } from "./envelope";
 import { openStore } from ".";
+import { MemoryKeyValue } from "../../test/fakes/services";
 
 let disk;
 beforeEach(() => {
@@ -66,7 +65,7 @@ describe("what cannot be read", () => {
   test("a newer format is never written over", () => {
     const text = JSON.stringify({ version: 2, data: { other: "shape" } });
     disk.set("knownHosts", text);
-    expect(() => openStore(disk).knownHosts.put(known("a.test"))).toThrow(NewerFormatError);
+    expect(() => openStore(disk).knownHosts.put(known("a.test"))).toThrow("newerFormat");
     expect(disk.get("knownHosts")).toBe(text);
   });
 

@@ -1,6 +1,6 @@
 import type { LimitFunction } from "p-limit";
+import { hasCode } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
-import { isSshError } from "~/ssh/errors";
 import { Speedometer } from "./speedometer";
 import type { Job, Transfer } from "./transfer";
 import { untilOpen } from "./until-open";
@@ -52,9 +52,7 @@ export class Entry {
     await this.copy(access, signal).then(
       () => this.end({ state: "done", bytesDone: this.transfer.bytesTotal }),
       (error: unknown) =>
-        this.end(
-          signal.aborted || isSshError(error, "cancelled") ? { state: "cancelled" } : { state: "failed", error },
-        ),
+        this.end(signal.aborted || hasCode(error, "cancelled") ? { state: "cancelled" } : { state: "failed", error }),
     );
   }
 

@@ -1,8 +1,8 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 
 /** Gives a failure of the device's own files a cause that can be shown. */
 export function onDevice<Result>(call: Promise<Result>): Promise<Result> {
   return call.catch(() => {
-    throw new SshError("localFileFailed");
+    throw new AppError("localFileFailed");
   });
 }

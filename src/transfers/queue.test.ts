@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { TransferQueue } from "./queue";
 import { secondsLeft } from "./transfer";
 
@@ -114,7 +114,7 @@ test("whatever happens in whatever order, each state shown is true", async () =>
     remove: ({ queue, id }) => queue.remove(id),
     progress: ({ job }) => job.running?.report({ bytesDone: 1, bytesTotal: GIB }),
     succeed: ({ job }) => job.running?.succeed(),
-    fail: ({ job }) => job.running?.fail(new SshError("remoteFailure")),
+    fail: ({ job }) => job.running?.fail(new AppError("remoteFailure")),
     drop: ({ status }) => status.setState({ state: "reconnecting" }),
     open: ({ status }) => status.setState({ state: "open" }),
     close: ({ status }) => status.setState({ state: "closed" }),

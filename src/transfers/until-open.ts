@@ -1,13 +1,13 @@
+import { AppError } from "~/errors/app-error";
 import type { Session } from "~/session/session";
 import { hasEnded } from "~/session/status";
-import { SshError } from "~/ssh/errors";
 import type { SshConnection } from "~/ssh/transport";
 
 /** Waits out a connect or reconnect, or until `signal` aborts. Resolves with an error if the session ends instead. */
-export async function untilOpen(session: Session, signal: AbortSignal): Promise<SshError | undefined> {
+export async function untilOpen(session: Session, signal: AbortSignal): Promise<AppError | undefined> {
   while (!signal.aborted) {
     const status = session.status.getState();
-    if (hasEnded(status.state)) return new SshError(status.state === "closed" ? "closed" : "connectionLost");
+    if (hasEnded(status.state)) return new AppError(status.state === "closed" ? "closed" : "connectionLost");
     const works = status.state === "open" && (await isAlive(status.connection));
     if (signal.aborted || session.status.getState() !== status) continue;
     if (works) break;

@@ -1,7 +1,7 @@
+import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { Contents, SaveQuestion, SaveRequest } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { PickedFile } from "~/services/device-files";
-import { heed, SshError } from "~/ssh/errors";
 import { joinPath, toRemotePath } from "~/ssh/remote-path";
 import type { CopyProgress, RemotePath } from "~/ssh/sftp";
 import { onDevice } from "./on-device";
@@ -41,7 +41,7 @@ function contentsOfPicked(
 ): Contents {
   /** A cloud drive can end its stream early with no error. */
   function expectWhole(length: number, limit = Infinity) {
-    if (length < Math.min(file.size ?? 0, limit)) throw new SshError("sourceChanged");
+    if (length < Math.min(file.size ?? 0, limit)) throw new AppError("sourceChanged");
   }
 
   return {
@@ -56,7 +56,7 @@ function contentsOfPicked(
       expectWhole(sent);
     },
 
-    flush: (sftp, remotePath) => sftp.flush(remotePath).then(() => heed(signal)),
+    flush: (sftp, remotePath) => sftp.flush(remotePath).then(() => throwIfAborted(signal)),
 
     async read(limit) {
       const bytes = await onDevice(file.read(limit));

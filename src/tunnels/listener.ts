@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { Forward } from "~/ssh/forward";
 import type { Port } from "./ports";
 import { rebindDelay, type Refusal } from "./refusal";
@@ -55,7 +55,7 @@ export class Listener {
   }
 
   private refused(error: unknown): void {
-    const code = error instanceof SshError ? error.code : "internal";
+    const code = error instanceof AppError ? error.code : "internal";
     // The session is about to learn of this too, and decides what follows.
     if (code === "connectionLost" || code === "closed") return;
     this.firstRefusedAt ??= Date.now();

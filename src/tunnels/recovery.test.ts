@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { createTunnelWorld, pass, runOutOfRetries, TYPES } from "../../test/fakes/tunnel-world";
 
 let world, tunnels, web, start, shown;
@@ -105,7 +105,7 @@ describe("on returning to the app", () => {
 
   test("a port that another app took meanwhile is waited for", async () => {
     const id = await leaveAndReturn(true, ["background", "active"], () => {
-      throw new SshError("portInUse");
+      throw new AppError("portInUse");
     });
     expect([shown(id), web.listening()]).toEqual(["failed portInUse, awaits port", []]);
     await pass(1000);

@@ -1,4 +1,4 @@
-import type { SshErrorCode } from "~/ssh/errors";
+import type { ErrorCode } from "~/errors/codes";
 import type { TunnelStatus } from "./status";
 
 /** Linux gives up on an unanswered write after about 15 minutes. A port that is held for longer is someone else's. */
@@ -8,7 +8,7 @@ const SHORTEST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = { portInUse: 4000, remoteBindRefused: 30_000 };
 
 export interface Refusal {
-  code: SshErrorCode;
+  code: ErrorCode;
   /** Since the first refusal in a row. */
   waitedMs: number;
 }

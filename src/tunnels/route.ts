@@ -1,4 +1,4 @@
-import { formatEndpoint } from "~/hosts/address";
+import { formatEndpoint } from "~/addresses/address";
 import type { ForwardRequest } from "~/ssh/forward";
 
 const HTTPS_PORTS = [443, 8443, 9443];

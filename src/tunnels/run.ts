@@ -1,6 +1,6 @@
+import { AppError } from "~/errors/app-error";
 import type { Session } from "~/session/session";
 import { hasEnded } from "~/session/status";
-import { SshError } from "~/ssh/errors";
 import type { Forward } from "~/ssh/forward";
 import type { SshConnection } from "~/ssh/transport";
 import type { Tunnel } from "~/store/tunnels";
@@ -78,7 +78,7 @@ export class TunnelRun {
   }
 
   private async open(connection: SshConnection, reclaim: boolean): Promise<Forward> {
-    if (this.port.holder && this.port.holder !== this) throw new SshError("portInUse");
+    if (this.port.holder && this.port.holder !== this) throw new AppError("portInUse");
     const earlier = this.status;
     return connection.forward({ ...requestOf(this.tunnel), ...(reclaim && { reclaim }) }, (traffic) => {
       if (connection !== this.connection) return;

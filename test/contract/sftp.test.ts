@@ -9,7 +9,7 @@ import { describeSftpContract } from "./sftp-worlds";
 const ignore = () => {};
 const write = (sftp: Sftp, path: string, text = "") => sftp.writeFile(path, Buffer.from(text), "create");
 const read = async (sftp: Sftp, path: string) => Buffer.from(await sftp.readFile(path, 1000)).toString();
-const fails = (call: Promise<unknown>, code: string) => expect(call).rejects.toMatchObject({ name: "SshError", code });
+const fails = (call: Promise<unknown>, code: string) => expect(call).rejects.toMatchObject({ name: "AppError", code });
 
 async function list(sftp: Sftp, path: string) {
   const entries: RemoteEntry[] = [];

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { routeTo } from "~/addresses/route";
 import { planImport } from "../../src/exchange/import-file";
 import { applyPlan } from "../../src/exchange/plan";
-import { routeTo } from "../../src/hosts/route";
 import { openStore } from "../../src/store";
 import { MemoryKeyValue } from "./services";
 

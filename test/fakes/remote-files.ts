@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { createTestCore, reaches } from "./core";
 import { FakeSftpServer } from "./sftp";
 
@@ -33,7 +33,7 @@ function deviceFilesOf({ device }) {
 function oncePerConnection(sftp) {
   const served = new WeakSet();
   return (options, ended) => {
-    if (!options.launch && served.has(ended)) throw new SshError("connectionLost");
+    if (!options.launch && served.has(ended)) throw new AppError("connectionLost");
     if (!options.launch) served.add(ended);
     return sftp.open(options, ended);
   };

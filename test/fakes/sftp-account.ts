@@ -1,4 +1,5 @@
-import { SshError, type SshErrorCode } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import { baseName, joinPath, parentPath, pathNames } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, RemoteStat } from "~/ssh/sftp";
 
@@ -7,8 +8,8 @@ import { type DiskNode, FAKE_HOME, type FakeDisk } from "./sftp-disk";
 const [READ, WRITE, SEARCH] = [4, 2, 1];
 const UMASK = 0o022;
 
-function check(condition: unknown, otherwise: SshErrorCode): asserts condition {
-  if (!condition) throw new SshError(otherwise);
+function check(condition: unknown, otherwise: ErrorCode): asserts condition {
+  if (!condition) throw new AppError(otherwise);
 }
 
 function statOf({ kind, mode, uid, gid, modifiedAt, bytes, target }: DiskNode): RemoteStat {

@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 
 import type { FakeAccount } from "./sftp-account";
@@ -25,14 +25,14 @@ export function createFakeClient(
       step({ method, path }, () => effect(path, ...rest));
 
   function startDownload(remotePath: RemotePath, localPath: string) {
-    if (device.has(localPath)) throw new SshError("localFileFailed");
+    if (device.has(localPath)) throw new AppError("localFileFailed");
     device.set(localPath, new Uint8Array());
     const node = account.open(remotePath, "read");
     return { source: () => node.bytes, write: (bytes: Uint8Array) => void device.set(localPath, bytes.slice()) };
   }
 
   function startUpload(remotePath: RemotePath, localPath: string) {
-    if (!device.has(localPath)) throw new SshError("localFileFailed");
+    if (!device.has(localPath)) throw new AppError("localFileFailed");
     const node = account.create(remotePath, "file", 0o666);
     return { source: () => device.get(localPath)!, write: (bytes: Uint8Array) => account.write(node, bytes) };
   }
@@ -51,7 +51,7 @@ export function createFakeClient(
     removeFile: once("removeFile", (path) => account.remove(path, false)),
     rename: once("rename", (from, to: RemotePath) => account.move(from, to, false)),
     replace: once("replace", (from, to: RemotePath) => {
-      if (!canReplace) throw new SshError("remoteFailure");
+      if (!canReplace) throw new AppError("remoteFailure");
       account.move(from, to, true);
     }),
     flush: once("flush", (path) => void account.open(path, "write")),
@@ -66,7 +66,7 @@ export function createFakeClient(
 
     async readFile(path, limit, signal) {
       const { bytes } = await step({ method: "readFile", path }, () => account.open(path, "read"), signal);
-      if (bytes.length > limit) throw new SshError("tooLarge");
+      if (bytes.length > limit) throw new AppError("tooLarge");
       return bytes.slice();
     },
 
@@ -88,7 +88,7 @@ export function createFakeClient(
       const bytes = source();
       for (const bytesDone of [bytes.length >> 1, bytes.length]) {
         await next(() => write(bytes.subarray(0, bytesDone)));
-        if (source() !== bytes) throw new SshError("sourceChanged");
+        if (source() !== bytes) throw new AppError("sourceChanged");
         onProgress({ bytesDone, bytesTotal: bytes.length });
       }
     },

@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { baseName, joinPath, parentPath, pathNames } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat } from "~/ssh/sftp";
 
@@ -73,7 +73,7 @@ export class FakeDisk {
   }
 
   private put(path: RemotePath, node: DiskNode): this {
-    if (!path.startsWith("/")) throw new SshError("badRequest");
+    if (!path.startsWith("/")) throw new AppError("badRequest");
     if (!this.find(parentPath(path))) this.folder(parentPath(path));
     this.find(parentPath(path))!.children.set(baseName(path), node);
     return this;

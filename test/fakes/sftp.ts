@@ -1,4 +1,5 @@
-import { SshError, type SshErrorCode } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { RemotePath, Sftp, SftpOptions } from "~/ssh/sftp";
 
 import { FakeAccount } from "./sftp-account";
@@ -22,11 +23,11 @@ export class FakeSftpServer {
   /** Runs before each step, to look at the disk, change it, hold the step up or throw. */
   beforeStep?: (step: Step) => void | Promise<void>;
 
-  private readonly failures: { method: Step["method"]; code: SshErrorCode; path?: RemotePath | RegExp }[] = [];
+  private readonly failures: { method: Step["method"]; code: ErrorCode; path?: RemotePath | RegExp }[] = [];
   private cut?: { at: number; when: "before" | "after" };
 
   /** Fails the next step of `method`, on `path` if that is given. */
-  failOnce(method: Step["method"], code: SshErrorCode, path?: RemotePath | RegExp): void {
+  failOnce(method: Step["method"], code: ErrorCode, path?: RemotePath | RegExp): void {
     this.failures.push({ method, code, path });
   }
 
@@ -35,12 +36,12 @@ export class FakeSftpServer {
     this.cut = { at: this.steps.length + count, when };
   }
 
-  readonly open = ({ launch }: SftpOptions = {}, ended?: Promise<SshError>): Sftp => {
+  readonly open = ({ launch }: SftpOptions = {}, ended?: Promise<AppError>): Sftp => {
     if (launch) this.authorize(launch.secret);
-    const waiting = new Set<(error: SshError) => void>();
-    let reason: SshError | undefined;
-    const end = (code: SshErrorCode) => {
-      reason ??= new SshError(code);
+    const waiting = new Set<(error: AppError) => void>();
+    let reason: AppError | undefined;
+    const end = (code: ErrorCode) => {
+      reason ??= new AppError(code);
       for (const reject of waiting) reject(reason);
     };
     void ended?.then(({ code }) => end(code));
@@ -48,12 +49,12 @@ export class FakeSftpServer {
     const step = async <Result>(current: Step, effect: () => Result, signal?: AbortSignal) => {
       const checkAlive = () => {
         if (reason) throw reason;
-        if (signal?.aborted) throw new SshError("cancelled");
+        if (signal?.aborted) throw new AppError("cancelled");
       };
       checkAlive();
       const cut = this.steps.push(current) === this.cut?.at && this.cut.when;
       await new Promise((resolve, reject) => {
-        const cancel = () => reject(new SshError("cancelled"));
+        const cancel = () => reject(new AppError("cancelled"));
         signal?.addEventListener("abort", cancel);
         waiting.add(reject);
         void Promise.resolve(this.beforeStep?.(current))
@@ -76,9 +77,9 @@ export class FakeSftpServer {
   };
 
   private authorize(secret?: string): void {
-    if (!this.sudo) throw new SshError("sftpUnavailable");
+    if (!this.sudo) throw new AppError("sftpUnavailable");
     if (this.sudo.password === undefined || this.sudo.password === secret) return;
-    throw new SshError(secret === undefined ? "secretNeeded" : "secretRefused");
+    throw new AppError(secret === undefined ? "secretNeeded" : "secretRefused");
   }
 
   private failIfScripted(step: Step): void {
@@ -86,6 +87,6 @@ export class FakeSftpServer {
       ({ method, path = step.path }) =>
         method === step.method && (typeof path === "string" ? path === step.path : path.test(step.path)),
     );
-    if (index >= 0) throw new SshError(this.failures.splice(index, 1)[0]!.code);
+    if (index >= 0) throw new AppError(this.failures.splice(index, 1)[0]!.code);
   }
 }

@@ -1,4 +1,5 @@
-import { isSshError, SshError, type SshErrorCode } from "~/ssh/errors";
+import { AppError, hasCode } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { Forward, ForwardRequest, ForwardStatus } from "~/ssh/forward";
 import type { Sftp, SftpOptions } from "~/ssh/sftp";
 import type * as Ssh from "~/ssh/transport";
@@ -9,11 +10,11 @@ import { FakeSignIn } from "./transport-sign-in";
 
 export class FakeConnection implements Ssh.SshConnection {
   readonly hostKey: Ssh.HostKey;
-  readonly ended: Promise<SshError>;
+  readonly ended: Promise<AppError>;
 
   private readonly signIn: FakeSignIn;
-  private readonly atEnd: ((reason: SshError) => void)[] = [];
-  private reason?: SshError;
+  private readonly atEnd: ((reason: AppError) => void)[] = [];
+  private reason?: AppError;
 
   constructor(
     readonly options: Ssh.ConnectOptions,
@@ -27,8 +28,8 @@ export class FakeConnection implements Ssh.SshConnection {
     if (options.via instanceof FakeConnection) options.via.atEnd.push(() => this.end("connectionLost"));
   }
 
-  end(code: SshErrorCode): void {
-    this.reason ??= new SshError(code);
+  end(code: ErrorCode): void {
+    this.reason ??= new AppError(code);
     this.server.connections.delete(this);
     for (const run of this.atEnd.splice(0)) run(this.reason);
   }
@@ -36,7 +37,7 @@ export class FakeConnection implements Ssh.SshConnection {
   /** A round trip on a signed-in connection. */
   async request(timeoutMs?: number): Promise<void> {
     await this.roundTrip("connectionLost", timeoutMs);
-    if (this.signIn.step?.kind !== "done") throw new SshError("badRequest");
+    if (this.signIn.step?.kind !== "done") throw new AppError("badRequest");
   }
 
   verifyHostKey(): Promise<Ssh.AuthStep> {
@@ -50,7 +51,7 @@ export class FakeConnection implements Ssh.SshConnection {
 
   async openShell(options: Ssh.ShellOptions): Promise<Ssh.SshShell> {
     await this.request();
-    if (this.server.script.refuseShell) throw new SshError("shellRefused");
+    if (this.server.script.refuseShell) throw new AppError("shellRefused");
     const shell = new FakeShell(options);
     this.whenEnded((reason) => shell.cut(reason.code));
     this.server.shells.push(shell);
@@ -61,16 +62,16 @@ export class FakeConnection implements Ssh.SshConnection {
   async exec(command: string, stdin = ""): Promise<Ssh.ExecResult> {
     await this.request();
     const { exec } = this.server.script;
-    if (!exec) throw new SshError("shellRefused");
+    if (!exec) throw new AppError("shellRefused");
     this.server.commands.push({ command, stdin });
     const result = await Promise.race([exec(command, stdin), this.ended]);
-    if (result instanceof SshError) throw result;
+    if (result instanceof AppError) throw result;
     return { stdout: "", stderr: "", exitCode: 0, ...result };
   }
 
   async openSftp(options: SftpOptions = {}): Promise<Sftp> {
     await this.request();
-    if (!this.server.script.sftp) throw new SshError("sftpUnavailable");
+    if (!this.server.script.sftp) throw new AppError("sftpUnavailable");
     return this.server.script.sftp(options, this.ended);
   }
 
@@ -78,7 +79,7 @@ export class FakeConnection implements Ssh.SshConnection {
     await this.request();
     const remote = request.type === "remote";
     const ports = remote ? this.server.busyPorts : this.devicePorts;
-    if (ports.has(request.bindPort)) throw new SshError(remote ? "remoteBindRefused" : "portInUse");
+    if (ports.has(request.bindPort)) throw new AppError(remote ? "remoteBindRefused" : "portInUse");
     const forward = { request, report, onRebind() {} };
     ports.add(request.bindPort);
     this.server.forwards.add(forward);
@@ -106,12 +107,12 @@ export class FakeConnection implements Ssh.SshConnection {
     this.end("closed");
   }
 
-  private whenEnded(run: (reason: SshError) => void): void {
+  private whenEnded(run: (reason: AppError) => void): void {
     if (this.reason) run(this.reason);
     else this.atEnd.push(run);
   }
 
-  private async roundTrip(onTimeout: SshErrorCode, timeoutMs?: number): Promise<void> {
+  private async roundTrip(onTimeout: ErrorCode, timeoutMs?: number): Promise<void> {
     if (this.server.script.silent) {
       const timer = timeoutMs && setTimeout(() => this.end(onTimeout), timeoutMs);
       await this.ended;
@@ -131,7 +132,7 @@ export class FakeConnection implements Ssh.SshConnection {
       }
       return step;
     } catch (error) {
-      if (isSshError(error, "authFailed")) this.end("authFailed");
+      if (hasCode(error, "authFailed")) this.end("authFailed");
       throw error;
     }
   }

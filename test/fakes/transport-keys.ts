@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { KeyInfo, KeyTools } from "~/ssh/keys";
 
 const BEGIN = "-----BEGIN OPENSSH PRIVATE KEY-----";
@@ -23,13 +23,13 @@ export const fakeKeys: KeyTools = {
   async inspect(privateKey, passphrase) {
     const key = unwrap(privateKey);
     if (key.passphrase && key.passphrase !== passphrase) {
-      throw new SshError(passphrase ? "wrongPassphrase" : "passphraseNeeded");
+      throw new AppError(passphrase ? "wrongPassphrase" : "passphraseNeeded");
     }
     return key.info;
   },
 
   async derive(passphrase, salt) {
-    if (salt.length < 16) throw new SshError("badRequest");
+    if (salt.length < 16) throw new AppError("badRequest");
     return new Uint8Array(createHash("sha256").update(salt).update(passphrase).digest());
   },
 };
@@ -39,6 +39,6 @@ function unwrap(privateKey: string): { info: KeyInfo; passphrase?: string } {
   try {
     return JSON.parse(Buffer.from(body, "base64").toString()) as ReturnType<typeof unwrap>;
   } catch {
-    throw new SshError("keyInvalid");
+    throw new AppError("keyInvalid");
   }
 }

@@ -1,4 +1,5 @@
-import type { SshError, SshErrorCode } from "~/ssh/errors";
+import type { AppError } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { ForwardRequest, ForwardStatus } from "~/ssh/forward";
 import type { Sftp, SftpOptions } from "~/ssh/sftp";
 import type { AuthAnswer, Challenge, ExecResult, HostKey } from "~/ssh/transport";
@@ -23,7 +24,7 @@ export interface ServerScript {
   maxAuthTries: number;
   banner?: string;
   /** Connecting fails with this at once. */
-  connectError?: SshErrorCode;
+  connectError?: ErrorCode;
   /** Connecting needs `legacyAlgorithms`. */
   legacyOnly?: boolean;
   /** Nothing gets through: connecting times out, and calls on open links wait until the link ends. */
@@ -31,7 +32,7 @@ export interface ServerScript {
   refuseShell?: boolean;
   onShell?: (shell: FakeShell) => void;
   exec?: (command: string, stdin: string) => Partial<ExecResult> | Promise<Partial<ExecResult>>;
-  sftp?: (options: SftpOptions, ended: Promise<SshError>) => Sftp | Promise<Sftp>;
+  sftp?: (options: SftpOptions, ended: Promise<AppError>) => Sftp | Promise<Sftp>;
 }
 
 /** A scripted server, with a record of what it has seen. Its script can be changed at any time. */

@@ -1,4 +1,5 @@
-import { SshError, type SshErrorCode } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { ShellExit, ShellOptions, SshShell, TerminalSize } from "~/ssh/transport";
 
 const MAX_READ = 256 * 1024;
@@ -11,7 +12,7 @@ export class FakeShell implements SshShell {
 
   private readonly written: Buffer[] = [];
   private output = Buffer.alloc(0);
-  private outcome?: ShellExit | SshError;
+  private outcome?: ShellExit | AppError;
   private wake = () => {};
 
   constructor(readonly options: ShellOptions) {
@@ -40,17 +41,17 @@ export class FakeShell implements SshShell {
   }
 
   /** What was printed can still be read, unless the app itself ended the shell. */
-  cut(code: SshErrorCode): void {
+  cut(code: ErrorCode): void {
     this.closed ||= code === "closed";
-    this.outcome ??= new SshError(code);
+    this.outcome ??= new AppError(code);
     this.wake();
   }
 
   async read(): Promise<{ base64: string } | ShellExit> {
     while (!this.unread && !this.outcome) await new Promise<void>((resolve) => (this.wake = resolve));
-    if (this.closed) throw new SshError("closed");
+    if (this.closed) throw new AppError("closed");
     if (!this.unread && this.outcome) {
-      if (this.outcome instanceof SshError) throw this.outcome;
+      if (this.outcome instanceof AppError) throw this.outcome;
       return this.outcome;
     }
     const base64 = this.output.subarray(0, MAX_READ).toString("base64");
@@ -73,6 +74,6 @@ export class FakeShell implements SshShell {
   }
 
   private requireRunning(): void {
-    if (this.outcome) throw this.outcome instanceof SshError ? this.outcome : new SshError("closed");
+    if (this.outcome) throw this.outcome instanceof AppError ? this.outcome : new AppError("closed");
   }
 }

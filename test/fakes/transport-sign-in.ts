@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { AuthAnswer, AuthStep } from "~/ssh/transport";
 
 import { fakeKeys } from "./transport-keys";
@@ -15,14 +15,14 @@ export class FakeSignIn {
   constructor(private readonly server: FakeServer) {}
 
   start(): AuthStep {
-    if (this.step) throw new SshError("badRequest");
+    if (this.step) throw new AppError("badRequest");
     this.server.authAttempts.push({ kind: "none" });
     this.step = this.offer();
     return { ...this.step, banner: this.server.script.banner };
   }
 
   async answer(answer: AuthAnswer): Promise<AuthStep> {
-    if (this.step?.kind !== (answer.kind === "responses" ? "challenge" : "choose")) throw new SshError("badRequest");
+    if (this.step?.kind !== (answer.kind === "responses" ? "challenge" : "choose")) throw new AppError("badRequest");
     const key = answer.kind === "publickey" ? await fakeKeys.inspect(answer.privateKey, answer.passphrase) : undefined;
     this.server.authAttempts.push(answer);
     return (this.step = this.judge(answer, key?.publicKey));
@@ -40,7 +40,7 @@ export class FakeSignIn {
     if (answer.kind === "keyboard-interactive") this.round = 0;
     else {
       const right = rounds[this.round]?.responses ?? [];
-      if (answer.responses.length !== right.length) throw new SshError("badRequest");
+      if (answer.responses.length !== right.length) throw new AppError("badRequest");
       if (right.some((response, index) => response !== answer.responses[index])) return this.settle(false);
       this.round++;
     }
@@ -50,7 +50,7 @@ export class FakeSignIn {
 
   private settle(accepted: boolean): AuthStep {
     if (accepted) this.passed++;
-    else if (++this.refusals >= this.server.script.maxAuthTries) throw new SshError("authFailed");
+    else if (++this.refusals >= this.server.script.maxAuthTries) throw new AppError("authFailed");
     return this.offer(accepted ? "partial" : "refused");
   }
 

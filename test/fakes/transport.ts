@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { ConnectOptions, SshConnection, SshTransport } from "~/ssh/transport";
 
 import { FakeConnection } from "./transport-connection";
@@ -25,27 +25,27 @@ export class FakeTransport implements SshTransport {
   async connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection> {
     this.dials.push(options);
     if (options.via instanceof FakeConnection) await options.via.request(options.timeoutMs);
-    if (signal?.aborted) throw new SshError("cancelled");
+    if (signal?.aborted) throw new AppError("cancelled");
 
     const server = this.servers.get(`${options.host}:${options.port}`);
     if (!server) {
       const resolves = [...this.servers.keys()].some((address) => address.startsWith(`${options.host}:`));
-      throw new SshError(resolves ? "connectionRefused" : "hostNotFound");
+      throw new AppError(resolves ? "connectionRefused" : "hostNotFound");
     }
     const { silent, connectError, legacyOnly } = server.script;
     if (silent) await timeOut(options.timeoutMs, signal);
-    if (connectError) throw new SshError(connectError);
-    if (legacyOnly && !options.legacyAlgorithms) throw new SshError("noCommonAlgorithm");
+    if (connectError) throw new AppError(connectError);
+    if (legacyOnly && !options.legacyAlgorithms) throw new AppError("noCommonAlgorithm");
     return new FakeConnection(options, server, this.busyPorts);
   }
 }
 
 function timeOut(timeoutMs: number, signal?: AbortSignal): Promise<never> {
   return new Promise((_, reject) => {
-    const timer = setTimeout(() => reject(new SshError("unreachable")), timeoutMs);
+    const timer = setTimeout(() => reject(new AppError("unreachable")), timeoutMs);
     signal?.addEventListener("abort", () => {
       clearTimeout(timer);
-      reject(new SshError("cancelled"));
+      reject(new AppError("cancelled"));
     });
   });
 }

@@ -99,7 +99,7 @@ test("an account with SFTP alone stays open without a shell, and cannot use sudo
   const { session, browser } = await connect({ shell: false });
   await expect.poll(() => session.status.getState()).toMatchObject({ state: "open", hasShell: false });
   expect(await labelsOf(browser)).toContain("work");
-  await expect(browser.actAsRoot()).rejects.toThrow("noCommands");
+  await expect(browser.actAsRoot()).rejects.toThrow("sudoNoCommands");
 });
 
 test("a server with no SFTP says so, and keeps its shell", async () => {
@@ -146,10 +146,10 @@ describe("sudo", () => {
   });
 
   test.each([
-    ["noSudo", { installed: false }, 10],
-    ["noSudo", { installed: false }, 1],
-    ["notAllowed", { allowed: "/bin/ls" }, 10],
-    ["notAllowed", { allowed: "/bin/ls", password }, 2],
+    ["sudoMissing", { installed: false }, 10],
+    ["sudoMissing", { installed: false }, 1],
+    ["sudoNotAllowed", { allowed: "/bin/ls" }, 10],
+    ["sudoNotAllowed", { allowed: "/bin/ls", password }, 2],
   ])("names the obstacle %s (%#)", async (code, rules, MaxSessions) => {
     const { browser } = await connectWithSudo(rules, { MaxSessions });
     await expect(browser.actAsRoot(rules.password)).rejects.toThrow(code);
@@ -163,6 +163,6 @@ describe("sudo", () => {
       exec: (command) => connection.exec(elsewhere(command)),
       openSftp: ({ launch }) => connection.openSftp({ launch: { ...launch, command: elsewhere(launch.command) } }),
     };
-    await expect(openAsRoot(lacking, expect.unreachable)).rejects.toThrow("noServer");
+    await expect(openAsRoot(lacking, expect.unreachable)).rejects.toThrow("sudoNoSftpServer");
   });
 });

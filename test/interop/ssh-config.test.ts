@@ -4,7 +4,7 @@ import { userInfo } from "node:os";
 import path from "node:path";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { formatAddress } from "~/hosts/address";
+import { formatAddress } from "~/addresses/address";
 import { findProgram } from "../../scripts/lib/programs";
 import { capture } from "../../scripts/lib/run";
 import { createImporter } from "../fakes/exchange";

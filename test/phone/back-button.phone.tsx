@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { DeviceEventEmitter, Modal } from "react-native";
-import { showConfirm } from "~/sheets/confirm";
-import { useOpenSheets } from "~/sheets/registry";
-import { showTextPrompt } from "~/sheets/text-prompt";
+import { showConfirm } from "~/components/sheets/confirm";
+import { useOpenSheets } from "~/components/sheets/registry";
+import { showTextPrompt } from "~/components/sheets/text-prompt";
 import { install, settle } from "./support/app";
 import { findButton, findText, PATIENCE } from "./support/queries";
 import { addSession } from "./support/records";

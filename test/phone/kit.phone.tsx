@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo, Modal, Platform, ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { showChoices } from "~/sheets/choices";
-import { showConfirm } from "~/sheets/confirm";
+import { showChoices } from "~/components/sheets/choices";
+import { showConfirm } from "~/components/sheets/confirm";
 import { install } from "./support/app";
 import { findText, PATIENCE } from "./support/queries";
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking } from "react-native";
+import { showConfirm } from "~/components/sheets/confirm";
+import { defineSheet } from "~/components/sheets/registry";
 import { showToast, useToast } from "~/hooks/use-toast";
-import { showConfirm } from "~/sheets/confirm";
-import { defineSheet } from "~/sheets/registry";
 import { Emitter } from "~/utils/emitter";
 import { FakeCrashReporter } from "../fakes/crash-reporter";
 import { FakeSecureDevice } from "../fakes/secure-device";

@@ -3,7 +3,7 @@ import path from "node:path";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { useOpenSheets } from "~/sheets/registry";
+import { useOpenSheets } from "~/components/sheets/registry";
 import { browserOnlyContent, install, settle } from "./support/app";
 import { requireFolder } from "./support/folders";
 import { findText, PATIENCE } from "./support/queries";
@@ -12,9 +12,9 @@ const SRC = path.join(__dirname, "../../src");
 
 const routes = requireFolder(path.join(SRC, "app"));
 const routeFiles = routes.keys().filter((file) => !/\/(_layout|\+native-intent)\./.test(file));
-const sheetFiles = requireFolder(path.join(SRC, "sheets"))
+const sheetFiles = requireFolder(SRC)
   .keys()
-  .filter((file) => /= defineSheet\b/.test(readFileSync(path.join(SRC, "sheets", file), "utf8")));
+  .filter((file) => /= defineSheet\b/.test(readFileSync(path.join(SRC, file), "utf8")));
 
 const samples = requireFolder(path.join(__dirname, "samples"));
 
@@ -74,7 +74,7 @@ for (const file of routeFiles) {
 }
 
 for (const file of sheetFiles) {
-  const sheet = file.replace(/^\.\/|\.tsx$/g, "");
+  const sheet = path.basename(file).replace(/(-sheet)?\.tsx$/, "");
   const given = samplesOf("sheets", sheet);
 
   test.each(given.length > 0 ? given : [missing(`sheets["${sheet}"]`)])(

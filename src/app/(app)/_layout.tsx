@@ -1,9 +1,9 @@
 import { Stack } from "expo-router";
-import { PluginHost } from "~/components/plugins/plugin-host";
-import { usePromptSheets } from "~/hooks/session/use-prompt-sheets";
-import { useStayRunning } from "~/hooks/session/use-stay-running";
-import { useStartupSnippets } from "~/hooks/snippets/use-startup-snippets";
-import { useTransferNotices } from "~/hooks/transfers/use-transfer-notices";
+import { PluginHost } from "~/areas/plugins/plugin-host";
+import { useStayRunning } from "~/areas/session/use-stay-running";
+import { usePromptSheets } from "~/areas/sign-in/use-prompt-sheets";
+import { useStartupSnippets } from "~/areas/snippets/use-startup-snippets";
+import { useTransferNotices } from "~/areas/transfers/use-transfer-notices";
 import { usePalette } from "~/hooks/use-theme";
 
 export const unstable_settings = { anchor: "index" };

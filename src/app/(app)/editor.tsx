@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FileEditor } from "~/components/editor/file-editor";
+import { FileEditor } from "~/areas/editor/file-editor";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 

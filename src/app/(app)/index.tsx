@@ -1,15 +1,15 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { HostList } from "~/areas/hosts/host-list";
+import { UnreadableBanner } from "~/areas/hosts/unreadable-banner";
+import { SessionDock } from "~/areas/session/session-dock";
+import { TunnelsButton } from "~/areas/tunnels/tunnels-button";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
-import { HostList } from "~/components/hosts/host-list";
-import { UnreadableBanner } from "~/components/hosts/unreadable-banner";
 import { IconButton } from "~/components/icon-button";
 import { Mark } from "~/components/mark";
 import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
-import { SessionDock } from "~/components/session/session-dock";
-import { TunnelsButton } from "~/components/tunnels/tunnels-button";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 

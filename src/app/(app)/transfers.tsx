@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { TransferList } from "~/areas/transfers/transfer-list";
+import { TransfersMenu } from "~/areas/transfers/transfers-menu";
 import { EmptyState } from "~/components/empty-state";
 import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
-import { TransferList } from "~/components/transfers/transfer-list";
-import { TransfersMenu } from "~/components/transfers/transfers-menu";
 import { useCore } from "~/hooks/use-core";
 
 export default function TransfersRoute() {

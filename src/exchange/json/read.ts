@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { NAME_LIMIT } from "~/store/fields";
-import { snippetSchema } from "~/store/snippets";
+import { importedSnippetSchema } from "~/snippets/validation";
 import { tunnelSchema } from "~/store/tunnels";
 import { ImportError } from "../import-error";
 import { MOST_RECORDS } from "../limits";
@@ -19,7 +19,7 @@ export function readExport(text: string): Records {
   if (version > FORMAT_VERSION) throw new ImportError("newerFormat");
   return {
     hosts: readList("hosts", file.hosts, exportedHostSchema),
-    snippets: readList("snippets", file.snippets, snippetSchema),
+    snippets: readList("snippets", file.snippets, importedSnippetSchema),
     tunnels: readList("tunnels", file.tunnels, tunnelSchema),
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { formatAddress } from "~/addresses/address";
 import { createImporter } from "../../../test/fakes/exchange";
-import { formatAddress } from "~/hosts/address";
 
 const repeat = (count, block) => Array.from({ length: count }, (_, n) => block(n)).join("\n");
 

@@ -1,4 +1,4 @@
-import { lowerCaseHost } from "~/hosts/address";
+import { lowerCaseHost } from "~/addresses/address";
 import { BlockIndex } from "./block-index";
 import type { Block, Config, Settings } from "./blocks";
 import { Budget } from "./budget";

@@ -1,4 +1,4 @@
-import { parseAddress } from "~/hosts/address";
+import { parseAddress } from "~/addresses/address";
 import { hostField } from "~/store/fields";
 import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host } from "~/store/hosts";
 import { MOST_JUMPS } from "../limits";

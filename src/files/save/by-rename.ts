@@ -1,4 +1,4 @@
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { SaveContext } from "./context";
@@ -36,7 +36,7 @@ export async function saveByRename(context: SaveContext): Promise<Obstacle | und
       await sftp.rename(staging.fresh, target.path);
       return undefined;
     } catch (error) {
-      if (raced || !isSshError(error, "alreadyExists")) throw error;
+      if (raced || !hasCode(error, "alreadyExists")) throw error;
     }
   }
 }

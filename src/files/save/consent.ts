@@ -1,4 +1,4 @@
-import { heed, isSshError, SshError } from "~/ssh/errors";
+import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
 import type { Sftp } from "~/ssh/sftp";
 import { sameBytes } from "./bytes";
 import type { Conflict, SaveQuestion, SaveRequest } from "./request";
@@ -29,7 +29,7 @@ export class Consent {
   /** Asks about any conflict. An answer takes time, so `target` is out of date after one. */
   async check(target: Target): Promise<"clear" | "asked"> {
     const conflict = await this.conflictAt(target);
-    heed(this.request.signal);
+    throwIfAborted(this.request.signal);
     if (!conflict || conflict === this.overruled) return "clear";
     await this.require(conflict);
     this.overruled = conflict;
@@ -38,8 +38,8 @@ export class Consent {
 
   /** Throws `cancelled` unless the user says yes. */
   async require(question: SaveQuestion): Promise<void> {
-    heed(this.request.signal);
-    if (!(await this.request.ask(question))) throw new SshError("cancelled");
+    throwIfAborted(this.request.signal);
+    if (!(await this.request.ask(question))) throw new AppError("cancelled");
     this.compared = undefined;
   }
 
@@ -55,8 +55,8 @@ export class Consent {
       const found = await this.sftp.readFile(path, Math.max(...expected.map((bytes) => bytes.length), PAGE_BYTES));
       return expected.some((bytes) => sameBytes(bytes, found)) ? undefined : "changed";
     } catch (error) {
-      if (isSshError(error, "tooLarge", "sourceChanged")) return "changed";
-      if (isSshError(error, "notFound")) return "deleted";
+      if (hasCode(error, "tooLarge", "sourceChanged")) return "changed";
+      if (hasCode(error, "notFound")) return "deleted";
       throw error;
     }
   }

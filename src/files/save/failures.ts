@@ -1,8 +1,8 @@
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 
 /** The server said no, as opposed to saying nothing or running out of room. */
 export function isRefusal(error: unknown): boolean {
-  return isSshError(error, "permissionDenied", "remoteFailure", "notFound");
+  return hasCode(error, "permissionDenied", "remoteFailure", "notFound");
 }
 
 /** False when the server refuses. Any other failure is thrown. */
@@ -18,7 +18,7 @@ export async function isAllowed(call: Promise<unknown>): Promise<boolean> {
 
 /** For `catch`, where a missing file is an answer. */
 export function ifMissing(error: unknown): undefined {
-  if (!isSshError(error, "notFound")) throw error;
+  if (!hasCode(error, "notFound")) throw error;
 }
 
 /** As `Promise.all`, but neither is still running when it fails, so that cleaning up cannot race it. */

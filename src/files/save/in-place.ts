@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { SaveContext } from "./context";
@@ -20,9 +20,9 @@ export async function saveInPlace(context: SaveContext, obstacle: Obstacle): Pro
     sftp.stat(request.path),
     request.contents.read(MOST_IN_PLACE_BYTES + 1),
   ]);
-  if (!writable) throw new SshError("permissionDenied");
+  if (!writable) throw new AppError("permissionDenied");
   if (Math.max(size, bytes.length) > MOST_IN_PLACE_BYTES) {
-    throw new SshError(obstacle === "unmovable" ? "tooLarge" : "permissionDenied");
+    throw new AppError(obstacle === "unmovable" ? "tooLarge" : "permissionDenied");
   }
   await consent.require(obstacle);
 
@@ -34,7 +34,7 @@ export async function saveInPlace(context: SaveContext, obstacle: Obstacle): Pro
     if (versionOf(target) !== versionOf(backedUp)) continue;
     return staging.risking(backedUp.path, "overwritten", () => sftp.writeFile(backedUp.path, bytes, "overwrite"));
   }
-  throw new SshError("sourceChanged");
+  throw new AppError("sourceChanged");
 }
 
 async function backUp(context: SaveContext, path: RemotePath, bytes: Uint8Array): Promise<Staging> {

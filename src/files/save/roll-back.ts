@@ -1,4 +1,4 @@
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import { isMixOf, sameBytes } from "./bytes";
 import { ifMissing } from "./failures";
@@ -26,7 +26,7 @@ async function moveBack(sftp: Sftp, folder: RemotePath, target: RemotePath): Pro
     if (aside) await sftp.rename(backup, target);
     return "whole";
   } catch (error) {
-    if (!isSshError(error, "alreadyExists")) throw error;
+    if (!hasCode(error, "alreadyExists")) throw error;
     return unused ? "superseded" : "whole";
   }
 }
@@ -36,7 +36,7 @@ async function writeBack(sftp: Sftp, folder: RemotePath, target: RemotePath): Pr
   const read = (path: RemotePath) =>
     sftp
       .readFile(path, MOST_IN_PLACE_BYTES)
-      .catch((error: unknown) => (isSshError(error, "tooLarge", "notRegularFile") ? undefined : ifMissing(error)));
+      .catch((error: unknown) => (hasCode(error, "tooLarge", "notRegularFile") ? undefined : ifMissing(error)));
   const [old, intended, found] = await Promise.all([backup, fresh, target].map(read));
 
   if (!old) return "whole";

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
-import { formatAddress } from "~/hosts/address";
+import { formatAddress } from "~/addresses/address";
+import { hasCode } from "~/errors/app-error";
 import type { Session } from "~/session/session";
-import { isSshError } from "~/ssh/errors";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { Store } from "~/store";
@@ -119,7 +119,7 @@ async function removeFolder(sftp: Sftp, folder: RemotePath): Promise<void> {
   try {
     await sftp.removeDirectory(folder);
   } catch (error) {
-    if (!isSshError(error, "directoryNotEmpty", "remoteFailure")) throw error;
+    if (!hasCode(error, "directoryNotEmpty", "remoteFailure")) throw error;
     const { fresh, backup } = stagedPaths(folder);
     await both(sftp.removeFile(fresh).catch(ifMissing), sftp.removeFile(backup).catch(ifMissing));
     await sftp.removeDirectory(folder);

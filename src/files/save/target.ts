@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import { ifMissing } from "./failures";
@@ -23,7 +23,7 @@ export async function findTarget(sftp: Sftp, asked: RemotePath): Promise<Target>
     const link = await sftp.readLink(path);
     path = link.startsWith("/") ? link : joinPath(parentPath(path), link);
   }
-  throw new SshError("notRegularFile");
+  throw new AppError("notRegularFile");
 }
 
 /** A difference proves a change. The same version proves nothing, since times are in whole seconds. */

@@ -1,4 +1,4 @@
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import { type DecodedText, decodeText } from "./codec";
 
@@ -13,8 +13,8 @@ export async function readText(sftp: Sftp, path: RemotePath): Promise<(DecodedTe
     const decoded = decodeText(bytes);
     return typeof decoded === "string" ? decoded : { ...decoded, bytes };
   } catch (error) {
-    if (isSshError(error, "tooLarge")) return "tooLarge";
-    if (isSshError(error, "notRegularFile")) return "special";
+    if (hasCode(error, "tooLarge")) return "tooLarge";
+    if (hasCode(error, "notRegularFile")) return "special";
     throw error;
   }
 }

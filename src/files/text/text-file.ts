@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { isSshError } from "~/ssh/errors";
+import { hasCode } from "~/errors/app-error";
 import type { RemotePath } from "~/ssh/sftp";
 import type { FileAccess } from "../file-access";
 import { contentsOf, type SaveRequest } from "../save/request";
@@ -91,7 +91,7 @@ export class TextFile {
         await this.saves.write(access, { path, contents: contentsOf(bytes), expected, ask });
       } catch (error) {
         // Perhaps only the last reply was lost.
-        if (isSshError(error, "connectionLost", "closed", "sftpEnded", "sftpMalformed")) {
+        if (hasCode(error, "connectionLost", "closed", "sftpEnded", "sftpMalformed")) {
           this.expected = [...expected, bytes];
           this.savedText = undefined;
         }
@@ -114,7 +114,7 @@ export class TextFile {
       await run(access);
       return true;
     } catch (error) {
-      if (!isSshError(error, "cancelled")) this.state.setState({ failure: { of: job, error } });
+      if (!hasCode(error, "cancelled")) this.state.setState({ failure: { of: job, error } });
       return false;
     } finally {
       this.state.setState({ busy: undefined, dirty: this.isDirty() });

@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { HostKey } from "~/ssh/transport";
 import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
@@ -20,7 +20,7 @@ export async function trustHostKey(
 ): Promise<void> {
   const known = findKnownHost(store, host);
   if (known?.algo === offered.algo && known.fingerprintSha256 === offered.fingerprint) return;
-  if (!ask) throw new SshError("hostKeyChanged");
+  if (!ask) throw new AppError("hostKeyChanged");
 
   await ask("hostKey", { host, offered, known });
   // Another tab may have trusted a key meanwhile, and that one must not be replaced without the warning.

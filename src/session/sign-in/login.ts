@@ -1,4 +1,4 @@
-import { isSshError, SshError } from "~/ssh/errors";
+import { AppError, hasCode } from "~/errors/app-error";
 import type { Credential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import type { SessionContext } from "../context";
@@ -27,7 +27,7 @@ export class Login {
     readonly host: Host,
   ) {}
 
-  /** Rejects with `CredentialUnavailableError` when the host's saved secret cannot be read. */
+  /** Rejects with `credentialUnavailable` when the host's saved secret cannot be read. */
   static async load(context: SessionContext, host: Host): Promise<Login> {
     const login = new Login(context, host);
     await login.read(host.credentialId);
@@ -48,7 +48,7 @@ export class Login {
     const answer = await ask("key", { ...shown, passwordAllowed });
     if (answer === "usePassword") return;
     await this.read(answer.credentialId);
-    if (!this.key) throw new SshError("keyInvalid");
+    if (!this.key) throw new AppError("keyInvalid");
     if (answer.save) this.unsaved.add("key");
   }
 
@@ -60,7 +60,7 @@ export class Login {
         await this.context.transport.keys.inspect(key.privateKey, passphrase);
         key.passphrase = passphrase;
       } catch (error) {
-        if (!isSshError(error, "wrongPassphrase", "passphraseNeeded")) throw error;
+        if (!hasCode(error, "wrongPassphrase", "passphraseNeeded")) throw error;
       }
     }
   }

@@ -1,4 +1,4 @@
-import { SshError } from "~/ssh/errors";
+import { AppError } from "~/errors/app-error";
 import type { AuthAnswer, Challenge, SshConnection } from "~/ssh/transport";
 import { SessionFailure } from "../failure";
 import type { Ask, SignInContext } from "../prompts";
@@ -59,7 +59,7 @@ export class SignIn {
     } else if (given.size === 0) {
       this.challengesWork = false;
     } else {
-      if (!this.options.byUser && !given.has("responses")) throw new SshError("authFailed");
+      if (!this.options.byUser && !given.has("responses")) throw new AppError("authFailed");
       if (++login.failures >= MOST_FAILURES) throw new SessionFailure("tooManyFailures", login.host);
       this.shown.refused = true;
       this.preferPassword = given.has("responses") && !given.has("password");
@@ -78,7 +78,7 @@ export class SignIn {
     // Before `password`, as OpenSSH does: where PAM wants a code as well, only this method can ask for it.
     if (challenges && !untried) return { kind: "keyboard-interactive" };
     if (password) return { kind: "password", password: await this.givePassword() };
-    throw new SshError("authFailed");
+    throw new AppError("authFailed");
   }
 
   private async offerKey(otherMethods: boolean): Promise<AuthAnswer | undefined> {

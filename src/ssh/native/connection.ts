@@ -1,4 +1,4 @@
-import { SshError } from "../errors";
+import { AppError } from "~/errors/app-error";
 import type { ConnectOptions, HostKey, SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
 import { openForward } from "./forward";
@@ -9,7 +9,7 @@ const objects = new WeakMap<SshConnection, EngineObject>();
 
 function objectOf(connection: SshConnection): EngineObject {
   const object = objects.get(connection);
-  if (!object) throw new SshError("badRequest");
+  if (!object) throw new AppError("badRequest");
   return object;
 }
 
@@ -23,12 +23,12 @@ export async function connect(
   const object = engine.at(handle);
   if (signal?.aborted) {
     await object.close();
-    throw new SshError("cancelled");
+    throw new AppError("cancelled");
   }
 
   const connection: SshConnection = {
     hostKey,
-    ended: object.call<never>("connection.wait").catch((reason: SshError) => reason),
+    ended: object.call<never>("connection.wait").catch((reason: AppError) => reason),
     verifyHostKey: () => object.call("auth.start"),
     authenticate: (answer) => object.call("auth.answer", answer),
     openShell: (shellOptions) => openShell(object, shellOptions),

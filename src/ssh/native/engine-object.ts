@@ -1,4 +1,5 @@
-import { heed, SshError, type SshErrorCode } from "../errors";
+import { AppError, throwIfAborted } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 
 /** The engine's one function: a JSON request in, a JSON reply out. */
 export type EngineCall = (request: string) => Promise<string>;
@@ -12,19 +13,19 @@ export class EngineObject {
     readonly handle = 0,
   ) {}
 
-  /** Calls a method and rejects only with an `SshError`. After `signal` aborts it still waits for the engine to stop. */
+  /** Calls a method and rejects only with an `AppError`. After `signal` aborts it still waits for the engine to stop. */
   async call<Result = void>(method: string, params?: object, signal?: AbortSignal): Promise<Result> {
-    heed(signal);
+    throwIfAborted(signal);
     const token = signal && ++lastToken;
     const cancel = (): void => void new EngineObject(this.send).call("cancel", { token }).catch(() => {});
     signal?.addEventListener("abort", cancel);
     try {
       const text = await this.send(JSON.stringify({ method, handle: this.handle, token, params }));
-      const reply = JSON.parse(text) as { result?: Result | null; error?: SshErrorCode };
-      if (reply.error) throw new SshError(reply.error);
+      const reply = JSON.parse(text) as { result?: Result | null; error?: ErrorCode };
+      if (reply.error) throw new AppError(reply.error);
       return (reply.result ?? undefined) as Result;
     } catch (error) {
-      throw error instanceof SshError ? error : new SshError("internal");
+      throw error instanceof AppError ? error : new AppError("internal");
     } finally {
       signal?.removeEventListener("abort", cancel);
     }

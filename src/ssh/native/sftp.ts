@@ -1,6 +1,6 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
-import { heed, isSshError } from "../errors";
+import { hasCode, throwIfAborted } from "~/errors/app-error";
 import type { Sftp, SftpOptions } from "../sftp";
 import type { SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
@@ -24,7 +24,7 @@ export async function openSftp(
   try {
     return await open();
   } catch (error) {
-    if (!spareConnection || !isSshError(error, "noChannel")) throw error;
+    if (!spareConnection || !hasCode(error, "noChannel")) throw error;
   }
   const spare = await spareConnection();
   try {
@@ -47,7 +47,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     try {
       for (;;) {
         const { news, done } = await job.call<{ news?: News; done: boolean }>("sftp.next", undefined, signal);
-        heed(signal);
+        throwIfAborted(signal);
         if (news) onNews(news);
         if (done) return;
       }

@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { showSaveQuestion } from "~/sheets/save-question";
+import { showSaveQuestion } from "~/areas/transfers/save-question-sheet";
 import { FakeSftpServer } from "../../fakes/sftp";
 import { addSession } from "../support/records";
 

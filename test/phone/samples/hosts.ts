@@ -1,4 +1,4 @@
-import { showBlockedByHosts } from "~/sheets/blocked-by-hosts";
+import { showBlockedByHosts } from "~/components/sheets/blocked-by-hosts";
 import { addHost, addSession } from "../support/records";
 
 export const routes = {

@@ -1,4 +1,4 @@
-import { showInstallKey } from "~/sheets/install-key";
+import { showInstallKey } from "~/areas/keychain/install-key-sheet";
 import { addHost, addSession } from "../support/records";
 
 const KEY = { type: "privateKey", keyAlgo: "ed25519", publicKey: "ssh-ed25519 AAAA", fingerprint: "SHA256:key" };

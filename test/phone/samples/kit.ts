@@ -1,6 +1,6 @@
-import { showChoices } from "~/sheets/choices";
-import { showConfirm } from "~/sheets/confirm";
-import { showTextPrompt } from "~/sheets/text-prompt";
+import { showChoices } from "~/components/sheets/choices";
+import { showConfirm } from "~/components/sheets/confirm";
+import { showTextPrompt } from "~/components/sheets/text-prompt";
 
 const choices = (length) => Array.from({ length }, (_, value) => ({ value, label: `Choice ${value}`, icon: "key" }));
 

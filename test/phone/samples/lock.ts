@@ -1,4 +1,4 @@
-import { showLicence } from "~/sheets/licence";
+import { showLicence } from "~/areas/about/licence-sheet";
 
 const inState = (state) => async (core) => {
   await core.lock.check();

@@ -1,5 +1,5 @@
-import { showPluginResult } from "~/sheets/plugin-result";
-import { showPluginReview } from "~/sheets/plugin-review";
+import { showPluginResult } from "~/areas/plugins/plugin-result-sheet";
+import { showPluginReview } from "~/areas/plugins/plugin-review-sheet";
 
 const manifest = { id: "test.probe", name: "Probe", version: "1.0.0", description: "Tests", permissions: ["storage"] };
 const file = { manifest, source: "", sourceHash: "0".repeat(64) };

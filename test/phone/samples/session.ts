@@ -1,5 +1,5 @@
-import { showConnectionDetails } from "~/sheets/connection-details";
-import { showLink } from "~/sheets/link";
+import { showConnectionDetails } from "~/areas/session/connection-details-sheet";
+import { showLink } from "~/components/sheets/link";
 import { addSession } from "../support/records";
 
 export const routes = {

@@ -1,8 +1,8 @@
-import { showHostKey } from "~/sheets/host-key";
-import { showSignInChallenge } from "~/sheets/sign-in-challenge";
-import { showSignInKey } from "~/sheets/sign-in-key";
-import { showSignInPassphrase } from "~/sheets/sign-in-passphrase";
-import { showSignInPassword } from "~/sheets/sign-in-password";
+import { showSignInChallenge } from "~/areas/sign-in/challenge-sheet";
+import { showHostKey } from "~/areas/sign-in/host-key-sheet";
+import { showSignInKey } from "~/areas/sign-in/key-sheet";
+import { showSignInPassphrase } from "~/areas/sign-in/passphrase-sheet";
+import { showSignInPassword } from "~/areas/sign-in/password-sheet";
 import { addHost } from "../support/records";
 
 const offered = { algo: "ssh-ed25519", fingerprint: "SHA256:new" };
@@ -21,8 +21,8 @@ export const sheets = {
     showHostKey,
     { host: addHost(core), ...keys },
   ]),
-  "sign-in-challenge": attempts(showSignInChallenge, { name: "", instruction: "", questions }),
-  "sign-in-key": attempts(showSignInKey, { passwordAllowed: true }),
-  "sign-in-passphrase": attempts(showSignInPassphrase, { keyName: "laptop", wrong: true }),
-  "sign-in-password": attempts(showSignInPassword, { canSave: true }),
+  challenge: attempts(showSignInChallenge, { name: "", instruction: "", questions }),
+  key: attempts(showSignInKey, { passwordAllowed: true }),
+  passphrase: attempts(showSignInPassphrase, { keyName: "laptop", wrong: true }),
+  password: attempts(showSignInPassword, { canSave: true }),
 };

@@ -1,5 +1,5 @@
-import { showSnippetDrawer } from "~/sheets/snippet-drawer";
-import { showSnippetValues } from "~/sheets/snippet-values";
+import { showSnippetDrawer } from "~/areas/snippets/snippet-drawer-sheet";
+import { showSnippetValues } from "~/areas/snippets/snippet-values-sheet";
 import { saveSnippet } from "~/snippets/changes";
 import { addSession } from "../support/records";
 

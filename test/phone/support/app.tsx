@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import { act, cleanup, render, screen } from "@testing-library/react-native";
 import { AppRegistry } from "react-native";
-import { useOpenSheets } from "~/sheets/registry";
+import { useOpenSheets } from "~/components/sheets/registry";
 import { start } from "~/start";
 import { MemoryKeyValue } from "../../fakes/services";
 import { FakeTransport } from "../../fakes/transport";

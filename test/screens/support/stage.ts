@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { SshErrorCode } from "~/ssh/errors";
+import type { ErrorCode } from "~/errors/codes";
 import { freePort, type PracticeServer } from "../../harness";
 
 export const HOME = "/home/deploy";
@@ -9,7 +9,7 @@ export const HOME = "/home/deploy";
  * home reads as `HOME`, tunnels take free ports, and sudo takes any password. A scene can also fail or hold a method.
  */
 export async function setStage(page: Page, practice: PracticeServer) {
-  const scripted = new Map<string, SshErrorCode | "held">();
+  const scripted = new Map<string, ErrorCode | "held">();
   const held: (() => void)[] = [];
   let { port } = practice;
 
@@ -38,7 +38,7 @@ export async function setStage(page: Page, practice: PracticeServer) {
 
   return {
     connectThrough: (relayPort: number) => void (port = relayPort),
-    fail: (method: string, code: SshErrorCode) => void scripted.set(method, code),
+    fail: (method: string, code: ErrorCode) => void scripted.set(method, code),
     hold: (method: string) => void scripted.set(method, "held"),
     /** Ends every failure, and lets the held calls go on. */
     mend() {

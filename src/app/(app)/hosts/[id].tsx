@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { HostEditor } from "~/components/hosts/host-editor";
+import { HostEditor } from "~/areas/hosts/host-editor";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";

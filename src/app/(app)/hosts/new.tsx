@@ -1,4 +1,4 @@
-import { HostEditor } from "~/components/hosts/host-editor";
+import { HostEditor } from "~/areas/hosts/host-editor";
 
 export default function NewHostRoute() {
   return <HostEditor />;

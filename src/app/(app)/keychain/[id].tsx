@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { CredentialPage } from "~/components/keychain/credential-page";
+import { CredentialPage } from "~/areas/keychain/credential-page";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";

@@ -1,4 +1,4 @@
-import { GenerateForm } from "~/components/keychain/generate-form";
+import { GenerateForm } from "~/areas/keychain/generate-form";
 
 export default function GenerateKeyRoute() {
   return <GenerateForm />;

@@ -1,4 +1,4 @@
-import { ImportForm } from "~/components/keychain/import-form";
+import { ImportForm } from "~/areas/keychain/import-form";
 
 export default function ImportKeyRoute() {
   return <ImportForm />;

@@ -1,14 +1,14 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { CredentialRow } from "~/areas/keychain/credential-row";
+import { SearchableList } from "~/areas/keychain/searchable-list";
+import { useAddCredential } from "~/areas/keychain/use-credential-pages";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { IconButton } from "~/components/icon-button";
-import { CredentialRow } from "~/components/keychain/credential-row";
-import { SearchableList } from "~/components/keychain/searchable-list";
 import { Screen } from "~/components/screen";
-import { useAddCredential } from "~/hooks/keychain/use-credential-pages";
-import { useCredentials, useCredentialType } from "~/hooks/keychain/use-credentials";
-import { showActions } from "~/sheets/choices";
+import { showActions } from "~/components/sheets/choices";
+import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 
 export default function KeychainRoute() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { PasswordForm } from "~/components/keychain/password-form";
+import { PasswordForm } from "~/areas/keychain/password-form";
 
 export default function AddPasswordRoute() {
   return <PasswordForm />;

@@ -1,13 +1,13 @@
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { showLicence } from "~/areas/about/licence-sheet";
 import { LinkRow } from "~/components/link-row";
 import { Mark } from "~/components/mark";
 import { Row } from "~/components/row";
 import { ScrollScreen } from "~/components/screen";
 import { Text } from "~/components/text";
 import licences from "~/generated/licences.json";
-import { showLicence } from "~/sheets/licence";
 
 export default function AboutRoute() {
   const { t } = useTranslation();

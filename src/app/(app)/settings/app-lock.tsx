@@ -1,1 +1,1 @@
-export { LockSettings as default } from "~/components/lock/lock-settings";
+export { LockSettings as default } from "~/areas/lock/lock-settings";

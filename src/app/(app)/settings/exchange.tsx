@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { ExportSection } from "~/components/exchange/export-section";
-import { ImportPreview } from "~/components/exchange/import-preview";
-import { ImportSection } from "~/components/exchange/import-section";
-import { ImportedBanner } from "~/components/exchange/imported-banner";
-import { RefusalBanner } from "~/components/exchange/refusal-banner";
+import { ExportSection } from "~/areas/exchange/export-section";
+import { ImportPreview } from "~/areas/exchange/import-preview";
+import { ImportSection } from "~/areas/exchange/import-section";
+import { ImportedBanner } from "~/areas/exchange/imported-banner";
+import { RefusalBanner } from "~/areas/exchange/refusal-banner";
+import { useImport } from "~/areas/exchange/use-import";
 import { Screen } from "~/components/screen";
-import { useImport } from "~/hooks/exchange/use-import";
 
 export default function ExchangeRoute() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { SettingsIndex } from "~/areas/settings/settings-index";
 import { ScrollScreen } from "~/components/screen";
-import { SettingsIndex } from "~/components/settings/settings-index";
 
 export default function SettingsRoute() {
   const { t } = useTranslation();

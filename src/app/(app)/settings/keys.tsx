@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { useKeyName } from "~/areas/terminal/key-cap";
+import { ChosenKey, SpareKeys } from "~/areas/terminal/key-choices";
 import { Fields } from "~/components/fields";
 import { IconButton } from "~/components/icon-button";
 import { ReorderableList } from "~/components/reorderable-list";
 import { Screen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { SelectField } from "~/components/select-field";
-import { ChosenKey, SpareKeys } from "~/components/terminal/key-choices";
-import { useKeyName } from "~/components/terminal/key-cap";
+import { showConfirm } from "~/components/sheets/confirm";
 import { Text } from "~/components/text";
 import { useSetting } from "~/hooks/use-stored";
-import { showConfirm } from "~/sheets/confirm";
 import { DEFAULT_TOOLBAR_KEYS, TMUX_PREFIXES } from "~/terminal/toolbar-keys";
 
 export default function KeySettings() {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { KnownHostRow } from "~/areas/keychain/known-host-row";
+import { SearchableList } from "~/areas/keychain/searchable-list";
 import { EmptyState } from "~/components/empty-state";
-import { KnownHostRow } from "~/components/keychain/known-host-row";
-import { SearchableList } from "~/components/keychain/searchable-list";
 import { Screen } from "~/components/screen";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { LicenceList } from "~/components/about/licence-list";
+import { LicenceList } from "~/areas/about/licence-list";
 import { Screen } from "~/components/screen";
 
 export default function LicencesRoute() {

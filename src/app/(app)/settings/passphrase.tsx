@@ -1,1 +1,1 @@
-export { PassphraseEditor as default } from "~/components/lock/passphrase-editor";
+export { PassphraseEditor as default } from "~/areas/lock/passphrase-editor";

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { useLayoutChoices } from "~/areas/session/use-layout";
 import { RadioGroup } from "~/components/choice-row";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { SwitchRow } from "~/components/switch";
 import { Text } from "~/components/text";
-import { useLayoutChoices } from "~/hooks/session/use-layout";
 import { useSetting } from "~/hooks/use-stored";
 
 export default function SessionSettingsRoute() {

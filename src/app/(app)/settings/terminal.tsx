@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { FontSizeStepper } from "~/areas/terminal/font-size-stepper";
+import { TerminalPreview } from "~/areas/terminal/terminal-preview";
 import { Fields } from "~/components/fields";
 import { Row } from "~/components/row";
 import { Screen } from "~/components/screen";
 import { SelectField } from "~/components/select-field";
 import { SwitchRow } from "~/components/switch";
-import { FontSizeStepper } from "~/components/terminal/font-size-stepper";
-import { TerminalPreview } from "~/components/terminal/terminal-preview";
 import { useSetting } from "~/hooks/use-stored";
 import { COLOR_SCHEMES, schemeName } from "~/terminal/color-schemes";
 import { CURSORS, SCROLLBACK_CHOICES, TERMINAL_FONTS } from "~/terminal/look";

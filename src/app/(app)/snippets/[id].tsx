@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { SnippetEditor } from "~/components/snippets/snippet-editor";
+import { SnippetEditor } from "~/areas/snippets/snippet-editor";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";

@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { SnippetList } from "~/areas/snippets/snippet-list";
 import { IconButton } from "~/components/icon-button";
 import { Screen } from "~/components/screen";
-import { SnippetList } from "~/components/snippets/snippet-list";
 
 export default function SnippetsRoute() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { SnippetEditor } from "~/components/snippets/snippet-editor";
+import { SnippetEditor } from "~/areas/snippets/snippet-editor";
 
 export default function NewSnippetRoute() {
   return <SnippetEditor />;

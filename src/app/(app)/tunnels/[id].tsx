@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
+import { TunnelEditor } from "~/areas/tunnels/tunnel-editor";
 import { Missing } from "~/components/missing";
-import { TunnelEditor } from "~/components/tunnels/tunnel-editor";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";
 

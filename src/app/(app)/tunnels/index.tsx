@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { TunnelList } from "~/areas/tunnels/tunnel-list";
 import { IconButton } from "~/components/icon-button";
 import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
 import { SearchField } from "~/components/search-field";
-import { TunnelList } from "~/components/tunnels/tunnel-list";
 import { useCore } from "~/hooks/use-core";
 import { useSettled } from "~/hooks/use-settled";
 import { useRecords } from "~/hooks/use-stored";

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { TunnelEditor } from "~/components/tunnels/tunnel-editor";
+import { TunnelEditor } from "~/areas/tunnels/tunnel-editor";
 
 export default function NewTunnelRoute() {
   const { host } = useLocalSearchParams<{ host?: string }>();

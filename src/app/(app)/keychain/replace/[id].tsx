@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
-import { ImportForm } from "~/components/keychain/import-form";
-import { PasswordForm } from "~/components/keychain/password-form";
+import { ImportForm } from "~/areas/keychain/import-form";
+import { PasswordForm } from "~/areas/keychain/password-form";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
+import { PluginPage } from "~/areas/plugins/plugin-page";
 import { Missing } from "~/components/missing";
-import { PluginPage } from "~/components/plugins/plugin-page";
 import { useCore } from "~/hooks/use-core";
 import { useRecord } from "~/hooks/use-stored";
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { PluginList } from "~/areas/plugins/plugin-list";
+import { useInstallPlugin } from "~/areas/plugins/use-install-plugin";
 import { Banner } from "~/components/banner";
 import { IconButton } from "~/components/icon-button";
-import { PluginList } from "~/components/plugins/plugin-list";
 import { Screen } from "~/components/screen";
 import { TextButton } from "~/components/text-button";
-import { useInstallPlugin } from "~/hooks/plugins/use-install-plugin";
 
 export default function PluginsRoute() {
   const { t } = useTranslation();

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { Banner } from "~/components/banner";
+import { stateLooks } from "~/components/session-looks";
+import { TextButton } from "~/components/text-button";
+import { revive } from "~/files/revive";
+import type { TextFile } from "~/files/text/text-file";
+import { useCore } from "~/hooks/use-core";
+import { useOnline } from "~/hooks/use-online";
+import { useSessionStatus } from "~/hooks/use-sessions";
+import { hasEnded } from "~/session/status";
+
+/** Gets the connection back without leaving the editor. Unlike the session's own banner, it cannot close the tab. */
+export function LinkBanner({ file }: { file: TextFile }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const core = useCore();
+  const { access } = useStore(file.state);
+  const { state } = useSessionStatus(access.session);
+  if (state === "open") return null;
+
+  return (
+    <Banner
+      {...stateLooks[state]}
+      text={t(hasEnded(state) ? "errors.closed" : `session.states.${state}`)}
+      detail={online ? undefined : t("common.offline.title")}
+    >
+      {hasEnded(state) ? (
+        <TextButton
+          label={t("session.reconnect")}
+          disabled={!online}
+          onPress={() => file.actAs(revive(core, access))}
+        />
+      ) : null}
+    </Banner>
+  );
+}

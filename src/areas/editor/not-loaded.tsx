@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { Button } from "~/components/button";
+import { EmptyState } from "~/components/empty-state";
+import { Spinner } from "~/components/spinner";
+import { sudoMayHelp } from "~/files/sudo";
+import type { TextFile } from "~/files/text/text-file";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useErrorText } from "~/hooks/use-error-text";
+import { useGoBack } from "~/hooks/use-go-back";
+import { useEditorActions } from "./use-editor-actions";
+
+/** Stands in for the text while the file is opening, or when it cannot be opened. */
+export function NotLoaded({ file }: { file: TextFile }) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const errorText = useErrorText();
+  const goBack = useGoBack();
+  const { access, failure, refusal } = useStore(file.state);
+  const { reload, download, continueWithSudo } = useEditorActions(file);
+
+  function downloadInstead() {
+    download();
+    goBack();
+  }
+
+  if (refusal) {
+    return (
+      <EmptyState icon="file" title={t(`editor.refused.${refusal}.title`)} help={t(`editor.refused.${refusal}.help`)}>
+        {refusal === "special" ? null : <Button label={t("editor.download")} onPress={downloadInstead} />}
+      </EmptyState>
+    );
+  }
+  if (!failure) return <EmptyState figure={<Spinner />} title={t("editor.opening")} />;
+
+  return (
+    <EmptyState failed title={errorText(failure.error)} help={t("editor.failed.open")}>
+      {sudoMayHelp(access, failure.error) ? (
+        <Button label={t("files.sudo.continue")} onPress={() => attempt(continueWithSudo)} />
+      ) : (
+        <Button label={t("common.retry")} onPress={() => attempt(reload)} />
+      )}
+    </EmptyState>
+  );
+}

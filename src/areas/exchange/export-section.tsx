@@ -1,0 +1,54 @@
+import Constants from "expo-constants";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/button";
+import { Fields } from "~/components/fields";
+import { Row } from "~/components/row";
+import { SectionTitle } from "~/components/section-title";
+import { showConfirm } from "~/components/sheets/confirm";
+import { shareExport, writeExport } from "~/exchange/json/write";
+import { FILE_BYTES } from "~/exchange/limits";
+import { countRecords } from "~/exchange/plan";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useFormat } from "~/hooks/use-format";
+import { useRecords } from "~/hooks/use-stored";
+import { utf8Length } from "~/utils/plain-text";
+import { useCountsText } from "./use-counts-text";
+
+export function ExportSection() {
+  const { t } = useTranslation(undefined, { keyPrefix: "exchange.export" });
+  const { store, services } = useCore();
+  const attempt = useAttempt();
+  const limit = useFormat().bytes(FILE_BYTES);
+  const [busy, setBusy] = useState(false);
+  const hosts = useRecords(store.hosts);
+  const snippets = useRecords(store.snippets);
+  const tunnels = useRecords(store.tunnels);
+  const contents = useCountsText()(countRecords({ hosts, snippets, tunnels }));
+
+  async function share() {
+    setBusy(true);
+    const text = writeExport(store, Constants.expoConfig?.version ?? "");
+    const fits = utf8Length(text) <= FILE_BYTES;
+    const question = { title: t("large"), message: t("largeHelp", { limit }), confirm: t("action") };
+    if (fits || (await showConfirm(question))) await shareExport(services.files, text);
+  }
+
+  return (
+    <>
+      <SectionTitle>{t("title")}</SectionTitle>
+      <Row icon="archive" title={contents || t("empty")} detail={t(contents ? "help" : "emptyHelp")} />
+      <Row icon="lock" title={t("noSecrets")} detail={t("noSecretsHelp")} />
+      <Fields>
+        <Button
+          kind="secondary"
+          label={t("action")}
+          busy={busy}
+          disabled={!contents}
+          onPress={() => attempt(() => share().finally(() => setBusy(false)))}
+        />
+      </Fields>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { InterruptedSaves } from "~/areas/editor/interrupted-saves";
+import { RootBanner } from "~/areas/sudo/root-banner";
+import type { FileBrowser } from "~/files/file-browser";
+import { useBackHandler } from "~/hooks/use-back-handler";
+import { useCore } from "~/hooks/use-core";
+import type { Session } from "~/session/session";
+import { DeletionRow } from "./deletion-row";
+import { FilterField } from "./filter-field";
+import { FolderBody } from "./folder-body";
+import { PathBar } from "./path-bar";
+import { ProblemBanner } from "./problem-banner";
+import { SelectionBar } from "./selection-bar";
+import { useFilteredEntries } from "./use-filtered-entries";
+import { useListing } from "./use-listing";
+
+/** A session's file browser. All that it must remember while it is out of sight is in its `FileBrowser`. */
+export function FilesPane({ session }: { session: Session }) {
+  const browser = useCore().files.of(session);
+  const folder = useStore(browser.state, (state) => state.folder);
+  return <Folder key={`${session.id}/${folder}`} browser={browser} />;
+}
+
+function Folder({ browser }: { browser: FileBrowser }) {
+  const access = useStore(browser.state, (state) => state.access);
+  const selection = useStore(browser.state, (state) => state.selection);
+  const deletions = useStore(browser.state, (state) => state.deletions);
+  const filtering = useStore(browser.state, (state) => state.filter !== undefined);
+  const listing = useListing(browser);
+  const { rows, query } = useFilteredEntries(browser, listing.entries);
+
+  useBackHandler(selection !== undefined || filtering, () =>
+    browser.set(selection ? { selection: undefined } : { filter: undefined }),
+  );
+
+  return (
+    <View className="flex-1 bg-ground">
+      {access.isRoot ? <RootBanner onLeave={() => browser.leaveRoot()} /> : null}
+      <View className="min-h-12 flex-row items-center border-b border-line px-1">
+        {selection ? (
+          <SelectionBar browser={browser} selection={selection} entries={listing.entries} rows={rows} />
+        ) : (
+          <PathBar browser={browser} listing={listing} filtering={filtering} />
+        )}
+      </View>
+      {filtering ? <FilterField browser={browser} /> : null}
+      <InterruptedSaves session={browser.session} />
+      <ProblemBanner browser={browser} />
+      {deletions.map((deletion) => (
+        <DeletionRow key={deletion.id} deletion={deletion} />
+      ))}
+      <FolderBody browser={browser} listing={listing} rows={rows} query={query} />
+    </View>
+  );
+}

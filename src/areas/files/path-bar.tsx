@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "~/components/icon-button";
+import { showActions } from "~/components/sheets/choices";
+import type { FileBrowser } from "~/files/file-browser";
+import { useAttempt } from "~/hooks/use-attempt";
+import { baseName, displayPath, parentPath } from "~/ssh/remote-path";
+import { Breadcrumb } from "./breadcrumb";
+import { useFolderActions } from "./use-folder-actions";
+import type { FolderListing } from "./use-listing";
+
+interface PathBarProps {
+  browser: FileBrowser;
+  listing: FolderListing;
+  filtering: boolean;
+}
+
+export function PathBar({ browser, listing, filtering }: PathBarProps) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { goTo, menu } = useFolderActions(browser, listing);
+  const { location } = listing;
+
+  return (
+    <>
+      <IconButton
+        icon="corner-left-up"
+        label={t("files.up")}
+        disabled={!location || location === "/"}
+        onPress={() => location && browser.open(parentPath(location))}
+      />
+      <View className="flex-1">
+        {location ? (
+          <Breadcrumb
+            path={location}
+            onPress={(folder) => (folder === location ? attempt(goTo) : browser.open(folder))}
+          />
+        ) : null}
+      </View>
+      <IconButton
+        icon="search"
+        tone={filtering ? "accent" : "ink"}
+        label={t(filtering ? "files.closeFilter" : "files.filter")}
+        onPress={() => browser.set({ filter: filtering ? undefined : "" })}
+      />
+      <IconButton
+        icon="more-horizontal"
+        label={t("files.menu")}
+        onPress={() => attempt(() => showActions(displayPath(baseName(location ?? "~")), menu()))}
+      />
+    </>
+  );
+}

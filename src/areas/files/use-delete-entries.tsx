@@ -1,0 +1,44 @@
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { CodeBlock } from "~/components/code-block";
+import { showConfirm } from "~/components/sheets/confirm";
+import type { FileBrowser } from "~/files/file-browser";
+import type { ListedEntry } from "~/files/listing";
+import { RemovalError } from "~/files/remove";
+import { displayPath } from "~/ssh/remote-path";
+
+const PATHS_SHOWN = 6;
+
+/** One entry's name, or the number of several. */
+export function entriesText(t: TFunction, entries: readonly ListedEntry[]): string {
+  return entries.length === 1 ? entries[0]!.label : t("files.count.all", { count: entries.length });
+}
+
+/** Asks, then deletes at least one entry. A retry asks again, since it may run as root. */
+export function useDeleteEntries(browser: FileBrowser): (entries: readonly ListedEntry[]) => Promise<void> {
+  const { t } = useTranslation();
+
+  return async function confirmAndDelete(entries) {
+    const has = (wanted: ListedEntry["kind"]) => entries.some(({ kind }) => kind === wanted);
+    const warnings = [
+      has("directory") && t("files.delete.folders"),
+      has("symlink") && t("files.delete.links"),
+      t("files.delete.final"),
+    ];
+    const paths = entries.slice(0, PATHS_SHOWN).map(({ path }) => displayPath(path));
+    if (entries.length > PATHS_SHOWN) paths.push("…");
+    const confirmed = await showConfirm({
+      title: t("files.delete.title", { what: entriesText(t, entries) }),
+      message: warnings.filter(Boolean).join(" "),
+      detail: <CodeBlock>{paths.join("\n")}</CodeBlock>,
+      confirm: t(browser.access.isRoot ? "files.delete.asRoot" : "common.delete"),
+      destructive: true,
+    });
+    if (!confirmed) return;
+
+    await browser.remove(entries).catch((error: unknown) => {
+      const { path, cause } = error instanceof RemovalError ? error : { path: entries[0]!.path, cause: error };
+      browser.set({ problem: { operation: "delete", path, error: cause, retry: () => confirmAndDelete(entries) } });
+    });
+  };
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { useOpenEditor } from "~/areas/editor/use-open-editor";
+import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
+import type { Action } from "~/components/sheets/choices";
+import { showConfirm } from "~/components/sheets/confirm";
+import type { FileBrowser } from "~/files/file-browser";
+import type { ListedEntry } from "~/files/listing";
+import { changeMode, renameEntry } from "~/files/operations";
+import { useCopy } from "~/hooks/use-copy";
+import { displayPath } from "~/ssh/remote-path";
+import type { RemotePath, RemoteStat } from "~/ssh/sftp";
+import { showPermissions } from "./file-permissions-sheet";
+import { useDeleteEntries } from "./use-delete-entries";
+import { useNamePrompt } from "./use-name-prompt";
+
+/** `content` is the entry itself, or what a symlink leads to: undefined if that is nothing. */
+export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, content?: RemoteStat) => Action[] {
+  const { t } = useTranslation();
+  const copy = useCopy();
+  const askName = useNamePrompt();
+  const deleteEntries = useDeleteEntries(browser);
+  const openEditor = useOpenEditor();
+  const { download } = useTransferActions();
+
+  const mayReplace = (name: RemotePath) =>
+    showConfirm({
+      title: t("files.replace.title", { name: displayPath(name) }),
+      message: t("files.replace.message"),
+      confirm: t("files.replace.confirm"),
+      destructive: true,
+    });
+
+  const rename = ({ path, name: original }: ListedEntry) =>
+    askName({
+      title: t("common.rename"),
+      confirm: t("common.rename"),
+      original,
+      submit: (name) =>
+        browser.perform("rename", path, async (access) => {
+          await renameEntry(access, path, name, () => mayReplace(name));
+          browser.reveal(name);
+        }),
+    });
+
+  const chmod = ({ path, label }: ListedEntry, { kind, mode }: RemoteStat) =>
+    showPermissions({
+      name: label,
+      kind,
+      mode,
+      submit: (wanted) => browser.perform("chmod", path, (access) => changeMode(access, path, mode, wanted)),
+    });
+
+  return (entry, content) => {
+    const { path } = entry;
+    const actions: Action[] = [];
+    if (content?.kind === "file") {
+      const { size } = content;
+      actions.push(
+        { icon: "file-text", label: t("files.openInEditor"), run: () => openEditor(browser.access, path) },
+        { icon: "download", label: t("files.download"), run: () => download(browser.access, [{ path, size }]) },
+      );
+    }
+    actions.push({ icon: "edit-2", label: t("common.rename"), run: () => rename(entry) });
+    if (content) actions.push({ icon: "lock", label: t("files.permissions.title"), run: () => chmod(entry, content) });
+    actions.push(
+      { icon: "copy", label: t("files.copyPath"), run: () => copy(displayPath(path)) },
+      { icon: "trash-2", label: t("common.delete"), destructive: true, run: () => deleteEntries([entry]) },
+    );
+    return actions;
+  };
+}

@@ -1,0 +1,75 @@
+import { useMemo } from "react";
+import { Controller, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { formatAddress } from "~/addresses/address";
+import { Fields } from "~/components/fields";
+import { FormText } from "~/components/form-text";
+import { SelectField } from "~/components/select-field";
+import { SwitchRow } from "~/components/switch";
+import { useCore } from "~/hooks/use-core";
+import { useRecords } from "~/hooks/use-stored";
+import { useValidationText } from "~/hooks/use-validation-text";
+import { sortByText } from "~/utils/sort";
+import { StartupSnippetField } from "./startup-snippet-field";
+import type { HostForm } from "./use-host-form";
+
+export function ConnectionFields({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  return (
+    <>
+      <Fields>
+        <StartupSnippetField form={form} />
+        <JumpHostField form={form} />
+        <FormText
+          control={control}
+          name="keepAliveSec"
+          label={t("hosts.fields.keepAlive")}
+          help={t("hosts.fields.keepAliveHelp")}
+          inputMode="numeric"
+        />
+      </Fields>
+      {(["resumeWithTmux", "legacyAlgorithms"] as const).map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              title={t(`hosts.fields.${name}`)}
+              detail={t(`hosts.fields.${name}Help`)}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      ))}
+    </>
+  );
+}
+
+function JumpHostField({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const hosts = useRecords(useCore().store.hosts);
+  const { field, fieldState } = useController({ control: form.control, name: "jumpHostId" });
+  const { value, onChange } = field;
+  const ownId = form.getValues("id");
+  const others = useMemo(
+    () =>
+      sortByText(hosts, (host) => host.label)
+        .filter((host) => host.id !== ownId)
+        .map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
+    [hosts, ownId],
+  );
+
+  return (
+    <SelectField
+      label={t("hosts.fields.jumpHost")}
+      help={t("hosts.fields.jumpHostHelp")}
+      error={useValidationText()(fieldState.error?.message)}
+      value={value}
+      choices={[{ value: "", label: t("hosts.fields.direct") }, ...others]}
+      onChange={onChange}
+    />
+  );
+}

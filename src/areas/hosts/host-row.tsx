@@ -1,0 +1,48 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { formatAddress } from "~/addresses/address";
+import { DetailLine } from "~/components/detail-line";
+import { stateLooks } from "~/components/session-looks";
+import { SwipeRow } from "~/components/swipe-row";
+import { useCore } from "~/hooks/use-core";
+import { useFormat } from "~/hooks/use-format";
+import { useOnline } from "~/hooks/use-online";
+import { useSessions, useShowSession } from "~/hooks/use-sessions";
+import type { Host } from "~/store/hosts";
+import { useHostActions } from "./use-host-actions";
+
+export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: number }) {
+  const { t } = useTranslation();
+  const { sessions } = useCore();
+  const format = useFormat();
+  const online = useOnline();
+  const showSession = useShowSession();
+  const actions = useHostActions(host);
+  const state = useSessions()
+    .live.findLast((session) => session.host.id === host.id)
+    ?.status.getState().state;
+
+  const look = state && stateLooks[state];
+  const reachable = online || state !== undefined;
+  const address = formatAddress(host);
+  const lastSeen = host.lastConnectedAt ? format.ago(host.lastConnectedAt, now) : t("hosts.neverConnected");
+  const when = state ? t(`session.states.${state}`) : lastSeen;
+
+  return (
+    <SwipeRow
+      id={host.id}
+      aria-label={[t("hosts.connectTo", { label: host.label }), address, host.groupName, when]
+        .filter(Boolean)
+        .join(", ")}
+      icon={look?.icon ?? (online ? "server" : "cloud-off")}
+      tone={reachable ? "ink" : "muted"}
+      iconTone={look?.tone}
+      title={host.label}
+      actions={actions}
+      onPress={reachable ? () => showSession(sessions.reach(host)) : undefined}
+    >
+      <DetailLine text={address} />
+      <DetailLine text={when} tone={look?.tone} />
+    </SwipeRow>
+  );
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { Divider } from "~/components/divider";
+import { Fields } from "~/components/fields";
+import { HostLinks } from "~/components/host-links";
+import { Row } from "~/components/row";
+import { ScrollScreen } from "~/components/screen";
+import { SectionTitle } from "~/components/section-title";
+import { showTextPrompt } from "~/components/sheets/text-prompt";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useGoBack } from "~/hooks/use-go-back";
+import { useRecords } from "~/hooks/use-stored";
+import type { Credential } from "~/store/credentials";
+import { CredentialFacts } from "./credential-facts";
+import { SavePassphraseSwitch } from "./passphrase-fields";
+import { PublicKey } from "./public-key";
+import { UnavailableBanner } from "./unavailable-banner";
+import { useCredentialActions } from "./use-credential-actions";
+
+export function CredentialPage({ credential }: { credential: Credential }) {
+  const { t } = useTranslation();
+  const { keychain, store } = useCore();
+  const attempt = useAttempt();
+  const { rename, replace, remove } = useCredentialActions(credential, useGoBack());
+  const hosts = useRecords(store.hosts).filter((host) => host.credentialId === credential.id);
+
+  const setPassphraseSaved = (save: boolean) =>
+    void showTextPrompt({
+      secret: true,
+      title: t(save ? "keychain.passphrase.save" : "keychain.passphrase.ask"),
+      message: t(save ? "keychain.passphrase.saveHelp" : "keychain.passphrase.askHelp"),
+      label: t("keychain.passphrase.label"),
+      confirm: t("common.continue"),
+      submit: (passphrase) => keychain.setPassphraseSaved(credential, save, passphrase),
+    });
+
+  return (
+    <ScrollScreen title={credential.name}>
+      <UnavailableBanner credential={credential} onEnter={replace.run} />
+      <Fields>
+        <CredentialFacts credential={credential} facts={["type", "fingerprint", "added"]} />
+      </Fields>
+      {credential.publicKey ? <PublicKey credential={credential} /> : null}
+      <Divider />
+      {credential.hasPassphrase ? (
+        <>
+          <SavePassphraseSwitch value={Boolean(credential.passphraseSaved)} onChange={setPassphraseSaved} />
+          <Divider />
+        </>
+      ) : null}
+      {[rename, replace, remove].map(({ icon, label, destructive, run }) => (
+        <Row key={label} icon={icon} title={label} tone={destructive ? "danger" : "ink"} onPress={() => attempt(run)} />
+      ))}
+      {hosts.length > 0 ? <SectionTitle>{t("keychain.usedBy")}</SectionTitle> : null}
+      <HostLinks hosts={hosts} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useRouter } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { DetailLine } from "~/components/detail-line";
+import type { Action } from "~/components/sheets/choices";
+import { SwipeRow } from "~/components/swipe-row";
+import { useCopy } from "~/hooks/use-copy";
+import { useCredentialType } from "~/hooks/use-credentials";
+import { publicKeyLine } from "~/keychain/credential";
+import type { Credential } from "~/store/credentials";
+import { useCredentialActions } from "./use-credential-actions";
+
+export const CredentialRow = memo(function CredentialRow({ credential }: { credential: Credential }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const copy = useCopy();
+  const typeOf = useCredentialType();
+  const { rename, remove } = useCredentialActions(credential);
+  const { id, name, fingerprint } = credential;
+  const copyKey: Action = {
+    icon: "copy",
+    label: t("common.copy"),
+    detail: t("keychain.publicKey"),
+    run: () => copy(publicKeyLine(credential)),
+  };
+
+  return (
+    <SwipeRow
+      id={id}
+      role="link"
+      icon={fingerprint ? "key" : "lock"}
+      title={name}
+      actions={fingerprint ? [copyKey, rename, remove] : [rename, remove]}
+      onPress={() => router.navigate(`/keychain/${id}`)}
+    >
+      <DetailLine text={typeOf(credential)} />
+      {fingerprint ? <DetailLine text={fingerprint} /> : null}
+    </SwipeRow>
+  );
+});

@@ -1,0 +1,39 @@
+import { View } from "react-native";
+import { FilesPane } from "~/areas/files/files-pane";
+import { TerminalView } from "~/areas/terminal/terminal-view";
+import { TunnelsPane } from "~/areas/tunnels/tunnels-pane";
+import { useSessionStatus } from "~/hooks/use-sessions";
+import type { Pane } from "~/session/workspace";
+import { SessionBanner } from "./session-banner";
+import { SessionCover } from "./session-cover";
+
+interface PaneBodyProps {
+  pane: Pane;
+  visible: boolean;
+  focused: boolean;
+  onFocus: () => void;
+}
+
+export function PaneBody({ pane: { session, view }, visible, focused, onFocus }: PaneBodyProps) {
+  useSessionStatus(session);
+  const { hasOpened, terminal } = session;
+
+  return (
+    <View className="flex-1">
+      {hasOpened && visible ? <SessionBanner session={session} /> : null}
+      {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
+      <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">
+        {view === "terminal" ? (
+          <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
+        ) : null}
+        {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
+        {view === "tunnels" ? <TunnelsPane session={session} /> : null}
+      </View>
+      {!hasOpened && visible ? (
+        <View className="absolute inset-0 bg-ground">
+          <SessionCover session={session} />
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { formatAddress } from "~/addresses/address";
+import { Button } from "~/components/button";
+import { EmptyState } from "~/components/empty-state";
+import { Spinner } from "~/components/spinner";
+import { TextButton } from "~/components/text-button";
+import { useCore } from "~/hooks/use-core";
+import { useSessionStatus } from "~/hooks/use-sessions";
+import type { SessionFailure } from "~/session/failure";
+import type { Session } from "~/session/session";
+import { useFailureText } from "./use-failure-text";
+import { useReconnect } from "./use-reconnect";
+
+/** Fills the pane of a session that has never been open: its progress, or why it did not get there. */
+export function SessionCover({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const status = useSessionStatus(session);
+
+  if ("hop" in status) {
+    const { hop, state } = status;
+    const help = hop.id === session.host.id ? formatAddress(hop) : t("session.atJumpHost", { label: hop.label });
+    return (
+      <EmptyState figure={<Spinner />} title={t(`session.states.${state}`)} help={help}>
+        <Button kind="secondary" label={t("common.cancel")} onPress={() => session.disconnect()} />
+      </EmptyState>
+    );
+  }
+  return "failure" in status && status.failure ? <Failed session={session} failure={status.failure} /> : null;
+}
+
+function Failed({ session, failure }: { session: Session; failure: SessionFailure }) {
+  const { t } = useTranslation();
+  const { sessions } = useCore();
+  const router = useRouter();
+  const reconnect = useReconnect(session);
+  const text = useFailureText(session)(failure);
+
+  return (
+    <EmptyState failed {...text}>
+      <Button {...reconnect(failure)} />
+      <Button kind="secondary" label={t("session.closeTab")} onPress={() => sessions.close(session)} />
+      <TextButton
+        role="link"
+        label={t("hosts.edit")}
+        className="items-center"
+        onPress={() => router.navigate(`/hosts/${failure.host.id}`)}
+      />
+    </EmptyState>
+  );
+}

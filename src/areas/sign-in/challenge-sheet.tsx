@@ -1,0 +1,49 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
+import { CodeBlock } from "~/components/code-block";
+import { Fields } from "~/components/fields";
+import { defineSheet, type SheetProps } from "~/components/sheets/registry";
+import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
+import { TextField } from "~/components/text-field";
+import type { Question } from "~/session/prompts";
+import { inertText } from "~/terminal/text";
+import { SignInSheet } from "./sign-in-sheet";
+
+function SignInChallenge({
+  name,
+  instruction,
+  questions,
+  close,
+  ...context
+}: Question<"challenge"> & SheetProps<string[]>) {
+  const { t } = useTranslation();
+  const [responses, setResponses] = useState(questions.map(() => ""));
+  useSheetGuard(responses.some(Boolean));
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const intro = inertText(`${name}\n${instruction}`, "\n").trim();
+  const submit = () => close(responses);
+
+  return (
+    <SignInSheet {...context} onSubmit={submit} onCancel={close}>
+      <Fields>
+        {intro ? <CodeBlock>{intro}</CodeBlock> : null}
+        {questions.map(({ text, echo }, index) => (
+          <TextField
+            key={index}
+            ref={(input) => void (inputs.current[index] = input)}
+            label={inertText(text, "\n").trim() || t("session.signIn.response")}
+            secret={!echo}
+            autoFocus={index === 0}
+            submitBehavior="submit"
+            value={responses[index]}
+            onChangeText={(response) => setResponses(responses.map((old, at) => (at === index ? response : old)))}
+            onSubmitEditing={() => (index + 1 < questions.length ? inputs.current[index + 1]?.focus() : submit())}
+          />
+        ))}
+      </Fields>
+    </SignInSheet>
+  );
+}
+
+export const showSignInChallenge = defineSheet<Question<"challenge">, string[]>(SignInChallenge);

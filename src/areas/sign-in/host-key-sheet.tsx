@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { formatEndpoint } from "~/addresses/address";
+import { Button } from "~/components/button";
+import { Fact } from "~/components/fact";
+import { Fields } from "~/components/fields";
+import { Sheet } from "~/components/sheet";
+import { defineSheet, type SheetProps } from "~/components/sheets/registry";
+import { Text } from "~/components/text";
+import type { Question } from "~/session/prompts";
+
+function HostKey({ host, offered, known, close }: Question<"hostKey"> & SheetProps<true>) {
+  const { t } = useTranslation();
+  const names = { label: host.label, endpoint: formatEndpoint(host.host, host.port) };
+
+  return known ? (
+    <Sheet title={t("errors.hostKeyChanged")} tone="danger">
+      <Fields>
+        <Text role="alert" tone="danger">
+          {t("session.hostKey.changed", names)}
+        </Text>
+        <Fact name={t("session.hostKey.old", { algo: known.algo })} value={known.fingerprintSha256} />
+        <Fact name={t("session.hostKey.new", { algo: offered.algo })} value={offered.fingerprint} tone="danger" />
+        <Button label={t("session.hostKey.abort")} onPress={() => close()} />
+        <Button kind="dangerSecondary" label={t("session.hostKey.replace")} onPress={() => close(true)} />
+      </Fields>
+    </Sheet>
+  ) : (
+    <Sheet title={t("session.hostKey.unknownTitle")}>
+      <Fields>
+        <Text tone="muted">{t("session.hostKey.unknown", names)}</Text>
+        <Fact name={t("session.hostKey.algorithm")} value={offered.algo} />
+        <Fact name={t("session.hostKey.fingerprint")} value={offered.fingerprint} />
+        <Button label={t("session.hostKey.trust")} onPress={() => close(true)} />
+        <Button kind="secondary" label={t("common.cancel")} onPress={() => close()} />
+      </Fields>
+    </Sheet>
+  );
+}
+
+export const showHostKey = defineSheet<Question<"hostKey">, true>(HostKey);

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Checkbox } from "~/components/checkbox";
+import { Fields } from "~/components/fields";
+import { defineSheet, type SheetProps } from "~/components/sheets/registry";
+import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
+import { TextField } from "~/components/text-field";
+import type { Answer, Question } from "~/session/prompts";
+import { SignInSheet } from "./sign-in-sheet";
+
+function SignInPassword({ canSave, close, ...context }: Question<"password"> & SheetProps<Answer<"password">>) {
+  const { t } = useTranslation();
+  const [password, setPassword] = useState("");
+  const [save, setSave] = useState(false);
+  useSheetGuard(password !== "");
+  const submit = () => close({ password, save });
+
+  return (
+    <SignInSheet {...context} onSubmit={submit} onCancel={close}>
+      <Fields>
+        <TextField
+          secret
+          autoFocus
+          label={t("hosts.fields.password")}
+          enterKeyHint="go"
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+        />
+        {canSave ? <Checkbox label={t("session.signIn.savePassword")} value={save} onChange={setSave} /> : null}
+      </Fields>
+    </SignInSheet>
+  );
+}
+
+export const showSignInPassword = defineSheet<Question<"password">, Answer<"password">>(SignInPassword);

@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import type { ShowSheet } from "~/components/sheets/registry";
+import { useCore } from "~/hooks/use-core";
+import type { Answer, Prompt, PromptKind, Question } from "~/session/prompts";
+import { showSignInChallenge } from "./challenge-sheet";
+import { showHostKey } from "./host-key-sheet";
+import { showSignInKey } from "./key-sheet";
+import { showSignInPassphrase } from "./passphrase-sheet";
+import { showSignInPassword } from "./password-sheet";
+
+const sheets: { [Kind in PromptKind]: ShowSheet<Question<Kind>, Answer<Kind>> } = {
+  hostKey: showHostKey,
+  password: showSignInPassword,
+  key: showSignInKey,
+  passphrase: showSignInPassphrase,
+  challenge: showSignInChallenge,
+};
+
+async function present<Kind extends PromptKind>(prompt: Prompt<Kind>, signal: AbortSignal): Promise<void> {
+  const answer = await sheets[prompt.kind](prompt.question, signal);
+  if (!signal.aborted) prompt.answer(answer);
+}
+
+/** Shows the sessions' questions one at a time, over whichever screen is in front. */
+export function usePromptSheets(): void {
+  const prompt = useStore(useCore().prompts.state, ({ waiting }) => waiting[0]);
+  useEffect(() => {
+    if (!prompt) return;
+    const shown = new AbortController();
+    void present(prompt, shown.signal);
+    return () => shown.abort();
+  }, [prompt]);
+}

@@ -1,0 +1,38 @@
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+import { useOpenSheets } from "~/components/sheets/registry";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useErrorText } from "~/hooks/use-error-text";
+import { useLocked } from "~/hooks/use-lock";
+import { showToast } from "~/hooks/use-toast";
+import { baseName, displayPath } from "~/ssh/remote-path";
+import type { Transfer } from "~/transfers/transfer";
+
+/** Tells of transfers that end, over whichever screen is in front. A lone download goes to the share sheet. */
+export function useTransferNotices(): void {
+  const { t } = useTranslation();
+  const { transfers } = useCore();
+  const attempt = useAttempt();
+  const errorText = useErrorText();
+  const listInView = usePathname() === "/transfers";
+  const locked = useLocked();
+  const sharing = useRef(false);
+
+  const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error }: Transfer) => {
+    const name = displayPath(baseName(remotePath));
+    if (state === "failed" && !listInView)
+      showToast(t("transfers.failed", { name, cause: errorText(error) }), "danger");
+    if (state !== "done" || !alone) return;
+    if (direction === "up") return showToast(t("transfers.uploaded", { name }));
+
+    const covered = locked || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
+    if (covered || sharing.current) return showToast(t("transfers.downloaded", { name }));
+    sharing.current = true;
+    attempt(() => transfers.share(id).finally(() => (sharing.current = false)));
+  });
+
+  useEffect(() => transfers.ended.subscribe((transfer) => tell(transfer)), [transfers]);
+}

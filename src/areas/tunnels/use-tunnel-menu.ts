@@ -1,0 +1,69 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { type Action, showActions } from "~/components/sheets/choices";
+import { showConfirm } from "~/components/sheets/confirm";
+import { useAttempt } from "~/hooks/use-attempt";
+import { useCopy } from "~/hooks/use-copy";
+import { useCore } from "~/hooks/use-core";
+import { useShowSession } from "~/hooks/use-sessions";
+import type { Tunnel } from "~/store/tunnels";
+import { browserUrl, formatRoute, listenAddress } from "~/tunnels/route";
+
+/** Returns the function that shows a tunnel's actions. */
+export function useTunnelMenu(tunnel: Tunnel): () => void {
+  const { t } = useTranslation();
+  const { store, tunnels, network } = useCore();
+  const router = useRouter();
+  const attempt = useAttempt();
+  const copy = useCopy();
+  const showSession = useShowSession();
+  const name = formatRoute(tunnel);
+
+  const remove = async () => {
+    const confirmed = await showConfirm({
+      title: t("tunnels.delete.title"),
+      message: t("tunnels.delete.message", { name }),
+      confirm: t("common.delete"),
+      destructive: true,
+    });
+    if (confirmed) store.tunnels.remove(tunnel.id);
+  };
+
+  const listActions = () => {
+    const { state, awaits, session } = tunnels.statusOf(tunnel.id);
+    const address = listenAddress(tunnel);
+    const url = browserUrl(tunnel);
+    const actions: Action[] = [];
+
+    if (session && awaits === "reconnect") {
+      const disabled = !network.getState().online;
+      actions.push({ icon: "refresh-cw", label: t("session.reconnect"), disabled, run: () => session.connect() });
+    }
+    actions.push({
+      icon: "copy",
+      label: t("tunnels.copy"),
+      detail: tunnel.type === "remote" ? t("tunnels.onServer", { address }) : address,
+      run: () => copy(address),
+    });
+    if (url) {
+      actions.push({
+        icon: "external-link",
+        label: t("tunnels.open"),
+        detail: state === "active" ? url : t("tunnels.startFirst"),
+        disabled: state !== "active",
+        run: () => Linking.openURL(url),
+      });
+    }
+    if (session) {
+      const run = () => showSession(session);
+      actions.push({ icon: "terminal", label: t("tunnels.showSession"), detail: session.title, run });
+    }
+    return actions.concat(
+      { icon: "edit-2", label: t("common.edit"), run: () => router.navigate(`/tunnels/${tunnel.id}`) },
+      { icon: "trash-2", label: t("common.delete"), destructive: true, run: remove },
+    );
+  };
+
+  return () => attempt(() => showActions(name, listActions()));
+}

@@ -1,0 +1,75 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { search } from "~/utils/search";
+import { ChoiceRow } from "../choice-row";
+import type { IconName } from "../icon";
+import { NoMatches } from "../no-matches";
+import { SearchField } from "../search-field";
+import { ListSheet, Sheet } from "../sheet";
+import { defineSheet, type SheetProps } from "./registry";
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+interface ChoicesProps<Value> {
+  title: string;
+  choices: readonly Choice<Value>[];
+  /** Makes the rows a radio group, with this one checked. */
+  selected?: { value: Value };
+}
+
+type Props = ChoicesProps<unknown> & SheetProps<Choice<unknown>>;
+
+const MOST_WITHOUT_SEARCH = 16;
+
+function renderChoice(choice: Choice<unknown>, { selected, close }: Props, key?: number) {
+  const checked = selected && selected.value === choice.value;
+  return <ChoiceRow key={key} choice={choice} checked={checked} onPress={() => close(choice)} />;
+}
+
+function FewChoices(props: Props) {
+  return <Sheet title={props.title}>{props.choices.map((choice, index) => renderChoice(choice, props, index))}</Sheet>;
+}
+
+function ManyChoices(props: Props) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  return (
+    <ListSheet title={props.title}>
+      <SearchField label={t("common.search")} value={query} onChange={setQuery} />
+      <FlashList
+        data={search(props.choices, query, ({ label, detail = "" }) => `${label} ${detail}`)}
+        renderItem={({ item }) => renderChoice(item, props)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={NoMatches}
+      />
+    </ListSheet>
+  );
+}
+
+const showFew = defineSheet<ChoicesProps<unknown>, Choice<unknown>>(FewChoices);
+const showMany = defineSheet<ChoicesProps<unknown>, Choice<unknown>>(ManyChoices, { draggable: false });
+
+/** Resolves with the choice that was pressed. */
+export function showChoices<Value>(props: ChoicesProps<Value>): Promise<Choice<Value> | undefined> {
+  const show = props.choices.length > MOST_WITHOUT_SEARCH ? showMany : showFew;
+  return show(props) as Promise<Choice<Value> | undefined>;
+}
+
+export interface Action extends Omit<Choice<unknown>, "value"> {
+  icon: IconName;
+  run: () => unknown;
+}
+
+/** Runs the action that was pressed, once the sheet has closed. */
+export async function showActions(title: string, actions: readonly Action[]): Promise<void> {
+  const choice = await showChoices({ title, choices: actions.map((action) => ({ ...action, value: action.run })) });
+  await choice?.value();
+}
