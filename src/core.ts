@@ -9,7 +9,7 @@ import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
-import { Prompts } from "~/session/prompts";
+import { Prompts } from "~/connections/prompts";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { openStore, type Store } from "~/store";

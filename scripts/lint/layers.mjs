@@ -12,6 +12,7 @@ export const logicLayers = [
   "addresses",
   "keychain",
   "hosts",
+  "connections",
   "session",
   "lock",
   "crash",

@@ -1,5 +1,5 @@
 import { AppError, hasCode } from "~/errors/app-error";
-import { CONNECT_TIMEOUT_MS } from "~/session/dialer";
+import { CONNECT_TIMEOUT_MS } from "~/connections/dialer";
 import type { Session } from "~/session/session";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { SshConnection } from "~/ssh/transport";

@@ -3,10 +3,10 @@ import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
-import type { SessionContext } from "./context";
-import { CONNECT_TIMEOUT_MS, Dialer, type DialOptions } from "./dialer";
-import { failureAt } from "./failure";
-import { retryDelay } from "./reconnect";
+import type { SessionContext } from "~/connections/context";
+import { CONNECT_TIMEOUT_MS, Dialer, type DialOptions } from "~/connections/dialer";
+import { failureAt } from "~/connections/failure";
+import { retryDelay } from "~/connections/reconnect";
 import { type OpenedShell, openShell } from "./shell";
 import { type SessionStatus, statusAfter } from "./status";
 

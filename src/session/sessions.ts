@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { Host } from "~/store/hosts";
 import { Emitter } from "~/utils/emitter";
-import type { SessionContext } from "./context";
+import type { SessionContext } from "~/connections/context";
 import { Session } from "./session";
 import { hasEnded } from "./status";
 

@@ -1,6 +1,6 @@
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
-import type { SessionFailure } from "./failure";
+import type { SessionFailure } from "~/connections/failure";
 
 /** Where a session stands. Only an open one has a connection, and each reconnect brings a new one. */
 export type SessionStatus =

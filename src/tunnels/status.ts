@@ -1,4 +1,4 @@
-import type { FailureCode } from "~/session/failure";
+import type { FailureCode } from "~/connections/failure";
 import type { Session } from "~/session/session";
 
 export type TunnelState = "stopped" | "starting" | "active" | "failed";

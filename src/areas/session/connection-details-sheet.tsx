@@ -10,7 +10,7 @@ import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { useErrorText } from "~/hooks/use-error-text";
 import { useFormat } from "~/hooks/use-format";
-import { CONNECT_TIMEOUT_MS } from "~/session/dialer";
+import { CONNECT_TIMEOUT_MS } from "~/connections/dialer";
 import type { Session } from "~/session/session";
 import type { SshConnection } from "~/ssh/transport";
 

@@ -6,7 +6,7 @@ import { stateLooks } from "~/components/session-looks";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useSessionStatus } from "~/hooks/use-sessions";
-import { RETRY_DELAYS_MS } from "~/session/reconnect";
+import { RETRY_DELAYS_MS } from "~/connections/reconnect";
 import type { Session } from "~/session/session";
 import { useFailureText } from "./use-failure-text";
 import { useReconnect } from "./use-reconnect";

@@ -7,7 +7,7 @@ import { Spinner } from "~/components/spinner";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useSessionStatus } from "~/hooks/use-sessions";
-import type { SessionFailure } from "~/session/failure";
+import type { SessionFailure } from "~/connections/failure";
 import type { Session } from "~/session/session";
 import { useFailureText } from "./use-failure-text";
 import { useReconnect } from "./use-reconnect";

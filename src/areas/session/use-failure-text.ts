@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatEndpoint } from "~/addresses/address";
-import type { SessionFailure } from "~/session/failure";
+import type { SessionFailure } from "~/connections/failure";
 import type { Session } from "~/session/session";
 
 const WITH_ADVICE = [

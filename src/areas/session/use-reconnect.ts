@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useEnterSecretAgain } from "~/areas/keychain/use-credential-pages";
 import { useOnline } from "~/hooks/use-online";
-import type { SessionFailure } from "~/session/failure";
+import type { SessionFailure } from "~/connections/failure";
 import type { Session } from "~/session/session";
 
 interface ReconnectButton {

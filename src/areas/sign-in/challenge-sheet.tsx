@@ -6,7 +6,7 @@ import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
 import { TextField } from "~/components/text-field";
-import type { Question } from "~/session/prompts";
+import type { Question } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
 import { SignInSheet } from "./sign-in-sheet";
 

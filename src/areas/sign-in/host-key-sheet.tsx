@@ -6,7 +6,7 @@ import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
-import type { Question } from "~/session/prompts";
+import type { Question } from "~/connections/prompts";
 
 function HostKey({ host, offered, known, close }: Question<"hostKey"> & SheetProps<true>) {
   const { t } = useTranslation();

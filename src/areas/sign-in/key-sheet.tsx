@@ -10,7 +10,7 @@ import { Text } from "~/components/text";
 import { useCore } from "~/hooks/use-core";
 import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 import { showToast } from "~/hooks/use-toast";
-import type { Answer, Question } from "~/session/prompts";
+import type { Answer, Question } from "~/connections/prompts";
 import { SignInSheet } from "./sign-in-sheet";
 
 function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & SheetProps<Answer<"key">>) {

@@ -4,7 +4,7 @@ import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
 import { TextField } from "~/components/text-field";
-import type { Question } from "~/session/prompts";
+import type { Question } from "~/connections/prompts";
 import { SignInSheet } from "./sign-in-sheet";
 
 function SignInPassphrase({ keyName, wrong, close, ...context }: Question<"passphrase"> & SheetProps<string>) {

@@ -5,7 +5,7 @@ import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
 import { TextField } from "~/components/text-field";
-import type { Answer, Question } from "~/session/prompts";
+import type { Answer, Question } from "~/connections/prompts";
 import { SignInSheet } from "./sign-in-sheet";
 
 function SignInPassword({ canSave, close, ...context }: Question<"password"> & SheetProps<Answer<"password">>) {

@@ -9,7 +9,7 @@ import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
-import type { SignInContext } from "~/session/prompts";
+import type { SignInContext } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
 
 interface SignInSheetProps extends SignInContext {

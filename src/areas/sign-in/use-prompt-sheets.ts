@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import type { ShowSheet } from "~/components/sheets/registry";
 import { useCore } from "~/hooks/use-core";
-import type { Answer, Prompt, PromptKind, Question } from "~/session/prompts";
+import type { Answer, Prompt, PromptKind, Question } from "~/connections/prompts";
 import { showSignInChallenge } from "./challenge-sheet";
 import { showHostKey } from "./host-key-sheet";
 import { showSignInKey } from "./key-sheet";
