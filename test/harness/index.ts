@@ -9,6 +9,8 @@ export { startDropbear } from "./dropbear";
 export { startEngine, type Engine } from "./engine";
 export { startOpenSsh } from "./openssh";
 export { startPracticeServer, type PracticeServer } from "./practice-server";
+export { startProFtpd } from "./proftpd";
+export { startRclone } from "./rclone";
 export type { RealServer } from "./real-server";
 export { startRelay } from "./relay";
 export { tempFolder } from "./temp-folder";

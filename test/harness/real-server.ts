@@ -5,7 +5,7 @@ import type { serveProgram } from "./inetd";
 import { describeKeyFile } from "./ssh-keygen";
 import { tempFolder } from "./temp-folder";
 
-export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
+export type RealServer = Awaited<ReturnType<typeof startRealServer<Awaited<ReturnType<typeof serveProgram>>>>>;
 
 export interface RealServerOptions {
   /** Default: Ed25519 alone. */
@@ -14,19 +14,29 @@ export interface RealServerOptions {
   env?: Record<string, string>;
 }
 
-interface Software {
+interface Listening {
+  host: string;
+  port: number;
+  stop(): Promise<void>;
+}
+
+interface Software<Server> {
   /** Writes a key to `file`, and its public half to `file.pub`. */
   generateHostKey(file: string, type: KeyType): Promise<unknown>;
   serve(paths: {
     folder: string;
     home: string;
     loginScript: string;
+    userKeyFile: string;
     hostKeyFiles: string[];
-  }): ReturnType<typeof serveProgram>;
+  }): Promise<Server>;
 }
 
 /** Runs somebody else's SSH server out of a temporary folder, which `stop` deletes. */
-export async function startRealServer({ hostKeyTypes = ["ed25519"], env }: RealServerOptions, software: Software) {
+export async function startRealServer<Server extends Listening>(
+  { hostKeyTypes = ["ed25519"], env }: RealServerOptions,
+  software: Software<Server>,
+) {
   const { path: folder, remove } = await tempFolder();
   try {
     const { account, loginScript } = await makeAccount(folder, env);
@@ -34,7 +44,13 @@ export async function startRealServer({ hostKeyTypes = ["ed25519"], env }: RealS
     await Promise.all(hostKeyTypes.map((type) => software.generateHostKey(keyFile(type), type)));
     const hostKeyFiles = hostKeyTypes.map(keyFile);
     const hostKeys = await Promise.all(hostKeyFiles.map((file) => describeKeyFile(`${file}.pub`)));
-    const server = await software.serve({ folder, home: account.home, loginScript, hostKeyFiles });
+    const server = await software.serve({
+      folder,
+      home: account.home,
+      loginScript,
+      userKeyFile: account.keyFile,
+      hostKeyFiles,
+    });
     return {
       ...server,
       ...account,

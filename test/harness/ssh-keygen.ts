@@ -17,3 +17,6 @@ export async function describeKeyFile(file: string) {
   const [, fingerprint] = (await sshKeygen("-l", "-f", file)).split(" ");
   return { algo: algo!, fingerprint: fingerprint! };
 }
+
+/** The public half of a key file, in the format of RFC 4716. */
+export const exportPublicKey = async (file: string) => `${(await sshKeygen("-e", "-f", `${file}.pub`)).trim()}\n`;
