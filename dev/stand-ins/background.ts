@@ -6,5 +6,6 @@ export const background: BackgroundWork = {
   // Set `device:suspends` in localStorage to see what the app says on iOS.
   suspends: Boolean(openStorageArea("device").get("suspends")),
   hold: ({ title, text }) => console.info(`[background] ${title}: ${text}`),
+  keepAwake: (awake) => console.info(`[background] wake lock ${awake ? "taken" : "released"}`),
   release: () => console.info("[background] released"),
 };

@@ -17,6 +17,11 @@ export function createBackgroundWork(): BackgroundWork {
       PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS").catch(() => {});
     },
 
-    release: () => void BackgroundWorkModule.stop(),
+    keepAwake: (awake) => BackgroundWorkModule.keepAwake?.(awake),
+
+    release() {
+      BackgroundWorkModule.keepAwake?.(false);
+      void BackgroundWorkModule.stop();
+    },
   };
 }

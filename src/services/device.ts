@@ -24,6 +24,12 @@ export interface BackgroundWork {
   readonly suspends: boolean;
   /** Keeps the app running off screen for as long as the system allows. Calling again updates the notice. */
   hold(notice: BackgroundNotice): void;
+  /**
+   * Keeps the processor running with the screen off, which drains the battery. While the processor sleeps, sockets stay
+   * open and an incoming packet wakes it for a moment, but all timers stand still, the engine's keep-alives too.
+   */
+  keepAwake(awake: boolean): void;
+  /** Ends both `hold` and `keepAwake`. */
   release(): void;
 }
 

@@ -47,8 +47,13 @@ export function createFakeServices(overrides = {}) {
       hold(notice) {
         this.notice = notice;
       },
+      awake: false,
+      keepAwake(awake) {
+        this.awake = awake;
+      },
       release() {
         this.notice = undefined;
+        this.awake = false;
       },
     },
     display: {

@@ -81,6 +81,15 @@ test("background work starts and stops the native side", () => {
   expect(background.suspends).toBe(Platform.OS === "ios");
 });
 
+test("the wake lock is taken only on request, and goes with the background work", () => {
+  const keepAwake = localModules.BackgroundWork.keepAwake.mockClear();
+  background.hold({ channel: "Sessions", title: "Whelk", text: "1 session" });
+  expect(keepAwake).not.toHaveBeenCalled();
+  background.keepAwake(true);
+  background.release();
+  expect(keepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
 test("a page has no origin and cannot navigate away", () => {
   render(<PageView html="<p>" label="Terminal" />);
   const { source, onShouldStartLoadWithRequest } = screen.getByLabelText("Terminal").props;

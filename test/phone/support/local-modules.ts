@@ -1,7 +1,7 @@
 /** Stands in for the Kotlin and Swift under modules/. */
 export const localModules = {
   SshEngine: { call: jest.fn(async () => "{}") },
-  BackgroundWork: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+  BackgroundWork: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}), keepAwake: jest.fn() },
   AppSwitcher: { setPreviewHidden: jest.fn(async () => {}), uptime: jest.fn(() => 0) },
   SoftKeyboard: { show: jest.fn(async () => {}) },
 };
