@@ -1,6 +1,6 @@
 module whelk/dev
 
-go 1.26.0
+go 1.26.3
 
 require (
 	github.com/coder/websocket v1.8.17
