@@ -23,7 +23,7 @@ interface WorkerScope
  */
 export function runtime(scope: WorkerScope, settings: RuntimeSettings): (main: (whelk: object) => unknown) => void {
   const { postMessage, setTimeout, setInterval, clearTimeout } = scope;
-  const commands = new Map<string, () => Promise<string | undefined>>();
+  const commands = new Map<string, () => unknown>();
   const calls = new Map<number, (reply: Reply) => void>();
   const timers = new Set<number>();
   let sent = 0;
@@ -75,7 +75,7 @@ export function runtime(scope: WorkerScope, settings: RuntimeSettings): (main: (
   });
 
   const whelk = {
-    addCommand(title: string, run: () => Promise<string | undefined>) {
+    addCommand(title: string, run: () => unknown) {
       if (typeof run !== "function") throw new TypeError("addCommand takes a title and a function");
       if (commands.has(title)) throw new Error(`Two commands are titled "${title}"`);
       commands.set(title, run);
@@ -90,11 +90,22 @@ export function runtime(scope: WorkerScope, settings: RuntimeSettings): (main: (
     },
   };
 
+  /** A command may return any value. A value that has no text, such as a function, shows nothing. */
+  function resultText(value: unknown): string | undefined {
+    if (["string", "number", "bigint"].includes(typeof value) || value instanceof Error) return String(value);
+    try {
+      return JSON.stringify(value ?? undefined, null, 2);
+    } catch (error) {
+      // The command did its work, so a result that JSON cannot hold is explained and is not a failure.
+      return String(error);
+    }
+  }
+
   async function run(main: (api: object) => unknown) {
     await main(whelk);
     const { command } = settings;
     if (command && !commands.has(command)) throw new Error(`"${command}" was not added this time`);
-    const result = command && (await commands.get(command)?.());
+    const result = command && resultText(await commands.get(command)?.());
     // An unhandled rejection is reported a turn after it happens, so it takes two quiet turns to be done.
     for (let quiet = 0; quiet < 2; quiet = calls.size + timers.size > 0 ? 0 : quiet + 1) {
       await new Promise((resolve) => setTimeout(resolve, 1));
