@@ -27,7 +27,7 @@ export function useSudo(): (session: Session) => Promise<FileAccess | undefined>
       label: t("files.sudo.password"),
       secret: true,
       confirm: t("common.continue"),
-      submit: (password) => files.of(session).actAsRoot(password),
+      submit: (password) => (password ? files.of(session).actAsRoot(password) : t("validation.required")),
     });
     return accepted === undefined ? undefined : files.of(session).root;
   };
