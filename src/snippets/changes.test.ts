@@ -48,6 +48,7 @@ test("search reads names, tags and bodies, within the chosen tag", () => {
     "xy",
     "x",
   ]);
+  expect([found("#disk"), found("#df")]).toEqual(["xy", ""]);
 });
 
 test("deleting clears the hosts' references, or changes nothing", async () => {

@@ -25,7 +25,7 @@ export function tagNames(snippets: readonly Snippet[]): string[] {
 
 export function filterSnippets(snippets: readonly Snippet[], query: string, tag?: string): readonly Snippet[] {
   const tagged = tag ? snippets.filter(({ tags }) => tags.some((own) => sameTag(own, tag))) : snippets;
-  return search(tagged, query, ({ name, tags, body }) => `${name} ${tags.join(" ")} ${body}`);
+  return search(tagged, query, ({ name, tags, body }) => [name, ...tags.map((own) => `#${own}`), body].join(" "));
 }
 
 /** The start of the body, on one line. */

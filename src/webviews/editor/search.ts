@@ -12,6 +12,7 @@ import {
 import type { EditorState, Extension } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 import { type Matches, MOST_MATCHES } from "~/files/text/protocol";
+import { searchPattern } from "~/utils/search";
 import { post } from "./post";
 
 export const searching: Extension = [
@@ -30,8 +31,7 @@ export function find(view: EditorView, text: string, step?: "next" | "previous")
   if (!text) return void closeSearchPanel(view);
   if (!searchPanelOpen(view.state)) openSearchPanel(view);
 
-  // As a pattern, because a plain query normalises the whole file character by character.
-  const query = new SearchQuery({ search: text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), regexp: true });
+  const query = new SearchQuery({ search: searchPattern(text), regexp: true });
   const selection = step ? undefined : { anchor: view.state.selection.main.from };
   view.dispatch({ effects: setSearchQuery.of(query), selection });
   (step === "previous" ? findPrevious : findNext)(view);

@@ -1,6 +1,7 @@
 import { SearchAddon } from "@xterm/addon-search";
 import type { Terminal } from "@xterm/xterm";
 import { MOST_MATCHES } from "~/terminal/protocol";
+import { searchPattern } from "~/utils/search";
 import { post } from "./post";
 
 /** Returns the function that moves to the next match. It starts from the newest output, and an empty query ends it. */
@@ -23,7 +24,6 @@ export function attachSearch(term: Terminal): (query: string, toward: "older" | 
       activeMatchBorder: accent,
       activeMatchColorOverviewRuler: accent,
     };
-    if (toward === "older") addon.findPrevious(query, { decorations });
-    else addon.findNext(query, { decorations });
+    addon[toward === "older" ? "findPrevious" : "findNext"](searchPattern(query), { regex: true, decorations });
   };
 }
