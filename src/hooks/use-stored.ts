@@ -5,7 +5,7 @@ import { useAttempt } from "./use-attempt";
 import { useCore } from "./use-core";
 
 export function useRecords<Item extends Identified>(collection: Collection<Item>): readonly Item[] {
-  return useStore(collection.state, (contents) => contents.items);
+  return useStore(collection.state, () => collection.all());
 }
 
 export function useRecord<Item extends Identified>(collection: Collection<Item>, id?: string): Item | undefined {

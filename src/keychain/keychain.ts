@@ -40,7 +40,7 @@ export class Keychain {
     private readonly cipher: Cipher,
     private readonly keys: KeyTools,
   ) {
-    this.loose = new LooseSecrets(store.storage);
+    this.loose = new LooseSecrets(store.looseSecrets);
   }
 
   addPassword(name: string, password: string): Promise<Credential> {

@@ -1,27 +1,18 @@
-import { z } from "zod";
-import type { KeyValueStore } from "~/services/storage";
-import { type Envelope, openEnvelope } from "~/store/envelope";
+import type { StoredValue } from "~/store/stored-value";
 
-/**
- * The refs of secrets that belong to no record: not yet, or no longer. The secure store cannot be listed, so
- * without this note a secret that an interrupted change left there could never be deleted.
- */
+/** This list holds the refs of secrets that belong to no credential, until they are claimed or deleted. */
 export class LooseSecrets {
-  constructor(private readonly storage: KeyValueStore) {}
+  constructor(private readonly stored: StoredValue<string[]>) {}
 
   all(): string[] {
-    return this.open().data ?? [];
+    return this.stored.get() ?? [];
   }
 
   add(ref: string): void {
-    this.open().save([...this.all(), ref]);
+    this.stored.set([...this.all(), ref]);
   }
 
   delete(ref: string): void {
-    this.open().save(this.all().filter((other) => other !== ref));
-  }
-
-  private open(): Envelope<string[]> {
-    return openEnvelope(this.storage, "looseSecrets", z.array(z.string()));
+    this.stored.set(this.all().filter((other) => other !== ref));
   }
 }

@@ -29,7 +29,7 @@ async function* interrupted(lockOn, change, mishap) {
     const phone = await createPhone({ lockOn });
     let after = -Infinity;
     const secrets = {};
-    const keyValue = {};
+    const keyValue = { keys: phone.keyValue.keys };
     for (const name of ["get", "set", "remove", "clear"]) {
       secrets[name] = async (...args) => mishap(after++, () => phone.device[name](...args), `secrets.${name}`);
       keyValue[name] = (...args) => mishap(after++, () => phone.keyValue[name](...args));

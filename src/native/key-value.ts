@@ -5,6 +5,7 @@ import type { DeviceStorage } from "~/services/storage";
 const mmkv = createMMKV({ id: "whelk", recoveryStrategy: "recover-on-error" });
 
 export const keyValue: DeviceStorage = {
+  keys: () => mmkv.getAllKeys(),
   get: (key) => mmkv.getString(key),
   set: (key, value) => mmkv.set(key, value),
   remove: (key) => void mmkv.remove(key),

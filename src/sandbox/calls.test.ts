@@ -103,7 +103,7 @@ test("storage is separate for each plugin, takes any key, and has a quota", asyn
 test("storage that a newer Whelk wrote is not written over", async () => {
   const worker = await start(ALL);
   const newer = JSON.stringify({ version: 2, data: {} });
-  core.store.storage.set("plugin/test.probe/storage", newer);
+  core.services.keyValue.set("plugin/test.probe/storage", newer);
   expect(await call(worker, "storage.set", "a", "1")).toMatchObject({ refused: "notSaved" });
-  expect(core.store.storage.get("plugin/test.probe/storage")).toBe(newer);
+  expect(core.services.keyValue.get("plugin/test.probe/storage")).toBe(newer);
 });

@@ -69,7 +69,7 @@ test.each([
   ["gone", (storage, key) => storage.remove(key)],
 ])("source that is %s is never run", async (_, tamper) => {
   await load();
-  tamper(core.store.storage, `plugin/${ID}/source`);
+  tamper(core.services.keyValue, `plugin/${ID}/source`);
   expect(await core.plugins.runCommand(ID, "Go", session)).toEqual({ type: "failed", code: "altered" });
   expect([page.workers.length, log()]).toEqual([1, [{ kind: "error", code: "altered" }]]);
 });

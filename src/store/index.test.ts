@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { openStore } from ".";
 import { MemoryKeyValue } from "../../test/fakes/services";
 
@@ -84,9 +84,14 @@ describe("a transaction", () => {
   const change = (store) =>
     store.transaction(() => {
       store.knownHosts.put(known("b.test"));
+      store.settings.set("fontSize", 20);
       store.tunnels.put(tunnel());
     });
-  const counts = (store) => [store.knownHosts.all().length, store.tunnels.all().length];
+  const counts = (store) => [
+    store.knownHosts.all().length,
+    store.tunnels.all().length,
+    store.settings.get().fontSize === 20,
+  ];
 
   test("is undone when a write fails", () => {
     const store = openStore(disk);
@@ -98,8 +103,8 @@ describe("a transaction", () => {
     };
 
     expect(() => change(store)).toThrow("localDiskFull");
-    expect(counts(store)).toEqual([1, 0]);
-    expect(counts(openStore(disk))).toEqual([1, 0]);
+    expect(counts(store)).toEqual([1, 0, false]);
+    expect(counts(openStore(disk))).toEqual([1, 0, false]);
   });
 
   test("is whole or absent wherever the app is killed", () => {
@@ -115,7 +120,122 @@ describe("a transaction", () => {
 
     expect(moments.length).toBeGreaterThan(2);
     for (const entries of moments)
-      expect(counts(openStore(Object.assign(new MemoryKeyValue(), { entries })))).toEqual([1, 0]);
-    expect(counts(openStore(disk))).toEqual([2, 1]);
+      expect(counts(openStore(Object.assign(new MemoryKeyValue(), { entries })))).toEqual([1, 0, false]);
+    expect(counts(openStore(disk))).toEqual([2, 1, true]);
   });
+
+  test("stays whole, and leaves no journal, when the app is killed while clearing it", () => {
+    const store = openStore(disk);
+    const moments = [];
+    const { remove } = disk;
+    disk.remove = (key) => {
+      remove(key);
+      moments.push(new Map(disk.entries));
+    };
+    change(store);
+
+    expect(moments).toHaveLength(3);
+    for (const entries of moments) {
+      expect(counts(openStore(Object.assign(new MemoryKeyValue(), { entries })))).toEqual([1, 1, true]);
+      expect([...entries.keys()]).toEqual(["knownHosts", "settings", "tunnels"]);
+    }
+  });
+});
+
+const folder = (fields = {}) => ({
+  id: randomUUID(),
+  hostId: randomUUID(),
+  origin: "",
+  asRoot: false,
+  folder: "/a",
+  ...fields,
+});
+
+test("a write keeps the fields that this version does not know, and drops those that were removed", () => {
+  const atRisk = { target: "/b", how: "movedAside" as const };
+  const records = [
+    folder({ later: 1 }),
+    folder({ later: 2, atRisk: { ...atRisk, later: 3 } }),
+    folder({ later: 4, atRisk }),
+  ];
+  disk.set("stagingFolders", JSON.stringify({ version: 1, data: records }));
+  const { stagingFolders } = openStore(disk);
+  stagingFolders.update(records[1].id, { atRisk: { ...atRisk, how: "overwritten" } });
+  stagingFolders.update(records[1].id, { asRoot: true });
+  stagingFolders.update(records[2].id, { atRisk: undefined });
+
+  expect(JSON.stringify(stagingFolders.all())).not.toContain("later");
+  expect(stored("stagingFolders").data).toEqual([
+    records[0],
+    { ...records[1], asRoot: true, atRisk: { target: "/b", how: "overwritten", later: 3 } },
+    { ...records[2], atRisk: undefined },
+  ]);
+});
+
+describe("migrations", () => {
+  const steps = [
+    { name: "knownHosts", toVersion: 2, upgrade: (old) => ({ ...old, host: old.host.concat(".test") }) },
+    { name: "looseSecrets", toVersion: 2, upgrade: (old) => old.split(",") },
+    { name: "knownHosts", toVersion: 3, upgrade: (old) => ({ ...old, port: old.port + 1 }) },
+  ];
+
+  test.each([
+    [1, "a.test", 23],
+    [2, "a", 23],
+    [3, "a", 22],
+  ])("version %i takes each later step once", (version, host, port) => {
+    disk.set("knownHosts", JSON.stringify({ version, data: [known("a"), null] }));
+    openStore(disk, steps).knownHosts.put(known("b"));
+
+    expect(stored("knownHosts")).toMatchObject({ version: 3, data: [{}, {}, null] });
+    expect(openStore(disk, steps).knownHosts.all()).toMatchObject([
+      { host, port },
+      { host: "b", port: 22 },
+    ]);
+  });
+
+  test("each key has a version of its own", () => {
+    disk.set("looseSecrets", JSON.stringify({ version: 1, data: "a,b" }));
+    const store = openStore(disk, steps);
+    store.looseSecrets.set([...store.looseSecrets.get(), "c"]);
+    store.tunnels.put(tunnel());
+
+    expect(stored("looseSecrets")).toEqual({ version: 2, data: ["a", "b", "c"] });
+    expect(stored("tunnels").version).toBe(1);
+  });
+});
+
+describe("a key for each record", () => {
+  function charactersWritten(count) {
+    const keyValue = new MemoryKeyValue();
+    const set = vi.spyOn(keyValue, "set");
+    const { stagingFolders } = openStore(keyValue);
+    stagingFolders.putAll(Array.from({ length: count }, () => folder()));
+    for (const { id } of stagingFolders.all()) stagingFolders.update(id, { asRoot: true });
+    expect(openStore(keyValue).stagingFolders.all()).toEqual(stagingFolders.all());
+    for (const { id } of stagingFolders.all()) stagingFolders.remove(id);
+    expect(keyValue.keys()).toEqual([]);
+    return set.mock.calls.reduce((sum, [, text]) => sum + text.length, 0);
+  }
+
+  test("ten times the records write ten times the text", () => {
+    expect(charactersWritten(2000)).toBe(10 * charactersWritten(200));
+  });
+
+  test("a damaged key hides no other record", () => {
+    const [damaged, whole] = [folder(), folder()];
+    openStore(disk).stagingFolders.putAll([damaged, whole]);
+    disk.set(`stagingFolders/${damaged.id}`, "{ cut off");
+
+    expect(openStore(disk).stagingFolders.all()).toEqual([whole]);
+    expect(openStore(disk).countUnreadable()).toBe(1);
+  });
+});
+
+test("values with a key for each id can be listed and removed", () => {
+  const { pluginSource, pluginStorage } = openStore(disk);
+  for (const id of ["a.b", "c.d"]) pluginSource.of(id).set(id);
+  pluginStorage.of("e.f").set([]);
+  pluginSource.of("a.b").remove();
+  expect(pluginSource.ids()).toEqual(["c.d"]);
 });

@@ -1,55 +1,34 @@
 import type { KeyValueStore } from "~/services/storage";
-import { Collection } from "./collection";
-import { type Credential, credentialSchema } from "./credentials";
-import { type Host, hostSchema } from "./hosts";
 import { JournaledStorage } from "./journal";
-import { type KnownHost, knownHostSchema } from "./known-hosts";
-import { type Plugin, pluginSchema } from "./plugins";
-import { openSettings, type SettingsStore } from "./settings";
-import { type Snippet, snippetSchema } from "./snippets";
-import { type Tunnel, tunnelSchema } from "./tunnels";
+import { type Migration, migrations } from "./migrations";
+import { registry } from "./registry";
 
-export interface Store {
-  hosts: Collection<Host>;
-  credentials: Collection<Credential>;
-  knownHosts: Collection<KnownHost>;
-  snippets: Collection<Snippet>;
-  tunnels: Collection<Tunnel>;
-  plugins: Collection<Plugin>;
-  settings: SettingsStore;
-  /** For keys that are not collections. Its writes take part in a transaction. */
-  storage: KeyValueStore;
-  /** Stores every change that `change` makes to the collections, or none. */
+type Parts = { readonly [Name in keyof typeof registry]: ReturnType<(typeof registry)[Name]> };
+
+/** The store has one member for each line of the registry. */
+export interface Store extends Parts {
+  /** Stores every change that `change` makes, or none. */
   transaction(change: () => void): void;
-  /** How many stored records are kept but cannot be read. */
+  /** Counts the records and settings that are kept but cannot be read. */
   countUnreadable(): number;
 }
 
-export function openStore(keyValue: KeyValueStore): Store {
+export function openStore(keyValue: KeyValueStore, steps: readonly Migration[] = migrations): Store {
   const storage = new JournaledStorage(keyValue);
-  const settings = openSettings(keyValue);
-  const collections = {
-    hosts: new Collection(storage, "hosts", hostSchema),
-    credentials: new Collection(storage, "credentials", credentialSchema),
-    knownHosts: new Collection(storage, "knownHosts", knownHostSchema),
-    snippets: new Collection(storage, "snippets", snippetSchema),
-    tunnels: new Collection(storage, "tunnels", tunnelSchema),
-    plugins: new Collection(storage, "plugins", pluginSchema),
-  };
-  const all = Object.values(collections);
+  const stepsOf = (name: string): Migration[] => steps.filter((step) => step.name === name);
+  const opened = Object.entries(registry).map(([name, open]) => [name, open(storage, name, stepsOf(name))] as const);
+  const inMemory = opened.map(([, part]) => part).filter((part) => "reload" in part);
 
   return {
-    ...collections,
-    settings,
-    storage,
+    ...(Object.fromEntries(opened) as Parts),
     transaction(change) {
       try {
         storage.transaction(change);
       } catch (error) {
-        for (const collection of all) collection.reload();
+        for (const part of inMemory) part.reload();
         throw error;
       }
     },
-    countUnreadable: () => [...all, settings].reduce((count, part) => count + part.unreadableCount, 0),
+    countUnreadable: () => inMemory.reduce((count, part) => count + part.unreadableCount, 0),
   };
 }

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { languages } from "~/constants/languages";
 import type { KeyValueStore } from "~/services/storage";
-import { openEnvelope } from "./envelope";
+import { type Envelope, openEnvelope } from "./envelope";
+import type { Migration } from "./migrations";
 import { terminalSettings } from "./terminal-settings";
 
 const settingsSchema = z.object({
@@ -15,36 +16,52 @@ const settingsSchema = z.object({
   crashReporting: z.boolean().default(false),
 });
 
+/** Only the settings that the user has changed are stored. */
+const storedSchema = z.record(z.string(), z.unknown());
+
 export type Settings = z.infer<typeof settingsSchema>;
 
-export interface SettingsStore {
+/** A stored setting that does not parse gives way to its default, and stays stored until the user sets another. */
+export class SettingsStore {
   readonly state: StoreApi<Settings>;
-  readonly unreadableCount: number;
-  get(): Settings;
-  set<Name extends keyof Settings>(name: Name, value: Settings[Name]): void;
+  unreadableCount = 0;
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly key: string,
+    private readonly migrations: readonly Migration[],
+  ) {
+    this.state = createStore(() => this.read());
+  }
+
+  get(): Settings {
+    return this.state.getState();
+  }
+
+  set<Name extends keyof Settings>(name: Name, value: Settings[Name]): void {
+    const change = { [name]: settingsSchema.shape[name].parse(value) };
+    const envelope = this.open();
+    envelope.save({ ...envelope.data, ...change });
+    if (unreadableNames(envelope.data).has(name)) this.unreadableCount--;
+    this.state.setState(change);
+  }
+
+  reload(): void {
+    this.state.setState(this.read(), true);
+  }
+
+  private read(): Settings {
+    const { data = {}, damagedCount } = this.open();
+    const unreadable = unreadableNames(data);
+    this.unreadableCount = unreadable.size + damagedCount;
+    return settingsSchema.parse(Object.fromEntries(Object.entries(data).filter(([name]) => !unreadable.has(name))));
+  }
+
+  private open(): Envelope<Record<string, unknown>> {
+    return openEnvelope(this.storage, this.key, { schema: storedSchema, migrations: this.migrations });
+  }
 }
 
-/** A stored value that does not parse gives way to its default, and stays stored until the user sets another. */
-export function openSettings(storage: KeyValueStore): SettingsStore {
-  const envelope = openEnvelope(storage, "settings", z.record(z.string(), z.unknown()));
-  let stored = envelope.data ?? {};
-  const unreadable = new Set(settingsSchema.safeParse(stored).error?.issues.map((issue) => issue.path[0]));
-  const readable = Object.entries(stored).filter(([name]) => !unreadable.has(name));
-  const state = createStore<Settings>(() => settingsSchema.parse(Object.fromEntries(readable)));
-
-  return {
-    state,
-    get unreadableCount() {
-      return unreadable.size + envelope.damagedCount;
-    },
-    get: state.getState,
-    set(name, value) {
-      const change = { [name]: settingsSchema.shape[name].parse(value) };
-      const next = { ...stored, ...change };
-      envelope.save(next);
-      stored = next;
-      unreadable.delete(name);
-      state.setState(change);
-    },
-  };
+function unreadableNames(stored: Record<string, unknown> = {}): Set<PropertyKey | undefined> {
+  return new Set(settingsSchema.safeParse(stored).error?.issues.map((issue) => issue.path[0]));
 }

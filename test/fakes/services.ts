@@ -7,6 +7,7 @@ import { FakeTransport } from "./transport";
 
 export class MemoryKeyValue {
   entries = new Map<string, string>();
+  keys = () => [...this.entries.keys()];
   get = (key) => this.entries.get(key);
   set = (key, value) => void this.entries.set(key, value);
   remove = (key) => void this.entries.delete(key);

@@ -1,11 +1,10 @@
 // Once a format is released its samples never change. A new format gets samples of its own.
+import { readdirSync, readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { StagingLog } from "~/files/save/staging-log";
-import { stagingRecordSchema } from "~/files/save/staging";
-import { LooseSecrets } from "~/keychain/loose-secrets";
 import { Shelf } from "~/sandbox/shelf";
 import { openStore } from "~/store";
-import { Collection } from "~/store/collection";
+import { registry } from "~/store/registry";
 import { createImporter } from "../fakes/exchange";
 import { createFakeServices } from "../fakes/services";
 import exported from "./export-1.json";
@@ -16,6 +15,24 @@ function open(keys = stored) {
   for (const [key, envelope] of Object.entries(keys)) keyValue.set(key, JSON.stringify(envelope));
   return { keyValue, cipher, store: openStore(keyValue) };
 }
+
+const samples = readdirSync(import.meta.dirname)
+  .filter((name) => name.startsWith("stored-"))
+  .map((name) => [name, JSON.parse(readFileSync(`${import.meta.dirname}/${name}`, "utf8"))]);
+
+/** Lists the records or values that one member of the store holds. */
+function contentsOf(part) {
+  if (part.all) return part.all();
+  return (part.ids ? part.ids().map((id) => part.of(id)) : [part]).map((value) => value.get()).filter(Boolean);
+}
+
+test.each(samples)("everything in %s can be read", (_name, keys) => {
+  expect(open(keys).store.countUnreadable()).toBe(0);
+});
+
+test.each(Object.keys(registry))("the registry's %s has a sample that opens", (name) => {
+  expect(samples.flatMap(([, keys]) => contentsOf(open(keys).store[name]))).not.toEqual([]);
+});
 
 describe("stored format 1", () => {
   test("every collection and setting opens whole", () => {
@@ -39,8 +56,8 @@ describe("stored format 1", () => {
   test("pending clean-ups are still pending", () => {
     const { store, cipher } = open();
     const folders = stored.stagingFolders.data;
-    expect(new LooseSecrets(store.storage).all()).toEqual(stored.looseSecrets.data);
-    expect(new Collection(store.storage, "stagingFolders", stagingRecordSchema).all()).toMatchObject(folders);
+    expect(store.looseSecrets.get()).toEqual(stored.looseSecrets.data);
+    expect(store.stagingFolders.all()).toMatchObject(folders);
     expect(new StagingLog(store, cipher.randomId).interrupted.getState()).toMatchObject(folders.slice(1));
   });
 

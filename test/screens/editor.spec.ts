@@ -44,10 +44,10 @@ test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
 test("an interrupted save", async ({ openSamples, ui, scene }) => {
   await openSamples({
     prepare({ store }) {
-      const atRisk = { target: `${HOME}/nginx.conf`, how: "overwritten" };
+      const atRisk = { target: `${HOME}/nginx.conf`, how: "overwritten" as const };
       const folder = `${HOME}/.whelk-4f1c9a27be03`;
       const record = { id: randomUUID(), hostId: store.hosts.all()[0].id, origin: "", asRoot: true, folder, atRisk };
-      store.storage.set("stagingFolders", JSON.stringify({ version: 1, data: [record] }));
+      store.stagingFolders.put(record);
     },
   });
   await ui.connect();

@@ -49,7 +49,7 @@ test("saved hosts", async ({ openSamples, page, context, ui, scene }) => {
 });
 
 test("damage", async ({ openSamples, page, pageErrors, ui, scene }) => {
-  await openSamples({ prepare: ({ store }) => store.storage.set("plugins", "{ cut off") });
+  await openSamples({ prepare: ({ services }) => services.keyValue.set("plugins", "{ cut off") });
   await scene("unreadable", ui.text("hosts.unreadable.help"));
   await ui.press("settings.title");
   // The next screen needs it to draw a size.

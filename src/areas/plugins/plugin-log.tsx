@@ -6,8 +6,7 @@ import { Row } from "~/components/row";
 import { Text } from "~/components/text";
 import { useFormat } from "~/hooks/use-format";
 import { MOST_ERRORS, RUN_SECONDS } from "~/sandbox/limits";
-import type { LogEntry } from "~/sandbox/log";
-import type { Plugin } from "~/store/plugins";
+import type { LogEntry, Plugin } from "~/store/plugins";
 import { usePluginLog } from "./use-plugin";
 
 export function PluginLog({ plugin }: { plugin: Plugin }) {

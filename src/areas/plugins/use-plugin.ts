@@ -3,8 +3,7 @@ import { useStore } from "zustand";
 import { showConfirm } from "~/components/sheets/confirm";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
-import type { LogEntry } from "~/sandbox/log";
-import type { Plugin } from "~/store/plugins";
+import type { LogEntry, Plugin } from "~/store/plugins";
 
 export function usePluginLog({ id }: Plugin): readonly LogEntry[] {
   return useStore(useCore().plugins.shelf.logs.of(id));

@@ -1,9 +1,10 @@
 import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
+import type { StagingRecord } from "~/store/staging-folders";
 import { isMixOf, sameBytes } from "./bytes";
 import { ifMissing } from "./failures";
 import { MOST_IN_PLACE_BYTES } from "./in-place";
-import { stagedPaths, type StagingRecord } from "./staging";
+import { stagedPaths } from "./staging";
 
 type Outcome = "whole" | "superseded";
 

@@ -5,11 +5,12 @@ import type { Session } from "~/session/session";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { Store } from "~/store";
-import { Collection } from "~/store/collection";
+import type { Collection } from "~/store/collection";
+import type { StagingRecord } from "~/store/staging-folders";
 import type { FileAccess } from "../file-access";
 import { both, ifMissing, isAllowed } from "./failures";
 import { rollBack } from "./roll-back";
-import { stagedPaths, Staging, type StagingRecord, stagingRecordSchema } from "./staging";
+import { stagedPaths, Staging } from "./staging";
 
 /** Every staging folder that may exist on a server. It is stored, so that a later launch can finish a rollback. */
 export class StagingLog {
@@ -21,10 +22,10 @@ export class StagingLog {
   private readonly clearing = new Map<string, Promise<void>>();
 
   constructor(
-    { storage, hosts }: Store,
+    { stagingFolders, hosts }: Store,
     private readonly newId: () => string,
   ) {
-    this.records = new Collection(storage, "stagingFolders", stagingRecordSchema);
+    this.records = stagingFolders;
     hosts.state.subscribe(() =>
       this.records.removeWhere(({ id, hostId }) => !hosts.get(hostId) && !this.inUse.has(id)),
     );

@@ -1,29 +1,8 @@
-import { z } from "zod";
 import { joinPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { Collection } from "~/store/collection";
-import { idField } from "~/store/fields";
+import type { StagingRecord } from "~/store/staging-folders";
 import { both, ifMissing, isAllowed } from "./failures";
-
-/** What the device remembers of a staging folder, from before it is made until it is gone. */
-export const stagingRecordSchema = z.object({
-  id: idField,
-  hostId: idField,
-  /** The account, address and host key that it was made under. The host may have been edited since. */
-  origin: z.string(),
-  asRoot: z.boolean(),
-  folder: z.string(),
-  /** Present while the folder may hold the only whole copy of `target`. */
-  atRisk: z
-    .object({
-      target: z.string(),
-      /** `superseded`: somebody else has written the file since, so the backup is left for the user. */
-      how: z.enum(["movedAside", "overwritten", "superseded"]),
-    })
-    .optional(),
-});
-
-export type StagingRecord = z.infer<typeof stagingRecordSchema>;
 
 export function stagedPaths(folder: RemotePath): { fresh: RemotePath; backup: RemotePath } {
   return { fresh: joinPath(folder, "new"), backup: joinPath(folder, "old") };

@@ -8,6 +8,7 @@ export function openStorageCopy(entries: [string, string][]) {
   const core = createCore(
     createFakeServices({
       keyValue: {
+        keys: () => [...items.keys()].flatMap((name) => /^data:(.*)/s.exec(name)?.[1] ?? []),
         get: (key) => items.get(`data:${key}`),
         set: (key, value) => void items.set(`data:${key}`, value),
         remove: (key) => void items.delete(`data:${key}`),
