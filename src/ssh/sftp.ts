@@ -59,11 +59,8 @@ export interface Sftp {
   canWrite(path: RemotePath): Promise<boolean>;
   /** Reads a regular file to its end, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
   readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
-  /**
-   * `create` fails if the path exists. `overwrite` writes into the existing file and then cuts it to length.
-   * Where the server can flush a file to its disk, it has done so by the time this resolves.
-   */
-  writeFile(path: RemotePath, bytes: Uint8Array, how: "create" | "overwrite"): Promise<void>;
+  /** Where the server can flush a file to its disk, it has done so by the time this resolves. */
+  writeFile(path: RemotePath, bytes: Uint8Array, how: WriteMode): Promise<void>;
   /**
    * Copies a regular file between the server and the device, into a new file. `onProgress` fires at most ten
    * times a second, and once more at the end. A source that changes meanwhile, even by growing, is `sourceChanged`.
@@ -75,6 +72,12 @@ export interface Sftp {
 
   close(): Promise<void>;
 }
+
+/** Both fail if the path exists. `createPrivate` asks for mode 0600 from the moment that the file exists. */
+export type CreateMode = "create" | "createPrivate";
+
+/** `overwrite` writes into the existing file and cuts it to length. */
+type WriteMode = CreateMode | "overwrite";
 
 export interface RemoteStat {
   kind: "file" | "directory" | "symlink" | "special";
@@ -97,6 +100,8 @@ export interface CopyRequest {
   remotePath: RemotePath;
   /** An absolute path on the device, not a URI. */
   localPath: string;
+  /** This says how an upload makes its file. The default is `create`. */
+  how?: CreateMode;
 }
 
 export interface CopyProgress {

@@ -56,6 +56,17 @@ describeSftpContract("SFTP", (open) => {
     for (const name of names) expect(await read(sftp, `${remote}/${name}`)).toBe(name);
   });
 
+  it("makes private files", async () => {
+    const { sftp, remote, local, device } = await open();
+    device.set(`${local}/file`, Buffer.from("secret"));
+    await sftp.writeFile(`${remote}/a`, Buffer.from("secret"), "createPrivate");
+    await sftp.copy(
+      { direction: "up", remotePath: `${remote}/b`, localPath: `${local}/file`, how: "createPrivate" },
+      ignore,
+    );
+    expect(await list(sftp, remote)).toMatchObject(Array(2).fill({ mode: 0o600, size: 6 }));
+  });
+
   it("makes a private folder, and removes it only when it is empty and by its own name", async () => {
     const { sftp, remote, disk } = await open();
     const folder = `${remote}/folder`;

@@ -1,9 +1,10 @@
 import { AppError } from "~/errors/app-error";
-import type { RemotePath, Sftp } from "~/ssh/sftp";
+import type { CreateMode, RemotePath, Sftp } from "~/ssh/sftp";
 
 import type { FakeAccount } from "./sftp-account";
 
 const PAGE = 1000;
+const NEW_FILE_MODES = { create: 0o666, createPrivate: 0o600 };
 
 export interface Step {
   method: Exclude<keyof Sftp, "canReplace" | "close">;
@@ -31,9 +32,9 @@ export function createFakeClient(
     return { source: () => node.bytes, write: (bytes: Uint8Array) => void device.set(localPath, bytes.slice()) };
   }
 
-  function startUpload(remotePath: RemotePath, localPath: string) {
+  function startUpload(remotePath: RemotePath, localPath: string, how: CreateMode) {
     if (!device.has(localPath)) throw new AppError("localFileFailed");
-    const node = account.create(remotePath, "file", 0o666);
+    const node = account.create(remotePath, "file", NEW_FILE_MODES[how]);
     return { source: () => device.get(localPath)!, write: (bytes: Uint8Array) => account.write(node, bytes) };
   }
 
@@ -73,7 +74,7 @@ export function createFakeClient(
     async writeFile(path, bytes, how) {
       const next = <Result>(effect: () => Result) => step({ method: "writeFile", path }, effect);
       const node = await next(() =>
-        how === "create" ? account.create(path, "file", 0o666) : account.open(path, "write"),
+        how === "overwrite" ? account.open(path, "write") : account.create(path, "file", NEW_FILE_MODES[how]),
       );
       await next(() => account.write(node, bytes.subarray(0, bytes.length >> 1)));
       await next(() => account.write(node, bytes));
@@ -82,9 +83,11 @@ export function createFakeClient(
 
     async expectUpload() {},
 
-    async copy({ direction, remotePath: path, localPath }, onProgress, signal) {
+    async copy({ direction, remotePath: path, localPath, how = "create" }, onProgress, signal) {
       const next = <Result>(effect: () => Result) => step({ method: "copy", path }, effect, signal);
-      const { source, write } = await next(() => (direction === "up" ? startUpload : startDownload)(path, localPath));
+      const { source, write } = await next(() =>
+        (direction === "up" ? startUpload : startDownload)(path, localPath, how),
+      );
       const bytes = source();
       for (const bytesDone of [bytes.length >> 1, bytes.length]) {
         await next(() => write(bytes.subarray(0, bytesDone)));

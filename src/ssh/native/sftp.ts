@@ -74,8 +74,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
     readFile: async (path, limit, signal) =>
       toUint8Array(await sftp.call<string>("sftp.readFile", { path, limit }, signal)),
-    writeFile: (path, bytes, how) =>
-      sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), overwrite: how === "overwrite" }),
+    writeFile: (path, bytes, how) => sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), how }),
     copy: (request, onProgress, signal) => runJob("sftp.copy", request, onProgress, signal),
     expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
