@@ -1,68 +1,48 @@
 import { hostField } from "~/store/fields";
 import { withoutInvisibleMarks } from "~/utils/plain-text";
+import {
+  type Address,
+  isNone,
+  parseDestination,
+  parseProxyCommand,
+  parseSshArguments,
+  splitCommand,
+} from "./ssh-command";
 
-export interface Address {
-  host: string;
-  /** As written: the form checks its range. */
-  port?: string;
-  username?: string;
+export interface RoutedAddress extends Address {
+  /** An `ssh` command names these jump hosts, in dialling order. They are `unknown` if it uses another kind of proxy. */
+  jumps?: Address[] | "unknown";
 }
 
-/** A word of `ssh` flags that ends in one taking a value, such as `-p`, `-p22` or `-vAi`. */
-const FLAG_WITH_VALUE = /^-[46AaCfGgKkMNnqsTtVvXxYy]*([BbcDEeFIiJLlmOoPpQRSWw])(.*)$/;
-
 /** Reads `host`, `user@host:2222`, `[::1]:22`, `ssh://user@host` or a whole `ssh` command. It validates nothing. */
-export function parseAddress(input: string): Address {
+export function parseAddress(input: string): RoutedAddress {
   // NFKC turns the full-width `：` and `＠` of a Chinese keyboard into plain ones.
   const text = withoutInvisibleMarks(input.normalize("NFKC")).replace(/\s+/g, " ").trim();
   const command = /^(?:\$ ?)?ssh (?!@|:[^:])(.*)$/i.exec(text)?.[1];
-  return command ? parseCommand(command) : parseDestination(text.replace(/ ?([@:]) ?/g, "$1"));
+  const address = command ? parseCommand(command) : parseDestination(text.replace(/ ?([@:]) ?/g, "$1"));
+  return { ...address, host: lowerCaseHost(address.host) };
 }
 
-function parseCommand(command: string): Address {
-  const words = (command.replace(/ ?@ ?/g, "@").match(/(?:"[^"]*"|'[^']*'|\S)+/g) ?? []).map((word) =>
-    word.replace(/["']/g, ""),
-  );
-  const options: Omit<Address, "host"> = {};
-  let destination: string | undefined;
+function parseCommand(command: string): RoutedAddress {
+  // Web pages and phone keyboards turn the hyphen of a flag into a dash.
+  const words = splitCommand(command.replace(/ ?@ ?/g, "@").replace(/[\u2010-\u2015\u2212]/g, "-"));
+  const { destination, options } = parseSshArguments(words);
+  const address = { ...destination, host: options.get("hostname") ?? destination.host };
+  // Whichever of the two settings comes first shuts the other out.
+  const [keyword, value = ""] = [...options].find(([name]) => name === "proxyjump" || name === "proxycommand") ?? [];
+  if (!keyword) return address;
+  if (isNone(value)) return { ...address, jumps: [] };
+  if (keyword === "proxyjump") return { ...address, jumps: value.split(",").map(parseDestination) };
 
-  for (let word; (word = words.shift()) !== undefined;) {
-    if (!word.startsWith("-")) {
-      if (destination) break;
-      destination = word;
-    }
-    const [, flag, attached] = FLAG_WITH_VALUE.exec(word) ?? [];
-    if (!flag) continue;
-    const argument = attached || (words.shift() ?? "");
-    const [name, value = ""] = flag === "o" ? argument.split(/[= ]+/) : [flag, argument];
-    if (/^(?:p|port)$/i.test(name ?? "")) options.port ??= value;
-    if (name === "l" || name?.toLowerCase() === "user") options.username ??= value;
-  }
-  return { ...parseDestination(destination ?? ""), ...options };
-}
-
-function parseDestination(text: string): Address {
-  const authority = /^(?:ssh|sftp):\/\/([^/?#]*)/i.exec(text)?.[1];
-  const target = authority ?? text;
-  const at = target.lastIndexOf("@");
-  // What follows a colon is a password, which must never end up in a stored field.
-  const user = target.slice(0, Math.max(at, 0)).replace(authority ? /[:;].*/ : /:.*/, "");
-  const place = target.slice(at + 1).replace(/:[/~].*$/, "");
-  const [, host = place, port] = /^\[(.*)\](?::(.*))?$/.exec(place) ?? /^([^:]*):([^:]*)$/.exec(place) ?? [];
-
+  const proxy = parseProxyCommand(splitCommand(value));
+  if (!proxy) return { ...address, jumps: "unknown" };
+  const { host, port } = proxy.target;
   return {
-    host: lowerCaseHost(host),
-    ...(port && { port }),
-    ...(user && { username: authority ? decodeUser(user) : user }),
+    ...address,
+    host: host.replaceAll("%h", () => address.host),
+    port: port === "%p" ? address.port : port,
+    jumps: proxy.jumps.map(parseDestination),
   };
-}
-
-function decodeUser(user: string): string {
-  try {
-    return decodeURIComponent(user);
-  } catch {
-    return user;
-  }
 }
 
 /** An IPv6 zone names an interface, and keeps its case. */
@@ -70,7 +50,7 @@ export function lowerCaseHost(host: string): string {
   return host.replace(/^[^%]*/, (name) => name.toLowerCase());
 }
 
-/** `host:port`, with an IPv6 address in brackets. */
+/** Writes `host:port`, with an IPv6 address in brackets. */
 export function formatEndpoint(host: string, port: number): string {
   return `${host.includes(":") ? `[${host}]` : host}:${port}`;
 }
@@ -79,7 +59,7 @@ export function formatAddress({ username, host, port }: { username: string; host
   return `${username}@${formatEndpoint(host, port)}`;
 }
 
-/** Whether one edit of the Host field brought a whole address, rather than a key press or a suggested word. */
+/** Tells whether one edit of the Host field brought a whole address, rather than a key press or a suggested word. */
 export function isPastedAddress(before: string, after: string): boolean {
   const replaced = before.trim() === "" || (!after.includes(before.trim()) && !isOneEdit(before, after));
   return replaced && after.length > 1 && hostField.safeParse(parseAddress(after).host).success;

@@ -4,7 +4,7 @@ import { userInfo } from "node:os";
 import path from "node:path";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { formatAddress } from "~/addresses/address";
+import { formatAddress, parseAddress } from "~/addresses/address";
 import { findProgram } from "../../scripts/lib/programs";
 import { capture } from "../../scripts/lib/run";
 import { createImporter } from "../fakes/exchange";
@@ -73,9 +73,24 @@ test.each(
     "cleared forwards": "Host a\n ClearAllForwardings yes\nHost a b\n DynamicForward 1080",
     match: `Host a\n HostName A.test\n User ada\nHost b\nMatch host *.TEST,!b* user ada\n Port 2
       Match !originalhost a\n User bob\nMatch all\n Port 3`,
+    "the second pass of CanonicalizeHostname":
+      "Host a\n CanonicalizeHostname yes\nHost a b\n HostName 127.0.0.2\nHost 127.*\n ProxyJump gate",
     "a final pass": "Host a b\n HostName %h.test\nHost a.*\n User ada\nMatch final host b.test\n Port 2",
   }),
 )("agrees with ssh on %s", (_, config) => expectAgreement(config, ["a", "b"]));
+
+test.each([
+  "-l one two@a -p 2",
+  "two@a -l one -p 2 -o Port=3",
+  "-p 3 ssh://two@a:2",
+  "-4qp2 -oHostName=b.test -l one a",
+])("a pasted command has the address that ssh reads from %s", async (command) => {
+  await writeFile(file, "");
+  const words = command.split(" ");
+  const { route } = await askSsh(words.pop(), ...words);
+  const { username, host, port } = parseAddress(`ssh ${command}`);
+  expect(`${username}@${host}:${port}`).toBe(route[0].split(" ")[0]);
+});
 
 const ALIASES = ["web", "web-1", "Db"];
 const pattern = fc.constantFrom(...ALIASES, "*", "web*", "*b", "?eb-?", "*.test", "w*b*1", "!web", "!*-1", "!D?");

@@ -1,3 +1,4 @@
+import { isNone, parseProxyCommand, type ProxyRoute } from "~/addresses/ssh-command";
 import type { ForwardRequest } from "~/ssh/forward";
 import { hostSchema } from "~/store/hosts";
 import type { Reason } from "../plan";
@@ -5,12 +6,26 @@ import { readForward, readPort } from "./forwards";
 import type { Line } from "./lines";
 
 /** For each of these the first value wins. */
-export type OptionName = "hostname" | "user" | "port" | "proxyjump" | "keepAlive" | "usesKey" | "clearallforwardings";
+export type OptionName =
+  | "hostname"
+  | "user"
+  | "port"
+  | "proxyjump"
+  | "keepAlive"
+  | "usesKey"
+  | "clearallforwardings"
+  | "canonicalizehostname"
+  | "canonicaldomains"
+  | "include";
 
 export interface Option {
   /** Undefined when it is not valid. It still wins, so that no host quietly falls back on another address. */
   value: string | undefined;
   line: Line;
+  /** This says why a well-formed line has no value. */
+  unknown?: Reason;
+  /** A `ProxyCommand` has its last jump host connect to this address. */
+  target?: ProxyRoute["target"];
 }
 
 interface Directive {
@@ -55,9 +70,16 @@ export function readDirective(line: Line): Directive {
       return readForward("remote", words);
     case "dynamicforward":
       return readForward("dynamic", words);
-    case "proxycommand":
-      // Whichever of the two comes first shuts the other out.
-      return set("proxyjump", "none", isNone(word) ? undefined : "proxyCommand");
+    case "proxycommand": {
+      // This shares its option with ProxyJump, because whichever of the two comes first shuts the other out.
+      if (isNone(word)) return set("proxyjump", word);
+      const proxy = line.text.length <= LONGEST_VALUE ? parseProxyCommand(words) : undefined;
+      if (proxy) return { option: ["proxyjump", { value: proxy.jumps.join(","), line, target: proxy.target }] };
+      return { option: ["proxyjump", { value: undefined, line, unknown: "proxyCommand" }], reason: "command" };
+    }
+    case "canonicalizehostname":
+    case "canonicaldomains":
+      return set(keyword, first.toLowerCase(), "unsupported");
     case "identityfile":
       return isNone(word) ? {} : set("usesKey", "yes", "keyFile");
     case "localcommand":
@@ -65,14 +87,10 @@ export function readDirective(line: Line): Directive {
     case "knownhostscommand":
       return { reason: "command" };
     case "include":
-      return { reason: "include" };
+      return set(keyword, first, "include");
     default:
       return { reason: "unsupported" };
   }
-}
-
-export function isNone(value: string): boolean {
-  return value.toLowerCase() === "none";
 }
 
 /** `90`, `90s` or `1m30s`. */

@@ -13,7 +13,16 @@ test.each([
     "me@10.0.0.1:2",
   ],
   ["Host web\n ProxyJump none\nHost *\n ProxyJump gate", "me@web:22"],
-  ["Host web\n ProxyCommand nc %h %p\n ProxyJump gate", "me@web:22"],
+  ["Host web\n ProxyJump gate\n ProxyCommand corkscrew proxy 80 %h %p", "me@gate:22 me@web:22"],
+  ["Host web\n ProxyCommand ssh -W %h:%p Gate\n ProxyJump no\nHost Gate\n Port 2", "me@gate:2 me@web:22"],
+  ["Host web\n HostName ::1\n ProxyCommand=exec /usr/bin/ssh -l %r gate -qW '[%h]:%p' -p2", "me@gate:2 me@[::1]:22"],
+  ['Host web\n ProxyCommand C:\\OpenSSH\\ssh.exe -i "my key" -W %h:%p ops@gate # why', "ops@gate:22 me@web:22"],
+  ["Host web\n Port 2\n ProxyCommand ssh -q gate nc -q0 -w 60 %h %p 2> /dev/null", "me@gate:22 me@web:2"],
+  ['Host web\n ProxyCommand ssh -J a b "exec /bin/netcat %h.lan 22"', "me@a:22 me@b:22 me@web.lan:22"],
+  ["Host web\n ProxyCommand ssh -W localhost:2201 gate", "me@gate:22 me@localhost:2201"],
+  ['Host web\n Port 2\nMatch exec "true"\n Port 1', "me@web:2"],
+  ['Match exec "test $a = b" host db\n ProxyJump gate\nHost web', "me@web:22"],
+  ["Include more\nHost web\n HostName web.test", "me@web.test:22"],
   ["Host web\n ProxyJump ops@[::1]:2,ssh://a%40b@gate:3", "ops@[::1]:2 a@b@gate:3 me@web:22"],
   ["Host web\n User ada\n ProxyJump %r@Gate\nHost Gate\n HostName g.test\n Port 2", "ada@g.test:2 ada@web:22"],
   ["Host web\n ProxyJump a,b\nHost a\n ProxyJump x\nHost b\n ProxyJump y", "me@x:22 me@a:22 me@b:22 me@web:22"],
@@ -25,8 +34,6 @@ test.each([
 
 test.each([
   ["Compression yes", "unsupported"],
-  ["Include ~/.ssh/more", "include"],
-  ["ProxyCommand ssh -W %h:%p gate", "proxyCommand"],
   ["LocalCommand true", "command"],
   ["IdentityFile ~/.ssh/id", "keyFile"],
   ["ServerAliveInterval 1h", "longKeepAlive"],
@@ -37,8 +44,8 @@ test.each([
   ["LocalForward 2375 /run/docker.sock", "socket"],
   ["RemoteForward 1080", "remoteSocks"],
   ["Host *.internal\n User ada", "unmatched"],
-  ['Match exec "true"\n Port 1', "command", "skippedBlock"],
-  ["Match localuser ada\n Port 1", "condition", "skippedBlock"],
+  ['Match exec "true"\n User ada', "command", "skippedBlock"],
+  ["Match localuser ada\n User ada", "condition", "skippedBlock"],
   ['Host "open\n Port 1', "badValue", "skippedBlock"],
 ])("%j is listed as %s, and does not stop the rest", async (lines, ...reasons) => {
   const { notes, hosts } = await createImporter().take(`Host web\n${lines}\nHost db`);
@@ -54,10 +61,45 @@ test.each([
   ["ProxyJump gate:port", "badSetting"],
   ["ProxyJump ga$te", "noJumpHost"],
   ["ProxyJump web", "jumpLoop"],
+  ["ProxyCommand ssh -W %h:%p web", "jumpLoop"],
+  ["ProxyCommand ssh -W %C:%p gate", "badSetting"],
 ])("with %j a host is left out, not pointed somewhere else", async (line, reason) => {
   const { notes, hosts } = await createImporter().take(`Host web\n${line}\nHost db\nHost *\nPort 2`);
   expect(notes).toContainEqual({ reason, line: 2, text: "web" });
   expect(hosts).toMatchObject([{ label: "db" }]);
+});
+
+test.each([
+  "cloudflared access ssh --hostname %h",
+  "nc -X 5 -x proxy:1080 %h %p",
+  "ssh gate nc -x proxy:1080 %h %p",
+  "ssh gate docker exec -i box nc %h %p",
+  "ssh -W $(lookup %h):%p gate",
+  "ssh -W %h:%p gate || ssh -W %h:%p other",
+  "ssh -F other.conf -W %h:%p gate",
+  "ssh -o HostName=other -W %h:%p gate",
+  "ssh -W %h:%p",
+  "tsh proxy ssh %r@%h:%p",
+  '"ssh -W %h:%p gate',
+])("a host behind %j is left out by name, and so is one that jumps through it", async (command) => {
+  const config = `Host web\n ProxyCommand ${command}\nHost inner\n ProxyJump web\nHost db`;
+  const { notes, hosts } = await createImporter().take(config);
+  expect(notes).toContainEqual({ reason: "proxyCommand", line: 2, text: "web" });
+  expect(notes).toContainEqual({ reason: "noJumpHost", line: 4, text: "inner" });
+  expect(hosts).toMatchObject([{ label: "db" }]);
+});
+
+test.each([
+  ['Match host web !exec "at-office"\n ProxyJump gate\nHost web', "uncertain"],
+  ["Match localnetwork 10.0.0.0/8 originalhost web\n HostName 10.0.0.5\nHost web\n HostName web.test", "uncertain"],
+  ['Host "w*\n Port 2\nHost web', "uncertain"],
+  ["Host web\n Include route\n HostName 10.0.0.5", "inInclude"],
+  ["\nInclude addresses\nHost web", "inInclude"],
+  ["CanonicalizeHostname yes\nCanonicalDomains corp.test\nHost web", "canonicalName"],
+])("with %j the host's address or route is not known, so it is left out", async (config, reason) => {
+  const { notes, hosts } = await createImporter().take(`${config}\nHost db.test`);
+  expect(notes).toContainEqual({ reason, line: 2, text: "web" });
+  expect(hosts).toMatchObject([{ label: "db.test" }]);
 });
 
 test("a host has Whelk's defaults, a label that fits, and signs in by key if it names one", async () => {

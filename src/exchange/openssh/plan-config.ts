@@ -78,7 +78,7 @@ export function planConfig(lines: Line[], { store, newId }: Device, defaultUser?
     for (const forward of forwards) addTunnel(hostId, forward);
   }
 
-  for (const { line } of resolver.unused) if (line) plan.notes.push(noteOn(line, "unmatched"));
+  for (const { line, uncertain } of resolver.unused) if (line && !uncertain) plan.notes.push(noteOn(line, "unmatched"));
   plan.notes.sort((a, b) => (a.line ?? 0) - (b.line ?? 0));
   return plan;
 }

@@ -24,6 +24,11 @@ interface Pass {
 /** Trying a block costs about as much as comparing this many characters. */
 const STEPS_A_BLOCK = 8;
 
+/** Tells whether `CanonicalizeHostname` is on, with which ssh reads the file a second time for the host's address. */
+export function canonicalizes({ options }: Settings): boolean {
+  return ["yes", "true", "always"].includes(options.canonicalizehostname?.value ?? "");
+}
+
 /** Gathers the settings of an alias, as `ssh -G` does. */
 export class Resolver {
   /** The blocks that have applied to no alias so far. */
@@ -50,7 +55,7 @@ export class Resolver {
     );
     const blocks = this.index.find(alias, address);
     found = this.walk(blocks, alias);
-    if (this.config.readsTwice) this.walk(blocks, alias, found);
+    if (this.config.readsTwice || canonicalizes(found)) this.walk(blocks, alias, found);
     this.resolved.set(alias, found);
     return found;
   }
