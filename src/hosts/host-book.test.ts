@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { createTestCore } from "../../test/fakes/core";
+import { refuseWrites } from "../../test/fakes/full-disk";
 import { hostFormSchema, hostFormValues } from "./host-form";
 
 const draft = (changes, host?) =>
@@ -60,4 +61,37 @@ test("saving a new password for one host leaves a shared one alone", async () =>
 
   await hostBook.savePassword(second.id, "own");
   expect([await passwordOf(first), await passwordOf(second)]).toEqual([{ password: "shared" }, { password: "own" }]);
+});
+
+test("a new password typed in the editor replaces the host's own, and leaves a shared one under another name", async () => {
+  const { hostBook, store, keychain } = createTestCore();
+  const saved = () =>
+    Promise.all(store.credentials.all().map(async (one) => [one.name, (await keychain.readSecret(one)).password]));
+
+  const host = await hostBook.save(draft({ password: "first" }));
+  await hostBook.save(draft({ credentialId: "", password: "second" }, host));
+  expect(await saved()).toEqual([["Web", "second"]]);
+  expect(store.hosts.get(host.id).credentialId).toBe(host.credentialId);
+
+  hostBook.duplicate(host, "(copy)");
+  await hostBook.save(draft({ credentialId: "", password: "third" }, host));
+  expect(await saved()).toEqual([
+    ["Web", "second"],
+    ["Web 2", "third"],
+  ]);
+});
+
+test("a host that cannot be saved leaves no password behind for the next try to double", async () => {
+  const { hostBook, store, services } = createTestCore();
+  refuseWrites(services.keyValue, "hosts");
+  await expect(hostBook.save(draft({ password: "pw" }))).rejects.toThrow("localDiskFull");
+  expect(store.credentials.all()).toEqual([]);
+  expect([...services.secrets.items.keys()]).toEqual(["vault.record"]);
+});
+
+test("the saved auth method is that of the chosen key", async () => {
+  const { hostBook, keychain } = createTestCore();
+  const { id } = await keychain.generateKey("Key", { algo: "ed25519" });
+  const host = await hostBook.save(draft({ authMethod: "keyPassphrase", credentialId: id, password: "left over" }));
+  expect(host).toMatchObject({ authMethod: "key", credentialId: id });
 });

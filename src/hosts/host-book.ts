@@ -5,7 +5,7 @@ import { nameOfCopy } from "~/store/copy-name";
 import type { Host } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
 
-/** Changes to hosts, with what each change means for other records. */
+/** The host book changes hosts, along with the other records that each change affects. */
 export class HostBook {
   constructor(
     private readonly store: Store,
@@ -13,39 +13,36 @@ export class HostBook {
     private readonly newId: () => string,
   ) {}
 
-  /** Saves the host and its tunnel list. Rejects with a `RouteError` when the jump hosts form a loop. */
+  /** Saves the host with its tunnels and any typed password, or nothing. A bad route rejects as `routeTo` throws. */
   async save({ password, tunnels, ...draft }: HostDraft): Promise<Host> {
-    const { hosts } = this.store;
-    const host: Host = { createdAt: new Date().toISOString(), ...hosts.get(draft.id), ...draft };
-    routeTo(host, (id) => hosts.get(id));
-    if (host.authMethod === "password" && !host.credentialId && password) {
-      host.credentialId = (await this.keychain.addPassword(host.label, password)).id;
-    }
+    const { store, keychain } = this;
+    const host: Host = { createdAt: new Date().toISOString(), ...store.hosts.get(draft.id), ...draft };
+    routeTo(host, (id) => store.hosts.get(id));
+    const credential = store.credentials.get(host.credentialId);
     const kept = new Set(tunnels.map(({ id }) => id));
-    this.store.transaction(() => {
-      hosts.put(host);
-      this.store.tunnels.putAll(tunnels.map((tunnel) => ({ ...tunnel, hostId: host.id })));
-      this.store.tunnels.removeWhere(({ id, hostId }) => hostId === host.id && !kept.has(id));
-    });
-    return host;
+    const write = (): void => {
+      store.hosts.put(host);
+      if (credential) keychain.link([host.id], credential);
+      store.tunnels.putAll(tunnels.map((tunnel) => ({ ...tunnel, hostId: host.id })));
+      store.tunnels.removeWhere(({ id, hostId }) => hostId === host.id && !kept.has(id));
+    };
+
+    if (host.authMethod === "password" && !credential && password)
+      await keychain.setHostPassword(host, password, write);
+    else store.transaction(write);
+    return store.hosts.get(host.id) ?? host;
   }
 
-  /** Keeps a password that has just worked. One that other hosts share is left as it is. */
+  /** Saves a password that the host has just accepted. */
   async savePassword(hostId: string, password: string): Promise<void> {
-    const { hosts, credentials } = this.store;
-    const host = hosts.get(hostId);
-    if (!host) return;
-    const saved = credentials.get(host.credentialId);
-    const shared = hosts.all().some((other) => other.id !== hostId && other.credentialId === host.credentialId);
-    if (saved?.type === "password" && !shared) return this.keychain.writeSecret(saved, { password });
-    const { id } = await this.keychain.addPassword(host.label, password);
-    hosts.update(hostId, { authMethod: "password", credentialId: id });
+    const host = this.store.hosts.get(hostId);
+    if (host) await this.keychain.setHostPassword(host, password);
   }
 
-  /** Makes the host sign in with a key from the keychain. */
+  /** Makes the host sign in with a key from the keychain, unless that key has been deleted. */
   linkKey(hostId: string, credentialId: string): void {
-    const authMethod = this.store.credentials.get(credentialId)?.hasPassphrase ? "keyPassphrase" : "key";
-    this.store.hosts.update(hostId, { authMethod, credentialId });
+    const key = this.store.credentials.get(credentialId);
+    if (key) this.keychain.link([hostId], key);
   }
 
   /** Copies the host and its tunnels, adding `suffix` to the label. */
@@ -66,7 +63,7 @@ export class HostBook {
     return copy;
   }
 
-  /** The hosts that connect through this one. While there are any, it cannot be deleted. */
+  /** Lists the hosts that connect through this one. While there are any, it cannot be deleted. */
   dependents(hostId: string): Host[] {
     return this.store.hosts.all().filter((host) => host.jumpHostId === hostId && host.id !== hostId);
   }

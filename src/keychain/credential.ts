@@ -1,21 +1,22 @@
-import type { Credential } from "~/store/credentials";
+import { nameOfCopy } from "~/store/copy-name";
+import type { Credential, KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 
-/** How a host signs in once it is linked to `credential`. */
+/** Tells how a host signs in once it is linked to `credential`. */
 export function authMethodOf({ type, hasPassphrase }: Credential): Host["authMethod"] {
   if (type === "password") return "password";
   return hasPassphrase ? "keyPassphrase" : "key";
 }
 
-/** A key's `authorized_keys` line. The comment is its name, which cannot start another line. */
-export function publicKeyLine({ publicKey, name }: Credential): string {
+/** Writes a key's `authorized_keys` line. The comment is the key's name, which cannot start another line. */
+export function publicKeyLine({ publicKey, name }: KeyCredential): string {
   return `${publicKey} ${name.replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")}`;
 }
 
-/** `wanted`, with a number after it if a credential has that name already. */
+/** Returns `wanted`, with a number after it if a credential has that name already. */
 export function unusedName(wanted: string, credentials: readonly Credential[]): string {
   const taken = new Set(credentials.map(({ name }) => name));
-  let name = wanted;
-  for (let number = 2; taken.has(name); number++) name = `${wanted} ${number}`;
+  let name = wanted.trim();
+  for (let number = 2; taken.has(name); number++) name = nameOfCopy(wanted.trim(), String(number));
   return name;
 }

@@ -1,6 +1,6 @@
 import { throughSh } from "~/ssh/through-sh";
 import type { SshConnection } from "~/ssh/transport";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import { publicKeyLine } from "./credential";
 
 // The login shell sees this between single quotes. With no line break, `'`, `!` or `\\` in it, csh and fish hand it
@@ -21,7 +21,7 @@ const SCRIPT = [
 type Installation = { outcome: "added" | "present" } | { outcome: "failed"; serverSaid: string };
 
 /** Adds a public key to the account's `authorized_keys`, unless it is there already. */
-export async function installKey(connection: SshConnection, key: Credential): Promise<Installation> {
+export async function installKey(connection: SshConnection, key: KeyCredential): Promise<Installation> {
   const { stdout, stderr } = await connection.exec(throughSh(SCRIPT), `${publicKeyLine(key)}\n`);
   // A forced command can exit with 0 having run none of it, and a login script can print anything first.
   const lines = stdout.split(/\r?\n/);

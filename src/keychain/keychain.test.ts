@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { createTestCore } from "../../test/fakes/core";
 import { fakeKeys } from "../../test/fakes/transport-keys";
-import { publicKeyLine, unusedName } from "./credential";
+import { publicKeyLine } from "./credential";
 
 const newKey = async (passphrase?) => ({ ...(await fakeKeys.generate({ algo: "ed25519", passphrase })), passphrase });
 const secretRefs = ({ services }) => [...services.secrets.items.keys()].filter((ref) => ref.startsWith("secret."));
@@ -120,6 +120,18 @@ test("a name cannot add a line to authorized_keys", () => {
   );
 });
 
-test("a suggested name is not taken", () => {
-  expect(unusedName("Key", [{ name: "Key" }, { name: "Key 2" }])).toBe("Key 3");
+test("no two credentials get one name, however they are added or renamed", async () => {
+  const { keychain, store } = createTestCore();
+  const long = "x".repeat(60);
+  const names = ["Root", " Root ", "Other", long, long];
+  const [root, , other] = await Promise.all(names.map((name) => keychain.addPassword(name, "pw")));
+  keychain.rename(other, "Root");
+  keychain.rename(root, "Root");
+  expect(store.credentials.all().map(({ name }) => name)).toEqual([
+    "Root",
+    "Root 2",
+    "Root 3",
+    long,
+    `${long.slice(2)} 2`,
+  ]);
 });

@@ -3,95 +3,129 @@ import { AppError } from "~/errors/app-error";
 import type { Cipher } from "~/services/security";
 import type { GenerateOptions, KeyTools } from "~/ssh/keys";
 import type { Store } from "~/store";
-import { type Credential, credentialSchema } from "~/store/credentials";
+import type { Credential, KeyCredential, PasswordCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
-import { authMethodOf } from "./credential";
+import { authMethodOf, unusedName } from "./credential";
 import { cleanKeyText } from "./key-text";
-import { LooseSecrets } from "./loose-secrets";
 import type { Vault } from "./vault";
 
-type Password = { password: string };
-type Key = { privateKey: string; passphrase?: string };
+/** The vault holds one of these for each type of credential. */
+interface Secrets {
+  password: { password: string };
+  privateKey: { privateKey: string; passphrase?: string };
+}
 
 interface PassphraseChoice {
-  /** False has each connection ask for the passphrase. The default is to save it. */
+  /** The passphrase is saved unless this is false, in which case each connection asks for it. */
   savePassphrase?: boolean;
 }
 
-/** A secret as the vault will hold it, and what its record will say of it. */
-interface Described {
-  secret: Password | Key;
-  facts: Omit<Credential, keyof Identity | "secretRef">;
-}
-
+type KeyInput = Secrets["privateKey"] & PassphraseChoice;
 type Identity = Pick<Credential, "id" | "name" | "createdAt">;
 
+/** A secret that is ready for the vault, with the fields that it gives its record. */
+interface Prepared<Kind extends Credential> {
+  secret: Secrets[Kind["type"]];
+  fields: Omit<Kind, keyof Identity | "secretRef">;
+}
+
 /**
- * Credentials: their records in the store, and their secrets in the vault. A secret is never written over. A new one
- * goes under a new ref and one transaction points the record at it, so an interruption leaves the old pair or the new.
+ * The keychain keeps credentials: their records in the store, and their secrets in the vault. A secret is never written
+ * over. A new one goes under a new ref and one transaction points the record at it, so an interruption leaves the old
+ * pair or the new.
  */
 export class Keychain {
-  private readonly inTurn = pLimit(1);
-  private readonly loose: LooseSecrets;
+  private readonly oneAtATime = pLimit(1);
 
   constructor(
     private readonly store: Store,
     private readonly vault: Pick<Vault, "read" | "write" | "remove">,
     private readonly cipher: Cipher,
     private readonly keys: KeyTools,
-  ) {
-    this.loose = new LooseSecrets(store.looseSecrets);
-  }
+  ) {}
 
-  addPassword(name: string, password: string): Promise<Credential> {
-    return this.add(name, { password });
+  addPassword(name: string, password: string): Promise<PasswordCredential> {
+    return this.change(() => this.commit(() => this.newIdentity(name), preparePassword(password)));
   }
 
   /** Takes a key as it was pasted or saved. Rejects with a `KeyTextError`, or the `AppError` of opening it. */
-  addKey(name: string, key: Key & PassphraseChoice): Promise<Credential> {
-    return this.add(name, key);
+  async addKey(name: string, key: KeyInput): Promise<KeyCredential> {
+    const prepared = await this.prepareKey(key);
+    return this.change(() => this.commit(() => this.newIdentity(name), prepared));
   }
 
-  async generateKey(name: string, options: GenerateOptions & PassphraseChoice): Promise<Credential> {
+  async generateKey(name: string, options: GenerateOptions & PassphraseChoice): Promise<KeyCredential> {
     const { algo, passphrase, savePassphrase } = options;
     const { privateKey } = await this.keys.generate({ algo, passphrase });
-    return this.add(name, { privateKey, passphrase, savePassphrase });
+    return this.addKey(name, { privateKey, passphrase, savePassphrase });
   }
 
   /** Opens a key as `addKey` does, and stores nothing. */
-  async fingerprintOf(key: Key): Promise<string | undefined> {
-    return (await this.describe(key)).facts.fingerprint;
+  async fingerprintOf(key: KeyInput): Promise<string> {
+    return (await this.prepareKey(key)).fields.fingerprint;
   }
 
-  /** A key comes without its passphrase unless that is saved. Rejects with `credentialUnavailable`. */
-  readSecret({ id }: Credential): Promise<Password | Key> {
-    return this.inTurn(() => this.read(id));
+  /** Reads a secret, or rejects with `credentialUnavailable`. A key comes with its passphrase only if that is saved. */
+  readSecret<Kind extends Credential>(credential: Kind): Promise<Secrets[Kind["type"]]> {
+    return this.oneAtATime(() => this.read(credential));
   }
 
-  /** Replaces the secret, whether or not the old one can be read. Its hosts stay linked. */
-  async writeSecret({ id }: Credential, secret: Password | (Key & PassphraseChoice)): Promise<void> {
-    const described = await this.describe(secret);
-    await this.change(() => this.commit(() => this.find(id), described));
+  /** Replaces the secret, whether or not the old one can be read. The credential's hosts stay linked. */
+  async writeSecret({ id }: Credential, secret: Secrets["password"] | KeyInput): Promise<void> {
+    const prepared = "password" in secret ? preparePassword(secret.password) : await this.prepareKey(secret);
+    await this.change(() => this.commit<Credential>(() => this.find(id), prepared));
   }
 
-  /** Either choice takes the passphrase, so that nobody drops the only copy of one that they have forgotten. */
-  async setPassphraseSaved({ id }: Credential, savePassphrase: boolean, passphrase: string): Promise<void> {
+  /** Saves or drops a key's passphrase. Both take it, so that nobody drops the only copy of one that they forgot. */
+  async setPassphraseSaved(key: KeyCredential, savePassphrase: boolean, passphrase: string): Promise<void> {
     await this.change(async () => {
-      const described = await this.describe({ ...(await this.read(id)), passphrase, savePassphrase });
-      await this.commit(() => this.find(id), described);
+      const prepared = await this.prepareKey({ ...(await this.read(key)), passphrase, savePassphrase });
+      await this.commit(() => this.find(key.id), prepared);
     });
   }
 
-  /** While there are any, the credential cannot be deleted. */
+  /**
+   * Makes a host sign in with `password`. That replaces the host's own password, and otherwise adds a credential named
+   * after the host. `saveHost` runs in the same transaction, so that neither is stored without the other.
+   */
+  async setHostPassword({ id, label }: Host, password: string, saveHost?: () => void): Promise<void> {
+    const identify = (): Identity => this.ownPasswordOf(id) ?? this.newIdentity(label);
+    await this.change(() =>
+      this.commit(identify, preparePassword(password), (credential) => {
+        saveHost?.();
+        this.link([id], credential);
+      }),
+    );
+  }
+
+  /** Returns the password that a host is linked to, unless another host uses it too. */
+  ownPasswordOf(hostId: string): PasswordCredential | undefined {
+    const credential = this.store.credentials.get(this.store.hosts.get(hostId)?.credentialId);
+    return credential?.type === "password" && this.hostsUsing(credential).length === 1 ? credential : undefined;
+  }
+
+  /** Makes hosts sign in with `credential`. Nothing else keeps a host's auth method in step with its credential. */
+  link(hostIds: readonly string[], credential: Credential): void {
+    const { hosts } = this.store;
+    const fields = { credentialId: credential.id, authMethod: authMethodOf(credential) };
+    hosts.putAll(hostIds.flatMap((id) => hosts.get(id) ?? []).map((host) => ({ ...host, ...fields })));
+  }
+
+  /** Lists the hosts that are linked to a credential. While there are any, it cannot be deleted. */
   hostsUsing({ id }: Credential): Host[] {
     return this.store.hosts.all().filter((host) => host.credentialId === id);
+  }
+
+  rename({ id }: Credential, name: string): void {
+    const others = this.store.credentials.all().filter((other) => other.id !== id);
+    this.store.credentials.update(id, { name: unusedName(name, others) });
   }
 
   remove(credential: Credential): Promise<void> {
     return this.change(async () => {
       if (this.hostsUsing(credential).length > 0) throw new Error("Hosts use this credential");
       this.store.transaction(() => {
-        this.loose.add(this.find(credential.id).secretRef);
+        this.markLoose(this.find(credential.id).secretRef, true);
         this.store.credentials.remove(credential.id);
       });
     });
@@ -99,66 +133,79 @@ export class Keychain {
 
   /** Deletes the secrets that an interrupted change left behind. It never rejects. */
   sweep(): Promise<void> {
-    return this.inTurn(async () => {
-      const remove = (ref: string) => this.vault.remove(ref).then(() => this.loose.delete(ref));
-      // One that cannot be deleted now stays noted for the next sweep.
-      await Promise.allSettled(this.loose.all().map(remove));
+    return this.oneAtATime(async () => {
+      const remove = (ref: string) => this.vault.remove(ref).then(() => this.markLoose(ref, false));
+      // A secret that cannot be deleted now stays marked for the next sweep.
+      await Promise.allSettled((this.store.looseSecrets.get() ?? []).map(remove));
     });
   }
 
-  private async add(name: string, secret: Password | (Key & PassphraseChoice)): Promise<Credential> {
-    const described = await this.describe(secret);
-    const identity = { id: this.cipher.randomId(), name, createdAt: new Date().toISOString() };
-    return this.change(() => this.commit(() => identity, described));
-  }
-
-  private async describe(given: Password | (Key & PassphraseChoice)): Promise<Described> {
-    if ("password" in given) {
-      return { secret: { password: given.password }, facts: { type: "password", hasPassphrase: false } };
-    }
-    const { passphrase, savePassphrase = true } = given;
-    const privateKey = cleanKeyText(given.privateKey);
+  private async prepareKey({ passphrase, savePassphrase = true, ...key }: KeyInput): Promise<Prepared<KeyCredential>> {
+    const privateKey = cleanKeyText(key.privateKey);
     const { algo, publicKey, fingerprint, encrypted } = await this.keys.inspect(privateKey, passphrase);
     const passphraseSaved = encrypted && savePassphrase;
     return {
       secret: passphraseSaved ? { privateKey, passphrase } : { privateKey },
-      facts: { type: "privateKey", keyAlgo: algo, publicKey, fingerprint, hasPassphrase: encrypted, passphraseSaved },
+      fields: { type: "privateKey", keyAlgo: algo, publicKey, fingerprint, hasPassphrase: encrypted, passphraseSaved },
     };
   }
 
-  private change<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.inTurn(work).finally(() => this.sweep());
+  private newIdentity(wantedName: string): Identity {
+    const name = unusedName(wantedName, this.store.credentials.all());
+    return { id: this.cipher.randomId(), name, createdAt: new Date().toISOString() };
   }
 
-  /** `identify` is asked last, since the record may be renamed while the vault is busy. */
-  private async commit(identify: () => Identity, { secret, facts }: Described): Promise<Credential> {
-    const { credentials, hosts } = this.store;
+  private change<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.oneAtATime(work).finally(() => this.sweep());
+  }
+
+  /** Stores a secret and its record. `identify` is called last, since names may change while the vault is busy. */
+  private async commit<Kind extends Credential>(
+    identify: () => Identity,
+    { secret, fields }: Prepared<Kind>,
+    inSameTransaction?: (credential: Kind) => void,
+  ): Promise<Kind> {
     const secretRef = `secret.${this.cipher.randomId()}`;
     const text = JSON.stringify(secret);
-    this.loose.add(secretRef);
+    this.markLoose(secretRef, true);
     await this.vault.write(secretRef, text);
     if ((await this.vault.read(secretRef)) !== text) throw new AppError("credentialUnavailable");
 
     const { id, name, createdAt } = identify();
-    const old = credentials.get(id);
-    const credential = credentialSchema.parse({ id, name, createdAt, ...facts, secretRef });
+    const old = this.store.credentials.get(id);
+    const credential = { id, name, createdAt, ...fields, secretRef } as Kind;
+    const linkedHostIds = this.hostsUsing(credential).map((host) => host.id);
     this.store.transaction(() => {
-      this.loose.delete(secretRef);
-      if (old) this.loose.add(old.secretRef);
-      credentials.put(credential);
-      hosts.putAll(this.hostsUsing(credential).map((host) => ({ ...host, authMethod: authMethodOf(credential) })));
+      this.markLoose(secretRef, false);
+      if (old) this.markLoose(old.secretRef, true);
+      this.store.credentials.put(credential);
+      this.link(linkedHostIds, credential);
+      inSameTransaction?.(credential);
     });
     return credential;
   }
 
-  private async read(id: string): Promise<Password | Key> {
-    return JSON.parse(await this.vault.read(this.find(id).secretRef)) as Password | Key;
+  /**
+   * Notes whether a secret belongs to no record: not yet, or no longer. The secure store cannot be listed, so without
+   * this note a secret that an interrupted change left there could never be deleted.
+   */
+  private markLoose(secretRef: string, loose: boolean): void {
+    const others = (this.store.looseSecrets.get() ?? []).filter((other) => other !== secretRef);
+    this.store.looseSecrets.set(loose ? [...others, secretRef] : others);
   }
 
-  /** The record as it is now: a caller's copy may name a secret that has been replaced since. */
+  private async read<Kind extends Credential>({ id }: Kind): Promise<Secrets[Kind["type"]]> {
+    return JSON.parse(await this.vault.read(this.find(id).secretRef)) as Secrets[Kind["type"]];
+  }
+
+  /** Returns the record as it is now, because a caller's copy may name a secret that has been replaced since. */
   private find(id: string): Credential {
     const credential = this.store.credentials.get(id);
     if (!credential) throw new AppError("credentialUnavailable");
     return credential;
   }
+}
+
+function preparePassword(password: string): Prepared<PasswordCredential> {
+  return { secret: { password }, fields: { type: "password", hasPassphrase: false } };
 }

@@ -55,7 +55,7 @@ export function AuthFields({ form: { control, setValue } }: { form: HostForm }) 
           {add.keys.map(({ label, run }) => (
             <TextButton key={label} role="link" label={label} onPress={run} />
           ))}
-          {chosen ? (
+          {chosen?.type === "privateKey" ? (
             <TextButton label={t("keychain.copyPublicKey")} onPress={() => copy(publicKeyLine(chosen))} />
           ) : null}
         </View>

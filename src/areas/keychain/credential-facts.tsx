@@ -15,7 +15,7 @@ export function CredentialFacts({ credential, facts }: CredentialFactsProps) {
   const all = {
     name: [t("common.name"), credential.name],
     type: [t("keychain.type"), useCredentialType()(credential)],
-    fingerprint: [t("session.hostKey.fingerprint"), credential.fingerprint],
+    fingerprint: [t("session.hostKey.fingerprint"), credential.type === "privateKey" && credential.fingerprint],
     added: [t("keychain.added"), useFormat().dateTime(credential.createdAt)],
   } as const;
 

@@ -10,7 +10,7 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useGoBack } from "~/hooks/use-go-back";
 import { useRecords } from "~/hooks/use-stored";
-import type { Credential } from "~/store/credentials";
+import type { Credential, KeyCredential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
 import { SavePassphraseSwitch } from "./passphrase-fields";
 import { PublicKey } from "./public-key";
@@ -24,14 +24,14 @@ export function CredentialPage({ credential }: { credential: Credential }) {
   const { rename, replace, remove } = useCredentialActions(credential, useGoBack());
   const hosts = useRecords(store.hosts).filter((host) => host.credentialId === credential.id);
 
-  const setPassphraseSaved = (save: boolean) =>
+  const setPassphraseSaved = (key: KeyCredential, save: boolean) =>
     void showTextPrompt({
       secret: true,
       title: t(save ? "keychain.passphrase.save" : "keychain.passphrase.ask"),
       message: t(save ? "keychain.passphrase.saveHelp" : "keychain.passphrase.askHelp"),
       label: t("keychain.passphrase.label"),
       confirm: t("common.continue"),
-      submit: (passphrase) => keychain.setPassphraseSaved(credential, save, passphrase),
+      submit: (passphrase) => keychain.setPassphraseSaved(key, save, passphrase),
     });
 
   return (
@@ -40,11 +40,14 @@ export function CredentialPage({ credential }: { credential: Credential }) {
       <Fields>
         <CredentialFacts credential={credential} facts={["type", "fingerprint", "added"]} />
       </Fields>
-      {credential.publicKey ? <PublicKey credential={credential} /> : null}
+      {credential.type === "privateKey" ? <PublicKey credential={credential} /> : null}
       <Divider />
       {credential.hasPassphrase ? (
         <>
-          <SavePassphraseSwitch value={Boolean(credential.passphraseSaved)} onChange={setPassphraseSaved} />
+          <SavePassphraseSwitch
+            value={Boolean(credential.passphraseSaved)}
+            onChange={(save) => setPassphraseSaved(credential, save)}
+          />
           <Divider />
         </>
       ) : null}

@@ -16,25 +16,26 @@ export const CredentialRow = memo(function CredentialRow({ credential }: { crede
   const copy = useCopy();
   const typeOf = useCredentialType();
   const { rename, remove } = useCredentialActions(credential);
-  const { id, name, fingerprint } = credential;
-  const copyKey: Action = {
+  const { id, name } = credential;
+  const key = credential.type === "privateKey" ? credential : undefined;
+  const copyKey: Action | undefined = key && {
     icon: "copy",
     label: t("common.copy"),
     detail: t("keychain.publicKey"),
-    run: () => copy(publicKeyLine(credential)),
+    run: () => copy(publicKeyLine(key)),
   };
 
   return (
     <SwipeRow
       id={id}
       role="link"
-      icon={fingerprint ? "key" : "lock"}
+      icon={key ? "key" : "lock"}
       title={name}
-      actions={fingerprint ? [copyKey, rename, remove] : [rename, remove]}
+      actions={copyKey ? [copyKey, rename, remove] : [rename, remove]}
       onPress={() => router.navigate(`/keychain/${id}`)}
     >
       <DetailLine text={typeOf(credential)} />
-      {fingerprint ? <DetailLine text={fingerprint} /> : null}
+      {key ? <DetailLine text={key.fingerprint} /> : null}
     </SwipeRow>
   );
 });

@@ -7,14 +7,14 @@ import { showConfirm } from "~/components/sheets/confirm";
 import { useCore } from "~/hooks/use-core";
 import { unusedName } from "~/keychain/credential";
 import { importFormSchema, type ImportFormValues } from "~/keychain/forms";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
 import { CredentialForm } from "./credential-form";
 import { KeySource } from "./key-source";
 import { PassphraseFields } from "./passphrase-fields";
 
 /** Imports a key as a new credential, or as the secret of `replacing`. */
-export function ImportForm({ replacing }: { replacing?: Credential }) {
+export function ImportForm({ replacing }: { replacing?: KeyCredential }) {
   const { t } = useTranslation();
   const { keychain, store } = useCore();
   const form = useForm({

@@ -16,12 +16,12 @@ import { useRecord } from "~/hooks/use-stored";
 import { showToast } from "~/hooks/use-toast";
 import { installKey } from "~/keychain/install-key";
 import type { Session } from "~/session/session";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import { inertText } from "~/terminal/text";
 
 interface InstallProps {
   session: Session;
-  credential: Credential;
+  credential: KeyCredential;
 }
 
 function InstallKey(props: InstallProps & SheetProps) {

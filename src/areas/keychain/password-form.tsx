@@ -5,12 +5,12 @@ import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
 import { useCore } from "~/hooks/use-core";
 import { passwordFormSchema } from "~/keychain/forms";
-import type { Credential } from "~/store/credentials";
+import type { PasswordCredential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
 import { CredentialForm } from "./credential-form";
 
 /** Saves a password as a new credential, or as the secret of `replacing`. */
-export function PasswordForm({ replacing }: { replacing?: Credential }) {
+export function PasswordForm({ replacing }: { replacing?: PasswordCredential }) {
   const { t } = useTranslation();
   const { keychain } = useCore();
   const form = useForm({

@@ -9,11 +9,11 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import { publicKeyLine } from "~/keychain/credential";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import { useInstallOnHost } from "./use-install-key";
 
 /** A key's public half, and the ways to get it onto a server. */
-export function PublicKey({ credential }: { credential: Credential }) {
+export function PublicKey({ credential }: { credential: KeyCredential }) {
   const { t } = useTranslation();
   const { files } = useCore().services;
   const attempt = useAttempt();

@@ -15,7 +15,7 @@ export function useCredentialActions(
   onDelete?: () => void,
 ): Record<"rename" | "replace" | "remove", Action> {
   const { t } = useTranslation();
-  const { keychain, store } = useCore();
+  const { keychain } = useCore();
   const router = useRouter();
   const validationText = useValidationText();
   const { id, name, type } = credential;
@@ -28,7 +28,7 @@ export function useCredentialActions(
       confirm: t("common.save"),
       submit(text) {
         const { data, error } = nameField.safeParse(text);
-        return error ? validationText(error.issues[0]?.message) : store.credentials.update(id, { name: data });
+        return error ? validationText(error.issues[0]?.message) : keychain.rename(credential, data);
       },
     });
 

@@ -5,7 +5,7 @@ import { useCore } from "~/hooks/use-core";
 import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 import { showToast } from "~/hooks/use-toast";
 import type { Session } from "~/session/session";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import { showInstallKey } from "./install-key-sheet";
 import { useAddCredential } from "./use-credential-pages";
 
@@ -14,11 +14,11 @@ export function useInstallKeyAction(session: Session): Action {
   const { t } = useTranslation();
   const typeOf = useCredentialType();
   const keys = useCredentials("privateKey");
-  const install = (credential: Credential) => showInstallKey({ session, credential });
-  const add = useAddCredential(install);
+  const install = (credential: KeyCredential) => showInstallKey({ session, credential });
+  const add = useAddCredential((added) => added.type === "privateKey" && install(added));
   const label = t("keychain.install.menu");
 
-  const toAction = (key: Credential): Action => ({
+  const toAction = (key: KeyCredential): Action => ({
     icon: "key",
     label: key.name,
     detail: typeOf(key),
@@ -28,7 +28,7 @@ export function useInstallKeyAction(session: Session): Action {
 }
 
 /** A key's "Install on host": choose among the open sessions, then install it. */
-export function useInstallOnHost(credential: Credential): () => Promise<void> {
+export function useInstallOnHost(credential: KeyCredential): () => Promise<void> {
   const { t } = useTranslation();
   const { sessions } = useCore();
 

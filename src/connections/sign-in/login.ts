@@ -1,11 +1,11 @@
 import { AppError, hasCode } from "~/errors/app-error";
-import type { Credential } from "~/store/credentials";
+import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import type { SessionContext } from "../context";
 import type { Ask, SignInContext } from "../prompts";
 
 interface Key {
-  credential: Credential;
+  credential: KeyCredential;
   privateKey: string;
   passphrase?: string;
 }
@@ -79,9 +79,8 @@ export class Login {
 
   private async read(credentialId: string | undefined): Promise<void> {
     const credential = this.context.store.credentials.get(credentialId);
-    if (!credential) return;
-    const secret = await this.context.keychain.readSecret(credential);
-    if ("password" in secret) this.password = secret.password;
-    else this.key = { credential, ...secret };
+    const { keychain } = this.context;
+    if (credential?.type === "password") this.password = (await keychain.readSecret(credential)).password;
+    if (credential?.type === "privateKey") this.key = { credential, ...(await keychain.readSecret(credential)) };
   }
 }

@@ -16,7 +16,7 @@ export default function KeychainRoute() {
   const credentials = useCredentials();
   const typeOf = useCredentialType();
   // A new key is of no use until its public half is on a server, which its page is for.
-  const ways = useAddCredential(({ id, publicKey }) => publicKey && router.navigate(`/keychain/${id}`)).all;
+  const ways = useAddCredential(({ id, type }) => type === "privateKey" && router.navigate(`/keychain/${id}`)).all;
   const add = t("keychain.add.title");
 
   return (
@@ -28,7 +28,9 @@ export default function KeychainRoute() {
         <SearchableList
           label={t("keychain.search")}
           items={credentials}
-          textOf={(credential) => `${credential.name} ${typeOf(credential)} ${credential.fingerprint ?? ""}`}
+          textOf={(credential) =>
+            `${credential.name} ${typeOf(credential)} ${credential.type === "privateKey" ? credential.fingerprint : ""}`
+          }
           renderRow={(credential) => <CredentialRow credential={credential} />}
         />
       ) : (

@@ -9,6 +9,6 @@ export default function ReplaceSecretRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const credential = useRecord(useCore().store.credentials, id);
   if (!credential) return <Missing />;
-  const Form = credential.type === "password" ? PasswordForm : ImportForm;
-  return <Form key={id} replacing={credential} />;
+  if (credential.type === "password") return <PasswordForm key={id} replacing={credential} />;
+  return <ImportForm key={id} replacing={credential} />;
 }
