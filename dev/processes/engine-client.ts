@@ -62,7 +62,11 @@ export function connectEngine(address: EngineAddress, Socket: typeof WebSocket =
 }
 
 /** The engine's scratch folder. `reserve` makes a new folder there for a file that does not exist yet. */
-export function scratchFiles(address: EngineAddress): { reserve(name: string): Promise<ScratchFile> } {
+export function scratchFiles(address: EngineAddress): {
+  reserve(name: string): Promise<ScratchFile>;
+  removeAll(): Promise<void>;
+} {
+  const cache = "cache";
   async function send(method: string, url: string, body?: Blob | string) {
     const response = await fetch(url, { method, body });
     if (!response.ok) throw new Error(`The engine host answered ${response.status} to ${method}.`);
@@ -71,15 +75,16 @@ export function scratchFiles(address: EngineAddress): { reserve(name: string): P
   return {
     async reserve(name) {
       const folder = crypto.randomUUID();
-      const folderUrl = engineUrl(address, "files", folder);
-      const fileUrl = engineUrl(address, "files", folder, name);
+      const folderUrl = engineUrl(address, "files", cache, folder);
+      const fileUrl = engineUrl(address, "files", cache, folder, name);
       await send("POST", folderUrl);
       return {
-        path: `${address.scratch}/${folder}/${name}`,
+        path: `${address.scratch}/${cache}/${folder}/${name}`,
         downloadUrl: fileUrl,
         put: (body) => send("PUT", fileUrl, body),
         remove: () => send("DELETE", folderUrl),
       };
     },
+    removeAll: () => send("DELETE", engineUrl(address, "files", cache)),
   };
 }

@@ -3,7 +3,7 @@ import { scratchFiles, type EngineAddress } from "../processes/engine-client";
 
 type Scratch = ReturnType<typeof scratchFiles>;
 
-/** A file input stands for the picker, the engine host's scratch folder for the app's, and a download for sharing. */
+/** A file input stands for the picker, the engine host's scratch folder for the app's, and a download for sharing and saving. */
 export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
   const scratch = scratchFiles(engine);
   return {
@@ -16,9 +16,11 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
         enginePath: place.path,
         write: (text) => place.put(text),
         share: () => download(place.downloadUrl, name),
+        save: () => download(place.downloadUrl, name).then(() => true),
         remove: () => place.remove(),
       };
     },
+    erase: () => scratch.removeAll(),
   };
 }
 

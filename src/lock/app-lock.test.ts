@@ -1,4 +1,5 @@
-import { describe, expect, test } from "vitest";
+import { existsSync } from "node:fs";
+import { describe, expect, test, vi } from "vitest";
 import { createPhone, GATE, PASSPHRASE, SECRET } from "../../test/fakes/locked-phone";
 
 const refusal = (promise) =>
@@ -191,6 +192,35 @@ describe("the last resort", () => {
 
     expect([...app.sessions.all(), ...device.items, ...keyValue.entries]).toEqual([]);
     expect((await launch()).phase()).toBe("off");
+  });
+
+  test("leaves no download or export", async () => {
+    const { app } = await createPhone();
+    const file = await app.services.files.reserve("export.json");
+    await file.write("{}");
+    await app.lock.eraseEverything();
+
+    expect(existsSync(file.enginePath)).toBe(false);
+  });
+
+  test("removes a secret that an interrupted deletion left behind", async () => {
+    const { app, device } = await createPhone();
+    const spare = await app.keychain.addPassword("Spare", "secret");
+    const refusing = vi.spyOn(device, "remove").mockRejectedValue(new Error("busy"));
+    await app.keychain.remove(spare);
+    refusing.mockRestore();
+    expect(device.items.has(spare.secretRef)).toBe(true);
+    await app.lock.eraseEverything();
+
+    expect([...device.items]).toEqual([]);
+  });
+
+  test("keeps the lock on if a file cannot be deleted", async () => {
+    const { app, launch } = await createPhone();
+    vi.spyOn(app.services.files, "erase").mockRejectedValue(new Error("busy"));
+
+    await expect(app.lock.eraseEverything()).rejects.toThrow("busy");
+    expect((await launch()).phase()).toBe("sealed");
   });
 
   test("never opens what is still in memory", async () => {

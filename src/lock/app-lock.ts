@@ -126,7 +126,9 @@ export class AppLock {
     return this.inTurn(async () => {
       this.erased = true;
       for (const session of this.sessions.all()) this.sessions.close(session);
-      for (const { secretRef } of this.store.credentials.all()) await this.vault.remove(secretRef);
+      await this.services.files.erase();
+      const refs = this.store.credentials.all().map(({ secretRef }) => secretRef);
+      for (const ref of [...refs, ...(this.store.looseSecrets.get() ?? [])]) await this.vault.remove(ref);
       this.services.keyValue.clear();
       await this.gated.remove();
       await removeRecord(this.services.secrets);

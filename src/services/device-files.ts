@@ -6,6 +6,8 @@ export interface DeviceFiles {
    * `name` is a single path segment that the caller has already made safe.
    */
   reserve(name: string): Promise<OutgoingFile>;
+  /** Deletes every file that the app keeps for itself, from any launch. Copies that the user saved or shared stay. */
+  erase(): Promise<void>;
 }
 
 export interface PickedFile {
@@ -26,6 +28,11 @@ export interface OutgoingFile {
   write(text: string): Promise<void>;
   /** Opens the share sheet. The receiver may still be reading when this resolves. */
   share(): Promise<void>;
+  /**
+   * Asks the user for a place on the device, and copies the file or whole folder at `enginePath` there. It replaces
+   * nothing unasked, and a failure leaves no partial copy. It resolves with false if the user cancels.
+   */
+  save(): Promise<boolean>;
   /** Deletes the file and its folder. */
   remove(): Promise<void>;
 }

@@ -38,6 +38,8 @@ export function downloadJob(device: DeviceFiles, { path: remotePath, size }: Rem
       sharedAt = Date.now();
     },
 
+    save: async () => finished !== undefined && onDevice(finished.save()),
+
     async release() {
       // A later launch sweeps away what is spared here.
       if (Date.now() - sharedAt > SHARE_GRACE_MS) await finished?.remove();

@@ -1,8 +1,8 @@
 import { AppError } from "~/errors/app-error";
 
-/** Gives a failure of the device's own files a cause that can be shown. */
+/** Gives a failure of the device's own files a code that a screen can put into words. */
 export function onDevice<Result>(call: Promise<Result>): Promise<Result> {
-  return call.catch(() => {
-    throw new AppError("localFileFailed");
+  return call.catch((cause: unknown) => {
+    throw new AppError("localFileFailed", { cause });
   });
 }

@@ -71,6 +71,10 @@ export class TransferQueue {
     await this.entries.get(id)?.job.share?.();
   }
 
+  async save(id: string): Promise<boolean> {
+    return (await this.entries.get(id)?.job.save?.()) ?? false;
+  }
+
   /** The ids of the transfers that are in one of `states` at this moment. */
   idsIn(...states: TransferState[]): string[] {
     return this.inOrder().flatMap(({ transfer }) => (states.includes(transfer.state) ? transfer.id : []));

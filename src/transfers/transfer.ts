@@ -29,6 +29,8 @@ export interface Job {
   /** Copies from zero. When it rejects, it has removed its partial file or arranged for that. */
   run(access: FileAccess, onProgress: (progress: CopyProgress) => void, signal: AbortSignal): Promise<void>;
   share?(): Promise<void>;
+  /** Saves a finished download where the user chooses, and resolves with whether it did. */
+  save?(): Promise<boolean>;
   /** Deletes whatever it keeps on the device. */
   release(): Promise<void>;
 }

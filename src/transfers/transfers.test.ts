@@ -36,12 +36,14 @@ async function setUp() {
 }
 
 describe("a download", () => {
-  test("can be shared, and its file goes with its row", async () => {
+  test("can be shared and saved, and its file goes with its row", async () => {
     const { transfers, sftp, device, download, ended } = await setUp();
     await download();
     expect(await download()).toBe("done");
     await transfers.share(ended[0].id);
     expect(sftp.device.get(device.shared[0])).toEqual(bytesOf("downloaded"));
+    expect(await transfers.save(ended[0].id)).toBe(true);
+    expect(device.saved).toEqual(device.shared);
 
     for (const { id } of ended) transfers.remove(id);
     expect([...sftp.device.keys()], "another app may still be reading the shared one").toEqual(device.shared);

@@ -14,7 +14,8 @@ async function choose(page, name, text) {
 test("an export restores a fresh install, whose host then asks for its password", async ({ app, page, practice }) => {
   await app.open({ route, hosts: [{}], snippets: [{ body: "uptime" }], tunnels: [{ bindPort: 8080, destPort: 80 }] });
   const before = (await app.stored()).store;
-  const [download] = await Promise.all([page.waitForEvent("download"), app.button("Export file").click()]);
+  await app.button("Export file").click();
+  const [download] = await Promise.all([page.waitForEvent("download"), app.button("Save to device").click()]);
   const text = await readFile(await download.path(), "utf8");
   expect(JSON.parse(text).appVersion).toMatch(/^\d+\.\d+\.\d+/);
 

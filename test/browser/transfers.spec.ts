@@ -59,6 +59,9 @@ test("several downloads show progress, can be cancelled, and are shared one by o
     expect(shared).toEqual([]);
     await app.button("Share b.txt").click();
     await expect.poll(() => shared).toEqual(["b.txt"]);
+    await app.button("Save b.txt to this device").click();
+    await expect(page.getByText("Saved to this device")).toBeVisible();
+    await expect.poll(() => shared).toEqual(["b.txt", "b.txt"]);
   } finally {
     await relay.stop();
   }

@@ -7,7 +7,9 @@ export class FakeDeviceFiles {
   /** The paths that the next pick returns. */
   toPick: string[] = [];
   shared: string[] = [];
+  saved: string[] = [];
   released: string[] = [];
+  private reserved: string[] = [];
 
   constructor(private folder = tmpdir()) {}
 
@@ -25,12 +27,18 @@ export class FakeDeviceFiles {
 
   async reserve(name) {
     const folder = await mkdtemp(path.join(this.folder, "whelk-outgoing-"));
+    this.reserved.push(folder);
     const enginePath = path.join(folder, name);
     return {
       enginePath,
       write: (text) => writeFile(enginePath, text),
       share: async () => void this.shared.push(enginePath),
+      save: async () => this.saved.push(enginePath) > 0,
       remove: () => rm(folder, { recursive: true, force: true }),
     };
+  }
+
+  async erase() {
+    for (const folder of this.reserved.splice(0)) await rm(folder, { recursive: true, force: true });
   }
 }

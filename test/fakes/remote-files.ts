@@ -10,8 +10,10 @@ export const bytesOf = (text) => new TextEncoder().encode(text);
 function deviceFilesOf({ device }) {
   let folders = 0;
   const shared = [];
+  const saved = [];
   return {
     shared,
+    saved,
     picked(name, text, size = bytesOf(text).length) {
       const path = `/picked/${++folders}`;
       device.set(path, bytesOf(text));
@@ -23,6 +25,7 @@ function deviceFilesOf({ device }) {
       return {
         enginePath,
         share: async () => void shared.push(enginePath),
+        save: async () => saved.push(enginePath) > 0,
         remove: async () => void device.delete(enginePath),
       };
     },

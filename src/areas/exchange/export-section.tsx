@@ -6,7 +6,8 @@ import { Fields } from "~/components/fields";
 import { Row } from "~/components/row";
 import { SectionTitle } from "~/components/section-title";
 import { showConfirm } from "~/components/sheets/confirm";
-import { shareExport, writeExport } from "~/exchange/json/write";
+import { showSaveOrShare } from "~/components/sheets/save-or-share";
+import { saveExport, shareExport, writeExport } from "~/exchange/json/write";
 import { FILE_BYTES } from "~/exchange/limits";
 import { countRecords } from "~/exchange/plan";
 import { useAttempt } from "~/hooks/use-attempt";
@@ -17,7 +18,7 @@ import { utf8Length } from "~/utils/plain-text";
 import { useCountsText } from "./use-counts-text";
 
 export function ExportSection() {
-  const { t } = useTranslation(undefined, { keyPrefix: "exchange.export" });
+  const { t, i18n } = useTranslation(undefined, { keyPrefix: "exchange.export" });
   const { store, services } = useCore();
   const attempt = useAttempt();
   const limit = useFormat().bytes(FILE_BYTES);
@@ -27,12 +28,16 @@ export function ExportSection() {
   const tunnels = useRecords(store.tunnels);
   const contents = useCountsText()(countRecords({ hosts, snippets, tunnels }));
 
-  async function share() {
+  async function exportFile() {
     setBusy(true);
     const text = writeExport(store, Constants.expoConfig?.version ?? "");
     const fits = utf8Length(text) <= FILE_BYTES;
     const question = { title: t("large"), message: t("largeHelp", { limit }), confirm: t("action") };
-    if (fits || (await showConfirm(question))) await shareExport(services.files, text);
+    if (!fits && !(await showConfirm(question))) return;
+    await showSaveOrShare(i18n.t, t("action"), {
+      save: () => saveExport(services.files, text),
+      share: () => shareExport(services.files, text),
+    });
   }
 
   return (
@@ -46,7 +51,7 @@ export function ExportSection() {
           label={t("action")}
           busy={busy}
           disabled={!contents}
-          onPress={() => attempt(() => share().finally(() => setBusy(false)))}
+          onPress={() => attempt(() => exportFile().finally(() => setBusy(false)))}
         />
       </Fields>
     </>

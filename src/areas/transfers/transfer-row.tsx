@@ -4,6 +4,7 @@ import { useSudo } from "~/areas/sudo/use-sudo";
 import { DetailLine } from "~/components/detail-line";
 import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
+import { saveToDevice } from "~/components/sheets/save-or-share";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
 import type { Tone } from "~/constants/theme";
@@ -86,12 +87,18 @@ function Controls({ transfer, name }: PartProps) {
     label: t(`transfers.${verb}`, { name }),
     onPress: () => attempt(() => transfers[verb](id)),
   });
+  const save = () => attempt(() => saveToDevice(t, () => transfers.save(id)));
 
   if (isActive(transfer)) return <IconButton icon="x" disabled={cancelling} {...action("cancel")} />;
   return (
     <>
       {state === "done" ? null : <IconButton icon="rotate-cw" {...action("retry")} />}
-      {state === "done" && direction === "down" ? <IconButton icon="share-2" {...action("share")} /> : null}
+      {state === "done" && direction === "down" ? (
+        <>
+          <IconButton icon="save" label={t("transfers.save", { name })} onPress={save} />
+          <IconButton icon="share-2" {...action("share")} />
+        </>
+      ) : null}
       <IconButton icon="trash-2" tone="muted" {...action("remove")} />
     </>
   );

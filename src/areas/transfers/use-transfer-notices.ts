@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { useOpenSheets } from "~/components/sheets/registry";
+import { showSaveOrShare } from "~/components/sheets/save-or-share";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useErrorText } from "~/hooks/use-error-text";
@@ -11,7 +12,7 @@ import { showToast } from "~/hooks/use-toast";
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { Transfer } from "~/transfers/transfer";
 
-/** Tells of transfers that end, over whichever screen is in front. A lone download goes to the share sheet. */
+/** Tells of transfers that end, over whichever screen is in front. A lone download offers Save and Share. */
 export function useTransferNotices(): void {
   const { t } = useTranslation();
   const { transfers } = useCore();
@@ -19,7 +20,7 @@ export function useTransferNotices(): void {
   const errorText = useErrorText();
   const listInView = usePathname() === "/transfers";
   const locked = useLocked();
-  const sharing = useRef(false);
+  const offering = useRef(false);
 
   const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error }: Transfer) => {
     const name = displayPath(baseName(remotePath));
@@ -29,9 +30,10 @@ export function useTransferNotices(): void {
     if (direction === "up") return showToast(t("transfers.uploaded", { name }));
 
     const covered = locked || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
-    if (covered || sharing.current) return showToast(t("transfers.downloaded", { name }));
-    sharing.current = true;
-    attempt(() => transfers.share(id).finally(() => (sharing.current = false)));
+    if (covered || offering.current) return showToast(t("transfers.downloaded", { name }));
+    offering.current = true;
+    const file = { save: () => transfers.save(id), share: () => transfers.share(id) };
+    attempt(() => showSaveOrShare(t, t("transfers.ready", { name }), file).finally(() => (offering.current = false)));
   });
 
   useEffect(() => transfers.ended.subscribe((transfer) => tell(transfer)), [transfers]);

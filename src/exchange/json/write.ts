@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import type { DeviceFiles } from "~/services/device-files";
+import type { DeviceFiles, OutgoingFile } from "~/services/device-files";
 import type { Store } from "~/store";
 import { onDevice } from "~/transfers/on-device";
 import { FORMAT, FORMAT_VERSION } from "./format";
@@ -19,7 +19,18 @@ export function writeExport({ hosts, snippets, tunnels }: Store, appVersion: str
 
 /** Opens the share sheet. The receiver may read the file late, so it is left for a later launch to sweep away. */
 export async function shareExport(files: DeviceFiles, text: string): Promise<void> {
+  await onDevice((await createExportFile(files, text)).share());
+}
+
+/** Saves the export where the user chooses, and resolves with whether it did. The app keeps no copy. */
+export async function saveExport(files: DeviceFiles, text: string): Promise<boolean> {
+  const file = await createExportFile(files, text);
+  // A later launch sweeps away what cannot be deleted now.
+  return onDevice(file.save()).finally(() => file.remove().catch(() => {}));
+}
+
+async function createExportFile(files: DeviceFiles, text: string): Promise<OutgoingFile> {
   const file = await onDevice(files.reserve(`whelk-${dayjs().format("YYYY-MM-DD")}.json`));
   await onDevice(file.write(text));
-  await onDevice(file.share());
+  return file;
 }

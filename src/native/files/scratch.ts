@@ -38,3 +38,15 @@ export function sweepScratch(): void {
     }
   }
 }
+
+/** Empties the cache, with whatever a library keeps there. It throws if one of the app's own files remains. */
+export function eraseCache(): void {
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch (error) {
+      // The system keeps some folders here that the app may not delete.
+      if (entry.name in KEEP_MS) throw error;
+    }
+  }
+}

@@ -29,7 +29,8 @@ test("8. Large file refused", async ({ app, page, practice }) => {
   await editorOf(page).open("access.log");
   await expect(page.getByRole("heading", { name: "File too large to edit" })).toBeVisible();
 
-  const [shared] = await Promise.all([page.waitForEvent("download"), app.button("Download").click()]);
+  await app.button("Download").click();
+  const [shared] = await Promise.all([page.waitForEvent("download"), app.button("Share").click()]);
   expect(shared.suggestedFilename()).toBe("access.log");
   expect(log.equals(await readFile(await shared.path()))).toBe(true);
 });
