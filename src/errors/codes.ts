@@ -55,6 +55,7 @@ type SftpErrorCode =
   | "alreadyExists"
   | "directoryNotEmpty"
   | "notRegularFile"
+  | "symlinkOverTarget"
   | "tooLarge"
   | "remoteDiskFull"
   /** The server refused and gave no cause. */

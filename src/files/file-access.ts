@@ -4,6 +4,7 @@ import type { Session } from "~/session/session";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { SshConnection } from "~/ssh/transport";
 import { Emitter } from "~/utils/emitter";
+import { FileCommands } from "./commands";
 import { openAsRoot } from "./sudo";
 
 /** Longer than the gap between two steps of a save or a transfer. */
@@ -13,6 +14,7 @@ const PROBE_EVERY_MS = 30_000;
 interface Opening {
   connection: SshConnection;
   sftp: Promise<Sftp>;
+  commands: FileCommands;
   /** Why it was closed, for the jobs that were still using it. */
   cause?: unknown;
 }
@@ -44,10 +46,20 @@ export class FileAccess {
 
   /**
    * Ask again for each job, and never close the result. Rejects at once with `connectionLost` while the session is
-   * down. sudo's password is not kept, so after a reconnect root may reject with `secretNeeded`.
+   * down. sudo's password goes with root's server, so after a reconnect root may reject with `secretNeeded`.
    */
   sftp(): Promise<Sftp> {
     return this.current();
+  }
+
+  /**
+   * Gives a way to run commands as this account, if they see the file or folder at `path` as SFTP does. It resolves
+   * with undefined on an SFTP-only account, a chroot, a gateway or Windows. Each call costs two round trips.
+   */
+  async commandsFor(path: RemotePath): Promise<FileCommands | undefined> {
+    const sftp = await this.sftp();
+    const commands = this.opening?.commands;
+    return (await commands?.seeSameFile(sftp, path)) ? commands : undefined;
   }
 
   /** Throws `otherServer` unless the session still leads to the server whose key this is. */
@@ -86,6 +98,7 @@ export class FileAccess {
     const opening: Opening = {
       connection,
       sftp: opened.then((sftp) => intercept(sftp, (call) => this.watch(opening, call))),
+      commands: new FileCommands(connection, this.isRoot ? { password } : undefined),
     };
     this.underWay(opened).catch(() => this.drop(opening));
     return opening;

@@ -33,6 +33,23 @@ describe("a rename onto a name that is taken", () => {
     await expect(renameEntry(browser.user, from, name, ask)).rejects.toThrow("alreadyExists");
     expect(ask).not.toHaveBeenCalled();
   });
+
+  test.each([
+    ["a", "a"],
+    ["/mirror/a", "a"],
+    ["middle", "a"],
+    ["middle", "middle"],
+  ])("is refused for a symlink to %s, onto %s", async (target, name) => {
+    disk.symlink("/srv/link", target).symlink("/srv/middle", "www/../a").symlink("/mirror", "srv");
+    await expect(renameEntry(browser.user, "/srv/link", name, expect.unreachable)).rejects.toThrow("symlinkOverTarget");
+    expect(disk.text("/srv/a")).toBe("A");
+  });
+
+  test("lets a symlink replace another that leads to the same file", async () => {
+    disk.symlink("/srv/next", "./a").symlink("/srv/current", "a");
+    await renameEntry(browser.user, "/srv/next", "current", async () => true);
+    expect(disk.find("/srv/current").target).toBe("./a");
+  });
 });
 
 test.each(["file", "directory"])("a new %s never replaces anything", async (kind) => {
@@ -48,7 +65,12 @@ test.each([
   ["~", { folder: "/home/demo" }],
   ["~/logs", { folder: "/home/demo/logs" }],
   ["/srv/a", { folder: "/srv", name: "a" }],
+  ["enabled/default", { folder: "/srv/enabled", name: "default" }],
+  ["enabled/broken", { folder: "/srv/enabled", name: "broken" }],
+  ["enabled/site", { folder: "/srv/www" }],
 ])("going to %s from /srv", async (typed, found) => {
+  disk.symlink("/srv/enabled/default", "../a").symlink("/srv/enabled/broken", "/no/where");
+  disk.symlink("/srv/enabled/site", "../www");
   expect(await locate(browser.user, "/srv", typed)).toEqual(found);
 });
 

@@ -1,10 +1,12 @@
 import pLimit from "p-limit";
-import { hasCode } from "~/errors/app-error";
+import { AppError, hasCode } from "~/errors/app-error";
 import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
-import type { RemotePath, RemoteStat } from "~/ssh/sftp";
+import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { FileAccess } from "./file-access";
 import type { ListedEntry } from "./listing";
 import { keepSpecialBits } from "./mode";
+import { ifRefused } from "./refusals";
+import { followSymlinks } from "./symlinks";
 
 /** About a screenful. */
 export const LINKS_AT_ONCE = 32;
@@ -44,7 +46,10 @@ export async function regularFiles(
   });
 }
 
-/** Finds an absolute path, one under `~`, or one relative to `from`. A file gives its folder and its name. */
+/**
+ * Finds an absolute path, one under `~`, or one relative to `from`. What `cd` could enter gives that folder. Anything
+ * else gives its own folder and name, so that a symlink is never taken for its target.
+ */
 export async function locate(
   access: FileAccess,
   from: RemotePath,
@@ -52,8 +57,14 @@ export async function locate(
 ): Promise<{ folder: RemotePath; name?: RemotePath }> {
   const sftp = await access.sftp();
   const path = /^~(\/|$)/.test(typed) ? `.${typed.slice(1)}` : typed.startsWith("/") ? typed : joinPath(from, typed);
-  const [realPath, { kind }] = await Promise.all([sftp.realPath(path), sftp.stat(path)]);
-  return kind === "directory" ? { folder: realPath } : { folder: parentPath(realPath), name: baseName(realPath) };
+  const [, target, realPath, parent] = await Promise.all([
+    sftp.lstat(path),
+    sftp.stat(path).catch(ifRefused),
+    sftp.realPath(path).catch(ifRefused),
+    sftp.realPath(parentPath(path)).catch(ifRefused),
+  ]);
+  if (target?.kind === "directory") return { folder: realPath ?? path };
+  return { folder: parent ?? parentPath(path), name: baseName(path) };
 }
 
 /** Makes an empty file or folder. It replaces nothing. */
@@ -65,7 +76,8 @@ export async function createEntry(access: FileAccess, path: RemotePath, kind: "f
 
 /**
  * Renames within a folder. A file that has the name is replaced if `mayReplace` agrees and the server can do it in one
- * step. Otherwise, and always when either entry is a folder, it rejects with `alreadyExists`.
+ * step. Otherwise, and always when either entry is a folder, it rejects with `alreadyExists`. A symlink never replaces
+ * what it leads to.
  */
 export async function renameEntry(
   access: FileAccess,
@@ -81,11 +93,24 @@ export async function renameEntry(
   } catch (error) {
     if (!hasCode(error, "alreadyExists") || !sftp.canReplace) throw error;
     const both = await Promise.all([sftp.lstat(from), sftp.lstat(to)]);
-    if (both.some(({ kind }) => kind === "directory") || !(await mayReplace())) throw error;
+    if (both.some(({ kind }) => kind === "directory")) throw error;
+    if (both[0].kind === "symlink" && (await leadsTo(sftp, from, to))) throw new AppError("symlinkOverTarget");
+    if (!(await mayReplace())) throw error;
     // The session may have reconnected while the user was deciding.
     await (await access.sftp()).replace(from, to);
   }
   access.folderChanged(parentPath(from));
+}
+
+/** Case is ignored, as the server's file system may ignore it. */
+async function leadsTo(sftp: Sftp, symlink: RemotePath, path: RemotePath): Promise<boolean> {
+  const resolve = async (name: RemotePath): Promise<RemotePath | undefined> => {
+    const folder = await sftp.realPath(parentPath(name)).catch(ifRefused);
+    return folder && joinPath(folder, baseName(name)).toLowerCase();
+  };
+  const chain = (await followSymlinks(sftp, symlink).catch(ifRefused)) ?? [];
+  const [wanted, ...passed] = await Promise.all([path, ...chain.slice(1).map((found) => found.path)].map(resolve));
+  return passed.includes(wanted);
 }
 
 /** Changes the mode of an entry, or of a symlink's target, from the one that was `shown` to the user. */

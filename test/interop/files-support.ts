@@ -31,7 +31,7 @@ export function sessionsOnOpenSsh() {
   beforeAll(async () => void (engine = await startEngine()));
   afterAll(() => engine.stop());
 
-  /** `configure` is given a folder that anybody may enter, and returns `sshd_config` keywords. */
+  /** `configure` is given a folder that anybody may enter, and returns `sshd_config` keywords and any `env` for commands. */
   return async (configure = (_folder) => ({}), link = {}) => {
     const shared = await tempFolder();
     onTestFinished(shared.remove);
@@ -39,7 +39,8 @@ export function sessionsOnOpenSsh() {
     const folder = `${shared.path}/files`;
     await mkdir(folder);
 
-    const server = await forTest(startOpenSsh({ config: configure(shared.path) }));
+    const { env, ...config } = configure(shared.path);
+    const server = await forTest(startOpenSsh({ config, env }));
     const relay = await forTest(startRelay({ port: server.port, ...link }));
 
     const device = new FakeDeviceFiles(engine.scratch);
@@ -54,7 +55,7 @@ export function sessionsOnOpenSsh() {
       session.checkLink(true);
       await reaches(session, "open");
     }
-    const { user } = core.files.of(session);
-    return { core, user, home: shared.path, folder, device, scratch: engine.scratch, relay, restoreLink };
+    const { user, root } = core.files.of(session);
+    return { core, user, root, home: shared.path, folder, device, scratch: engine.scratch, relay, restoreLink };
   };
 }

@@ -2,7 +2,7 @@ import { hasCode } from "~/errors/app-error";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { SaveContext } from "./context";
-import { both, isAllowed, isRefusal } from "./failures";
+import { both, isAllowed, isRefusal } from "../refusals";
 import type { Obstacle } from "./request";
 import type { Staging } from "./staging";
 import { findTarget, type Target } from "./target";

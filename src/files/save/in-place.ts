@@ -2,7 +2,7 @@ import { AppError } from "~/errors/app-error";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { SaveContext } from "./context";
-import { both, isRefusal } from "./failures";
+import { both, isRefusal } from "../refusals";
 import type { Obstacle } from "./request";
 import type { Staging } from "./staging";
 import { versionOf } from "./target";

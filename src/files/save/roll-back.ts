@@ -2,7 +2,7 @@ import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { StagingRecord } from "~/store/staging-folders";
 import { isMixOf, sameBytes } from "./bytes";
-import { ifMissing } from "./failures";
+import { ifMissing } from "../refusals";
 import { MOST_IN_PLACE_BYTES } from "./in-place";
 import { stagedPaths } from "./staging";
 

@@ -8,7 +8,7 @@ import type { Store } from "~/store";
 import type { Collection } from "~/store/collection";
 import type { StagingRecord } from "~/store/staging-folders";
 import type { FileAccess } from "../file-access";
-import { both, ifMissing, isAllowed } from "./failures";
+import { both, ifMissing, isAllowed } from "../refusals";
 import { rollBack } from "./roll-back";
 import { stagedPaths, Staging } from "./staging";
 

@@ -2,7 +2,7 @@ import { joinPath } from "~/ssh/remote-path";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { Collection } from "~/store/collection";
 import type { StagingRecord } from "~/store/staging-folders";
-import { both, ifMissing, isAllowed } from "./failures";
+import { both, ifMissing, isAllowed } from "../refusals";
 
 export function stagedPaths(folder: RemotePath): { fresh: RemotePath; backup: RemotePath } {
   return { fresh: joinPath(folder, "new"), backup: joinPath(folder, "old") };

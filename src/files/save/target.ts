@@ -1,7 +1,7 @@
 import { AppError } from "~/errors/app-error";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
-import { ifMissing } from "./failures";
+import { ifMissing } from "../refusals";
 
 const MOST_LINKS = 40;
 

@@ -1,11 +1,11 @@
 import { hasCode } from "~/errors/app-error";
 
-/** The server said no, as opposed to saying nothing or running out of room. */
+/** Tells whether the server said no, as opposed to saying nothing or running out of room. */
 export function isRefusal(error: unknown): boolean {
   return hasCode(error, "permissionDenied", "remoteFailure", "notFound");
 }
 
-/** False when the server refuses. Any other failure is thrown. */
+/** Resolves with false when the server refuses. Any other failure is thrown. */
 export async function isAllowed(call: Promise<unknown>): Promise<boolean> {
   try {
     await call;
@@ -16,7 +16,12 @@ export async function isAllowed(call: Promise<unknown>): Promise<boolean> {
   }
 }
 
-/** For `catch`, where a missing file is an answer. */
+/** Pass this to `catch` where a refusal is an answer. */
+export function ifRefused(error: unknown): undefined {
+  if (!isRefusal(error)) throw error;
+}
+
+/** Pass this to `catch` where a missing file is an answer. */
 export function ifMissing(error: unknown): undefined {
   if (!hasCode(error, "notFound")) throw error;
 }
