@@ -45,6 +45,8 @@ test("questions", async ({ openSamples, practice, ui, scene }) => {
   await ui.press("hosts.connectTo", { label: "bastion" });
   await scene("password", ui.field("hosts.fields.password"));
   await ui.choose("session.signIn.submit");
+  await scene("empty-password", ui.text("keychain.emptyAnswer.error"));
+  await ui.choose("keychain.emptyAnswer.send");
   await scene("refused", ui.text("errors.authFailed"));
   await ui.field("hosts.fields.password").fill(practice.password);
   await ui.choose("session.signIn.submit");

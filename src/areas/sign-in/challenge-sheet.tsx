@@ -4,11 +4,11 @@ import type { TextInput } from "react-native";
 import { CodeBlock } from "~/components/code-block";
 import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
-import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
 import { TextField } from "~/components/text-field";
 import type { Question } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
 import { SignInSheet } from "./sign-in-sheet";
+import { useAnswer } from "./use-answer";
 
 function SignInChallenge({
   name,
@@ -19,10 +19,9 @@ function SignInChallenge({
 }: Question<"challenge"> & SheetProps<string[]>) {
   const { t } = useTranslation();
   const [responses, setResponses] = useState(questions.map(() => ""));
-  useSheetGuard(responses.some(Boolean));
   const inputs = useRef<(TextInput | null)[]>([]);
   const intro = inertText(`${name}\n${instruction}`, "\n").trim();
-  const submit = () => close(responses);
+  const { submit, error, sendEmptyButton } = useAnswer(!responses.some(Boolean), () => close(responses));
 
   return (
     <SignInSheet {...context} onSubmit={submit} onCancel={close}>
@@ -33,6 +32,7 @@ function SignInChallenge({
             key={index}
             ref={(input) => void (inputs.current[index] = input)}
             label={inertText(text, "\n").trim() || t("session.signIn.response")}
+            error={index === 0 ? error : undefined}
             secret={!echo}
             autoFocus={index === 0}
             submitBehavior="submit"
@@ -41,6 +41,7 @@ function SignInChallenge({
             onSubmitEditing={() => (index + 1 < questions.length ? inputs.current[index + 1]?.focus() : submit())}
           />
         ))}
+        {sendEmptyButton}
       </Fields>
     </SignInSheet>
   );

@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next";
 import { Checkbox } from "~/components/checkbox";
 import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
-import { useSheetGuard } from "~/components/sheets/use-sheet-guard";
 import { TextField } from "~/components/text-field";
 import type { Answer, Question } from "~/connections/prompts";
 import { SignInSheet } from "./sign-in-sheet";
+import { useAnswer } from "./use-answer";
 
 function SignInPassword({ canSave, close, ...context }: Question<"password"> & SheetProps<Answer<"password">>) {
   const { t } = useTranslation();
   const [password, setPassword] = useState("");
   const [save, setSave] = useState(false);
-  useSheetGuard(password !== "");
-  const submit = () => close({ password, save });
+  const { submit, error, sendEmptyButton } = useAnswer(password === "", () => close({ password, save }));
 
   return (
     <SignInSheet {...context} onSubmit={submit} onCancel={close}>
@@ -22,11 +21,14 @@ function SignInPassword({ canSave, close, ...context }: Question<"password"> & S
           secret
           autoFocus
           label={t("hosts.fields.password")}
+          error={error}
           enterKeyHint="go"
+          submitBehavior="submit"
           value={password}
           onChangeText={setPassword}
           onSubmitEditing={submit}
         />
+        {sendEmptyButton}
         {canSave ? <Checkbox label={t("session.signIn.savePassword")} value={save} onChange={setSave} /> : null}
       </Fields>
     </SignInSheet>
