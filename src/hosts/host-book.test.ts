@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import { formatAddress, parseAddress } from "~/addresses/address";
+import { routeTo } from "~/addresses/route";
 import { createTestCore } from "../../test/fakes/core";
 import { refuseWrites } from "../../test/fakes/full-disk";
-import { hostFormSchema, hostFormValues } from "./host-form";
+import { hostFormSchema, hostFormValues, pastedRouteValues, withAuthMethod } from "./host-form";
 
 const draft = (changes, host?) =>
   hostFormSchema.parse({
@@ -94,4 +96,48 @@ test("the saved auth method is that of the chosen key", async () => {
   const { id } = await keychain.generateKey("Key", { algo: "ed25519" });
   const host = await hostBook.save(draft({ authMethod: "keyPassphrase", credentialId: id, password: "left over" }));
   expect(host).toMatchObject({ authMethod: "key", credentialId: id });
+});
+
+test("changing the auth method keeps the chosen key, also by way of a password", () => {
+  let values = withAuthMethod({ authMethod: "key", credentialId: "key", inactiveCredentialId: "" }, "keyPassphrase");
+  expect(values.credentialId).toBe("key");
+  values = withAuthMethod(values, "password");
+  expect(values.credentialId).toBe("");
+  expect(withAuthMethod(values, "key").credentialId).toBe("key");
+});
+
+describe("a pasted command", () => {
+  const pasted = (flags, store) =>
+    pastedRouteValues(parseAddress(`ssh ${flags} web.test`).jumps, store.hosts.all(), randomUUID);
+
+  test.each([
+    ["-J Gate", "ops@gate.test:22", 0],
+    ["-J GATE.test", "ops@gate.test:22", 0],
+    ["-J Inner", "ops@gate.test:22 ops@10.0.0.5:22", 0],
+    ["-J Gate,10.0.0.5", "ops@gate.test:22 ops@10.0.0.5:22", 0],
+    ["-J 10.0.0.5", "admin@10.0.0.5:22", 1],
+    ["-J root@gate.test,10.0.0.5:2", "root@gate.test:22 admin@10.0.0.5:2", 2],
+    ['-o ProxyCommand="ssh -W %h:%p Gate"', "ops@gate.test:22", 0],
+  ])("with %s connects through %s", async (flags, jumps, added) => {
+    const { hostBook, store, addHost } = createTestCore();
+    const gate = await addHost({ label: "Gate", host: "gate.test", username: "ops" });
+    await addHost({ label: "Inner", host: "10.0.0.5", username: "ops", jumpHostId: gate.id });
+    const host = await hostBook.save(draft(pasted(flags, store)));
+    const route = routeTo(host, (id) => store.hosts.get(id));
+    expect(route.map(formatAddress).join(" ")).toBe(`${jumps} admin@web.test:22`);
+    expect(store.hosts.all()).toHaveLength(3 + added);
+  });
+
+  test.each(["-J gate:70000", "-J a,,b", '-o ProxyCommand="nc -x proxy %h %p"'])(
+    "with %s is not saved as a direct host",
+    (flags) => {
+      expect(() => draft(pasted(flags, createTestCore().store))).toThrow("unknownRoute");
+    },
+  );
+
+  test("adds no jump host that the user has taken off the route", async () => {
+    const { hostBook, store } = createTestCore();
+    await hostBook.save(draft({ ...pasted("-J gate.test", store), jumpHostId: "" }));
+    expect(store.hosts.all()).toHaveLength(1);
+  });
 });

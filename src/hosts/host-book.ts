@@ -2,7 +2,7 @@ import { routeTo } from "~/addresses/route";
 import type { Keychain } from "~/keychain/keychain";
 import type { Store } from "~/store";
 import { nameOfCopy } from "~/store/copy-name";
-import type { Host } from "~/store/hosts";
+import { DEFAULT_KEEP_ALIVE_SEC, type Host, hostSchema } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
 
 /** The host book changes hosts, along with the other records that each change affects. */
@@ -13,14 +13,20 @@ export class HostBook {
     private readonly newId: () => string,
   ) {}
 
-  /** Saves the host with its tunnels and any typed password, or nothing. A bad route rejects as `routeTo` throws. */
-  async save({ password, tunnels, ...draft }: HostDraft): Promise<Host> {
+  /** Saves the host with its tunnels, new jump hosts and typed password, or else nothing. It rejects a broken route. */
+  async save({ password, tunnels, newJumpHosts, inactiveCredentialId, ...draft }: HostDraft): Promise<Host> {
     const { store, keychain } = this;
     const host: Host = { createdAt: new Date().toISOString(), ...store.hosts.get(draft.id), ...draft };
-    routeTo(host, (id) => store.hosts.get(id));
+    const { username, authMethod, createdAt } = host;
+    const defaults = { authMethod, createdAt, keepAliveSec: DEFAULT_KEEP_ALIVE_SEC };
+    const unsaved = newJumpHosts.map((jump) =>
+      hostSchema.parse({ ...defaults, ...jump, username: jump.username ?? username }),
+    );
+    const jumpHosts = routeTo(host, (id) => store.hosts.get(id) ?? unsaved.find((jump) => jump.id === id)).slice(0, -1);
     const credential = store.credentials.get(host.credentialId);
     const kept = new Set(tunnels.map(({ id }) => id));
     const write = (): void => {
+      store.hosts.addMissing(jumpHosts);
       store.hosts.put(host);
       if (credential) keychain.link([host.id], credential);
       store.tunnels.putAll(tunnels.map((tunnel) => ({ ...tunnel, hostId: host.id })));

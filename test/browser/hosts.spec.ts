@@ -24,6 +24,27 @@ test("a pasted address fills the fields, and leaving asks first", async ({ app, 
   await expect(app.button("Add host")).toBeVisible();
 });
 
+test("a pasted command keeps its jump host, and one with another proxy is not saved as direct", async ({
+  app,
+  page,
+}) => {
+  const field = (name) => page.getByRole("textbox", { name, exact: true });
+  await app.open();
+  await app.button("Add host").click();
+  await field("Label").fill("Inner");
+  await field("Host").fill('ssh -o ProxyCommand="cloudflared access ssh" deploy@inner.example');
+  await app.button("Save").click();
+  await expect(page.getByRole("alert").first()).toContainText("cannot use the pasted command's proxy");
+  expect((await app.stored()).store.hosts.all()).toEqual([]);
+
+  await field("Host").fill("ssh -J ops@gate.example:2222 deploy@web.example");
+  await expect(app.button("Jump host: gate.example (new)")).toBeVisible();
+  await app.button("Save").click();
+  await expect(app.hostRow("Inner")).toBeVisible();
+  const [gate, inner] = (await app.stored()).store.hosts.all();
+  expect(gate).toMatchObject({ id: inner.jumpHostId, username: "ops", host: "gate.example", port: 2222 });
+});
+
 test("hosts are searched, duplicated by a swipe and deleted from a long press", async ({ app, page }) => {
   await app.open({
     hosts: [{ label: "db", groupName: "Production" }, { label: "pi" }],
@@ -69,6 +90,9 @@ test("a refused password can be retried and saved, and the third failure closes 
 
   await expect(page.getByRole("alert")).toContainText("Authentication failed");
   await expect(page.getByRole("link", { name: "Edit host" })).toBeVisible();
+  await password.press("Enter");
+  await app.button("Sign in").click();
+  await expect(app.button("Send it empty")).toBeVisible();
   await tryPassword("still wrong");
   await tryPassword("wrong again");
   await expect(page.getByRole("tab", { name: "Practice, Session closed" })).toBeVisible();

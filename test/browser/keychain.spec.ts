@@ -37,7 +37,15 @@ test("a key is imported from the host editor, which keeps its draft, and is look
   await app.button("Import").click();
 
   await expect(app.button("Credential: work.pem")).toBeVisible();
-  await expect(app.button("Auth method: Key + passphrase")).toBeVisible();
+  for (const [from, to] of [
+    ["Key + passphrase", "Password"],
+    ["Password", "Key"],
+  ]) {
+    await app.button(`Auth method: ${from}`).click();
+    await page.getByRole("radio", { name: to, exact: true }).click();
+  }
+  await expect(app.button("Credential: work.pem")).toBeVisible();
+  await expect(page.getByText("Will be saved as “Key + passphrase”")).toBeVisible();
   await app.button("Save").click();
   await expect(app.hostRow("Draft")).toBeVisible();
   const [first] = (await app.stored()).store.credentials.all();

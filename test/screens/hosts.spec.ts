@@ -13,6 +13,9 @@ test("a first host", async ({ app, page, ui, scene }) => {
   await ui.press("keychain.methods.label");
   await scene("auth-method", page.getByRole("radio").first());
   await ui.dismiss();
+  await ui.field("hosts.fields.host").fill("ssh -J ops@gate.example deploy@10.0.0.5");
+  await ui.control("hosts.fields.jumpHost").scrollIntoViewIfNeeded();
+  await scene("pasted-jump-host", ui.text("hosts.fields.newJumpHostHelp", { address: "ops@gate.example:22" }));
   await ui.press("common.back");
   await scene("discard", ui.heading("common.discard.title"));
 });

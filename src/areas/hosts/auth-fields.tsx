@@ -7,36 +7,44 @@ import { FormText } from "~/components/form-text";
 import { SelectField } from "~/components/select-field";
 import { TextButton } from "~/components/text-button";
 import { useCopy } from "~/hooks/use-copy";
+import { useCore } from "~/hooks/use-core";
 import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
+import { withAuthMethod } from "~/hosts/host-form";
 import { authMethodOf, publicKeyLine } from "~/keychain/credential";
 import type { Credential } from "~/store/credentials";
-import { type Host, hostSchema } from "~/store/hosts";
-import type { HostForm } from "./use-host-form";
+import { hostSchema } from "~/store/hosts";
+import { type HostForm, setFields } from "./use-host-form";
 
-/** The auth method and the credential, which always agree: choosing either one adjusts the other. */
-export function AuthFields({ form: { control, setValue } }: { form: HostForm }) {
+/** These fields choose the auth method and the credential. Choosing a credential sets the method too. */
+export function AuthFields({ form }: { form: HostForm }) {
   const { t } = useTranslation();
+  const { keychain } = useCore();
+  const { control } = form;
   const copy = useCopy();
   const typeOf = useCredentialType();
   const [method, credentialId] = useWatch({ control, name: ["authMethod", "credentialId"] });
   const byKey = method !== "password";
   const saved = useCredentials(byKey ? "privateKey" : "password");
   const chosen = saved.find(({ id }) => id === credentialId);
+  const savedMethod = chosen ? authMethodOf(chosen) : method;
+  const replaced = keychain.ownPasswordOf(form.getValues("id"));
 
-  const set = (authMethod: Host["authMethod"], id = "") => {
-    setValue("authMethod", authMethod, { shouldDirty: true });
-    setValue("credentialId", id, { shouldDirty: true });
-  };
-  const choose = (credential?: Credential) => set(credential ? authMethodOf(credential) : method, credential?.id);
+  const choose = (credential?: Credential) =>
+    setFields(form, { authMethod: credential && authMethodOf(credential), credentialId: credential?.id ?? "" });
   const add = useAddCredential(choose);
 
   return (
     <Fields>
       <SelectField
         label={t("keychain.methods.label")}
+        help={
+          savedMethod === method
+            ? undefined
+            : t("hosts.fields.methodFollowsKey", { method: t(`keychain.methods.${savedMethod}`) })
+        }
         value={method}
         choices={hostSchema.shape.authMethod.options.map((value) => ({ value, label: t(`keychain.methods.${value}`) }))}
-        onChange={(next) => next === method || set(next)}
+        onChange={(next) => setFields(form, withAuthMethod(form.getValues(), next))}
       />
       {byKey || saved.length > 0 ? (
         <SelectField
@@ -66,9 +74,7 @@ export function AuthFields({ form: { control, setValue } }: { form: HostForm }) 
           control={control}
           name="password"
           label={t("hosts.fields.password")}
-          help={t("hosts.fields.passwordHelp")}
-          // A link to a credential that is gone would keep the typed password from being saved.
-          onChange={() => set(method)}
+          help={replaced ? t("hosts.fields.passwordReplaces", { name: replaced.name }) : t("hosts.fields.passwordHelp")}
         />
       )}
     </Fields>

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { Controller, useController } from "react-hook-form";
+import { Controller, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { Fields } from "~/components/fields";
@@ -9,8 +9,8 @@ import { SwitchRow } from "~/components/switch";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import { useValidationText } from "~/hooks/use-validation-text";
+import { excerpt, sortSnippets } from "~/snippets/snippet-list";
 import { sortByText } from "~/utils/sort";
-import { StartupSnippetField } from "./startup-snippet-field";
 import type { HostForm } from "./use-host-form";
 
 export function ConnectionFields({ form }: { form: HostForm }) {
@@ -61,14 +61,42 @@ function JumpHostField({ form }: { form: HostForm }) {
         .map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
     [hosts, ownId],
   );
+  const [newJumpHosts, username] = useWatch({ control: form.control, name: ["newJumpHosts", "username"] });
+  const unsaved = newJumpHosts.map((host) => ({
+    value: host.id,
+    label: t("hosts.fields.newJumpHost", { label: host.label }),
+    detail: formatAddress({ ...host, username: host.username ?? username }),
+  }));
+  const newAddress = unsaved.find((choice) => choice.value === value)?.detail;
 
   return (
     <SelectField
       label={t("hosts.fields.jumpHost")}
-      help={t("hosts.fields.jumpHostHelp")}
+      help={newAddress ? t("hosts.fields.newJumpHostHelp", { address: newAddress }) : t("hosts.fields.jumpHostHelp")}
       error={useValidationText()(fieldState.error?.message)}
       value={value}
-      choices={[{ value: "", label: t("hosts.fields.direct") }, ...others]}
+      choices={[{ value: "", label: t("hosts.fields.direct") }, ...unsaved, ...others]}
+      onChange={onChange}
+    />
+  );
+}
+
+function StartupSnippetField({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const snippets = useRecords(useCore().store.snippets);
+  const { value, onChange } = useController({ control: form.control, name: "startupSnippetId" }).field;
+  const choices = useMemo(
+    () =>
+      sortSnippets(snippets).map((snippet) => ({ value: snippet.id, label: snippet.name, detail: excerpt(snippet) })),
+    [snippets],
+  );
+
+  return (
+    <SelectField
+      label={t("snippets.startup.label")}
+      help={t(snippets.length > 0 ? "snippets.startup.help" : "snippets.startup.none")}
+      value={value}
+      choices={[{ value: "", label: t("common.none") }, ...choices]}
       onChange={onChange}
     />
   );
