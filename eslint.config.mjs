@@ -37,8 +37,8 @@ export default defineConfig(
     },
   },
   {
-    // Playwright reads a fixture's needs from its first parameter, which has to be a pattern even when empty.
-    files: ["test/browser/**"],
+    // Playwright and vitest read a fixture's needs from its first parameter, which has to be a pattern even when empty.
+    files: ["test/{browser,pages}/**"],
     rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
   {

@@ -11,9 +11,13 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: "unit", include: ["{src,dev,test}/**/*.test.ts"], exclude: ["test/{interop,phone}/**"] },
+        test: { name: "unit", include: ["{src,dev,test}/**/*.test.ts"], exclude: ["test/{interop,pages,phone}/**"] },
       },
       { extends: true, test: { name: "interop", include: ["test/interop/**/*.test.ts"] } },
+      ...["chromium", "webkit"].map((browser) => ({
+        extends: true as const,
+        test: { name: browser, include: ["test/pages/*.test.ts"], provide: { browser } },
+      })),
     ],
   },
 });

@@ -61,7 +61,7 @@ describe("from the drawer", () => {
   });
 
   test.each([
-    ["insert", "a\nb", ["a\rb", "insertWouldRun"]],
+    ["insert", "a\nb", ["a\rb\r", "insertWouldRun"]],
     ["run", "a\nb", ["a\rb\r", "severalLines"]],
     ["run", "a\nb {{v}}", ["a\rb 'x y'\r", "values"]],
   ])("%s %j, agreeing", async (delivery, body, outcome) => {

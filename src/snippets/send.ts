@@ -52,7 +52,7 @@ export async function sendSnippet(request: Request, dialogue: Dialogue, doubt?: 
     if (!isConnected(session)) return dialogue.sayNotConnected();
     if (delivery === "insert" && !terminal.pasteMayRun(text)) return terminal.paste(text);
     if (agreedFor !== session.connection) doubt = agreedFor ? "reconnected" : "insertWouldRun";
-    if (!doubt) return delivery === "run" ? terminal.runText(text) : terminal.paste(text);
+    if (!doubt) return terminal.runText(text);
 
     agreedFor = session.connection;
     if (!(await dialogue.confirm(request, text, doubt))) return;

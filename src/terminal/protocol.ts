@@ -44,6 +44,8 @@ export interface SearchMatches {
 export type TerminalCommand =
   | { type: "draw"; entries: Entry[] }
   | { type: "visible"; visible: boolean }
+  /** Follows each write to the shell, in its place among the output. `keys` is null for anything but typed keys. */
+  | { type: "sent"; keys: string | null }
   | { type: "scrollToEnd" }
   | { type: "scrollPage"; toward: "older" | "newer" }
   /** The line was changed from outside the keyboard, whose idea of the current word is now wrong. */

@@ -22,6 +22,9 @@ interface TerminalPage {
   setKeyboard(shown: boolean): void;
 }
 
+/** The page's own keyboard, keys from the app's toolbar or compose line, or text that was not typed at all. */
+type InputSource = "keyboard" | "toolbar" | "paste";
+
 const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
 const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, alternateScreen: false, sequences: "" };
 
@@ -83,9 +86,9 @@ export class Terminal {
     return this.shell !== null;
   }
 
-  /** Sends input as it is. While no shell runs it is dropped, never queued. */
+  /** Sends input as it is, as if from the emulator and not from the user. */
   send(input: string | Uint8Array): void {
-    if (input.length > 0) this.shell?.write(input).catch(ignore);
+    this.write(input, null);
   }
 
   /** Shows `text` on lines of its own, without its control characters. */
@@ -101,7 +104,7 @@ export class Terminal {
 
   /** Sends `keys` as if typed, with the latched modifiers. */
   type(keys: string): void {
-    this.interject(this.applyLatches(keys));
+    this.input("toolbar", keys);
   }
 
   /**
@@ -114,18 +117,22 @@ export class Terminal {
 
   /** Inserts `text` as a paste, with no control character but tabs and line breaks. See `pasteMayRun`. */
   paste(text: string): void {
-    this.interject(encodePaste(text, this.modes.bracketedPaste));
+    this.input("paste", encodePaste(text, this.modes.bracketedPaste));
   }
 
-  /** Pastes `text` and presses Enter once. */
+  /** Pastes `text` and presses Enter once, which runs all of its lines whether or not the paste is bracketed. */
   runText(text: string): void {
-    this.interject(`${encodePaste(text.replace(/\r?\n$/, ""), this.modes.bracketedPaste)}\r`);
+    this.input("paste", `${encodePaste(text.replace(/\r?\n$/, ""), this.modes.bracketedPaste)}\r`);
   }
 
   /** Steps a modifier from off, to the next key only, to locked, and back to off. */
   latch(modifier: Modifier): void {
     this.state.setState((state) => ({ [modifier]: NEXT_LATCH[state[modifier]] }));
     this.page?.post({ type: "endWord" });
+  }
+
+  unlatch(modifier: Modifier): void {
+    this.state.setState({ [modifier]: "off" });
   }
 
   /** The text of the rows on screen, with wrapped lines joined. It is empty while no page is mounted. */
@@ -191,12 +198,8 @@ export class Terminal {
         return this.resize(event.size);
       case "snapshot":
         return this.log.compact(event.through, event.text, event.size);
-      case "keys": {
-        const keys = this.applyLatches(event.text);
-        if (keys !== event.text) return this.interject(keys);
-        this.typed.emit();
-        return this.send(keys);
-      }
+      case "keys":
+        return this.input("keyboard", event.text);
       case "report":
         return this.send(typeof event.data === "string" ? event.data : Uint8Array.from(event.data));
       case "matches":
@@ -244,18 +247,28 @@ export class Terminal {
       .catch(ignore);
   }
 
-  /** Sends input that the page's keyboard knows nothing of. */
-  private interject(input: string): void {
+  /** All that the user types or pastes passes through here. */
+  private input(source: InputSource, text: string): void {
+    const keys = source === "paste" ? null : this.applyLatches(text);
     this.typed.emit();
-    this.send(input);
+    this.write(keys ?? text, keys);
+    if (source === "keyboard" && keys === text) return;
+    // The line has changed in a way that the page's keyboard knows nothing of.
     this.page?.post({ type: "endWord" });
     this.page?.post({ type: "scrollToEnd" });
   }
 
+  /** This is the only way to the shell, so the page hears of every write. With no shell, input is dropped, never queued. */
+  private write(input: string | Uint8Array, keys: string | null): void {
+    if (!this.shell || input.length === 0) return;
+    this.page?.post({ type: "sent", keys });
+    this.shell.write(input).catch(ignore);
+  }
+
   private applyLatches(keys: string): string {
     const { ctrl, alt } = this.state.getState();
-    if (ctrl === "once") this.state.setState({ ctrl: "off" });
-    if (alt === "once") this.state.setState({ alt: "off" });
+    if (ctrl === "once") this.unlatch("ctrl");
+    if (alt === "once") this.unlatch("alt");
     return withModifiers(keys, { ctrl: ctrl !== "off", alt: alt !== "off" });
   }
 

@@ -28,6 +28,8 @@ function tick() {
 function ModifierKey({ terminal, name }: { terminal: Terminal; name: Modifier }) {
   const { t } = useTranslation();
   const latch = useStore(terminal.state, (state) => state[name]);
+  // Once its key has left the screen, nothing would show a latch or let it go.
+  useEffect(() => () => terminal.unlatch(name), [terminal, name]);
   return (
     <Touchable
       role="switch"

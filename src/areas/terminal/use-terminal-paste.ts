@@ -16,8 +16,10 @@ export function useTerminalPaste(terminal: Terminal): (text?: string) => void {
     attempt(async () => {
       const text = given ?? (await Clipboard.getStringAsync());
       if (!text) return showToast(t("terminal.paste.empty"), "danger");
-      if (terminal.live && terminal.pasteMayRun(text) && !(await confirm(text))) return;
+      const mayRun = terminal.live && terminal.pasteMayRun(text);
+      if (mayRun && !(await confirm(text))) return;
       if (!terminal.live) return showToast(t("terminal.notConnected"), "danger");
-      terminal.paste(text);
+      if (mayRun) terminal.runText(text);
+      else terminal.paste(text);
     });
 }

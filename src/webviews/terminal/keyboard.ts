@@ -6,6 +6,7 @@ import { post } from "./post";
 const PADDING = " ";
 /** The key code of any key that an input method has taken for itself. */
 const IME_KEY = 229;
+const ENTER_KEY = 13;
 
 /**
  * Sends the app what is typed, and what the emulator reports. xterm.js encodes hardware keys, but is kept from seeing
@@ -16,6 +17,7 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
   const field = term.textarea!;
   let sent = "";
   let composing = false;
+  let awaitingCommit = false;
   let typing = false;
 
   /** Waits for the end of a composition, or the keyboard could commit the word a second time. */
@@ -30,13 +32,16 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
     else if (field.selectionEnd < PADDING.length) field.selectionStart = sent.length;
   }
 
+  function sendKeys(keys: string) {
+    typing = true;
+    term.input(keys);
+  }
+
   function sendEdit() {
     const keys = keysForEdit(sent, field.value);
     sent = field.value;
-    if (keys) {
-      typing = true;
-      term.input(keys);
-    }
+    awaitingCommit = false;
+    if (keys) sendKeys(keys);
     if (!/^ .*\S$/.test(sent)) endWord();
   }
 
@@ -62,6 +67,7 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
   });
   intercept("compositionend", () => {
     composing = false;
+    if (awaitingCommit) sendEdit();
   });
   intercept("beforeinput", (event) => {
     composing = event.isComposing;
@@ -72,7 +78,11 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
       post({ type: "paste", text: event.data });
     }
   });
-  intercept("input", sendEdit);
+  intercept("input", (event) => {
+    // WebKit commits a composition by deleting it and inserting the result. The two count as one change.
+    if ((event as InputEvent).inputType === "deleteCompositionText") awaitingCommit = true;
+    else sendEdit();
+  });
   intercept("paste", (event) => {
     event.preventDefault();
     post({ type: "paste", text: event.clipboardData?.getData("text/plain") ?? "" });
@@ -93,6 +103,13 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
     if (event.ctrlKey && event.shiftKey && event.code === "KeyC") {
       event.preventDefault();
       post({ type: "copy", text: term.getSelection() });
+      return false;
+    }
+    // iOS gives a hardware Ctrl-C the key code of Enter, by which xterm.js would run the line.
+    if (event.keyCode === ENTER_KEY && event.ctrlKey && (event.code === "KeyC" || event.key.toLowerCase() === "c")) {
+      event.preventDefault();
+      sendKeys("\x03");
+      endWord();
       return false;
     }
     return true;

@@ -71,6 +71,11 @@ body {
   caret-color: transparent;
   font-size: 16px;
   user-select: text;
+  /* Where spaces collapse, WebKit types in front of the field's padding. */
+  white-space: pre;
+  /* So does Chromium in a field of no size, which this is until the cursor first moves. */
+  min-width: 4px;
+  min-height: 4px;
 }
 
 .handle {

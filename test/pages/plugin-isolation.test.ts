@@ -1,16 +1,16 @@
 import { createSocket } from "node:dgram";
 import { once } from "node:events";
 import { createServer } from "node:http";
-import type { Page } from "@playwright/test";
 import { html } from "~/webviews/generated/plugin-host";
 import { LOOPBACK } from "../../dev/processes/ports";
+import { createTestCore } from "../fakes/core";
 import { installPlugin, pluginText } from "../fakes/plugins";
 import { listen } from "../harness";
-import { pluginsOf } from "./plugin-driver";
-import { expect, test as base } from "./support";
+import { engineName, expect, test as base } from "./support";
+import type { WebView } from "./support/web-view";
 
 const OVER_HTTP = ["fetch", "xhr", "webSocket", "eventSource", "importScripts", "import", "font", "nestedWorker"];
-const WAYS_OUT = [...OVER_HTTP, "webTransport"];
+const BY_ORIGIN = ["indexedDB", "caches", "files", "broadcast"];
 
 /** Listeners on loopback that note whatever reaches them, and a plugin that tries to. */
 const test = base.extend({
@@ -85,58 +85,69 @@ function escapeCode(tcp: string, udp: string) {
     });`;
 }
 
-/** Runs the command "Escape" in the built host page, altered by `change`, as a page with an origin of its own. */
-async function escapeFrom(page: Page, source: string, change: (built: string) => string): Promise<string[]> {
-  const body = change(html.replace("delete this.Worker;delete this.BroadcastChannel;", ""));
-  const server = createServer((_, response) => response.setHeader("Content-Type", "text/html").end(body));
-  const said = new Promise<string>((resolve) => {
-    void page.exposeFunction("toApp", (json) => JSON.parse(json).data && resolve(JSON.parse(json).data));
-  });
-  await page.addInitScript("ReactNativeWebView = { postMessage: (json) => window.toApp?.(json) }");
-  await page.goto(`http://${LOOPBACK}:${await listen(server)}`).finally(() => server.close().closeAllConnections());
-
-  const start = JSON.stringify({ type: "start", run: 1, source, command: "Escape" });
-  await page.evaluate((data) => dispatchEvent(new MessageEvent("message", { data })), start);
-  const message = JSON.parse(await said);
-  expect(message).toMatchObject({ type: "done" });
-  return JSON.parse(message.result);
+/** Installs plugins in an app whose host page is `page`. Returns a function that runs a command and gives its outcome. */
+async function hostPlugins(view: WebView, sources: string[], page = html, noOrigin = true) {
+  const core = createTestCore();
+  view.messages.subscribe((event) => core.plugins.receive(event));
+  await view.load(page, { noOrigin });
+  core.plugins.attach(view);
+  for (const source of sources) await installPlugin(core, source);
+  await expect.poll(() => core.plugins.state.getState().loaded).toHaveLength(sources.length);
+  return (command: string, id = "test.probe") => core.plugins.runCommand(id, command);
 }
 
-// Chromium logs each attempt that fails.
-test.afterEach(({ pageErrors }) => {
-  const others = pageErrors.filter((text) => !/Content Security Policy|WebSocket|EventSource/.test(text));
-  pageErrors.splice(0, Infinity, ...others);
+/** Lists the ways out that work in a host page that has an origin, withholds nothing, and is altered by `change`. */
+async function escapeFrom(view: WebView, source: string, change: (built: string) => string): Promise<string[]> {
+  const page = change(html.replace("delete owner[name]", ""));
+  const run = await hostPlugins(view, [source], page, false);
+  const outcome = await run("Escape");
+  expect(outcome).toMatchObject({ type: "done" });
+  return JSON.parse(outcome.result);
+}
+
+test("a plugin with every permission reaches no network, browser storage or other plugin", async ({ view, trap }) => {
+  const victim = `await whelk.storage.set("secret", "mine"); whelk.addCommand("Own", () => whelk.storage.get("secret"));`;
+  const run = await hostPlugins(view, [pluginText(victim, { name: "Victim", permissions: "storage" }), trap.source]);
+
+  expect(await run("Escape")).toMatchObject({ result: "[]" });
+  expect(await run("Own", "test.victim")).toMatchObject({ result: "mine" });
+  expect(await run("Pry")).toMatchObject({ result: "[]" });
+  expect([...trap.reached]).toEqual([]);
 });
 
-test("a plugin with every permission reaches no network, browser storage or other plugin", async ({
-  app,
-  page,
+test("the policy alone keeps a plugin and its nested Worker off the network", async ({ view, trap }) => {
+  // Changing the script changes its hash.
+  const worked = await escapeFrom(view, trap.source, (built) => built.replace(/'sha256-.*?'/, "'unsafe-inline'"));
+  expect(worked.filter((way) => !BY_ORIGIN.includes(way))).toEqual([]);
+  expect([...trap.reached]).toEqual([]);
+});
+
+test("control: without the policy, the same plugin gets through every way that the engine has", async ({
+  view,
   trap,
 }) => {
-  const plugins = pluginsOf(page);
-  const victim = `await whelk.storage.set("secret", "mine"); whelk.addCommand("Own", () => whelk.storage.get("secret"));`;
-  await app.openSession({
-    async prepare(core) {
-      await installPlugin(core, pluginText(victim, { name: "Victim", permissions: "storage" }));
-      await installPlugin(core, trap.source);
-    },
+  const worked = await escapeFrom(view, trap.source, (built) => built.replace(/<meta http-equiv.*?>/, ""));
+  const lacks = {
+    ...(await view.evaluate(() => ({ webTransport: !self.WebTransport, files: !navigator.storage?.getDirectory }))),
+    // WebKit's Workers load fonts only from their own origin.
+    font: engineName === "webkit",
+  };
+  const present = (ways: string[]) => ways.filter((way) => !lacks[way]);
+  expect(worked).toEqual(expect.arrayContaining(present([...BY_ORIGIN, "eval"])));
+  await expect.poll(() => trap.reached).toEqual(new Set(present(["tcp", "webTransport", ...OVER_HTTP])));
+});
+
+test.for([
+  ["threw", `throw new Error("oops");`],
+  ["rejected", `Promise.reject(new Error("oops"));`],
+  ["threw", `setTimeout(() => { throw new Error("oops"); });`],
+  ["threw", `await whelk.insertText("oops");`],
+])("a plugin's error is reported as %s, with its line: %s", async ([code, statement], { view }) => {
+  const run = await hostPlugins(view, [pluginText(`whelk.addCommand("Go", async () => {\n${statement}\n});`)]);
+  expect(await run("Go")).toMatchObject({
+    type: "failed",
+    code,
+    line: 8,
+    detail: expect.stringMatching(/oops|refused/),
   });
-
-  expect(await plugins.resultOf("Escape")).toBe("[]");
-  expect(await plugins.resultOf("Own")).toBe("mine");
-  expect(await plugins.resultOf("Pry")).toBe("[]");
-  expect([...trap.reached]).toEqual([]);
-});
-
-test("the policy alone keeps a plugin and its nested Worker off the network", async ({ page, trap }) => {
-  // Changing the script changes its hash.
-  const worked = await escapeFrom(page, trap.source, (built) => built.replace(/'sha256-.*?'/, "'unsafe-inline'"));
-  expect(worked).toEqual(["indexedDB", "caches", "files", "broadcast"]);
-  expect([...trap.reached]).toEqual([]);
-});
-
-test("control: without the policy, the same plugin gets through every way", async ({ page, trap }) => {
-  const worked = await escapeFrom(page, trap.source, (built) => built.replace(/<meta http-equiv.*?>/, ""));
-  expect(worked).toEqual(expect.arrayContaining(["indexedDB", "caches", "files", "broadcast", "eval"]));
-  await expect.poll(() => trap.reached).toEqual(new Set(["tcp", ...WAYS_OUT]));
 });
