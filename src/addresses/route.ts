@@ -1,7 +1,7 @@
 import { AppError } from "~/errors/app-error";
 import type { Host } from "~/store/hosts";
 
-/** The hosts to connect to, in order, ending with `target`. */
+/** Lists the hosts to connect to, in order, ending with `target`. */
 export function routeTo(target: Host, find: (id: string) => Host | undefined): Host[] {
   const route = new Map([[target.id, target]]);
   for (let id = target.jumpHostId; id !== undefined;) {

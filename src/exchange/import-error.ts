@@ -19,24 +19,25 @@ export type FileProblem =
   | "newerFormat"
   | "badField";
 
-/** Where an export is at fault. */
-export interface Fault {
-  /** `number` counts from 1. Absent for a field of the file itself. */
+/** This says which field of an export is wrong, and how. */
+export interface FieldFault {
+  /** The record's `number` counts from 1. A field of the file itself has no record. */
   record?: { kind: RecordKind; number: number; name?: string };
-  /** Empty when the record as a whole is wrong. */
+  /** The field's name is empty when the record as a whole is wrong. */
   field: string;
-  /** A schema's message, or a key in the locales. */
+  /** The message is a schema's own, or a key in the locales. */
   message: string;
 }
 
-/** Why nothing can be imported from a file. */
+/** This error says why nothing can be imported from a file. */
 export class ImportError extends CodedError<FileProblem> {
   override readonly name = "ImportError";
 
   constructor(
     code: FileProblem,
-    readonly fault?: Fault,
+    readonly fault?: FieldFault,
+    options?: ErrorOptions,
   ) {
-    super(code);
+    super(code, options);
   }
 }

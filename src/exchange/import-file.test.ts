@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { createImporter } from "../../test/fakes/exchange";
 import sample from "../../test/formats/export-1.json";
 import { planImport } from "./import-file";
-import { FILE_BYTES } from "./limits";
+import { MOST_FILE_BYTES } from "./limits";
 
 const EXPORT = JSON.stringify(sample, null, 2);
 const CONFIG = "Host web\n  HostName web.test\n  User ada\n  Port 2222\n  Compression yes\n";
@@ -26,7 +26,7 @@ test.each([
   ["badJson", `// My hosts\n${EXPORT}`],
   ["otherJson", '{"hosts": []}'],
   ["newerFormat", JSON.stringify({ ...sample, formatVersion: 2, hosts: "changed" })],
-  ["tooLarge", Buffer.alloc(FILE_BYTES + 1, "#")],
+  ["tooLarge", Buffer.alloc(MOST_FILE_BYTES + 1, "#")],
 ])("a file is refused as %s (%#)", async (code, contents) => {
   await expect(createImporter().plan(contents)).rejects.toMatchObject({ name: "ImportError", code });
 });

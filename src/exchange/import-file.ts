@@ -4,22 +4,22 @@ import { readPickedFile } from "~/services/picked-file";
 import { onDevice } from "~/transfers/on-device";
 import { type FileProblem, ImportError } from "./import-error";
 import { FORMAT } from "./json/format";
-import { planExport } from "./json/plan-export";
+import { planJsonImport } from "./json/plan-import";
 import { readExport } from "./json/read";
-import { FILE_BYTES } from "./limits";
+import { MOST_FILE_BYTES } from "./limits";
 import { readLines } from "./openssh/lines";
-import { type Device, planConfig } from "./openssh/plan-config";
+import { type PlanContext, planConfigImport } from "./openssh/plan-import";
 import { UsernameNeeded } from "./openssh/resolver";
 import type { ImportPlan } from "./plan";
 
-interface ImportContext extends Device {
-  /** Called at most once, for the hosts of an OpenSSH config that have no `User`. Undefined cancels the import. */
+interface ImportContext extends PlanContext {
+  /** Asks, at most once, for the username of config hosts that have no `User`. No answer cancels the import. */
   askUsername(): Promise<string | undefined>;
 }
 
 const UTF_16 = /(?:[ -~]\0){4}/;
 
-/** An export with other text around it, and the neighbours of a config in `~/.ssh`. The first match counts. */
+/** These match an export with other text around it, and the other files of `~/.ssh`. The first match counts. */
 const LOOKALIKES: [RegExp, FileProblem][] = [
   [new RegExp(FORMAT), "badJson"],
   [/PRIVATE KEY|PuTTY-User-Key-File-/, "privateKey"],
@@ -35,7 +35,7 @@ export async function planImport(file: PickedFile, context: ImportContext): Prom
   const text = await readText(file);
   const trimmed = text.trim();
   if (!trimmed) throw new ImportError("empty");
-  if (trimmed.startsWith("{")) return planExport(readExport(trimmed), context.store);
+  if (trimmed.startsWith("{")) return planJsonImport(readExport(trimmed), context.store);
 
   const lines = readLines(text);
   if (!lines.some(({ keyword }) => ["host", "match", "include"].includes(keyword))) {
@@ -43,16 +43,16 @@ export async function planImport(file: PickedFile, context: ImportContext): Prom
     throw new ImportError(LOOKALIKES.find(([pattern]) => pattern.test(start))?.[1] ?? "unknown");
   }
   try {
-    return planConfig(lines, context);
+    return planConfigImport(lines, context);
   } catch (error) {
     if (!(error instanceof UsernameNeeded)) throw error;
     const username = await context.askUsername();
-    return username === undefined ? undefined : planConfig(lines, context, username.trim());
+    return username === undefined ? undefined : planConfigImport(lines, context, username.trim());
   }
 }
 
 async function readText(file: PickedFile): Promise<string> {
-  const bytes = await onDevice(readPickedFile(file, FILE_BYTES));
+  const bytes = await onDevice(readPickedFile(file, MOST_FILE_BYTES));
   if (!bytes) throw new ImportError("tooLarge");
   const decoded = decodeText(bytes);
   if (typeof decoded !== "string") return decoded.text;

@@ -38,15 +38,15 @@ export type Reason =
   | "lowPort"
   | "bindAddress";
 
-/** Something in the file that is left out, or not imported as it was written. */
+/** A note names something in the file that is left out, or not imported as it was written. */
 export interface Note {
   reason: Reason;
-  /** The line's text, or the record's name. */
+  /** This is the line's text, or the record's name. */
   text: string;
   line?: number;
 }
 
-/** What an import would add. It never changes a record that the device has. */
+/** A plan holds what an import would add. It never changes a record that the device has. */
 export interface ImportPlan extends Records {
   duplicates: Counts;
   notes: Note[];

@@ -5,7 +5,7 @@ import type { Tunnel } from "~/store/tunnels";
 import { hexCode, isPlainLine } from "~/utils/plain-text";
 import type { ImportPlan, Note } from "./plan";
 
-/** What acts by itself or touches a saved host. These come first, and the summary counts them. */
+/** These sections hold what acts by itself or touches a saved host. They come first, and the summary counts them. */
 export const SECTIONS_TO_CHECK = ["savedHosts", "startup", "autoStart"] as const;
 const SECTIONS = [...SECTIONS_TO_CHECK, "hosts", "snippets", "tunnels", "notes"] as const;
 type Section = (typeof SECTIONS)[number];

@@ -5,12 +5,12 @@ import { sortByText } from "~/utils/sort";
 
 export type HostListItem = { kind: "group"; key: string; name: string } | { kind: "host"; key: string; host: Host };
 
-/** Ungrouped hosts first, then each group, all in natural order. */
+/** Puts ungrouped hosts first and then each group, all in natural order. */
 export function sortHosts(hosts: readonly Host[]): Host[] {
   return sortByText(hosts, ({ groupName = "", label }) => `${groupName}\0${label}`);
 }
 
-/** The sorted hosts that match `query`, with a heading before each group. */
+/** Lists the sorted hosts that match `query`, with a heading before each group. */
 export function listHosts(sorted: readonly Host[], query: string): HostListItem[] {
   const found = search(sorted, query, (host) => `${host.label} ${formatAddress(host)} ${host.groupName ?? ""}`);
   return found.flatMap((host, index): HostListItem[] => {

@@ -14,13 +14,13 @@ const rules = z.discriminatedUnion("type", [
 export type TunnelFormValues = Pick<Tunnel, "id" | "type" | "autoStart"> &
   Record<"bindPort" | "destHost" | "destPort", string>;
 
-/** A tunnel as typed, less its host. A dynamic one ignores whatever is left in the destination fields. */
+/** This reads a tunnel as it was typed, without its host. A dynamic tunnel ignores the destination fields. */
 export const tunnelFormSchema = z.preprocess(
   (values: TunnelFormValues) => ({ ...values, ...parseTunnelDestination(values.destHost) }),
   rules,
 );
 
-/** The form for `tunnel`, or for a new tunnel with this id. */
+/** Fills the form for `tunnel`, or for a new tunnel with this id. */
 export function tunnelFormValues(id: string, tunnel?: Tunnel): TunnelFormValues {
   const destination = tunnel?.type === "dynamic" ? undefined : tunnel;
   return {

@@ -7,7 +7,7 @@ const keyFormSchema = z.object({ name: nameField, passphrase: z.string(), savePa
 
 export const importFormSchema = keyFormSchema.extend({
   privateKey: z.string().min(1, "keychain.problems.empty"),
-  /** The file that `privateKey` came from, if it was not pasted. */
+  /** This names the file that `privateKey` came from, if it was not pasted. */
   fileName: z.string(),
 });
 

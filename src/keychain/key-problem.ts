@@ -3,11 +3,11 @@ import { KeyTextError } from "./key-text";
 
 interface KeyProblem {
   field: "privateKey" | "passphrase";
-  /** A key in the locales. */
+  /** The message is a key in the locales. */
   message: string;
 }
 
-/** Why a key was not imported, and which field is at fault. Undefined for an error that is not about the key. */
+/** Tells why a key was not imported, and which field is at fault. Any other error gives undefined. */
 export function keyProblem(error: unknown): KeyProblem | undefined {
   if (hasCode(error, "passphraseNeeded", "wrongPassphrase")) {
     return { field: "passphrase", message: `errors.${(error as AppError).code}` };
@@ -18,7 +18,7 @@ export function keyProblem(error: unknown): KeyProblem | undefined {
   return undefined;
 }
 
-/** The command that turns a key with this problem into one that can be imported, if there is one. */
+/** Returns the command that turns a key with this problem into one that can be imported, if there is one. */
 export function conversionCommand(message: string | undefined, keyText: string): string | undefined {
   switch (message) {
     case "keychain.problems.putty":

@@ -25,9 +25,9 @@ export class KeyTextError extends CodedError<KeyTextProblem> {
   override readonly name = "KeyTextError";
 }
 
-/** Line breaks and tabs as JSON, .env files and source code spell them. */
+/** JSON, .env files and source code spell line breaks and tabs like this. */
 const ESCAPES = /\\[nrt]/g;
-/** White space, invisible marks, and what mail, comments and string literals put around a line. None is Base64. */
+/** Mail, web pages, comments and string literals put these characters around a line. None is Base64. */
 const WRAPPING = /[\s\u00ad\u200b-\u200f\u2060>|#"'`“”‘’\\]/g;
 /** Phones and word processors turn two hyphens into a dash. */
 const DASHES = /[\u2010-\u2015\u2212]/g;
@@ -36,10 +36,10 @@ const OPENING = /^([A-Z0-9]{0,16})PRIVATEKEY-+/;
 /** With the line breaks gone, only the cipher tells where its IV ends and the key starts. */
 const PEM_ENCRYPTION = /^Proc-Type:4,ENCRYPTEDDEK-Info:(DES(?:-EDE3)?-CBC,[\dA-F]{16}|AES-\d{3}-CBC,[\dA-F]{32})?/i;
 const BASE64 = /^[A-Za-z\d+/]*={0,2}$/;
-/** Found only in an ECDSA key that spells out its curve instead of naming it. */
+/** This identifier is found only in an ECDSA key that spells out its curve instead of naming it. */
 const PRIME_FIELD_OID = "\x2a\x86\x48\xce\x3d\x01\x01";
 
-/** What text with no private key in it is instead. The first match counts. */
+/** These patterns tell what a text with no private key in it holds instead. The first match counts. */
 const LOOKALIKES: [RegExp, KeyTextProblem][] = [
   [/PuTTY-User-Key-File-/, "putty"],
   [/(?:[ -~]\0){8}/, "utf16"],
@@ -56,21 +56,21 @@ export function cleanKeyText(text: string): string {
   if (text.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
   const packed = text.replace(ESCAPES, "").replace(WRAPPING, "").replace(DASHES, "-");
   const blocks = packed.split("-BEGIN").slice(1);
-  const [key, another] = new Set(blocks.flatMap((block) => layOut(block) ?? []));
+  const [key, another] = new Set(blocks.flatMap((block) => toPem(block) ?? []));
   if (another) throw new KeyTextError("severalKeys");
   if (!key) throw new KeyTextError(LOOKALIKES.find(([pattern]) => pattern.test(packed))?.[1] ?? "notAKey");
   return key;
 }
 
-/** The private key in a picked file. Any copy that the picker made is deleted. */
+/** Reads the private key in a picked file, and deletes any copy that the picker made. */
 export async function readKeyFile(file: PickedFile): Promise<string> {
   const bytes = await readPickedFile(file, KEY_SIZE_LIMIT);
   if (!bytes) throw new KeyTextError("tooLarge");
   return cleanKeyText(new TextDecoder().decode(bytes));
 }
 
-/** Takes the packed text after a BEGIN. Undefined for other blocks, such as a certificate or EC parameters. */
-function layOut(block: string): string | undefined {
+/** Turns the packed text after a BEGIN into PEM. Another block, such as a certificate, gives undefined. */
+function toPem(block: string): string | undefined {
   const [opening, kind = ""] = OPENING.exec(block) ?? [];
   if (!opening) return undefined;
   if (kind.startsWith("SSH2")) throw new KeyTextError("sshCom");

@@ -15,7 +15,7 @@ const recordSchema = z.discriminatedUnion("kind", [
 ]);
 
 /**
- * The vault key as the secure store keeps it with no gate: plain, or with App lock on, wrapped by the recovery
+ * This record holds the vault key without a biometric check: plain or, with App lock on, wrapped by the recovery
  * passphrase. It is one item, so that one write turns the lock on or off, or changes the passphrase.
  */
 export type VaultRecord = z.output<typeof recordSchema>;

@@ -11,7 +11,7 @@ import { readRecord, writeRecord } from "./vault-record";
  */
 export class Vault {
   private key: Uint8Array | undefined;
-  private readonly inTurn = pLimit(1);
+  private readonly oneAtATime = pLimit(1);
 
   constructor(
     private readonly secrets: SecretStore,
@@ -42,7 +42,7 @@ export class Vault {
     this.key = key;
   }
 
-  /** The key. One is made only where the secure store has none and App lock is off. */
+  /** Returns the vault key. It makes one only where the secure store has none and App lock is off. */
   ensureKey(): Promise<Uint8Array> {
     return this.loadKey(async () => {
       if (this.settings.get().appLock) return undefined;
@@ -59,7 +59,7 @@ export class Vault {
   }
 
   private loadKey(ifAbsent?: () => Promise<Uint8Array | undefined>): Promise<Uint8Array> {
-    return this.inTurn(async () => {
+    return this.oneAtATime(async () => {
       if (this.key) return this.key;
       const record = await readRecord(this.secrets);
       if (record.kind === "plain") this.key = record.key;

@@ -8,7 +8,7 @@ import { SectionTitle } from "~/components/section-title";
 import { showConfirm } from "~/components/sheets/confirm";
 import { showSaveOrShare } from "~/components/sheets/save-or-share";
 import { saveExport, shareExport, writeExport } from "~/exchange/json/write";
-import { FILE_BYTES } from "~/exchange/limits";
+import { MOST_FILE_BYTES } from "~/exchange/limits";
 import { countRecords } from "~/exchange/plan";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
@@ -21,7 +21,7 @@ export function ExportSection() {
   const { t, i18n } = useTranslation(undefined, { keyPrefix: "exchange.export" });
   const { store, services } = useCore();
   const attempt = useAttempt();
-  const limit = useFormat().bytes(FILE_BYTES);
+  const limit = useFormat().bytes(MOST_FILE_BYTES);
   const [busy, setBusy] = useState(false);
   const hosts = useRecords(store.hosts);
   const snippets = useRecords(store.snippets);
@@ -31,7 +31,7 @@ export function ExportSection() {
   async function exportFile() {
     setBusy(true);
     const text = writeExport(store, Constants.expoConfig?.version ?? "");
-    const fits = utf8Length(text) <= FILE_BYTES;
+    const fits = utf8Length(text) <= MOST_FILE_BYTES;
     const question = { title: t("large"), message: t("largeHelp", { limit }), confirm: t("action") };
     if (!fits && !(await showConfirm(question))) return;
     await showSaveOrShare(i18n.t, t("action"), {

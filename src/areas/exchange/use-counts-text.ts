@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { type Counts, RECORD_KINDS } from "~/exchange/plan";
 
-/** "2 hosts, 1 tunnel". Empty when every count is zero. */
+/** Returns the function that writes "2 hosts, 1 tunnel", or nothing when every count is zero. */
 export function useCountsText(): (counts: Counts) => string {
   const { t } = useTranslation();
   return (counts) =>

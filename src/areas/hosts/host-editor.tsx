@@ -1,15 +1,23 @@
+import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { isPastedAddress } from "~/addresses/address";
+import { Chip } from "~/components/chip";
 import { Fields } from "~/components/fields";
+import { FormText } from "~/components/form-text";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { SubmitButton } from "~/components/submit-button";
+import { useCore } from "~/hooks/use-core";
+import { useRecords } from "~/hooks/use-stored";
+import { groupNames } from "~/hosts/host-list";
 import type { Host } from "~/store/hosts";
-import { AddressFields } from "./address-fields";
+import { search } from "~/utils/search";
 import { AuthFields } from "./auth-fields";
 import { ConnectionFields } from "./connection-fields";
-import { GroupField } from "./group-field";
 import { TunnelFields } from "./tunnel-fields";
-import { useHostForm } from "./use-host-form";
+import { type HostForm, setFields, useHostForm, useSpreadAddress } from "./use-host-form";
 
 export function HostEditor({ host }: { host?: Host }) {
   const { t } = useTranslation();
@@ -28,5 +36,72 @@ export function HostEditor({ host }: { host?: Host }) {
       <SectionTitle>{t("tunnels.title")}</SectionTitle>
       <TunnelFields form={form} />
     </ScrollScreen>
+  );
+}
+
+function AddressFields({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const spreadAddress = useSpreadAddress(form);
+  const next = (name: "host" | "username") =>
+    ({ enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => form.setFocus(name) }) as const;
+
+  // What is typed is spread only on leaving the field, so that text never moves under the cursor.
+  const changeHost = (text: string) => {
+    if (isPastedAddress(form.getValues("host"), text)) spreadAddress(text);
+    else setFields(form, { host: text });
+  };
+
+  return (
+    <>
+      <FormText control={control} name="label" label={t("hosts.fields.label")} {...next("host")} />
+      <View className="flex-row gap-3">
+        <FormText
+          control={control}
+          name="host"
+          label={t("hosts.fields.host")}
+          placeholder="user@example.com"
+          inputMode="url"
+          className="flex-1"
+          onChangeText={changeHost}
+          onBlur={() => spreadAddress(form.getValues("host"))}
+          {...next("username")}
+        />
+        <FormText control={control} name="port" label={t("hosts.fields.port")} inputMode="numeric" className="w-28" />
+      </View>
+      <FormText control={control} name="username" label={t("hosts.fields.username")} />
+    </>
+  );
+}
+
+const MOST_SUGGESTIONS = 20;
+
+function GroupField({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const hosts = useRecords(useCore().store.hosts);
+  const groups = useMemo(() => groupNames(hosts), [hosts]);
+  const typed = useWatch({ control: form.control, name: "groupName" }).trim();
+  const offered = search(groups, groups.includes(typed) ? "" : typed, (name) => name).slice(0, MOST_SUGGESTIONS);
+  const pick = (name: string) => form.setValue("groupName", name === typed ? "" : name, { shouldDirty: true });
+
+  return (
+    <View>
+      <FormText
+        control={form.control}
+        name="groupName"
+        label={t("hosts.fields.group")}
+        placeholder={t("common.optional")}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2"
+      >
+        {offered.map((name) => (
+          <Chip key={name} label={name} selected={name === typed} onPress={() => pick(name)} />
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -11,7 +11,7 @@ import { tunnelFormSchema, tunnelFormValues } from "~/hosts/tunnel-form";
 import { formatRoute } from "~/tunnels/route";
 import type { HostForm } from "./use-host-form";
 
-/** The host editor's tunnel list. It is part of the host's draft, and is saved or discarded with it. */
+/** The host editor's tunnel list is part of the host's draft, and is saved or discarded with it. */
 export function TunnelFields({ form }: { form: HostForm }) {
   const { t } = useTranslation();
   const { cipher } = useCore().services;

@@ -1,4 +1,6 @@
+import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { Banner } from "~/components/banner";
 import { Divider } from "~/components/divider";
 import { Fields } from "~/components/fields";
 import { HostLinks } from "~/components/host-links";
@@ -6,6 +8,7 @@ import { Row } from "~/components/row";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { showTextPrompt } from "~/components/sheets/text-prompt";
+import { TextButton } from "~/components/text-button";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useGoBack } from "~/hooks/use-go-back";
@@ -14,7 +17,6 @@ import type { Credential, KeyCredential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
 import { SavePassphraseSwitch } from "./passphrase-fields";
 import { PublicKey } from "./public-key";
-import { UnavailableBanner } from "./unavailable-banner";
 import { useCredentialActions } from "./use-credential-actions";
 
 export function CredentialPage({ credential }: { credential: Credential }) {
@@ -58,4 +60,22 @@ export function CredentialPage({ credential }: { credential: Credential }) {
       <HostLinks hosts={hosts} />
     </ScrollScreen>
   );
+}
+
+/** This banner shows when a secret cannot be read, as after a backup is restored to another device. */
+function UnavailableBanner({ credential, onEnter }: { credential: Credential; onEnter: () => void }) {
+  const { t } = useTranslation();
+  const { keychain } = useCore();
+  const { isError } = useQuery({
+    queryKey: ["secret-readable", credential.secretRef],
+    // The secret itself stays out of the cache.
+    queryFn: () => keychain.readSecret(credential).then(() => true),
+    gcTime: 0,
+  });
+
+  return isError ? (
+    <Banner text={t("errors.credentialUnavailable")} detail={t("session.advice.credentialUnavailable")}>
+      <TextButton role="link" label={t("keychain.enterAgain")} onPress={onEnter} />
+    </Banner>
+  ) : null;
 }

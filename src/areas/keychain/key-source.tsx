@@ -16,7 +16,7 @@ import { conversionCommand, keyProblem } from "~/keychain/key-problem";
 import { cleanKeyText, readKeyFile } from "~/keychain/key-text";
 import { nameField } from "~/store/fields";
 
-/** Where a private key comes from: typed or pasted text, or a file, whose contents are never shown. */
+/** Takes a private key as typed or pasted text, or from a file, whose contents are never shown. */
 export function KeySource() {
   const { t } = useTranslation();
   const { files } = useCore().services;

@@ -5,7 +5,7 @@ import { FormText } from "~/components/form-text";
 import { SwitchRow } from "~/components/switch";
 import type { KeyFormValues } from "~/keychain/forms";
 
-/** A key's passphrase and, once there is one, whether to save it. */
+/** Asks for a key's passphrase and, once there is one, whether to save it. */
 export function PassphraseFields({ help }: { help: string }) {
   const { t } = useTranslation();
   const { control } = useFormContext<KeyFormValues>();

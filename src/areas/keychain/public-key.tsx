@@ -12,7 +12,7 @@ import { publicKeyLine } from "~/keychain/credential";
 import type { KeyCredential } from "~/store/credentials";
 import { useInstallOnHost } from "./use-install-key";
 
-/** A key's public half, and the ways to get it onto a server. */
+/** Shows a key's public half, and the ways to get it onto a server. */
 export function PublicKey({ credential }: { credential: KeyCredential }) {
   const { t } = useTranslation();
   const { files } = useCore().services;

@@ -8,7 +8,7 @@ import type { Identified } from "~/store/collection";
 import { search } from "~/utils/search";
 
 interface SearchableListProps<Item> {
-  /** Of the search field. */
+  /** This labels the search field. */
   label: string;
   items: readonly Item[];
   textOf: (item: Item) => string;

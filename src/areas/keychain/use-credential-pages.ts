@@ -21,13 +21,13 @@ function remember(onSaved: OnSaved | undefined): number {
   return opener.request;
 }
 
-/** For a page that saves a credential: tells whoever opened it. */
+/** Returns the function with which a page tells its opener of the credential that it saved. */
 export function useTellOpener(): OnSaved {
   const { request } = useLocalSearchParams<{ request?: string }>();
   return (credential) => Number(request) === opener.request && opener.onSaved?.(credential);
 }
 
-/** The ways to add a credential. Each opens a page above the present screen, which keeps its draft. */
+/** Lists the ways to add a credential. Each opens a page above the present screen, which keeps its draft. */
 export function useAddCredential(onSaved?: OnSaved): { keys: Action[]; all: Action[] } {
   const { t } = useTranslation();
   const open = useOpenPage();
@@ -39,7 +39,7 @@ export function useAddCredential(onSaved?: OnSaved): { keys: Action[]; all: Acti
   return { keys, all: [...keys, password] };
 }
 
-/** After "Credential unavailable": asks for the host's secret again, and calls `onSaved` once it is stored. */
+/** Returns the function that asks for a host's unreadable secret again, and calls `onSaved` once it is stored. */
 export function useEnterSecretAgain(): (host: Host, onSaved?: () => void) => void {
   const { hosts, credentials } = useCore().store;
   const router = useRouter();

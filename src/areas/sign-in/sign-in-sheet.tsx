@@ -13,13 +13,13 @@ import type { SignInContext } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
 
 interface SignInSheetProps extends SignInContext {
-  /** Absent where pressing a row is the answer. */
+  /** This is absent where pressing a row is the answer. */
   onSubmit?: () => void;
   onCancel: () => void;
   children: ReactNode;
 }
 
-/** The frame of every sign-in question. It names the host, so that a server's own words cannot pose as another. */
+/** Every sign-in question has this frame. It names the host, so that one server cannot pose as another. */
 export function SignInSheet({ host, refused, banner, onSubmit, onCancel, children }: SignInSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();

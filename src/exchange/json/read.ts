@@ -10,7 +10,7 @@ import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
 /** A schema reports every wrong item of a list, which for a million would exhaust the stack. */
 const LONGEST_LIST = 10_000;
 
-/** The records of an export, each valid by itself. Throws an `ImportError` for the first fault. */
+/** Reads the records of an export, and checks each by itself. Throws an `ImportError` for the first fault. */
 export function readExport(text: string): Records {
   const file = fieldsOf(parseJson(text));
   if (file.format !== FORMAT) throw new ImportError("otherJson");
@@ -30,10 +30,11 @@ export function fieldError(
   record: unknown,
   field: string,
   message: string,
+  options?: ErrorOptions,
 ): ImportError {
   const { label, name = label } = fieldsOf(record);
   const shown = typeof name === "string" ? name.trim().slice(0, NAME_LIMIT) : undefined;
-  return new ImportError("badField", { record: { kind, number: index + 1, name: shown }, field, message });
+  return new ImportError("badField", { record: { kind, number: index + 1, name: shown }, field, message }, options);
 }
 
 function readList<Item>(kind: RecordKind, list: unknown, schema: z.ZodType<Item>): Item[] {
@@ -50,7 +51,9 @@ function readList<Item>(kind: RecordKind, list: unknown, schema: z.ZodType<Item>
     const issue = result.error.issues[0]!;
     const field = issue.path.join(".");
     const absent = issue.path.length === 1 && !(field in fields);
-    throw fieldError(kind, index, record, field, absent ? "exchange.faults.missing" : messageOf(issue));
+    throw fieldError(kind, index, record, field, absent ? "exchange.faults.missing" : messageOf(issue), {
+      cause: result.error,
+    });
   });
 }
 
@@ -67,12 +70,12 @@ function fieldsOf(value: unknown): Record<string, unknown> {
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    throw new ImportError(endsEarly(text) ? "cutOff" : "badJson");
+  } catch (cause) {
+    throw new ImportError(endsEarly(text) ? "cutOff" : "badJson", undefined, { cause });
   }
 }
 
-/** Whether the text stops inside its outer braces. The parser's own words differ between JavaScript engines. */
+/** Tells whether the text stops inside its outer braces. The parser's messages differ between engines. */
 function endsEarly(text: string): boolean {
   let depth = 0;
   let inString = false;

@@ -26,8 +26,8 @@ export class BlockIndex {
         const key = pattern
           .split(WILDCARD)
           .reduce((best, piece) => (uses.get(piece)! < uses.get(best)! ? piece : best));
-        const shelf = key === pattern ? this.byName : this.byPiece;
-        if (!shelf.get(key)?.push(block)) shelf.set(key, [block]);
+        const index = key === pattern ? this.byName : this.byPiece;
+        if (!index.get(key)?.push(block)) index.set(key, [block]);
       }
     }
     this.pieceLengths = [...new Set(Array.from(this.byPiece.keys(), ({ length }) => length))].filter(Boolean);

@@ -2,9 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { ExportSection } from "~/areas/exchange/export-section";
 import { ImportPreview } from "~/areas/exchange/import-preview";
-import { ImportSection } from "~/areas/exchange/import-section";
-import { ImportedBanner } from "~/areas/exchange/imported-banner";
-import { RefusalBanner } from "~/areas/exchange/refusal-banner";
+import { ImportedBanner, ImportSection, RefusalBanner } from "~/areas/exchange/import-section";
 import { useImport } from "~/areas/exchange/use-import";
 import { Screen } from "~/components/screen";
 

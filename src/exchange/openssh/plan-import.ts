@@ -12,7 +12,7 @@ import { type Line, noteOn } from "./lines";
 import { Resolver } from "./resolver";
 import { routeOf, type Stop } from "./route";
 
-export interface Device {
+export interface PlanContext {
   store: Store;
   newId(): string;
 }
@@ -36,7 +36,7 @@ function labelOf({ label, host }: Stop): string {
  * Makes a host of each alias and each jump host, and a tunnel of each forward. Throws `UsernameNeeded` if a host has no
  * `User` and there is no `defaultUser`.
  */
-export function planConfig(lines: Line[], { store, newId }: Device, defaultUser?: string): ImportPlan {
+export function planConfigImport(lines: Line[], { store, newId }: PlanContext, defaultUser?: string): ImportPlan {
   const config = readConfig(lines);
   const resolver = new Resolver(config, defaultUser);
   const plan = { ...emptyPlan(), notes: config.notes };

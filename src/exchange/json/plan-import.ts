@@ -8,7 +8,7 @@ import { emptyPlan, type ImportPlan, planTunnel, type RecordKind, type Records }
 import { fieldError } from "./read";
 
 /** Fits an export's records to those on the device. No reference in the plan dangles. */
-export function planExport(file: Records, store: Store): ImportPlan {
+export function planJsonImport(file: Records, store: Store): ImportPlan {
   const plan = emptyPlan();
 
   function withoutDuplicates<Item extends Identified>(kind: RecordKind, records: Item[]): Map<string, Item> {
@@ -20,12 +20,12 @@ export function planExport(file: Records, store: Store): ImportPlan {
     return fresh;
   }
 
-  refuseAwaited(file, store, "hosts", "jumpHostId");
-  refuseAwaited(file, store, "snippets", "startupSnippetId");
+  refuseDanglingIds(file, store, "hosts", "jumpHostId");
+  refuseDanglingIds(file, store, "snippets", "startupSnippetId");
   const hosts = withoutDuplicates("hosts", file.hosts);
   const snippets = withoutDuplicates("snippets", file.snippets);
-  const reachable = traceJumps(hosts, file, store);
-  plan.snippets = placeLast([...snippets.values()], store);
+  const reachable = findReachableHosts(hosts, file, store);
+  plan.snippets = sortAfterSavedSnippets([...snippets.values()], store);
 
   for (const host of hosts.values()) {
     const { startupSnippetId, ...withoutSnippet } = host;
@@ -46,14 +46,19 @@ export function planExport(file: Records, store: Store): ImportPlan {
 }
 
 /** A saved host may refer to a record that is gone. A file that filled the gap would reroute it, or run code on it. */
-function refuseAwaited(file: Records, store: Store, kind: RecordKind, field: "jumpHostId" | "startupSnippetId"): void {
+function refuseDanglingIds(
+  file: Records,
+  store: Store,
+  kind: RecordKind,
+  field: "jumpHostId" | "startupSnippetId",
+): void {
   const referred = new Set(store.hosts.all().map((host) => host[field]));
   const index = file[kind].findIndex(({ id }) => referred.has(id) && !store[kind].get(id));
   if (index >= 0) throw fieldError(kind, index, file[kind][index], "id", `exchange.faults.${field}`);
 }
 
-/** Whether each new host has all its jump hosts. It visits a host once, and throws for a loop. */
-function traceJumps(hosts: Map<string, Host>, file: Records, store: Store): Map<string, boolean> {
+/** Tells whether each new host has all its jump hosts. It visits a host once, and throws for a loop. */
+function findReachableHosts(hosts: Map<string, Host>, file: Records, store: Store): Map<string, boolean> {
   const reachable = new Map<string, boolean>();
   for (const start of hosts.keys()) {
     const trail = new Set<string>();
@@ -72,7 +77,7 @@ function traceJumps(hosts: Map<string, Host>, file: Records, store: Store): Map<
 }
 
 /** Imported snippets keep their order, after those of the device. */
-function placeLast(snippets: Snippet[], store: Store): Snippet[] {
+function sortAfterSavedSnippets(snippets: Snippet[], store: Store): Snippet[] {
   const last = sortSnippets(store.snippets.all()).at(-1);
   if (!last) return snippets;
   return sortSnippets(snippets).map((snippet, at) => ({
