@@ -5,6 +5,7 @@ import { Saves } from "~/files/save/saves";
 import { Editor } from "~/files/text/editor";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
+import { assignRoutes } from "~/keychain/known-hosts";
 import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
 import { Plugins } from "~/sandbox/plugins";
@@ -56,6 +57,7 @@ export function createCore(services: Services): Core {
   const tunnels = new Tunnels(store, sessions, services);
   const plugins = new Plugins({ store, cipher, workspace, lock });
 
+  assignRoutes(store);
   void lock.check();
   void keychain.sweep();
   services.network.subscribe(({ online }) => {

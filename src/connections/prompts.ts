@@ -13,8 +13,11 @@ export interface SignInContext {
 }
 
 interface Kinds {
-  /** `known` is the key that was trusted before, when this one differs from it. */
-  hostKey: { question: { host: Host; offered: HostKey; known?: KnownHost }; answer: true };
+  /**
+   * `known` is the key that was trusted before, when this one differs from it. `knownElsewhere` says that another key
+   * is trusted for the same address on another route.
+   */
+  hostKey: { question: { host: Host; offered: HostKey; known?: KnownHost; knownElsewhere?: boolean }; answer: true };
   password: { question: SignInContext & { canSave: boolean }; answer: { password: string; save: boolean } };
   key: {
     question: SignInContext & { passwordAllowed: boolean };

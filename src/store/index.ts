@@ -1,3 +1,4 @@
+import { hasCode } from "~/errors/app-error";
 import type { KeyValueStore } from "~/services/storage";
 import { JournaledStorage } from "./journal";
 import { type Migration, migrations } from "./migrations";
@@ -31,4 +32,13 @@ export function openStore(keyValue: KeyValueStore, steps: readonly Migration[] =
     },
     countUnreadable: () => inMemory.reduce((count, part) => count + part.unreadableCount, 0),
   };
+}
+
+/** Makes a change that the app can do without, so that a full device or a newer format does not stop the caller. */
+export function ifStorable(change: () => void): void {
+  try {
+    change();
+  } catch (error) {
+    if (!hasCode(error, "localDiskFull", "newerFormat")) throw error;
+  }
 }

@@ -52,3 +52,20 @@ test("questions", async ({ openSamples, practice, ui, scene }) => {
   await ui.choose("session.signIn.submit");
   await scene("challenge", ui.field("Verification code:"));
 });
+
+test("keys that are trusted on other routes", async ({ openSamples, ui, scene }) => {
+  const routes = [["gateway.eu-central.example:22", "[2001:db8::5]:2222"], ["vpn.example:22"]];
+  const fingerprintSha256 = "SHA256:q7Lm0Xc2Vb9RtYe4Kd1HsWn6Zp3Fj8Ga5Uo+Ti/xEwA";
+  await openSamples({
+    knownHosts: [
+      { host: "bastion.example", port: 22, fingerprintSha256, routes },
+      { host: "10.0.0.5", port: 22, routes: [[], ["vpn.example:22"]] },
+    ],
+  });
+  await ui.press("hosts.connectTo", { label: "bastion" });
+  await scene("key-on-new-route", ui.text("keychain.knownHosts.elsewhere"));
+  await ui.dismiss();
+  await ui.press("settings.title");
+  await ui.press("keychain.knownHosts.title");
+  await scene("known-routes", ui.text("keychain.knownHosts.direct"));
+});

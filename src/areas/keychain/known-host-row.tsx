@@ -7,9 +7,9 @@ import { Text } from "~/components/text";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
-import type { ListedKnownHost } from "~/keychain/known-host-list";
+import type { ListedKnownHost } from "~/keychain/known-hosts";
 
-export function KnownHostRow({ id, endpoint, labels, algo, fingerprintSha256, addedAt }: ListedKnownHost) {
+export function KnownHostRow({ id, endpoint, routes = [], labels, algo, fingerprintSha256, addedAt }: ListedKnownHost) {
   const { t } = useTranslation();
   const { knownHosts } = useCore().store;
   const attempt = useAttempt();
@@ -38,6 +38,14 @@ export function KnownHostRow({ id, endpoint, labels, algo, fingerprintSha256, ad
         />
       }
     >
+      {routes.some((route) => route.length > 0) &&
+        routes.map((route) => (
+          <Text key={route.join()} variant="detail">
+            {route.length > 0
+              ? t("keychain.knownHosts.through", { route: route.join(" → ") })
+              : t("keychain.knownHosts.direct")}
+          </Text>
+        ))}
       {labels ? <DetailLine text={labels} tone="ink" /> : null}
       <DetailLine text={algo} />
       <Text selectable variant="detail">

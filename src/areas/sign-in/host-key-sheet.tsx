@@ -8,7 +8,7 @@ import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
 import type { Question } from "~/connections/prompts";
 
-function HostKey({ host, offered, known, close }: Question<"hostKey"> & SheetProps<true>) {
+function HostKey({ host, offered, known, knownElsewhere, close }: Question<"hostKey"> & SheetProps<true>) {
   const { t } = useTranslation();
   const names = { label: host.label, endpoint: formatEndpoint(host.host, host.port) };
 
@@ -28,6 +28,7 @@ function HostKey({ host, offered, known, close }: Question<"hostKey"> & SheetPro
     <Sheet title={t("session.hostKey.unknownTitle")}>
       <Fields>
         <Text tone="muted">{t("session.hostKey.unknown", names)}</Text>
+        {knownElsewhere ? <Text>{t("keychain.knownHosts.elsewhere")}</Text> : null}
         <Fact name={t("session.hostKey.algorithm")} value={offered.algo} />
         <Fact name={t("session.hostKey.fingerprint")} value={offered.fingerprint} />
         <Button label={t("session.hostKey.trust")} onPress={() => close(true)} />

@@ -1,36 +1,41 @@
+import { routeTo } from "~/addresses/route";
 import { AppError } from "~/errors/app-error";
+import { addRoute, type Destination, findKnownKeys, isSameKey, replaceKeys } from "~/keychain/known-hosts";
 import type { HostKey } from "~/ssh/transport";
-import type { Store } from "~/store";
+import { ifStorable, type Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import type { KnownHost } from "~/store/known-hosts";
-import type { SessionContext } from "../context";
 import type { Ask } from "../prompts";
 
-/** Trust is for one host name and port. */
-export function findKnownHost(store: Store, { host, port }: Host): KnownHost | undefined {
-  return store.knownHosts.all().find((known) => known.port === port && known.host.toLowerCase() === host.toLowerCase());
+function destinationOf({ hosts }: Store, host: Host): Destination {
+  return { host, jumpHosts: routeTo(host, (id) => hosts.get(id)).slice(0, -1) };
 }
 
-/** Resolves once `offered` is the host's trusted key. With no `ask`, any other key is refused. */
+/** Gives the key whose type to ask a server for, so that one with several keys shows the one that is trusted. */
+export function findKnownHost(store: Store, host: Host): KnownHost | undefined {
+  const destination = destinationOf(store, host);
+  const { trusted, elsewhere } = findKnownKeys(store, destination);
+  return trusted[0] ?? elsewhere[0];
+}
+
+/** Resolves once `offered` is trusted for the destination. With no `ask`, a key that is not yet trusted is refused. */
 export async function trustHostKey(
-  { store, newId }: Pick<SessionContext, "store" | "newId">,
+  { store, newId }: { store: Store; newId: () => string },
   host: Host,
   offered: HostKey,
   ask: Ask | undefined,
 ): Promise<void> {
-  const known = findKnownHost(store, host);
-  if (known?.algo === offered.algo && known.fingerprintSha256 === offered.fingerprint) return;
+  const destination = destinationOf(store, host);
+  const { trusted, elsewhere } = findKnownKeys(store, destination);
+  // A new route that shows a key which is trusted for the same name and port leads to the same server.
+  const match = (trusted.length > 0 ? trusted : elsewhere).find((known) => isSameKey(known, offered));
+  if (match) return ifStorable(() => addRoute(store, match, destination));
   if (!ask) throw new AppError("hostKeyChanged");
 
-  await ask("hostKey", { host, offered, known });
-  // Another tab may have trusted a key meanwhile, and that one must not be replaced without the warning.
-  if (findKnownHost(store, host) !== known) return trustHostKey({ store, newId }, host, offered, ask);
-  store.knownHosts.put({
-    id: known?.id ?? newId(),
-    host: host.host,
-    port: host.port,
-    algo: offered.algo,
-    fingerprintSha256: offered.fingerprint,
-    addedAt: new Date().toISOString(),
-  });
+  await ask("hostKey", { host: destination.host, offered, known: trusted[0], knownElsewhere: elsewhere.length > 0 });
+  // Another connection may have trusted a key meanwhile, and that one must not be replaced without the warning.
+  if (findKnownKeys(store, destination).trusted[0]?.id !== trusted[0]?.id) {
+    return trustHostKey({ store, newId }, host, offered, ask);
+  }
+  replaceKeys(store, destination, offered, newId);
 }

@@ -5,7 +5,7 @@ import { EmptyState } from "~/components/empty-state";
 import { Screen } from "~/components/screen";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
-import { knownHostText, listKnownHosts } from "~/keychain/known-host-list";
+import { knownHostText, listKnownHosts } from "~/keychain/known-hosts";
 
 export default function KnownHostsRoute() {
   const { t } = useTranslation();
