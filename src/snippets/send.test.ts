@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { openStore } from "~/store";
 import { createTestCore, reaches } from "../../test/fakes/core";
 import { runAtStartup, sendSnippet } from "./send";
 
@@ -29,6 +30,7 @@ async function ask(question) {
 const dialogue = {
   askValues: () => ask("values"),
   confirm: (_request, _text, doubt) => ask(doubt),
+  sayUnsafe: (_request, { hazard }) => ask(hazard),
   sayNotConnected: () => void asked.push("notConnected"),
 };
 
@@ -150,4 +152,14 @@ describe("at startup", () => {
     answer(["x"]);
     expect(await after("$ ")).toEqual(["", "values"]);
   });
+});
+
+test("a saved snippet that the scanner refuses stays listed, and is never sent", async () => {
+  const fields = { name: "Old", tags: [], runOnTap: true, sortIndex: 0, updatedAt: "2027-01-01T00:00:00Z" };
+  core.store.snippets.put({ ...fields, ...snippet('echo "{{v}}"'), id: core.services.cipher.randomId() });
+  const [saved] = openStore(core.services.keyValue).snippets.all();
+  answers.values = () => ["$(reboot)"];
+
+  for (const delivery of ["insert", "run"] as const) await sendSnippet({ session, snippet: saved, delivery }, dialogue);
+  expect([server.shell.input, ...asked]).toEqual(["", "quoted", "quoted"]);
 });

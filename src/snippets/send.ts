@@ -2,7 +2,7 @@ import type { Session } from "~/session/session";
 import type { Snippet } from "~/store/snippets";
 import { linesOf } from "~/terminal/text";
 import { waitForPrompt } from "./prompt";
-import { fillIn } from "./variables";
+import { fillIn, findMisplaced, type MisplacedVariable } from "./variables";
 
 export type Delivery = "insert" | "run";
 
@@ -23,6 +23,8 @@ export interface Dialogue {
   askValues(request: Request): Promise<string[] | undefined>;
   confirm(request: Request, text: string, doubt: Doubt): Promise<true | undefined>;
   sayNotConnected(): void;
+  /** Explains why a saved snippet cannot be sent until it is edited. */
+  sayUnsafe(request: Request, misplaced: MisplacedVariable): Promise<void>;
 }
 
 function isConnected({ connection, terminal }: Session): boolean {
@@ -41,6 +43,9 @@ export async function sendSnippet(request: Request, dialogue: Dialogue, doubt?: 
 
   if (!isConnected(session)) return dialogue.sayNotConnected();
   if (snippet.variables.length > 0) {
+    // The snippet may have been saved by a version whose scanner allowed more.
+    const misplaced = findMisplaced(snippet);
+    if (misplaced) return dialogue.sayUnsafe(request, misplaced);
     const values = await dialogue.askValues(request);
     if (!values) return;
     text = fillIn(snippet, values);

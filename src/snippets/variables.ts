@@ -30,8 +30,14 @@ export function findUndeclared({ body, variables }: Template): string | undefine
     .find((name) => VARIABLE_NAME.test(name) && !variables.some((variable) => variable.name === name));
 }
 
-/** The first variable that is written where quoting might not keep its value text. */
-export function findMisplaced(template: Template): { name: string; line: number; hazard: Hazard } | undefined {
+export interface MisplacedVariable {
+  name: string;
+  line: number;
+  hazard: Hazard;
+}
+
+/** Finds the first variable that is written where quoting might not keep its value text. */
+export function findMisplaced(template: Template): MisplacedVariable | undefined {
   const uses = findUses(template);
   if (uses.length === 0) return undefined;
   const hazardAt = scanHazards(template.body);

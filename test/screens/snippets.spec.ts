@@ -35,3 +35,14 @@ test("saved snippets", async ({ openSamples, ui, scene }) => {
   await ui.choose("snippets.row.run", { name: "About this machine" });
   await scene("several-lines", ui.heading("terminal.paste.title", { count: 3 }));
 });
+
+test("a saved snippet that is no longer safe to send", async ({ openSamples, ui, scene }) => {
+  const name = "Search the logs";
+  await openSamples({
+    snippets: [{ name, body: 'grep "{{text}}" log', variables: [{ name: "text", defaultValue: "" }] }],
+  });
+  await ui.connect();
+  await ui.press("snippets.title");
+  await ui.choose("snippets.row.insert", { name });
+  await scene("not-sent", ui.heading("snippets.notSent", { name }));
+});

@@ -1,12 +1,16 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useConfirmLines } from "~/areas/terminal/use-confirm-lines";
+import { showConfirm } from "~/components/sheets/confirm";
 import { showToast } from "~/hooks/use-toast";
 import type { Dialogue } from "~/snippets/send";
+import { placeholder } from "~/snippets/variables";
 import { showSnippetValues } from "./snippet-values-sheet";
 
 export function useSnippetDialogue(): Dialogue {
   const { t } = useTranslation();
   const confirmLines = useConfirmLines();
+  const router = useRouter();
   return {
     askValues: ({ session, snippet, delivery, signal }) =>
       showSnippetValues({ snippet, delivery, target: session.title }, signal),
@@ -18,5 +22,12 @@ export function useSnippetDialogue(): Dialogue {
       return confirmLines(text, message, signal);
     },
     sayNotConnected: () => showToast(t("terminal.notConnected"), "danger"),
+    async sayUnsafe({ snippet, signal }, { name, line, hazard }) {
+      const place = t("snippets.place", { line, variable: placeholder(name) });
+      const title = t("snippets.notSent", { name: snippet.name });
+      const message = `${place} ${t(`snippets.hazards.${hazard}`)}`;
+      const wantsToEdit = await showConfirm({ title, message, confirm: t("snippets.edit") }, signal);
+      if (wantsToEdit) router.navigate(`/snippets/${snippet.id}`);
+    },
   };
 }
