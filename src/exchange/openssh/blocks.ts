@@ -3,7 +3,7 @@ import { ImportError } from "../import-error";
 import { MOST_RECORDS } from "../limits";
 import type { Note } from "../plan";
 import { type Condition, readConditions } from "./conditions";
-import { type Option, type OptionName, readDirective } from "./directives";
+import { type Option, type OptionName, readDirective, ROUTE_OPTIONS } from "./directives";
 import { type Line, noteOn } from "./lines";
 import { WILDCARD } from "./patterns";
 
@@ -19,9 +19,6 @@ export interface Block extends Settings {
   /** The block has a further condition that cannot be tested, so none of its values is used. */
   uncertain?: boolean;
 }
-
-/** These options decide which machine a host is. */
-const ROUTE_OPTIONS: OptionName[] = ["hostname", "port", "proxyjump"];
 
 export interface Config {
   /** Only those that set something. */

@@ -18,6 +18,9 @@ export type OptionName =
   | "canonicaldomains"
   | "include";
 
+/** These options decide which machine a host is. */
+export const ROUTE_OPTIONS: OptionName[] = ["hostname", "port", "proxyjump"];
+
 export interface Option {
   /** Undefined when it is not valid. It still wins, so that no host quietly falls back on another address. */
   value: string | undefined;
@@ -88,8 +91,11 @@ export function readDirective(line: Line): Directive {
       return { reason: "command" };
     case "include":
       return set(keyword, first, "include");
-    default:
-      return { reason: "unsupported" };
+    default: {
+      // A keyword with stray marks on it, such as `HostName:`, must not leave its host with a default in its place.
+      const garbled = /\W/.test(keyword) && ROUTE_OPTIONS.find((name) => keyword.includes(name.replace("jump", "")));
+      return garbled ? set(garbled, undefined) : { reason: "unsupported" };
+    }
   }
 }
 

@@ -55,6 +55,8 @@ test.each([
 
 test.each([
   ["Port 70000", "badSetting"],
+  ["HostName: web.test", "badSetting"],
+  ["\x1b[31mProxyCommand ssh -W %h:%p gate", "badSetting"],
   ["User two words", "badSetting"],
   ["HostName %r.test", "badAddress"],
   ["HostName web.test:22", "badAddress"],
