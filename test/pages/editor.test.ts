@@ -54,6 +54,12 @@ test("a soft keyboard's spaces, quotes and composed text arrive as typed", async
   await saved().toBe(`a  = "x 你\nend\n`);
 });
 
+test("a search finds a word with or without its accents", async ({ view }) => {
+  const { matches } = await openFile(view, "München\nMu\u0308nchen\nmunchen\n");
+  view.post({ type: "search", query: "munchen" });
+  await expect.poll(matches).toEqual({ index: 1, count: 3 });
+});
+
 test("searches and edits the middle of a file of 1 MB", async ({ view }) => {
   const lines = Array.from({ length: 16_384 }, (_, index) => `host[${index + 1}] = `.padEnd(63, "x"));
   const { saved, matches } = await openFile(view, lines.join("\n"));

@@ -28,6 +28,13 @@ test("history scrolls with a drag, coasts after a fling, and can be searched", a
   await screen.shows(/^41\n42\n43$/m);
 });
 
+test("a search takes its text literally, and finds it with or without accents", async ({ terminal, screen, shell }) => {
+  await shell.draw("[München] [Mu\u0308nchen] [munchen] munchen");
+  await screen.shows(/munchen$/m);
+  terminal.search("[munchen]");
+  await expect.poll(() => terminal.state.getState().matches).toEqual({ index: 2, count: 3 });
+});
+
 test("a drag sends arrow keys on the alternate screen", async ({ view, shell }) => {
   await shell.draw("\x1b[?1049h\x1b[?1h");
   await view.touch.drag(HIGH, LOW);
