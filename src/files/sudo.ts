@@ -44,6 +44,13 @@ const WITHOUT_PASSWORD = [
 
 const WITH_PASSWORD = [`exec sudo -S -p ${PROMPT} /bin/sh -c "${SAY_READY}; exec $server"`];
 
+/** This serves a sudoers rule that allows only the server. It relies on sudo remembering the password for a moment. */
+const WITH_PASSWORD_FOR_SERVER = [
+  `sudo -S -p ${PROMPT} -v && sudo -n "$server" </dev/null && ${SAY_READY} && sudo -n "$server"`,
+  // sudo remembers by its parent process, so the shell must not replace itself with its last command.
+  "exit",
+];
+
 /** Finds sudo and the server, and then runs `steps`. */
 function script(steps: string[]): string {
   return throughSh([...FIND, ...steps].join("; "));
@@ -58,14 +65,17 @@ export async function openAsRoot(
   spareConnection: () => Promise<SshConnection>,
   password?: string,
 ): Promise<Sftp> {
-  const command = script(password === undefined ? WITHOUT_PASSWORD : WITH_PASSWORD);
-  const launch = { command, prompt: PROMPT, ready: READY, secret: password };
-  try {
-    return await connection.openSftp({ launch, spareConnection });
-  } catch (error) {
-    if (!hasCode(error, "sftpUnavailable", "shellRefused")) throw error;
-    throw new AppError(await findObstacle(connection, spareConnection), { cause: error });
+  let cause: unknown;
+  for (const steps of password === undefined ? [WITHOUT_PASSWORD] : [WITH_PASSWORD, WITH_PASSWORD_FOR_SERVER]) {
+    const launch = { command: script(steps), prompt: PROMPT, ready: READY, secret: password };
+    try {
+      return await connection.openSftp({ launch, spareConnection });
+    } catch (error) {
+      if (!hasCode(error, "sftpUnavailable", "shellRefused")) throw error;
+      cause = error;
+    }
   }
+  throw new AppError(await findObstacle(connection, spareConnection), { cause });
 }
 
 async function findObstacle(

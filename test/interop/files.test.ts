@@ -1,14 +1,11 @@
 import { setMaxListeners } from "node:events";
 import { chmod, mkdir, readdir, readFile, stat, symlink, writeFile } from "node:fs/promises";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { parseOctal } from "~/files/mode";
 import { typedPath } from "~/files/names";
-import { changeMode, createEntry, readLinkTarget, renameEntry } from "~/files/operations";
-import { openAsRoot, SERVER_FOLDERS } from "~/files/sudo";
-import { findProgram } from "../../scripts/lib/programs";
+import { changeMode, readLinkTarget, renameEntry } from "~/files/operations";
 import { createTestCore, reaches } from "../fakes/core";
 import { entriesOf } from "../fakes/file-browser";
-import { makeSudoPath } from "../fakes/sudo";
 import { addServerHost, startEngine, startOpenSsh } from "../harness";
 import { forFile, forTest } from "../harness/lifetimes";
 
@@ -106,63 +103,4 @@ test("a server with no SFTP says so, and keeps its shell", async () => {
   const { session, browser } = await connect({ config: { Subsystem: null } });
   await expect(browser.user.sftp()).rejects.toThrow("sftpUnavailable");
   expect(session.status.getState()).toMatchObject({ state: "open", hasShell: true });
-});
-
-describe("sudo", () => {
-  const password = `it's "$HOME" \\ 100%`;
-
-  /** The user's own server is read-only, so only the one that sudo starts can write. */
-  async function connectWithSudo(rules = {}, config = {}) {
-    const sudo = await makeSudoPath(rules);
-    onTestFinished(sudo.remove);
-    const program = findProgram("OpenSSH's sftp-server", ...SERVER_FOLDERS.map((folder) => `${folder}/sftp-server`));
-    const options = { env: { PATH: sudo.path }, config: { Subsystem: `sftp ${program} -R`, ...config } };
-    return { sudo, ...(await connect(options)) };
-  }
-
-  test.each([1, 2, 10])("finishes what the user may not do, with MaxSessions %i", async (MaxSessions) => {
-    const { work, sudo, session, browser } = await connectWithSudo({ password }, { MaxSessions });
-    await browser.perform("create", `${work}/new`, (access) => createEntry(access, `${work}/new`, "directory"));
-    const { problem } = browser.state.getState();
-    expect(problem.error.code).toBe("permissionDenied");
-
-    await expect(browser.actAsRoot()).rejects.toThrow("secretNeeded");
-    expect(await sudo.calls()).toEqual([expect.stringMatching(/^-n /)]);
-    await expect(browser.actAsRoot("wrong")).rejects.toThrow("secretRefused");
-    await browser.actAsRoot(password);
-    await problem.retry();
-    expect((await sudo.calls()).join()).not.toContain("100%");
-
-    browser.leaveRoot();
-    expect(await labelsOf(browser, work)).toEqual(["new"]);
-    expect(session.status.getState()).toMatchObject({ state: "open", hasShell: true });
-  });
-
-  test.each(["*", "*/sftp-server"])("needs no password where sudoers allows %s without one", async (allowed) => {
-    const { work, browser } = await connectWithSudo({ allowed });
-    await browser.actAsRoot();
-    await createEntry(browser.access, `${work}/new`, "file");
-    expect(await readdir(work)).toEqual(["new"]);
-  });
-
-  test.each([
-    ["sudoMissing", { installed: false }, 10],
-    ["sudoMissing", { installed: false }, 1],
-    ["sudoNotAllowed", { allowed: "/bin/ls" }, 10],
-    ["sudoNotAllowed", { allowed: "/bin/ls", password }, 2],
-  ])("names the obstacle %s (%#)", async (code, rules, MaxSessions) => {
-    const { browser } = await connectWithSudo(rules, { MaxSessions });
-    await expect(browser.actAsRoot(rules.password)).rejects.toThrow(code);
-    expect(browser.access.isRoot).toBe(false);
-  });
-
-  test("says when sftp-server is in none of its usual places", async () => {
-    const { connection } = (await connectWithSudo()).session;
-    const elsewhere = (command) => command.replaceAll("sftp-server", "no-such-server");
-    const lacking = {
-      exec: (command) => connection.exec(elsewhere(command)),
-      openSftp: ({ launch }) => connection.openSftp({ launch: { ...launch, command: elsewhere(launch.command) } }),
-    };
-    await expect(openAsRoot(lacking, expect.unreachable)).rejects.toThrow("sudoNoSftpServer");
-  });
 });

@@ -13,6 +13,7 @@ test.each([
   "Пароль: ",
   "admin's password:",
   "Password for admin:",
+  "Staff only\nPassword: ",
 ])("%j asks for the password", (text) => expect(asksForPassword({ text, echo: false })).toBe(true));
 
 test.each([
@@ -25,6 +26,7 @@ test.each([
   "Password for token:",
   "Password for OTP:",
   "Retype new password:",
+  "Enter the code from your token.\nPassword: ",
   "",
 ])("%j does not", (text) => expect(asksForPassword({ text, echo: false })).toBe(false));
 
