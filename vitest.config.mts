@@ -13,6 +13,7 @@ export default defineConfig({
         extends: true,
         test: { name: "unit", include: ["{src,dev,test}/**/*.test.ts"], exclude: ["test/{interop,pages,phone}/**"] },
       },
+      { extends: true, test: { name: "jni", include: ["test/phone/jni/*.test.ts"] } },
       { extends: true, test: { name: "interop", include: ["test/interop/**/*.test.ts"] } },
       ...["chromium", "webkit"].map((browser) => ({
         extends: true as const,

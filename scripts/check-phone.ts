@@ -12,6 +12,7 @@ import { checkSyntax } from "./phone/syntax";
 const STEPS = new Map<string, (scratch: string) => unknown>([
   ["syntax", checkSyntax],
   ["engine", checkEngine],
+  ["jni", () => run("npx", ["vitest", "run", "--project", "jni"])],
   ["projects", checkProjects],
   ["bundles", checkBundles],
   ["screens", () => run("npx", ["jest", "--config", "test/phone/jest.config.js"])],

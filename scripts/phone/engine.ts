@@ -12,15 +12,13 @@ const TARGETS = [
   { GOOS: "android", GOARCH: "arm" },
 ];
 
-/** Compiles the engine for both phones, and sees that gobind still declares what the Kotlin and Swift use. */
+/** Compiles the engine for both phones, and sees that gobind still declares what the Swift uses. */
 export async function checkEngine(scratch: string): Promise<void> {
   for (const target of TARGETS) {
     await run(findGo(), ["build", "."], { cwd: ENGINE_DIR, env: { ...target, CGO_ENABLED: "0" } });
   }
 
-  await runMobileTool("gobind", ["-lang=java,objc", `-outdir=${scratch}`, "."]);
-  requireText(path.join(scratch, "java/engine/Engine.java"), "static native void call(String request, Reply reply);");
-  requireText(path.join(scratch, "java/engine/Reply.java"), "void done(String json);");
+  await runMobileTool("gobind", ["-lang=objc", `-outdir=${scratch}`, "."]);
   requireText(
     path.join(scratch, "src/gobind/Engine.objc.h"),
     "void EngineCall(NSString* _Nullable request, id<EngineReply> _Nullable reply);",
