@@ -58,6 +58,7 @@ export function createCore(services: Services): Core {
   const plugins = new Plugins({ store, cipher, workspace, lock });
 
   assignRoutes(store);
+  transport.onPanic((error) => crashes.report(error));
   void lock.check();
   void keychain.sweep();
   services.network.subscribe(({ online }) => {

@@ -20,6 +20,8 @@ export interface PracticeOptions {
   banner?: string;
   /** False refuses shells and commands. */
   shell?: boolean;
+  /** True refuses terminals, as OpenSSH does with `PermitTTY no`. */
+  noTerminal?: boolean;
   sftp?: boolean;
   forwarding?: boolean;
   /** Session channels on one connection. Default: 10, as in OpenSSH. */

@@ -27,6 +27,8 @@ type ConnectionErrorCode =
   /** The server ended the sign-in, as it does after too many failures. */
   | "authFailed"
   | "connectionLost"
+  /** The server has gone silent, and the connection is still open. */
+  | "stalled"
   /** Whelk itself ended the connection. */
   | "closed"
   /** The server allows no further channel on this connection. */

@@ -52,6 +52,7 @@ function observe(shell: SshShell): OpenedShell {
     firstOutput: new Promise((resolve) => (printed = resolve)),
     wasRefusal: ({ exitCode }) => Boolean(exitCode) && !typed && Date.now() - openedAt < REFUSAL_WINDOW_MS,
     shell: {
+      hasTerminal: shell.hasTerminal,
       async read() {
         const output = await shell.read();
         if ("base64" in output) printed();

@@ -77,7 +77,7 @@ export interface Sftp {
 export type CreateMode = "create" | "createPrivate";
 
 /** `overwrite` writes into the existing file and cuts it to length. */
-type WriteMode = CreateMode | "overwrite";
+export type WriteMode = CreateMode | "overwrite";
 
 export interface RemoteStat {
   kind: "file" | "directory" | "symlink" | "special";

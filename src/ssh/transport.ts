@@ -11,6 +11,8 @@ export interface SshTransport {
   /** Resolves once the server has shown its host key. Nothing about the user has been sent by then. */
   connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection>;
   readonly keys: KeyTools;
+  /** Fires with an `internal` error whose stack is the engine's. Returns the function that unsubscribes. */
+  onPanic(listener: (error: AppError) => void): () => void;
 }
 
 export interface ConnectOptions {
@@ -36,6 +38,10 @@ export interface SshConnection {
   readonly hostKey: HostKey;
   /** Resolves, and never rejects, with the reason that the connection ended: `closed` after `close()`. */
   readonly ended: Promise<AppError>;
+  /** It is true from an unanswered probe until the server sends any byte. Silence alone never ends a connection. */
+  readonly stalled: boolean;
+  /** Returns the function that unsubscribes. */
+  onStallChange(listener: (stalled: boolean) => void): () => void;
 
   /** Accepts `hostKey` and starts signing in. To refuse the key, `close()`. */
   verifyHostKey(): Promise<AuthStep>;
@@ -43,13 +49,15 @@ export interface SshConnection {
   authenticate(answer: AuthAnswer): Promise<AuthStep>;
 
   openShell(options: ShellOptions): Promise<SshShell>;
-  /** Runs a command with no terminal. Each output stream is cut at 64 KiB. */
-  exec(command: string, stdin?: string): Promise<ExecResult>;
+  /** Starts a command with no terminal. Aborting `signal` closes it, and `read` then rejects with `cancelled`. */
+  run(command: string, signal?: AbortSignal): Promise<SshCommand>;
+  /** Runs a command to its end. Each output is cut at 64 KiB. */
+  exec(command: string, stdin?: string, signal?: AbortSignal): Promise<ExecResult>;
   openSftp(options?: SftpOptions): Promise<Sftp>;
   /** Resolves once listening. `onStatus` fires on change, at most twice a second. */
   forward(request: ForwardRequest, onStatus: (status: ForwardStatus) => void): Promise<Forward>;
 
-  /** Measures one round trip in milliseconds. If the server sends nothing at all for `timeoutMs`, the link is lost. */
+  /** Measures one round trip in milliseconds. Rejects with `stalled` if the server sends nothing at all for `timeoutMs`. */
   probe(timeoutMs: number): Promise<number>;
   details(): Promise<ConnectionDetails>;
   /** Ends everything opened on the connection. It never waits for the server, and may be repeated. */
@@ -65,16 +73,15 @@ export interface HostKey {
 
 /** What the server wants next. `banner` holds any text that it sent since the previous step. */
 export type AuthStep = { banner?: string } & (
-  | { kind: "done" }
-  | {
-      kind: "choose";
-      /** The server's method names, such as `password`. */
-      methods: string[];
-      /** How the previous answer fared; absent on the first step. `partial` is accepted, with more to come. */
-      previous?: "refused" | "partial";
-    }
-  | ({ kind: "challenge" } & Challenge)
+  { kind: "done" } | ({ kind: "choose" } & AuthChoice) | ({ kind: "challenge" } & Challenge)
 );
+
+export interface AuthChoice {
+  /** These are the server's method names, such as `password`. */
+  methods: string[];
+  /** It says how the previous answer fared, and is absent on the first step. `partial` is accepted, with more to come. */
+  previous?: "refused" | "partial";
+}
 
 /** One keyboard-interactive round. It has at least one question. */
 export interface Challenge {
@@ -100,15 +107,35 @@ export interface ShellOptions extends TerminalSize {
 }
 
 export interface SshShell {
+  /** It is false if the server refused a terminal. The shell then runs without one, so it neither prompts nor echoes. */
+  readonly hasTerminal: boolean;
   /**
-   * Waits for output and returns all that has arrived, up to 256 KiB. The server is held back between calls.
-   * Rejects with `connectionLost` when the link ends before the shell does.
+   * Waits for output and returns all that has arrived. The server is held back once 256 KiB are unread.
+   * Rejects with `connectionLost`, after the last output, when the connection ends before the shell does.
    */
   read(): Promise<{ base64: string } | ShellExit>;
   /** Calls arrive in the order made, whether or not they are awaited. A string is sent as UTF-8. */
   write(input: string | Uint8Array): Promise<void>;
   resize(size: TerminalSize): Promise<void>;
   close(): Promise<void>;
+}
+
+/** A command reads and writes as a shell does, but keeps its two outputs apart. */
+export interface SshCommand extends Pick<SshShell, "write"> {
+  read(): Promise<CommandOutput | ShellExit>;
+  /** Closes the command's stdin, after all that has been written. */
+  endInput(): Promise<void>;
+  /**
+   * Asks the server to send the command SIGTERM, and two seconds later SIGKILL. Waits at most three seconds for its end.
+   * Not every server does so: see `runScript`.
+   */
+  close(): Promise<void>;
+}
+
+/** Either part may be empty, and may end in the middle of a character. */
+export interface CommandOutput {
+  stdout: Uint8Array;
+  stderr: Uint8Array;
 }
 
 export interface ShellExit {

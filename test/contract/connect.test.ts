@@ -62,15 +62,23 @@ describeContract("connecting", (world) => {
     expect((await connection.ended).code).toBe("connectionLost");
   });
 
-  it("finds a silent link with a probe, behind a jump host too", async () => {
+  it("reports a silent server as stalled and then as back, behind a jump host too", async () => {
     const [jump, server] = await Promise.all([world.serve(), world.serve()]);
     const connection = await world.signIn(server, { via: await world.signIn(jump) });
+    const shell = await connection.openShell({ cols: 80, rows: 24, command: "cat" });
+    const changes: boolean[] = [];
+    connection.onStallChange((stalled) => changes.push(stalled));
     expect(await connection.probe(30_000)).toBeGreaterThan(0);
+
     jump.silence();
-    server.silence();
-    await expect(connection.probe(50)).rejects.toThrow("connectionLost");
-    expect((await connection.ended).code).toBe("connectionLost");
-    await expect(connection.details()).rejects.toThrow("connectionLost");
+    await expect(connection.probe(50)).rejects.toThrow("stalled");
+    await expect(connection.probe(50)).rejects.toThrow("stalled");
+    await expect.poll(() => connection.stalled).toBe(true);
+
+    jump.restore();
+    await expect.poll(() => changes).toEqual([true, false]);
+    await shell.write("still here");
+    await expect.poll(server.input).toBe("still here");
   });
 
   it("closes without the server, freeing the calls that wait on it", async () => {

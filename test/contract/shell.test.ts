@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import type { FakeCommand } from "../fakes/transport-command";
 import { readUntil } from "../harness";
 import { describeContract } from "./worlds";
 
@@ -71,10 +72,61 @@ describeContract("shells and commands", (world) => {
     expect(await connection.probe(30_000)).toBeGreaterThan(0);
   });
 
+  it.each([true, false])(
+    "says whether the server gave a terminal (%s), and runs the shell either way",
+    async (given) => {
+      const server = await world.serve({ noTerminal: !given, pretend: { onShell: (shell) => shell.print("42") } });
+      const shell = await (await world.signIn(server)).openShell(size);
+      expect(shell.hasTerminal).toBe(given);
+      await shell.write("echo $((6 * 7)) >&2\n");
+      await readUntil(shell, "42");
+    },
+  );
+
   it("runs a command with its input, and keeps its two outputs apart", async () => {
     const exec = (_: string, stdin: string) => ({ stdout: stdin, stderr: "oops\n", exitCode: 2 });
     const connection = await world.signIn(await world.serve({ pretend: { exec } }));
     const result = await connection.exec("cat; echo oops >&2; exit 2", "grüß");
     expect(result).toEqual({ stdout: "grüß", stderr: "oops\n", exitCode: 2 });
+  });
+
+  it("streams a command's output while its input is still open", async () => {
+    const onCommand = (command: FakeCommand) => {
+      command.onInput = (text) => command.print(text);
+      command.onInputEnd = () => command.exit(4);
+    };
+    const connection = await world.signIn(await world.serve({ pretend: { onCommand } }));
+    const command = await connection.run("cat; exit 4");
+    for (const line of ["one\n", "two\n"]) {
+      await command.write(line);
+      expect(await command.read()).toEqual({ stdout: new TextEncoder().encode(line), stderr: new Uint8Array() });
+    }
+    await command.endInput();
+    expect(await command.read()).toEqual({ exitCode: 4 });
+  });
+
+  it("cancels a running command, and keeps the connection", async () => {
+    const server = await world.serve({ pretend: { onCommand() {} } });
+    const connection = await world.signIn(server);
+    const cancel = new AbortController();
+    const running = connection.exec("sleep 600", "", cancel.signal);
+    await expect.poll(server.commands).toHaveLength(1);
+    cancel.abort();
+    await expect(running).rejects.toThrow("cancelled");
+    expect(await connection.probe(30_000)).toBeGreaterThan(0);
+  });
+
+  it("never runs a command that was cancelled while the server was silent", async () => {
+    const server = await world.serve({ pretend: { exec: () => ({}) } });
+    const connection = await world.signIn(server);
+    const cancel = new AbortController();
+    server.silence();
+    const waiting = connection.exec("echo cancelled", "", cancel.signal);
+    await expect(connection.probe(50)).rejects.toThrow("stalled");
+    cancel.abort();
+    await expect(waiting).rejects.toThrow("cancelled");
+    server.restore();
+    await connection.exec("true");
+    expect(server.commands()).toEqual(["true"]);
   });
 });

@@ -8,11 +8,11 @@ import { type Engine, type PracticeOptions, signIn, startEngine, startPracticeSe
 
 export const PASSWORD = "pässword of the day";
 
-type Setup = Pick<PracticeOptions, "auth" | "banner" | "legacyOnly" | "shell"> & {
+type Setup = Pick<PracticeOptions, "auth" | "banner" | "legacyOnly" | "shell" | "noTerminal"> & {
   publicKey?: string;
   rounds?: { challenge: Challenge; responses: string[] }[];
   /** What the fake does in place of running a program. */
-  pretend?: Pick<ServerScript, "exec" | "onShell">;
+  pretend?: Pick<ServerScript, "exec" | "onShell" | "onCommand">;
 };
 
 interface Server {
@@ -24,6 +24,8 @@ interface Server {
   isIdle(): boolean;
   drop(): void;
   silence(): void;
+  restore(): void;
+  commands(): string[];
 }
 
 /** A transport, and servers for it that last for one test. */
@@ -77,6 +79,7 @@ function serveFake(transport: FakeTransport, port: number, setup: Setup): Server
     ...setup.pretend,
     banner: setup.banner,
     legacyOnly: setup.legacyOnly,
+    refuseTerminal: setup.noTerminal,
     refuseShell: setup.shell === false,
     signIn: (setup.auth ?? [["password"]]).map((methods) => ({
       password: methods.includes("password") ? PASSWORD : undefined,
@@ -93,15 +96,26 @@ function serveFake(transport: FakeTransport, port: number, setup: Setup): Server
     isIdle: () => server.connections.size === 0,
     drop: () => server.dropLinks(),
     silence: () => void (server.script.silent = true),
+    restore: () => void (server.script.silent = false),
+    commands: () => server.commands.map(({ command }) => command),
   };
 }
 
-async function serveReal({ auth, banner, legacyOnly, shell = true, rounds, publicKey }: Setup = {}): Promise<Server> {
+async function serveReal({
+  auth,
+  banner,
+  legacyOnly,
+  shell = true,
+  noTerminal,
+  rounds,
+  publicKey,
+}: Setup = {}): Promise<Server> {
   const server = await startPracticeServer({
     auth: auth ?? [["password"]],
     banner,
     legacyOnly,
     shell,
+    noTerminal,
     password: PASSWORD,
     recordInput: true,
     rounds: rounds?.map(({ challenge, responses }) => ({
@@ -121,5 +135,7 @@ async function serveReal({ auth, banner, legacyOnly, shell = true, rounds, publi
     isIdle: () => server.events.at(-1)?.type === "disconnect",
     drop: relay.cut,
     silence: relay.stall,
+    restore: relay.restore,
+    commands: () => server.eventsOf("exec").map(({ command }) => command),
   };
 }

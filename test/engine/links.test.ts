@@ -1,6 +1,7 @@
 import { createServer, type Socket } from "node:net";
 import { expect, it, onTestFinished } from "vitest";
 
+import { scrub } from "~/crash/scrub";
 import { createNativeTransport } from "~/ssh/native/transport";
 
 import { listen, readUntil, signIn, startEngine, startPracticeServer } from "../harness";
@@ -35,6 +36,33 @@ it("cuts a command's output at 64 KiB and lets it finish", async () => {
   expect([stdout.length, exitCode]).toEqual([64 * 1024, 7]);
 });
 
+it("holds a command back while its output is unread", async () => {
+  const connection = await signIn(engine.transport, server);
+  const command = await connection.run("head -c 8000000 /dev/zero; touch all-written");
+  let total = 0;
+  for (let output = await command.read(); "stdout" in output; output = await command.read()) {
+    expect(output.stdout.length).toBeLessThanOrEqual(256 * 1024);
+    total += output.stdout.length;
+    if (total < 2_000_000) expect(await connection.exec("test -e all-written")).toMatchObject({ exitCode: 1 });
+  }
+  expect(total).toBe(8_000_000);
+});
+
+it("reports a panic once, with the frames that a crash report keeps", async () => {
+  const reply = { error: "internal", stack: ["core.(*program).write:160", "core.method[...].func1:48"] };
+  const transport = createNativeTransport(async (request) => JSON.stringify(request.includes("reset") ? {} : reply));
+  const stacks: unknown[] = [];
+  transport.onPanic((error) => stacks.push(scrub(error).stack?.split("\n")));
+  for (const key of ["a", "b"]) await expect(transport.keys.inspect(key)).rejects.toThrow("internal");
+  expect(stacks).toEqual([
+    [
+      "Error: AppError.internal",
+      "    at go_core_program_write (bundle:160:0)",
+      "    at go_core_method_func1 (bundle:48:0)",
+    ],
+  ]);
+});
+
 it("drops what an earlier runtime left open, and sends queued writes as one call", async () => {
   const earlier = await signIn(engine.transport, server);
   const methods: string[] = [];
@@ -47,7 +75,7 @@ it("drops what an earlier runtime left open, and sends queued writes as one call
   const shell = await (await signIn(transport, server)).openShell({ ...size, command: "cat" });
   await Promise.all([..."typed quickly"].map((key) => shell.write(key)));
   await readUntil(shell, "typed quickly");
-  expect(methods.filter((method) => method === "shell.write")).toHaveLength(1);
+  expect(methods.filter((method) => method === "program.write")).toHaveLength(1);
 });
 
 it("ends its connections, and still closes them, when the engine is gone", async () => {

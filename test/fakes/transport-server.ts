@@ -4,6 +4,7 @@ import type { ForwardRequest, ForwardStatus } from "~/ssh/forward";
 import type { Sftp, SftpOptions } from "~/ssh/sftp";
 import type { AuthAnswer, Challenge, ExecResult, HostKey } from "~/ssh/transport";
 
+import type { FakeCommand } from "./transport-command";
 import type { FakeConnection } from "./transport-connection";
 import type { FakeShell } from "./transport-shell";
 
@@ -27,10 +28,16 @@ export interface ServerScript {
   connectError?: ErrorCode;
   /** Connecting needs `legacyAlgorithms`. */
   legacyOnly?: boolean;
-  /** Nothing gets through: connecting times out, and calls on open links wait until the link ends. */
+  /** Nothing gets through: connecting times out, and calls on open connections wait until this is false again. */
   silent?: boolean;
+  /** Past this many shells, commands and SFTP clients on one connection, the next is `noChannel`. */
+  maxSessions?: number;
   refuseShell?: boolean;
+  refuseTerminal?: boolean;
   onShell?: (shell: FakeShell) => void;
+  /** Plays a command step by step, in place of `exec`. */
+  onCommand?: (command: FakeCommand) => void;
+  /** Gives a command's whole result, once its input has ended. */
   exec?: (command: string, stdin: string) => Partial<ExecResult> | Promise<Partial<ExecResult>>;
   sftp?: (options: SftpOptions, ended: Promise<AppError>) => Sftp | Promise<Sftp>;
 }
@@ -50,7 +57,16 @@ export class FakeServer {
 
   constructor(script: Partial<ServerScript>) {
     const hostKey = { algo: "ssh-ed25519", fingerprint: `SHA256:${"A".repeat(43)}` };
-    this.script = { hostKey, signIn: [], maxAuthTries: 6, ...script };
+    this.script = new Proxy<ServerScript>(
+      { hostKey, signIn: [], maxAuthTries: 6, ...script },
+      {
+        set: (target, name, value) => {
+          Reflect.set(target, name, value);
+          if (name === "silent") for (const connection of this.connections) connection.deliverReplies();
+          return true;
+        },
+      },
+    );
   }
 
   /** The shell opened last. */

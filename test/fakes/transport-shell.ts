@@ -15,7 +15,10 @@ export class FakeShell implements SshShell {
   private outcome?: ShellExit | AppError;
   private wake = () => {};
 
-  constructor(readonly options: ShellOptions) {
+  constructor(
+    readonly options: ShellOptions,
+    readonly hasTerminal = true,
+  ) {
     this.sizes = [{ cols: options.cols, rows: options.rows }];
   }
 
@@ -27,6 +30,10 @@ export class FakeShell implements SshShell {
   /** How many printed bytes the app has yet to read. */
   get unread(): number {
     return this.output.length;
+  }
+
+  get running(): boolean {
+    return !this.outcome;
   }
 
   print(output: string | Uint8Array): void {

@@ -15,6 +15,8 @@ export class FakeTransport implements SshTransport {
 
   private readonly servers = new Map<string, FakeServer>();
 
+  onPanic = () => () => {};
+
   /** `address` is `host:port`. Another port of that host refuses connections, and any other host is not found. */
   addServer(address: string, script: Partial<ServerScript> = {}): FakeServer {
     const server = new FakeServer(script);
@@ -24,7 +26,7 @@ export class FakeTransport implements SshTransport {
 
   async connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection> {
     this.dials.push(options);
-    if (options.via instanceof FakeConnection) await options.via.request(options.timeoutMs);
+    if (options.via instanceof FakeConnection) await this.dialThrough(options.via, options.timeoutMs, signal);
     if (signal?.aborted) throw new AppError("cancelled");
 
     const server = this.servers.get(`${options.host}:${options.port}`);
@@ -37,6 +39,11 @@ export class FakeTransport implements SshTransport {
     if (connectError) throw new AppError(connectError);
     if (legacyOnly && !options.legacyAlgorithms) throw new AppError("noCommonAlgorithm");
     return new FakeConnection(options, server, this.busyPorts);
+  }
+
+  private async dialThrough(via: FakeConnection, timeoutMs: number, signal?: AbortSignal): Promise<void> {
+    if (via.silent) await timeOut(timeoutMs, signal);
+    await via.request();
   }
 }
 

@@ -12,15 +12,21 @@ async function engineMethods() {
   const folder = `${ROOT}/modules/ssh-engine/go/core`;
   const names = (await readdir(folder)).filter((name) => /(?<!_test)\.go$/.test(name));
   const source = (await Promise.all(names.map((name) => readFile(`${folder}/${name}`, "utf8")))).join("");
-  return [...source.matchAll(/register\w*\("([\w.]+)"/g)].map(([, method]) => method);
+  return [...source.matchAll(/"([\w.]+)": +(?:method|sftp\w+)\(/g)].map(([, method]) => method);
 }
+
+test("the engine and TypeScript list the same methods", async () => {
+  const source = await readFile(`${ROOT}/src/ssh/native/methods.ts`, "utf8");
+  const typed = [...source.matchAll(/^ {2}"?([\w.]+)"?: \(/gm)].map(([, method]) => method);
+  expect(typed).toContain("program.write");
+  expect((await engineMethods()).sort()).toEqual(typed.sort());
+});
 
 test("a malformed request for any method on any handle is refused, and disturbs nothing that is open", async () => {
   const world = await openWorld();
   const { engine, session, user } = world;
   const { tunnels } = await startEchoTunnels(world);
   const [status, sftp, methods] = [session.status.getState(), await user.sftp(), await engineMethods()];
-  expect(methods).toEqual(expect.arrayContaining(["connect", "shell.write", "sftp.lstat", "forward.open"]));
   const expectRefusal = async (request) =>
     expect(messageOf({ code: JSON.parse(await engine.call(request)).error }), request).toBe(REFUSED);
 

@@ -55,7 +55,7 @@ test("saved credentials", async ({ openSamples, stage, ui, scene }) => {
   await ui.choose("keychain.install.menu");
   await ui.choose("Phone");
   await scene("install", ui.heading("keychain.install.title", { label: "web-01" }));
-  stage.fail("exec", "shellRefused");
+  stage.fail("program.start", "shellRefused");
   await ui.choose("keychain.install.confirm");
   await scene("install-failed", ui.text("errors.shellRefused"));
   stage.mend();

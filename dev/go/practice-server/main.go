@@ -29,6 +29,7 @@ type settings struct {
 	Env          map[string]string
 
 	Shell       bool
+	NoTerminal  bool
 	Sftp        bool
 	Forwarding  bool
 	MaxSessions int

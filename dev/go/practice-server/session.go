@@ -39,7 +39,7 @@ func (s *settings) serveSession(ctx context.Context, offer ssh.NewChannel, work 
 			continue
 		}
 		if request.Type == "pty-req" {
-			_ = request.Reply(session.openTerminal(request.Payload), nil)
+			_ = request.Reply(!s.NoTerminal && session.openTerminal(request.Payload), nil)
 			continue
 		}
 		run := session.programFor(request)

@@ -1,9 +1,16 @@
 import { AppError } from "~/errors/app-error";
-import type { ConnectOptions, HostKey, SshConnection } from "../transport";
+import { Emitter } from "~/utils/emitter";
+import { collectOutput } from "../commands";
+import type { Forward, ForwardRequest, ForwardStatus } from "../forward";
+import type { AuthAnswer, AuthStep, ConnectOptions, SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
-import { openForward } from "./forward";
+import type { ConnectionEvent } from "./methods";
+import { openShell, startCommand } from "./program";
 import { openSftp } from "./sftp";
-import { openShell } from "./shell";
+
+const MAX_BANNER_LENGTH = 64 * 1024;
+
+type SignInEvent = Exclude<ConnectionEvent, { kind: "banner" | "stalled" }>;
 
 const objects = new WeakMap<SshConnection, EngineObject>();
 
@@ -18,27 +25,84 @@ export async function connect(
   { via, ...options }: ConnectOptions,
   signal?: AbortSignal,
 ): Promise<SshConnection> {
-  const params = { ...options, via: via && objectOf(via).handle };
-  const { handle, hostKey } = await engine.call<{ handle: number; hostKey: HostKey }>("connect", params, signal);
-  const object = engine.at(handle);
-  if (signal?.aborted) {
+  const object = engine.at(await engine.call("connect", { ...options, via: via && objectOf(via).handle }, signal));
+  try {
+    const [first] = (await object.read(signal)) ?? [];
+    if (first?.kind !== "hostKey") throw new AppError("internal");
+    const connection = createConnection(object, first);
+    objects.set(connection, object);
+    return connection;
+  } catch (error) {
     await object.close();
-    throw new AppError("cancelled");
+    throw error;
+  }
+}
+
+function createConnection(
+  object: EngineObject<ConnectionEvent[]>,
+  first: Extract<ConnectionEvent, { kind: "hostKey" }>,
+): SshConnection {
+  const stallChanges = new Emitter<boolean>();
+  let stalled = false;
+  let banner = "";
+  let step: SignInEvent = first;
+  let onStep = (_: SignInEvent): void => {};
+
+  function onEvent(event: ConnectionEvent): void {
+    if (event.kind === "banner") banner = (banner + event.data).slice(0, MAX_BANNER_LENGTH);
+    else if (event.kind === "stalled") stallChanges.emit((stalled = event.data));
+    else onStep(event);
+  }
+  // A connection's stream always ends in a failure, which is `closed` if Whelk ended it.
+  const ended = object
+    .readEach((events) => events.forEach(onEvent))
+    .then<never, AppError>(undefined, (reason) => reason);
+
+  async function answerStep(answer: AuthAnswer | null): Promise<AuthStep> {
+    if ((answer === null) !== (step === first)) throw new AppError("badRequest");
+    const nextStep = new Promise<SignInEvent>((resolve) => (onStep = resolve));
+    await object.call("connection.answer", { question: step.question, answer });
+    const next = await Promise.race([nextStep, ended]);
+    if (next instanceof Error) throw next;
+    const result = { kind: next.kind, ...next.data, ...(banner && { banner }) } as AuthStep;
+    [step, banner] = [next, ""];
+    return result;
   }
 
-  const connection: SshConnection = {
-    hostKey,
-    ended: object.call<never>("connection.wait").catch((reason: AppError) => reason),
-    verifyHostKey: () => object.call("auth.start"),
-    authenticate: (answer) => object.call("auth.answer", answer),
-    openShell: (shellOptions) => openShell(object, shellOptions),
-    exec: (command, stdin) => object.call("exec", { command, stdin }),
-    openSftp: (sftpOptions = {}) => openSftp(object, sftpOptions, objectOf),
+  return {
+    hostKey: first.data,
+    ended,
+    get stalled() {
+      return stalled;
+    },
+    onStallChange: (listener) => stallChanges.subscribe(listener),
+    verifyHostKey: () => answerStep(null),
+    authenticate: answerStep,
+    openShell: (options) => openShell(object, options),
+    run: (command, signal) => startCommand(object, command, signal),
+    exec: async (command, stdin = "", signal) => collectOutput(await startCommand(object, command, signal), stdin),
+    openSftp: (options = {}) => openSftp(object, options, objectOf),
     forward: (request, onStatus) => openForward(object, request, onStatus),
     probe: (timeoutMs) => object.call("connection.probe", { timeoutMs }),
     details: () => object.call("connection.details"),
     close: () => object.close(),
   };
-  objects.set(connection, object);
-  return connection;
+}
+
+async function openForward(
+  connection: EngineObject,
+  request: ForwardRequest,
+  onStatus: (status: ForwardStatus) => void,
+): Promise<Forward> {
+  const forward = connection.at(await connection.call("forward.open", request));
+  const reading = new AbortController();
+  // Reading fails only once the forward is over, which its owner learns from the connection.
+  forward.readEach(onStatus, reading.signal).catch(() => {});
+  return {
+    rebind: () => forward.call("forward.rebind"),
+    close() {
+      reading.abort();
+      return forward.close();
+    },
+  };
 }

@@ -1,14 +1,10 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
-import { hasCode, throwIfAborted } from "~/errors/app-error";
+import { hasCode } from "~/errors/app-error";
 import type { Sftp, SftpOptions } from "../sftp";
 import type { SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
-
-interface Opened {
-  handle: number;
-  canReplace: boolean;
-}
+import type { Opened } from "./methods";
 
 export async function openSftp(
   connection: EngineObject,
@@ -17,8 +13,8 @@ export async function openSftp(
 ): Promise<Sftp> {
   const open = async (spare?: SshConnection): Promise<Sftp> => {
     const params = { launch, spare: spare && objectOf(spare).handle };
-    const { handle, canReplace } = await connection.call<Opened>("sftp.open", params);
-    return createSftp(connection.at(handle), canReplace);
+    const opened = await connection.call("sftp.open", params);
+    return createSftp(connection.at(opened), opened.canReplace);
   };
 
   try {
@@ -36,24 +32,14 @@ export async function openSftp(
 }
 
 function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
-  /** Starts a long job and pulls its news until it is over. Closing it waits for it to stop. */
-  async function runJob<News>(
-    method: string,
-    params: object,
-    onNews: (news: News) => void,
+  /** Reads a long job's results until it is over. Closing it waits for it to stop. */
+  async function runJob<Result>(
+    starting: Promise<Opened<Result>>,
+    onResult: (result: Result) => void,
     signal?: AbortSignal,
   ): Promise<void> {
-    const job = await sftp.open(method, params, signal);
-    try {
-      for (;;) {
-        const { news, done } = await job.call<{ news?: News; done: boolean }>("sftp.next", undefined, signal);
-        throwIfAborted(signal);
-        if (news) onNews(news);
-        if (done) return;
-      }
-    } finally {
-      await job.close();
-    }
+    const job = sftp.at(await starting);
+    await job.readEach(onResult, signal).finally(() => job.close());
   }
 
   return {
@@ -62,7 +48,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     stat: (path) => sftp.call("sftp.stat", { path }),
     lstat: (path) => sftp.call("sftp.lstat", { path }),
     readLink: (path) => sftp.call("sftp.readLink", { path }),
-    list: (path, onEntries, signal) => runJob("sftp.list", { path }, onEntries, signal),
+    list: (path, onEntries, signal) => runJob(sftp.call("sftp.list", { path }, signal), onEntries, signal),
     makeDirectory: (path, mode = 0o777) => sftp.call("sftp.makeDirectory", { path, mode }),
     removeDirectory: (path) => sftp.call("sftp.removeDirectory", { path }),
     removeFile: (path) => sftp.call("sftp.removeFile", { path }),
@@ -72,10 +58,9 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
-    readFile: async (path, limit, signal) =>
-      toUint8Array(await sftp.call<string>("sftp.readFile", { path, limit }, signal)),
+    readFile: async (path, limit, signal) => toUint8Array(await sftp.call("sftp.readFile", { path, limit }, signal)),
     writeFile: (path, bytes, how) => sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), how }),
-    copy: (request, onProgress, signal) => runJob("sftp.copy", request, onProgress, signal),
+    copy: (request, onProgress, signal) => runJob(sftp.call("sftp.copy", request, signal), onProgress, signal),
     expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
   };

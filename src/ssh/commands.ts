@@ -1,0 +1,43 @@
+import { throughSh } from "./through-sh";
+import type { ExecResult, SshCommand, SshConnection } from "./transport";
+
+const MAX_COLLECTED_BYTES = 64 * 1024;
+
+/** Waits for a command's exit, after sending `stdin` as its whole input if that is given. Each output is cut at 64 KiB. */
+export async function collectOutput(command: SshCommand, stdin?: string): Promise<ExecResult> {
+  // A command may exit without reading its input, and `read` reports any other failure.
+  if (stdin !== undefined) Promise.all([command.write(stdin), command.endInput()]).catch(() => {});
+  const collected = { stdout: new Uint8Array(), stderr: new Uint8Array() };
+  try {
+    for (;;) {
+      const output = await command.read();
+      if ("exitCode" in output) {
+        const decoder = new TextDecoder("utf-8", { ignoreBOM: true });
+        return { ...output, stdout: decoder.decode(collected.stdout), stderr: decoder.decode(collected.stderr) };
+      }
+      for (const name of ["stdout", "stderr"] as const) {
+        const added = output[name].subarray(0, MAX_COLLECTED_BYTES - collected[name].length);
+        if (added.length === 0) continue;
+        const joined = new Uint8Array(collected[name].length + added.length);
+        joined.set(collected[name]);
+        joined.set(added, collected[name].length);
+        collected[name] = joined;
+      }
+    }
+  } finally {
+    void command.close();
+  }
+}
+
+/** Once its input ends, this subshell ends its whole process group, by force if that takes two seconds. */
+const WATCHER = "{ trap '' TERM HUP; read -r _; kill -s TERM 0; sleep 2; kill -s KILL 0; } <&3 >/dev/null 2>&1";
+
+/**
+ * Runs a one-line `sh` script that takes no input. On any server, every process that it started ends with its channel:
+ * when it is closed, `signal` aborts or the connection ends. `run` alone relies on the server to pass a signal on, but
+ * Dropbear signals only the first process, and OpenSSH signals none under a forced command or, in 9.2, for root.
+ */
+export function runScript(connection: SshConnection, script: string, signal?: AbortSignal): Promise<SshCommand> {
+  const watched = `exec 3<&0; ${WATCHER} & (${script}) </dev/null 3<&-; code=$?; kill -s KILL $! ; exit $code`;
+  return connection.run(throughSh(watched), signal);
+}

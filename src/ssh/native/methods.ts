@@ -1,0 +1,74 @@
+import type { ForwardRequest, ForwardStatus } from "../forward";
+import type { GenerateOptions, KeyInfo } from "../keys";
+import type { CopyProgress, CopyRequest, RemoteEntry, RemotePath, RemoteStat, SftpLaunch, WriteMode } from "../sftp";
+import type * as Ssh from "../transport";
+
+type Base64 = string;
+type AtPath<More = unknown> = { path: RemotePath } & More;
+
+/** The engine holds something open under this handle. `streams` is never sent: it only names what a read gives. */
+export interface Opened<Value = never> {
+  handle: number;
+  streams?: Value;
+}
+
+/** The engine can send one of these at any time. One with a `question` waits for `connection.answer`. */
+export type ConnectionEvent =
+  | { kind: "hostKey"; data: Ssh.HostKey; question: number }
+  | { kind: "choose"; data: Ssh.AuthChoice; question: number }
+  | { kind: "challenge"; data: Ssh.Challenge; question: number }
+  | { kind: "done"; data: null; question?: undefined }
+  | { kind: "banner"; data: string }
+  | { kind: "stalled"; data: boolean };
+
+export interface ProgramOutput {
+  stdout?: Base64;
+  stderr?: Base64;
+  exit?: Ssh.ShellExit;
+}
+
+/** These are the engine's methods. Its own table is in core/methods.go, and a test holds the two together. */
+export interface Methods {
+  reset: () => void;
+  cancel: (params: { token: number }) => void;
+  read: (params: { handle: number }) => { value: unknown; done: boolean };
+  close: (params: { handle: number }) => void;
+
+  connect: (params: Omit<Ssh.ConnectOptions, "via"> & { via?: number }) => Opened<ConnectionEvent[]>;
+  "connection.answer": (params: { question?: number; answer: Ssh.AuthAnswer | null }) => void;
+  "connection.details": () => Ssh.ConnectionDetails;
+  "connection.probe": (params: { timeoutMs: number }) => number;
+
+  "program.start": (params: { command?: string; terminal?: Ssh.TerminalSize }) => Opened<ProgramOutput> & {
+    hasTerminal: boolean;
+  };
+  "program.write": (params: { chunks: Base64[]; end: boolean }) => void;
+  "program.resize": (params?: Ssh.TerminalSize) => void;
+
+  "forward.open": (params: ForwardRequest) => Opened<ForwardStatus>;
+  "forward.rebind": () => void;
+
+  "keys.generate": (params: GenerateOptions) => KeyInfo & { privateKey: string };
+  "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
+  "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;
+
+  "sftp.open": (params: { launch?: SftpLaunch; spare?: number }) => Opened & { canReplace: boolean };
+  "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
+  "sftp.copy": (params: CopyRequest) => Opened<CopyProgress>;
+  "sftp.realPath": (params: AtPath) => RemotePath;
+  "sftp.stat": (params: AtPath) => RemoteStat;
+  "sftp.lstat": (params: AtPath) => RemoteStat;
+  "sftp.readLink": (params: AtPath) => RemotePath;
+  "sftp.canWrite": (params: AtPath) => boolean;
+  "sftp.readFile": (params: AtPath<{ limit: number }>) => Base64;
+  "sftp.writeFile": (params: AtPath<{ bytes: Base64; how: WriteMode }>) => void;
+  "sftp.expectUpload": (params: { size: number }) => void;
+  "sftp.flush": (params: AtPath) => void;
+  "sftp.makeDirectory": (params: AtPath<{ mode: number }>) => void;
+  "sftp.removeDirectory": (params: AtPath) => void;
+  "sftp.removeFile": (params: AtPath) => void;
+  "sftp.rename": (params: AtPath<{ to: RemotePath }>) => void;
+  "sftp.replace": (params: AtPath<{ to: RemotePath }>) => void;
+  "sftp.chmod": (params: AtPath<{ mode: number }>) => void;
+  "sftp.chown": (params: AtPath<{ uid: number; gid: number }>) => void;
+}
