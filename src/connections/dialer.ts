@@ -1,11 +1,12 @@
 import { routeTo } from "~/addresses/route";
 import { hasCode, throwIfAborted } from "~/errors/app-error";
+import type { Destination } from "~/keychain/known-hosts";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { SessionContext } from "./context";
 import { failureAt } from "./failure";
 import type { Ask } from "./prompts";
-import { findKnownHost, trustHostKey } from "./sign-in/host-trust";
+import { preferredHostKeyType, trustHostKey } from "./sign-in/host-trust";
 import { Login } from "./sign-in/login";
 import { SignIn } from "./sign-in/sign-in";
 
@@ -75,7 +76,7 @@ export class Dialer {
       const connection = await this.connect(host, via, signal);
       try {
         onStep?.("verifying", host);
-        await trustHostKey(context, host, connection.hostKey, byUser ? ask : undefined);
+        await trustHostKey(context, this.destinationOf(host), connection.hostKey, byUser ? ask : undefined);
         onStep?.("authenticating", host);
         await new SignIn(login, { ask, byUser, onBanner }).run(connection);
         return connection;
@@ -87,6 +88,12 @@ export class Dialer {
     }
   }
 
+  private destinationOf(host: Host): Destination {
+    const route = this.logins.map((login) => login.host);
+    const position = route.findIndex(({ id }) => id === host.id);
+    return { host, jumpHosts: route.slice(0, position) };
+  }
+
   private async connect(host: Host, via: SshConnection | undefined, signal: AbortSignal): Promise<SshConnection> {
     throwIfAborted(signal);
     const connection = await this.context.transport.connect(
@@ -96,7 +103,7 @@ export class Dialer {
         username: host.username,
         keepAliveSec: host.keepAliveSec,
         legacyAlgorithms: host.legacyAlgorithms,
-        preferredHostKeyType: findKnownHost(this.context.store, host)?.algo,
+        preferredHostKeyType: preferredHostKeyType(this.context.store, this.destinationOf(host)),
         timeoutMs: CONNECT_TIMEOUT_MS,
         via,
       },

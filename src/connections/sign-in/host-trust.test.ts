@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test, vi } from "vitest";
 import { assignRoutes, listKnownHosts } from "~/keychain/known-hosts";
 import { createTestCore } from "../../../test/fakes/core";
 import { refuseWrites } from "../../../test/fakes/full-disk";
-import { findKnownHost, trustHostKey } from "./host-trust";
+import { preferredHostKeyType, trustHostKey } from "./host-trust";
 
 let core, store, berlin, paris, direct;
 
@@ -26,7 +26,7 @@ async function offer(destination, fingerprint) {
   const ask = vi.fn().mockImplementation((_kind, { known, knownElsewhere }) => {
     outcome = known ? `changed from ${known.fingerprintSha256}` : knownElsewhere ? "new on this route" : "new";
   });
-  await trustHostKey({ store, newId: randomUUID }, destination.host, { algo: "ssh-rsa", fingerprint }, ask);
+  await trustHostKey({ store, newId: randomUUID }, destination, { algo: "ssh-rsa", fingerprint }, ask);
   return outcome;
 }
 
@@ -60,7 +60,7 @@ test("the key of another route counts as changed on a route that has its own", a
 
 test("a known server is not asked about on a new route, and a later change there warns", async () => {
   await offer(berlin, "B");
-  expect(findKnownHost(store, paris.host).algo).toBe("ssh-rsa");
+  expect(preferredHostKeyType(store, paris)).toBe("ssh-rsa");
   expect(await offer(paris, "B")).toBe("trusted");
   expect(await offer(paris, "X")).toBe("changed from B");
   expect(await offer(berlin, "B")).toBe("trusted");
@@ -68,12 +68,7 @@ test("a known server is not asked about on a new route, and a later change there
 
 test("a connection that may not ask trusts no new key", async () => {
   await offer(berlin, "B");
-  const trusting = trustHostKey(
-    { store, newId: randomUUID },
-    paris.host,
-    { algo: "ssh-rsa", fingerprint: "P" },
-    undefined,
-  );
+  const trusting = trustHostKey({ store, newId: randomUUID }, paris, { algo: "ssh-rsa", fingerprint: "P" }, undefined);
   await expect(trusting).rejects.toThrow("hostKeyChanged");
 });
 
