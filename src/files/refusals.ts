@@ -5,6 +5,11 @@ export function isRefusal(error: unknown): boolean {
   return hasCode(error, "permissionDenied", "remoteFailure", "notFound");
 }
 
+/** Tells whether a request got no answer, so that it may or may not have taken effect. */
+export function wentUnanswered(error: unknown): boolean {
+  return hasCode(error, "connectionLost", "closed", "sftpEnded", "sftpMalformed");
+}
+
 /** Resolves with false when the server refuses. Any other failure is thrown. */
 export async function isAllowed(call: Promise<unknown>): Promise<boolean> {
   try {
@@ -26,7 +31,7 @@ export function ifMissing(error: unknown): undefined {
   if (!hasCode(error, "notFound")) throw error;
 }
 
-/** As `Promise.all`, but neither is still running when it fails, so that cleaning up cannot race it. */
+/** Works as `Promise.all`, but neither call is still running when it fails, so that cleaning up cannot race it. */
 export async function both<A, B>(a: Promise<A>, b: Promise<B>): Promise<[A, B]> {
   await Promise.allSettled([a, b]);
   return Promise.all([a, b]);

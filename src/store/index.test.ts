@@ -147,7 +147,8 @@ const folder = (fields = {}) => ({
   hostId: randomUUID(),
   origin: "",
   asRoot: false,
-  folder: "/a",
+  temporary: "/a.new",
+  backup: "/a.old",
   ...fields,
 });
 
@@ -158,7 +159,7 @@ test("a write keeps the fields that this version does not know, and drops those 
     folder({ later: 2, atRisk: { ...atRisk, later: 3 } }),
     folder({ later: 4, atRisk }),
   ];
-  disk.set("stagingFolders", JSON.stringify({ version: 1, data: records }));
+  disk.set("stagingFolders", JSON.stringify({ version: 2, data: records }));
   const { stagingFolders } = openStore(disk);
   stagingFolders.update(records[1].id, { atRisk: { ...atRisk, how: "overwritten" } });
   stagingFolders.update(records[1].id, { asRoot: true });

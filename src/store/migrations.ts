@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 /** One step of a stored key from one version to the next. */
 export interface Migration {
   /** The key's name in `registry.ts`. */
@@ -12,4 +14,13 @@ export interface Migration {
  * Every migration, oldest first. A key's current version is the last `toVersion` listed for it. A released entry never
  * changes, and each new one needs a sample in `test/formats/`. A new optional field needs no migration.
  */
-export const migrations: readonly Migration[] = [];
+export const migrations: readonly Migration[] = [
+  {
+    name: "stagingFolders",
+    toVersion: 2,
+    upgrade(old) {
+      const record = z.looseObject({ folder: z.string() }).parse(old);
+      return { ...record, temporary: `${record.folder}/new`, backup: `${record.folder}/old` };
+    },
+  },
+];

@@ -8,7 +8,7 @@ import type { Migration } from "./migrations";
 import { pluginLogSchema, pluginSchema, pluginStorageSchema } from "./plugins";
 import { SettingsStore } from "./settings";
 import { snippetSchema } from "./snippets";
-import { stagingRecordSchema } from "./staging-folders";
+import { stagingRecordSchema } from "./staging-records";
 import { StoredValue, StoredValues } from "./stored-value";
 import { tunnelSchema } from "./tunnels";
 

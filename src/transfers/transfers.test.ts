@@ -71,7 +71,7 @@ describe("an upload", () => {
     let meanwhile;
     halfWay(() => (meanwhile = disk.paths(HOME)));
     expect(await upload()).toBe("done");
-    expect(meanwhile).toEqual([expect.stringContaining(".whelk-"), expect.stringContaining(".whelk-")]);
+    expect(meanwhile).toEqual([expect.stringContaining(".whelk-")]);
     expect([disk.paths(HOME), disk.text(PATH), asked, sftp.device.size]).toEqual([[PATH], "uploaded", [], 0]);
   });
 

@@ -1,5 +1,5 @@
-import { AppError, throwIfAborted } from "~/errors/app-error";
-import type { Contents, SaveQuestion, SaveRequest } from "~/files/save/request";
+import { AppError } from "~/errors/app-error";
+import type { Contents, SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { PickedFile } from "~/services/device-files";
 import { joinPath, toRemotePath } from "~/ssh/remote-path";
@@ -23,10 +23,7 @@ export function uploadJob(saves: Saves, folder: RemotePath, file: PickedFile, as
     async run(access, onProgress, signal) {
       await (await access.sftp()).expectUpload(file.size ?? 0);
       const contents = contentsOfPicked(file, onProgress, signal);
-      const request: SaveRequest = { path, contents, signal, ask: (question) => ask(question, path, signal) };
-      await new Promise<void>((onPlaced, reject) => {
-        saves.write(access, { ...request, onPlaced }).then(onPlaced, reject);
-      });
+      await saves.write(access, { path, contents, signal, ask: (question) => ask(question, path, signal) });
       await file.release().catch(() => {});
     },
 
@@ -45,18 +42,18 @@ function contentsOfPicked(
   }
 
   return {
-    async stage(sftp, remotePath) {
+    async write(sftp, remotePath, how) {
       const localPath = await onDevice(file.enginePath());
       let sent = 0;
       const count = (progress: CopyProgress) => {
         sent = progress.bytesDone;
         onProgress(progress);
       };
-      await sftp.copy({ direction: "up", remotePath, localPath }, count, signal);
+      await sftp.copy({ direction: "up", remotePath, localPath, how }, count, signal);
       expectWhole(sent);
     },
 
-    flush: (sftp, remotePath) => sftp.flush(remotePath).then(() => throwIfAborted(signal)),
+    flush: (sftp, remotePath) => sftp.flush(remotePath),
 
     async read(limit) {
       const bytes = await onDevice(file.read(limit));

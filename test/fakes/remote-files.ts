@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
 import { AppError } from "~/errors/app-error";
 import { createTestCore, reaches } from "./core";
+import { runFileCommand } from "./file-commands";
 import { FakeSftpServer } from "./sftp";
 
 export const bytesOf = (text) => new TextEncoder().encode(text);
@@ -47,7 +48,10 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
   const device = deviceFilesOf(sftp);
   const core = createTestCore({ files: device });
   const host = await core.addHost();
-  const server = addServer("web.test", { sftp: oncePerConnection(sftp) });
+  const server = addServer("web.test", {
+    sftp: oncePerConnection(sftp),
+    exec: async (command) => runFileCommand(sftp.disk, command),
+  });
 
   function addServer(name, script) {
     const added = core.services.transport.addServer(`${name}:22`, script);

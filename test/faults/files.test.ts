@@ -74,7 +74,7 @@ const BAD_REPLIES = [
 
 test.each(BAD_REPLIES)("a bad reply (%s) at any step fails only that save or download", async (kind, message) => {
   const [ofSave, ofDownload] = [
-    ["MKDIR", "WRITE", "LSTAT"],
+    ["LSTAT", "WRITE"],
     ["STAT", "OPEN", "FSTAT", "READ"],
   ];
   const world = await editing("new", {});

@@ -43,7 +43,7 @@ test("a server that dies in mid-upload and restarts gets its session and tunnels
   const { server, session, relay } = world;
   const { tunnels } = await startEchoTunnels(world);
   const bytes = randomBytes(9 * 1024 * 1024);
-  const hasBegun = () => readdirSync(world.folder, { recursive: true }).some((name) => name.endsWith("/new"));
+  const hasBegun = () => readdirSync(world.folder, { recursive: true }).some((name) => name.endsWith(".new"));
   const unsubscribe = relay.traffic.subscribe(() => hasBegun() && relay.stall());
   const uploading = world.upload("large", bytes);
   await expect.poll(hasBegun).toBe(true);

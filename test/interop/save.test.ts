@@ -11,10 +11,13 @@ const NEW = `\ufeff# edited\r\n${OLD.slice(1)}`;
 const connect = sessionsOnOpenSsh();
 
 /** `deny` lists requests that sftp-server refuses. Root passes every permission check, so it drops to nobody. */
-async function setUp({ deny = "", privileged = false } = {}) {
+async function setUp({ deny = "", flags = "", privileged = false } = {}) {
   const drop = IS_ROOT && !privileged;
   const runner = drop ? `setpriv --reuid ${NOBODY} --regid ${NOBODY} --clear-groups` : "";
-  const world = await connect((home) => ({ Subsystem: sftpServer(`-d ${home} ${deny && `-P ${deny}`}`, runner) }));
+  const world = await connect((home) => ({
+    ForceCommand: `exec ${runner} /bin/sh -c "\${SSH_ORIGINAL_COMMAND:-sh}"`,
+    Subsystem: sftpServer(`-d ${home} ${flags} ${deny && `-P ${deny}`}`),
+  }));
   const path = `${world.folder}/app.conf`;
   await writeFile(path, OLD);
   if (drop) await Promise.all([world.folder, path].map((own) => chown(own, NOBODY, NOBODY)));
@@ -71,12 +74,13 @@ describe.each(["", "posix-rename"])("7. SFTP edit, with %j denied", (deny) => {
   });
 
   test("stages in private, rolls back after a cut link, and then saves", async () => {
-    const { user, home, relay, restoreLink, edit, save, asked, staged, text } = await setUp({ deny });
+    const { user, home, path, relay, restoreLink, edit, save, asked, staged, text } = await setUp({ deny });
+    await chmod(path, 0o600);
     const file = await edit();
-    await before(user, deny ? "rename" : "replace", /\/new$/, relay.cut);
+    await before(user, deny ? "rename" : "replace", /\.new$/, relay.cut);
     expect(await save(file)).toBe(false);
     expect(await text()).toBe(deny ? undefined : OLD);
-    expect((await stat(`${home}/${(await staged())[0]}`)).mode & 0o777).toBe(0o700);
+    for (const name of await staged()) expect((await stat(`${home}/${name}`)).mode & 0o777).toBe(0o600);
 
     await restoreLink();
     await expect.poll(staged).toEqual([]);
@@ -106,6 +110,7 @@ test("a write in place that is cut half way is rolled back from its backup", asy
   const { user, folder, path, relay, restoreLink, edit, save, staged, text } = await setUp();
   await chmod(folder, 0o555);
   const file = await edit();
+  user.commandsFor = async () => undefined;
   await before(user, "writeFile", /app\.conf$/, () => writeFile(path, NEW.slice(0, 6), { flag: "r+" }).then(relay.cut));
   expect(await save(file)).toBe(false);
   expect([OLD, NEW]).not.toContain(await text());
@@ -116,8 +121,7 @@ test("a write in place that is cut half way is rolled back from its backup", asy
 });
 
 test("a file that may not be written is denied, and the text is kept", async () => {
-  const { folder, path, edit, save, asked, text } = await setUp();
-  await Promise.all([chmod(path, 0o444), chmod(folder, 0o555)]);
+  const { edit, save, asked, text } = await setUp({ flags: "-R" });
   const file = await edit();
   expect([await save(file), await text(), asked]).toEqual([false, OLD, []]);
   expect(file.state.getState()).toMatchObject({ dirty: true, failure: { error: { code: "permissionDenied" } } });

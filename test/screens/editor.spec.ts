@@ -45,8 +45,8 @@ test("an interrupted save", async ({ openSamples, ui, scene }) => {
   await openSamples({
     prepare({ store }) {
       const atRisk = { target: `${HOME}/nginx.conf`, how: "overwritten" as const };
-      const folder = `${HOME}/.whelk-4f1c9a27be03`;
-      const record = { id: randomUUID(), hostId: store.hosts.all()[0].id, origin: "", asRoot: true, folder, atRisk };
+      const paths = { temporary: `${HOME}/.whelk-4f1c9a27be03.new`, backup: `${HOME}/.whelk-4f1c9a27be03.old` };
+      const record = { id: randomUUID(), hostId: store.hosts.all()[0].id, origin: "", asRoot: true, ...paths, atRisk };
       store.stagingFolders.put(record);
     },
   });

@@ -14,6 +14,7 @@ import { FailureBanner } from "./failure-banner";
 import { InterruptedSaves } from "./interrupted-saves";
 import { LinkBanner } from "./link-banner";
 import { NotLoaded } from "./not-loaded";
+import { useEditorActions } from "./use-editor-actions";
 import { useEditorPage } from "./use-editor-page";
 
 export function FileEditor({ file }: { file: TextFile }) {
@@ -23,7 +24,7 @@ export function FileEditor({ file }: { file: TextFile }) {
   const [searching, setSearching] = useState(false);
   const loaded = version > 0;
 
-  useDiscardGuard(dirty, () => editor.close(file));
+  useDiscardGuard(dirty, useEditorActions(file).discard);
   useBackHandler(searching, () => setSearching(false));
   useEffect(() => () => editor.closeIfSaved(file), [editor, file]);
 

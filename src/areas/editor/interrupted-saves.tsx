@@ -1,17 +1,20 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useSudo } from "~/areas/sudo/use-sudo";
 import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
-import { stagedPaths } from "~/files/save/staging";
+import { addressOf, wasMadeOn } from "~/files/save/staging-log";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useSessionStatus } from "~/hooks/use-sessions";
+import { useRecords } from "~/hooks/use-stored";
 import { showToast } from "~/hooks/use-toast";
 import type { Session } from "~/session/session";
 import { displayPath } from "~/ssh/remote-path";
+import type { StagingRecord } from "~/store/staging-records";
 
-/** The saves on this host that were cut off and did not roll back by themselves, each with where its backup is. */
+/** Shows the saves on this host that were cut off and did not roll back by themselves. */
 export function InterruptedSaves({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { saves, files } = useCore();
@@ -20,29 +23,60 @@ export function InterruptedSaves({ session }: { session: Session }) {
   const interrupted = useStore(saves.log.interrupted);
   if (useSessionStatus(session).state !== "open") return null;
 
-  async function restore(id: string, asRoot: boolean) {
+  async function rollBack({ id, asRoot, atRisk }: StagingRecord) {
     const access = asRoot ? await offerSudo(session) : files.of(session).user;
     if (!access) return;
-    await saves.log.recover(access);
-    if (saves.log.interrupted.getState().some((left) => left.id === id))
-      showToast(t("editor.interrupted.failed"), "danger");
+    await saves.log.finish(access, id);
+    if (saves.log.interrupted.getState().some((left) => left.id === id)) {
+      showToast(t(`editor.interrupted.${atRisk?.how === "incomplete" ? "notDeleted" : "failed"}`), "danger");
+    }
   }
 
-  return interrupted.map(({ id, hostId, asRoot, folder, atRisk }) =>
-    atRisk && hostId === session.host.id ? (
-      <Banner
-        key={id}
-        tone="waiting"
-        text={t("editor.interrupted.title", { path: displayPath(atRisk.target) })}
-        detail={t(atRisk.how === "superseded" ? "editor.interrupted.superseded" : "editor.interrupted.backup", {
-          path: displayPath(stagedPaths(folder).backup),
-        })}
-      >
-        <TextButton label={t("common.dismiss")} onPress={() => attempt(() => saves.log.forget(id))} />
-        {atRisk.how === "superseded" ? null : (
-          <TextButton label={t("editor.interrupted.restore")} onPress={() => attempt(() => restore(id, asRoot))} />
+  return interrupted
+    .filter((record) => wasMadeOn(record, session))
+    .map((record) => (
+      <InterruptedSave key={record.id} record={record}>
+        {record.atRisk?.how === "superseded" ? null : (
+          <TextButton
+            label={t(record.atRisk?.how === "incomplete" ? "common.delete" : "editor.interrupted.restore")}
+            onPress={() => attempt(() => rollBack(record))}
+          />
         )}
-      </Banner>
-    ) : null,
+      </InterruptedSave>
+    ));
+}
+
+/** Shows the interrupted saves of hosts that have been deleted or cannot be read, which no session would show. */
+export function InterruptedSavesWithoutHost() {
+  const { saves, store } = useCore();
+  const hosts = useRecords(store.hosts);
+  return useStore(saves.log.interrupted)
+    .filter(({ hostId }) => !hosts.some(({ id }) => id === hostId))
+    .map((record) => <InterruptedSave key={record.id} record={record} address={addressOf(record)} />);
+}
+
+interface InterruptedSaveProps {
+  record: StagingRecord;
+  address?: string;
+  children?: ReactNode;
+}
+
+function InterruptedSave({ record: { id, backup, atRisk }, address, children }: InterruptedSaveProps) {
+  const { t } = useTranslation();
+  const { log } = useCore().saves;
+  const attempt = useAttempt();
+  if (!atRisk) return null;
+  const path = displayPath(atRisk.target);
+  const outcome = atRisk.how === "superseded" || atRisk.how === "incomplete" ? atRisk.how : "backup";
+
+  return (
+    <Banner
+      tone="waiting"
+      text={t("editor.interrupted.title", { path: address ? `${path} (${address})` : path })}
+      detail={t(`editor.interrupted.${outcome}`, { path: displayPath(backup) })}
+    >
+      <TextButton label={t("common.dismiss")} onPress={() => attempt(() => log.forget(id))} />
+      {children}
+    </Banner>
   );
 }

@@ -26,6 +26,8 @@ const kinds = {
   exists: "exists",
   changed: "changed",
   deleted: "deleted",
+  readOnly: "readOnly",
+  mayWidenAccess: "mayWidenAccess",
   readOnlyFolder: "inPlace",
   foreignOwner: "inPlace",
   unmovable: "inPlace",
@@ -45,7 +47,7 @@ function SaveQuestionSheet({ question, path, several, close }: SaveQuestionProps
         {kind === "inPlace" ? <Text tone="muted">{t("editor.ask.inPlace.help")}</Text> : null}
         {several ? <Checkbox label={t("editor.ask.forAll")} value={forAll} onChange={setForAll} /> : null}
         <Button
-          kind={kind === "exists" || kind === "changed" ? "danger" : "primary"}
+          kind={kind === "deleted" || kind === "inPlace" ? "primary" : "danger"}
           label={t(`editor.ask.${kind}.confirm`)}
           onPress={choose("yes")}
         />

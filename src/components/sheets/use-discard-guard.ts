@@ -5,8 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useGoBack } from "~/hooks/use-go-back";
 import { askToDiscard } from "./discard";
 
-/** Asks before the screen closes with unsaved changes. Returns a way to leave without asking, for after a save. */
-export function useDiscardGuard(dirty: boolean, onDiscard?: () => void): () => void {
+/**
+ * Asks before the screen closes with unsaved changes. Returns a way to leave without asking, for after a save.
+ * `mayLeave` takes the place of the usual question.
+ */
+export function useDiscardGuard(dirty: boolean, mayLeave?: () => Promise<boolean>): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -14,10 +17,8 @@ export function useDiscardGuard(dirty: boolean, onDiscard?: () => void): () => v
 
   usePreventRemove(dirty, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    void askToDiscard(t, t("common.discard.message")).then((discard) => {
-      if (!discard) return;
-      onDiscard?.();
-      navigation.dispatch(data.action);
+    void (mayLeave?.() ?? askToDiscard(t, t("common.discard.message"))).then((leave) => {
+      if (leave) navigation.dispatch(data.action);
     });
   });
 

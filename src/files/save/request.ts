@@ -1,36 +1,46 @@
-import type { RemotePath, Sftp } from "~/ssh/sftp";
+import type { CreateMode, RemotePath, Sftp } from "~/ssh/sftp";
+import type { Permissions } from "./attributes";
 
-/** Why a file cannot be replaced by renaming another over it. */
+/** An obstacle keeps a file from being replaced by a rename. Yes to it writes in place. */
 export type Obstacle = "readOnlyFolder" | "foreignOwner" | "unmovable";
 
-/** What a save would destroy that its user has not seen. */
-export type Conflict = "exists" | "changed" | "deleted";
+/** A conflict is something about the file that its user may not have seen. Yes to it saves regardless. */
+export type Conflict = "exists" | "changed" | "deleted" | "readOnly";
 
-/** Yes to a conflict saves regardless, and yes to an obstacle writes in place. */
-export type SaveQuestion = Conflict | Obstacle;
+/** `mayWidenAccess` is asked when the file can be neither written in place nor given its permissions for certain. */
+export type SaveQuestion = Conflict | Obstacle | "mayWidenAccess";
 
 export interface SaveRequest {
   path: RemotePath;
   contents: Contents;
-  /** For an edit, what the file may hold without a question. An upload has none, and asks about any file in its way. */
+  /** An edit lists what the file may hold without a question. An upload asks about any file in its way. */
   expected?: readonly Uint8Array[];
-  /** No ends the save as `cancelled`. */
+  /** The file is given these if it has to be created again. */
+  permissions?: Permissions;
+  /** The answer no ends the save as `cancelled`. */
   ask: (question: SaveQuestion) => Promise<boolean>;
-  /** Heeded until the file itself is touched. */
+  /** Aborting stops the save, unless the step that `onCommit` announces has been sent. */
   signal?: AbortSignal;
-  /** Fires when a rename has put the file in place, and all that is left is to remove the staging folder. */
-  onPlaced?: () => void;
+  /** This is called just before a step that changes the file itself is sent. */
+  onCommit?: () => void;
+  /**
+   * With a key, the temporary file outlasts a lost link and the app's end. The next save with that key takes it up,
+   * and `StagingLog.abandon` gives it up.
+   */
+  resumeKey?: string;
 }
 
 export interface Contents {
   /** Writes them to a new file. */
-  stage(sftp: Sftp, path: RemotePath): Promise<void>;
-  /** Gets that file onto the server's disk, where `stage` has not. */
+  write(sftp: Sftp, path: RemotePath, how: CreateMode): Promise<void>;
+  /** Completes the file that an earlier `write` began, which may be missing. It goes with a `resumeKey`. */
+  resume?(sftp: Sftp, path: RemotePath, how: CreateMode): Promise<void>;
+  /** Gets that file onto the server's disk, where `write` has not. */
   flush?(sftp: Sftp, path: RemotePath): Promise<void>;
-  /** For writing in place. It may stop after `limit` bytes. */
+  /** Reads them for writing in place. It may stop after `limit` bytes. */
   read(limit: number): Promise<Uint8Array>;
 }
 
 export function contentsOf(bytes: Uint8Array): Contents {
-  return { stage: (sftp, path) => sftp.writeFile(path, bytes, "create"), read: async () => bytes };
+  return { write: (sftp, path, how) => sftp.writeFile(path, bytes, how), read: async () => bytes };
 }

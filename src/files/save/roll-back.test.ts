@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { reaches } from "../../../test/fakes/core";
 import { bytesOf, connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
 import { FakeSftpServer } from "../../../test/fakes/sftp";
 import { contentsOf } from "./request";
@@ -11,6 +12,11 @@ const ways = {
   "moving aside": ({ sftp }) => void (sftp.canReplace = false),
   "a read-only folder": ({ disk }) => void disk.folder("/srv/app", { uid: 0, gid: 0 }),
   "another owner": ({ disk }) => void (disk.find(PATH).uid = 33),
+  "no commands": ({ server }) => void (server.script.exec = undefined),
+  "no commands and a read-only file": ({ server, disk }) => {
+    server.script.exec = undefined;
+    disk.find(PATH).mode = 0o440;
+  },
   "a bind mount": ({ disk }) => void (disk.find(PATH).mounted = true),
 };
 
@@ -50,7 +56,7 @@ async function tear(way, asRoot = false) {
 describe.each(Object.keys(ways))("a link cut at any step of a save by way of %s", (way) => {
   test.each(["SHORTER", "A TEXT THAT IS LONGER THAN THE OLD ONE WAS"])("loses nothing: %s", async (text) => {
     const uncut = await setUp(way);
-    const { uid } = uncut.disk.find(PATH);
+    const { mode, uid } = uncut.disk.find(PATH);
     expect(await uncut.save(text)).toBe("saved");
 
     for (let step = 1; step <= uncut.sftp.steps.length; step++) {
@@ -60,23 +66,18 @@ describe.each(Object.keys(ways))("a link cut at any step of a save by way of %s"
         sftp.cutAtStep(step, when);
         const whole = (await save(text)) === "saved" ? [text] : [OLD, text];
 
-        const backups = way === "posix-rename" ? [] : staged().filter((path) => path.endsWith("/old"));
+        const backups = way === "posix-rename" ? [] : staged().filter((path) => path.endsWith(".old"));
         expect(
           [PATH, ...backups].some((path) => whole.includes(disk.text(path))),
           at,
         ).toBe(true);
-        const folders = staged()
-          .map((path) => disk.find(path))
-          .filter(({ kind }) => kind === "directory");
-        expect(
-          folders.filter(({ mode }) => mode !== 0o700),
-          at,
-        ).toEqual([]);
+        const readable = staged().filter((path) => disk.find(path).mode & ~(mode | 0o600));
+        expect(readable, at).toEqual([]);
 
         await [reconnect, openTab, relaunch][(step + when.length) % 3]();
         await idle();
         expect(whole, at).toContain(disk.text(PATH));
-        expect(disk.find(PATH), at).toMatchObject({ mode: 0o660, uid });
+        expect(disk.find(PATH), at).toMatchObject({ mode, uid });
         expect(staged(), at).toEqual([]);
       }
     }
@@ -102,8 +103,8 @@ describe.each(["moving aside", "a read-only folder"])("the rollback after %s", (
     await reconnect().then(idle);
 
     const [left] = core.saves.log.interrupted.getState();
-    expect(left.atRisk).toEqual({ target: PATH, how: "superseded" });
-    expect([disk.text(PATH), disk.text(`${left.folder}/old`)]).toEqual(["repaired by hand", OLD]);
+    expect(left.atRisk).toMatchObject({ target: PATH, how: "superseded" });
+    expect([disk.text(PATH), disk.text(left.backup)]).toEqual(["repaired by hand", OLD]);
     core.saves.log.forget(left.id);
     expect(core.saves.log.interrupted.getState()).toEqual([]);
   });
@@ -122,11 +123,23 @@ describe.each(["moving aside", "a read-only folder"])("the rollback after %s", (
     const { core, sftp, disk, staged, moveHost } = await tear(way);
     const other = new FakeSftpServer();
     await moveHost("other.test", other);
-    expect(other.steps.map(({ method }) => method)).toEqual(["lstat"]);
+    expect(other.steps.map(({ method }) => method)).toEqual(["lstat", "lstat"]);
     expect(core.saves.log.interrupted.getState()).toHaveLength(1);
 
     await moveHost("renamed.test", sftp);
     expect([disk.text(PATH), staged(), core.saves.log.interrupted.getState()]).toEqual([OLD, [], []]);
+  });
+
+  test("outlives its host, and finishes when the host is added again", async () => {
+    const { core, session, disk, staged } = await tear(way);
+    core.hostBook.remove(session.host.id);
+    await idle();
+    expect(core.saves.log.interrupted.getState()).toMatchObject([{ atRisk: { target: PATH } }]);
+
+    const again = core.sessions.open(await core.addHost());
+    await reaches(again, "open").then(idle);
+    expect([disk.text(PATH), staged(), core.saves.log.interrupted.getState()]).toEqual([OLD, [], []]);
+    again.disconnect();
   });
 
   test("comes before the editor reads the file", async () => {
@@ -147,7 +160,27 @@ test("a new tab does not clear away a save that is under way", async () => {
 
 test("a save that is under way when its host is deleted is still rolled back", async () => {
   const { core, session, sftp, disk, save, staged } = await setUp("moving aside");
-  sftp.failOnce("rename", "remoteDiskFull", /\/new$/);
+  sftp.failOnce("rename", "remoteDiskFull", /\.new$/);
   sftp.beforeStep = ({ method }) => void (method === "rename" && core.hostBook.remove(session.host.id));
   expect([await save("new"), disk.text(PATH), staged()]).toEqual(["remoteDiskFull", OLD, []]);
+});
+
+test.each(["moving aside", "no commands"])("a rollback after %s follows a folder that was renamed", async (way) => {
+  const { disk, staged, reconnect } = await tear(way);
+  const { children } = disk.find("/srv");
+  children.set("renamed", children.get("app")).delete("app");
+  await reconnect().then(idle);
+  expect([disk.text("/srv/renamed/app.conf"), staged()]).toEqual([OLD, []]);
+});
+
+test("a rollback that version 1 left in a staging folder finishes, and the folder goes", async () => {
+  const { core, disk, staged, relaunch } = await tear("moving aside");
+  const [{ temporary, backup, ...record }] = core.store.stagingFolders.all();
+  const folder = "/srv/app/.whelk-1";
+  disk.find("/srv/app").children.clear();
+  disk.file(`${folder}/old`, OLD).file(`${folder}/new`, "new");
+  core.store.stagingFolders.remove(record.id);
+  core.services.keyValue.set("stagingFolders", JSON.stringify({ version: 1, data: [{ ...record, folder }] }));
+  await relaunch().then(idle);
+  expect([disk.text(PATH), staged()]).toEqual([OLD, []]);
 });

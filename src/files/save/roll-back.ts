@@ -1,28 +1,29 @@
 import { hasCode } from "~/errors/app-error";
-import type { RemotePath, Sftp } from "~/ssh/sftp";
-import type { StagingRecord } from "~/store/staging-folders";
-import { isMixOf, sameBytes } from "./bytes";
-import { ifMissing } from "../refusals";
-import { MOST_IN_PLACE_BYTES } from "./in-place";
-import { stagedPaths } from "./staging";
+import { joinPath, parentPath } from "~/ssh/remote-path";
+import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
+import type { FileAtRisk, StagingRecord } from "~/store/staging-records";
+import type { FileAccess } from "../file-access";
+import { both, ifMissing, ifRefused } from "../refusals";
+import { type SavePaths, undoOverwrite } from "./in-place";
 
-type Outcome = "whole" | "superseded";
+/** A renamed folder is looked for among this many of its neighbours, the most recently changed first. */
+const MOST_NEIGHBOURS = 200;
 
 /**
  * Makes a file whole after a save that stopped at an unknown step: old again, or new if the last step did take
  * effect. It can itself be cut off and run again, and it never writes over what somebody else has put there since.
  */
-export function rollBack(
-  sftp: Sftp,
-  folder: RemotePath,
-  { target, how }: NonNullable<StagingRecord["atRisk"]>,
-): Promise<Outcome> {
-  return (how === "movedAside" ? moveBack : writeBack)(sftp, folder, target);
+export async function rollBack(
+  access: FileAccess,
+  { temporary, backup }: StagingRecord,
+  { target, how, mode }: FileAtRisk,
+): Promise<"whole" | "superseded"> {
+  const paths = { target, temporary, backup };
+  return how === "movedAside" ? moveBack(await access.sftp(), paths) : undoOverwrite(access, paths, mode);
 }
 
-async function moveBack(sftp: Sftp, folder: RemotePath, target: RemotePath): Promise<Outcome> {
-  const { fresh, backup } = stagedPaths(folder);
-  const [aside, unused] = await Promise.all([backup, fresh].map((path) => sftp.lstat(path).catch(ifMissing)));
+async function moveBack(sftp: Sftp, { target, temporary, backup }: SavePaths): Promise<"whole" | "superseded"> {
+  const [aside, unused] = await Promise.all([backup, temporary].map((path) => sftp.lstat(path).catch(ifMissing)));
   try {
     if (aside) await sftp.rename(backup, target);
     return "whole";
@@ -32,16 +33,47 @@ async function moveBack(sftp: Sftp, folder: RemotePath, target: RemotePath): Pro
   }
 }
 
-async function writeBack(sftp: Sftp, folder: RemotePath, target: RemotePath): Promise<Outcome> {
-  const { fresh, backup } = stagedPaths(folder);
-  const read = (path: RemotePath) =>
-    sftp
-      .readFile(path, MOST_IN_PLACE_BYTES)
-      .catch((error: unknown) => (hasCode(error, "tooLarge", "notRegularFile") ? undefined : ifMissing(error)));
-  const [old, intended, found] = await Promise.all([backup, fresh, target].map(read));
+/** A refusal is passed over, since it would only come again. */
+export async function removeStagedFiles(sftp: Sftp, { temporary, backup }: StagingRecord): Promise<void> {
+  await both(sftp.removeFile(temporary).catch(ifRefused), sftp.removeFile(backup).catch(ifRefused));
+}
 
-  if (!old) return "whole";
-  if (!found || !intended || !isMixOf(found, old, intended)) return "superseded";
-  if (!sameBytes(found, old) && !sameBytes(found, intended)) await sftp.writeFile(target, old, "overwrite");
-  return "whole";
+/**
+ * Resolves with the record as it is now, or with undefined if neither of its files exists. They move when a folder
+ * above them is renamed, by Whelk or anybody else, and `search` says when to look for that folder's new name.
+ */
+export async function findStagedFiles(
+  sftp: Sftp,
+  record: StagingRecord,
+  search: "always" | "ifFolderMissing" | "never",
+): Promise<StagingRecord | undefined> {
+  const exists = async (path: RemotePath): Promise<boolean> => Boolean(await sftp.lstat(path).catch(ifMissing));
+  const hasFiles = async ({ temporary, backup }: StagingRecord): Promise<boolean> =>
+    (await both(exists(temporary), exists(backup))).includes(true);
+  if (await hasFiles(record)) return record;
+  if (search === "never") return undefined;
+
+  for (let folder = parentPath(record.temporary); folder !== parentPath(folder); folder = parentPath(folder)) {
+    if (search === "ifFolderMissing" && (await exists(folder))) break;
+    const guesses = (await neighboursOf(sftp, folder)).map((neighbour) => withFolderRenamed(record, folder, neighbour));
+    const hits = await Promise.all(guesses.map((guess) => hasFiles(guess).catch(ifRefused)));
+    if (hits.includes(true)) return guesses[hits.indexOf(true)];
+  }
+  return undefined;
+}
+
+async function neighboursOf(sftp: Sftp, folder: RemotePath): Promise<RemotePath[]> {
+  const parent = parentPath(folder);
+  const folders: RemoteEntry[] = [];
+  await sftp
+    .list(parent, (entries) => entries.forEach((entry) => entry.kind === "directory" && folders.push(entry)))
+    .catch(ifRefused);
+  folders.sort((a, b) => b.modifiedAt - a.modifiedAt);
+  return folders.slice(0, MOST_NEIGHBOURS).map(({ name }) => joinPath(parent, name));
+}
+
+function withFolderRenamed(record: StagingRecord, from: RemotePath, to: RemotePath): StagingRecord {
+  const moved = (path: RemotePath): RemotePath => (path.startsWith(`${from}/`) ? to + path.slice(from.length) : path);
+  const atRisk = record.atRisk && { ...record.atRisk, target: moved(record.atRisk.target) };
+  return { ...record, temporary: moved(record.temporary), backup: moved(record.backup), atRisk };
 }

@@ -4,15 +4,11 @@ import { parentPath } from "~/ssh/remote-path";
 import type { Store } from "~/store";
 import type { FileAccess } from "../file-access";
 import type { Files } from "../files";
-import { saveByRename } from "./by-rename";
-import { Consent } from "./consent";
-import type { SaveContext } from "./context";
-import { saveInPlace } from "./in-place";
-import type { Obstacle, SaveRequest } from "./request";
-import type { Staging } from "./staging";
+import type { SaveRequest } from "./request";
+import { Save } from "./save";
 import { StagingLog } from "./staging-log";
 
-/** The one way in which contents reach a server, from the editor and from uploads. */
+/** This is the one way in which contents reach a server, from the editor and from uploads. */
 export class Saves {
   readonly log: StagingLog;
 
@@ -31,36 +27,10 @@ export class Saves {
     });
   }
 
-  /** Writes a file whole or not at all, keeping its mode, owner and group, and any symlink that leads to it. */
+  /** Writes a file whole or not at all, and changes nothing but its contents. */
   async write(access: FileAccess, request: SaveRequest): Promise<void> {
     const sftp = await access.sftp();
     await this.log.recover(access);
-
-    const reserved: Staging[] = [];
-    const context: SaveContext = {
-      sftp,
-      request,
-      consent: new Consent(sftp, request),
-      stageIn: async (parent) => {
-        const staging = this.log.reserve(access, parent);
-        reserved.push(staging);
-        await staging.create(sftp);
-        return staging;
-      },
-    };
-
-    const cleanUp = async () => {
-      const released = await Promise.all(reserved.splice(0).map((staging) => this.log.release(access, staging)));
-      if (released.length > 0) access.folderChanged(parentPath(request.path));
-    };
-
-    let obstacle: Obstacle | undefined;
-    try {
-      obstacle = await saveByRename(context);
-      if (!obstacle) request.onPlaced?.();
-    } finally {
-      await cleanUp();
-    }
-    if (obstacle) await saveInPlace(context, obstacle).finally(cleanUp);
+    await new Save(this.log, access, sftp, request).run().finally(() => access.folderChanged(parentPath(request.path)));
   }
 }

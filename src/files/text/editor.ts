@@ -21,9 +21,12 @@ export class Editor {
     return file;
   }
 
-  /** Lets go of the file and of any changes to it. */
+  /** Lets go of the file and of any changes to it, including those that a save has yet to write. */
   close(file: TextFile): void {
-    if (this.state.getState().file === file) this.state.setState({ file: undefined });
+    const { file: current } = this.state.getState();
+    if (current !== file) return;
+    current?.stopSaving();
+    this.state.setState({ file: undefined });
   }
 
   /** For a screen that goes away with no word from the user. */

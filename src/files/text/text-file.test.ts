@@ -54,10 +54,13 @@ test("what is typed during a save is still unsaved after it", async () => {
 test("a save whose last reply was lost is not taken for somebody else's change", async () => {
   const { file, state, sftp, disk, reconnect } = await open();
   file.edit(1, [[0, 0, "a"]]);
-  sftp.beforeStep = ({ method, path }) =>
-    void (method === "lstat" && path.endsWith("/new") && sftp.cutAtStep(1, "after"));
+  sftp.beforeStep = ({ method, path }) => {
+    const isStaged = disk.paths().some((other) => other.endsWith(".new"));
+    if (method === "lstat" && path === PATH && isStaged) sftp.cutAtStep(1, "after");
+  };
   expect(await file.save(neverAsk)).toBe(false);
   expect([disk.text(PATH), state().failure.error.code]).toEqual(["aone\r\ntwo", "connectionLost"]);
+  expect(file.mayBeSaved).toBe(true);
 
   sftp.beforeStep = undefined;
   await reconnect();
@@ -65,6 +68,26 @@ test("a save whose last reply was lost is not taken for somebody else's change",
   expect(state().dirty).toBe(true);
   expect(await file.save(neverAsk)).toBe(true);
   expect(disk.text(PATH)).toBe("one\r\ntwo");
+});
+
+test.each([true, false])("text discarded during a stalled save is not written (commands: %s)", async (commands) => {
+  for (let step = 1, sent = false; !sent; step++) {
+    const { core, server, file, sftp, disk } = await open();
+    if (!commands) server.script.exec = undefined;
+    const stallAt = sftp.steps.length + step;
+    let recover;
+    const stall = new Promise((resolve) => (recover = resolve));
+    sftp.beforeStep = () => (sftp.steps.length >= stallAt ? stall : undefined);
+    file.edit(1, [[0, 0, "a"]]);
+    const saving = file.save(neverAsk);
+    await idle();
+
+    sent = file.mayBeSaved;
+    core.editor.close(file);
+    recover();
+    expect([await saving, disk.paths("/home/demo")], `step ${step}`).toEqual([sent, [PATH]]);
+    expect(disk.text(PATH), `step ${step}`).toBe(sent ? "aone\r\ntwo" : "one\r\ntwo");
+  }
 });
 
 test("a reload that fails keeps the text, and one that works drops edits meant for the old text", async () => {

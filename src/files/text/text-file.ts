@@ -2,6 +2,8 @@ import { createStore } from "zustand/vanilla";
 import { hasCode } from "~/errors/app-error";
 import type { RemotePath } from "~/ssh/sftp";
 import type { FileAccess } from "../file-access";
+import { wentUnanswered } from "../refusals";
+import { type Permissions, readPermissions } from "../save/attributes";
 import { contentsOf, type SaveRequest } from "../save/request";
 import type { Saves } from "../save/saves";
 import { encodeText, type TextFormat } from "./codec";
@@ -18,6 +20,12 @@ interface TextFileState {
   refusal?: Refusal;
 }
 
+interface RunningSave {
+  stop: AbortController;
+  /** A step that changes the file has been sent, and cannot be called back. */
+  committed: boolean;
+}
+
 /** A file in the editor. The text lives here, so it outlasts the web view, the screen and the connection. */
 export class TextFile {
   readonly state;
@@ -30,8 +38,11 @@ export class TextFile {
   private savedText: string | undefined = "";
   /** What the server holds unless somebody else has written to it. */
   private expected: Uint8Array[] = [];
-  /** Of the server that the text came from. */
+  /** This is the key of the server that the text came from. */
   private hostKey: string | undefined;
+  /** The file is given these if it has to be created again. */
+  private permissions: Promise<Permissions | undefined> | undefined;
+  private saving: RunningSave | undefined;
 
   constructor(
     private readonly saves: Saves,
@@ -52,6 +63,7 @@ export class TextFile {
       const { hostKey } = access.session;
       const sftp = await access.sftp();
       await this.saves.log.recover(access);
+      const permissions = readPermissions(access, this.path).catch(() => undefined);
       const read = await readText(sftp, this.path);
       if (typeof read === "string") return this.state.setState({ refusal: read });
       if (this.text !== abandoned) return;
@@ -60,6 +72,7 @@ export class TextFile {
       this.format = read.format;
       this.expected = [read.bytes];
       this.hostKey = hostKey;
+      this.permissions = permissions;
       this.cursor = Math.min(this.cursor, read.text.length);
       this.state.setState(({ version }) => ({ version: version + 1 }));
     });
@@ -83,23 +96,54 @@ export class TextFile {
 
   /** Resolves with whether it saved. Typing may go on meanwhile. */
   save(ask: SaveRequest["ask"]): Promise<boolean> {
-    return this.attempt("save", async (access) => {
-      access.requireServer(this.hostKey);
-      const { text, format, path, expected } = this;
-      const bytes = encodeText({ text, format });
-      try {
-        await this.saves.write(access, { path, contents: contentsOf(bytes), expected, ask });
-      } catch (error) {
-        // Perhaps only the last reply was lost.
-        if (hasCode(error, "connectionLost", "closed", "sftpEnded", "sftpMalformed")) {
-          this.expected = [...expected, bytes];
-          this.savedText = undefined;
-        }
-        throw error;
-      }
-      this.expected = [bytes];
-      this.savedText = text;
+    if (this.state.getState().busy) return Promise.resolve(false);
+    const saving: RunningSave = { stop: new AbortController(), committed: false };
+    this.saving = saving;
+    return this.attempt("save", (access) => this.write(access, ask, saving).finally(() => (this.saving = undefined)));
+  }
+
+  /** A save may have reached the server, although Whelk has not heard so. */
+  get mayBeSaved(): boolean {
+    return this.saving?.committed === true || this.expected.length > 1;
+  }
+
+  /** Stops a save that has not yet touched the file, and tells whether there was one. It may take time to end. */
+  stopSaving(): boolean {
+    this.saving?.stop.abort();
+    return this.saving?.committed === false;
+  }
+
+  /** Resolves once no load or save is running. */
+  async whenIdle(): Promise<void> {
+    if (!this.state.getState().busy) return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = this.state.subscribe(({ busy }) => busy || resolve(unsubscribe()));
     });
+  }
+
+  private async write(access: FileAccess, ask: SaveRequest["ask"], saving: RunningSave): Promise<void> {
+    access.requireServer(this.hostKey);
+    const { text, format, path, expected } = this;
+    const bytes = encodeText({ text, format });
+    try {
+      await this.saves.write(access, {
+        path,
+        contents: contentsOf(bytes),
+        expected,
+        permissions: await this.permissions,
+        ask,
+        signal: saving.stop.signal,
+        onCommit: () => (saving.committed = true),
+      });
+    } catch (error) {
+      if (saving.committed && wentUnanswered(error)) {
+        this.expected = [...expected, bytes];
+        this.savedText = undefined;
+      }
+      throw error;
+    }
+    this.expected = [bytes];
+    this.savedText = text;
   }
 
   private isDirty(): boolean {

@@ -1,0 +1,23 @@
+import { FAKE_USER, type FakeDisk } from "./sftp-disk";
+
+/**
+ * Plays a shell with GNU coreutils on `disk`, as far as a save by rename needs one. Any other script fails, so a save
+ * in place goes through SFTP. `test/interop/save.test.ts` runs the scripts themselves.
+ */
+export function runFileCommand(disk: FakeDisk, command: string) {
+  const fileIn = (variable: string) => disk.find(new RegExp(`\\b${variable}=(/[^;]*);`).exec(command)?.[1] ?? "/?");
+
+  if (command.includes("whelk-stat")) {
+    const file = fileIn("path");
+    return {
+      stdout: ["whelk-stat", ...(file ? [file.uid, file.gid, file.bytes.length, file.modifiedAt] : [])].join(" "),
+    };
+  }
+
+  const [target, temporary] = [fileIn("target"), fileIn("temporary")];
+  if (!command.includes("--attributes-only") || !target || !temporary) return { exitCode: 1 };
+  const { mode, uid, gid } = target;
+  if (!command.startsWith("sudo") && (uid !== FAKE_USER.uid || gid !== FAKE_USER.gid)) return { exitCode: 90 };
+  Object.assign(temporary, { mode, uid, gid });
+  return { exitCode: 0 };
+}
