@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { listHosts, sortHosts } from "./host-list";
+import { findHosts, sortHosts, withGroupHeadings } from "./host-list";
 
 const hosts = sortHosts(
   [
@@ -10,7 +10,9 @@ const hosts = sortHosts(
   ].map((fields) => ({ id: fields.label, host: "example.com", port: 22, username: "root", ...fields })),
 );
 const names = (query) =>
-  listHosts(hosts, query).map((item) => (item.kind === "group" ? `# ${item.name}` : item.host.label));
+  withGroupHeadings(findHosts(hosts, query)).map((item) =>
+    item.kind === "group" ? `# ${item.name}` : item.host.label,
+  );
 
 test.each([
   ["", ["pi", "# Build", "ci", "# Production", "Web-2", "web-10"]],

@@ -10,13 +10,16 @@ export function sortHosts(hosts: readonly Host[]): Host[] {
   return sortByText(hosts, ({ groupName = "", label }) => `${groupName}\0${label}`);
 }
 
-/** Lists the sorted hosts that match `query`, with a heading before each group. */
-export function listHosts(sorted: readonly Host[], query: string): HostListItem[] {
-  const found = search(sorted, query, (host) => `${host.label} ${formatAddress(host)} ${host.groupName ?? ""}`);
-  return found.flatMap((host, index): HostListItem[] => {
+export function findHosts(hosts: readonly Host[], query: string): readonly Host[] {
+  return search(hosts, query, (host) => `${host.label} ${formatAddress(host)} ${host.groupName ?? ""}`);
+}
+
+/** Puts a heading before each group of the sorted hosts. */
+export function withGroupHeadings(sorted: readonly Host[]): HostListItem[] {
+  return sorted.flatMap((host, index): HostListItem[] => {
     const row = { kind: "host", key: host.id, host } as const;
     const name = host.groupName;
-    const startsGroup = name && name.toLowerCase() !== found[index - 1]?.groupName?.toLowerCase();
+    const startsGroup = name && name.toLowerCase() !== sorted[index - 1]?.groupName?.toLowerCase();
     return startsGroup ? [{ kind: "group", key: `group:${host.id}`, name }, row] : [row];
   });
 }

@@ -40,7 +40,7 @@ test("search reads names, tags and bodies, within the chosen tag", () => {
   ];
   expect(all[0].tags).toEqual(["Disk", "logs"]);
   expect(tagNames(all)).toEqual(["Disk", "logs"]);
-  const found = (query, tag?) => names(filterSnippets(all, query, tag));
+  const found = (query, tag?) => names(filterSnippets(all, { query, tag }));
   expect([found("DF"), found("logs"), found("y"), found("", "Disk"), found("df", "Disk")]).toEqual([
     "xz",
     "x",

@@ -23,7 +23,10 @@ export function tagNames(snippets: readonly Snippet[]): string[] {
   return sortByText(distinctTags(snippets.flatMap((snippet) => snippet.tags)), (tag) => tag);
 }
 
-export function filterSnippets(snippets: readonly Snippet[], query: string, tag?: string): readonly Snippet[] {
+export function filterSnippets(
+  snippets: readonly Snippet[],
+  { query, tag }: { query: string; tag?: string },
+): readonly Snippet[] {
   const tagged = tag ? snippets.filter(({ tags }) => tags.some((own) => sameTag(own, tag))) : snippets;
   return search(tagged, query, ({ name, tags, body }) => [name, ...tags.map((own) => `#${own}`), body].join(" "));
 }

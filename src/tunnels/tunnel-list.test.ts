@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { browserUrl, formatRoute } from "./route";
-import { listTunnels } from "./tunnel-list";
+import { findTunnels, listTunnels, withHostHeadings } from "./tunnel-list";
 
 const hosts = ["web", "idle", "db"].map((label) => ({ id: label, label }));
 const tunnels = [
@@ -16,7 +16,7 @@ test.each([
   ["eu-west", ["db", "3000 → orders.cluster….test:3000"]],
   ["idle", []],
 ])("lists what matches %j under its host", (query, lines) => {
-  const items = listTunnels(hosts, tunnels, query);
+  const items = withHostHeadings(findTunnels(listTunnels(hosts, tunnels), query));
   expect(items.map(({ host, tunnel }) => (tunnel ? formatRoute(tunnel) : host.label))).toEqual(lines);
 });
 

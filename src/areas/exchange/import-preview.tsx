@@ -1,17 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "~/components/banner";
 import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
+import { LongList } from "~/components/long-list";
 import { Screen } from "~/components/screen";
 import { Text } from "~/components/text";
 import { countRecords, type ImportPlan } from "~/exchange/plan";
 import { previewOf, SECTIONS_TO_CHECK } from "~/exchange/preview";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
-import { useGrowingList } from "~/hooks/use-growing-list";
 import { PreviewRow } from "./preview-row";
 import { useCountsText } from "./use-counts-text";
 
@@ -27,7 +26,6 @@ export function ImportPreview({ fileName, plan, onConfirm, onCancel }: ImportPre
   const { store } = useCore();
   const countsText = useCountsText();
   const { items, sections } = useMemo(() => previewOf(plan, store), [plan, store]);
-  const data = useGrowingList(items);
   useBackHandler(true, onCancel);
 
   const added = countsText(countRecords(plan));
@@ -54,11 +52,12 @@ export function ImportPreview({ fileName, plan, onConfirm, onCancel }: ImportPre
 
   return (
     <Screen title={t("exchange.preview.title")} onBack={onCancel}>
-      <FlashList
+      <LongList
         tabIndex={0}
-        data={data}
+        items={items}
         getItemType={(item) => item.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={null}
+        ListEmptyComponent={null}
         ListHeaderComponent={summary}
         renderItem={({ item }) => <PreviewRow item={item} />}
       />

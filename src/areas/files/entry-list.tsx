@@ -1,16 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { useStore } from "zustand";
-import { Divider } from "~/components/divider";
-import { NoMatches } from "~/components/no-matches";
+import { LongList } from "~/components/long-list";
 import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
-import { useGrowingList } from "~/hooks/use-growing-list";
 import { usePalette } from "~/hooks/use-theme";
-import { useTopOnChange } from "~/hooks/use-top-on-change";
 import type { RemotePath } from "~/ssh/sftp";
 import { EntryRow, SymlinkRow } from "./entry-row";
 import { useEntryPress } from "./use-entry-press";
@@ -35,8 +31,6 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   const [pulled, setPulled] = useState(false);
   const [topRow] = useState(() => Math.min(browser.topRows.get(location) ?? 0, rows.length - 1));
   const view = `${useStore(browser.state, ({ order }) => order)} ${query}`;
-  const data = useGrowingList(rows, { firstIndex: topRow, view, keyOf });
-  const list = useTopOnChange<ListedEntry>(view);
 
   const pull = () => {
     setPulled(true);
@@ -44,16 +38,13 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
   };
 
   return (
-    <FlashList
-      ref={list}
-      data={data}
-      keyExtractor={keyOf}
+    <LongList
+      items={rows}
+      view={view}
+      keyOf={keyOf}
       getItemType={typeOf}
-      initialScrollIndex={topRow > 0 && topRow < data.length ? topRow : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      ItemSeparatorComponent={Divider}
-      onScroll={() => browser.topRows.set(location, query ? 0 : (list.current?.getFirstVisibleIndex() ?? 0))}
+      firstIndex={topRow}
+      onScrolledTo={(index) => browser.topRows.set(location, query ? 0 : index)}
       refreshControl={
         <RefreshControl
           refreshing={pulled}
@@ -67,7 +58,6 @@ export const EntryList = memo(function EntryList({ browser, location, rows, quer
         const Row = item.kind === "symlink" ? SymlinkRow : EntryRow;
         return <Row browser={browser} entry={item} onPress={onPress} />;
       }}
-      ListEmptyComponent={NoMatches}
       ListFooterComponent={
         total === undefined || rows.length === 0 ? null : (
           <Text variant="detail" className="p-4 text-center">

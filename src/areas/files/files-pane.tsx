@@ -1,10 +1,13 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { InterruptedSaves } from "~/areas/editor/interrupted-saves";
 import { RootBanner } from "~/areas/sudo/root-banner";
 import type { FileBrowser } from "~/files/file-browser";
+import { filterEntries } from "~/files/filter";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
+import { useSearch } from "~/hooks/use-search";
 import type { Session } from "~/session/session";
 import { DeletionRow } from "./deletion-row";
 import { FilterField } from "./filter-field";
@@ -12,7 +15,6 @@ import { FolderBody } from "./folder-body";
 import { PathBar } from "./path-bar";
 import { ProblemBanner } from "./problem-banner";
 import { SelectionBar } from "./selection-bar";
-import { useFilteredEntries } from "./use-filtered-entries";
 import { useListing } from "./use-listing";
 
 /** A session's file browser. All that it must remember while it is out of sight is in its `FileBrowser`. */
@@ -27,8 +29,12 @@ function Folder({ browser }: { browser: FileBrowser }) {
   const selection = useStore(browser.state, (state) => state.selection);
   const deletions = useStore(browser.state, (state) => state.deletions);
   const filtering = useStore(browser.state, (state) => state.filter !== undefined);
+  const typed = useStore(
+    browser.state,
+    useShallow(({ filter = "", showHidden }) => ({ query: filter, showHidden })),
+  );
   const listing = useListing(browser);
-  const { rows, query } = useFilteredEntries(browser, listing.entries);
+  const { found: rows, query: filter } = useSearch(listing.entries, typed, filterEntries);
 
   useBackHandler(selection !== undefined || filtering, () =>
     browser.set(selection ? { selection: undefined } : { filter: undefined }),
@@ -50,7 +56,7 @@ function Folder({ browser }: { browser: FileBrowser }) {
       {deletions.map((deletion) => (
         <DeletionRow key={deletion.id} deletion={deletion} />
       ))}
-      <FolderBody browser={browser} listing={listing} rows={rows} query={query} />
+      <FolderBody browser={browser} listing={listing} rows={rows} query={filter.query} />
     </View>
   );
 }

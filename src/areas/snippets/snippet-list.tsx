@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/button";
@@ -9,6 +9,7 @@ import { ReorderableList } from "~/components/reorderable-list";
 import { SearchField } from "~/components/search-field";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
+import { useSearch } from "~/hooks/use-search";
 import { useRecords } from "~/hooks/use-stored";
 import { reorderSnippets } from "~/snippets/changes";
 import { filterSnippets, sameTag, sortSnippets, tagNames } from "~/snippets/snippet-list";
@@ -26,7 +27,9 @@ export function SnippetList({ drawer, onAdd }: { drawer?: Drawer; onAdd: () => v
   const [picked, setPicked] = useState<string>();
   // A tag stops filtering once its last snippet is gone, since no chip is left to turn it off.
   const tag = tags.find((name) => sameTag(name, picked));
-  const filter = { query: useDeferredValue(query), tag: useDeferredValue(tag) };
+  const sorted = useMemo(() => sortSnippets(snippets), [snippets]);
+  const filter = useMemo(() => ({ query, tag }), [query, tag]);
+  const { found } = useSearch(sorted, filter, filterSnippets);
 
   if (snippets.length === 0) {
     return (
@@ -46,26 +49,23 @@ export function SnippetList({ drawer, onAdd }: { drawer?: Drawer; onAdd: () => v
           onPress={(name) => setPicked(name === tag ? undefined : name)}
         />
       </View>
-      <Results snippets={snippets} drawer={drawer} {...filter} />
+      <Results snippets={found} drawer={drawer} />
     </>
   );
 }
 
 interface ResultsProps {
   snippets: readonly Snippet[];
-  query: string;
-  tag?: string;
   drawer?: Drawer;
 }
 
-const Results = memo(function Results({ snippets, query, tag, drawer }: ResultsProps) {
+const Results = memo(function Results({ snippets, drawer }: ResultsProps) {
   const { store } = useCore();
   const attempt = useAttempt();
   const actions = useSnippetActions(drawer);
-  const sorted = useMemo(() => sortSnippets(snippets), [snippets]);
   return (
     <ReorderableList
-      items={filterSnippets(sorted, query, tag)}
+      items={snippets}
       keyOf={(snippet) => snippet.id}
       nameOf={(snippet) => snippet.name}
       onReorder={(ordered) => attempt(() => reorderSnippets(store, ordered))}

@@ -1,20 +1,19 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "~/components/banner";
 import { Button } from "~/components/button";
-import { Divider } from "~/components/divider";
 import { EmptyState } from "~/components/empty-state";
 import { IconButton } from "~/components/icon-button";
-import { NoMatches } from "~/components/no-matches";
+import { LongList } from "~/components/long-list";
 import { Text } from "~/components/text";
 import { useCore } from "~/hooks/use-core";
+import { useSearch } from "~/hooks/use-search";
 import { useRecords } from "~/hooks/use-stored";
 import type { Session } from "~/session/session";
 import type { Host } from "~/store/hosts";
-import { listTunnels } from "~/tunnels/tunnel-list";
+import { findTunnels, listTunnels, type TunnelListItem, withHostHeadings } from "~/tunnels/tunnel-list";
 import { TunnelRow } from "./tunnel-row";
 
 interface TunnelListProps {
@@ -23,17 +22,21 @@ interface TunnelListProps {
   query?: string;
 }
 
-export const TunnelList = memo(function TunnelList({ session, query = "" }: TunnelListProps) {
+const keyOf = ({ host, tunnel }: TunnelListItem): string => (tunnel ?? host).id;
+
+export const TunnelList = memo(function TunnelList({ session, query: typed = "" }: TunnelListProps) {
   const { t } = useTranslation();
   const { store, services } = useCore();
   const router = useRouter();
   const hosts = useRecords(store.hosts);
   const tunnels = useRecords(store.tunnels);
   const hostId = session?.host.id;
-  const items = useMemo(
-    () => listTunnels(hostId ? hosts.filter((host) => host.id === hostId) : hosts, tunnels, query),
-    [hosts, hostId, tunnels, query],
+  const all = useMemo(
+    () => listTunnels(hostId ? hosts.filter((host) => host.id === hostId) : hosts, tunnels),
+    [hosts, hostId, tunnels],
   );
+  const { found, query } = useSearch(all, typed, findTunnels);
+  const items = useMemo(() => withHostHeadings(found), [found]);
   const add = (host?: string) => router.navigate({ pathname: "/tunnels/new", params: { host } });
 
   if (hosts.length === 0) {
@@ -66,16 +69,13 @@ export const TunnelList = memo(function TunnelList({ session, query = "" }: Tunn
   );
 
   return (
-    <FlashList
-      data={items}
+    <LongList
+      items={items}
+      view={query}
       extraData={session}
-      keyExtractor={({ host, tunnel }) => (tunnel ?? host).id}
+      keyOf={keyOf}
       getItemType={({ tunnel }) => (tunnel ? "tunnel" : "host")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={services.background.suspends ? PauseNotice : null}
-      ListEmptyComponent={NoMatches}
-      ItemSeparatorComponent={Divider}
       renderItem={({ item: { host, tunnel } }) =>
         tunnel ? <TunnelRow tunnel={tunnel} session={session} /> : renderHeading(host)
       }

@@ -1,11 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { search } from "~/utils/search";
 import { ChoiceRow } from "../choice-row";
 import type { IconName } from "../icon";
-import { NoMatches } from "../no-matches";
-import { SearchField } from "../search-field";
+import { SearchableList } from "../searchable-list";
 import { ListSheet, Sheet } from "../sheet";
 import { defineSheet, type SheetProps } from "./registry";
 
@@ -40,15 +37,15 @@ function FewChoices(props: Props) {
 
 function ManyChoices(props: Props) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState("");
+  const entries = useMemo(() => [...props.choices.entries()], [props.choices]);
   return (
     <ListSheet title={props.title}>
-      <SearchField label={t("common.search")} value={query} onChange={setQuery} />
-      <FlashList
-        data={search(props.choices, query, ({ label, detail = "" }) => `${label} ${detail}`)}
-        renderItem={({ item }) => renderChoice(item, props)}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={NoMatches}
+      <SearchableList
+        label={t("common.search")}
+        items={entries}
+        keyOf={([index]) => String(index)}
+        textOf={([, { label, detail = "" }]) => `${label} ${detail}`}
+        renderRow={([, choice]) => renderChoice(choice, props)}
       />
     </ListSheet>
   );

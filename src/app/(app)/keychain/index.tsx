@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { CredentialRow } from "~/areas/keychain/credential-row";
-import { SearchableList } from "~/areas/keychain/searchable-list";
 import { useAddCredential } from "~/areas/keychain/use-credential-pages";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { IconButton } from "~/components/icon-button";
 import { Screen } from "~/components/screen";
+import { SearchableList } from "~/components/searchable-list";
 import { showActions } from "~/components/sheets/choices";
 import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 
@@ -28,6 +28,7 @@ export default function KeychainRoute() {
         <SearchableList
           label={t("keychain.search")}
           items={credentials}
+          keyOf={({ id }) => id}
           textOf={(credential) =>
             `${credential.name} ${typeOf(credential)} ${credential.type === "privateKey" ? credential.fingerprint : ""}`
           }

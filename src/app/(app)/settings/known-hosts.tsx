@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { KnownHostRow } from "~/areas/keychain/known-host-row";
-import { SearchableList } from "~/areas/keychain/searchable-list";
 import { EmptyState } from "~/components/empty-state";
 import { Screen } from "~/components/screen";
+import { SearchableList } from "~/components/searchable-list";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import { knownHostText, listKnownHosts } from "~/keychain/known-hosts";
@@ -18,6 +18,7 @@ export default function KnownHostsRoute() {
         <SearchableList
           label={t("keychain.knownHosts.search")}
           items={known}
+          keyOf={({ id }) => id}
           textOf={knownHostText}
           renderRow={(entry) => <KnownHostRow {...entry} />}
         />

@@ -7,7 +7,6 @@ import { OfflineBanner } from "~/components/offline-banner";
 import { Screen } from "~/components/screen";
 import { SearchField } from "~/components/search-field";
 import { useCore } from "~/hooks/use-core";
-import { useSettled } from "~/hooks/use-settled";
 import { useRecords } from "~/hooks/use-stored";
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -25,7 +24,7 @@ export default function TunnelsRoute() {
     <Screen title={t("tunnels.title")} actions={hasHosts ? add : null}>
       <OfflineBanner />
       {many || query ? <SearchField label={t("tunnels.search")} value={query} onChange={setQuery} /> : null}
-      <TunnelList query={useSettled(query)} />
+      <TunnelList query={query} />
     </Screen>
   );
 }
