@@ -14,11 +14,9 @@ export default defineConfig({
         test: { name: "unit", include: ["{src,dev,test}/**/*.test.ts"], exclude: ["test/{interop,pages,phone}/**"] },
       },
       { extends: true, test: { name: "jni", include: ["test/phone/jni/*.test.ts"] } },
-      { extends: true, test: { name: "interop", include: ["test/interop/**/*.test.ts"] } },
-      ...["chromium", "webkit"].map((browser) => ({
-        extends: true as const,
-        test: { name: browser, include: ["test/pages/*.test.ts"], provide: { browser } },
-      })),
+      { extends: true, test: { name: "interop", include: ["test/{interop,pages/interop}/**/*.test.ts"] } },
+      { extends: true, test: { name: "chromium", include: ["test/pages/*.test.ts"] } },
+      { extends: true, test: { name: "webkit", include: ["test/pages/**/*.test.ts"], provide: { browser: "webkit" } } },
     ],
   },
 });

@@ -14,6 +14,7 @@ export const terminalSettings = {
   colorScheme: z.enum(COLOR_SCHEMES).default("whelk"),
   cursor: z.enum(CURSORS).default("block"),
   scrollbackLines: within(SCROLLBACK_LINES),
+  predictEcho: z.boolean().default(true),
   announceOutput: z.boolean().default(false),
   toolbarKeys: z.array(z.enum(TOOLBAR_KEYS)).default(DEFAULT_TOOLBAR_KEYS),
   tmuxPrefix: z.enum(TMUX_PREFIXES).default("C-b"),

@@ -17,6 +17,8 @@ export interface Look {
   /** The accessible name of the field that takes the keyboard. */
   inputLabel: string;
   announceOutput: boolean;
+  /** Whether keys show ahead of their echo on a slow link. */
+  predictEcho: boolean;
 }
 
 export function clampFontSize(size: number): number {

@@ -12,12 +12,13 @@ export function useTerminalLook(): Look {
   const [cursor] = useSetting("cursor");
   const [scrollbackLines] = useSetting("scrollbackLines");
   const [announceOutput] = useSetting("announceOutput");
+  const [predictEcho] = useSetting("predictEcho");
   const [colorScheme] = useSetting("colorScheme");
   const palette = paletteFor(colorScheme, useScheme());
   const inputLabel = t("terminal.input");
 
   return useMemo(
-    () => ({ font, fontSize, cursor, scrollbackLines, announceOutput, palette, inputLabel }),
-    [font, fontSize, cursor, scrollbackLines, announceOutput, palette, inputLabel],
+    () => ({ font, fontSize, cursor, scrollbackLines, announceOutput, predictEcho, palette, inputLabel }),
+    [font, fontSize, cursor, scrollbackLines, announceOutput, predictEcho, palette, inputLabel],
   );
 }

@@ -10,6 +10,7 @@ import { attachLinks } from "./links";
 import { applyLook } from "./look";
 import { Painter } from "./painter";
 import { post } from "./post";
+import { PredictionOverlay } from "./prediction/overlay";
 import { attachSearch } from "./search";
 import { TouchSelection } from "./selection";
 import { attachTouch } from "./touch";
@@ -31,7 +32,8 @@ function start(): void {
   term.write("\x1b[?47l");
 
   const grid = new Grid(term);
-  const painter = new Painter(term);
+  const prediction = new PredictionOverlay(term, grid);
+  const painter = new Painter(term, () => prediction.noteOutput());
   const selection = new TouchSelection(term, grid);
   const keyboard = attachKeyboard(term, host, () => painter.replaying);
   const search = attachSearch(term);
@@ -42,10 +44,13 @@ function start(): void {
     switch (command.type) {
       case "draw":
         return painter.draw(command.entries);
+      case "sent":
+        return prediction.noteInput(command.keys);
       case "visible":
         return painter.setVisible(command.visible);
       case "look":
         applyLook(term, command.look);
+        prediction.setEnabled(command.look.predictEcho);
         return fit();
       case "keyboard":
         return command.shown ? term.focus() : term.blur();

@@ -3,7 +3,7 @@ import { toUint8Array } from "js-base64";
 import type { Entry } from "~/terminal/protocol";
 import { ModeWatcher } from "./modes";
 import { post } from "./post";
-import { withoutDoomedLines } from "./skip";
+import { withoutScrolledOffLines } from "./skip";
 import { Snapshots } from "./snapshots";
 
 /**
@@ -35,7 +35,11 @@ export class Painter {
   private visible = true;
   private rest: number | undefined;
 
-  constructor(private readonly term: Terminal) {
+  /** `onDrawn` fires when the buffer holds all of a batch. */
+  constructor(
+    private readonly term: Terminal,
+    private readonly onDrawn: () => void,
+  ) {
     this.modes = new ModeWatcher(term);
     this.snapshots = new Snapshots(term, this.modes, () => this.batches.length > 0);
   }
@@ -67,6 +71,7 @@ export class Painter {
         through = entry.id;
       }
       this.replaying = false;
+      this.onDrawn();
       this.acknowledge(through, performance.now() - started);
     }
   }
@@ -76,7 +81,7 @@ export class Painter {
       case "output": {
         const bytes = toUint8Array(entry.base64);
         // The cursor may have a whole screen to cross before anything scrolls.
-        for (const part of withoutDoomedLines(bytes, this.term.options.scrollback! + 2 * this.term.rows)) {
+        for (const part of withoutScrolledOffLines(bytes, this.term.options.scrollback! + 2 * this.term.rows)) {
           const slice = this.visible ? part.length : HIDDEN_SLICE_BYTES;
           for (let at = 0; at < part.length; at += slice) yield part.subarray(at, at + slice);
         }

@@ -1,7 +1,7 @@
 import { Terminal } from "@xterm/xterm";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { withoutDoomedLines } from "./skip";
+import { withoutScrolledOffLines } from "./skip";
 
 const OPTIONS = { cols: 6, rows: 2, scrollback: 3 };
 const KEPT = OPTIONS.scrollback + 2 * OPTIONS.rows;
@@ -15,7 +15,7 @@ async function draw(parts: Uint8Array[]) {
 }
 
 it("drops the middle of a run of plain lines", () => {
-  const parts = withoutDoomedLines(Buffer.from("1\r\n2\r\n3\r\n4\r\n5\r\n6"), 2);
+  const parts = withoutScrolledOffLines(Buffer.from("1\r\n2\r\n3\r\n4\r\n5\r\n6"), 2);
   expect(Buffer.concat(parts).toString()).toBe("1\r\n4\r\n5\r\n6");
 });
 
@@ -26,7 +26,7 @@ it("leaves the screen and scrollback as drawing everything would", async () => {
   );
   const same = fc.asyncProperty(fc.array(piece, { minLength: 20, maxLength: 60 }), async (pieces) => {
     const bytes = Buffer.from(pieces.join(""));
-    expect(await draw(withoutDoomedLines(bytes, KEPT))).toEqual(await draw([bytes]));
+    expect(await draw(withoutScrolledOffLines(bytes, KEPT))).toEqual(await draw([bytes]));
   });
   await fc.assert(same, { seed: 1, numRuns: 150 });
 });

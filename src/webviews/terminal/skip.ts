@@ -7,7 +7,7 @@ const STATEFUL = [0x1b, 0x0e, 0x0f, 0xc2];
  * Returns the parts of `bytes` that are worth drawing. Plain lines with more than `kept` lines after them would leave
  * the scrollback at once. Short lines cost the most for their size, so this is what makes Ctrl-C prompt under `yes`.
  */
-export function withoutDoomedLines(bytes: Uint8Array, kept: number): Uint8Array[] {
+export function withoutScrolledOffLines(bytes: Uint8Array, kept: number): Uint8Array[] {
   const from = bytes.indexOf(LF) + 1;
   if (from === 0 || STATEFUL.some((byte) => bytes.includes(byte, from))) return [bytes];
 

@@ -78,6 +78,31 @@ body {
   min-height: 4px;
 }
 
+#prediction > span {
+  position: absolute;
+  pointer-events: none;
+  white-space: pre;
+  background: linear-gradient(var(--cell-background), var(--cell-background)) var(--background);
+}
+
+#prediction > .unconfirmed {
+  text-decoration: underline var(--accent);
+  text-underline-offset: 0.15em;
+}
+
+#prediction > .cursor-block {
+  color: var(--background);
+  background: var(--accent);
+}
+
+#prediction > .cursor-bar {
+  box-shadow: 1px 0 var(--accent) inset;
+}
+
+#prediction > .cursor-underline {
+  box-shadow: 0 -1px var(--accent) inset;
+}
+
 .handle {
   position: absolute;
   z-index: 20;

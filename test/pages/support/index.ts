@@ -8,7 +8,7 @@ import { startWebView, type WebView } from "./web-view";
 export { expect };
 
 /** Which engine this run of the cases uses. */
-export const engineName: "chromium" | "webkit" = inject("browser");
+export const engineName: "chromium" | "webkit" = inject("browser") ?? "chromium";
 
 /** What `seq COUNT` prints on a terminal. */
 export function numberedLines(count: number): string {

@@ -13,6 +13,7 @@ const LOOK: Look = {
   palette: paletteFor("whelk", "light"),
   inputLabel: "Terminal input",
   announceOutput: false,
+  predictEcho: true,
 };
 
 /** Shows `terminal` in the real terminal page, as `TerminalView` does, and reads what the page draws. */

@@ -17,6 +17,7 @@ export default function TerminalSettings() {
   const [scheme, setScheme] = useSetting("colorScheme");
   const [cursor, setCursor] = useSetting("cursor");
   const [scrollback, setScrollback] = useSetting("scrollbackLines");
+  const [predict, setPredict] = useSetting("predictEcho");
   const [announce, setAnnounce] = useSetting("announceOutput");
 
   return (
@@ -50,6 +51,12 @@ export default function TerminalSettings() {
             onChange={setScrollback}
           />
         </Fields>
+        <SwitchRow
+          title={t("terminal.settings.predict")}
+          detail={t("terminal.settings.predictHelp")}
+          value={predict}
+          onChange={setPredict}
+        />
         <SwitchRow
           title={t("terminal.settings.announce")}
           detail={t("terminal.settings.announceHelp")}
