@@ -10,7 +10,7 @@ interface ReportContext extends CrashContext {
   sessionState: SessionState | "none";
 }
 
-/** The app's side of crash reporting. The service is told nothing before the user opts in, and never a raw error. */
+/** The crash reporting service is told nothing before the user opts in, and never a raw error. */
 export class CrashReports {
   /** The service takes a moment to switch, and drops what it is told meanwhile. */
   private readonly inTurn = pLimit(1);
@@ -21,17 +21,17 @@ export class CrashReports {
     sessions: Sessions,
     private readonly workspace: Workspace,
   ) {
-    this.followSetting();
+    this.sendSetting();
     settings.state.subscribe((now, before) => {
-      if (now.crashReporting !== before.crashReporting) this.followSetting();
+      if (now.crashReporting !== before.crashReporting) this.sendSetting();
     });
-    sessions.changed.subscribe(() => this.followContext());
-    workspace.state.subscribe(() => this.followContext());
+    sessions.changed.subscribe(() => this.sendContext());
+    workspace.state.subscribe(() => this.sendContext());
   }
 
   /** Records an error that the app did not expect. It never throws. */
   report(error: unknown, { sessionState }: ReportContext = this.context): void {
-    if (this.enabled) this.tell((reporter) => reporter.report(scrub(error), { sessionState }));
+    if (this.enabled) this.callReporter((reporter) => reporter.report(scrub(error), { sessionState }));
   }
 
   private get enabled(): boolean {
@@ -42,18 +42,18 @@ export class CrashReports {
     return { sessionState: this.workspace.active?.session.status.getState().state ?? "none" };
   }
 
-  private followSetting(): void {
+  private sendSetting(): void {
     const { enabled } = this;
-    this.tell((reporter) => reporter.setEnabled(enabled));
-    this.followContext();
+    this.callReporter((reporter) => reporter.setEnabled(enabled));
+    this.sendContext();
   }
 
-  private followContext(): void {
-    if (this.enabled) this.tell((reporter) => reporter.setContext(this.context));
+  private sendContext(): void {
+    if (this.enabled) this.callReporter((reporter) => reporter.setContext(this.context));
   }
 
-  /** A refusal is dropped: the user can do nothing about it. */
-  private tell(message: (reporter: CrashReporter) => unknown): void {
-    if (this.reporter) this.inTurn(message, this.reporter).catch(() => {});
+  /** Calls the service in turn. A failure is dropped, since the user can do nothing about it. */
+  private callReporter(call: (reporter: CrashReporter) => unknown): void {
+    if (this.reporter) this.inTurn(call, this.reporter).catch(() => {});
   }
 }

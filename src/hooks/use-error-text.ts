@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { codeOf } from "~/errors/app-error";
 
-/** The string for an error that any part of the app can meet. One that nobody expected is `errors.internal`. */
+/** Gives the locale key for any error. One that nobody expected is `errors.internal`. */
 export function errorKey(error: unknown): ParseKeys {
   return `errors.${codeOf(error)}`;
 }

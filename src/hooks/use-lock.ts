@@ -6,7 +6,7 @@ export function useLockState<Part>(select: (state: LockState) => Part): Part {
   return useStore(useCore().lock.state, select);
 }
 
-/** True while App lock is shut. Screens stay mounted beneath it, and must not take the keyboard or open anything. */
+/** Tells whether App lock is shut. The screens beneath it stay mounted, and must not take the keyboard or open anything. */
 export function useLocked(): boolean {
   return useLockState(({ phase }) => phase !== "off" && phase !== "open");
 }

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import type { PageHandle } from "~/services/page-view";
 import { useCore } from "./use-core";
 
-/** A page that has loaded and is listening. */
+/** This page has loaded and is listening. */
 export interface Page<Outgoing> {
   post(message: Outgoing): void;
   /** Gives the web view the keyboard's focus. The page still has to focus one of its own fields. */
@@ -10,9 +10,9 @@ export interface Page<Outgoing> {
 }
 
 interface PageOptions<Incoming> {
-  /** From `~/webviews/generated/`. */
+  /** The HTML comes from `~/webviews/generated/`. */
   html: string;
-  /** The accessible name. */
+  /** Screen readers name the page by this text. */
   label: string;
   onMessage: (message: Incoming) => void;
 }

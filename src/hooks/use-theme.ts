@@ -9,7 +9,7 @@ export function useScheme(): "light" | "dark" {
   return theme === "system" ? system : theme;
 }
 
-/** For props that take a colour. Styles use the classes of the same names. */
+/** Gives the colours for props that take one. Styles use the classes of the same names. */
 export function usePalette(): Palette {
   return palettes[useScheme()];
 }

@@ -1,7 +1,7 @@
 import { CodedError } from "~/errors/coded-error";
 import type { BiometricSupport } from "~/services/security";
 
-/** Why biometrics cannot give the vault key, however often they are tried. */
+/** A fault says why biometrics cannot give the vault key, however often they are tried. */
 export type BiometricFault = Exclude<BiometricSupport, "strong"> | "changed";
 
 export class LockError extends CodedError<BiometricFault | "notConfirmed" | "wrongPassphrase" | "noPassphrase"> {

@@ -5,11 +5,11 @@ import { type BiometricFault, LockError } from "./errors";
 const GATED_KEY = "vault.gated";
 
 /** The secure store rejects alike for a cancelled prompt, an unknown finger and too many tries. */
-function notConfirmed(): never {
-  throw new LockError("notConfirmed");
+function notConfirmed(cause?: unknown): never {
+  throw new LockError("notConfirmed", { cause });
 }
 
-/** The copy of the vault key that the system gives out only to the biometrics enrolled when it was written. */
+/** The system gives out this copy of the vault key only to the biometrics that were enrolled when it was written. */
 export class GatedKey {
   constructor(
     private readonly secrets: SecretStore,

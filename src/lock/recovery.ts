@@ -31,5 +31,7 @@ export async function recoverKey({ secrets, cipher, transport }: Services, passp
   const record = await readRecord(secrets);
   if (record.kind !== "wrapped") throw new LockError("noPassphrase");
   const wrapper = await transport.keys.derive(normalise(passphrase), record.salt);
-  return cipher.open(wrapper, record.sealedKey).catch(() => Promise.reject(new LockError("wrongPassphrase")));
+  return cipher.open(wrapper, record.sealedKey).catch((cause: unknown) => {
+    throw new LockError("wrongPassphrase", { cause });
+  });
 }

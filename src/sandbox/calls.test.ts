@@ -18,7 +18,7 @@ test.each([
 ])("%s without its permission is refused and logged, and is not an error", async (method, args, permissions) => {
   expect(await call(await start({ permissions }), method, ...args)).toEqual({ id: 7, refused: "noPermission" });
   expect(log()).toEqual([{ kind: "refusal", code: "noPermission", method }]);
-  expect([shell.input, core.plugins.shelf.storageOf("test.probe").bytes]).toEqual(["", 0]);
+  expect([shell.input, core.plugins.installed.storageOf("test.probe").bytes]).toEqual(["", 0]);
   expect(core.store.plugins.all()).toMatchObject([{ errorCount: 0 }]);
 });
 

@@ -4,9 +4,8 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createTestCore } from "../../test/fakes/core";
 import { pluginText, readPlugin } from "../../test/fakes/plugins";
-import { PluginFileError } from "./file-error";
 import { FILE_BYTES } from "./limits";
-import { readPluginFile } from "./plugin-file";
+import { PluginFileError, readPluginFile } from "./plugin-file";
 
 const core = createTestCore();
 const read = (content) => readPlugin(core, content);
@@ -75,7 +74,7 @@ test("any damage gives a plugin that installs, or a named cause", async () => {
   const damage = fc.tuple(fc.nat(clean.length), fc.nat(8), fc.string({ unit: "binary", maxLength: 4 }));
   const property = fc.asyncProperty(damage, ([at, cut, text]) =>
     read(clean.slice(0, at) + text + clean.slice(at + cut)).then(
-      (file) => core.plugins.shelf.install(file),
+      (file) => core.plugins.installed.install(file),
       (error) => void expect(error).toBeInstanceOf(PluginFileError),
     ),
   );

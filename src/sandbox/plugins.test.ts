@@ -38,7 +38,7 @@ test.each([
   ["badMessage", (worker) => worker.send({ ...DONE, commands: [..."abcdefghijk"] })],
 ])("three errors disable a plugin: %s (%#)", async (code, misbehave) => {
   const announced = [];
-  core.plugins.shelf.disabled.subscribe(({ name }) => announced.push(name));
+  core.plugins.installed.disabled.subscribe(({ name }) => announced.push(name));
   await load({ permissions: "storage" });
 
   for (const errorCount of [1, 2, 3]) {
@@ -50,7 +50,7 @@ test.each([
   expect(log()).toMatchObject([{ kind: "disabled" }, { kind: "error", code }]);
   expect([menu(), announced]).toEqual([[], ["Probe"]]);
 
-  core.plugins.shelf.setEnabled(ID, true);
+  core.plugins.installed.setEnabled(ID, true);
   await settle();
   expect([record().errorCount, page.live.length]).toEqual([0, 1]);
 });
@@ -75,8 +75,8 @@ test.each([
 });
 
 test.each([
-  ["turning it off", () => core.plugins.shelf.setEnabled(ID, false)],
-  ["uninstalling it", () => core.plugins.shelf.uninstall(ID)],
+  ["turning it off", () => core.plugins.installed.setEnabled(ID, false)],
+  ["uninstalling it", () => core.plugins.installed.uninstall(ID)],
   ["updating it", () => install({ version: "2", permissions: "storage" })],
 ])("%s stops its command, and late messages do nothing", async (_, change) => {
   const worker = await start({ permissions: "storage" });
@@ -84,7 +84,7 @@ test.each([
   worker.send({ ...KEYS, method: "storage.set", args: ["a", "1"] });
 
   expect(await worker.outcome).toEqual({ type: "stopped" });
-  expect([worker.stopped, menu(), log(), core.plugins.shelf.storageOf(ID).bytes]).toEqual([true, [], [], 0]);
+  expect([worker.stopped, menu(), log(), core.plugins.installed.storageOf(ID).bytes]).toEqual([true, [], [], 0]);
 });
 
 test("time off screen is not a hang, and loading resumes on return", async () => {

@@ -11,7 +11,7 @@ export function saveSnippet({ snippets }: Store, id: string, content: SnippetCon
   snippets.put({ ...content, id, sortIndex, updatedAt: new Date().toISOString() });
 }
 
-/** Deals `ordered`, which may be only some of the snippets, into the places that they hold now. No other one moves. */
+/** Rearranges the snippets in `ordered` among the places that they hold now. No other snippet moves. */
 export function reorderSnippets({ snippets }: Store, ordered: readonly Identified[]): void {
   const moved = new Set(ordered.flatMap(({ id }) => snippets.get(id) ?? []));
   const next = moved.values();

@@ -1,4 +1,4 @@
-/** Why a quoted value might not stay text. Each is a key under `snippets.hazards` in the locales. */
+/** A hazard says why a quoted value might not stay text. Each is a key under `snippets.hazards` in the locales. */
 export type Hazard =
   "quoted" | "openQuote" | "hereDocument" | "comment" | "prefixed" | "expansion" | "history" | "tab" | "unsure";
 
@@ -8,7 +8,7 @@ interface Span {
   hazard: Hazard;
 }
 
-/** Something opened and not yet closed. One with no hazard holds commands. */
+/** An opening is a quote or bracket that is not yet closed. One with no hazard holds commands. */
 interface Opening {
   start: number;
   closer: string;
@@ -18,12 +18,12 @@ interface Opening {
 const SEPARATOR = /[\s;&|()<>]/;
 const SHEBANG = /#!\/[\w/. -]*(?=\n)/y;
 const SINGLE_QUOTED = /'[^'\n]*'/y;
-/** Ends at the same place when a backslash escapes, as it does in fish and in $'…'. */
+/** Such a string ends at the same place when a backslash escapes, as it does in fish and in $'…'. */
 const SINGLE_QUOTED_EVERYWHERE = /^'(?:[^\\]|\\[^])*'$/;
 const NOT_HISTORY = /![ =]|!(?=\n|$)|\$!(?=;)/y;
 const ESCAPE_OR_RECALL = /\\[^]|#!\/|(![^\s=";]|^\^)/gm;
 const EXPANSION = /`|\$\$?[{[]|\$\$\(|\$\(\(/y;
-/** Expansions that hold nothing that could hide their end. */
+/** These expansions hold nothing that could hide their end. */
 const PLAIN_EXPANSION = /`[\w $%+,./:=@|~*-]*`|\$\{(?:[\w #%*+,./:=?@^~-]|\$\w|\[[\w@*]+\])*\}/y;
 const PLAIN_ARITHMETIC = /\$?\(\((?:[\w $%*+,/;=>-]|<(?!<)|\([\w $%*+/-]*\))*\)\)/y;
 const HERE_DOCUMENT = /<<-? *(?:\\|(['"]))?(\w+)\1(?=[ \n;&|<>]|$)/y;
@@ -39,7 +39,7 @@ const DESCRIPTOR_COPY = />& *(?:\d+|-)(?=[ \n;&|)<>]|$)/y;
 class Scanner {
   readonly spans: Span[] = [];
   private readonly open: Opening[] = [];
-  /** The last lines of the here-documents that start after this line. */
+  /** These words end the here-documents that start after the current line. */
   private readonly delimiters: string[] = [];
   private doubleQuotes = 0;
   private at = 0;
@@ -53,7 +53,7 @@ class Scanner {
     for (const { start, hazard } of this.open) if (hazard) this.spans.push({ start, end: Infinity, hazard });
   }
 
-  /** Why text after this one could not be trusted, if it could not. */
+  /** Says why text after this one could not be trusted, if it could not. */
   private get leftover(): Hazard | undefined {
     const unfinished = this.open.length + this.delimiters.length > 0;
     return unfinished ? "unsure" : this.spans.find((span) => span.end === Infinity)?.hazard;
@@ -190,7 +190,7 @@ class Scanner {
   }
 }
 
-/** Whether history expansion could bring back a line, values and all, and cut it or put it between other quotes. */
+/** Tells whether history expansion could bring back a line, values and all, and cut it or put it between other quotes. */
 function recallsHistory(command: string, spans: readonly Span[]): boolean {
   const singleQuoted = spans.filter(({ start, hazard }) => hazard === "quoted" && command[start] === "'");
   return [...command.matchAll(ESCAPE_OR_RECALL)].some((match) => match[1] && !spanAt(singleQuoted, match.index));

@@ -2,13 +2,13 @@ import { decode } from "js-base64";
 import type { Terminal } from "~/terminal/terminal";
 
 const SETTLE_MS = 200;
-const PATIENCE_MS = 10_000;
+const GIVE_UP_MS = 10_000;
 const TAIL_LENGTH = 8192;
 
 const PASTE_ON = "\x1b[?2004h";
 const PASTE_OFF = "\x1b[?2004l";
 const ESCAPE_SEQUENCE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*\x07?|[ -/]*[0-~])/g;
-/** Not the end of a rule of hashes, nor of a percentage. */
+/** A row of hashes or a percentage does not count as the end of a prompt. */
 const PROMPT_END = /(?:[$>❯»]|(?:^|[^#])#|(?:^|\D)%) ?$/;
 const QUESTION_END = /(?:[:?]|[[(]y(?:es)?\/no?[\])]) ?$/i;
 
@@ -39,7 +39,7 @@ export function waitForPrompt(terminal: Terminal, signal: AbortSignal): Promise<
     function waitAgain() {
       const atPrompt = endsAtPrompt(tail);
       clearTimeout(timer);
-      timer = setTimeout(() => end(atPrompt && !typed), atPrompt ? SETTLE_MS : PATIENCE_MS);
+      timer = setTimeout(() => end(atPrompt && !typed), atPrompt ? SETTLE_MS : GIVE_UP_MS);
     }
 
     const subscriptions = [

@@ -13,7 +13,7 @@ const typedSchema = z.object({
 
 export type SnippetFormValues = z.infer<typeof typedSchema>;
 
-/** Tags as they are typed: between commas, which may be Chinese ones. */
+/** Splits typed tags at commas, which may be Chinese ones. */
 export function splitTags(text: string): string[] {
   return distinctTags(text.split(/[,，、]/).flatMap((tag) => tag.trim() || []));
 }

@@ -4,7 +4,7 @@ import { sortByText } from "~/utils/sort";
 
 const EXCERPT_LENGTH = 120;
 
-/** In the user's order. Those with one index, as an import can leave them, stay in the order stored. */
+/** Sorts by the user's order. Snippets that share an index, as after an import, stay in the order stored. */
 export function sortSnippets(snippets: readonly Snippet[]): Snippet[] {
   return [...snippets].sort((a, b) => a.sortIndex - b.sortIndex);
 }
@@ -31,7 +31,7 @@ export function filterSnippets(
   return search(tagged, query, ({ name, tags, body }) => [name, ...tags.map((own) => `#${own}`), body].join(" "));
 }
 
-/** The start of the body, on one line. */
+/** Gives the start of the body, on one line. */
 export function excerpt({ body }: Snippet): string {
   return body
     .trim()

@@ -15,7 +15,7 @@ export function placeholder(name: string): string {
   return `{{${name}}}`;
 }
 
-/** Each place where a declared variable is written. `position` is the variable's among those declared. */
+/** Finds each place where a declared variable is written. `position` is its index among the variables. */
 function findUses({ body, variables }: Template) {
   return [...body.matchAll(BRACED)].flatMap(({ 0: written, 1: name = "", index: start }) => {
     const position = variables.findIndex((variable) => variable.name === name);
@@ -23,7 +23,7 @@ function findUses({ body, variables }: Template) {
   });
 }
 
-/** The first name in braces that could be declared and is not. */
+/** Finds the first name in braces that could be declared and is not. */
 export function findUndeclared({ body, variables }: Template): string | undefined {
   return [...body.matchAll(BRACED)]
     .map(([, name = ""]) => name)
@@ -65,7 +65,7 @@ function joinApart(pieces: string[]): string {
     .join("");
 }
 
-/** The body with each variable's value quoted in its place. `values` are in the order of the variables. */
+/** Gives the body with each variable's value quoted in its place. `values` are in the order of the variables. */
 export function fillIn(template: Template, values: readonly string[]): string {
   const pieces: string[] = [];
   let done = 0;
@@ -76,7 +76,7 @@ export function fillIn(template: Template, values: readonly string[]): string {
   return joinApart([...pieces, template.body.slice(done)]);
 }
 
-/** Whether any line would be too long to arrive whole, once the values are in. */
+/** Tells whether any line would be too long to arrive whole, once the values are in. */
 export function overflowsLine(template: Template, values: readonly string[]): boolean {
   const lines = fillIn(template, values).split("\n");
   return lines.some((line) => utf8Length(line) > LONGEST_LINE_BYTES);

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-// Rules that forms, stored records and imports share. Each message is a key under `validation` in the locales.
+// Forms, stored records and imports share these rules. Each message is a key under `validation` in the locales.
 
-/** Wider than DNS allows: underscores are common in container and internal names, and resolvers accept them. */
+/** Unlike DNS, this pattern allows underscores. They are common in internal names, and resolvers accept them. */
 const HOSTNAME = /^(?=.{1,254}$)(?:(?!-)[\w-]{0,62}\w(?:\.|$))+$/;
 const ENDS_IN_NUMBER = /(?:^|\.)\d+\.?$/;
 const ZONE = /%[\w.-]+$/;
@@ -22,7 +22,7 @@ export const hostField = z.string().trim().refine(isHost, "host");
 export const portField = z.int("port").min(1, "port").max(65535, "port");
 export const nameField = z.string().trim().min(1, "name").max(NAME_LIMIT, "name");
 
-/** A whole number as typed into a form, checked by `rule`. */
+/** Reads a whole number that was typed into a form, and checks it by `rule`. */
 export function typedNumber(rule: z.ZodType<number, number>): z.ZodType<number, string> {
   return z
     .string()

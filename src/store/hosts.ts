@@ -15,7 +15,7 @@ export const hostSchema = z.object({
   groupName: nameField.optional(),
   startupSnippetId: idField.optional(),
   keepAliveSec: z.int("keepAlive").min(0, "keepAlive").max(600, "keepAlive"),
-  /** The host to connect through. */
+  /** Connections to this host go through the host with this id. */
   jumpHostId: idField.optional(),
   legacyAlgorithms: z.boolean().default(false),
   resumeWithTmux: z.boolean().default(false),

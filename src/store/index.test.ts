@@ -240,3 +240,11 @@ test("values with a key for each id can be listed and removed", () => {
   pluginSource.of("a.b").remove();
   expect(pluginSource.ids()).toEqual(["c.d"]);
 });
+
+test("nothing that is still in memory is stored again after an erase", () => {
+  const store = openStore(disk);
+  store.knownHosts.put(known("a.test"));
+  store.erase();
+  expect(() => store.knownHosts.put(known("b.test"))).toThrow();
+  expect(disk.keys()).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { hasCode } from "~/errors/app-error";
-import type { KeyValueStore } from "~/services/storage";
+import type { DeviceStorage } from "~/services/storage";
 import { JournaledStorage } from "./journal";
 import { type Migration, migrations } from "./migrations";
 import { registry } from "./registry";
@@ -12,9 +12,11 @@ export interface Store extends Parts {
   transaction(change: () => void): void;
   /** Counts the records and settings that are kept but cannot be read. */
   countUnreadable(): number;
+  /** Removes every key. Later writes fail as on a full device, so that nothing in memory can be stored again. */
+  erase(): void;
 }
 
-export function openStore(keyValue: KeyValueStore, steps: readonly Migration[] = migrations): Store {
+export function openStore(keyValue: DeviceStorage, steps: readonly Migration[] = migrations): Store {
   const storage = new JournaledStorage(keyValue);
   const stepsOf = (name: string): Migration[] => steps.filter((step) => step.name === name);
   const opened = Object.entries(registry).map(([name, open]) => [name, open(storage, name, stepsOf(name))] as const);
@@ -30,6 +32,7 @@ export function openStore(keyValue: KeyValueStore, steps: readonly Migration[] =
         throw error;
       }
     },
+    erase: () => storage.erase(),
     countUnreadable: () => inMemory.reduce((count, part) => count + part.unreadableCount, 0),
   };
 }

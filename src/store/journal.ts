@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { KeyValueStore } from "~/services/storage";
+import type { DeviceStorage, KeyValueStore } from "~/services/storage";
 import { openEnvelope } from "./envelope";
 
 /** An entry of the journal maps a changed key to the text that it held before, or to null. */
@@ -17,8 +17,9 @@ function entryKey(index: number): string {
 export class JournaledStorage implements KeyValueStore {
   /** This holds the keys that the running transaction has changed. */
   private changedKeys: Set<string> | undefined;
+  private isErased = false;
 
-  constructor(private readonly storage: KeyValueStore) {
+  constructor(private readonly storage: DeviceStorage) {
     this.rollBack();
   }
 
@@ -31,6 +32,7 @@ export class JournaledStorage implements KeyValueStore {
   }
 
   set(key: string, value: string): void {
+    if (this.isErased) throw new Error("The store has been erased");
     this.addEntry(key);
     this.storage.set(key, value);
   }
@@ -38,6 +40,11 @@ export class JournaledStorage implements KeyValueStore {
   remove(key: string): void {
     this.addEntry(key);
     this.storage.remove(key);
+  }
+
+  erase(): void {
+    this.storage.clear();
+    this.isErased = true;
   }
 
   transaction(change: () => void): void {

@@ -3,7 +3,7 @@ import { nameField, timeField } from "./fields";
 
 export const PERMISSIONS = ["readActiveSession", "insertText", "storage"] as const;
 
-/** What is listed of a plugin. Its source, storage and log have keys of their own. */
+/** A plugin's record holds what the list shows. Its source, storage and log have keys of their own. */
 export const pluginSchema = z.object({
   id: z
     .string()
@@ -14,7 +14,7 @@ export const pluginSchema = z.object({
   description: z.string().max(200).optional(),
   permissions: z.array(z.enum(PERMISSIONS)),
   enabled: z.boolean(),
-  /** Since it was last installed or turned on. */
+  /** The count starts again when the plugin is installed or turned on. */
   errorCount: z.int().min(0).default(0),
   sourceHash: z.string(),
   installedAt: timeField,

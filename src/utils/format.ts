@@ -10,15 +10,15 @@ import type { Language } from "~/constants/languages";
 extend(localizedFormat);
 extend(relativeTime);
 
-/** An ISO date, or milliseconds since the epoch. */
+/** A time is an ISO date, or milliseconds since the epoch. */
 type Time = string | number;
 
 export interface Format {
-  /** "5 minutes ago" */
+  /** Gives text such as "5 minutes ago". */
   ago(time: Time, now: number): string;
-  /** "Jan 7, 2027 6:45 PM" */
+  /** Gives text such as "Jan 7, 2027 6:45 PM". */
   dateTime(time: Time): string;
-  /** "1.34 MB" */
+  /** Gives text such as "1.34 MB". */
   bytes(count: number): string;
 }
 

@@ -1,7 +1,7 @@
-/** Control characters, line separators, and the marks that make text display in another order than it is read. */
+/** This matches control characters, line separators, and the marks that change the order in which text is shown. */
 const NOT_PLAIN = /[^ -~\u00a0-\u2027\u202f-\u2065\u206a-\uffff]/;
 
-/** Whether `text` is one line that holds nothing but what it shows. */
+/** Tells whether `text` is one line that holds nothing but what it shows. */
 export function isPlainLine(text: string): boolean {
   return !NOT_PLAIN.test(text);
 }
@@ -11,7 +11,7 @@ export function withoutInvisibleMarks(text: string): string {
   return text.replace(/[\u200b-\u200f\ufeff]/g, "");
 }
 
-/** A character's number as Unicode writes it, such as `202E`. */
+/** Gives a character's number as Unicode writes it, such as `202E`. */
 export function hexCode(character: string): string {
   return character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
 }

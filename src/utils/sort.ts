@@ -1,5 +1,5 @@
 /**
- * A key whose plain string order ignores letter case and puts `web-2` before `web-10`.
+ * Gives a key whose plain string order ignores letter case and puts `web-2` before `web-10`.
  * Hermes makes a native call for each `Intl.Collator` comparison, which is too slow for long lists.
  */
 export function naturalKey(text: string): string {

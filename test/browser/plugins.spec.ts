@@ -41,7 +41,7 @@ test("the example plugins install and work, also after their web view is killed"
     .toEqual(["+++ Practice, now", "- /srv/a;id", "+ <b>/srv/b</b>"]);
   await app.button("Close").click();
   await plugins.resultOf("Forget remembered screen");
-  expect((await app.stored()).plugins.shelf.storageOf("whelk.screen-diff").bytes).toBe(0);
+  expect((await app.stored()).plugins.installed.storageOf("whelk.screen-diff").bytes).toBe(0);
 });
 
 test("an endless loop leaves the terminal working, and three errors disable the plugin", async ({ app, page }) => {

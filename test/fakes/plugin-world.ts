@@ -43,7 +43,7 @@ export async function createPluginWorld() {
   }
 
   const log = (id = "test.probe") =>
-    core.plugins.shelf.logs
+    core.plugins.installed.logs
       .of(id)
       .getState()
       .map((entry) => entry.event);

@@ -16,7 +16,7 @@ export function readPlugin(core, content) {
 
 export async function installPlugin(core, content) {
   const file = await readPlugin(core, content);
-  core.plugins.shelf.install(file);
+  core.plugins.installed.install(file);
   return core.store.plugins.get(file.manifest.id);
 }
 

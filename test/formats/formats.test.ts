@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { StagingLog } from "~/files/save/staging-log";
-import { Shelf } from "~/sandbox/shelf";
+import { InstalledPlugins } from "~/sandbox/installed-plugins";
 import { openStore } from "~/store";
 import { registry } from "~/store/registry";
 import { createImporter } from "../fakes/exchange";
@@ -46,11 +46,11 @@ describe("stored format 1", () => {
 
   test("a plugin keeps its source, storage and log", async () => {
     const { store, cipher } = open();
-    const shelf = new Shelf(store, cipher);
+    const installed = new InstalledPlugins(store, cipher);
     const [plugin] = store.plugins.all();
-    expect(await shelf.verifiedSource(plugin)).toBe(stored["plugin/sample.notes/source"].data);
-    expect([...shelf.storageOf(plugin.id).values]).toEqual(stored["plugin/sample.notes/storage"].data);
-    expect(shelf.logs.of(plugin.id).getState()).toMatchObject(stored["plugin/sample.notes/log"].data);
+    expect(await installed.verifiedSource(plugin)).toBe(stored["plugin/sample.notes/source"].data);
+    expect([...installed.storageOf(plugin.id).values]).toEqual(stored["plugin/sample.notes/storage"].data);
+    expect(installed.logs.of(plugin.id).getState()).toMatchObject(stored["plugin/sample.notes/log"].data);
   });
 
   test("pending clean-ups are still pending", () => {

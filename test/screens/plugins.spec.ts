@@ -24,9 +24,9 @@ test("using", async ({ openSamples, practice, ui, scene }) => {
     async prepare(core) {
       await installPlugin(core, picker);
       const { id } = await installPlugin(core, pluginText("", { name: "Runbook" }));
-      core.plugins.shelf.logs.add(id, { kind: "refusal", code: "noPermission", method: "insertText" });
+      core.plugins.installed.logs.add(id, { kind: "refusal", code: "noPermission", method: "insertText" });
       const fault = { code: "threw", detail: "TypeError: steps is not iterable", line: 12 } as const;
-      for (let count = 0; count < 3; count++) core.plugins.shelf.countError(id, fault);
+      for (let count = 0; count < 3; count++) core.plugins.installed.countError(id, fault);
     },
   });
   await scene("list", ui.text("Runbook"));

@@ -1,9 +1,9 @@
-import { memo, useMemo, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LongList } from "~/components/long-list";
 import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
-import { useNow } from "~/hooks/use-now";
 import { useSearch } from "~/hooks/use-search";
 import { findHosts, type HostListItem, sortHosts, withGroupHeadings } from "~/hosts/host-list";
 import type { Host } from "~/store/hosts";
@@ -39,3 +39,17 @@ const Results = memo(function Results({ found, query }: { found: readonly Host[]
     />
   );
 });
+
+/** Gives the time to the minute. It advances only while the screen is in front. */
+function useNow(): number {
+  const [now, setNow] = useState(Date.now);
+  useFocusEffect(
+    useCallback(() => {
+      const tick = () => setNow((before) => (Date.now() - before > 1000 ? Date.now() : before));
+      const timer = setInterval(tick, 60_000);
+      tick();
+      return () => clearInterval(timer);
+    }, []),
+  );
+  return now;
+}

@@ -10,7 +10,7 @@ import { SwitchRow } from "~/components/switch";
 import { useFormat } from "~/hooks/use-format";
 import { useGoBack } from "~/hooks/use-go-back";
 import { MOST_ERRORS, STORAGE_BYTES } from "~/sandbox/limits";
-import { failedTooOften } from "~/sandbox/shelf";
+import { failedTooOften } from "~/sandbox/installed-plugins";
 import type { Plugin } from "~/store/plugins";
 import { PermissionList } from "./permission-list";
 import { PluginLog } from "./plugin-log";

@@ -3,7 +3,7 @@ import { LinkRow } from "~/components/link-row";
 import { Switch } from "~/components/switch";
 import { Text } from "~/components/text";
 import { MOST_ERRORS } from "~/sandbox/limits";
-import { failedTooOften } from "~/sandbox/shelf";
+import { failedTooOften } from "~/sandbox/installed-plugins";
 import type { Plugin } from "~/store/plugins";
 import { usePluginActions } from "./use-plugin";
 

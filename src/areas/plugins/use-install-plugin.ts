@@ -4,9 +4,8 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { showToast } from "~/hooks/use-toast";
-import { PluginFileError } from "~/sandbox/file-error";
 import { FILE_BYTES } from "~/sandbox/limits";
-import { readPluginFile } from "~/sandbox/plugin-file";
+import { PluginFileError, readPluginFile } from "~/sandbox/plugin-file";
 import { showPluginReview } from "./plugin-review-sheet";
 
 interface PluginInstaller {
@@ -38,7 +37,7 @@ export function useInstallPlugin(): PluginInstaller {
     const { id, name } = file.manifest;
     const installed = store.plugins.get(id);
     if (!(await showPluginReview({ file, installed }))) return;
-    plugins.shelf.install(file);
+    plugins.installed.install(file);
     showToast(t(installed ? "plugins.toast.updated" : "plugins.toast.installed", { name }));
   }
 

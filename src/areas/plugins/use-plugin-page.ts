@@ -21,7 +21,7 @@ export function usePluginPage(): ReactElement {
 
   useEffect(
     () =>
-      plugins.shelf.disabled.subscribe(({ name }) =>
+      plugins.installed.disabled.subscribe(({ name }) =>
         showToast(t("plugins.toast.disabled", { name, errors: MOST_ERRORS }), "danger"),
       ),
     [plugins, t],

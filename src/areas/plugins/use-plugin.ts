@@ -6,13 +6,13 @@ import { useCore } from "~/hooks/use-core";
 import type { LogEntry, Plugin } from "~/store/plugins";
 
 export function usePluginLog({ id }: Plugin): readonly LogEntry[] {
-  return useStore(useCore().plugins.shelf.logs.of(id));
+  return useStore(useCore().plugins.installed.logs.of(id));
 }
 
 /** Only a run changes what a plugin has stored. */
 export function useStoredBytes({ id }: Plugin): number {
   const { plugins } = useCore();
-  return useStore(plugins.state, () => plugins.shelf.storageOf(id).bytes);
+  return useStore(plugins.state, () => plugins.installed.storageOf(id).bytes);
 }
 
 /** `onUninstall` runs once uninstalling is confirmed. */
@@ -21,7 +21,7 @@ export function usePluginActions(
   onUninstall?: () => void,
 ): { setEnabled: (enabled: boolean) => void; uninstall: () => void } {
   const { t } = useTranslation();
-  const { shelf } = useCore().plugins;
+  const { installed } = useCore().plugins;
   const attempt = useAttempt();
 
   async function uninstall() {
@@ -33,8 +33,11 @@ export function usePluginActions(
     });
     if (!confirmed) return;
     onUninstall?.();
-    shelf.uninstall(id);
+    installed.uninstall(id);
   }
 
-  return { setEnabled: (enabled) => attempt(() => shelf.setEnabled(id, enabled)), uninstall: () => attempt(uninstall) };
+  return {
+    setEnabled: (enabled) => attempt(() => installed.setEnabled(id, enabled)),
+    uninstall: () => attempt(uninstall),
+  };
 }

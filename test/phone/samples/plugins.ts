@@ -6,11 +6,11 @@ const file = { manifest, source: "", sourceHash: "0".repeat(64) };
 
 function addPlugin({ plugins, store }, errors = 0) {
   const { id } = manifest;
-  plugins.shelf.install(file);
-  plugins.shelf.storageOf(id).set("key", "1");
+  plugins.installed.install(file);
+  plugins.installed.storageOf(id).set("key", "1");
   for (let line = 1; line <= errors; line++) {
-    plugins.shelf.logs.add(id, { kind: "refusal", code: "noPermission", method: "insertText" });
-    plugins.shelf.countError(id, { code: "threw", detail: "Error: no", line });
+    plugins.installed.logs.add(id, { kind: "refusal", code: "noPermission", method: "insertText" });
+    plugins.installed.countError(id, { code: "threw", detail: "Error: no", line });
   }
   return store.plugins.get(id);
 }
