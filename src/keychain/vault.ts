@@ -20,17 +20,29 @@ export class Vault {
   ) {}
 
   async write(ref: string, secret: string): Promise<void> {
-    const sealed = await this.cipher.seal(await this.ensureKey(), new TextEncoder().encode(secret));
-    await this.secrets.set(ref, fromUint8Array(sealed));
+    await this.secrets.set(ref, await this.seal(secret));
   }
 
   /** Rejects with `credentialUnavailable`, whatever the cause. */
   async read(ref: string): Promise<string> {
-    const plain = await this.unseal(ref).catch((cause: unknown) => {
+    try {
+      await this.loadKey();
+      const sealed = await this.secrets.get(ref);
+      if (sealed) return await this.unseal(sealed);
+    } catch (cause) {
       throw new AppError("credentialUnavailable", { cause });
-    });
-    if (!plain) throw new AppError("credentialUnavailable");
-    return new TextDecoder().decode(plain);
+    }
+    throw new AppError("credentialUnavailable");
+  }
+
+  /** Encrypts text with the vault key, and gives it in Base64 for the caller to store. */
+  async seal(text: string): Promise<string> {
+    return fromUint8Array(await this.cipher.seal(await this.ensureKey(), new TextEncoder().encode(text)));
+  }
+
+  /** Rejects when the vault is locked, or `sealed` was altered or made with another key. */
+  async unseal(sealed: string): Promise<string> {
+    return new TextDecoder().decode(await this.cipher.open(await this.loadKey(), toUint8Array(sealed)));
   }
 
   remove(ref: string): Promise<void> {
@@ -50,12 +62,6 @@ export class Vault {
       await writeRecord(this.secrets, { kind: "plain", key });
       return key;
     });
-  }
-
-  private async unseal(ref: string): Promise<Uint8Array | undefined> {
-    const key = await this.loadKey();
-    const sealed = await this.secrets.get(ref);
-    return sealed ? this.cipher.open(key, toUint8Array(sealed)) : undefined;
   }
 
   private loadKey(ifAbsent?: () => Promise<Uint8Array | undefined>): Promise<Uint8Array> {

@@ -32,6 +32,8 @@ export const registry = {
   pluginSource: valuePerId("plugin/<id>/source", z.string()),
   pluginStorage: valuePerId("plugin/<id>/storage", pluginStorageSchema),
   pluginLog: valuePerId("plugin/<id>/log", pluginLogSchema),
+  /** Each draft is the unsaved text of one file, sealed with the vault key. */
+  drafts: valuePerId("draft/<id>", z.string()),
   stagingFolders: collection(stagingRecordSchema, "keyPerRecord"),
 };
 
