@@ -27,7 +27,13 @@ export interface SftpLaunch {
   ready: string;
 }
 
-/** SFTP's primitives over a pool of channels. None of them is recursive. */
+/**
+ * These are SFTP's primitives, over a pool of channels. None of them is recursive.
+ *
+ * If the server's process stops answering while the connection still does, as on a hung mount, new calls go to a new
+ * channel after a few seconds. A call that was already waiting fails with `sftpEnded` after 15 seconds, or after ten
+ * minutes if it copies, writes or flushes a file's contents. It may still take effect later.
+ */
 export interface Sftp {
   /** Whether `replace` is available. */
   readonly canReplace: boolean;
@@ -48,7 +54,7 @@ export interface Sftp {
   /** Renames over `to` in one step (posix-rename). */
   replace(from: RemotePath, to: RemotePath): Promise<void>;
   /** Has the server write a file that `copy` made to its disk, where it can. */
-  flush(path: RemotePath): Promise<void>;
+  flush(path: RemotePath, signal?: AbortSignal): Promise<void>;
   chmod(path: RemotePath, mode: number): Promise<void>;
   chown(path: RemotePath, uid: number, gid: number): Promise<void>;
 
@@ -57,19 +63,41 @@ export interface Sftp {
    * Always true on a server that may be a gateway to object storage, where trying would empty the file.
    */
   canWrite(path: RemotePath): Promise<boolean>;
-  /** Reads a regular file to its end, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
+  /** Reads a regular file as `copy` does, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
   readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
   /** Where the server can flush a file to its disk, it has done so by the time this resolves. */
-  writeFile(path: RemotePath, bytes: Uint8Array, how: WriteMode): Promise<void>;
+  writeFile(path: RemotePath, bytes: Uint8Array, how: WriteMode, signal?: AbortSignal): Promise<void>;
+  /** Opens an existing regular file for ranged reads and writes, in two round trips. The caller must close it. */
+  openFile(path: RemotePath, options?: OpenFileOptions, signal?: AbortSignal): Promise<OpenFile>;
   /**
-   * Copies a regular file between the server and the device, into a new file. `onProgress` fires at most ten
-   * times a second, and once more at the end. A source that changes meanwhile, even by growing, is `sourceChanged`.
-   * After a failure the caller removes the partial file, at once if it likes: it cannot come back.
+   * Copies a regular file between the server and the device, as it stood at the start. The source may grow meanwhile.
+   * One that shrinks or is rewritten is `sourceChanged`. `onProgress` fires at most ten times a second, and once more
+   * at the end. After a failure the caller resumes or removes the partial file, at once if it likes.
    */
-  copy(request: CopyRequest, onProgress: (progress: CopyProgress) => void, signal?: AbortSignal): Promise<void>;
-  /** A hint that `size` bytes will soon be copied up, so that the channels for them can open meanwhile. */
+  copy(request: CopyRequest, onProgress: (checkpoint: CopyCheckpoint) => void, signal?: AbortSignal): Promise<void>;
+  /** Hints that `size` bytes will soon be copied up, so that the channels for them can open meanwhile. */
   expectUpload(size: number): Promise<void>;
 
+  close(): Promise<void>;
+}
+
+export interface OpenFileOptions {
+  /** A gateway to object storage refuses this with `remoteFailure`. */
+  writable?: boolean;
+  /** A listing has just shown that the path is a regular file. Knowing that saves a round trip. */
+  listed?: boolean;
+}
+
+/**
+ * An open file stays the same file when its path is renamed or replaced. A read or write moves at most 4 MiB, and takes
+ * one round trip if the link holds that much. After `sftpEnded` the file has to be opened again.
+ */
+export interface OpenFile {
+  /** This describes the file as it was when it was opened. */
+  readonly stat: RemoteStat;
+  /** Gives fewer than `length` bytes only at the end of the file. `stat` describes the file just after the read. */
+  read(offset: number, length: number, signal?: AbortSignal): Promise<{ bytes: Uint8Array; stat: RemoteStat }>;
+  write(offset: number, bytes: Uint8Array, signal?: AbortSignal): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -102,9 +130,26 @@ export interface CopyRequest {
   localPath: string;
   /** This says how an upload makes its file. The default is `create`. */
   how?: CreateMode;
+  /** A listing has just shown that a download's source is a regular file of this size. It saves a round trip. */
+  listedSize?: number;
+  /**
+   * Continues the partial file of the copy that reported this, on any connection and after any delay. It fails with
+   * `sourceChanged` if the source has changed, the partial file is missing or differs from it, or the server cannot
+   * write into a file. The caller then removes the partial file and starts from zero.
+   */
+  resume?: CopyCheckpoint;
 }
 
 export interface CopyProgress {
   bytesDone: number;
   bytesTotal: number;
+}
+
+/**
+ * A checkpoint can be stored as JSON. The first `bytesDone` bytes are all in the partial file. What lies beyond them may
+ * have holes, so that file's length says nothing.
+ */
+export interface CopyCheckpoint extends CopyProgress {
+  /** For a download this is the source's `modifiedAt`. For an upload it is in microseconds. */
+  sourceModifiedAt: number;
 }

@@ -59,6 +59,11 @@ export interface SshConnection {
 
   /** Measures one round trip in milliseconds. Rejects with `stalled` if the server sends nothing at all for `timeoutMs`. */
   probe(timeoutMs: number): Promise<number>;
+  /**
+   * Says whether somebody may be waiting for an echo. While that is so, copies and tunnels keep the link's queue short,
+   * at the cost of up to a tenth of their speed. It does nothing on a connection that has ended.
+   */
+  setInteractive(interactive: boolean): void;
   details(): Promise<ConnectionDetails>;
   /** Ends everything opened on the connection. It never waits for the server, and may be repeated. */
   close(): Promise<void>;

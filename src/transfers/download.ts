@@ -25,7 +25,11 @@ export function downloadJob(device: DeviceFiles, { path: remotePath, size }: Rem
       const sftp = await access.sftp();
       const file = await onDevice(device.reserve(localName(remotePath)));
       try {
-        await sftp.copy({ direction: "down", remotePath, localPath: file.enginePath }, onProgress, signal);
+        await sftp.copy(
+          { direction: "down", remotePath, localPath: file.enginePath, listedSize: size ?? undefined },
+          onProgress,
+          signal,
+        );
         finished = file;
       } catch (error) {
         await file.remove().catch(() => {});

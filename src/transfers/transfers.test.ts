@@ -51,7 +51,7 @@ describe("a download", () => {
 
   test.each([
     ["cancelled", ({ cancel }) => cancel()],
-    ["sourceChanged", ({ disk }) => (disk.find(PATH).bytes = bytesOf("downloaded"))],
+    ["sourceChanged", ({ disk }) => (disk.find(PATH).bytes = bytesOf("rewritten!"))],
     ["closed", ({ session }) => session.disconnect()],
     ["closed", ({ core, session }) => core.sessions.close(session)],
   ])("that ends as %s leaves no partial file, and can be retried", async (expected, interrupt) => {

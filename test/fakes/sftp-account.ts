@@ -12,7 +12,7 @@ function check(condition: unknown, otherwise: ErrorCode): asserts condition {
   if (!condition) throw new AppError(otherwise);
 }
 
-function statOf({ kind, mode, uid, gid, modifiedAt, bytes, target }: DiskNode): RemoteStat {
+export function statOf({ kind, mode, uid, gid, modifiedAt, bytes, target }: DiskNode): RemoteStat {
   return { kind, mode, uid, gid, modifiedAt, size: (target ?? bytes).length };
 }
 

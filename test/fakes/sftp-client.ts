@@ -1,9 +1,12 @@
-import { AppError } from "~/errors/app-error";
-import type { CreateMode, RemotePath, Sftp } from "~/ssh/sftp";
+import { crc32 } from "node:zlib";
 
-import type { FakeAccount } from "./sftp-account";
+import { AppError } from "~/errors/app-error";
+import type { CopyRequest, RemotePath, Sftp } from "~/ssh/sftp";
+
+import { type FakeAccount, statOf } from "./sftp-account";
 
 const PAGE = 1000;
+const MAX_RANGE = 4 * 1024 * 1024;
 const NEW_FILE_MODES = { create: 0o666, createPrivate: 0o600 };
 
 export interface Step {
@@ -25,17 +28,28 @@ export function createFakeClient(
     (path: RemotePath, ...rest: Rest) =>
       step({ method, path }, () => effect(path, ...rest));
 
-  function startDownload(remotePath: RemotePath, localPath: string) {
-    if (device.has(localPath)) throw new AppError("localFileFailed");
-    device.set(localPath, new Uint8Array());
-    const node = account.open(remotePath, "read");
-    return { source: () => node.bytes, write: (bytes: Uint8Array) => void device.set(localPath, bytes.slice()) };
+  /** Opens both ends of a copy. The device's files have no times, so a checksum stands in for one. */
+  function startCopy({ direction, remotePath, localPath, how = "create", resume }: CopyRequest) {
+    if (direction === "down") {
+      if (device.has(localPath) !== Boolean(resume)) throw new AppError(resume ? "sourceChanged" : "localFileFailed");
+      if (!resume) device.set(localPath, new Uint8Array());
+      const node = account.open(remotePath, "read");
+      const write = (bytes: Uint8Array) => void device.set(localPath, bytes.slice());
+      return { source: () => node.bytes, sourceModifiedAt: node.modifiedAt, partial: device.get(localPath)!, write };
+    }
+    if (!device.has(localPath)) throw new AppError("localFileFailed");
+    const source = () => device.get(localPath)!;
+    const node = resume ? openPartial(remotePath) : account.create(remotePath, "file", NEW_FILE_MODES[how]);
+    const write = (bytes: Uint8Array) => account.write(node, bytes);
+    return { source, sourceModifiedAt: crc32(source()), partial: node.bytes, write };
   }
 
-  function startUpload(remotePath: RemotePath, localPath: string, how: CreateMode) {
-    if (!device.has(localPath)) throw new AppError("localFileFailed");
-    const node = account.create(remotePath, "file", NEW_FILE_MODES[how]);
-    return { source: () => device.get(localPath)!, write: (bytes: Uint8Array) => account.write(node, bytes) };
+  function openPartial(path: RemotePath) {
+    try {
+      return account.open(path, "write");
+    } catch {
+      throw new AppError("sourceChanged");
+    }
   }
 
   return {
@@ -55,7 +69,7 @@ export function createFakeClient(
       if (!canReplace) throw new AppError("remoteFailure");
       account.move(from, to, true);
     }),
-    flush: once("flush", (path) => void account.open(path, "write")),
+    flush: (path, signal) => step({ method: "flush", path }, () => void account.open(path, "write"), signal),
     chmod: once("chmod", (path, mode: number) => account.chmod(path, mode)),
     chown: once("chown", (path, uid: number, gid: number) => account.chown(path, uid, gid)),
     canWrite: once("canWrite", (path) => account.canWrite(path)),
@@ -71,8 +85,8 @@ export function createFakeClient(
       return bytes.slice();
     },
 
-    async writeFile(path, bytes, how) {
-      const next = <Result>(effect: () => Result) => step({ method: "writeFile", path }, effect);
+    async writeFile(path, bytes, how, signal) {
+      const next = <Result>(effect: () => Result) => step({ method: "writeFile", path }, effect, signal);
       const node = await next(() =>
         how === "overwrite" ? account.open(path, "write") : account.create(path, "file", NEW_FILE_MODES[how]),
       );
@@ -83,17 +97,49 @@ export function createFakeClient(
 
     async expectUpload() {},
 
-    async copy({ direction, remotePath: path, localPath, how = "create" }, onProgress, signal) {
-      const next = <Result>(effect: () => Result) => step({ method: "copy", path }, effect, signal);
-      const { source, write } = await next(() =>
-        (direction === "up" ? startUpload : startDownload)(path, localPath, how),
-      );
+    async openFile(path, { writable } = {}, signal) {
+      let closed = false;
+      const next = async <Result>(effect: () => Result, signal?: AbortSignal) => {
+        if (closed) throw new AppError("closed");
+        return step({ method: "openFile", path }, effect, signal);
+      };
+      const node = await next(() => account.open(path, writable ? "write" : "read"), signal);
+      return {
+        stat: statOf(node),
+        read: (offset, length, signal) =>
+          next(() => {
+            if (offset < 0 || length > MAX_RANGE) throw new AppError("badRequest");
+            return { bytes: node.bytes.slice(offset, offset + length), stat: statOf(node) };
+          }, signal),
+        write: (offset, bytes, signal) =>
+          next(() => {
+            if (!writable) throw new AppError("remoteFailure");
+            const start = new Uint8Array(offset + bytes.length);
+            start.set(node.bytes.subarray(0, offset));
+            start.set(bytes, offset);
+            account.write(node, start);
+          }, signal),
+        close: async () => void (closed = true),
+      };
+    },
+
+    async copy(request, onProgress, signal) {
+      const next = <Result>(effect: () => Result) => step({ method: "copy", path: request.remotePath }, effect, signal);
+      const { source, sourceModifiedAt, partial, write } = await next(() => startCopy(request));
       const bytes = source();
-      for (const bytesDone of [bytes.length >> 1, bytes.length]) {
+      const { bytesDone: offset = 0, bytesTotal = 0, sourceModifiedAt: earlier } = request.resume ?? {};
+      const unchanged = earlier === sourceModifiedAt || (request.direction === "down" && bytes.length > bytesTotal);
+      if (request.resume && !(unchanged && startsWith(partial, bytes.subarray(0, offset)))) {
+        throw new AppError("sourceChanged");
+      }
+      for (const bytesDone of [(offset + bytes.length) >> 1, bytes.length]) {
         await next(() => write(bytes.subarray(0, bytesDone)));
-        if (source() !== bytes) throw new AppError("sourceChanged");
-        onProgress({ bytesDone, bytesTotal: bytes.length });
+        if (!startsWith(source(), bytes)) throw new AppError("sourceChanged");
+        onProgress({ bytesDone, bytesTotal: bytes.length, sourceModifiedAt });
       }
     },
   };
 }
+
+const startsWith = (bytes: Uint8Array, start: Uint8Array) =>
+  Buffer.compare(bytes.subarray(0, start.length), start) === 0;

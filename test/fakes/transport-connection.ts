@@ -156,6 +156,12 @@ export class FakeConnection implements Ssh.SshConnection {
     return { rebind: async () => forward.onRebind(), close: async () => stop() };
   }
 
+  interactive = false;
+
+  setInteractive(interactive: boolean): void {
+    this.interactive = interactive;
+  }
+
   async probe(timeoutMs: number): Promise<number> {
     if (await this.roundTrip(timeoutMs)) return 20;
     this.setStalled(true);

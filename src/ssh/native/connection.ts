@@ -84,6 +84,7 @@ function createConnection(
     openSftp: (options = {}) => openSftp(object, options, objectOf),
     forward: (request, onStatus) => openForward(object, request, onStatus),
     probe: (timeoutMs) => object.call("connection.probe", { timeoutMs }),
+    setInteractive: (interactive) => void object.call("connection.setInteractive", { interactive }).catch(() => {}),
     details: () => object.call("connection.details"),
     close: () => object.close(),
   };

@@ -1,6 +1,15 @@
 import type { ForwardRequest, ForwardStatus } from "../forward";
 import type { GenerateOptions, KeyInfo } from "../keys";
-import type { CopyProgress, CopyRequest, RemoteEntry, RemotePath, RemoteStat, SftpLaunch, WriteMode } from "../sftp";
+import type {
+  CopyCheckpoint,
+  CopyRequest,
+  OpenFileOptions,
+  RemoteEntry,
+  RemotePath,
+  RemoteStat,
+  SftpLaunch,
+  WriteMode,
+} from "../sftp";
 import type * as Ssh from "../transport";
 
 type Base64 = string;
@@ -37,6 +46,7 @@ export interface Methods {
   connect: (params: Omit<Ssh.ConnectOptions, "via"> & { via?: number }) => Opened<ConnectionEvent[]>;
   "connection.answer": (params: { question?: number; answer: Ssh.AuthAnswer | null }) => void;
   "connection.details": () => Ssh.ConnectionDetails;
+  "connection.setInteractive": (params: { interactive: boolean }) => void;
   "connection.probe": (params: { timeoutMs: number }) => number;
 
   "program.start": (params: { command?: string; terminal?: Ssh.TerminalSize }) => Opened<ProgramOutput> & {
@@ -54,7 +64,7 @@ export interface Methods {
 
   "sftp.open": (params: { launch?: SftpLaunch; spare?: number }) => Opened & { canReplace: boolean };
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
-  "sftp.copy": (params: CopyRequest) => Opened<CopyProgress>;
+  "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint>;
   "sftp.realPath": (params: AtPath) => RemotePath;
   "sftp.stat": (params: AtPath) => RemoteStat;
   "sftp.lstat": (params: AtPath) => RemoteStat;
@@ -71,4 +81,7 @@ export interface Methods {
   "sftp.replace": (params: AtPath<{ to: RemotePath }>) => void;
   "sftp.chmod": (params: AtPath<{ mode: number }>) => void;
   "sftp.chown": (params: AtPath<{ uid: number; gid: number }>) => void;
+  "sftp.openFile": (params: AtPath<OpenFileOptions>) => Opened & { stat: RemoteStat };
+  "file.read": (params: { offset: number; length: number }) => { bytes: Base64; stat: RemoteStat };
+  "file.write": (params: { offset: number; bytes: Base64 }) => void;
 }

@@ -54,12 +54,26 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     removeFile: (path) => sftp.call("sftp.removeFile", { path }),
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
-    flush: (path) => sftp.call("sftp.flush", { path }),
+    flush: (path, signal) => sftp.call("sftp.flush", { path }, signal),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
     readFile: async (path, limit, signal) => toUint8Array(await sftp.call("sftp.readFile", { path, limit }, signal)),
-    writeFile: (path, bytes, how) => sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), how }),
+    writeFile: (path, bytes, how, signal) =>
+      sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), how }, signal),
+    async openFile(path, options, signal) {
+      const opened = await sftp.call("sftp.openFile", { path, ...options }, signal);
+      const file = sftp.at(opened);
+      return {
+        stat: opened.stat,
+        async read(offset, length, signal) {
+          const { bytes, stat } = await file.call("file.read", { offset, length }, signal);
+          return { bytes: toUint8Array(bytes), stat };
+        },
+        write: (offset, bytes, signal) => file.call("file.write", { offset, bytes: fromUint8Array(bytes) }, signal),
+        close: () => file.close(),
+      };
+    },
     copy: (request, onProgress, signal) => runJob(sftp.call("sftp.copy", request, signal), onProgress, signal),
     expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
