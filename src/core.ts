@@ -1,4 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { BackgroundHold } from "~/background/background-hold";
+import { Connections } from "~/connections/connections";
+import { Prompts } from "~/connections/prompts";
 import { CrashReports } from "~/crash/crash-reports";
 import { Files } from "~/files/files";
 import { Saves } from "~/files/save/saves";
@@ -10,9 +13,9 @@ import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
-import { Prompts } from "~/connections/prompts";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
+import { StartupSnippets } from "~/snippets/startup";
 import { openStore, type Store } from "~/store";
 import { Transfers } from "~/transfers/transfers";
 import { Tunnels } from "~/tunnels/tunnels";
@@ -25,7 +28,9 @@ export interface Core {
   keychain: Keychain;
   hostBook: HostBook;
   prompts: Prompts;
+  connections: Connections;
   sessions: Sessions;
+  startupSnippets: StartupSnippets;
   workspace: Workspace;
   lock: AppLock;
   crashes: CrashReports;
@@ -34,6 +39,7 @@ export interface Core {
   editor: Editor;
   transfers: Transfers;
   tunnels: Tunnels;
+  background: BackgroundHold;
   plugins: Plugins;
 }
 
@@ -46,15 +52,18 @@ export function createCore(services: Services): Core {
   const keychain = new Keychain(store, vault, cipher, transport.keys);
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
-  const sessions = new Sessions({ transport, store, keychain, hostBook, prompts, newId });
+  const connections = new Connections({ transport, store, keychain, hostBook, prompts, network, newId });
+  const sessions = new Sessions(store, connections, newId);
+  const startupSnippets = new StartupSnippets(store, sessions);
   const workspace = new Workspace(sessions);
   const lock = new AppLock(services, store, vault, sessions);
   const crashes = new CrashReports(services.crashReporter, store.settings, sessions, workspace);
-  const files = new Files(sessions);
-  const saves = new Saves(store, sessions, files, newId);
+  const files = new Files(connections);
+  const saves = new Saves(store, files, newId);
   const editor = new Editor(saves);
-  const transfers = new Transfers({ store, sessions, files, saves, device: services.files, newId });
-  const tunnels = new Tunnels(store, sessions, services);
+  const transfers = new Transfers({ files, saves, device: services.files, newId });
+  const tunnels = new Tunnels(store, connections, services);
+  const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
   const plugins = new Plugins({ store, cipher, workspace, lock });
 
   assignRoutes(store);
@@ -63,14 +72,10 @@ export function createCore(services: Services): Core {
   void keychain.sweep();
   services.network.subscribe(({ online }) => {
     network.setState({ online });
-    sessions.checkLinks(online);
+    connections.checkAll();
   });
   services.activity.subscribe((state) => {
-    if (state === "active") sessions.checkLinks(network.getState().online);
-  });
-  // Android can unmount the screens while sessions run on, so letting go cannot be left to a hook.
-  sessions.state.subscribe(({ live }) => {
-    if (live.length === 0) services.background.release();
+    if (state === "active") connections.checkAll();
   });
 
   return {
@@ -80,7 +85,9 @@ export function createCore(services: Services): Core {
     keychain,
     hostBook,
     prompts,
+    connections,
     sessions,
+    startupSnippets,
     workspace,
     lock,
     crashes,
@@ -89,6 +96,7 @@ export function createCore(services: Services): Core {
     editor,
     transfers,
     tunnels,
+    background,
     plugins,
   };
 }

@@ -11,7 +11,16 @@ import type { Services } from "~/services";
 /** Runs the app on the services that an entry point hands in. */
 export function start(services: Services): void {
   const core = createCore(services);
-  startTranslations(core.store.settings, services.activity);
+  const i18n = startTranslations(core.store.settings, services.activity);
+  // The notice shows on the lock screen, so it names no host.
+  const setNotice = () =>
+    core.background.setNotice((count) => ({
+      channel: i18n.t("session.tabs"),
+      title: i18n.t("session.background.title", { count }),
+      text: i18n.t("session.background.text"),
+    }));
+  setNotice();
+  i18n.on("languageChanged", setNotice);
   const routes = require.context("./app");
 
   registerRootComponent(function Whelk() {

@@ -20,6 +20,7 @@ export const logicLayers = [
   "files",
   "transfers",
   "tunnels",
+  "background",
   "sandbox",
   "exchange",
   "core",

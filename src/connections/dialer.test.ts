@@ -45,6 +45,16 @@ describe("host keys", () => {
     expect(await nextPrompt()).toMatchObject({ kind: "hostKey", question: { known: undefined } });
   });
 
+  test("Abort at a changed key leaves the tab, which says what happened", async () => {
+    const session = await start();
+    await trust(session);
+    core.sessions.close(session);
+    server.script.hostKey = { algo: "ssh-ed25519", fingerprint: "SHA256:impostor" };
+    const next = core.sessions.open(session.host);
+    (await nextPrompt()).answer(undefined);
+    expect([(await reaches(next, "failed")).failure.code, core.sessions.all().length]).toEqual(["hostKeyChanged", 1]);
+  });
+
   test("a key of another type counts as changed", async () => {
     await trust(await start());
     const [known] = core.store.knownHosts.all();
@@ -107,6 +117,8 @@ describe("jump hosts", () => {
     core.answerPrompts({ hostKey: () => true });
     inner.script.connectError = "connectionRefused";
     const { failure } = await reaches(await start({ jumpHostId: hop.id }), "failed");
-    expect([failure.code, failure.host.label, edge.connections.size]).toEqual(["connectionRefused", "Inner", 0]);
+    expect([failure.code, failure.host.label]).toEqual(["connectionRefused", "Inner"]);
+    core.sessions.close(core.sessions.all()[0]);
+    expect(edge.connections.size).toBe(0);
   });
 });

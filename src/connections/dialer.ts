@@ -1,118 +1,119 @@
-import { routeTo } from "~/addresses/route";
-import { hasCode, throwIfAborted } from "~/errors/app-error";
+import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { Destination } from "~/keychain/known-hosts";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
-import type { SessionContext } from "./context";
-import { failureAt } from "./failure";
-import type { Ask } from "./prompts";
+import type { ConnectionContext } from "./context";
+import type { Ask, PromptKind, Question } from "./prompts";
 import { preferredHostKeyType, trustHostKey } from "./sign-in/host-trust";
 import { Login } from "./sign-in/login";
 import { SignIn } from "./sign-in/sign-in";
+import type { DialStep } from "./status";
 
 export const CONNECT_TIMEOUT_MS = 15_000;
 const MOST_REDIALS = 2;
 
+/** This says what a dial may ask the user. `codes` are a server's challenges, whose answers cannot be kept. */
+export type MayAsk = "anything" | "codes" | "nothing";
+
 export interface DialOptions {
-  /** Aborting also closes the connection, at any later time. */
+  /** Aborting calls the dial off. It does nothing to a connection that has been handed over. */
   signal: AbortSignal;
-  /** Only a connection that the user asked for may ask about a host key or try another secret. */
-  byUser: boolean;
-  onStep?: (step: "connecting" | "verifying" | "authenticating", host: Host) => void;
+  /** This is read at each question, since the user may join a dial that began without them. */
+  mayAsk: () => MayAsk;
+  /** This is the jump host's connection, which stays the caller's. */
+  via?: SshConnection;
+  onStep?: (step: DialStep) => void;
   onBanner?: (text: string) => void;
 }
 
-/** Connects and signs in to a host through its jump hosts, as they were saved when it was prepared. */
+/** A dialer connects and signs in to one host, as often as it is asked to, with the secrets that worked before. */
 export class Dialer {
+  private hasSignedIn = false;
+
   private constructor(
-    private readonly context: SessionContext,
-    private readonly logins: Login[],
+    private readonly context: ConnectionContext,
+    private readonly login: Login,
+    private readonly destination: Destination,
   ) {}
 
-  /** Reads every secret first, so that one that is unavailable stops the connection before it starts. */
-  static async prepare(context: SessionContext, target: Host): Promise<Dialer> {
-    const logins: Login[] = [];
-    for (const host of routeTo(target, (id) => context.store.hosts.get(id))) {
-      logins.push(await Login.load(context, host).catch((error: unknown) => Promise.reject(failureAt(host, error))));
-    }
-    return new Dialer(context, logins);
+  /** Reads the host's secret first, so that one that is unavailable stops the connection before it starts. */
+  static async prepare(context: ConnectionContext, destination: Destination): Promise<Dialer> {
+    return new Dialer(context, await Login.load(context, destination.host), destination);
   }
 
-  /** Rejects with a `SessionFailure` that names the hop. The jump connections end when the one returned does. */
-  dial(options: DialOptions): Promise<SshConnection> {
-    return this.dialThrough(this.logins, options);
+  /** Tells whether this dialer has signed in before, with the settings that `host` has now. */
+  isProvenFor(host: Host): boolean {
+    const settings = ["credentialId", "authMethod", "keepAliveSec", "legacyAlgorithms"] as const;
+    return this.hasSignedIn && settings.every((name) => host[name] === this.login.host[name]);
   }
 
-  /** Saves the secrets that the user asked to keep. Call it once `dial` has succeeded. */
-  async saveAccepted(): Promise<void> {
-    for (const login of this.logins) await login.saveAccepted();
-  }
-
-  private async dialThrough(logins: Login[], options: DialOptions): Promise<SshConnection> {
-    const login = logins.at(-1) as Login;
-    const via = logins.length > 1 ? await this.dialThrough(logins.slice(0, -1), options) : undefined;
-    try {
-      const connection = await this.dialHop(login, via, options);
-      void connection.ended.then(() => via?.close());
-      return connection;
-    } catch (error) {
-      void via?.close();
-      throw failureAt(login.host, error);
-    }
-  }
-
-  private async dialHop(login: Login, via: SshConnection | undefined, options: DialOptions): Promise<SshConnection> {
-    const { context } = this;
-    const { signal, byUser, onStep, onBanner = () => {} } = options;
-    const { host } = login;
+  /** Resolves with a signed-in connection, which is the caller's to close. */
+  async dial(options: DialOptions): Promise<SshConnection> {
+    const { context, login } = this;
+    const { signal, mayAsk, onStep, onBanner = () => {} } = options;
     let asked = false;
-    const ask: Ask = (kind, question) => {
+    const ask: Ask = async (kind, question) => {
+      const allowed = mayAsk() === "anything" || (mayAsk() === "codes" && kind === "challenge");
+      if (!allowed) throw new AppError(reasonToAsk(question));
       asked = true;
-      return context.prompts.ask(kind, question, signal);
+      return context.prompts.ask(kind, question, signal).catch((cause: unknown) => {
+        // Abort at the warning about a changed key is a failure, so that the screen goes on saying what happened.
+        throw reasonToAsk(question) === "hostKeyChanged" ? new AppError("hostKeyChanged", { cause }) : cause;
+      });
     };
 
     for (let redials = 0; ; redials++, asked = false) {
-      onStep?.("connecting", host);
-      const connection = await this.connect(host, via, signal);
+      onStep?.("connecting");
+      const connection = await this.connect(options);
+      const close = () => void connection.close();
+      signal.addEventListener("abort", close);
       try {
-        onStep?.("verifying", host);
-        await trustHostKey(context, this.destinationOf(host), connection.hostKey, byUser ? ask : undefined);
-        onStep?.("authenticating", host);
+        throwIfAborted(signal);
+        onStep?.("verifying");
+        await trustHostKey(context, this.destination, connection.hostKey, ask);
+        onStep?.("authenticating");
+        const byUser = mayAsk() === "anything" || !this.hasSignedIn;
         await new SignIn(login, { ask, byUser, onBanner }).run(connection);
+        throwIfAborted(signal);
+        this.hasSignedIn = true;
         return connection;
       } catch (error) {
-        void connection.close();
+        close();
         // Servers hang up on a user who takes long over a prompt. What they answered is kept for the next try.
         if (!asked || redials === MOST_REDIALS || !hasCode(error, "connectionLost")) throw error;
+      } finally {
+        signal.removeEventListener("abort", close);
       }
     }
   }
 
-  private destinationOf(host: Host): Destination {
-    const route = this.logins.map((login) => login.host);
-    const position = route.findIndex(({ id }) => id === host.id);
-    return { host, jumpHosts: route.slice(0, position) };
+  /** Saves the secrets that the user asked to keep. Call it once `dial` has succeeded. */
+  saveAccepted(): Promise<void> {
+    return this.login.saveAccepted();
   }
 
-  private async connect(host: Host, via: SshConnection | undefined, signal: AbortSignal): Promise<SshConnection> {
+  private connect({ via, signal }: DialOptions): Promise<SshConnection> {
+    const { host } = this.login;
     throwIfAborted(signal);
-    const connection = await this.context.transport.connect(
+    return this.context.transport.connect(
       {
         host: host.host,
         port: host.port,
         username: host.username,
         keepAliveSec: host.keepAliveSec,
         legacyAlgorithms: host.legacyAlgorithms,
-        preferredHostKeyType: preferredHostKeyType(this.context.store, this.destinationOf(host)),
+        preferredHostKeyType: preferredHostKeyType(this.context.store, this.destination),
         timeoutMs: CONNECT_TIMEOUT_MS,
         via,
       },
       signal,
     );
-    const close = () => void connection.close();
-    if (signal.aborted) close();
-    signal.addEventListener("abort", close);
-    void connection.ended.then(() => signal.removeEventListener("abort", close));
-    return connection;
   }
+}
+
+/** Gives the failure that stands in for a question which may not be asked. */
+function reasonToAsk(question: Question<PromptKind>): ErrorCode {
+  if ("offered" in question) return question.known ? "hostKeyChanged" : "needsAnswer";
+  return question.refused ? "authFailed" : "needsAnswer";
 }

@@ -1,16 +1,11 @@
-import { codeOf } from "~/errors/app-error";
-import { CodedError } from "~/errors/coded-error";
+import { AppError, codeOf, hasCode } from "~/errors/app-error";
 import type { ErrorCode } from "~/errors/codes";
 import type { Host } from "~/store/hosts";
 
-export type FailureCode = ErrorCode | "tooManyFailures";
-
-/** Why a session could not go on, and at which host of its route. */
-export class SessionFailure extends CodedError<FailureCode> {
-  override readonly name = "SessionFailure";
-
+/** This error says why a connection could not go on, and at which host of its route. */
+export class ConnectionFailure extends AppError {
   constructor(
-    code: FailureCode,
+    code: ErrorCode,
     readonly host: Host,
     options?: ErrorOptions,
   ) {
@@ -18,7 +13,16 @@ export class SessionFailure extends CodedError<FailureCode> {
   }
 }
 
-export function failureAt(host: Host, error: unknown): SessionFailure {
-  if (error instanceof SessionFailure) return error;
-  return new SessionFailure(codeOf(error), host, { cause: error });
+/** Lays `error` at the door of `host`, unless it already names a jump host. */
+export function failureAt(host: Host, error: unknown): ConnectionFailure {
+  if (error instanceof ConnectionFailure) return error;
+  return new ConnectionFailure(codeOf(error), host, { cause: error });
+}
+
+/**
+ * Tells whether the network may be to blame, which is the only kind of failure that is retried. `notSsh` may be a captive
+ * portal, or a busy OpenSSH that turns a crowd away in words. `closed` is a jump host that was replaced in mid-dial.
+ */
+export function isNetworkFailure(error: unknown): boolean {
+  return hasCode(error, "connectionLost", "unreachable", "connectionRefused", "hostNotFound", "notSsh", "closed");
 }

@@ -26,6 +26,10 @@ type ConnectionErrorCode =
   | "hostKeyChanged"
   /** The server ended the sign-in, as it does after too many failures. */
   | "authFailed"
+  /** Whelk ended the sign-in after three refusals. */
+  | "tooManyFailures"
+  /** A connection that may not prompt has come to a question for the user. */
+  | "needsAnswer"
   | "connectionLost"
   /** The server has gone silent, and the connection is still open. */
   | "stalled"

@@ -24,7 +24,7 @@ test("root's server is started again after it has ended", async () => {
   expect(await (await root.sftp()).stat("/")).toMatchObject({ kind: "directory" });
 });
 
-test("with keep-alives off, a silent link is left alone while idle, and does not hang a call", async () => {
+test("with keep-alives off, a silent link is left alone while idle, and is found stalled by a call", async () => {
   const { core, session, user, sftp, server, reconnect } = await connectToFakeFiles();
   core.store.hosts.update(session.host.id, { keepAliveSec: 0 });
   await reconnect();
@@ -36,6 +36,7 @@ test("with keep-alives off, a silent link is left alone while idle, and does not
 
   const outcome = client.stat("/").catch((error) => error.code);
   await vi.advanceTimersByTimeAsync(45_000);
-  expect(session.status.getState().state).toBe("reconnecting");
+  expect(session.status.getState()).toMatchObject({ state: "open", stalled: true });
+  server.dropLinks();
   expect(await outcome).toBe("connectionLost");
 });

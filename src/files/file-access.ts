@@ -1,51 +1,74 @@
 import { AppError, hasCode } from "~/errors/app-error";
-import { CONNECT_TIMEOUT_MS } from "~/connections/dialer";
-import type { Session } from "~/session/session";
+import type { HostConnection } from "~/connections/host-connection";
+import type { Lease, LeaseOptions } from "~/connections/lease";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { SshConnection } from "~/ssh/transport";
 import { Emitter } from "~/utils/emitter";
 import { FileCommands } from "./commands";
 import { openAsRoot } from "./sudo";
 
-/** Longer than the gap between two steps of a save or a transfer. */
+/** Root's server outlasts its last holder by this long, which bridges the gap from unlocking it to holding it. */
 const ROOT_LINGER_MS = 3000;
-const PROBE_EVERY_MS = 30_000;
 
 interface Opening {
-  connection: SshConnection;
   sftp: Promise<Sftp>;
   commands: FileCommands;
   /** Why it was closed, for the jobs that were still using it. */
   cause?: unknown;
 }
 
-/** A session's files, as its user or as root. It lasts through reconnects, which an `Sftp` does not. */
+/** This class holds the files of one connection, which all its tabs and transfers share. */
+export class HostFiles {
+  /** This fires with a folder whose contents Whelk has changed, as either account. */
+  readonly changed = new Emitter<RemotePath>();
+  readonly user: FileAccess;
+  readonly root: FileAccess;
+
+  constructor(connection: HostConnection) {
+    const announce = (folder: RemotePath) => this.changed.emit(folder);
+    this.user = new FileAccess(connection, false, announce);
+    this.root = new FileAccess(connection, true, announce);
+  }
+}
+
+/** This class reaches a host's files as its user or as root. It lasts through reconnects, which an `Sftp` does not. */
 export class FileAccess {
-  /** Fires when `sftp()` may work again: the session has reconnected, or root has been unlocked. */
-  readonly linkBack = new Emitter<void>();
+  /** This fires when `sftp()` may have begun to work: the connection has opened, or root has been unlocked. */
+  readonly opened = new Emitter<void>();
 
   private opening: Opening | undefined;
   private callsUnderWay = 0;
-  private released = false;
-  private probing: ReturnType<typeof setInterval> | undefined;
+  private holders = 0;
   private closing: ReturnType<typeof setTimeout> | undefined;
 
-  /** @param folderChanged Has a folder listed again, for the user and for root. */
+  /** @param folderChanged This has a folder listed again, for the user and for root. */
   constructor(
-    readonly session: Session,
+    readonly connection: HostConnection,
     readonly isRoot: boolean,
     readonly folderChanged: (folder: RemotePath) => void,
   ) {
-    session.status.subscribe((status, before) => {
+    connection.status.subscribe((status, before) => {
       if (status.state !== "open" && this.opening) {
-        this.drop(this.opening, new AppError(status.state === "reconnecting" ? "connectionLost" : "closed"));
+        this.drop(this.opening, new AppError(status.state === "closed" ? "closed" : "connectionLost"));
       }
-      if (status.state === "open" && before.state !== "open") this.linkBack.emit();
+      if (status.state === "open" && before.state !== "open") this.opened.emit();
     });
   }
 
+  /** Keeps the host connected, and root's server running, until the lease is released. */
+  hold(options: LeaseOptions): Lease {
+    const lease = this.connection.lease(options);
+    this.holders++;
+    clearTimeout(this.closing);
+    lease.signal.addEventListener("abort", () => {
+      this.holders--;
+      this.closeIfIdle();
+    });
+    return lease;
+  }
+
   /**
-   * Ask again for each job, and never close the result. Rejects at once with `connectionLost` while the session is
+   * Ask again for each job, and never close the result. Rejects at once with `connectionLost` while the host is
    * down. sudo's password goes with root's server, so after a reconnect root may reject with `secretNeeded`.
    */
   sftp(): Promise<Sftp> {
@@ -62,49 +85,38 @@ export class FileAccess {
     return (await commands?.seeSameFile(sftp, path)) ? commands : undefined;
   }
 
-  /** Throws `otherServer` unless the session still leads to the server whose key this is. */
+  /** Throws `otherServer` unless the connection leads to the server whose key this is. */
   requireServer(hostKey: string | undefined): void {
-    if (hostKey !== undefined && hostKey !== this.session.hostKey) throw new AppError("otherServer");
+    if (hostKey !== undefined && hostKey !== this.connection.hostKey) throw new AppError("otherServer");
   }
 
-  /** Starts root's server, and keeps it running until `release`. Rejects as `openAsRoot` does. */
+  /** Starts root's server, which runs for as long as something holds it. Rejects as `openAsRoot` does. */
   async unlock(password?: string): Promise<void> {
     // An opening that is under way has no password, and its failure is not this one's.
     await this.opening?.sftp.catch(() => {});
     await this.current(password);
-    this.released = false;
-    clearTimeout(this.closing);
-    this.linkBack.emit();
-  }
-
-  /** Stops root's server once the jobs that are using it have finished. */
-  release(): void {
-    this.released = true;
     this.closeIfIdle();
+    this.opened.emit();
   }
 
   private async current(password?: string): Promise<Sftp> {
-    const { connection } = this.session;
-    if (!connection) throw new AppError("connectionLost");
-    if (this.opening?.connection !== connection) this.opening = this.open(connection, password);
-    return this.opening.sftp;
+    const { ssh } = this.connection;
+    if (!ssh) throw new AppError("connectionLost");
+    return (this.opening ??= this.open(ssh, password)).sftp;
   }
 
-  private open(connection: SshConnection, password?: string): Opening {
-    const spareConnection = () => this.session.dialSpare();
-    const opened = this.isRoot
-      ? openAsRoot(connection, spareConnection, password)
-      : connection.openSftp({ spareConnection });
+  /** Commands run on `first` alone, since none of them is worth a further sign-in. */
+  private open(first: SshConnection, password?: string): Opening {
+    const opened = this.connection.withChannel((ssh) => (this.isRoot ? openAsRoot(ssh, password) : ssh.openSftp()));
     const opening: Opening = {
-      connection,
       sftp: opened.then((sftp) => intercept(sftp, (call) => this.watch(opening, call))),
-      commands: new FileCommands(connection, this.isRoot ? { password } : undefined),
+      commands: new FileCommands(first, this.isRoot ? { password } : undefined),
     };
     this.underWay(opened).catch(() => this.drop(opening));
     return opening;
   }
 
-  /** An `Sftp` can end while its session lives on: it may run on a spare connection, and root's server starts once. */
+  /** An `Sftp` can end while its host stays connected: it may run on a spare connection, and root's server starts once. */
   private async watch(opening: Opening, call: Promise<unknown>): Promise<unknown> {
     try {
       return await this.underWay(call);
@@ -118,22 +130,19 @@ export class FileAccess {
   }
 
   private async underWay(call: Promise<unknown>): Promise<unknown> {
-    // With keep-alives off, nothing else would end a call on a link that has gone silent.
-    if (this.callsUnderWay++ === 0) this.probing = setInterval(this.probe, PROBE_EVERY_MS);
+    this.callsUnderWay++;
     clearTimeout(this.closing);
     try {
-      return await call;
+      return await this.connection.prober.watch(call);
     } finally {
-      if (--this.callsUnderWay === 0) clearInterval(this.probing);
+      this.callsUnderWay--;
       this.closeIfIdle();
     }
   }
 
-  private readonly probe = (): void => void this.session.connection?.probe(CONNECT_TIMEOUT_MS).catch(() => {});
-
   private closeIfIdle(): void {
     const { opening } = this;
-    if (!opening || !this.released || this.callsUnderWay > 0) return;
+    if (!opening || !this.isRoot || this.holders + this.callsUnderWay > 0) return;
     clearTimeout(this.closing);
     this.closing = setTimeout(() => this.drop(opening), ROOT_LINGER_MS);
   }

@@ -20,8 +20,8 @@ const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
 
 describe("access", () => {
   test("opens SFTP once for each connection, and fails at once in between", async () => {
-    const linkBack = vi.fn();
-    browser.user.linkBack.subscribe(linkBack);
+    const opened = vi.fn();
+    browser.user.opened.subscribe(opened);
     const [first, second] = await Promise.all([browser.user.sftp(), browser.user.sftp()]);
     expect(second).toBe(first);
 
@@ -29,7 +29,7 @@ describe("access", () => {
     await reaches(session, "reconnecting");
     await expect(browser.user.sftp()).rejects.toThrow("connectionLost");
     await pass(2000);
-    expect(linkBack).toHaveBeenCalledOnce();
+    expect(opened).toHaveBeenCalledOnce();
     expect(await entriesOf(browser)).toEqual([]);
   });
 

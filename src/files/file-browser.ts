@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Session } from "~/session/session";
+import type { Lease } from "~/connections/lease";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
-import { Emitter } from "~/utils/emitter";
-import { FileAccess } from "./file-access";
+import type { Emitter } from "~/utils/emitter";
+import type { FileAccess, HostFiles } from "./file-access";
 import { isHidden } from "./filter";
 import type { ListedEntry, SortOrder } from "./listing";
 import { removeAll, type RemovalProgress } from "./remove";
@@ -41,10 +41,10 @@ interface BrowserState {
   deletions: readonly Deletion[];
 }
 
-/** One session's place in its files. It outlives the pane that shows it. */
+/** A browser is one tab's place in its host's files. It outlives the pane that shows it. */
 export class FileBrowser {
   /** Fires with a folder whose contents Whelk has changed. */
-  readonly changed = new Emitter<RemotePath>();
+  readonly changed: Emitter<RemotePath>;
   /** The first row in view when each folder was last shown. */
   readonly topRows = new Map<RemotePath, number>();
   readonly user: FileAccess;
@@ -52,11 +52,12 @@ export class FileBrowser {
   readonly state: StoreApi<BrowserState>;
 
   private lastDeletionId = 0;
+  private rootLease: Lease | undefined;
 
-  constructor(readonly session: Session) {
-    const announce = (folder: RemotePath) => this.changed.emit(folder);
-    this.user = new FileAccess(session, false, announce);
-    this.root = new FileAccess(session, true, announce);
+  constructor({ changed, user, root }: HostFiles) {
+    this.changed = changed;
+    this.user = user;
+    this.root = root;
     this.state = createStore<BrowserState>(() => ({
       folder: HOME,
       access: this.user,
@@ -111,12 +112,14 @@ export class FileBrowser {
   /** Rejects as `openAsRoot` does. */
   async actAsRoot(password?: string): Promise<void> {
     await this.root.unlock(password);
+    this.rootLease ??= this.root.hold({ purpose: "files", connect: "never" });
     this.state.setState({ access: this.root, problem: undefined });
   }
 
   leaveRoot(): void {
     this.state.setState({ access: this.user, problem: undefined });
-    this.root.release();
+    this.rootLease?.release();
+    this.rootLease = undefined;
   }
 
   /** Deletes entries with all that is inside them. Resolves when done or cancelled, and rejects as `removeAll` does. */
@@ -135,9 +138,11 @@ export class FileBrowser {
       problem: undefined,
     }));
 
+    const lease = access.hold({ purpose: "job", connect: "never" });
     try {
       await removeAll(await access.sftp(), entries, progress.setState, stop.signal);
     } finally {
+      lease.release();
       cancel();
       for (const folder of new Set(entries.map(({ path }) => parentPath(path)))) access.folderChanged(folder);
     }

@@ -1,9 +1,8 @@
 import { AppError, hasCode } from "~/errors/app-error";
 import type { SudoErrorCode } from "~/errors/codes";
-import type { Session } from "~/session/session";
 import type { Sftp } from "~/ssh/sftp";
 import { throughSh } from "~/ssh/through-sh";
-import type { ExecResult, SshConnection } from "~/ssh/transport";
+import type { SshConnection } from "~/ssh/transport";
 import type { FileAccess } from "./file-access";
 
 /** The user's own PATH is not searched, since what is found runs as root. */
@@ -60,36 +59,24 @@ function script(steps: string[]): string {
  * Runs the server's own sftp-server under sudo. The password goes to sudo's stdin, and only when it asks.
  * Rejects with `secretNeeded`, `secretRefused` or a `SudoErrorCode` when sudo is the obstacle.
  */
-export async function openAsRoot(
-  connection: SshConnection,
-  spareConnection: () => Promise<SshConnection>,
-  password?: string,
-): Promise<Sftp> {
+export async function openAsRoot(connection: SshConnection, password?: string): Promise<Sftp> {
   let cause: unknown;
   for (const steps of password === undefined ? [WITHOUT_PASSWORD] : [WITH_PASSWORD, WITH_PASSWORD_FOR_SERVER]) {
     const launch = { command: script(steps), prompt: PROMPT, ready: READY, secret: password };
     try {
-      return await connection.openSftp({ launch, spareConnection });
+      return await connection.openSftp({ launch });
     } catch (error) {
       if (!hasCode(error, "sftpUnavailable", "shellRefused")) throw error;
       cause = error;
     }
   }
-  throw new AppError(await findObstacle(connection, spareConnection), { cause });
+  throw new AppError(await findObstacle(connection), { cause });
 }
 
-async function findObstacle(
-  connection: SshConnection,
-  spareConnection: () => Promise<SshConnection>,
-): Promise<SudoErrorCode> {
+async function findObstacle(connection: SshConnection): Promise<SudoErrorCode> {
   const command = script([`exit ${EXIT_CODES.sudoNotAllowed}`]);
-  const onSpare = async (error: unknown): Promise<ExecResult> => {
-    if (!hasCode(error, "noChannel")) throw error;
-    const spare = await spareConnection();
-    return spare.exec(command).finally(() => void spare.close());
-  };
   try {
-    const { exitCode } = await connection.exec(command).catch(onSpare);
+    const { exitCode } = await connection.exec(command);
     const obstacles = Object.keys(EXIT_CODES) as (keyof typeof EXIT_CODES)[];
     return obstacles.find((obstacle) => EXIT_CODES[obstacle] === exitCode) ?? "sudoNoCommands";
   } catch (error) {
@@ -98,13 +85,7 @@ async function findObstacle(
   }
 }
 
-/** False for an account with no shell. */
-export function canSudo(session: Session): boolean {
-  const status = session.status.getState();
-  return status.state !== "open" || status.hasShell;
-}
-
-/** Whether to offer "Continue with sudo" after `error`. */
-export function sudoMayHelp({ session, isRoot }: FileAccess, error: unknown): boolean {
-  return canSudo(session) && hasCode(error, isRoot ? "secretNeeded" : "permissionDenied");
+/** Tells whether to offer "Continue with sudo" after `error`. */
+export function sudoMayHelp({ connection, isRoot }: FileAccess, error: unknown): boolean {
+  return connection.allowsShell && hasCode(error, isRoot ? "secretNeeded" : "permissionDenied");
 }

@@ -1,13 +1,28 @@
 import { useRouter } from "expo-router";
 import { useStore } from "zustand";
+import type { HostConnection } from "~/connections/host-connection";
+import { hasEnded } from "~/connections/status";
 import type { Session } from "~/session/session";
-import type { SessionStatus } from "~/session/status";
+import { type SessionStatus, type ShownState, shownState } from "~/session/status";
 import type { PaneView } from "~/session/workspace";
 import { useCore } from "./use-core";
 
 /** Every tab. The caller also renders again when any of them changes state. */
 export function useSessions(): { all: readonly Session[]; live: readonly Session[] } {
   return useStore(useCore().sessions.state);
+}
+
+/** Lists the connections that are not closed. The caller also renders again when any of them changes. */
+export function useConnections(): readonly HostConnection[] {
+  return useStore(useCore().connections.state).active;
+}
+
+/** Gives the state of the connection to where a host now leads, unless that is closed or has failed. */
+export function useLiveState(hostId: string): ShownState | undefined {
+  return useStore(useCore().connections.state, ({ active }) => {
+    const status = active.find(({ host, isOutdated }) => host.id === hostId && !isOutdated)?.status.getState();
+    return status && !hasEnded(status.state) ? shownState(status) : undefined;
+  });
 }
 
 export function useSessionStatus(session: Session): SessionStatus {

@@ -1,14 +1,14 @@
 import "intl-pluralrules";
 
 import { getLocales } from "expo-localization";
-import { createInstance } from "i18next";
+import { createInstance, type i18n as I18n } from "i18next";
 import { initReactI18next } from "react-i18next";
 import type { AppActivity } from "~/services/device";
 import type { SettingsStore } from "~/store/settings";
 import { chooseLanguage, resources } from "./resources";
 
 /** Loads the translations, and keeps the language in step with the setting and the device. */
-export function startTranslations(settings: SettingsStore, activity: AppActivity): void {
+export function startTranslations(settings: SettingsStore, activity: AppActivity): I18n {
   const wanted = () =>
     chooseLanguage(
       settings.get().language,
@@ -30,4 +30,5 @@ export function startTranslations(settings: SettingsStore, activity: AppActivity
   settings.state.subscribe(follow);
   // Android changes the device's language without restarting the app.
   activity.subscribe(follow);
+  return i18n;
 }

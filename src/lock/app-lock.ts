@@ -125,7 +125,7 @@ export class AppLock {
   eraseEverything(): Promise<void> {
     return this.inTurn(async () => {
       this.erased = true;
-      for (const session of this.sessions.all()) this.sessions.close(session);
+      this.sessions.closeAll();
       await this.services.files.erase();
       const refs = this.store.credentials.all().map(({ secretRef }) => secretRef);
       for (const ref of [...refs, ...(this.store.looseSecrets.get() ?? [])]) await this.vault.remove(ref);

@@ -1,221 +1,219 @@
 import { createStore } from "zustand/vanilla";
-import { AppError, throwIfAborted } from "~/errors/app-error";
+import { shallow } from "zustand/vanilla/shallow";
+import type { Connections } from "~/connections/connections";
+import { failureAt, isNetworkFailure } from "~/connections/failure";
+import type { HostConnection } from "~/connections/host-connection";
+import type { Lease } from "~/connections/lease";
+import { Pause, RETRY_DELAYS_MS } from "~/connections/retry";
+import { hasEnded } from "~/connections/status";
+import { throwIfAborted } from "~/errors/app-error";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
-import type { SessionContext } from "~/connections/context";
-import { CONNECT_TIMEOUT_MS, Dialer, type DialOptions } from "~/connections/dialer";
-import { failureAt } from "~/connections/failure";
-import { retryDelay } from "~/connections/reconnect";
-import { type OpenedShell, openShell } from "./shell";
-import { type SessionStatus, statusAfter } from "./status";
+import { Emitter } from "~/utils/emitter";
+import { endTmux, type OpenedShell, openShell } from "./shell";
+import type { SessionStatus } from "./status";
 
-const PROBE_TIMEOUT_MS = 5000;
+export type SessionNotice = "noTmux" | "tmuxFailed" | "noTerminal" | "noShell" | "notSaved";
 
-export type SessionNotice = "noTmux" | "notSaved";
-
-interface Link {
-  connection: SshConnection;
-  /** Undefined when the server allows no shell. */
-  opened: OpenedShell | undefined;
-}
-
-/** One tab: a terminal, and the connection that feeds it through drops and reconnects. */
+/** A session is one tab: a lease on its host's connection, a terminal, and the shells that feed the terminal in turn. */
 export class Session {
-  readonly id: string;
   readonly startedAt = new Date().toISOString();
   readonly terminal = new Terminal();
   readonly status;
-  /** Something worth saying that did not stop the session. */
+  /** A notice is something worth saying that did not stop the session. */
   readonly notice = createStore<SessionNotice | null>(() => null);
-  /** The fingerprint of the server that it was last open on. An edit of its host can lead it to another. */
-  hostKey: string | undefined;
+  /** This fires when a shell that the user asked for first prints: not after a drop, and not in a reattached tmux. */
+  readonly freshShell = new Emitter<void>();
+  /** This fires each time that the session becomes closed or failed. */
+  readonly ended = new Emitter<void>();
+  /** Only `connect` changes this, when the host has been edited to lead elsewhere. */
+  connection: HostConnection;
+  /** This is true once the session has been open, and so has a screen worth keeping in view. */
+  hasOpened = false;
+  /** This is true if the latest shell ran in tmux, where it outlasts the connection. */
+  isInTmux = false;
+  /** This is the shell that is running. Each reconnect brings a new one. */
+  shell: OpenedShell | undefined;
 
-  private run = new AbortController();
-  private dialer: Dialer | undefined;
-  private endWait: (() => void) | undefined;
+  private lease: Lease | undefined;
+  /** This is the connection on which the account turned out to have no shell. */
+  private withoutShell: SshConnection | undefined;
+  private wantsFreshShell = false;
 
-  /**
-   * @param number Tells apart the tabs of one host, from 1.
-   * @param onFreshShell Fires when a shell that the user asked for first prints: not after an automatic
-   * reconnect, and not in a reattached tmux.
-   */
+  /** @param number This tells apart the tabs of one host, from 1, and names the tab's tmux session. */
   constructor(
-    private readonly context: SessionContext,
-    public host: Host,
+    private readonly connections: Connections,
+    host: Host,
+    readonly id: string,
     readonly number: number,
-    private readonly onFreshShell: () => void,
   ) {
-    this.id = context.newId();
-    this.status = createStore<SessionStatus>(() => ({ state: "connecting", hop: host }));
+    this.connection = connections.of(host);
+    this.status = createStore<SessionStatus>(() => ({ state: "closed" }));
   }
 
-  /** The tab's name. */
+  get host(): Host {
+    return this.connection.host;
+  }
+
   get title(): string {
-    return this.number > 1 ? `${this.host.label} (${this.number})` : this.host.label;
+    const name = this.connection.title;
+    return this.number > 1 ? `${name} (${this.number})` : name;
   }
 
-  /** Whether it has ever been open, and so has a screen worth keeping in view. */
-  get hasOpened(): boolean {
-    return this.hostKey !== undefined;
+  get isOpen(): boolean {
+    return this.status.getState().state === "open";
   }
 
-  /** Undefined unless the session is open. */
-  get connection(): SshConnection | undefined {
-    const status = this.status.getState();
-    return status.state === "open" ? status.connection : undefined;
-  }
-
-  /** Starts afresh, with the host as it is now saved. */
-  connect(): void {
-    this.host = this.context.store.hosts.get(this.host.id) ?? this.host;
+  /** Starts afresh, with the host as it is now saved. `silently` asks nothing, and runs no startup snippet. */
+  connect(how: "asking" | "silently" = "asking"): void {
+    const previous = this.lease;
+    const connection = (this.connection = this.connections.of(this.host));
+    // The new lease comes first, so that the sign-ins on the route are kept.
+    this.lease = undefined;
+    const hasWorkAtRisk = () => this.shell !== undefined && !this.isInTmux;
+    const lease = (this.lease = connection.lease({ purpose: "tab", connect: how, hasWorkAtRisk }));
+    previous?.release();
+    this.shell = this.withoutShell = undefined;
+    this.wantsFreshShell = how === "asking";
     this.notice.setState(null);
-    this.restart({ state: "connecting", hop: this.host });
-    const { signal } = this.run;
-    void this.stayConnected(signal)
-      .then(
-        (exit): SessionStatus => ({ state: "closed", exit }),
-        (error: unknown) => statusAfter(failureAt(this.host, error)),
-      )
-      .then((ended) => signal.aborted || this.restart(ended));
-  }
 
-  disconnect(): void {
-    this.restart({ state: "closed" });
-  }
-
-  /** Finds out now whether the link still works, or, given a network, cuts short the wait before a retry. */
-  checkLink(online: boolean): void {
-    if (online) this.endWait?.();
-    // A failed probe ends the connection, which starts the retries.
-    this.connection?.probe(PROBE_TIMEOUT_MS).catch(() => {});
-  }
-
-  /** Signs in once more, for a server that has no channel left. The caller closes the connection. */
-  async dialSpare(): Promise<SshConnection> {
-    const { dialer, connection } = this;
-    if (!dialer || !connection) throw new AppError(dialer ? "connectionLost" : "closed");
-    return dialer.dial({ signal: this.run.signal, byUser: false }).catch(async () => {
-      // The server's limit is to blame only if the first connection still works.
-      await connection.probe(CONNECT_TIMEOUT_MS);
-      throw new AppError("noChannel");
+    const subscriptions = [
+      connection.changed.subscribe(() => this.lease === lease && this.refresh()),
+      connection.banner.subscribe((text) => this.terminal.print(text)),
+      connection.notSaved.subscribe(() => this.notice.setState("notSaved")),
+    ];
+    lease.signal.addEventListener("abort", () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      const status = connection.status.getState();
+      this.end(lease, status.state === "closed" ? status : { state: "closed" });
     });
-  }
-
-  /** Ends whatever is under way, and lets go of the secrets. */
-  private restart(status: SessionStatus): void {
-    this.run.abort();
-    this.run = new AbortController();
-    this.dialer = undefined;
-    this.endWait?.();
-    this.status.setState(status, true);
-  }
-
-  /** Resolves when the shell exits, and rejects once no retry is left. */
-  private async stayConnected(signal: AbortSignal): Promise<ShellExit> {
-    const dialer = await Dialer.prepare(this.context, this.host);
-    let link = await this.establish(dialer, {
-      signal,
-      byUser: true,
-      onStep: (state, hop) => this.show({ state, hop }, signal),
-      onBanner: (text) => this.terminal.print(text),
-    });
-    this.welcome(dialer, link.opened);
-
-    for (;;) {
-      try {
-        return await this.serve(link, signal);
-      } catch (cause) {
-        link = await this.reconnect(dialer, cause, signal);
-      }
-    }
-  }
-
-  private async establish(dialer: Dialer, options: DialOptions): Promise<Link> {
-    const connection = await dialer.dial(options);
-    try {
-      const opened = await this.openShell(connection);
-      throwIfAborted(options.signal);
-      this.dialer = dialer;
-      this.hostKey = connection.hostKey.fingerprint;
-      return { connection, opened };
-    } catch (error) {
-      void connection.close();
-      throw error;
-    }
-  }
-
-  /** Keeps the session open until its shell exits, or rejects when its connection ends first. */
-  private async serve({ connection, opened }: Link, signal: AbortSignal): Promise<ShellExit> {
-    try {
-      if (opened) {
-        this.show({ state: "open", connection, hasShell: true }, signal);
-        const exit = await this.terminal.run(opened.shell).finally(() => void opened.shell.close());
-        if (!opened.wasRefusal(exit)) return exit;
-      }
-      this.show({ state: "open", connection, hasShell: false }, signal);
-      throw await connection.ended;
-    } finally {
-      void connection.close();
-    }
-  }
-
-  /** Rejects with the latest cause when that earns no further try. */
-  private async reconnect(dialer: Dialer, cause: unknown, signal: AbortSignal): Promise<Link> {
-    for (let retries = 0; ; retries++) {
-      const delay = retryDelay(failureAt(this.host, cause).code, retries);
-      if (delay === undefined || signal.aborted) throw cause;
-      // The wait starts first, so that whoever hears of the new state can end it.
-      const waiting = this.wait(delay);
-      this.show({ state: "reconnecting", attempt: retries + 1 }, signal);
-      await waiting;
-      try {
-        return await this.establish(dialer, { signal, byUser: false });
-      } catch (error) {
-        cause = error;
-      }
-    }
-  }
-
-  /** A run that has been called off stops here, and shows nothing more. */
-  private show(status: SessionStatus, signal: AbortSignal): void {
-    throwIfAborted(signal);
-    this.status.setState(status, true);
-  }
-
-  private async openShell(connection: SshConnection): Promise<OpenedShell | undefined> {
-    const tmuxName = this.host.resumeWithTmux ? `whelk-${this.host.id.slice(0, 8)}-${this.number}` : undefined;
-    // With keep-alives off, nothing else would notice a link that went silent just now.
-    const watch = setInterval(
-      () => void connection.probe(PROBE_TIMEOUT_MS).catch(() => {}),
-      CONNECT_TIMEOUT_MS - PROBE_TIMEOUT_MS,
+    this.refresh();
+    this.runShells(lease).then(
+      (exit) => this.end(lease, { state: "closed", exit }),
+      (error: unknown) => this.end(lease, { state: "failed", failure: failureAt(this.host, error), restarts: false }),
     );
+  }
+
+  /** Ends the shell, or detaches from tmux. The host's last session takes its tunnels and transfers with it. */
+  disconnect(): void {
+    const { lease, connection } = this;
+    if (!lease) return this.show({ state: "closed" });
+    this.end(lease, { state: "closed" });
+    if (this.hasOpened && !connection.purposes.includes("tab")) connection.disconnect();
+  }
+
+  /** Ends the tab's tmux session, and disconnects. If that cannot be done, it rejects and the tab stays as it is. */
+  async endTmux(): Promise<void> {
+    const { connection } = this;
+    // The shell exits before the command does, and its lease goes with it.
+    const lease = connection.lease({ purpose: "job", connect: "never" });
     try {
-      return await openShell(connection, this.terminal.size, tmuxName);
+      await endTmux(connection, this.tmuxName);
+      this.disconnect();
+      if (!connection.purposes.includes("tab")) connection.disconnect();
     } finally {
-      clearInterval(watch);
+      lease.release();
     }
   }
 
-  /** What follows a connection that the user asked for. None of it may end the session. */
-  private welcome(dialer: Dialer, opened: OpenedShell | undefined): void {
-    if (opened?.tmux === "missing") this.notice.setState("noTmux");
-    if (opened?.tmux !== "reattached") void opened?.firstOutput.then(this.onFreshShell);
-    dialer
-      .saveAccepted()
-      .then(() => this.context.store.hosts.update(this.host.id, { lastConnectedAt: new Date().toISOString() }))
-      .catch(() => this.notice.setState("notSaved"));
+  private get tmuxName(): string {
+    return `whelk-${this.host.id.slice(0, 8)}-${this.number}`;
   }
 
-  private wait(ms: number): Promise<void> {
-    return new Promise((resolve) => {
-      const end = () => {
-        clearTimeout(timer);
-        this.endWait = undefined;
-        resolve();
-      };
-      const timer = setTimeout(end, ms);
-      this.endWait = end;
-    });
+  /** Opens a shell whenever the last one was lost, and resolves when one exits. */
+  private async runShells(lease: Lease): Promise<ShellExit> {
+    const { connection, signal } = lease;
+    for (let failedOpens = 0; ;) {
+      const ssh = await lease.whenOpen(undefined, { throughFailure: true });
+      try {
+        const exit = await this.runShell(lease, this.host.resumeWithTmux, () => (failedOpens = 0));
+        if (exit) return exit;
+        connection.allowsShell = false;
+        this.withoutShell = ssh;
+        this.notice.setState("noShell");
+        this.refresh();
+        await ssh.ended;
+      } catch (error) {
+        // A server that hangs up at each request for a shell is not asked for ever.
+        if (!isNetworkFailure(error) || failedOpens++ > RETRY_DELAYS_MS.length) throw error;
+        throwIfAborted(signal);
+        this.refresh();
+        // A shell on a spare connection can be lost alone, and then no reconnect sets the pace.
+        const current = await lease.whenOpen(undefined, { throughFailure: true });
+        if (current === ssh) await new Pause().wait(signal, RETRY_DELAYS_MS[0]);
+      }
+    }
+  }
+
+  /** Resolves with undefined if the account has no shell, and rejects if the shell is lost. */
+  private async runShell(lease: Lease, withTmux: boolean, onOpen: () => void): Promise<ShellExit | undefined> {
+    const { connection, signal } = lease;
+    throwIfAborted(signal);
+    const opened = await openShell(connection, this.terminal.size, withTmux ? this.tmuxName : undefined);
+    const close = () => void opened?.shell.close();
+    signal.addEventListener("abort", close);
+    try {
+      throwIfAborted(signal);
+      if (!opened) return undefined;
+      onOpen();
+      const running = this.terminal.run(opened.shell);
+      this.adopt(opened, withTmux);
+      const exit = await running;
+      throwIfAborted(signal);
+      if (!opened.wasFalseStart()) return exit;
+    } catch (error) {
+      if (opened && !signal.aborted) this.wantsFreshShell = false;
+      throw error;
+    } finally {
+      signal.removeEventListener("abort", close);
+      close();
+      if (this.shell === opened) this.shell = undefined;
+    }
+    return this.isInTmux ? this.runShell(lease, false, onOpen) : undefined;
+  }
+
+  private adopt(opened: OpenedShell, withTmux: boolean): void {
+    this.shell = opened;
+    this.isInTmux = opened.tmux === "new" || opened.tmux === "reattached";
+    this.connection.allowsShell = true;
+    if (!opened.shell.hasTerminal) this.notice.setState("noTerminal");
+    else if (opened.tmux === "missing") this.notice.setState("noTmux");
+    else if (this.host.resumeWithTmux && !withTmux) this.notice.setState("tmuxFailed");
+    else if (this.notice.getState() !== "notSaved") this.notice.setState(null);
+    if (this.wantsFreshShell && opened.tmux !== "reattached") {
+      void opened.firstOutput.then(() => this.shell === opened && this.freshShell.emit());
+    }
+    this.refresh();
+  }
+
+  /** Works out the status from the shell and the connection. A shell that still runs needs no connection. */
+  private refresh(): void {
+    const shared = this.connection.status.getState();
+    const own = this.status.getState();
+    const stalled = shared.state === "open" && shared.stalled;
+    // After a refused sign-in, someone else's Reconnect may bring this tab a shell, and no snippet should run in it.
+    if (shared.state === "failed" && !shared.restarts) this.wantsFreshShell = false;
+
+    if (this.shell || (shared.state === "open" && shared.ssh === this.withoutShell)) {
+      this.hasOpened = true;
+      this.show({ state: "open", hasShell: this.shell !== undefined, stalled });
+    } else if (shared.state !== "open") this.show(shared);
+    else if (own.state === "open") this.show({ state: "reconnecting", attempt: 1 });
+    else if (hasEnded(own.state)) this.show({ state: "connecting", hop: this.host });
+  }
+
+  private end(lease: Lease, status: SessionStatus): void {
+    if (this.lease !== lease) return;
+    this.lease = this.shell = undefined;
+    lease.release();
+    this.show(status);
+  }
+
+  private show(status: SessionStatus): void {
+    const before = this.status.getState();
+    if (shallow(status, before)) return;
+    this.status.setState(status, true);
+    if (hasEnded(status.state) && !hasEnded(before.state)) this.ended.emit();
   }
 }

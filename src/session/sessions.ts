@@ -1,28 +1,45 @@
 import { createStore } from "zustand/vanilla";
+import type { Connections } from "~/connections/connections";
+import { hasEnded } from "~/connections/status";
+import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import { Emitter } from "~/utils/emitter";
-import type { SessionContext } from "~/connections/context";
 import { Session } from "./session";
-import { hasEnded } from "./status";
 
 interface SessionList {
-  /** Every tab, in the order opened. */
+  /** This lists every tab, in the order opened. */
   all: readonly Session[];
-  /** Those that are connected, or on their way. A new array whenever any session changes state. */
+  /** This lists the tabs that are connected, or on their way. It is a new array whenever any session changes. */
   live: readonly Session[];
 }
 
-/** The open tabs. */
+interface OpenOptions {
+  /** This names the tab and its tmux session. The default is the lowest number that is free on the host. */
+  number?: number;
+  connect?: Parameters<Session["connect"]>[0];
+}
+
+/** This class holds the open tabs. */
 export class Sessions {
   readonly state = createStore<SessionList>(() => ({ all: [], live: [] }));
-  /** Fires after each change of a session's status. */
+  /** This fires after each change of a session's status. */
   readonly changed = new Emitter<Session>();
-  /** Fires when a shell that the user asked for first prints: not on an automatic reconnect, nor in a reattached tmux. */
+  /** This fires whenever a session's own `freshShell` does. */
   readonly freshShell = new Emitter<Session>();
-  /** Fires when a tab is gone for good. */
+  /** This fires when a tab is gone for good. */
   readonly removed = new Emitter<Session>();
 
-  constructor(private readonly context: SessionContext) {}
+  constructor(
+    { hosts }: Store,
+    private readonly connections: Connections,
+    private readonly newId: () => string,
+  ) {
+    hosts.state.subscribe(() => {
+      for (const session of this.all()) if (!hosts.get(session.host.id)) this.close(session);
+      // An edit can change a tab's title.
+      if (this.all().length > 0) this.list(this.all());
+    });
+  }
 
   all(): readonly Session[] {
     return this.state.getState().all;
@@ -32,34 +49,35 @@ export class Sessions {
     return this.all().find((session) => session.id === id);
   }
 
-  ofHost(hostId: string): Session[] {
-    return this.all().filter((session) => session.host.id === hostId);
-  }
-
   /** Adds a tab and starts connecting. */
-  open(host: Host): Session {
-    const taken = this.ofHost(host.id).map((other) => other.number);
-    let number = 1;
-    while (taken.includes(number)) number++;
-
-    const session: Session = new Session(this.context, host, number, () => this.freshShell.emit(session));
+  open(host: Host, { number = this.freeNumber(host), connect }: OpenOptions = {}): Session {
+    const session = new Session(this.connections, host, this.newId(), number);
+    session.freshShell.subscribe(() => this.freshShell.emit(session));
     session.status.subscribe((status) => {
       this.list(this.all());
       this.changed.emit(session);
-      // A connection that the user called off leaves nothing to look at.
-      if (status.state === "closed" && !status.failure && !session.hasOpened) this.remove(session);
+      // A connection that was called off leaves nothing to look at. Among other tabs it stays and says so, or else the
+      // user would find themselves in another server's terminal.
+      const calledOff = status.state === "closed" && !status.failure && !session.hasOpened;
+      if (calledOff && this.all().length === 1) this.remove(session);
     });
     this.list([...this.all(), session]);
-    session.connect();
+    session.connect(connect);
     return session;
   }
 
-  /** The host's newest live session; else its newest tab, reconnected; else a new one. */
+  /**
+   * Gives the newest live tab on the server to which the host now leads. Failing that, it reconnects the host's newest
+   * tab that has ended, or opens a new one.
+   */
   reach(host: Host): Session {
-    const tabs = this.ofHost(host.id).reverse();
-    const live = tabs.find((session) => this.state.getState().live.includes(session));
-    if (!live) tabs[0]?.connect();
-    return live ?? tabs[0] ?? this.open(host);
+    const { all, live } = this.state.getState();
+    const connection = this.connections.of(host);
+    const current = live.findLast((session) => session.connection === connection);
+    if (current) return current;
+    const ended = all.findLast((session) => session.host.id === host.id && !live.includes(session));
+    ended?.connect();
+    return ended ?? this.open(host);
   }
 
   /** Disconnects the session and removes its tab. */
@@ -68,8 +86,17 @@ export class Sessions {
     this.remove(session);
   }
 
-  checkLinks(online: boolean): void {
-    for (const session of this.all()) session.checkLink(online);
+  /** Closes every tab, and the connections that have none too. */
+  closeAll(): void {
+    for (const session of this.all()) this.close(session);
+    this.connections.closeAll();
+  }
+
+  private freeNumber(host: Host): number {
+    const taken = this.all().flatMap((other) => (other.host.id === host.id ? other.number : []));
+    let number = 1;
+    while (taken.includes(number)) number++;
+    return number;
   }
 
   private remove(session: Session): void {

@@ -1,58 +1,75 @@
-import { hasCode } from "~/errors/app-error";
+import type { HostConnection } from "~/connections/host-connection";
+import { AppError, hasCode } from "~/errors/app-error";
 import { throughSh } from "~/ssh/through-sh";
-import type { ShellExit, SshConnection, SshShell, TerminalSize } from "~/ssh/transport";
+import type { SshShell, TerminalSize } from "~/ssh/transport";
+import { inLineMode } from "./line-mode";
 
 const COMMAND_NOT_FOUND = 127;
-/** A shell that fails this soon with nothing typed, as `nologin` does, is taken for an account without one. */
-const REFUSAL_WINDOW_MS = 10_000;
+const FALSE_START_MS = 10_000;
 
 export interface OpenedShell {
   shell: SshShell;
-  /** `missing` when tmux was wanted and the server has none. */
+  /** This is `missing` when tmux was wanted and the server has none. */
   tmux?: "new" | "reattached" | "missing";
-  /** Resolves when the shell first prints. */
+  /** This resolves when the shell first prints. */
   firstOutput: Promise<void>;
-  /** Whether this exit was the server turning the user away rather than the user leaving. */
-  wasRefusal(exit: ShellExit): boolean;
+  /**
+   * Tells whether a shell that has just exited did so at once and with nothing typed, as `nologin`, `/bin/true` and a
+   * tmux that cannot start do.
+   */
+  wasFalseStart(): boolean;
 }
 
-/** With the folders that only a login would add to PATH. */
+/** The command also looks in the folders that only a login would add to PATH. */
 function tmux(command: string): string {
   return throughSh(`PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"; exec tmux ${command}`);
 }
 
-async function findTmux(connection: SshConnection, name: string): Promise<OpenedShell["tmux"]> {
+async function findTmux(connection: HostConnection, name: string): Promise<OpenedShell["tmux"]> {
   const { exitCode } = await connection.exec(tmux(`has-session -t =${name}`));
   if (exitCode === COMMAND_NOT_FOUND) return "missing";
   return exitCode === 0 ? "reattached" : "new";
 }
 
-/** Opens the login shell, or the tmux session `tmuxName`. Resolves with undefined when the server allows neither. */
+/** Ends the tmux session `name` with all that runs in it. One that has already gone is no failure. */
+export async function endTmux(connection: HostConnection, name: string): Promise<void> {
+  const { exitCode } = await connection.exec(tmux(`kill-session -t =${name}`));
+  if (exitCode !== 0 && (await findTmux(connection, name)) === "reattached") throw new AppError("remoteFailure");
+}
+
+/**
+ * This is the one place where a tab gets its source of bytes. It opens the login shell, or the tmux session `tmuxName`,
+ * and resolves with undefined when the server allows neither.
+ */
 export async function openShell(
-  connection: SshConnection,
+  connection: HostConnection,
   size: TerminalSize,
   tmuxName: string | undefined,
 ): Promise<OpenedShell | undefined> {
   try {
     const found = tmuxName === undefined ? undefined : await findTmux(connection, tmuxName);
-    // -D detaches the client that a dropped link left behind, which would otherwise hold the window's size.
+    // -D detaches the client that a dropped connection left behind, which would otherwise hold the window's size.
     const command = found && found !== "missing" ? tmux(`-u new-session -A -D -s ${tmuxName}`) : undefined;
-    return { ...observe(await connection.openShell({ ...size, command })), tmux: found };
+    const shell = await connection.withChannel((ssh) => ssh.openShell({ ...size, command }));
+    const onInput = () => connection.prober.probeSoon();
+    return { ...observe(shell.hasTerminal ? shell : inLineMode(shell), onInput), tmux: found };
   } catch (error) {
-    if (hasCode(error, "shellRefused", "noChannel")) return undefined;
+    // With a cause, `noChannel` means that a further connection could not be made, which says nothing of the account.
+    const hasNoChannels = error instanceof AppError && error.code === "noChannel" && !(error.cause instanceof AppError);
+    if (hasNoChannels || hasCode(error, "shellRefused")) return undefined;
     throw error;
   }
 }
 
-function observe(shell: SshShell): OpenedShell {
+function observe(shell: SshShell, onInput: () => void): OpenedShell {
   const openedAt = Date.now();
   let typed = false;
   let printed: () => void;
   return {
     firstOutput: new Promise((resolve) => (printed = resolve)),
-    wasRefusal: ({ exitCode }) => Boolean(exitCode) && !typed && Date.now() - openedAt < REFUSAL_WINDOW_MS,
+    wasFalseStart: () => !typed && Date.now() - openedAt < FALSE_START_MS,
     shell: {
-      hasTerminal: shell.hasTerminal,
+      ...shell,
       async read() {
         const output = await shell.read();
         if ("base64" in output) printed();
@@ -60,6 +77,7 @@ function observe(shell: SshShell): OpenedShell {
       },
       write(input) {
         typed = true;
+        onInput();
         return shell.write(input);
       },
       resize: (size) => shell.resize(size),

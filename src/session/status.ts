@@ -1,25 +1,17 @@
-import type { ShellExit, SshConnection } from "~/ssh/transport";
-import type { Host } from "~/store/hosts";
-import type { SessionFailure } from "~/connections/failure";
+import type { ConnectionStatus, PendingOrEnded } from "~/connections/status";
+import type { ShellExit } from "~/ssh/transport";
 
-/** Where a session stands. Only an open one has a connection, and each reconnect brings a new one. */
+/** A tab is open while it has a shell, or knows that the account has none. Otherwise it shows its connection's state. */
 export type SessionStatus =
-  /** `hop` is the host being reached: a jump host, or the session's own. */
-  | { state: "connecting" | "verifying" | "authenticating"; hop: Host }
-  | { state: "open"; connection: SshConnection; hasShell: boolean }
-  /** `attempt` counts from 1. */
-  | { state: "reconnecting"; attempt: number }
-  | { state: "closed"; exit?: ShellExit; failure?: SessionFailure }
-  | { state: "failed"; failure: SessionFailure };
+  | PendingOrEnded
+  | { state: "open"; hasShell: boolean; stalled: boolean }
+  | { state: "closed"; exit: ShellExit; failure?: undefined };
 
 export type SessionState = SessionStatus["state"];
 
-/** True once nothing more will happen unless the user reconnects. */
-export function hasEnded(state: SessionState): boolean {
-  return state === "closed" || state === "failed";
-}
+/** On screen, a connection that is open but does not answer has a state of its own. */
+export type ShownState = SessionState | "stalled";
 
-export function statusAfter(failure: SessionFailure): SessionStatus {
-  if (failure.code === "cancelled") return { state: "closed" };
-  return failure.code === "tooManyFailures" ? { state: "closed", failure } : { state: "failed", failure };
+export function shownState(status: SessionStatus | ConnectionStatus): ShownState {
+  return status.state === "open" && status.stalled ? "stalled" : status.state;
 }

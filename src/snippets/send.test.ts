@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { openStore } from "~/store";
 import { createTestCore, reaches } from "../../test/fakes/core";
-import { runAtStartup, sendSnippet } from "./send";
+import { sendSnippet } from "./send";
 
 let core, server, session, asked, answers;
 
@@ -92,7 +92,10 @@ describe("from the drawer", () => {
 });
 
 describe("at startup", () => {
-  const start = (body) => core.sessions.freshShell.subscribe(() => runAtStartup(session, snippet(body), dialogue));
+  function start(body) {
+    core.store.hosts.update(session.host.id, { startupSnippetId: core.addSnippet(snippet(body)) });
+    return core.startupSnippets.attach(dialogue);
+  }
 
   async function after(output, ms = 1000) {
     server.shell.print(output);
@@ -129,6 +132,19 @@ describe("at startup", () => {
     await after("Welcome\r\n");
     session.terminal.receive({ type: "keys", text: "rm " });
     expect(await after("\x1b[?2004h$ rm ")).toEqual(["rm ", "noPrompt"]);
+  });
+
+  test("runs with no screen mounted", async () => {
+    start("w")();
+    expect(await after("$ ")).toEqual(["w\r"]);
+  });
+
+  test("keeps its question until a screen is mounted", async () => {
+    start("a\nb")();
+    expect(await after("$ ")).toEqual([""]);
+    core.startupSnippets.attach(dialogue);
+    await pass(0);
+    expect(asked).toEqual(["severalLines"]);
   });
 
   test("asks before several lines", async () => {

@@ -1,15 +1,16 @@
 import type { LimitFunction } from "p-limit";
+import type { Lease } from "~/connections/lease";
 import { hasCode } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
 import { Speedometer } from "./speedometer";
 import type { Job, Transfer } from "./transfer";
-import { untilOpen } from "./until-open";
 
 /** One transfer's states: queued, running, then done, failed or cancelled. The last two can be queued again. */
 export class Entry {
   private attempt = new AbortController();
   private speedometer = new Speedometer();
-  /** Of the server that it was first queued for. */
+  private lease: Lease | undefined;
+  /** This is the fingerprint of the server that the transfer was first queued for. */
   private hostKey: string | undefined;
 
   constructor(
@@ -21,16 +22,17 @@ export class Entry {
   enqueue(access: FileAccess, lane: LimitFunction): void {
     this.attempt = new AbortController();
     this.speedometer = new Speedometer();
-    this.hostKey ??= access.session.hostKey;
+    this.hostKey ??= access.connection.hostKey;
     const { signal } = this.attempt;
     this.change({ access, state: "queued", bytesDone: 0, error: undefined });
-    void lane(() => this.run(access, signal));
+    const lease = (this.lease = access.hold({ purpose: "transfer" }));
+    void lane(() => this.run(access, lease, signal));
   }
 
   /** A running transfer that is past the point of no return still ends as done. */
   cancel(): void {
     this.attempt.abort();
-    if (this.transfer.state === "queued") this.change({ state: "cancelled" });
+    if (this.transfer.state === "queued") this.end({ state: "cancelled" });
     else if (this.transfer.state === "running") this.change({ cancelling: true });
   }
 
@@ -43,10 +45,9 @@ export class Entry {
     return this.transfer;
   }
 
-  private async run(access: FileAccess, signal: AbortSignal): Promise<void> {
-    const unreachable = await untilOpen(access.session, signal);
-    if (signal.aborted) return;
-    if (unreachable) return this.end({ state: "failed", error: unreachable });
+  private async run(access: FileAccess, lease: Lease, signal: AbortSignal): Promise<void> {
+    await lease.whenOpen(signal).catch((error: unknown) => signal.aborted || this.end({ state: "failed", error }));
+    if (signal.aborted || this.lease !== lease) return;
 
     this.change({ state: "running" });
     await this.copy(access, signal).then(
@@ -62,6 +63,8 @@ export class Entry {
   }
 
   private end(changes: Partial<Transfer>): void {
+    this.lease?.release();
+    this.lease = undefined;
     this.change({ ...changes, cancelling: undefined, bytesPerSecond: undefined });
   }
 

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
+import { Lease } from "~/connections/lease";
 import { AppError } from "~/errors/app-error";
 import { TransferQueue } from "./queue";
 import { secondsLeft } from "./transfer";
@@ -10,11 +11,10 @@ const GIB = 1024 ** 3;
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const connection = { details: async () => ({}) };
-const newAccess = () => ({
-  session: { status: createStore(() => ({ state: "open", connection })) },
-  requireServer() {},
-});
+function newAccess() {
+  const connection = { status: createStore(() => ({ state: "open", ssh: { details: async () => ({}) } })) };
+  return { connection, hold: (options) => new Lease(connection, options), requireServer() {} };
+}
 
 function newQueue() {
   let ids = 0;
@@ -90,14 +90,14 @@ test("speed and time left follow the last few seconds, past 4 GiB and into a sta
   expect([shown().bytesPerSecond, secondsLeft(shown())]).toEqual([0, undefined]);
 });
 
-test("queued transfers wait out a reconnect, and fail when the session does", async () => {
+test("queued transfers wait out a reconnect, and fail when the connection does", async () => {
   const [queue, access] = [newQueue(), newAccess()];
   const after = async (state) => {
-    access.session.status.setState({ state });
+    access.connection.status.setState({ state });
     await publish();
     return queue.state.getState().counts;
   };
-  access.session.status.setState({ state: "reconnecting" });
+  access.connection.status.setState({ state: "reconnecting" });
   queue.add(access, newJobs(72, 1));
   expect(await after("reconnecting")).toMatchObject({ queued: 72 });
   expect(await after("failed")).toMatchObject({ failed: 72 });
@@ -124,7 +124,7 @@ test("whatever happens in whatever order, each state shown is true", async () =>
 
   const property = fc.asyncProperty(bursts, async (script) => {
     const [queue, access, jobs] = [newQueue(), newAccess(), newJobs(4, GIB)];
-    const { status } = access.session;
+    const { status } = access.connection;
     queue.add(access, jobs);
     const drain = jobs.map(() => [["open", 0], ...jobs.map((_, index) => ["succeed", index])]);
 

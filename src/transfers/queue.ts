@@ -26,10 +26,9 @@ export class TransferQueue {
   private publishing: ReturnType<typeof setTimeout> | undefined;
   private refreshing: ReturnType<typeof setTimeout> | undefined;
 
-  /** @param revive Gives a retry the same account in a session that is up, or on its way. */
   constructor(
     private readonly newId: () => string,
-    private readonly revive: (access: FileAccess) => FileAccess,
+    private readonly accessForRetry: (access: FileAccess) => FileAccess,
   ) {}
 
   add(access: FileAccess, jobs: readonly Job[]): void {
@@ -54,7 +53,7 @@ export class TransferQueue {
   retry(id: string, access?: FileAccess): void {
     const entry = this.entries.get(id);
     if (entry?.transfer.state !== "failed" && entry?.transfer.state !== "cancelled") return;
-    this.enqueue(entry, this.revive(access ?? entry.transfer.access));
+    this.enqueue(entry, this.accessForRetry(access ?? entry.transfer.access));
   }
 
   /** Takes a transfer that has ended off the list, with its file on the device. */
@@ -85,7 +84,7 @@ export class TransferQueue {
   }
 
   private enqueue(entry: Entry, access: FileAccess): void {
-    entry.enqueue(access, this.lanes.for(access.session, entry.job.size));
+    entry.enqueue(access, this.lanes.for(access.connection, entry.job.size));
   }
 
   private readonly onChange = (now: Transfer, before: Transfer): void => {

@@ -6,7 +6,7 @@ export type TransferState = "queued" | "running" | "done" | "failed" | "cancelle
 /** One row of the queue, as it stood at one moment. */
 export interface Transfer extends CopyProgress {
   id: string;
-  /** The session, and the account in it. */
+  /** This names the host and the account. */
   access: FileAccess;
   direction: "up" | "down";
   remotePath: RemotePath;

@@ -1,5 +1,5 @@
 import type { FileAccess } from "~/files/file-access";
-import { revive, type ReviveContext } from "~/files/revive";
+import type { Files } from "~/files/files";
 import type { Saves } from "~/files/save/saves";
 import type { DeviceFiles, PickedFile } from "~/services/device-files";
 import type { RemotePath } from "~/ssh/sftp";
@@ -7,16 +7,17 @@ import { downloadJob, type RemoteFile } from "./download";
 import { TransferQueue } from "./queue";
 import { type AskAboutUpload, uploadJob } from "./upload";
 
-interface TransfersContext extends ReviveContext {
+interface TransfersContext {
+  files: Files;
   saves: Saves;
   device: DeviceFiles;
   newId: () => string;
 }
 
-/** The one queue of uploads and downloads, across sessions. */
+/** This is the one queue of uploads and downloads, for all hosts. */
 export class Transfers extends TransferQueue {
   constructor(private readonly context: TransfersContext) {
-    super(context.newId, (access) => revive(context, access));
+    super(context.newId, (access) => context.files.forRetry(access));
   }
 
   download(access: FileAccess, files: readonly RemoteFile[]): void {

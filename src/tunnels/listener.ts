@@ -56,7 +56,7 @@ export class Listener {
 
   private refused(error: unknown): void {
     const code = error instanceof AppError ? error.code : "internal";
-    // The session is about to learn of this too, and decides what follows.
+    // The host's connection is about to learn of this too, and decides what follows.
     if (code === "connectionLost" || code === "closed") return;
     this.firstRefusedAt ??= Date.now();
     const refusal = { code, waitedMs: Date.now() - this.firstRefusedAt };

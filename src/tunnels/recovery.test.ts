@@ -23,8 +23,8 @@ describe("after a dropped link", () => {
     expect(shown(id)).toBe("active");
 
     await runOutOfRetries(web);
-    expect([shown(id), web.listening()]).toEqual(["failed unreachable, awaits reconnect", []]);
-    tunnels.statusOf(id).session.connect();
+    expect([shown(id), web.listening()]).toEqual(["failed unreachable, awaits restart", []]);
+    world.services.network.emit({ online: true });
     await pass();
     expect([shown(id), web.listening()]).toEqual(["active", [8080]]);
   });
@@ -83,7 +83,7 @@ describe("after a dropped link", () => {
 
 describe("on returning to the app", () => {
   async function leaveAndReturn(suspends, states, onRebind) {
-    await setUp({ background: { suspends, release() {} } });
+    await setUp({ background: { suspends, keepAwake() {}, release() {} } });
     const id = web.addTunnel();
     await start(id);
     [...web.server.forwards][0].onRebind = onRebind;

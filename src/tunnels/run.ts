@@ -1,6 +1,7 @@
+import type { HostConnection } from "~/connections/host-connection";
+import type { Lease } from "~/connections/lease";
+import type { ConnectionStatus } from "~/connections/status";
 import { AppError } from "~/errors/app-error";
-import type { Session } from "~/session/session";
-import { hasEnded } from "~/session/status";
 import type { Forward } from "~/ssh/forward";
 import type { SshConnection } from "~/ssh/transport";
 import type { Tunnel } from "~/store/tunnels";
@@ -10,47 +11,52 @@ import { statusAfterRefusal } from "./refusal";
 import { requestOf } from "./route";
 import { isOn, STOPPED, type TunnelStatus } from "./status";
 
-/** One tunnel from its start to its stop, through every connection that its session makes. */
+interface RunOwner {
+  onStatus(status: TunnelStatus): void;
+  /** The user has disconnected the host or called off its sign-in, so there is nothing left to show. */
+  onDisconnected(): void;
+}
+
+/** A run is one tunnel from its start to its stop. It holds a lease, and listens again after each reconnect. */
 export class TunnelRun {
   private status: TunnelStatus;
-  private connection: SshConnection | undefined;
+  private lease: Lease | undefined;
+  private ssh: SshConnection | undefined;
   private listener: Listener | undefined;
-  private hasConnected = false;
+  /** A tunnel that has worked, or that only the network has kept from working, stays on through any failure. */
+  private staysOn = false;
 
   constructor(
     readonly tunnel: Tunnel,
-    readonly session: Session,
+    readonly connection: HostConnection,
     private readonly port: Port,
-    private readonly onStatus: (status: TunnelStatus) => void,
+    private readonly owner: RunOwner,
   ) {
-    this.status = { ...STOPPED, session, state: "starting", awaits: "connection" };
-    // A tunnel whose session has given up yields its port to a new start.
+    this.status = { ...STOPPED, via: connection, state: "starting", awaits: "connection" };
+    // A tunnel whose connection has failed yields its port to a new start.
     if (!port.holder?.isLive) port.holder = undefined;
   }
 
-  /** Whether it listens, or will with no help from the user. */
+  /** Tells whether the tunnel is on, over a connection that has not failed. */
   get isLive(): boolean {
-    return isOn(this.status) && !hasEnded(this.session.status.getState().state);
+    return isOn(this.status) && this.status.awaits !== "restart" && this.status.awaits !== "reconnect";
   }
 
-  /** Catches up with the session. Returns false once there is nothing left to run or to show. */
-  follow(): boolean {
-    if (!isOn(this.status)) return false;
-    const status = this.session.status.getState();
-    if (status.state === "open" && status.connection === this.connection) return true;
-    // The server may also have granted a request whose answer was lost.
-    if (status.state === "reconnecting" && this.listener && this.status.state !== "failed") this.port.orphaned = true;
-    this.disconnect();
-
-    if (status.state === "closed" || status.state === "failed") {
-      if (!status.failure) return false;
-      const comesBack = status.state === "failed" && this.hasConnected;
-      this.enter({ state: "failed", lastError: status.failure.code, awaits: comesBack ? "reconnect" : undefined });
-    } else {
-      this.enter({ state: "starting", awaits: "connection" });
-      if (status.state === "open") this.listen(status.connection);
-    }
-    return true;
+  start(connect: "asking" | "silently"): void {
+    const { connection } = this;
+    const lease = (this.lease = connection.lease({ purpose: "tunnel", connect }));
+    const unsubscribe = connection.status.subscribe((status) => this.showOutage(status));
+    lease.signal.addEventListener("abort", () => {
+      unsubscribe();
+      if (this.lease !== lease) return;
+      const status = connection.status.getState();
+      if (status.state === "closed" && status.failure) this.enter({ state: "failed", lastError: status.failure.code });
+      else this.owner.onDisconnected();
+    });
+    this.show({});
+    this.showOutage(connection.status.getState());
+    // This rejects only when the lease ends.
+    this.listenWheneverOpen(lease).catch(() => {});
   }
 
   rebind(): void {
@@ -58,16 +64,41 @@ export class TunnelRun {
   }
 
   stop(): void {
-    this.disconnect();
+    const { lease } = this;
+    this.lease = undefined;
+    this.stopListening();
     this.port.release(this);
+    lease?.release();
   }
 
-  private listen(connection: SshConnection): void {
+  private async listenWheneverOpen(lease: Lease): Promise<void> {
+    for (;;) {
+      const ssh = await lease.whenOpen(undefined, { throughFailure: true });
+      if (this.lease && ssh === this.connection.ssh) this.listen(ssh);
+      await ssh.ended;
+    }
+  }
+
+  private showOutage(status: ConnectionStatus): void {
+    if (status.state === "open" || status.state === "closed") return;
+    // The server may also have granted a request whose answer was lost.
+    if (this.listener && this.status.state !== "failed") this.port.orphaned = true;
+    this.stopListening();
+    if (status.state !== "failed") return this.enter({ state: "starting", awaits: "connection" });
+
+    const lastError = status.failure.code;
+    this.staysOn ||= status.restarts || lastError === "needsAnswer";
+    const awaits = status.restarts ? "restart" : "reconnect";
+    this.enter({ state: "failed", lastError, awaits: this.staysOn ? awaits : undefined });
+  }
+
+  private listen(ssh: SshConnection): void {
     const { port } = this;
-    this.hasConnected = true;
-    this.connection = connection;
+    this.staysOn = true;
+    this.ssh = ssh;
+    this.enter({ state: "starting", awaits: "connection" });
     this.listener = new Listener(port, {
-      open: (firstTry) => this.open(connection, firstTry && port.orphaned),
+      open: (firstTry) => this.open(ssh, firstTry && port.orphaned),
       onListening: () => {
         port.holder = this;
         port.orphaned = false;
@@ -77,11 +108,11 @@ export class TunnelRun {
     });
   }
 
-  private async open(connection: SshConnection, reclaim: boolean): Promise<Forward> {
+  private async open(ssh: SshConnection, reclaim: boolean): Promise<Forward> {
     if (this.port.holder && this.port.holder !== this) throw new AppError("portInUse");
     const earlier = this.status;
-    return connection.forward({ ...requestOf(this.tunnel), ...(reclaim && { reclaim }) }, (traffic) => {
-      if (connection !== this.connection) return;
+    return ssh.forward({ ...requestOf(this.tunnel), ...(reclaim && { reclaim }) }, (traffic) => {
+      if (ssh !== this.ssh) return;
       this.show({
         connections: traffic.connections,
         lastError: traffic.lastError,
@@ -91,10 +122,10 @@ export class TunnelRun {
     });
   }
 
-  private disconnect(): void {
+  private stopListening(): void {
     this.listener?.close();
     this.listener = undefined;
-    this.connection = undefined;
+    this.ssh = undefined;
   }
 
   private enter({ state, lastError, awaits }: Pick<TunnelStatus, "state" | "lastError" | "awaits">): void {
@@ -104,6 +135,6 @@ export class TunnelRun {
 
   private show(changes: Partial<TunnelStatus>): void {
     this.status = { ...this.status, ...changes };
-    this.onStatus(this.status);
+    this.owner.onStatus(this.status);
   }
 }

@@ -30,7 +30,11 @@ const steps = {
   edit: ({ store }, id) => store.tunnels.update(id, { destPort: store.tunnels.get(id).destPort + 1 }),
   open: ({ sessions }, _, site) => sessions.open(site.host),
   reconnect: ({ sessions }, _, site) => sessions.reach(site.host),
-  close: ({ sessions }, _, site) => sessions.ofHost(site.host.id).forEach((tab, at) => at || sessions.close(tab)),
+  close: ({ sessions }, _, site) =>
+    sessions
+      .all()
+      .filter(({ host }) => host.id === site.host.id)
+      .forEach((tab, at) => at || sessions.close(tab)),
   drop: (_, __, site) => site.server.dropLinks(),
   down: (_, __, { server }) => [(server.script.connectError = "unreachable"), server.dropLinks()],
   up: (_, __, { server }) => (server.script.connectError = undefined),
@@ -51,7 +55,7 @@ test("whatever happens, each state is true and no listener leaks", async () => {
     vi.clearAllTimers();
     const world = await createTunnelWorld({
       transport: new SlowTransport(),
-      background: { suspends: true, release() {} },
+      background: { suspends: true, keepAwake() {}, release() {} },
     });
     const { tunnels, sessions, store, web, db } = world;
     const alone = [
@@ -76,9 +80,9 @@ test("whatever happens, each state is true and no listener leaks", async () => {
     const describe = (all) => all.map(({ type, destPort }) => `${type} ${destPort}`).sort();
     expect(describe(listening)).toEqual(describe(active));
     expect([...errors].filter((code) => code && code !== "unreachable")).toEqual([]);
-    for (const { state, awaits, session } of tunnels.state.getState().values()) {
+    for (const { state, awaits, via } of tunnels.state.getState().values()) {
       expect(state).toMatch(/active|failed/);
-      expect(session.status.getState().state).toBe(state === "active" || awaits === "port" ? "open" : "failed");
+      expect(via.status.getState().state).toBe(state === "active" || awaits === "port" ? "open" : "failed");
       if (awaits !== "port") continue;
       const holders = rivals
         .map((id) => tunnels.statusOf(id))
@@ -86,7 +90,7 @@ test("whatever happens, each state is true and no listener leaks", async () => {
       expect(holders).toHaveLength(1);
     }
 
-    for (const session of sessions.all()) sessions.close(session);
+    sessions.closeAll();
     await pass(1000);
     const left = [tunnels.state.getState(), world.services.transport.busyPorts, web.server.busyPorts];
     expect([...left.map(({ size }) => size), vi.getTimerCount()]).toEqual([0, 0, 0, 0]);

@@ -12,16 +12,16 @@ beforeEach(async () => {
 afterEach(() => vi.useRealTimers());
 
 describe("starting", () => {
-  test.each(TYPES)("a %s tunnel with no session connects first, and leaves the session open", async (type) => {
+  test.each(TYPES)("a %s tunnel with no session connects for as long as it runs, and opens no shell", async (type) => {
     const id = web.addTunnel({ type });
     tunnels.start(id);
     expect(shown(id)).toBe("starting, awaits connection");
     await pass();
-    expect([shown(id), web.listening()]).toEqual(["active", [8080]]);
+    expect([shown(id), web.listening(), web.server.shells]).toEqual(["active", [8080], []]);
 
     tunnels.stop(id);
     await pass();
-    expect([shown(id), web.listening(), web.server.connections.size]).toEqual(["stopped", [], 1]);
+    expect([shown(id), web.listening(), web.server.connections.size]).toEqual(["stopped", [], 0]);
   });
 
   test("several at once share one connection", async () => {
@@ -37,24 +37,25 @@ describe("starting", () => {
   });
 
   test("a failed connection leaves it off with the cause, and the next start tries again", async () => {
-    web.server.script.connectError = "connectionRefused";
+    web.server.script.connectError = "noCommonAlgorithm";
     const id = web.addTunnel();
     await start(id);
-    expect([shown(id), isOn(tunnels.statusOf(id))]).toEqual(["failed connectionRefused", false]);
+    expect([shown(id), isOn(tunnels.statusOf(id))]).toEqual(["failed noCommonAlgorithm", false]);
 
     web.server.script.connectError = undefined;
     await start(id);
-    expect([shown(id), world.sessions.all().length]).toEqual(["active", 1]);
+    expect(shown(id)).toBe("active");
   });
 
-  test("in a closed tab reconnects that tab", async () => {
-    const [first, id] = [await web.open(), web.addTunnel()];
-    await web.open();
-    first.disconnect();
-    tunnels.start(id, first);
-    await pass();
+  test("a host that cannot be reached leaves it on, and it starts by itself", async () => {
+    world.sessions.close(await web.open());
+    web.server.script.connectError = "unreachable";
+    const id = web.addTunnel();
+    await start(id);
+    expect(shown(id)).toBe("failed unreachable, awaits restart");
+    web.server.script.connectError = undefined;
+    await pass(60_000);
     expect(shown(id)).toBe("active");
-    expect(tunnels.statusOf(id).session).toBe(first);
   });
 });
 
@@ -105,26 +106,28 @@ describe("a port in use", () => {
 });
 
 describe("auto-start", () => {
-  test("skips what is running, and a tunnel stops with the session that started it", async () => {
+  test("skips what is running, and tunnels stop with their host's last session", async () => {
     const [auto, manual] = [web.addTunnel({ autoStart: true }), web.addTunnel({ bindPort: 8081 })];
     const elsewhere = db.addTunnel({ bindPort: 8082, autoStart: true });
     const [first, second] = [await web.open(), await web.open()];
     expect([auto, manual, elsewhere].map(shown)).toEqual(["active", "stopped", "stopped"]);
 
-    tunnels.start(manual, second);
+    tunnels.start(manual);
     world.sessions.close(first);
     await pass();
-    expect([shown(auto), shown(manual), web.listening()]).toEqual(["stopped", "active", [8081]]);
+    expect([shown(auto), shown(manual), web.listening()]).toEqual(["active", "active", [8080, 8081]]);
+    world.sessions.close(second);
+    await pass();
+    expect([shown(auto), shown(manual), web.server.connections.size]).toEqual(["stopped", "stopped", 0]);
   });
 
   test("leaves a stopped tunnel alone through reconnects, until the session starts afresh", async () => {
     const id = web.addTunnel({ autoStart: true });
     const session = await web.open();
-    await web.open();
     tunnels.stop(id);
     web.server.dropLinks();
     await pass(2000);
-    expect([shown(id), web.server.connections.size]).toEqual(["stopped", 2]);
+    expect([shown(id), web.server.connections.size]).toEqual(["stopped", 1]);
 
     await runOutOfRetries(web);
     session.connect();
@@ -137,8 +140,18 @@ describe("auto-start", () => {
     expect(shown(id)).toBe("active");
   });
 
+  test("does not apply to a host that is connected only as a jump host", async () => {
+    const id = web.addTunnel({ autoStart: true });
+    world.store.hosts.update(db.host.id, { jumpHostId: web.host.id });
+    await db.open();
+    expect([shown(id), web.server.connections.size]).toEqual(["stopped", 1]);
+    await web.open();
+    expect(shown(id)).toBe("active");
+  });
+
   test("spares a tunnel that was switched off while its session connected", async () => {
     const id = web.addTunnel({ autoStart: true });
+    world.sessions.open(web.host);
     tunnels.start(id);
     tunnels.stop(id);
     await pass();
@@ -146,19 +159,28 @@ describe("auto-start", () => {
   });
 });
 
+async function leaveShell() {
+  const session = await web.open();
+  session.terminal.send("exit\r");
+  web.server.shell.exit(0);
+  await pass();
+  world.sessions.close(session);
+}
+
 test.each([
   ["changing its destination", "stopped", (id) => world.store.tunnels.update(id, { destPort: 81 })],
   ["changing its type", "stopped", (id) => world.store.tunnels.update(id, { type: "dynamic" })],
   ["moving it to another host", "stopped", (id) => world.store.tunnels.update(id, { hostId: db.host.id })],
   ["deleting it", "stopped", (id) => world.store.tunnels.remove(id)],
   ["deleting its host", "stopped", () => world.hostBook.remove(web.host.id)],
-  ["leaving the shell", "stopped", () => web.server.shell.exit(0)],
+  ["changing its host's address", "stopped", () => world.store.hosts.update(web.host.id, { port: 2222 })],
+  ["leaving the shell and closing its tab", "active", leaveShell],
   ["changing auto-start", "active", (id) => world.store.tunnels.update(id, { autoStart: true })],
   ["adding another", "active", () => web.addTunnel()],
 ])("%s leaves a running tunnel %s", async (_, state, change) => {
   const id = web.addTunnel();
   await start(id);
-  change(id);
+  await change(id);
   await pass();
   expect([shown(id), web.listening()]).toEqual([state, state === "active" ? [8080] : []]);
 });

@@ -1,33 +1,34 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
+import type { Connections } from "~/connections/connections";
+import type { HostConnection } from "~/connections/host-connection";
 import type { Services } from "~/services";
-import type { Session } from "~/session/session";
-import type { Sessions } from "~/session/sessions";
-import { hasEnded } from "~/session/status";
 import type { Store } from "~/store";
-import type { Tunnel } from "~/store/tunnels";
 import { Ports } from "./ports";
 import { requestOf } from "./route";
 import { TunnelRun } from "./run";
 import { STOPPED, type TunnelStatus } from "./status";
 
-/** Starts and stops the saved tunnels. Each runs at most once, in the session that started it. */
+/** This class starts and stops the saved tunnels. Each runs at most once, over its host's connection. */
 export class Tunnels {
-  /** By tunnel id, for those that are not stopped. */
+  /** This holds the status of each tunnel that is not stopped, by its id. */
   readonly state = createStore<ReadonlyMap<string, TunnelStatus>>(() => new Map());
 
   private readonly runs = new Map<string, TunnelRun>();
   private readonly ports = new Ports();
-  /** The tunnels that a session leaves alone when it reconnects: it has auto-started them once, or the user stopped them. */
-  private readonly settled = new WeakMap<Session, Set<string>>();
+  /** These connections have started their auto-start tunnels, which a reconnect does not do again. */
+  private readonly autoStarted = new WeakSet<HostConnection>();
+  /** The user stopped these tunnels while their host was still connecting. */
+  private readonly declined = new WeakMap<HostConnection, Set<string>>();
 
   constructor(
     private readonly store: Store,
-    private readonly sessions: Sessions,
+    private readonly connections: Connections,
     { activity, background }: Pick<Services, "activity" | "background">,
   ) {
-    sessions.changed.subscribe((session) => this.follow(session));
+    connections.changed.subscribe((connection) => this.autoStart(connection));
     store.tunnels.state.subscribe(() => this.dropChanged());
+    store.hosts.state.subscribe(() => this.dropChanged());
 
     let suspended = false;
     activity.subscribe((state) => {
@@ -40,31 +41,30 @@ export class Tunnels {
     return this.state.getState().get(id) ?? STOPPED;
   }
 
-  /** Runs the tunnel in `session`, or else in any session of its host, and connects first if need be. */
-  start(id: string, session?: Session): void {
+  /** Runs the tunnel, and connects its host first if need be. `silently` asks the user nothing. */
+  start(id: string, connect: "asking" | "silently" = "asking"): void {
     const tunnel = this.store.tunnels.get(id);
     const host = this.store.hosts.get(tunnel?.hostId);
-    if (!tunnel || !host || this.runs.get(id)?.isLive) return;
-    if (session && hasEnded(session.status.getState().state)) session.connect();
-    this.run(tunnel, session ?? this.sessions.reach(host));
+    const earlier = this.runs.get(id);
+    if (!tunnel || !host || earlier?.isLive) return;
+
+    const run: TunnelRun = new TunnelRun(tunnel, this.connections.of(host), this.ports.of(tunnel), {
+      onStatus: (status) => {
+        if (this.runs.get(id) === run) this.state.setState((all) => new Map(all).set(id, status), true);
+      },
+      onDisconnected: () => this.drop(run),
+    });
+    this.runs.set(id, run);
+    // The new lease comes first, so that the sign-ins on the route are kept.
+    run.start(connect);
+    earlier?.stop();
   }
 
   stop(id: string): void {
     const run = this.runs.get(id);
     if (!run) return;
-    for (const session of this.sessions.ofHost(run.tunnel.hostId)) this.settledIn(session).add(id);
+    this.declined.set(run.connection, new Set(this.declined.get(run.connection)).add(id));
     this.drop(run);
-  }
-
-  private run(tunnel: Tunnel, session: Session): void {
-    const earlier = this.runs.get(tunnel.id);
-    if (earlier?.isLive) return;
-    const run = new TunnelRun(tunnel, session, this.ports.of(tunnel), (status) =>
-      this.state.setState((all) => new Map(all).set(tunnel.id, status), true),
-    );
-    earlier?.stop();
-    this.runs.set(tunnel.id, run);
-    run.follow();
   }
 
   private drop(run: TunnelRun): void {
@@ -75,33 +75,26 @@ export class Tunnels {
     this.state.setState(statuses, true);
   }
 
-  private follow(session: Session): void {
-    for (const run of this.runs.values()) if (run.session === session && !run.follow()) this.drop(run);
-    const { state } = session.status.getState();
-    if (state === "open") this.autoStart(session);
-    if (state === "closed") this.settled.delete(session);
-  }
-
-  private autoStart(session: Session): void {
-    const settled = this.settledIn(session);
-    for (const tunnel of this.store.tunnels.all()) {
-      if (tunnel.hostId !== session.host.id || !tunnel.autoStart || settled.has(tunnel.id)) continue;
-      settled.add(tunnel.id);
-      this.run(tunnel, session);
+  /** A host that is connected only for a transfer, a command or a host behind it starts no tunnel. */
+  private autoStart(connection: HostConnection): void {
+    if (!connection.purposes.some((purpose) => purpose === "tab" || purpose === "tunnel")) {
+      this.autoStarted.delete(connection);
+      this.declined.delete(connection);
+    } else if (connection.ssh && !connection.isOutdated && !this.autoStarted.has(connection)) {
+      this.autoStarted.add(connection);
+      const declined = this.declined.get(connection);
+      for (const { id, hostId, autoStart } of this.store.tunnels.all()) {
+        if (hostId === connection.host.id && autoStart && !declined?.has(id)) this.start(id, "silently");
+      }
     }
-  }
-
-  private settledIn(session: Session): Set<string> {
-    const ids = this.settled.get(session) ?? new Set();
-    this.settled.set(session, ids);
-    return ids;
   }
 
   /** Stops each tunnel that was deleted, or that no longer leads where it is running to. */
   private dropChanged(): void {
     for (const run of this.runs.values()) {
       const saved = this.store.tunnels.get(run.tunnel.id);
-      if (saved?.hostId !== run.tunnel.hostId || !shallow(requestOf(saved), requestOf(run.tunnel))) this.drop(run);
+      const isSame = saved?.hostId === run.tunnel.hostId && shallow(requestOf(saved), requestOf(run.tunnel));
+      if (!isSame || run.connection.isOutdated) this.drop(run);
     }
   }
 }

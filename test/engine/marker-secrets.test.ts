@@ -42,8 +42,8 @@ test("secrets used in every flow reach no stored record, export, log line, error
   const { id } = await addServerHost(core, server, { credentialId: undefined });
   async function connect(state, during = (_connection) => {}) {
     const session = sessions.open(store.hosts.get(id));
-    const { connection, failure } = await reaches(session, state);
-    errors.push(failure, await during(connection));
+    const { failure } = await reaches(session, state);
+    errors.push(failure, await during(session.connection.ssh));
     sessions.close(session);
   }
 

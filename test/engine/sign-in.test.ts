@@ -28,7 +28,12 @@ async function setUp(options: PracticeOptions, { key = undefined, ...fields } = 
     return core.prompts.state.getState().waiting[0];
   }
   const answers = () => server.eventsOf("answers").map((event) => event.answers);
-  return { core, server, prompt, answers, open: () => core.sessions.open(core.store.hosts.get(id)) };
+  /** Signs in afresh. */
+  function open() {
+    core.sessions.closeAll();
+    return core.sessions.open(core.store.hosts.get(id));
+  }
+  return { core, server, prompt, answers, open };
 }
 
 test("over several rounds, the saved password answers its own prompt once and no other", async () => {
@@ -120,6 +125,6 @@ test("a legacy-only server needs the host's switch", async () => {
   expect(failure.code).toBe("noCommonAlgorithm");
 
   core.store.hosts.update(failure.host.id, { legacyAlgorithms: true });
-  const { connection } = await reaches(open(), "open");
-  expect(await connection.details()).toMatchObject({ keyExchange: "diffie-hellman-group14-sha1" });
+  const { ssh } = await reaches(open().connection, "open");
+  expect(await ssh.details()).toMatchObject({ keyExchange: "diffie-hellman-group14-sha1" });
 });

@@ -17,6 +17,14 @@ export function createTestCore(overrides = {}) {
     return core.store.hosts.get(id);
   }
 
+  /** Saves a snippet, and returns its id. */
+  function addSnippet(fields) {
+    const defaults = { name: "Snippet", tags: [], runOnTap: false, sortIndex: 0, updatedAt: new Date().toISOString() };
+    const id = randomUUID();
+    core.store.snippets.put({ id, ...defaults, ...fields });
+    return id;
+  }
+
   /** Answers every prompt of the kinds named, as `answers[kind](question)` says. Returns the prompts seen. */
   function answerPrompts(answers) {
     const seen = [];
@@ -29,10 +37,10 @@ export function createTestCore(overrides = {}) {
     return seen;
   }
 
-  return { ...core, services, addHost, answerPrompts };
+  return { ...core, services, addHost, addSnippet, answerPrompts };
 }
 
-/** Resolves with the session's status once it is in `state`, and rejects if it ends in another first. */
+/** Resolves with the status of a session or a connection once it is in `state`, and rejects if it ends in another first. */
 export function reaches(session, state) {
   return new Promise((resolve, reject) => {
     const check = (status) => {

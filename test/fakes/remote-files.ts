@@ -63,12 +63,13 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
 
   async function openTab(app = core) {
     const session = app.sessions.open(host);
-    onTestFinished(() => session.disconnect());
+    onTestFinished(() => app.sessions.closeAll());
     await reaches(session, "open");
     return { core: app, session, user: app.files.of(session).user, root: app.files.of(session).root };
   }
 
   async function reconnect() {
+    tab.session.disconnect();
     tab.session.connect();
     await reaches(tab.session, "open");
   }

@@ -2,7 +2,7 @@
 import { randomBytes } from "node:crypto";
 import { readFile, rm, stat, writeFile } from "node:fs/promises";
 import { expect } from "vitest";
-import { hasEnded } from "~/session/status";
+import { hasEnded } from "~/connections/status";
 import { messageOf, until } from "./world";
 
 const LINK_MESSAGES = ["Connection lost", "Disconnected"];
@@ -29,7 +29,7 @@ export const typing =
   ({ session, server }) =>
   (serial) => {
     const lines = Array.from({ length: 10 }, (_, index) => `# line ${serial}.${index}\r`);
-    const { connection, terminal } = session;
+    const { shell, terminal } = session;
     const before = server.input().length;
     return {
       async run() {
@@ -37,7 +37,7 @@ export const typing =
         const subscriptions = [terminal.printed, session.status].map((source) => source.subscribe(() => next()));
         for (const line of lines) {
           terminal.type(line);
-          if (session.connection === connection) await new Promise((resolve) => (next = resolve));
+          if (session.shell === shell) await new Promise((resolve) => (next = resolve));
         }
         for (const unsubscribe of subscriptions) unsubscribe();
       },

@@ -60,6 +60,6 @@ test("connections that reach a remote tunnel just as its link ends do not freeze
   await Promise.all(clients.map(({ socket }) => new Promise((resolve) => socket.once("connect", resolve))));
   await world.server.shutDown();
   world.relay.restore();
-  await expect.poll(() => world.session.connection).toBeUndefined();
+  await expect.poll(() => world.session.connection.ssh).toBeUndefined();
   await world.expectNothingLeft();
 });

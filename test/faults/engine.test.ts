@@ -42,7 +42,7 @@ test("a malformed request for any method on any handle is refused, and disturbs 
   await fc.assert(property, { seed: 8, numRuns: 500 });
   await expectRefusal("[".repeat(1_000_000));
 
-  for (const call of [() => sftp.chmod("a", -1), () => sftp.stat("%"), () => session.connection.probe(NaN)]) {
+  for (const call of [() => sftp.chmod("a", -1), () => sftp.stat("%"), () => session.connection.ssh.probe(NaN)]) {
     expect(await call().catch(messageOf)).toBe(REFUSED);
   }
   expect(await world.upload("file", "text")).toMatchObject({ state: "done" });
@@ -68,7 +68,7 @@ test("when the engine dies, all that was under way fails in the open", async () 
   process.kill(engine.pid, "SIGKILL");
   session.terminal.type("ls\r");
   session.terminal.receive({ type: "fitted", size: { cols: 40, rows: 20 } });
-  session.checkLink(true);
+  session.connection.check();
 
   for (const tab of [session, connecting]) expect((await reaches(tab, "failed")).failure.code).toBe("internal");
   expect([await saving, file.text, (await downloading).state]).toEqual([false, "new", "failed"]);

@@ -49,7 +49,7 @@ test("a full device keeps no part of a download, and starts no save that it coul
 
 test("a server that exchanges keys again after every 256 KiB disturbs no transfer", async () => {
   const world = await openWorld(startPracticeServer({ rekeyBytes: MIB / 4 }));
-  const { connection } = world.session;
+  const { ssh } = world.session.connection;
   await writeFile(`${world.folder}/down`, LARGE);
   const up = await world.pick("up", LARGE);
   const ended = await world.transfer(2, () => {
@@ -61,7 +61,7 @@ test("a server that exchanges keys again after every 256 KiB disturbs no transfe
   for (const path of [await world.pathOf(ended[0]), `${world.folder}/up`]) {
     expect(LARGE.equals(await readFile(path))).toBe(true);
   }
-  expect(world.session.connection).toBe(connection);
+  expect(world.session.connection.ssh).toBe(ssh);
 });
 
 const BAD_REPLIES = [
@@ -119,7 +119,7 @@ test("queued transfers wait out a cut, even while the terminal is still drawing 
 
   page.detach();
   await reaches(session, "reconnecting");
-  session.checkLink(true);
+  session.connection.check();
   const messages = (await ended).flatMap(({ error }) => messageOf(error) ?? []);
   expect(messages).toEqual(["Connection lost", "Connection lost"]);
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import { expect } from "vitest";
-import { hasEnded } from "~/session/status";
+import { hasEnded } from "~/connections/status";
 import { messageOf, until } from "./world";
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -12,7 +12,7 @@ const untilDown = ({ status }) => until(status, ({ state }) => state === "reconn
 /** Cuts the wait short, and resolves once that retry has worked or failed. */
 function retryNow(session) {
   const waiting = session.status.getState();
-  session.checkLink(true);
+  session.connection.check();
   return until(session.status, (status) => status !== waiting);
 }
 
@@ -37,13 +37,13 @@ const MISHAPS = {
     while (status.state === "reconnecting") status = await retryNow(session);
     expect(["Connection lost", "Host unreachable"]).toContain(messageOf(status.failure));
   },
-  async "a silence that is noticed"({ relay, session }, { pauseMs }) {
+  async "a silence that is noticed, and then a cut"({ relay, session }, { pauseMs }) {
     relay.stall();
     // A keep-alive, with less patience. A reply that was already on its way can still open the session.
     await sleep(pauseMs);
-    if (session.connection) await expect(session.connection.probe(pauseMs)).rejects.toThrow("connectionLost");
-    else session.disconnect();
-    relay.restore();
+    const { ssh } = session.connection;
+    if (ssh) await expect(ssh.probe(pauseMs)).rejects.toThrow("stalled");
+    relay.cut();
   },
   async "a silence that the user ends"({ relay, session }, { pauseMs }) {
     relay.stall();
@@ -75,7 +75,7 @@ async function reconnect({ relay, server, session }) {
   await untilDown(session);
   relay.restore();
   // On a busy machine, the session's own retry may come first.
-  await expect.poll(() => server.connectionCount() === 0 || session.connection, { interval: 2 }).toBeTruthy();
+  await expect.poll(() => server.connectionCount() === 0 || session.connection.ssh, { interval: 2 }).toBeTruthy();
   if (hasEnded(session.status.getState().state)) session.connect();
   while (session.status.getState().state === "reconnecting") await retryNow(session);
   return until(session.status, ({ state }) => state === "open" || hasEnded(state));

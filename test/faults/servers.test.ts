@@ -57,7 +57,7 @@ test("a server that dies in mid-upload and restarts gets its session and tunnels
   const failed = await uploading;
   expect(messageOf(failed.error)).toBe("Connection lost");
   await noticed;
-  session.checkLink(true);
+  session.connection.check();
   await expect.poll(world.onServer).toEqual([]);
 
   expect(await world.retry(failed)).toMatchObject({ state: "done" });
@@ -80,7 +80,7 @@ test("a server that restarts with another key is sent nothing, and the session s
   const attempts = server.eventsOf("auth").length;
   relay.restore();
   await reaches(session, "reconnecting");
-  session.checkLink(true);
+  session.connection.check();
 
   expect(messageOf((await reaches(session, "failed")).failure)).toBe("Host key changed");
   await world.expectNothingLeft();

@@ -31,9 +31,8 @@ export async function openWorld(starting = startPracticeServer(), engineOptions 
   const device = new FakeDeviceFiles(downloads);
   const core = createTestCore({ transport: engine.transport, files: device });
   const { sessions, transfers } = core;
-  const closeTabs = () => sessions.all().forEach((tab) => sessions.close(tab));
   onTestFinished(async () => {
-    closeTabs();
+    sessions.closeAll();
     await Promise.all([engine.stop(), relay.stop().then(server.stop)]);
   });
 
@@ -90,7 +89,7 @@ export async function openWorld(starting = startPracticeServer(), engineOptions 
     staged: async () => (await readdir(server.home, { recursive: true })).filter((name) => name.includes(".whelk-")),
     /** Closes every tab, and waits for both ends to be as they were before the first connection. */
     async expectNothingLeft() {
-      closeTabs();
+      sessions.closeAll();
       for (const kind of ["goroutines", "descriptors"]) {
         await expect
           .poll(async () => (await engine.stats())[kind], { message: kind })

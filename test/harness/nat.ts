@@ -25,6 +25,10 @@ export async function startNat(port: number) {
         client.unpipe().destroy();
       }
     },
+    /** The present connections go silent for good, and neither end is told. New ones work. */
+    silence() {
+      for (const socket of flows.flat()) socket.unpipe().resume();
+    },
     async stop() {
       for (const socket of flows.flat()) socket.destroy();
       await new Promise((resolve) => listener.close(resolve));

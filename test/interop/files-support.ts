@@ -52,7 +52,7 @@ export function sessionsOnOpenSsh() {
     async function restoreLink() {
       await reaches(session, "reconnecting");
       relay.restore();
-      session.checkLink(true);
+      session.connection.check();
       await reaches(session, "open");
     }
     const { user, root } = core.files.of(session);

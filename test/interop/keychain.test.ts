@@ -32,7 +32,10 @@ afterEach(() => {
 const ownServer = (options = {}) => forTest(startOpenSsh(options));
 
 async function connect(server, fields = {}) {
-  return (await reaches(core.sessions.open(await addServerHost(core, server, fields)), "open")).connection;
+  return core.connections
+    .of(await addServerHost(core, server, fields))
+    .lease({ purpose: "job" })
+    .whenOpen();
 }
 
 async function expectSignIn(server, key) {
@@ -136,7 +139,7 @@ test("a session goes through two jump hosts, each with its own key and host key"
   core.store.knownHosts.removeWhere(() => true);
   const prompts = core.answerPrompts({ hostKey: () => true });
 
-  const { connection } = await reaches(core.sessions.open(target), "open");
+  const { ssh: connection } = await reaches(core.sessions.open(target).connection, "open");
   expect((await connection.exec("pwd")).stdout.trim()).toBe(servers[2].home);
   expect(prompts.map(({ question }) => question.offered)).toEqual(servers.map(({ hostKey }) => hostKey));
   // A direct dial would reach this one, so the refusal shows that the route is taken.

@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { runAtStartup } from "~/snippets/send";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore } from "../fakes/core";
 import { addServerHost, startEngine, startOpenSsh } from "../harness";
@@ -18,9 +17,10 @@ test.each([false, true])("a startup snippet finds OpenSSH's prompt (in tmux: %s)
   const snippet = { body: "printf %s {{v}} >>seen", variables: [{ name: "v" }] };
   const dialogue = { askValues: async () => [value], confirm: async () => undefined };
   const core = createTestCore({ transport: engine.transport });
-  core.sessions.freshShell.subscribe((fresh) => runAtStartup(fresh, snippet, dialogue));
-  const session = core.sessions.open(await addServerHost(core, server, { resumeWithTmux }));
-  if (resumeWithTmux) onTestFinished(() => session.connection?.exec("tmux kill-server"));
+  core.startupSnippets.attach(dialogue);
+  const startupSnippetId = core.addSnippet(snippet);
+  const session = core.sessions.open(await addServerHost(core, server, { resumeWithTmux, startupSnippetId }));
+  if (resumeWithTmux) onTestFinished(() => session.connection.ssh?.exec("tmux kill-server"));
 
   await expect.poll(() => readFile(path.join(server.home, "seen"), "utf8")).toBe(value);
 });

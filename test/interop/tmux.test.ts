@@ -15,7 +15,7 @@ test("an edit in vim inside tmux survives a cut link", async () => {
 
   const core = createTestCore({ transport: engine.transport });
   const session = core.sessions.open(await addServerHost(core, server, { port: relay.port, resumeWithTmux: true }));
-  onTestFinished(() => session.connection?.exec("tmux kill-server"));
+  onTestFinished(() => session.connection.ssh?.exec("tmux kill-server"));
   const page = new FakeTerminalPage(session.terminal);
   const shows = (text) => expect.poll(() => page.output).toContain(text);
   await reaches(session, "open");

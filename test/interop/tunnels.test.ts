@@ -44,41 +44,42 @@ async function startTunnels(server, { port = server.port, destPort = web.port } 
   const errorsSeen = [];
   core.tunnels.state.subscribe(() => errorsSeen.push(...statuses().flatMap(({ lastError }) => lastError ?? [])));
   for (const { id } of all) core.tunnels.start(id);
-  const [session] = core.sessions.all();
-  onTestFinished(() => core.sessions.close(session));
+  onTestFinished(() => core.sessions.closeAll());
 
   const each = (field) => expect.poll(() => statuses().map((status) => status[field]));
   async function expectAllToCarry() {
     await each("state").toEqual(["active", "active", "active"]);
     expect(await Promise.all(all.map(curl))).toEqual([true, true, true]);
   }
-  return { core, session, all, statuses, errorsSeen, each, expectAllToCarry };
+  return { core, host, connection: core.connections.of(host), all, statuses, errorsSeen, each, expectAllToCarry };
 }
 
 test.each([
   ["OpenSSH", startOpenSsh],
   ["Dropbear", startDropbear],
-])("curl gets through all three types on %s, until the session closes", async (_, startServer) => {
-  const { core, session, all, statuses, each, expectAllToCarry } = await startTunnels(await forTest(startServer()));
+])("curl gets through all three types on %s, until the last session closes", async (_, startServer) => {
+  const { core, host, all, statuses, each, expectAllToCarry } = await startTunnels(await forTest(startServer()));
   await expectAllToCarry();
   const megabytes = ({ bytesSent, bytesReceived }) =>
     [bytesSent, bytesReceived].map((bytes) => Math.floor(bytes / 1e6));
   await expect.poll(() => statuses().flatMap(megabytes)).toEqual([0, 3, 3, 0, 0, 3]);
 
+  const session = core.sessions.open(host);
+  await reaches(session, "open");
   core.sessions.close(session);
   await each("state").toEqual(["stopped", "stopped", "stopped"]);
   for (const tunnel of all)
     await expect.poll(() => curl(tunnel).catch(({ code }) => code)).toBe(CURL_COULD_NOT_CONNECT);
 });
 
-test("forbidden forwarding shows on each tunnel, and the session stays open", async () => {
-  const { session, all, each } = await startTunnels(
+test("forbidden forwarding shows on each tunnel, and the connection stays open", async () => {
+  const { connection, all, each } = await startTunnels(
     await forTest(startOpenSsh({ config: { AllowTcpForwarding: "no" } })),
   );
   await each("state").toEqual(["active", "failed", "active"]);
   for (const tunnel of all) await expect(curl(tunnel)).rejects.toThrow();
   await each("lastError").toEqual(["forwardingForbidden", "remoteBindRefused", "forwardingForbidden"]);
-  expect(await session.connection.exec("echo alive")).toMatchObject({ stdout: "alive\n" });
+  expect(await connection.exec("echo alive")).toMatchObject({ stdout: "alive\n" });
 });
 
 test("a refused destination shows on each tunnel until it answers", async () => {
@@ -95,9 +96,11 @@ test("a refused destination shows on each tunnel until it answers", async () => 
 
 test.each([
   ["no shell", { shell: false }],
+  ["a command that exits at once", { config: { ForceCommand: "true" } }],
   ["no session channels", { config: { MaxSessions: 0 } }],
 ])("an account with %s still forwards", async (_, options) => {
-  const { session, expectAllToCarry } = await startTunnels(await forTest(startOpenSsh(options)));
+  const { core, host, expectAllToCarry } = await startTunnels(await forTest(startOpenSsh(options)));
+  const session = core.sessions.open(host);
   await expect.poll(() => session.status.getState()).toMatchObject({ state: "open", hasShell: false });
   await expectAllToCarry();
 });
@@ -105,13 +108,13 @@ test.each([
 test("every tunnel comes back after a cut link, with no error on the way", async () => {
   const server = await forTest(startOpenSsh());
   const relay = await forTest(startRelay({ port: server.port }));
-  const { session, errorsSeen, expectAllToCarry } = await startTunnels(server, { port: relay.port });
+  const { connection, errorsSeen, expectAllToCarry } = await startTunnels(server, { port: relay.port });
   await expectAllToCarry();
 
   relay.cut();
-  await reaches(session, "reconnecting");
+  await reaches(connection, "reconnecting");
   relay.restore();
-  session.checkLink(true);
+  connection.check();
   await expectAllToCarry();
   expect(errorsSeen).toEqual([]);
 });
@@ -119,18 +122,17 @@ test("every tunnel comes back after a cut link, with no error on the way", async
 test("a remote tunnel wins back the port that the server holds for a link that died unseen", async () => {
   const server = await forTest(startOpenSsh());
   const nat = await forTest(startNat(server.port));
-  const { core, session, statuses, each, errorsSeen, expectAllToCarry } = await startTunnels(server, {
+  const { core, connection, statuses, each, errorsSeen, expectAllToCarry } = await startTunnels(server, {
     port: nat.port,
   });
   const awaited = new Set();
   core.tunnels.state.subscribe(() => awaited.add(statuses()[1].awaits));
-  await new Promise((resolve) => core.sessions.freshShell.subscribe(resolve));
   await each("state").toEqual(["active", "active", "active"]);
-  // The shell's prompt is through by the time that this returns, so the server has nothing more to write.
-  await session.connection.exec("true");
+  // The server has nothing more to write by the time that this returns.
+  await connection.ssh.probe(30_000);
 
   nat.forget();
-  await reaches(session, "reconnecting");
+  await reaches(connection, "reconnecting");
   await expectAllToCarry();
   expect(awaited).toContain("deadLink");
   expect(errorsSeen).toEqual([]);

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
 import { PluginHost } from "~/areas/plugins/plugin-host";
-import { useStayRunning } from "~/areas/session/use-stay-running";
+import { useKeepScreenOn } from "~/areas/session/use-keep-screen-on";
 import { usePromptSheets } from "~/areas/sign-in/use-prompt-sheets";
-import { useStartupSnippets } from "~/areas/snippets/use-startup-snippets";
+import { useStartupDialogue } from "~/areas/snippets/use-snippet-dialogue";
 import { useTransferNotices } from "~/areas/transfers/use-transfer-notices";
 import { usePalette } from "~/hooks/use-theme";
 
@@ -11,8 +11,8 @@ export const unstable_settings = { anchor: "index" };
 export default function AppLayout() {
   const { ground } = usePalette();
   usePromptSheets();
-  useStartupSnippets();
-  useStayRunning();
+  useStartupDialogue();
+  useKeepScreenOn();
   useTransferNotices();
 
   return (

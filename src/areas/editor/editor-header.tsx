@@ -25,7 +25,7 @@ export function EditorHeader({ file }: { file: TextFile }) {
       {
         icon: "refresh-cw",
         label: t("editor.reload"),
-        detail: `${access.session.title}:${displayPath(file.path)}`,
+        detail: `${access.connection.title}:${displayPath(file.path)}`,
         disabled: Boolean(busy),
         run: reload,
       },

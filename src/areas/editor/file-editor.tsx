@@ -33,7 +33,7 @@ export function FileEditor({ file }: { file: TextFile }) {
       <EditorHeader file={file} />
       {access.isRoot ? <RootBanner /> : null}
       <LinkBanner file={file} />
-      <InterruptedSaves session={access.session} />
+      <InterruptedSaves connection={access.connection} />
       {loaded ? <FailureBanner file={file} /> : null}
       <View className="flex-1">
         {/* The page starts up while the file is on its way. */}

@@ -7,24 +7,23 @@ import { TextButton } from "~/components/text-button";
 import { addressOf, wasMadeOn } from "~/files/save/staging-log";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
-import { useSessionStatus } from "~/hooks/use-sessions";
 import { useRecords } from "~/hooks/use-stored";
 import { showToast } from "~/hooks/use-toast";
-import type { Session } from "~/session/session";
+import type { HostConnection } from "~/connections/host-connection";
 import { displayPath } from "~/ssh/remote-path";
 import type { StagingRecord } from "~/store/staging-records";
 
 /** Shows the saves on this host that were cut off and did not roll back by themselves. */
-export function InterruptedSaves({ session }: { session: Session }) {
+export function InterruptedSaves({ connection }: { connection: HostConnection }) {
   const { t } = useTranslation();
   const { saves, files } = useCore();
   const attempt = useAttempt();
   const offerSudo = useSudo();
   const interrupted = useStore(saves.log.interrupted);
-  if (useSessionStatus(session).state !== "open") return null;
+  if (useStore(connection.status).state !== "open") return null;
 
   async function rollBack({ id, asRoot, atRisk }: StagingRecord) {
-    const access = asRoot ? await offerSudo(session) : files.of(session).user;
+    const access = asRoot ? await offerSudo(connection) : files.on(connection).user;
     if (!access) return;
     await saves.log.finish(access, id);
     if (saves.log.interrupted.getState().some((left) => left.id === id)) {
@@ -33,7 +32,7 @@ export function InterruptedSaves({ session }: { session: Session }) {
   }
 
   return interrupted
-    .filter((record) => wasMadeOn(record, session))
+    .filter((record) => wasMadeOn(record, connection))
     .map((record) => (
       <InterruptedSave key={record.id} record={record}>
         {record.atRisk?.how === "superseded" ? null : (
@@ -46,7 +45,7 @@ export function InterruptedSaves({ session }: { session: Session }) {
     ));
 }
 
-/** Shows the interrupted saves of hosts that have been deleted or cannot be read, which no session would show. */
+/** Shows the interrupted saves of hosts that have been deleted or cannot be read, which no connection would show. */
 export function InterruptedSavesWithoutHost() {
   const { saves, store } = useCore();
   const hosts = useRecords(store.hosts);

@@ -3,20 +3,18 @@ import { useStore } from "zustand";
 import { Banner } from "~/components/banner";
 import { stateLooks } from "~/components/session-looks";
 import { TextButton } from "~/components/text-button";
-import { revive } from "~/files/revive";
 import type { TextFile } from "~/files/text/text-file";
 import { useCore } from "~/hooks/use-core";
 import { useOnline } from "~/hooks/use-online";
-import { useSessionStatus } from "~/hooks/use-sessions";
-import { hasEnded } from "~/session/status";
+import { hasEnded } from "~/connections/status";
 
 /** Gets the connection back without leaving the editor. Unlike the session's own banner, it cannot close the tab. */
 export function LinkBanner({ file }: { file: TextFile }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const core = useCore();
+  const { editor, files } = useCore();
   const { access } = useStore(file.state);
-  const { state } = useSessionStatus(access.session);
+  const { state } = useStore(access.connection.status);
   if (state === "open") return null;
 
   return (
@@ -29,7 +27,7 @@ export function LinkBanner({ file }: { file: TextFile }) {
         <TextButton
           label={t("session.reconnect")}
           disabled={!online}
-          onPress={() => file.actAs(revive(core, access))}
+          onPress={() => editor.reconnect(files.forRetry(access))}
         />
       ) : null}
     </Banner>

@@ -51,7 +51,7 @@ export function useEditorActions(file: TextFile): EditorActions {
 
   async function continueWithSudo() {
     const { access, failure } = file.state.getState();
-    const root = await offerSudo(access.session);
+    const root = await offerSudo(access.connection);
     if (!root) return;
     file.actAs(root);
     await (failure?.of === "save" ? save() : reload());

@@ -19,9 +19,10 @@ import { useListing } from "./use-listing";
 
 /** A session's file browser. All that it must remember while it is out of sight is in its `FileBrowser`. */
 export function FilesPane({ session }: { session: Session }) {
-  const browser = useCore().files.of(session);
+  const { files } = useCore();
+  const browser = useStore(session.status, () => files.of(session));
   const folder = useStore(browser.state, (state) => state.folder);
-  return <Folder key={`${session.id}/${folder}`} browser={browser} />;
+  return <Folder key={`${session.id}/${browser.user.connection.id}/${folder}`} browser={browser} />;
 }
 
 function Folder({ browser }: { browser: FileBrowser }) {
@@ -51,7 +52,7 @@ function Folder({ browser }: { browser: FileBrowser }) {
         )}
       </View>
       {filtering ? <FilterField browser={browser} /> : null}
-      <InterruptedSaves session={browser.session} />
+      <InterruptedSaves connection={browser.user.connection} />
       <ProblemBanner browser={browser} />
       {deletions.map((deletion) => (
         <DeletionRow key={deletion.id} deletion={deletion} />

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { Spinner } from "~/components/spinner";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
-import { useSessionStatus } from "~/hooks/use-sessions";
 import { EntryList } from "./entry-list";
 import { ListingError } from "./listing-error";
 import { LoadingLine } from "./loading-line";
@@ -24,7 +24,7 @@ interface FolderBodyProps {
 export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
   const { t } = useTranslation();
   const { upload } = useTransferActions();
-  const connected = useSessionStatus(browser.session).state === "open";
+  const connected = useStore(browser.user.connection.status).state === "open";
   const { location, entries, complete, loading, error, refresh, stop } = listing;
 
   // While the link is down the session's own banner says so, and the rows stay readable.

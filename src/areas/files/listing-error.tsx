@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useSudo } from "~/areas/sudo/use-sudo";
+import { useBrowseAsRoot } from "~/areas/sudo/use-sudo";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { hasCode } from "~/errors/app-error";
@@ -26,14 +26,14 @@ interface ListingErrorProps {
 export function ListingError({ browser, error, onRetry }: ListingErrorProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const sudo = useMutation({ mutationFn: useSudo() });
+  const sudo = useMutation({ mutationFn: useBrowseAsRoot() });
   const code = EXPLAINED.find((known) => hasCode(error, known));
   const offerSudo = sudoMayHelp(browser.access, error);
 
   return (
     <EmptyState failed title={errorText(error)} help={code && t(`files.help.${code}`)}>
       {offerSudo ? (
-        <Button label={t("files.sudo.continue")} busy={sudo.isPending} onPress={() => sudo.mutate(browser.session)} />
+        <Button label={t("files.sudo.continue")} busy={sudo.isPending} onPress={() => sudo.mutate(browser)} />
       ) : null}
       {code === "notFound" ? <Button label={t("files.goHome")} onPress={() => browser.open(HOME)} /> : null}
       <Button

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { useSudo } from "~/areas/sudo/use-sudo";
+import { useBrowseAsRoot } from "~/areas/sudo/use-sudo";
 import { Banner } from "~/components/banner";
 import { TextButton } from "~/components/text-button";
 import type { FileBrowser } from "~/files/file-browser";
@@ -13,7 +13,7 @@ import { displayPath } from "~/ssh/remote-path";
 export function ProblemBanner({ browser }: { browser: FileBrowser }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const sudo = useMutation({ mutationFn: useSudo() });
+  const sudo = useMutation({ mutationFn: useBrowseAsRoot() });
   const problem = useStore(browser.state, (state) => state.problem);
   if (!problem) return null;
 
@@ -33,7 +33,7 @@ export function ProblemBanner({ browser }: { browser: FileBrowser }) {
         <TextButton
           label={t("files.sudo.continue")}
           disabled={sudo.isPending}
-          onPress={() => sudo.mutate(browser.session, { onSuccess: (root) => root && retry() })}
+          onPress={() => sudo.mutate(browser, { onSuccess: (root) => root && retry() })}
         />
       ) : (
         <TextButton label={t("common.retry")} onPress={retry} />

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useSudo } from "~/areas/sudo/use-sudo";
+import { useBrowseAsRoot } from "~/areas/sudo/use-sudo";
 import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
 import { type Action, showChoices } from "~/components/sheets/choices";
 import { showTextPrompt } from "~/components/sheets/text-prompt";
@@ -8,7 +8,6 @@ import { type FileBrowser, HOME } from "~/files/file-browser";
 import { sortOrders } from "~/files/listing";
 import { typedPath } from "~/files/names";
 import { createEntry, locate } from "~/files/operations";
-import { canSudo } from "~/files/sudo";
 import { displayPath, joinPath } from "~/ssh/remote-path";
 import type { FolderListing } from "./use-listing";
 import { useNamePrompt } from "./use-name-prompt";
@@ -22,7 +21,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
   const { t } = useTranslation();
   const router = useRouter();
   const askName = useNamePrompt();
-  const sudo = useSudo();
+  const sudo = useBrowseAsRoot();
   const { upload } = useTransferActions();
   const folder = location ?? HOME;
 
@@ -81,8 +80,8 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
       { icon: "refresh-cw", label: t("files.refresh"), run: refresh },
       { icon: "repeat", label: t("transfers.title"), run: () => router.navigate("/transfers") },
     ];
-    if (!access.isRoot && canSudo(browser.session)) {
-      actions.push({ icon: "hash", label: t("files.sudo.start"), run: () => sudo(browser.session) });
+    if (!access.isRoot && access.connection.allowsShell) {
+      actions.push({ icon: "hash", label: t("files.sudo.start"), run: () => sudo(browser) });
     }
     return actions;
   };

@@ -21,8 +21,8 @@ export interface FolderListing {
   stop: () => void;
 }
 
-export function filesKey({ session, isRoot }: FileAccess, kind: "folder" | "link", ...path: RemotePath[]): QueryKey {
-  return ["files", session.id, isRoot, kind, ...path];
+export function filesKey({ connection, isRoot }: FileAccess, kind: "folder" | "link", ...path: RemotePath[]): QueryKey {
+  return ["files", connection.id, isRoot, kind, ...path];
 }
 
 /** The browser's folder. The first time its entries show as they arrive; later the old ones stay until all have. */
@@ -58,7 +58,7 @@ export function useListing(browser: FileBrowser): FolderListing {
     if (changed === folder || changed === data?.realPath) void refresh();
   });
   useEffect(() => browser.changed.subscribe((changed) => onChange(changed)), [browser]);
-  useEffect(() => access.linkBack.subscribe(() => onChange()), [access]);
+  useEffect(() => access.opened.subscribe(() => onChange()), [access]);
 
   return {
     location: folder === HOME ? data?.realPath : folder,

@@ -7,7 +7,7 @@ import { SwipeRow } from "~/components/swipe-row";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
-import { useSessions, useShowSession } from "~/hooks/use-sessions";
+import { useLiveState, useShowSession } from "~/hooks/use-sessions";
 import type { Host } from "~/store/hosts";
 import { useHostActions } from "./use-host-actions";
 
@@ -18,9 +18,7 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
   const online = useOnline();
   const showSession = useShowSession();
   const actions = useHostActions(host);
-  const state = useSessions()
-    .live.findLast((session) => session.host.id === host.id)
-    ?.status.getState().state;
+  const state = useLiveState(host.id);
 
   const look = state && stateLooks[state];
   const reachable = online || state !== undefined;

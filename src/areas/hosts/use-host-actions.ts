@@ -8,7 +8,7 @@ import type { Host } from "~/store/hosts";
 
 export function useHostActions(host: Host): Action[] {
   const { t } = useTranslation();
-  const { hostBook, sessions } = useCore();
+  const { hostBook } = useCore();
   const router = useRouter();
 
   const remove = async () => {
@@ -26,9 +26,7 @@ export function useHostActions(host: Host): Action[] {
       confirm: t("common.delete"),
       destructive: true,
     });
-    if (!confirmed) return;
-    hostBook.remove(host.id);
-    for (const session of sessions.ofHost(host.id)) sessions.close(session);
+    if (confirmed) hostBook.remove(host.id);
   };
 
   return [

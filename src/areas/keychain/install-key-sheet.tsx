@@ -8,7 +8,6 @@ import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
-import { AppError } from "~/errors/app-error";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useErrorText } from "~/hooks/use-error-text";
@@ -30,8 +29,7 @@ function InstallKey(props: InstallProps & SheetProps) {
   const errorText = useErrorText();
   const { data, error, isPending, mutate } = useMutation({
     async mutationFn() {
-      if (!session.connection) throw new AppError("closed");
-      return installKey(session.connection, credential);
+      return session.connection.withChannel((ssh) => installKey(ssh, credential));
     },
   });
   if (data && data.outcome !== "failed") return <Installed {...props} outcome={data.outcome} />;

@@ -39,7 +39,7 @@ export function useInstallOnHost(credential: KeyCredential): () => Promise<void>
     run: () => showInstallKey({ session, credential }),
   });
   return async () => {
-    const open = sessions.all().filter((session) => session.connection);
+    const open = sessions.all().filter((session) => session.isOpen);
     if (open.length === 0) showToast(t("keychain.install.noSession"), "danger");
     else await showActions(t("keychain.install.action"), open.map(toAction));
   };

@@ -6,7 +6,7 @@ import { stateLooks } from "~/components/session-looks";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useSessionStatus } from "~/hooks/use-sessions";
-import { RETRY_DELAYS_MS } from "~/connections/reconnect";
+import { RETRY_DELAYS_MS } from "~/connections/retry";
 import type { Session } from "~/session/session";
 import { useFailureText } from "./use-failure-text";
 import { useReconnect } from "./use-reconnect";
@@ -42,7 +42,7 @@ export function SessionBanner({ session }: { session: Session }) {
   }
 
   const { failure } = status;
-  const code = status.state === "closed" && status.exit?.exitCode;
+  const code = "exit" in status && status.exit.exitCode;
   const { title, help } = failure
     ? failureText(failure)
     : { title: stateName, help: code ? t("session.exitCode", { code }) : "" };

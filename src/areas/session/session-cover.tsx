@@ -7,7 +7,7 @@ import { Spinner } from "~/components/spinner";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 import { useSessionStatus } from "~/hooks/use-sessions";
-import type { SessionFailure } from "~/connections/failure";
+import type { ConnectionFailure } from "~/connections/failure";
 import type { Session } from "~/session/session";
 import { useFailureText } from "./use-failure-text";
 import { useReconnect } from "./use-reconnect";
@@ -17,8 +17,9 @@ export function SessionCover({ session }: { session: Session }) {
   const { t } = useTranslation();
   const status = useSessionStatus(session);
 
-  if ("hop" in status) {
-    const { hop, state } = status;
+  if ("hop" in status || status.state === "reconnecting") {
+    const { state } = status;
+    const hop = "hop" in status ? status.hop : session.host;
     const help = hop.id === session.host.id ? formatAddress(hop) : t("session.atJumpHost", { label: hop.label });
     return (
       <EmptyState figure={<Spinner />} title={t(`session.states.${state}`)} help={help}>
@@ -26,15 +27,17 @@ export function SessionCover({ session }: { session: Session }) {
       </EmptyState>
     );
   }
-  return "failure" in status && status.failure ? <Failed session={session} failure={status.failure} /> : null;
+  if (status.state !== "closed" && status.state !== "failed") return null;
+  return <Ended session={session} failure={status.failure} />;
 }
 
-function Failed({ session, failure }: { session: Session; failure: SessionFailure }) {
+function Ended({ session, failure }: { session: Session; failure?: ConnectionFailure }) {
   const { t } = useTranslation();
   const { sessions } = useCore();
   const router = useRouter();
   const reconnect = useReconnect(session);
-  const text = useFailureText(session)(failure);
+  const failureText = useFailureText(session);
+  const text = failure ? failureText(failure) : { title: t("session.notConnected"), help: formatAddress(session.host) };
 
   return (
     <EmptyState failed {...text}>
@@ -44,7 +47,7 @@ function Failed({ session, failure }: { session: Session; failure: SessionFailur
         role="link"
         label={t("hosts.edit")}
         className="items-center"
-        onPress={() => router.navigate(`/hosts/${failure.host.id}`)}
+        onPress={() => router.navigate(`/hosts/${(failure ?? session).host.id}`)}
       />
     </EmptyState>
   );

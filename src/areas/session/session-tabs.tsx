@@ -7,6 +7,7 @@ import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import { useSessions, useSessionStatus } from "~/hooks/use-sessions";
 import type { Session } from "~/session/session";
+import { shownState } from "~/session/status";
 
 /** How much of the tab before the selected one stays in view. */
 const PEEK = 48;
@@ -60,7 +61,7 @@ interface TabProps {
 
 function Tab({ session, selected, onPress, onPlaced }: TabProps) {
   const { t } = useTranslation();
-  const { state } = useSessionStatus(session);
+  const state = shownState(useSessionStatus(session));
   const { icon, tone } = stateLooks[state];
   return (
     <Touchable

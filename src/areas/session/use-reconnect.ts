@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useEnterSecretAgain } from "~/areas/keychain/use-credential-pages";
 import { useOnline } from "~/hooks/use-online";
-import type { SessionFailure } from "~/connections/failure";
+import type { ConnectionFailure } from "~/connections/failure";
 import type { Session } from "~/session/session";
 
 interface ReconnectButton {
@@ -11,7 +11,7 @@ interface ReconnectButton {
 }
 
 /** The button that gets an ended session going again. A secret that could not be read is entered first. */
-export function useReconnect(session: Session): (failure?: SessionFailure) => ReconnectButton {
+export function useReconnect(session: Session): (failure?: ConnectionFailure) => ReconnectButton {
   const { t } = useTranslation();
   const enterAgain = useEnterSecretAgain();
   const online = useOnline();

@@ -42,7 +42,7 @@ export function useSessionActions(session: Session): SessionActions {
       confirm: t("session.disconnect"),
       destructive: true,
     };
-    if (!session.connection || (await showConfirm(question))) sessions.close(session);
+    if (!session.isOpen || (await showConfirm(question))) sessions.close(session);
   };
 
   const chooseLayout = async () => {
@@ -52,7 +52,7 @@ export function useSessionActions(session: Session): SessionActions {
   };
 
   const showMenu = () => {
-    const { connection } = session;
+    const connection = session.isOpen && session.connection.ssh;
     const actions: (Action | false | undefined)[] = [
       connection && {
         icon: "info",

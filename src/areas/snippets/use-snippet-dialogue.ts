@@ -1,7 +1,9 @@
 import { useRouter } from "expo-router";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useConfirmLines } from "~/areas/terminal/use-confirm-lines";
 import { showConfirm } from "~/components/sheets/confirm";
+import { useCore } from "~/hooks/use-core";
 import { showToast } from "~/hooks/use-toast";
 import type { Dialogue } from "~/snippets/send";
 import { placeholder } from "~/snippets/variables";
@@ -30,4 +32,11 @@ export function useSnippetDialogue(): Dialogue {
       if (wantsToEdit) router.navigate(`/snippets/${snippet.id}`);
     },
   };
+}
+
+/** Shows the questions of startup snippets while the screens are mounted. */
+export function useStartupDialogue(): void {
+  const { startupSnippets } = useCore();
+  const dialogue = useSnippetDialogue();
+  useEffect(() => startupSnippets.attach(dialogue), [startupSnippets, dialogue]);
 }

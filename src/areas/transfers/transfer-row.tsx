@@ -33,7 +33,7 @@ interface PartProps {
 export const TransferRow = memo(function TransferRow({ transfer }: { transfer: Transfer }) {
   const { access, direction, remotePath, state } = transfer;
   const name = displayPath(baseName(remotePath));
-  const place = `${access.isRoot ? "root@" : ""}${access.session.title}:${displayPath(parentPath(remotePath))}`;
+  const place = `${access.isRoot ? "root@" : ""}${access.connection.title}:${displayPath(parentPath(remotePath))}`;
 
   return (
     <Row
@@ -66,7 +66,7 @@ function Failure({ transfer: { id, access, error } }: { transfer: Transfer }) {
   const { transfers } = useCore();
   const errorText = useErrorText();
   const offerSudo = useSudo();
-  const retryAsRoot = () => void offerSudo(access.session).then((root) => root && transfers.retry(id, root));
+  const retryAsRoot = () => void offerSudo(access.connection).then((root) => root && transfers.retry(id, root));
 
   return (
     <>

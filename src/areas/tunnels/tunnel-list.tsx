@@ -17,7 +17,7 @@ import { findTunnels, listTunnels, type TunnelListItem, withHostHeadings } from 
 import { TunnelRow } from "./tunnel-row";
 
 interface TunnelListProps {
-  /** Narrows the list to this session's host, and starts tunnels in it. */
+  /** This narrows the list to the session's host. */
   session?: Session;
   query?: string;
 }
@@ -76,9 +76,7 @@ export const TunnelList = memo(function TunnelList({ session, query: typed = "" 
       keyOf={keyOf}
       getItemType={({ tunnel }) => (tunnel ? "tunnel" : "host")}
       ListHeaderComponent={services.background.suspends ? PauseNotice : null}
-      renderItem={({ item: { host, tunnel } }) =>
-        tunnel ? <TunnelRow tunnel={tunnel} session={session} /> : renderHeading(host)
-      }
+      renderItem={({ item: { host, tunnel } }) => (tunnel ? <TunnelRow tunnel={tunnel} /> : renderHeading(host))}
     />
   );
 });

@@ -1,33 +1,26 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { Row } from "~/components/row";
 import { Switch } from "~/components/switch";
 import { Text } from "~/components/text";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
+import { useLiveState } from "~/hooks/use-sessions";
 import { useTunnelStatus } from "~/hooks/use-tunnel-status";
-import type { Session } from "~/session/session";
 import type { Tunnel } from "~/store/tunnels";
 import { formatRoute } from "~/tunnels/route";
 import { isOn, type TunnelStatus } from "~/tunnels/status";
 import { stateTones, typeIcons } from "./looks";
 import { useTunnelMenu } from "./use-tunnel-menu";
 
-interface TunnelRowProps {
-  tunnel: Tunnel;
-  /** Where the switch starts it. By default, in any session of its host. */
-  session?: Session;
-}
-
-export const TunnelRow = memo(function TunnelRow({ tunnel, session }: TunnelRowProps) {
+export const TunnelRow = memo(function TunnelRow({ tunnel }: { tunnel: Tunnel }) {
   const { t } = useTranslation();
-  const { tunnels, sessions } = useCore();
+  const { tunnels } = useCore();
   const status = useTunnelStatus(tunnel.id);
   const showMenu = useTunnelMenu(tunnel);
   const online = useOnline();
-  const connected = useStore(sessions.state, ({ live }) => live.some(({ host }) => host.id === tunnel.hostId));
+  const connected = useLiveState(tunnel.hostId) !== undefined;
   const name = formatRoute(tunnel);
   const tone = stateTones[status.state];
   const on = isOn(status);
@@ -43,7 +36,7 @@ export const TunnelRow = memo(function TunnelRow({ tunnel, session }: TunnelRowP
           label={t("tunnels.run", { name })}
           value={on}
           disabled={!on && !online && !connected}
-          onChange={(start) => (start ? tunnels.start(tunnel.id, session) : tunnels.stop(tunnel.id))}
+          onChange={(start) => (start ? tunnels.start(tunnel.id) : tunnels.stop(tunnel.id))}
         />
       }
     >
@@ -71,7 +64,7 @@ function StatusLines({ status }: { status: TunnelStatus }) {
       ) : null}
       {lastError ? (
         <Text role="alert" variant="detail" tone="danger">
-          {t(`errors.${lastError === "tooManyFailures" ? "authFailed" : lastError}`)}
+          {t(`errors.${lastError}`)}
         </Text>
       ) : null}
       {awaits && awaits !== "connection" ? <Text variant="detail">{t(`tunnels.awaits.${awaits}`)}</Text> : null}

@@ -13,7 +13,7 @@ import { browserUrl, formatRoute, listenAddress } from "~/tunnels/route";
 /** Returns the function that shows a tunnel's actions. */
 export function useTunnelMenu(tunnel: Tunnel): () => void {
   const { t } = useTranslation();
-  const { store, tunnels, network } = useCore();
+  const { store, tunnels, sessions, network } = useCore();
   const router = useRouter();
   const attempt = useAttempt();
   const copy = useCopy();
@@ -31,14 +31,15 @@ export function useTunnelMenu(tunnel: Tunnel): () => void {
   };
 
   const listActions = () => {
-    const { state, awaits, session } = tunnels.statusOf(tunnel.id);
+    const { state, awaits, via } = tunnels.statusOf(tunnel.id);
+    const session = sessions.all().findLast(({ connection }) => connection === via);
     const address = listenAddress(tunnel);
     const url = browserUrl(tunnel);
     const actions: Action[] = [];
 
-    if (session && awaits === "reconnect") {
+    if (via && (awaits === "reconnect" || awaits === "restart")) {
       const disabled = !network.getState().online;
-      actions.push({ icon: "refresh-cw", label: t("session.reconnect"), disabled, run: () => session.connect() });
+      actions.push({ icon: "refresh-cw", label: t("session.reconnect"), disabled, run: () => via.reconnect() });
     }
     actions.push({
       icon: "copy",

@@ -1,4 +1,3 @@
-import { AppError } from "~/errors/app-error";
 import { addRoute, type Destination, findKnownKeys, isSameKey, replaceKeys } from "~/keychain/known-hosts";
 import type { HostKey } from "~/ssh/transport";
 import { ifStorable, type Store } from "~/store";
@@ -10,18 +9,17 @@ export function preferredHostKeyType(store: Store, destination: Destination): st
   return (trusted[0] ?? elsewhere[0])?.algo;
 }
 
-/** Resolves once `offered` is trusted for the destination. With no `ask`, a key that is not yet trusted is refused. */
+/** Resolves once `offered` is trusted for the destination. */
 export async function trustHostKey(
   { store, newId }: { store: Store; newId: () => string },
   destination: Destination,
   offered: HostKey,
-  ask: Ask | undefined,
+  ask: Ask,
 ): Promise<void> {
   const { trusted, elsewhere } = findKnownKeys(store, destination);
   // A new route that shows a key which is trusted for the same name and port leads to the same server.
   const match = (trusted.length > 0 ? trusted : elsewhere).find((known) => isSameKey(known, offered));
   if (match) return ifStorable(() => addRoute(store, match, destination));
-  if (!ask) throw new AppError("hostKeyChanged");
 
   await ask("hostKey", { host: destination.host, offered, known: trusted[0], knownElsewhere: elsewhere.length > 0 });
   // Another connection may have trusted a key meanwhile, and that one must not be replaced without the warning.

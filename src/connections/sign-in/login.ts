@@ -1,7 +1,7 @@
 import { AppError, hasCode } from "~/errors/app-error";
 import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
-import type { SessionContext } from "../context";
+import type { ConnectionContext } from "../context";
 import type { Ask, SignInContext } from "../prompts";
 
 interface Key {
@@ -11,7 +11,7 @@ interface Key {
 }
 
 /**
- * The secrets for one host of a session, saved or typed. They stay in memory for the session's life, so that a
+ * A login holds one host's secrets, saved or typed. They stay in memory while the host is connected, so that a
  * reconnect neither asks again nor reads the secure store. Answers to challenges are never kept.
  */
 export class Login {
@@ -23,12 +23,12 @@ export class Login {
   private readonly unsaved = new Set<"password" | "key">();
 
   private constructor(
-    private readonly context: SessionContext,
+    private readonly context: ConnectionContext,
     readonly host: Host,
   ) {}
 
   /** Rejects with `credentialUnavailable` when the host's saved secret cannot be read. */
-  static async load(context: SessionContext, host: Host): Promise<Login> {
+  static async load(context: ConnectionContext, host: Host): Promise<Login> {
     const login = new Login(context, host);
     await login.read(host.credentialId);
     return login;

@@ -207,6 +207,7 @@ describe("connecting again", () => {
     const { session, asked } = await connect({ stages: [{ key: "asked" }], key: "asked", user });
     await dropAndRetry();
     expect([session.status.getState().state, asked.length]).toEqual(["open", 1]);
+    session.disconnect();
     session.connect();
     await reaches(session, "open");
     expect(asked).toHaveLength(2);

@@ -1,6 +1,5 @@
 import { AppError } from "~/errors/app-error";
 import type { AuthAnswer, Challenge, SshConnection } from "~/ssh/transport";
-import { SessionFailure } from "../failure";
 import type { Ask, SignInContext } from "../prompts";
 import type { Login } from "./login";
 import { asksForPassword } from "./password-question";
@@ -60,7 +59,7 @@ export class SignIn {
       this.challengesWork = false;
     } else {
       if (!this.options.byUser && !given.has("responses")) throw new AppError("authFailed");
-      if (++login.failures >= MOST_FAILURES) throw new SessionFailure("tooManyFailures", login.host);
+      if (++login.failures >= MOST_FAILURES) throw new AppError("tooManyFailures");
       this.shown.refused = true;
       this.preferPassword = given.has("responses") && !given.has("password");
       if (given.has("password")) login.forget("password");

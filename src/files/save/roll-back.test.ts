@@ -61,7 +61,7 @@ describe.each(Object.keys(ways))("a link cut at any step of a save by way of %s"
 
     for (let step = 1; step <= uncut.sftp.steps.length; step++) {
       for (const when of ["before", "after"] as const) {
-        const { sftp, disk, save, staged, reconnect, openTab, relaunch } = await setUp(way);
+        const { sftp, disk, save, staged, server, reconnect, openTab, relaunch } = await setUp(way);
         const at = `${when} step ${step}`;
         sftp.cutAtStep(step, when);
         const whole = (await save(text)) === "saved" ? [text] : [OLD, text];
@@ -74,6 +74,8 @@ describe.each(Object.keys(ways))("a link cut at any step of a save by way of %s"
         const readable = staged().filter((path) => disk.find(path).mode & ~(mode | 0o600));
         expect(readable, at).toEqual([]);
 
+        server.dropLinks();
+        await idle();
         await [reconnect, openTab, relaunch][(step + when.length) % 3]();
         await idle();
         expect(whole, at).toContain(disk.text(PATH));

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { formatAddress } from "~/addresses/address";
-import type { Session } from "~/session/session";
+import type { HostConnection } from "~/connections/host-connection";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { Store } from "~/store";
@@ -38,18 +38,25 @@ export class StagingLog {
   }
 
   /** Names a temporary file and a backup whose paths begin with `start`. The caller must `release` or `forget` them. */
-  add({ session, isRoot }: FileAccess, start: RemotePath, resumeKey?: string): StagingRecord {
+  add({ connection, isRoot }: FileAccess, start: RemotePath, resumeKey?: string): StagingRecord {
     const id = this.newId();
     const paths = { temporary: `${start}${id.slice(-12)}.new`, backup: `${start}${id.slice(-12)}.old` };
-    const record = { id, hostId: session.host.id, origin: originOf(session), asRoot: isRoot, resumeKey, ...paths };
+    const record = {
+      id,
+      hostId: connection.host.id,
+      origin: originOf(connection),
+      asRoot: isRoot,
+      resumeKey,
+      ...paths,
+    };
     this.records.put(record);
     this.inUse.add(id);
     return record;
   }
 
   /** Hands over the record that an interrupted save by this account kept under `resumeKey`, as `add` would. */
-  takeUp({ session, isRoot }: FileAccess, resumeKey: string | undefined): StagingRecord | undefined {
-    const origin = originOf(session);
+  takeUp({ connection, isRoot }: FileAccess, resumeKey: string | undefined): StagingRecord | undefined {
+    const origin = originOf(connection);
     const kept = this.keptUnder(resumeKey).find((record) => record.origin === origin && record.asRoot === isRoot);
     if (kept) this.inUse.add(kept.id);
     this.abandon(resumeKey);
@@ -90,7 +97,8 @@ export class StagingLog {
     const rollbacks: Promise<void>[] = [];
     for (const record of this.records.all()) {
       const { id, asRoot, temporary, atRisk, resumeKey } = record;
-      if (this.inUse.has(id) || resumeKey || asRoot !== access.isRoot || !wasMadeOn(record, access.session)) continue;
+      if (this.inUse.has(id) || resumeKey || asRoot !== access.isRoot || !wasMadeOn(record, access.connection))
+        continue;
       if (!atRisk && this.cleaning.has(id)) continue;
       const cleaned = this.cleanUpInTurn(access, id, false).then(() => {
         if (!this.records.get(id)) access.folderChanged(parentPath(atRisk?.target ?? temporary));
@@ -127,7 +135,7 @@ export class StagingLog {
     const record = this.records.get(id);
     if (!record || record.atRisk?.how === "superseded") return;
     // The host may have been edited to lead to another server, where a missing file does not mean that all is well.
-    const sameOrigin = record.origin === originOf(access.session);
+    const sameOrigin = record.origin === originOf(access.connection);
     const sftp = await access.sftp();
 
     if (record.atRisk?.how === "incomplete") {
@@ -168,8 +176,8 @@ export class StagingLog {
 }
 
 /** A host that was deleted and added again has another id, and the same origin. */
-export function wasMadeOn({ hostId, origin }: StagingRecord, session: Session): boolean {
-  return hostId === session.host.id || origin === originOf(session);
+export function wasMadeOn({ hostId, origin }: StagingRecord, connection: HostConnection): boolean {
+  return hostId === connection.host.id || origin === originOf(connection);
 }
 
 /** Gives the account and address that a record was made under. */
@@ -177,6 +185,6 @@ export function addressOf({ origin }: StagingRecord): string {
   return origin.slice(0, origin.lastIndexOf(" "));
 }
 
-function originOf({ host, hostKey }: Session): string {
+function originOf({ host, hostKey }: HostConnection): string {
   return `${formatAddress(host)} ${hostKey}`;
 }

@@ -121,13 +121,14 @@ test("only the user's word lets go of unsaved changes", async () => {
 });
 
 test("after its host is edited, text is saved only to the server that it came from", async () => {
-  const { file, state, sftp, disk, moveHost } = await open();
+  const { core, file, state, sftp, disk, moveHost } = await open();
+  const reconnect = () => core.editor.reconnect(core.files.forRetry(state().access));
   const twin = new FakeSftpServer();
   twin.disk.file(PATH, "one\r\ntwo");
   file.edit(1, [[0, 3, "1"]]);
-  await moveHost("twin.test", twin);
+  await moveHost("twin.test", twin).then(reconnect);
   expect([await file.save(neverAsk), state().failure.error.code, twin.steps]).toEqual([false, "otherServer", []]);
 
-  await moveHost("renamed.test", sftp);
+  await moveHost("renamed.test", sftp).then(reconnect);
   expect([await file.save(neverAsk), disk.text(PATH)]).toEqual([true, "1\r\ntwo"]);
 });

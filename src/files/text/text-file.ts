@@ -60,7 +60,7 @@ export class TextFile {
   load(): Promise<boolean> {
     return this.attempt("load", async (access) => {
       const abandoned = this.text;
-      const { hostKey } = access.session;
+      const { hostKey } = access.connection;
       const sftp = await access.sftp();
       await this.saves.log.recover(access);
       const permissions = readPermissions(access, this.path).catch(() => undefined);

@@ -16,7 +16,7 @@ const editing = (path) => async (core) => {
 
 async function transferring(core) {
   const access = await connect(core);
-  const runs = [async () => {}, () => Promise.reject(new Error()), () => access.session.connection.ended];
+  const runs = [async () => {}, () => Promise.reject(new Error()), () => access.connection.ssh.ended];
   const jobs = runs.map((run) => ({ direction: "down", remotePath: "/text", size: 10, run }));
   core.transfers.add(access, jobs);
   await waitFor(() => expect(core.transfers.state.getState().counts).toMatchObject({ done: 1, failed: 1, running: 1 }));

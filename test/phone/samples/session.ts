@@ -13,7 +13,7 @@ export const routes = {
 export const sheets = {
   "connection-details": async (core) => {
     const session = await addSession(core);
-    return [showConnectionDetails, { session, connection: session.status.getState().connection }];
+    return [showConnectionDetails, { session, connection: session.connection.ssh }];
   },
   link: () => [showLink, { url: "https://example.org/a", host: "example.org" }],
 };

@@ -15,7 +15,7 @@ afterEach(() => {
   cleanup();
   for (const sheet of useOpenSheets.getState().sheets) sheet.remove();
   for (const { value: core } of createCore.mock.results) {
-    for (const session of core.sessions.all()) core.sessions.close(session);
+    core.sessions.closeAll();
   }
   for (const client of mountQueries.mock.contexts) client.clear();
 });

@@ -1,0 +1,61 @@
+import type { Connections } from "~/connections/connections";
+import type { ConnectionContext } from "~/connections/context";
+import type { HostConnection } from "~/connections/host-connection";
+import type { BackgroundNotice, BackgroundWork } from "~/services/device";
+import type { Tunnels } from "~/tunnels/tunnels";
+
+interface HoldContext extends Pick<ConnectionContext, "network" | "prompts"> {
+  connections: Connections;
+  tunnels: Tunnels;
+}
+
+/** This class keeps the app running off screen while a host is connected, and the processor awake while there is work. */
+export class BackgroundHold {
+  private describe: ((hostCount: number) => BackgroundNotice) | undefined;
+  private hostCount = 0;
+  private awake = false;
+
+  constructor(
+    private readonly background: BackgroundWork,
+    private readonly context: HoldContext,
+  ) {
+    const { connections, tunnels, prompts, network } = context;
+    for (const source of [connections.state, tunnels.state, prompts.state, network])
+      source.subscribe(() => this.update());
+  }
+
+  /** Sets the words of the system's notice. Call it again when the language changes. */
+  setNotice(describe: (hostCount: number) => BackgroundNotice): void {
+    this.describe = describe;
+    if (this.hostCount > 0) this.background.hold(describe(this.hostCount));
+  }
+
+  private update(): void {
+    const connections = this.context.connections.active().filter(goesOnByItself);
+    if (connections.length !== this.hostCount) {
+      this.hostCount = connections.length;
+      if (this.hostCount === 0) this.background.release();
+      else if (this.describe) this.background.hold(this.describe(this.hostCount));
+    }
+    const awake = connections.some((connection) => this.isWorking(connection));
+    if (awake !== this.awake) this.background.keepAwake((this.awake = awake));
+  }
+
+  /** An idle shell or tunnel is no work: its socket stays open while the processor sleeps, and a packet wakes that. */
+  private isWorking(connection: HostConnection): boolean {
+    const { network, prompts, tunnels } = this.context;
+    const status = connection.status.getState();
+    if (status.state === "failed" || !network.getState().online) return false;
+    if (status.state !== "open") return prompts.state.getState().waiting.length === 0;
+    const hasClients = [...tunnels.state.getState().values()].some(
+      ({ via, connections }) => via === connection && connections > 0,
+    );
+    return hasClients || connection.purposes.some((purpose) => purpose === "transfer" || purpose === "job");
+  }
+}
+
+/** A connection that waits for the network keeps the hold, since Android allows no new one from the background. */
+function goesOnByItself(connection: HostConnection): boolean {
+  const status = connection.status.getState();
+  return status.state !== "failed" || status.restarts;
+}
