@@ -6,22 +6,23 @@ import type { Services } from "~/services";
 import type { BiometricGate } from "~/services/security";
 import type { Sessions } from "~/session/sessions";
 import type { Store } from "~/store";
-import { watchAbsence } from "./absence";
 import { type BiometricFault, LockError } from "./errors";
 import { GatedKey } from "./gated-key";
 import { recoverKey, wrapKey } from "./recovery";
+
+const LOCK_AFTER_MS = 5 * 60_000;
 
 export interface LockState {
   /** `sealed` is the lock at launch, with the vault key still unread. `locked` is a later one, over a running app. */
   phase: "checking" | "off" | "sealed" | "open" | "locked";
   inFront: boolean;
-  /** Why the last try showed that biometrics cannot open the lock. */
+  /** The fault says why biometrics could not open the lock at the last try. */
   fault: BiometricFault | undefined;
-  /** False when the secure store has lost what the passphrase opens, as after restoring a backup. */
+  /** This is false when the secure store has lost what the passphrase opens, as after restoring a backup. */
   recoverable: boolean;
 }
 
-/** How the user shows who they are. */
+/** The user shows who they are by biometrics or by the recovery passphrase. */
 export type Proof = BiometricGate | { passphrase: string };
 
 /**
@@ -47,21 +48,21 @@ export class AppLock {
   ) {
     this.gated = new GatedKey(services.secrets, services.biometrics);
     watchAbsence(services, ({ inFront, overdue }) => {
-      // One change, so that no state lies between covered and locked.
+      // Both fields change at once, so that no state lies between covered and locked.
       this.state.setState(({ phase }) => ({ inFront, phase: overdue && phase === "open" ? "locked" : phase }));
     });
   }
 
   /** Finds out, at launch, whether the lock is on. It never prompts. */
   check(): Promise<void> {
-    return this.inTurn(() => this.follow("sealed"));
+    return this.inTurn(() => this.matchStoredRecord("sealed"));
   }
 
   /** A later lock reads the gated key again too: a plain biometric check would pass a finger enrolled meanwhile. */
   unlock(proof: Proof): Promise<void> {
     return this.inTurn(async () => {
       // The lock may be shut only because the secure store failed.
-      await this.follow("sealed");
+      await this.matchStoredRecord("sealed");
       if (this.phase === "off" || this.phase === "open") return;
       this.vault.openWith(await this.keyFor(proof));
       this.state.setState({ phase: "open" });
@@ -77,7 +78,7 @@ export class AppLock {
     return this.change("off", async () => {
       const key = await this.vault.ensureKey();
       const record = await wrapKey(this.services, key, passphrase);
-      await this.gate(key, gate);
+      await this.writeGatedKey(key, gate);
       this.store.settings.set("appLock", true);
       await writeRecord(this.services.secrets, record);
     });
@@ -99,7 +100,7 @@ export class AppLock {
 
   /** Lets the biometrics that are enrolled now open the lock. */
   renewBiometrics(gate: BiometricGate): Promise<void> {
-    return this.change("open", async () => this.gate(await this.vault.ensureKey(), gate));
+    return this.change("open", async () => this.writeGatedKey(await this.vault.ensureKey(), gate));
   }
 
   /** Turns off a lock whose key is not on this device. The records stay, and each secret has to be entered again. */
@@ -114,12 +115,12 @@ export class AppLock {
       if (enrolled && !(await biometrics.confirm(gate.prompt))) throw new LockError("notConfirmed");
       await removeRecord(secrets);
       this.store.settings.set("appLock", false);
-      await this.follow("sealed");
+      await this.matchStoredRecord("sealed");
     });
   }
 
   /**
-   * The last resort. Anyone who holds the device can ask for it, so it leaves them nothing, and removes the lock last.
+   * Erases all data. Anyone who holds the device can ask for this, so it leaves them nothing, and removes the lock last.
    * The app stays locked over what is in memory, and has to be started again.
    */
   eraseEverything(): Promise<void> {
@@ -129,7 +130,7 @@ export class AppLock {
       await this.services.files.erase();
       const refs = this.store.credentials.all().map(({ secretRef }) => secretRef);
       for (const ref of [...refs, ...(this.store.looseSecrets.get() ?? [])]) await this.vault.remove(ref);
-      this.services.keyValue.clear();
+      this.store.erase();
       await this.gated.remove();
       await removeRecord(this.services.secrets);
     });
@@ -148,7 +149,7 @@ export class AppLock {
     return found;
   }
 
-  private async gate(key: Uint8Array, gate: BiometricGate): Promise<void> {
+  private async writeGatedKey(key: Uint8Array, gate: BiometricGate): Promise<void> {
     await this.gated.write(key, gate);
     this.state.setState({ fault: undefined });
   }
@@ -157,12 +158,12 @@ export class AppLock {
   private change(from: "off" | "open", steps: () => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
       if (this.phase !== from) throw new LockError("notConfirmed");
-      await steps().finally(() => this.follow("open"));
+      await steps().finally(() => this.matchStoredRecord("open"));
     });
   }
 
   /** Brings the state and the setting in line with the record. A lock that turns out to be on enters `ifNewlyOn`. */
-  private async follow(ifNewlyOn: "sealed" | "open"): Promise<void> {
+  private async matchStoredRecord(ifNewlyOn: "sealed" | "open"): Promise<void> {
     const { settings } = this.store;
     const { appLock } = settings.get();
     const { kind } = await readRecord(this.services.secrets).catch(() => ({ kind: "unknown" as const }));
@@ -183,4 +184,24 @@ export class AppLock {
       // Settings that cannot be written must not keep the owner out.
     }
   }
+}
+
+interface Presence {
+  inFront: boolean;
+  /** The app has just come back from five minutes or more in the background. */
+  overdue: boolean;
+}
+
+/** Timers stop in the background, so the time away is read from two clocks on return, and the longer reading counts. */
+function watchAbsence({ activity, uptime }: Services, listener: (presence: Presence) => void): void {
+  let left: { date: number; uptime: number } | undefined;
+
+  activity.subscribe((state) => {
+    if (state === "background") left ??= { date: Date.now(), uptime: uptime() };
+    if (state !== "active") return listener({ inFront: false, overdue: false });
+
+    const away = left ? Math.max(Date.now() - left.date, uptime() - left.uptime) : 0;
+    left = undefined;
+    listener({ inFront: true, overdue: away >= LOCK_AFTER_MS });
+  });
 }

@@ -29,7 +29,7 @@ async function ask(question) {
 
 const dialogue = {
   askValues: () => ask("values"),
-  confirm: (_request, _text, doubt) => ask(doubt),
+  confirm: (_request, _text, reason) => ask(reason),
   sayUnsafe: (_request, { hazard }) => ask(hazard),
   sayNotConnected: () => void asked.push("notConnected"),
 };
@@ -80,9 +80,9 @@ describe("from the drawer", () => {
   test.each([
     ["run", "severalLines"],
     ["insert", "insertWouldRun"],
-  ])("agreeing to %s does not hold for the shell after a reconnect", async (delivery, doubt) => {
-    answers[doubt] = () => reconnect().then(() => true);
-    expect(await send(delivery, "a\nb")).toEqual(["", doubt, "reconnected"]);
+  ])("agreeing to %s does not hold for the shell after a reconnect", async (delivery, reason) => {
+    answers[reason] = () => reconnect().then(() => true);
+    expect(await send(delivery, "a\nb")).toEqual(["", reason, "reconnected"]);
   });
 
   test("says so when the session ended meanwhile", async () => {

@@ -5,22 +5,22 @@ import { fillIn, findMisplaced, type MisplacedVariable } from "./variables";
 
 export type Delivery = "insert" | "run";
 
-/** Why the user is asked before a snippet runs. */
-type Doubt = "severalLines" | "insertWouldRun" | "reconnected" | "noPrompt";
+/** A reason says why the user is asked before a snippet runs. */
+type ConfirmReason = "severalLines" | "insertWouldRun" | "reconnected" | "noPrompt";
 
 export interface Request {
   session: Session;
   snippet: Snippet;
   delivery: Delivery;
-  /** Withdraws the request, and any question that is open. */
+  /** Aborting withdraws the request, and any question that is open. */
   signal?: AbortSignal;
 }
 
-/** What sending needs from the user. A question resolves with undefined when it is declined. */
+/** The dialogue puts questions to the user. A question resolves with undefined when it is declined. */
 export interface Dialogue {
   /** Shows the whole command too, so the answer also agrees to its several lines. */
   askValues(request: Request): Promise<string[] | undefined>;
-  confirm(request: Request, text: string, doubt: Doubt): Promise<true | undefined>;
+  confirm(request: Request, text: string, reason: ConfirmReason): Promise<true | undefined>;
   sayNotConnected(): void;
   /** Explains why a saved snippet cannot be sent until it is edited. */
   sayUnsafe(request: Request, misplaced: MisplacedVariable): Promise<void>;
@@ -30,7 +30,7 @@ export interface Dialogue {
  * Inserts or runs a snippet. The terminal is looked at afresh after each answer, and nothing runs in any shell but the
  * one that the user agreed to.
  */
-export async function sendSnippet(request: Request, dialogue: Dialogue, doubt?: Doubt): Promise<void> {
+export async function sendSnippet(request: Request, dialogue: Dialogue, reason?: ConfirmReason): Promise<void> {
   const { session, snippet, delivery, signal } = request;
   const { terminal } = session;
   let agreedFor = delivery === "run" ? session.shell : undefined;
@@ -45,17 +45,17 @@ export async function sendSnippet(request: Request, dialogue: Dialogue, doubt?: 
     if (!values) return;
     text = fillIn(snippet, values);
   } else if (delivery === "run" && linesOf(text).length > 1) {
-    doubt ??= "severalLines";
+    reason ??= "severalLines";
   }
 
   while (!signal?.aborted) {
     if (!session.shell) return dialogue.sayNotConnected();
     if (delivery === "insert" && !terminal.pasteMayRun(text)) return terminal.paste(text);
-    if (agreedFor !== session.shell) doubt = agreedFor ? "reconnected" : "insertWouldRun";
-    if (!doubt) return terminal.runText(text);
+    if (agreedFor !== session.shell) reason = agreedFor ? "reconnected" : "insertWouldRun";
+    if (!reason) return terminal.runText(text);
 
     agreedFor = session.shell;
-    if (!(await dialogue.confirm(request, text, doubt))) return;
-    doubt = undefined;
+    if (!(await dialogue.confirm(request, text, reason))) return;
+    reason = undefined;
   }
 }

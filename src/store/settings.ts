@@ -2,14 +2,28 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { languages } from "~/constants/languages";
 import type { KeyValueStore } from "~/services/storage";
+import { COLOR_SCHEMES } from "~/terminal/color-schemes";
+import { CURSORS, FONT_SIZE, SCROLLBACK_LINES, TERMINAL_FONTS } from "~/terminal/look";
+import { DEFAULT_TOOLBAR_KEYS, TMUX_PREFIXES, TOOLBAR_KEYS } from "~/terminal/toolbar-keys";
 import { type Envelope, openEnvelope } from "./envelope";
 import type { Migration } from "./migrations";
-import { terminalSettings } from "./terminal-settings";
+
+function within({ min, max, initial }: typeof FONT_SIZE): z.ZodDefault<z.ZodInt> {
+  return z.int().min(min).max(max).default(initial);
+}
 
 const settingsSchema = z.object({
   language: z.enum(["system", ...languages]).default("system"),
   theme: z.enum(["system", "light", "dark"]).default("system"),
-  ...terminalSettings,
+  fontSize: within(FONT_SIZE),
+  terminalFont: z.enum(TERMINAL_FONTS).default("JetBrains Mono"),
+  colorScheme: z.enum(COLOR_SCHEMES).default("whelk"),
+  cursor: z.enum(CURSORS).default("block"),
+  scrollbackLines: within(SCROLLBACK_LINES),
+  predictEcho: z.boolean().default(true),
+  announceOutput: z.boolean().default(false),
+  toolbarKeys: z.array(z.enum(TOOLBAR_KEYS)).default(DEFAULT_TOOLBAR_KEYS),
+  tmuxPrefix: z.enum(TMUX_PREFIXES).default("C-b"),
   keepAwake: z.boolean().default(false),
   appLock: z.boolean().default(false),
   layout: z.enum(["single", "splitH", "splitV"]).default("single"),

@@ -16,11 +16,11 @@ export function useSnippetDialogue(): Dialogue {
   return {
     askValues: ({ session, snippet, delivery, signal }) =>
       showSnippetValues({ snippet, delivery, target: session.title }, signal),
-    confirm({ session, snippet, signal }, text, doubt) {
+    confirm({ session, snippet, signal }, text, reason) {
       const message =
-        doubt === "insertWouldRun"
+        reason === "insertWouldRun"
           ? t("terminal.paste.message")
-          : t(`snippets.confirm.${doubt}`, { name: snippet.name, target: session.title });
+          : t(`snippets.confirm.${reason}`, { name: snippet.name, target: session.title });
       return confirmLines(text, message, signal);
     },
     sayNotConnected: () => showToast(t("terminal.notConnected"), "danger"),
