@@ -7,6 +7,7 @@ import { usePalette } from "~/hooks/use-theme";
 import { announceToasts } from "~/hooks/use-toast";
 import { Cover } from "./cover";
 import { dismissTop, type OpenSheet, useOpenSheets } from "./sheets/registry";
+import { TapShield } from "./tap-shield";
 import { Themed } from "./themed";
 import { Toast } from "./toast";
 
@@ -24,29 +25,54 @@ const LEAST_BACKDROP = 44;
  */
 const OWN_WINDOW = Platform.OS !== "ios";
 
-/** Draws the open sheets and the toast. Sheets share one frame: the top one shows, and those beneath keep their state. */
-export function SheetHost() {
-  const sheets = useOpenSheets((state) => state.sheets);
+/**
+ * Draws the open sheets and the toast. Sheets share one frame: the top one shows, and those beneath keep their state.
+ * While the app is `locked`, the sheets that were already open stay mounted but hidden, and so keep what was typed.
+ */
+export function SheetHost({ locked }: { locked: boolean }) {
+  const sheets = useSheetsToMount(locked);
   const [first] = sheets;
-  useEffect(() => announceToasts(), []);
-  if (!first) return <Toast />;
+  useEffect(() => (locked ? undefined : announceToasts()), [locked]);
+  if (!first) return locked ? null : <Toast />;
 
-  const modal = <SheetModal key={first.id} first={first} sheets={sheets} />;
+  const modal = <SheetModal key={first.frame} first={first} sheets={sheets} locked={locked} />;
   if (OWN_WINDOW) return modal;
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={dismissTop} className="absolute inset-0">
+    <View
+      aria-hidden={locked}
+      accessibilityViewIsModal={!locked}
+      onAccessibilityEscape={dismissTop}
+      className="absolute inset-0"
+    >
       {modal}
     </View>
   );
 }
 
-function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }) {
+/**
+ * Returns the sheets of the first frame. A sheet that opens under the lock waits unmounted, since its window would lie
+ * above the lock screen and its first field would take the keyboard.
+ */
+function useSheetsToMount(locked: boolean): OpenSheet[] {
+  const sheets = useOpenSheets((state) => state.sheets);
+  const [first] = sheets;
+  const newestId = sheets.at(-1)?.id ?? 0;
+  const [lastUnlockedId, setLastUnlockedId] = useState(0);
+  if (!locked && newestId > lastUnlockedId) setLastUnlockedId(newestId);
+
+  useEffect(() => {
+    // A sheet that is withdrawn while it waits has no frame to slide away with.
+    if (first?.leaving && first.id > lastUnlockedId) first.remove();
+  }, [first, lastUnlockedId]);
+
+  return sheets.filter(({ id, frame }) => id <= lastUnlockedId && frame === first?.frame);
+}
+
+function SheetModal({ first, sheets, locked }: { first: OpenSheet; sheets: OpenSheet[]; locked: boolean }) {
   const { t } = useTranslation();
   const { ground, ink } = usePalette();
   const modal = useRef<ActionSheetRef>(null);
-  // A sheet that opens while the modal slides away waits for the next modal.
-  const shown = first.leaving ? [first] : sheets;
-  const top = shown.at(-1) ?? first;
+  const top = sheets.at(-1) ?? first;
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const above = width >= MOST_WIDTH + 2 * LEAST_BACKDROP ? 0 : LEAST_BACKDROP;
@@ -71,7 +97,7 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
       defaultOverlayOpacity={0.5}
       openAnimationConfig={OPENING}
       closeAnimationConfig={CLOSING}
-      backdropProps={{ role: "button", "aria-label": t("common.dismiss") }}
+      backdropProps={{ role: "button", "aria-label": t("common.dismiss"), "aria-hidden": locked }}
       indicatorStyle={{ backgroundColor: ink, width: 40, height: 4, marginTop: 12, opacity: top.draggable ? 1 : 0 }}
       containerStyle={{
         backgroundColor: ground,
@@ -86,17 +112,18 @@ function SheetModal({ first, sheets }: { first: OpenSheet; sheets: OpenSheet[] }
             className="pointer-events-none absolute inset-0"
             onLayout={() => setWindowLayouts((count) => count + 1)}
           />
-          <Toast />
+          {locked ? null : <Toast />}
+          <TapShield />
           <Cover />
         </>
       }
       onOpen={Platform.OS === "android" ? raiseKeyboard : undefined}
-      onRequestClose={dismissTop}
+      onRequestClose={() => !locked && dismissTop()}
       onClose={first.remove}
     >
       <View className="shrink" style={{ maxHeight }}>
-        {shown.map((sheet) => (
-          <Themed key={sheet.id} className={sheet === top ? "shrink" : "hidden"}>
+        {sheets.map((sheet) => (
+          <Themed key={sheet.id} className={sheet === top && !locked ? "shrink" : "hidden"}>
             {sheet.content}
           </Themed>
         ))}

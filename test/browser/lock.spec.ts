@@ -142,6 +142,26 @@ test("a prompt, a session and a draft survive a later lock, out of reach", async
   await expect(field(page, "Label")).toHaveValue("Half typed");
 });
 
+test("text typed into a sheet survives a later lock, out of reach", async ({ app, page }) => {
+  const finger = fingerOn(page);
+  await app.open({ hosts: [{}] });
+  await turnOn(app, page);
+  await page.goto("/keychain");
+  await app.button("Actions for Practice").click();
+  await app.button("Rename").click();
+  await field(page, "Name").fill("Half typed");
+
+  await stayAway(page, finger);
+  await expect(field(page, "Name")).toBeHidden();
+  await page.keyboard.type("Z");
+  await page.keyboard.press("Escape");
+  await app.button("Unlock").click();
+  await expect(field(page, "Name")).toHaveValue("Half typed");
+
+  await field(page, "Name").press("Enter");
+  await expect(app.button("Actions for Half typed")).toBeVisible();
+});
+
 test("with biometrics and the passphrase both lost, a confirmed erase starts afresh", async ({ app, page }) => {
   fingerOn(page);
   await app.open({ hosts: [{}] });

@@ -4,12 +4,12 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { FullWindowOverlay } from "react-native-screens";
 import { Cover } from "~/components/cover";
 import { SheetHost } from "~/components/sheet-host";
-import { useOpenSheets } from "~/components/sheets/registry";
+import { TapShield } from "~/components/tap-shield";
 import { Themed } from "~/components/themed";
 import { useLocked, useLockState } from "~/hooks/use-lock";
 import { LockScreen } from "./lock-screen";
 
-/** Draws the screens and their sheets. A lock after launch leaves the screens mounted, but out of all reach. */
+/** Draws the screens and their sheets. A lock after launch leaves both mounted, but out of all reach. */
 export function LockGate({ children }: { children: ReactNode }) {
   const locked = useLocked();
   const overScreens = useLockState(({ phase }) => phase === "locked");
@@ -26,26 +26,19 @@ export function LockGate({ children }: { children: ReactNode }) {
       <View collapsable={false} aria-hidden={overScreens} className="flex-1">
         {children}
       </View>
-      {locked ? <WaitingSheets /> : <SheetHost />}
+      <SheetHost locked={locked} />
+      <TapShield />
       <Cover />
       {overScreens ? (
         <TopWindow>
           <Themed className="flex-1">
             <LockScreen />
+            <TapShield />
           </Themed>
         </TopWindow>
       ) : null}
     </>
   );
-}
-
-/** Sheets wait in their stack, undrawn. One that is withdrawn meanwhile has no modal to slide away with. */
-function WaitingSheets() {
-  const first = useOpenSheets(({ sheets }) => sheets[0]);
-  useEffect(() => {
-    if (first?.leaving) first.remove();
-  }, [first]);
-  return null;
 }
 
 /**

@@ -8,9 +8,11 @@ export interface SheetProps<Result = never> {
 
 export interface OpenSheet {
   id: number;
+  /** Sheets that are stacked on each other share a frame, which slides away with the last of them. */
+  frame: number;
   content: ReactNode;
   draggable: boolean;
-  /** Answered, and sliding away. */
+  /** True while the sheet, which has been answered, slides away. */
   leaving: boolean;
   dismiss: () => void;
   remove: () => void;
@@ -34,7 +36,7 @@ export function guardTop(mayClose: () => Promise<true | undefined>): () => void 
   return () => guards.delete(id);
 }
 
-/** For the backdrop, a swipe and the back button. Returns whether it closed the last sheet. */
+/** Closes the top sheet for the backdrop, a swipe or the back button. It returns whether it closed the last sheet. */
 export function dismissTop(): boolean {
   const { sheets } = useOpenSheets.getState();
   const top = sheets.at(-1);
@@ -71,13 +73,16 @@ export function defineSheet<Props extends object, Result = never>(
       const close = (result?: Result) => {
         if (answer) return;
         answer = { result };
-        if (useOpenSheets.getState().sheets[0]?.id !== id) return remove();
+        const [first, second] = useOpenSheets.getState().sheets;
+        if (first?.id !== id || second?.frame === first.frame) return remove();
         change((sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, leaving: true } : sheet)));
       };
       const dismiss = () => close();
 
       signal?.addEventListener("abort", dismiss);
       const content = <Content {...props} close={close} />;
-      change((sheets) => [...sheets, { id, content, draggable, leaving: false, dismiss, remove }]);
+      const beneath = useOpenSheets.getState().sheets.at(-1);
+      const frame = beneath && !beneath.leaving ? beneath.frame : id;
+      change((sheets) => [...sheets, { id, frame, content, draggable, leaving: false, dismiss, remove }]);
     });
 }
