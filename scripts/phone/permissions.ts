@@ -16,7 +16,7 @@ const ANDROID = [
   "WAKE_LOCK",
 ].map((name) => `android.permission.${name}`);
 
-const IOS = ["NSFaceIDUsageDescription", "NSLocalNetworkUsageDescription"];
+const IOS = ["NSFaceIDUsageDescription", "NSLocalNetworkUsageDescription", "NSPhotoLibraryAddUsageDescription"];
 
 const MANIFEST = "src/main/AndroidManifest.xml";
 

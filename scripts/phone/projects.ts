@@ -20,6 +20,7 @@ interface ReactNativeModules {
 
 /** Generates the Android and iOS projects in a copy of the checkout, and reads what they link and ask for. */
 export async function checkProjects(scratch: string): Promise<void> {
+  await checkSingleCopies();
   for (const variant of createVariants(scratch)) {
     const { folder, env } = variant;
     for (const input of PREBUILD_INPUTS) cpSync(path.join(ROOT, input), path.join(folder, input), { recursive: true });
@@ -29,11 +30,29 @@ export async function checkProjects(scratch: string): Promise<void> {
     await checkLinking(variant, "ios");
     checkAndroidPermissions(folder, await checkLinking(variant, "android"));
     checkIosPermissions(folder);
+    checkSceneLifecycle(folder);
     requireText(path.join(folder, "android/app/src/main/AndroidManifest.xml"), "|navigation");
     if (variant.firebase) {
       requireText(path.join(folder, "android/app/build.gradle"), "google-services", "firebase.crashlytics");
       requireText(path.join(folder, "ios/Whelk/AppDelegate.swift"), "FirebaseApp.configure()");
     }
+  }
+}
+
+/** A build links one copy of a native library, so JavaScript from a second copy would call the wrong native code. */
+async function checkSingleCopies(): Promise<void> {
+  const report = await capture("npx", ["expo-modules-autolinking", "verify", "--json"]);
+  const [twice] = (JSON.parse(report) as { duplicates: { name: string }[] }).duplicates;
+  if (twice) throw new ScriptError(`The native library ${twice.name} is installed more than once.`);
+}
+
+/** The scene's delegate makes the window and starts React Native, so the app's delegate must do neither. */
+function checkSceneLifecycle(project: string): void {
+  const delegate = path.join(project, "ios/Whelk/AppDelegate.swift");
+  requireText(path.join(project, "ios/Whelk/Info.plist"), "UIApplicationSceneManifest", "EXExpoAppSceneDelegate");
+  requireText(delegate, "ExpoReactNativeFactoryProvider");
+  if (/UIWindow\(|startReactNative/.test(readText(delegate))) {
+    throw new ScriptError("The generated AppDelegate.swift still starts the app without a scene.");
   }
 }
 
