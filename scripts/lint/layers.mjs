@@ -13,6 +13,7 @@ export const logicLayers = [
   "keychain",
   "hosts",
   "connections",
+  "mosh",
   "session",
   "lock",
   "crash",

@@ -1,6 +1,7 @@
 import type { AppError } from "~/errors/app-error";
 import type { Forward, ForwardRequest, ForwardStatus } from "./forward";
 import type { KeyTools } from "./keys";
+import type { MoshSocket } from "./mosh-socket";
 import type { Sftp, SftpOptions } from "./sftp";
 
 /**
@@ -10,6 +11,8 @@ import type { Sftp, SftpOptions } from "./sftp";
 export interface SshTransport {
   /** Resolves once the server has shown its host key. Nothing about the user has been sent by then. */
   connect(options: ConnectOptions, signal?: AbortSignal): Promise<SshConnection>;
+  /** Takes the key that mosh-server printed. A key must be used only once, since each socket counts its nonces from 0. */
+  openMoshSocket(key: Uint8Array): Promise<MoshSocket>;
   readonly keys: KeyTools;
   /** Fires with an `internal` error whose stack is the engine's. Returns the function that unsubscribes. */
   onPanic(listener: (error: AppError) => void): () => void;
@@ -158,4 +161,6 @@ export interface ConnectionDetails {
   keyExchange: string;
   cipher: string;
   hostKeyAlgorithm: string;
+  /** This is the IP address that the host's name led to. It is unknown behind a jump host. */
+  address?: string;
 }

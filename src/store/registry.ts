@@ -5,6 +5,7 @@ import { hostSchema } from "./hosts";
 import type { JournaledStorage } from "./journal";
 import { knownHostSchema } from "./known-hosts";
 import type { Migration } from "./migrations";
+import { moshServerSchema } from "./mosh-servers";
 import { pluginLogSchema, pluginSchema, pluginStorageSchema } from "./plugins";
 import { SettingsStore } from "./settings";
 import { snippetSchema } from "./snippets";
@@ -34,6 +35,7 @@ export const registry = {
   pluginLog: valuePerId("plugin/<id>/log", pluginLogSchema),
   /** Each draft is the unsaved text of one file, sealed with the vault key. */
   drafts: valuePerId("draft/<id>", z.string()),
+  moshServers: collection(moshServerSchema),
   stagingFolders: collection(stagingRecordSchema, "keyPerRecord"),
 };
 

@@ -46,6 +46,7 @@ describeContract("connecting", (world) => {
       keyExchange: "mlkem768x25519-sha256",
       cipher: "aes128-gcm@openssh.com",
       hostKeyAlgorithm: "ssh-ed25519",
+      address: "127.0.0.1",
     });
   });
 
@@ -58,6 +59,7 @@ describeContract("connecting", (world) => {
 
     const connection = await world.signIn(last, { via });
     expect(connection.hostKey.fingerprint).toBe(last.fingerprint);
+    expect((await connection.details()).address).toBeUndefined();
     first.drop();
     expect((await connection.ended).code).toBe("connectionLost");
   });

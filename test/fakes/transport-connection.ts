@@ -175,6 +175,7 @@ export class FakeConnection implements Ssh.SshConnection {
       keyExchange: "mlkem768x25519-sha256",
       cipher: "aes128-gcm@openssh.com",
       hostKeyAlgorithm: this.hostKey.algo,
+      address: this.options.via ? undefined : this.options.host,
     };
   }
 

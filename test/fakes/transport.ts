@@ -1,6 +1,8 @@
 import { AppError } from "~/errors/app-error";
+import type { MoshSocket } from "~/ssh/mosh-socket";
 import type { ConnectOptions, SshConnection, SshTransport } from "~/ssh/transport";
 
+import { FakeMoshServer } from "./mosh";
 import { FakeConnection } from "./transport-connection";
 import { fakeKeys } from "./transport-keys";
 import { FakeServer, type ServerScript } from "./transport-server";
@@ -13,9 +15,20 @@ export class FakeTransport implements SshTransport {
   /** The device's ports that are in use. */
   readonly busyPorts = new Set<number>();
 
+  /** Each Mosh socket has a server of its own. */
+  readonly moshServers: FakeMoshServer[] = [];
+  blocksUdp = false;
+
   private readonly servers = new Map<string, FakeServer>();
 
   onPanic = () => () => {};
+
+  async openMoshSocket(): Promise<MoshSocket> {
+    const server = new FakeMoshServer();
+    server.drops = () => this.blocksUdp;
+    this.moshServers.push(server);
+    return server.socket;
+  }
 
   /** `address` is `host:port`. Another port of that host refuses connections, and any other host is not found. */
   addServer(address: string, script: Partial<ServerScript> = {}): FakeServer {

@@ -58,6 +58,10 @@ export interface Methods {
   "forward.open": (params: ForwardRequest) => Opened<ForwardStatus>;
   "forward.rebind": () => void;
 
+  "mosh.open": (params: { key: Base64 }) => Opened<({ instruction: Base64; roundTripMs?: number } | null)[]>;
+  "mosh.dial": (params: { host: string; port: number }) => void;
+  "mosh.send": (params: { instructions: Base64[] }) => void;
+
   "keys.generate": (params: GenerateOptions) => KeyInfo & { privateKey: string };
   "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
   "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;

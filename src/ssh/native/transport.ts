@@ -5,6 +5,7 @@ import { Emitter } from "~/utils/emitter";
 import type { SshTransport } from "../transport";
 import { connect } from "./connection";
 import { type EngineCall, EngineObject } from "./engine-object";
+import { openMoshSocket } from "./mosh-socket";
 
 export type { EngineCall };
 
@@ -23,6 +24,7 @@ export function createNativeTransport(call: EngineCall): SshTransport {
   const engine = new EngineObject({ call: (request) => reset.then(() => call(request)), onPanic });
   return {
     connect: (options, signal) => connect(engine, options, signal),
+    openMoshSocket: (key) => openMoshSocket(engine, key),
     onPanic: (listener) => panics.subscribe(listener),
     keys: {
       generate: (options) => engine.call("keys.generate", options),
