@@ -113,6 +113,50 @@ describe("jump hosts", () => {
     expect([edge, inner, server].map(({ connections }) => connections.size)).toEqual([0, 0, 0]);
   });
 
+  test("a hop's accepted password is saved although the next hop fails", async () => {
+    core.store.hosts.update(hop.id, { credentialId: undefined });
+    core.answerPrompts({ hostKey: () => true, password: () => ({ password: "inner", save: true }) });
+    server.script.connectError = "connectionRefused";
+    await reaches(await start({ jumpHostId: hop.id }), "failed");
+    await vi.advanceTimersByTimeAsync(0);
+    expect(await core.keychain.readSecret(core.keychain.ownPasswordOf(hop.id))).toEqual({ password: "inner" });
+  });
+
+  describe("trying a key", () => {
+    let key, connection, prompts;
+    const tryKey = () => connection.tryKey(key, new AbortController().signal);
+
+    beforeEach(async () => {
+      key = await core.keychain.generateKey("Key", { algo: "ed25519", passphrase: "phrase", savePassphrase: false });
+      prompts = core.answerPrompts({ hostKey: () => true, passphrase: () => "phrase" });
+      const session = await start({ jumpHostId: hop.id });
+      await reaches(session, "open");
+      connection = session.connection;
+      server.authAttempts.length = prompts.length = 0;
+    });
+
+    test.each([
+      ["accepted", (publicKey) => [{ publicKey, password: "pw" }], ["publickey"]],
+      ["partial", (publicKey) => [{ publicKey }, { password: "pw" }], ["publickey"]],
+      ["refused", () => [{ publicKey: "another", password: "pw" }], ["publickey"]],
+      ["refused", () => [{ password: "pw" }], []],
+    ])("it is %s, over the same route and with no fallback to the password", async (outcome, stages, sent) => {
+      server.script.signIn = stages(key.publicKey);
+      expect(await tryKey()).toBe(outcome);
+      expect(server.authAttempts.map(({ kind }) => kind)).toEqual(["none", ...sent]);
+      expect(prompts.map(({ kind }) => kind)).toEqual(["passphrase"]);
+      const [, , session, trial] = core.services.transport.dials;
+      expect(trial.via).toBe(session.via);
+      expect(server.connections.size).toBe(1);
+    });
+
+    test("it is not shown to a server with another host key", async () => {
+      server.script.hostKey = { algo: "ssh-ed25519", fingerprint: "SHA256:impostor" };
+      await expect(tryKey()).rejects.toThrow("hostKeyChanged");
+      expect(server.authAttempts).toEqual([]);
+    });
+  });
+
   test("a failure names the hop", async () => {
     core.answerPrompts({ hostKey: () => true });
     inner.script.connectError = "connectionRefused";

@@ -16,6 +16,9 @@ const MOST_REDIALS = 2;
 /** This says what a dial may ask the user. `codes` are a server's challenges, whose answers cannot be kept. */
 export type MayAsk = "anything" | "codes" | "nothing";
 
+/** A server may sign in with a key alone, accept it and ask for more (`partial`), or refuse it. */
+export type KeyTrial = "accepted" | "partial" | "refused";
+
 export interface DialOptions {
   /** Aborting calls the dial off. It does nothing to a connection that has been handed over. */
   signal: AbortSignal;
@@ -88,12 +91,42 @@ export class Dialer {
     }
   }
 
-  /** Saves the secrets that the user asked to keep. Call it once `dial` has succeeded. */
+  /** Offers the host's key and nothing else on a new connection, and hangs up. It asks only for a passphrase. */
+  async tryKey(options: Pick<DialOptions, "signal" | "via">): Promise<KeyTrial> {
+    const { context, login } = this;
+    const { key, host } = login;
+    const { signal } = options;
+    if (!key) throw new AppError("credentialUnavailable");
+    const ask: Ask = (kind, question) => context.prompts.ask(kind, question, signal);
+    const refuseToAsk: Ask = (_, question) => Promise.reject(new AppError(reasonToAsk(question)));
+    await login.unlock(key, ask, { host, refused: false, banner: "" });
+
+    const connection = await this.connect(options);
+    const close = () => void connection.close();
+    signal.addEventListener("abort", close);
+    try {
+      throwIfAborted(signal);
+      await trustHostKey(context, this.destination, connection.hostKey, refuseToAsk);
+      let step = await connection.verifyHostKey();
+      if (step.kind === "choose" && step.methods.includes("publickey")) {
+        const { privateKey, passphrase } = key;
+        step = await connection.authenticate({ kind: "publickey", privateKey, passphrase });
+      }
+      throwIfAborted(signal);
+      if (step.kind === "done") return "accepted";
+      return step.kind === "choose" && step.previous === "partial" ? "partial" : "refused";
+    } finally {
+      signal.removeEventListener("abort", close);
+      close();
+    }
+  }
+
+  /** Saves the secrets that the user asked to keep and the server has accepted, however the dial ended. */
   saveAccepted(): Promise<void> {
     return this.login.saveAccepted();
   }
 
-  private connect({ via, signal }: DialOptions): Promise<SshConnection> {
+  private connect({ via, signal }: Pick<DialOptions, "signal" | "via">): Promise<SshConnection> {
     const { host } = this.login;
     throwIfAborted(signal);
     return this.context.transport.connect(

@@ -2,11 +2,12 @@ import type { StoreApi } from "zustand/vanilla";
 import { formatAddress } from "~/addresses/address";
 import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { ExecResult, SshConnection } from "~/ssh/transport";
+import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import { Emitter } from "~/utils/emitter";
 import { Channels } from "./channels";
 import type { ConnectionContext } from "./context";
-import { Dialer, type DialOptions } from "./dialer";
+import { Dialer, type DialOptions, type KeyTrial } from "./dialer";
 import { Lease, type LeaseOptions, type Purpose } from "./lease";
 import { Prober } from "./prober";
 import type { ConnectionStatus } from "./status";
@@ -128,6 +129,14 @@ export class HostConnection {
     return this.withChannel((ssh) => ssh.exec(...request));
   }
 
+  /** Finds out whether the server takes `key`, by signing in with it alone over the same route. */
+  async tryKey(key: KeyCredential, signal: AbortSignal): Promise<KeyTrial> {
+    const host = { ...this.host, credentialId: key.id };
+    const dialer = await Dialer.prepare(this.context, { host, jumpHosts: this.jumpHosts });
+    if (!this.ssh) throw new AppError("connectionLost");
+    return dialer.tryKey({ signal, via: await this.leaseJump(true)?.whenOpen(signal) });
+  }
+
   /** This is the user's Reconnect. It does nothing to a connection that works, or that nothing holds. */
   reconnect(): void {
     if (this.status.getState().state === "closed") return;
@@ -189,6 +198,8 @@ export class HostConnection {
     const via = await jump?.whenOpen(options.signal);
     const onBanner = options.onStep && ((text: string) => this.banner.emit(text));
     const dialling = dialer.dial({ ...options, via, onBanner });
+    // A server may accept a password and then refuse the code that follows it.
+    dialling.catch(() => dialer.saveAccepted()).catch(() => this.notSaved.emit());
     const ssh = await (jump?.connection.prober.watch(dialling) ?? dialling);
     if (byUser()) {
       dialer

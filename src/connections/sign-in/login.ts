@@ -4,7 +4,9 @@ import type { Host } from "~/store/hosts";
 import type { ConnectionContext } from "../context";
 import type { Ask, SignInContext } from "../prompts";
 
-interface Key {
+type SecretKind = "password" | "key";
+
+interface LoadedKey {
   credential: KeyCredential;
   privateKey: string;
   passphrase?: string;
@@ -16,11 +18,11 @@ interface Key {
  */
 export class Login {
   password: string | undefined;
-  key: Key | undefined;
-  /** Refusals since the last sign-in that worked. They are counted here so that a redial does not start afresh. */
+  key: LoadedKey | undefined;
+  /** This counts the refusals since the last sign-in that worked, so that a redial does not start afresh. */
   failures = 0;
-  /** What the user asked to save. It is saved only once the server has accepted it. */
-  private readonly unsaved = new Set<"password" | "key">();
+  /** The user asked to save these secrets. Each maps to whether the server has accepted it yet. */
+  private readonly unsaved = new Map<SecretKind, boolean>();
 
   private constructor(
     private readonly context: ConnectionContext,
@@ -39,7 +41,7 @@ export class Login {
     const canSave = this.context.store.credentials.get(this.host.credentialId)?.type !== "privateKey" && !this.key;
     const { password, save } = await ask("password", { ...shown, canSave });
     this.password = password;
-    if (save && canSave) this.unsaved.add("password");
+    if (save && canSave) this.unsaved.set("password", false);
     return password;
   }
 
@@ -49,11 +51,11 @@ export class Login {
     if (answer === "usePassword") return;
     await this.read(answer.credentialId);
     if (!this.key) throw new AppError("keyInvalid");
-    if (answer.save) this.unsaved.add("key");
+    if (answer.save) this.unsaved.set("key", false);
   }
 
   /** Asks until the passphrase opens the key. The server sees none of the tries. */
-  async unlock(key: Key, ask: Ask, shown: SignInContext): Promise<void> {
+  async unlock(key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
     for (let wrong = false; key.credential.hasPassphrase && key.passphrase === undefined; wrong = true) {
       const passphrase = await ask("passphrase", { ...shown, keyName: key.credential.name, wrong });
       try {
@@ -65,7 +67,11 @@ export class Login {
     }
   }
 
-  forget(secret: "password" | "key"): void {
+  markAccepted(secret: SecretKind): void {
+    if (this.unsaved.has(secret)) this.unsaved.set(secret, true);
+  }
+
+  forget(secret: SecretKind): void {
     this[secret] = undefined;
     this.unsaved.delete(secret);
   }
@@ -73,8 +79,9 @@ export class Login {
   async saveAccepted(): Promise<void> {
     const { hostBook } = this.context;
     const { key, password, host } = this;
-    if (this.unsaved.delete("password") && password !== undefined) await hostBook.savePassword(host.id, password);
-    if (this.unsaved.delete("key") && key) hostBook.linkKey(host.id, key.credential.id);
+    const takeIfAccepted = (secret: SecretKind) => this.unsaved.get(secret) && this.unsaved.delete(secret);
+    if (takeIfAccepted("password") && password !== undefined) await hostBook.savePassword(host.id, password);
+    if (takeIfAccepted("key") && key) hostBook.linkKey(host.id, key.credential.id);
   }
 
   private async read(credentialId: string | undefined): Promise<void> {

@@ -172,6 +172,19 @@ describe("saving what was typed", () => {
     expect(await savedSecret(savedHost())).toEqual({ password: "pw" });
   });
 
+  test("a password that was accepted is saved, even if the code after it is never given", async () => {
+    const { savedHost } = await connect({
+      stages: [{ password: "pw" }, { rounds: [CODE] }],
+      user: [password("pw", true)],
+    });
+    expect(await savedSecret(savedHost())).toEqual({ password: "pw" });
+  });
+
+  test("a password that the server has not judged yet is not saved", async () => {
+    const { savedHost } = await connect({ stages: [{ rounds: [PASSWORD, CODE] }], user: [password("pw", true)] });
+    expect(savedHost().credentialId).toBeUndefined();
+  });
+
   test("nothing is saved unasked", async () => {
     const { savedHost } = await connect({ stages: [{ password: "pw" }], user: [password("no", true), password("pw")] });
     expect(savedHost().credentialId).toBeUndefined();

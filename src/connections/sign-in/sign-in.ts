@@ -8,15 +8,15 @@ const MOST_FAILURES = 3;
 
 export interface SignInOptions {
   ask: Ask;
-  /** False on an automatic reconnect, where it ends if a secret that worked before is refused. */
+  /** This is false on an automatic reconnect, which ends if a secret that worked before is refused. */
   byUser: boolean;
   onBanner: (text: string) => void;
 }
 
-/** One connection's way through authentication: which method to try next, and what counts as a failure. */
+/** A sign-in takes one connection through authentication. It picks each method, and counts the failures. */
 export class SignIn {
   private readonly shown: SignInContext;
-  /** What the server has been given since it last offered its methods. `responses` are those that the user typed. */
+  /** The server has been given these since it last offered its methods. `responses` were typed by the user. */
   private given = new Set<"password" | "key" | "responses">();
   private keyTried = false;
   private stagePassed = false;
@@ -40,15 +40,17 @@ export class SignIn {
         this.shown.banner += step.banner;
         this.options.onBanner(step.banner);
       }
+      const accepted = step.kind === "done" || (step.kind === "choose" && step.previous === "partial");
+      for (const secret of this.given) if (accepted && secret !== "responses") this.login.markAccepted(secret);
       if (step.kind === "done") break;
-      if (step.kind === "choose" && step.previous) this.settle(step.previous);
+      if (step.kind === "choose" && step.previous) this.recordOutcome(step.previous);
       const answer = step.kind === "choose" ? await this.choose(step.methods) : await this.respond(step);
       step = await connection.authenticate(answer);
     }
     this.login.failures = 0;
   }
 
-  private settle(outcome: "refused" | "partial"): void {
+  private recordOutcome(outcome: "refused" | "partial"): void {
     const { given, login } = this;
     this.given = new Set();
     if (outcome === "partial") {
