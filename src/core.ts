@@ -11,6 +11,7 @@ import { Keychain } from "~/keychain/keychain";
 import { assignRoutes } from "~/keychain/known-hosts";
 import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
+import { Restoration } from "~/restoration/restoration";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
 import { Sessions } from "~/session/sessions";
@@ -41,6 +42,7 @@ export interface Core {
   tunnels: Tunnels;
   background: BackgroundHold;
   plugins: Plugins;
+  restoration: Restoration;
 }
 
 export function createCore(services: Services): Core {
@@ -65,8 +67,10 @@ export function createCore(services: Services): Core {
   const tunnels = new Tunnels(store, connections, services);
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
   const plugins = new Plugins({ store, cipher, workspace, lock });
+  const restoration = new Restoration({ store, connections, sessions, workspace, files, tunnels });
 
   assignRoutes(store);
+  lock.onceUnlocked(() => restoration.start());
   transport.onPanic((error) => crashes.report(error));
   void lock.check();
   void keychain.sweep();
@@ -98,5 +102,6 @@ export function createCore(services: Services): Core {
     tunnels,
     background,
     plugins,
+    restoration,
   };
 }

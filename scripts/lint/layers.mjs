@@ -22,6 +22,7 @@ export const logicLayers = [
   "transfers",
   "tunnels",
   "background",
+  "restoration",
   "sandbox",
   "exchange",
   "core",

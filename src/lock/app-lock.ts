@@ -58,6 +58,15 @@ export class AppLock {
     return this.inTurn(() => this.matchStoredRecord("sealed"));
   }
 
+  /** Calls `listener` when the lock at launch is passed or found to be off, before any screen behind it is drawn. */
+  onceUnlocked(listener: () => void): void {
+    const unsubscribe = this.state.subscribe(({ phase }) => {
+      if (phase !== "off" && phase !== "open") return;
+      unsubscribe();
+      listener();
+    });
+  }
+
   /** A later lock reads the gated key again too: a plain biometric check would pass a finger enrolled meanwhile. */
   unlock(proof: Proof): Promise<void> {
     return this.inTurn(async () => {

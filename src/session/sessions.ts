@@ -16,7 +16,8 @@ interface SessionList {
 interface OpenOptions {
   /** This names the tab and its tmux session. The default is the lowest number that is free on the host. */
   number?: number;
-  connect?: Parameters<Session["connect"]>[0];
+  /** With `never`, the tab starts out closed. */
+  connect?: Parameters<Session["connect"]>[0] | "never";
 }
 
 /** This class holds the open tabs. */
@@ -62,7 +63,7 @@ export class Sessions {
       if (calledOff && this.all().length === 1) this.remove(session);
     });
     this.list([...this.all(), session]);
-    session.connect(connect);
+    if (connect !== "never") session.connect(connect);
     return session;
   }
 

@@ -82,6 +82,13 @@ export class Workspace {
     });
   }
 
+  /** Sets both panes as an earlier launch left them. */
+  restore(panes: Arrangement["panes"], focused: PaneIndex): void {
+    const recent = new Set([panes[focused], ...panes].flatMap((pane) => pane?.session ?? []));
+    this.state.setState({ panes, focused, recent: [...recent] });
+    this.fill(focused);
+  }
+
   focus(focused: PaneIndex): void {
     if (focused !== this.state.getState().focused) this.state.setState({ focused });
   }

@@ -37,11 +37,13 @@ export function openStore(keyValue: DeviceStorage, steps: readonly Migration[] =
   };
 }
 
-/** Makes a change that the app can do without, so that a full device or a newer format does not stop the caller. */
-export function ifStorable(change: () => void): void {
+/** Makes a change that the app can do without. It returns false if a full device or a newer format prevents it. */
+export function ifStorable(change: () => void): boolean {
   try {
     change();
+    return true;
   } catch (error) {
     if (!hasCode(error, "localDiskFull", "newerFormat")) throw error;
+    return false;
   }
 }

@@ -12,6 +12,7 @@ import { snippetSchema } from "./snippets";
 import { stagingRecordSchema } from "./staging-records";
 import { StoredValue, StoredValues } from "./stored-value";
 import { tunnelSchema } from "./tunnels";
+import { workspaceSchema } from "./workspace";
 
 /**
  * The registry names everything that Whelk stores, and each line becomes a member of `Store`. A new line needs a row in
@@ -29,6 +30,7 @@ export const registry = {
   snippets: collection(snippetSchema),
   tunnels: collection(tunnelSchema),
   settings: settings(),
+  workspace: value(workspaceSchema),
   plugins: collection(pluginSchema),
   pluginSource: valuePerId("plugin/<id>/source", z.string()),
   pluginStorage: valuePerId("plugin/<id>/storage", pluginStorageSchema),

@@ -44,6 +44,8 @@ export class TunnelRun {
 
   start(connect: "asking" | "silently"): void {
     const { connection } = this;
+    // Nobody is watching a silent start, so a tunnel that cannot connect yet waits for Reconnect.
+    this.staysOn = connect === "silently";
     const lease = (this.lease = connection.lease({ purpose: "tunnel", connect }));
     const unsubscribe = connection.status.subscribe((status) => this.showOutage(status));
     lease.signal.addEventListener("abort", () => {

@@ -60,6 +60,16 @@ export class Tunnels {
     earlier?.stop();
   }
 
+  /** Starts the tunnels that an earlier launch left running. The hosts that are connecting now start no others. */
+  restore(ids: readonly string[]): void {
+    for (const tunnel of ids.flatMap((id) => this.store.tunnels.get(id) ?? [])) {
+      // The server may not have heard that the app ended, and may still hold a remote port for it.
+      this.ports.of(tunnel).orphaned = true;
+      this.start(tunnel.id, "silently");
+    }
+    for (const connection of this.connections.active()) this.autoStarted.add(connection);
+  }
+
   stop(id: string): void {
     const run = this.runs.get(id);
     if (!run) return;

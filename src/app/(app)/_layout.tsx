@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { PluginHost } from "~/areas/plugins/plugin-host";
+import { ScreenRestorer } from "~/areas/session/screen-restorer";
 import { useKeepScreenOn } from "~/areas/session/use-keep-screen-on";
 import { usePromptSheets } from "~/areas/sign-in/use-prompt-sheets";
 import { useStartupDialogue } from "~/areas/snippets/use-snippet-dialogue";
@@ -26,6 +27,7 @@ export default function AppLayout() {
         }}
       />
       <PluginHost />
+      <ScreenRestorer />
     </>
   );
 }

@@ -19,7 +19,7 @@ export async function trustHostKey(
   const { trusted, elsewhere } = findKnownKeys(store, destination);
   // A new route that shows a key which is trusted for the same name and port leads to the same server.
   const match = (trusted.length > 0 ? trusted : elsewhere).find((known) => isSameKey(known, offered));
-  if (match) return ifStorable(() => addRoute(store, match, destination));
+  if (match) return void ifStorable(() => addRoute(store, match, destination));
 
   await ask("hostKey", { host: destination.host, offered, known: trusted[0], knownElsewhere: elsewhere.length > 0 });
   // Another connection may have trusted a key meanwhile, and that one must not be replaced without the warning.

@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { idField } from "./fields";
+
+const tabSchema = z.object({
+  hostId: idField,
+  /** The number tells apart the tabs of one host, and names the tab's tmux session. */
+  number: z.int().min(1),
+  /** A tab that had ended, or whose sign-in was refused, comes back without connecting. */
+  connects: z.boolean(),
+  folder: z.string(),
+  order: z.string(),
+  showHidden: z.boolean(),
+});
+
+/** `tab` is an index into the list of tabs. */
+const paneSchema = z.object({ tab: z.int(), view: z.string() }).nullable();
+
+/** The workspace says what was open, so that the next launch can open it again. It holds no output and no secret. */
+export const workspaceSchema = z.object({
+  tabs: z.array(tabSchema),
+  panes: z.tuple([paneSchema, paneSchema]),
+  focused: z.literal([0, 1]),
+  runningTunnelIds: z.array(idField),
+  screen: z.enum(["hosts", "session"]),
+});
+
+export type StoredWorkspace = z.infer<typeof workspaceSchema>;
