@@ -54,7 +54,7 @@ test("the tabs, panes and folders come back, each tab with its own tmux session"
   core.workspace.focus(1);
   core.workspace.show(second, "files");
   core.files.of(second).open("/var/log");
-  core.files.of(third).set({ order: "size", showHidden: true });
+  core.files.of(third).set({ order: "largest", showHidden: true });
   core.restoration.setScreen("session");
 
   for (let launches = 0; launches < 2; launches++) {
@@ -65,7 +65,7 @@ test("the tabs, panes and folders come back, each tab with its own tmux session"
     expect([focused, core.restoration.screen, server.connections.size]).toEqual([1, "session", 1]);
     expect(core.sessions.all().map((tab) => core.files.of(tab).state.getState())).toMatchObject([
       { folder: "/var/log", order: "name", showHidden: false },
-      { folder: ".", order: "size", showHidden: true },
+      { folder: ".", order: "largest", showHidden: true },
     ]);
     expect(server.shells.map(({ options }) => /whelk-\w+-(\d)/.exec(options.command)[1])).toEqual(["2", "3"]);
   }
