@@ -66,7 +66,7 @@ export class FileCommands {
       return liesBetween(printed, before, before) || liesBetween(printed, before, await sftp.stat(path));
     } catch (error) {
       if (hasCode(error, "shellRefused")) this.refused = true;
-      if (hasCode(error, "shellRefused", "noChannel", "notFound", "permissionDenied")) return false;
+      if (hasCode(error, "shellRefused", "noChannel", "cancelled", "notFound", "permissionDenied")) return false;
       throw error;
     }
   }
@@ -75,13 +75,11 @@ export class FileCommands {
     const { command, stdin } = this.commandLine(PRINT_STAT, { path });
     return this.inTurn(async () => {
       if (this.refused) return undefined;
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const timeout = new Promise<undefined>((resolve) => (timer = setTimeout(resolve, PROBE_TIMEOUT_MS, undefined)));
-      const result = await Promise.race([this.connection.exec(command, stdin), timeout]).finally(() =>
-        clearTimeout(timer),
-      );
-      const printed = result && PRINTED_STAT.exec(result.stdout);
-      if (printed === null) this.refused = true;
+      const stop = new AbortController();
+      const timer = setTimeout(() => stop.abort(), PROBE_TIMEOUT_MS);
+      const { stdout } = await this.connection.exec(command, stdin, stop.signal).finally(() => clearTimeout(timer));
+      const printed = PRINTED_STAT.exec(stdout);
+      if (!printed) this.refused = true;
       return printed?.[1] ? printed.slice(1).map(Number) : undefined;
     });
   }

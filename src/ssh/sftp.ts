@@ -37,6 +37,8 @@ export interface SftpLaunch {
 export interface Sftp {
   /** Whether `replace` is available. */
   readonly canReplace: boolean;
+  /** This says whether `copyOnServer` is available. */
+  readonly canCopyOnServer: boolean;
 
   realPath(path: RemotePath): Promise<RemotePath>;
   stat(path: RemotePath): Promise<RemoteStat>;
@@ -53,6 +55,8 @@ export interface Sftp {
   rename(from: RemotePath, to: RemotePath): Promise<void>;
   /** Renames over `to` in one step (posix-rename). */
   replace(from: RemotePath, to: RemotePath): Promise<void>;
+  /** Empties the existing file `to`, which must not be `from`, and has the server fill and flush it (copy-data). */
+  copyOnServer(from: RemotePath, to: RemotePath): Promise<void>;
   /** Has the server write a file that `copy` made to its disk, where it can. */
   flush(path: RemotePath, signal?: AbortSignal): Promise<void>;
   chmod(path: RemotePath, mode: number): Promise<void>;
@@ -106,6 +110,8 @@ export type CreateMode = "create" | "createPrivate";
 
 /** `overwrite` writes into the existing file and cuts it to length. */
 export type WriteMode = CreateMode | "overwrite";
+
+export type SftpExtensions = Pick<Sftp, "canReplace" | "canCopyOnServer">;
 
 export interface RemoteStat {
   kind: "file" | "directory" | "symlink" | "special";

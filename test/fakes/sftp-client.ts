@@ -1,7 +1,7 @@
 import { crc32 } from "node:zlib";
 
 import { AppError } from "~/errors/app-error";
-import type { CopyRequest, RemotePath, Sftp } from "~/ssh/sftp";
+import type { CopyRequest, RemotePath, Sftp, SftpExtensions } from "~/ssh/sftp";
 
 import { type FakeAccount, statOf } from "./sftp-account";
 
@@ -10,7 +10,7 @@ const MAX_RANGE = 4 * 1024 * 1024;
 const NEW_FILE_MODES = { create: 0o666, createPrivate: 0o600 };
 
 export interface Step {
-  method: Exclude<keyof Sftp, "canReplace" | "close">;
+  method: Exclude<keyof Sftp, keyof SftpExtensions | "close">;
   /** For a rename, the old path. */
   path: RemotePath;
 }
@@ -21,7 +21,7 @@ type TakeStep = <Result>(step: Step, effect: () => Result, signal?: AbortSignal)
 export function createFakeClient(
   account: FakeAccount,
   step: TakeStep,
-  { canReplace, device }: { canReplace: boolean; device: Map<string, Uint8Array> },
+  { canReplace, canCopyOnServer, device }: SftpExtensions & { device: Map<string, Uint8Array> },
 ): Omit<Sftp, "close"> {
   const once =
     <Rest extends unknown[], Result>(method: Step["method"], effect: (path: RemotePath, ...rest: Rest) => Result) =>
@@ -54,6 +54,7 @@ export function createFakeClient(
 
   return {
     canReplace,
+    canCopyOnServer,
     realPath: once("realPath", (path) => account.realPath(path)),
     stat: once("stat", (path) => account.stat(path, true)),
     lstat: once("lstat", (path) => account.stat(path, false)),
@@ -93,6 +94,13 @@ export function createFakeClient(
       await next(() => account.write(node, bytes.subarray(0, bytes.length >> 1)));
       await next(() => account.write(node, bytes));
       if (how === "overwrite") await next(() => (node.bytes = node.bytes.slice(0, bytes.length)));
+    },
+
+    async copyOnServer(path, to) {
+      const next = <Result>(effect: () => Result) => step({ method: "copyOnServer", path }, effect);
+      const { bytes } = await next(() => account.open(path, "read"));
+      const node = await next(() => Object.assign(account.open(to, "write"), { bytes: new Uint8Array() }));
+      await next(() => account.write(node, bytes));
     },
 
     async expectUpload() {},

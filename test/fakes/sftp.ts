@@ -18,6 +18,8 @@ export class FakeSftpServer {
   readonly steps: Step[] = [];
   /** False plays a server without posix-rename. */
   canReplace = true;
+  /** True plays a server with copy-data. */
+  canCopyOnServer = false;
   /** A `launch` acts as root, after this password if there is one. Without `sudo` the command fails. */
   sudo?: { password?: string };
   /** Runs before each step, to look at the disk, change it, hold the step up or throw. */

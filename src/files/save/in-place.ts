@@ -1,14 +1,14 @@
-import { AppError, hasCode } from "~/errors/app-error";
+import { AppError } from "~/errors/app-error";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { ExecResult } from "~/ssh/transport";
 import type { FileCommands } from "../commands";
-import type { FileAccess } from "../file-access";
-import { both, ifMissing, ifRefused, isAllowed } from "../refusals";
+import { both, ifMissing, ifRefused, isAllowed, wentUnanswered } from "../refusals";
 import { OWNER_WRITE } from "./attributes";
 import type { Contents } from "./request";
 
-/** Where no commands run, the backup passes through this device's memory. */
+/** Where the server cannot copy a file itself, the backup passes through this device's memory. */
 const MOST_BACKUP_BYTES = 4 * 1024 * 1024;
+const SHORT_CONTENTS_BYTES = 128 * 1024;
 const BLOCK_BYTES = 4096;
 const SETUID_AND_SETGID = 0o6000;
 
@@ -16,7 +16,6 @@ const SETUID_AND_SETGID = 0o6000;
 const BACK_UP = '[ -O "$backup" ] && [ -w "$target" ] && LC_ALL=C cat <"$target" >"$backup"';
 /** It runs to its end even if the link is lost. */
 const OVERWRITE = 'LC_ALL=C cat <"$temporary" >"$target" || { cat <"$backup" >"$target"; exit 1; }';
-const IS_WHOLE = 'cmp -s "$target" "$temporary" || cmp -s "$target" "$backup"';
 
 /** `temporary` holds the new contents, by which a rollback tells its own half-written file from somebody's later work. */
 export type SavePaths = Record<"target" | "temporary" | "backup", RemotePath>;
@@ -34,7 +33,7 @@ export async function whyNotInPlace(
   // Whoever may give a read-only file the mode that it has may also make it writable.
   const canUnlock = writable === false && !(mode & OWNER_WRITE) && (await isAllowed(sftp.chmod(path, mode)));
   if (!writable && !canUnlock) return "permissionDenied";
-  if (commands) return undefined;
+  if (commands || sftp.canCopyOnServer) return undefined;
   const fits = size <= MOST_BACKUP_BYTES && (await contents.read(MOST_BACKUP_BYTES + 1)).length <= MOST_BACKUP_BYTES;
   return fits ? undefined : "tooLarge";
 }
@@ -46,22 +45,30 @@ export async function backUp(
   paths: SavePaths,
   contents: Contents,
 ): Promise<() => Promise<void>> {
-  if (commands) {
-    // A shell cannot make a private file in a folder that has a default ACL.
-    await sftp.writeFile(paths.backup, new Uint8Array(), "createPrivate");
-    if (succeeded(await commands.run(BACK_UP, paths))) {
-      await sftp.flush(paths.backup);
-      return async () => {
-        if (!succeeded(await commands.run(OVERWRITE, paths))) throw new AppError("remoteFailure");
-      };
-    }
-    await sftp.removeFile(paths.backup);
+  const { target, temporary, backup } = paths;
+  // A shell cannot make a private file in a folder that has a default ACL.
+  await sftp.writeFile(backup, new Uint8Array(), "createPrivate");
+
+  if (commands && succeeded(await commands.run(BACK_UP, paths))) {
+    await sftp.flush(backup);
+    return async () => {
+      if (!succeeded(await commands.run(OVERWRITE, paths))) throw new AppError("remoteFailure");
+    };
   }
 
-  const [old, bytes] = await both(sftp.readFile(paths.target, MOST_BACKUP_BYTES), contents.read(MOST_BACKUP_BYTES + 1));
-  if (bytes.length > MOST_BACKUP_BYTES) throw new AppError("tooLarge");
-  await sftp.writeFile(paths.backup, old, "createPrivate");
-  return () => sftp.writeFile(paths.target, bytes, "overwrite");
+  const copying = sftp.canCopyOnServer
+    ? sftp.copyOnServer(target, backup)
+    : sftp.readFile(target, MOST_BACKUP_BYTES).then((old) => sftp.writeFile(backup, old, "overwrite"));
+  // A copy on the server leaves the file empty for a round trip, so short contents are sent again.
+  const mostResent = sftp.canCopyOnServer ? SHORT_CONTENTS_BYTES : MOST_BACKUP_BYTES;
+  const [[bytes, { size }]] = await both(both(contents.read(mostResent + 1), sftp.lstat(target)), copying);
+  if (bytes.length <= mostResent && size <= MOST_BACKUP_BYTES) return () => sftp.writeFile(target, bytes, "overwrite");
+  if (!sftp.canCopyOnServer) throw new AppError("tooLarge");
+  return () =>
+    sftp.copyOnServer(temporary, target).catch(async (error: unknown) => {
+      if (!wentUnanswered(error)) await sftp.copyOnServer(backup, target);
+      throw error;
+    });
 }
 
 function succeeded({ exitCode, stderr }: ExecResult): boolean {
@@ -84,30 +91,30 @@ export async function keepingMode(
 
 /** Makes the target whole after a write that stopped at an unknown point. It rejects while that cannot be done. */
 export async function undoOverwrite(
-  access: FileAccess,
-  paths: SavePaths,
+  sftp: Sftp,
+  { target, temporary, backup }: SavePaths,
   mode: number = OWNER_WRITE,
 ): Promise<"whole" | "superseded"> {
-  const sftp = await access.sftp();
-  const read = (path: RemotePath): Promise<Uint8Array | "tooLarge" | undefined> =>
-    sftp.readFile(path, MOST_BACKUP_BYTES).catch((error: unknown) => {
-      if (hasCode(error, "tooLarge")) return "tooLarge" as const;
-      return hasCode(error, "notRegularFile") ? undefined : ifMissing(error);
-    });
-  const [old, intended, found] = await Promise.all([paths.backup, paths.temporary, paths.target].map(read));
-  if (!old) return "whole";
+  const sizeOf = async (path: RemotePath): Promise<number | undefined> => {
+    const stat = await sftp.lstat(path).catch(ifMissing);
+    return stat?.kind === "file" ? stat.size : undefined;
+  };
+  const [oldSize, newSize, size] = await Promise.all([sizeOf(backup), sizeOf(temporary), sizeOf(target)]);
+  if (oldSize === undefined) return "whole";
+  if (newSize === undefined || size === undefined || size > Math.max(oldSize, newSize)) return "superseded";
 
   let repair = async (): Promise<void> => {};
-  if (old === "tooLarge" || intended === "tooLarge") {
-    // Only OVERWRITE writes a file this large. It may still be running, and it undoes its own failure.
-    const compared = await (await access.commandsFor(paths.backup))?.run(IS_WHOLE, paths);
-    if (compared?.exitCode !== 0) throw new AppError("remoteFailure");
-  } else if (!found || found === "tooLarge" || !intended || !isHalfWritten(found, old, intended)) {
-    return "superseded";
-  } else if (!sameBytes(found, old) && !sameBytes(found, intended)) {
-    repair = () => sftp.writeFile(paths.target, old, "overwrite");
+  if (Math.max(oldSize, newSize) > MOST_BACKUP_BYTES) {
+    // A file this large is emptied and filled in order, so its length tells. The server may still be at it.
+    if (size === 0 && sftp.canCopyOnServer) repair = () => sftp.copyOnServer(backup, target);
+    else if (size !== oldSize && size !== newSize) throw new AppError("remoteFailure");
+  } else {
+    const read = (path: RemotePath): Promise<Uint8Array> => sftp.readFile(path, MOST_BACKUP_BYTES);
+    const [old, intended, found] = await Promise.all([read(backup), read(temporary), read(target)]);
+    if (!isHalfWritten(found, old, intended)) return "superseded";
+    if (!sameBytes(found, old) && !sameBytes(found, intended)) repair = () => sftp.writeFile(target, old, "overwrite");
   }
-  await keepingMode(sftp, paths.target, mode, repair);
+  await keepingMode(sftp, target, mode, repair);
   return "whole";
 }
 

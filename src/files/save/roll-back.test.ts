@@ -186,3 +186,25 @@ test("a rollback that version 1 left in a staging folder finishes, and the folde
   await relaunch().then(idle);
   expect([disk.text(PATH), staged()]).toEqual([OLD, []]);
 });
+
+test.each([
+  [5_000_000, 10],
+  [10, 200_000],
+  [10, 5_000_000],
+])("a link cut while the server copies loses nothing: %i bytes to %i", async (oldSize, newSize) => {
+  const [old, text] = ["o".repeat(oldSize), "n".repeat(newSize)];
+  for (const step of [1, 2]) {
+    const { core, user, sftp, disk, staged, reconnect } = await setUp("no commands");
+    sftp.canCopyOnServer = true;
+    disk.file(PATH, old);
+    sftp.beforeStep = ({ method, path }) => {
+      if (method !== "copyOnServer" || !path.endsWith(".new")) return;
+      sftp.beforeStep = undefined;
+      sftp.cutAtStep(step, "after");
+    };
+    const request = { path: PATH, contents: contentsOf(bytesOf(text)), ask: async () => true };
+    await expect(core.saves.write(user, request)).rejects.toThrow("connectionLost");
+    await reconnect().then(idle);
+    expect([disk.text(PATH) === (step === 1 ? old : text), staged()]).toEqual([true, []]);
+  }
+});

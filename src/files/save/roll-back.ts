@@ -2,7 +2,6 @@ import { hasCode } from "~/errors/app-error";
 import { joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
 import type { FileAtRisk, StagingRecord } from "~/store/staging-records";
-import type { FileAccess } from "../file-access";
 import { both, ifMissing, ifRefused } from "../refusals";
 import { type SavePaths, undoOverwrite } from "./in-place";
 
@@ -13,13 +12,13 @@ const MOST_NEIGHBOURS = 200;
  * Makes a file whole after a save that stopped at an unknown step: old again, or new if the last step did take
  * effect. It can itself be cut off and run again, and it never writes over what somebody else has put there since.
  */
-export async function rollBack(
-  access: FileAccess,
+export function rollBack(
+  sftp: Sftp,
   { temporary, backup }: StagingRecord,
   { target, how, mode }: FileAtRisk,
 ): Promise<"whole" | "superseded"> {
   const paths = { target, temporary, backup };
-  return how === "movedAside" ? moveBack(await access.sftp(), paths) : undoOverwrite(access, paths, mode);
+  return how === "movedAside" ? moveBack(sftp, paths) : undoOverwrite(sftp, paths, mode);
 }
 
 async function moveBack(sftp: Sftp, { target, temporary, backup }: SavePaths): Promise<"whole" | "superseded"> {

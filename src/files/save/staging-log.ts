@@ -151,7 +151,7 @@ export class StagingLog {
     const search = !sameOrigin ? "never" : written || record.atRisk ? "always" : "ifFolderMissing";
     const found = await findStagedFiles(sftp, record, search);
     if (found?.atRisk) {
-      const superseded = (await rollBack(access, found, found.atRisk)) === "superseded";
+      const superseded = (await rollBack(sftp, found, found.atRisk)) === "superseded";
       this.records.update(id, { ...found, atRisk: superseded ? { ...found.atRisk, how: "superseded" } : undefined });
       if (superseded) return;
     }

@@ -7,6 +7,7 @@ import type {
   RemoteEntry,
   RemotePath,
   RemoteStat,
+  SftpExtensions,
   SftpLaunch,
   WriteMode,
 } from "../sftp";
@@ -66,7 +67,7 @@ export interface Methods {
   "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
   "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;
 
-  "sftp.open": (params: { launch?: SftpLaunch; spare?: number }) => Opened & { canReplace: boolean };
+  "sftp.open": (params: { launch?: SftpLaunch; spare?: number }) => Opened & SftpExtensions;
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
   "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint>;
   "sftp.realPath": (params: AtPath) => RemotePath;
@@ -83,6 +84,7 @@ export interface Methods {
   "sftp.removeFile": (params: AtPath) => void;
   "sftp.rename": (params: AtPath<{ to: RemotePath }>) => void;
   "sftp.replace": (params: AtPath<{ to: RemotePath }>) => void;
+  "sftp.copyOnServer": (params: AtPath<{ to: RemotePath }>) => void;
   "sftp.chmod": (params: AtPath<{ mode: number }>) => void;
   "sftp.chown": (params: AtPath<{ uid: number; gid: number }>) => void;
   "sftp.openFile": (params: AtPath<OpenFileOptions>) => Opened & { stat: RemoteStat };

@@ -1,7 +1,7 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
 import { hasCode } from "~/errors/app-error";
-import type { Sftp, SftpOptions } from "../sftp";
+import type { Sftp, SftpExtensions, SftpOptions } from "../sftp";
 import type { SshConnection } from "../transport";
 import type { EngineObject } from "./engine-object";
 import type { Opened } from "./methods";
@@ -14,7 +14,7 @@ export async function openSftp(
   const open = async (spare?: SshConnection): Promise<Sftp> => {
     const params = { launch, spare: spare && objectOf(spare).handle };
     const opened = await connection.call("sftp.open", params);
-    return createSftp(connection.at(opened), opened.canReplace);
+    return createSftp(connection.at(opened), opened);
   };
 
   try {
@@ -31,7 +31,7 @@ export async function openSftp(
   }
 }
 
-function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
+function createSftp(sftp: EngineObject, { canReplace, canCopyOnServer }: SftpExtensions): Sftp {
   /** Reads a long job's results until it is over. Closing it waits for it to stop. */
   async function runJob<Result>(
     starting: Promise<Opened<Result>>,
@@ -44,6 +44,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
 
   return {
     canReplace,
+    canCopyOnServer,
     realPath: (path) => sftp.call("sftp.realPath", { path }),
     stat: (path) => sftp.call("sftp.stat", { path }),
     lstat: (path) => sftp.call("sftp.lstat", { path }),
@@ -55,6 +56,7 @@ function createSftp(sftp: EngineObject, canReplace: boolean): Sftp {
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
     flush: (path, signal) => sftp.call("sftp.flush", { path }, signal),
+    copyOnServer: (path, to) => sftp.call("sftp.copyOnServer", { path, to }),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
