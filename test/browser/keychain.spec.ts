@@ -1,4 +1,5 @@
 import { generateKeyPairSync } from "node:crypto";
+import { rename } from "node:fs/promises";
 import { expect, test } from "./support";
 
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
@@ -94,7 +95,19 @@ test("a new key is installed over a password session, then signs in with a code"
   await app.button("Generate").click();
   await app.button("Install").click();
   await expect(app.button("Use this key")).toBeVisible();
+  const authorizedKeys = `${practice.home}/.ssh/authorized_keys`;
+  await rename(authorizedKeys, `${authorizedKeys}.unread`);
   await app.button("Use this key").click();
+  await field(page, "Passphrase for Whelk key").fill("phrase");
+  await app.button("Sign in").click();
+  await expect(page.getByRole("alert")).toContainText("The server refused the key");
+  expect((await app.stored()).store.hosts.all()).toMatchObject([{ authMethod: "password" }]);
+
+  await rename(`${authorizedKeys}.unread`, authorizedKeys);
+  await app.button("Retry").click();
+  await field(page, "Passphrase for Whelk key").fill("phrase");
+  await app.button("Sign in").click();
+  await expect(page.getByText("Practice signs in with Whelk key.")).toBeVisible();
   await app.button("Disconnect").click();
   await page.getByRole("dialog").getByRole("button", { name: "Disconnect" }).click();
   await expect(app.hostRow()).toBeVisible();

@@ -179,6 +179,18 @@ describe("installing a key", () => {
     expect(await modes(file)).toEqual([0o700, 0o600]);
   });
 
+  test.each([
+    ["accepted", "ssh-ed25519,ecdsa-sha2-nistp256"],
+    ["refused", "ssh-ed25519"],
+  ])("a trial of an installed ECDSA key is %s by a server that takes %s", async (outcome, PubkeyAcceptedAlgorithms) => {
+    const ecdsa = await core.keychain.addKey("ECDSA", await sshKeygen("-t ecdsa"));
+    const { connection } = await signedIn({ config: { PubkeyAcceptedAlgorithms } });
+    expect(await installKey(connection, ecdsa)).toEqual({ outcome: "added" });
+    const [host] = core.store.hosts.all();
+    expect(await core.connections.of(host).tryKey(ecdsa, new AbortController().signal)).toBe(outcome);
+    expect((await connection.exec("echo still in")).stdout).toBe("still in\n");
+  });
+
   test("passes on why the file could not be written", async () => {
     const { connection, file } = await signedIn();
     await rm(path.dirname(file), { recursive: true });

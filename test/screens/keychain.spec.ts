@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import { test } from "./support";
 
 test("adding credentials", async ({ app, stage, ui, scene }) => {
@@ -28,7 +29,7 @@ test("adding credentials", async ({ app, stage, ui, scene }) => {
   await scene("import-refused", ui.text("keychain.problems.putty"));
 });
 
-test("saved credentials", async ({ openSamples, stage, ui, scene }) => {
+test("saved credentials", async ({ openSamples, practice, stage, ui, scene }) => {
   await openSamples({
     route: "/keychain",
     async prepare({ keychain, services }) {
@@ -61,4 +62,7 @@ test("saved credentials", async ({ openSamples, stage, ui, scene }) => {
   stage.mend();
   await ui.choose("common.retry");
   await scene("installed", ui.heading("keychain.install.added"));
+  await rm(`${practice.home}/.ssh/authorized_keys`);
+  await ui.choose("keychain.install.use");
+  await scene("install-refused", ui.text("keychain.install.refused"));
 });

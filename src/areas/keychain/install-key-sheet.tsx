@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { Banner } from "~/components/banner";
@@ -35,7 +36,7 @@ function InstallKey(props: InstallProps & SheetProps) {
   if (data && data.outcome !== "failed") return <Installed {...props} outcome={data.outcome} />;
 
   return (
-    <Sheet title={t("keychain.install.title", { label: session.host.label })}>
+    <Sheet title={t("keychain.install.title", { label: session.connection.title })}>
       {error ? <Banner text={errorText(error)} /> : null}
       {data ? <Banner text={t("keychain.install.failed")} detail={t("keychain.install.failedHelp")} /> : null}
       <Fields>
@@ -54,7 +55,7 @@ function InstallKey(props: InstallProps & SheetProps) {
   );
 }
 
-/** Offers to switch the profile to the key, unless it uses it already. */
+/** Offers to switch the host to the key. The host keeps its present credential until the server has accepted the key. */
 function Installed({
   session,
   credential,
@@ -64,23 +65,52 @@ function Installed({
   const { t } = useTranslation();
   const { store, hostBook } = useCore();
   const attempt = useAttempt();
-  const linked = useRecord(store.hosts, session.host.id)?.credentialId === credential.id;
-  const names = { name: credential.name, label: session.host.label };
+  const errorText = useErrorText();
+  const { connection, host } = session;
+  const linked = useRecord(store.hosts, host.id)?.credentialId === credential.id;
+  // A host that has been edited to lead elsewhere has not got the key.
+  const canLink = !linked && !connection.isOutdated;
+  const names = { name: credential.name, label: connection.title };
+  const trial = useRef<AbortController>(undefined);
+  useEffect(() => () => trial.current?.abort(), []);
 
-  const link = () => {
-    hostBook.linkKey(session.host.id, credential.id);
-    close();
-    showToast(t("keychain.linked", names));
+  const finish = () =>
+    attempt(() => {
+      if (canLink) hostBook.linkKey(host.id, credential.id);
+      close();
+      showToast(t(canLink ? "keychain.linked" : "keychain.install.accepted", names));
+    });
+  const { data, error, isPending, mutate } = useMutation({
+    mutationFn: (signal: AbortSignal) => connection.tryKey(credential, signal),
+    onSuccess: (result) => result === "accepted" && finish(),
+  });
+  const tryKey = () => {
+    trial.current = new AbortController();
+    mutate(trial.current.signal);
   };
+  const firstTry = canLink ? "keychain.install.use" : "keychain.install.try";
 
   return (
     <Sheet title={t(`keychain.install.${outcome}`)}>
+      {error ? <Banner text={t("keychain.install.untried")} detail={errorText(error)} /> : null}
+      {data === "refused" ? (
+        <Banner text={t("keychain.install.refused")} detail={t("keychain.install.refusedHelp")} />
+      ) : null}
+      {data === "partial" ? (
+        <Banner tone="waiting" text={t("keychain.install.partial")} detail={t("keychain.install.partialHelp")} />
+      ) : null}
       <Fields>
-        <Text tone="muted">{t(linked ? "keychain.linked" : "keychain.install.offer", names)}</Text>
-        {linked ? null : <Button label={t("keychain.install.use")} onPress={() => attempt(link)} />}
+        {data ? null : (
+          <Text tone="muted">{t(canLink ? "keychain.install.offer" : "keychain.install.tryHelp", names)}</Text>
+        )}
+        {data !== "partial" ? (
+          <Button label={t(error || data ? "common.retry" : firstTry)} busy={isPending} onPress={tryKey} />
+        ) : canLink ? (
+          <Button label={t("keychain.install.useAnyway")} onPress={finish} />
+        ) : null}
         <Button
           kind="secondary"
-          label={t(linked ? "common.done" : "keychain.install.notNow")}
+          label={t(canLink ? "keychain.install.notNow" : "common.done")}
           onPress={() => close()}
         />
       </Fields>

@@ -9,7 +9,7 @@ import type { KeyCredential } from "~/store/credentials";
 import { showInstallKey } from "./install-key-sheet";
 import { useAddCredential } from "./use-credential-pages";
 
-/** The session menu's "Install key on host": choose or add a key, then install it. */
+/** Returns the session menu's "Install key on host", which has the user choose or add the key. */
 export function useInstallKeyAction(session: Session): Action {
   const { t } = useTranslation();
   const typeOf = useCredentialType();
@@ -27,7 +27,7 @@ export function useInstallKeyAction(session: Session): Action {
   return { icon: "key", label, run: () => showActions(label, [...keys.map(toAction), ...add.keys]) };
 }
 
-/** A key's "Install on host": choose among the open sessions, then install it. */
+/** Returns a key's "Install on host", which has the user choose among the open sessions. */
 export function useInstallOnHost(credential: KeyCredential): () => Promise<void> {
   const { t } = useTranslation();
   const { sessions } = useCore();

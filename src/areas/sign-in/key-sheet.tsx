@@ -15,7 +15,7 @@ import { SignInSheet } from "./sign-in-sheet";
 
 function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & SheetProps<Answer<"key">>) {
   const { t } = useTranslation();
-  const { hostBook } = useCore();
+  const { hostBook, store } = useCore();
   const router = useRouter();
   const typeOf = useCredentialType();
   const keys = useCredentials("privateKey");
@@ -25,7 +25,8 @@ function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & She
   // the server may not have the public half yet.
   const add = useAddCredential(({ id, name }) => {
     router.navigate(`/keychain/${id}`);
-    if (!save) return;
+    // A key that no server has accepted yet never takes the place of a saved credential.
+    if (!save || store.credentials.get(context.host.credentialId)) return;
     hostBook.linkKey(context.host.id, id);
     showToast(t("keychain.linked", { name, label: context.host.label }));
   });
