@@ -1,15 +1,18 @@
+import { useRouter } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { DetailLine } from "~/components/detail-line";
 import { stateLooks } from "~/components/session-looks";
+import { showBlockedByHosts } from "~/components/sheets/blocked-by-hosts";
+import type { Action } from "~/components/sheets/choices";
+import { showConfirm } from "~/components/sheets/confirm";
 import { SwipeRow } from "~/components/swipe-row";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
 import { useLiveState, useShowSession } from "~/hooks/use-sessions";
 import type { Host } from "~/store/hosts";
-import { useHostActions } from "./use-host-actions";
 
 export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: number }) {
   const { t } = useTranslation();
@@ -44,3 +47,33 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
     </SwipeRow>
   );
 });
+
+function useHostActions(host: Host): Action[] {
+  const { t } = useTranslation();
+  const { hostBook } = useCore();
+  const router = useRouter();
+
+  const remove = async () => {
+    const hosts = hostBook.dependents(host.id);
+    if (hosts.length > 0) {
+      return showBlockedByHosts({
+        title: t("hosts.blocked.title"),
+        message: t("hosts.blocked.message", { label: host.label }),
+        hosts,
+      });
+    }
+    const confirmed = await showConfirm({
+      title: t("hosts.delete.title", { label: host.label }),
+      message: t("hosts.delete.message"),
+      confirm: t("common.delete"),
+      destructive: true,
+    });
+    if (confirmed) hostBook.remove(host.id);
+  };
+
+  return [
+    { icon: "edit-2", label: t("common.edit"), run: () => router.navigate(`/hosts/${host.id}`) },
+    { icon: "copy", label: t("common.duplicate"), run: () => hostBook.duplicate(host, t("hosts.copySuffix")) },
+    { icon: "trash-2", label: t("common.delete"), destructive: true, run: remove },
+  ];
+}
