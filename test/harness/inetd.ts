@@ -18,7 +18,12 @@ export async function serveProgram(program: string, args: string[], env: NodeJS.
     const exited = new Promise((resolve) => child.once("exit", resolve));
     const end = () => {
       // Dropbear can miss a SIGTERM that arrives just before it waits for input.
-      process.kill(-child.pid!, "SIGKILL");
+      try {
+        process.kill(-child.pid!, "SIGKILL");
+      } catch (error) {
+        // The program may have ended just now, before its exit event.
+        if ((error as NodeJS.ErrnoException).code !== "ESRCH") throw error;
+      }
       return exited;
     };
     running.add(end);
