@@ -38,7 +38,7 @@ export async function whyNotInPlace(
   return fits ? undefined : "tooLarge";
 }
 
-/** Copies the target to its backup, on the server if it can, and returns the step that writes over the target. */
+/** Fills the empty backup file, on the server if it can, and returns the step that writes over the target. */
 export async function backUp(
   sftp: Sftp,
   commands: FileCommands | undefined,
@@ -46,9 +46,6 @@ export async function backUp(
   contents: Contents,
 ): Promise<() => Promise<void>> {
   const { target, temporary, backup } = paths;
-  // A shell cannot make a private file in a folder that has a default ACL.
-  await sftp.writeFile(backup, new Uint8Array(), "createPrivate");
-
   if (commands && succeeded(await commands.run(BACK_UP, paths))) {
     await sftp.flush(backup);
     return async () => {

@@ -13,6 +13,7 @@ import type { StagingLog } from "./staging-log";
 
 /** A save is planned again when its file changes meanwhile, or when the server refuses the plan. */
 const MOST_PLANS = 5;
+const OTHERS_READ = 0o004;
 /** Some servers refuse a name that starts with a dot. */
 const NAME_PREFIXES = [".whelk-", "whelk-"];
 
@@ -41,6 +42,7 @@ export class Save {
   private staged: StagingRecord | undefined;
   private obstacle: Obstacle | undefined;
   private permissions: Permissions | undefined;
+  private createMode: CreateMode = "create";
   private canRemove = true;
   private hasBackup = false;
 
@@ -75,6 +77,8 @@ export class Save {
     const [first] = await both(findTarget(sftp, request.path), this.checkCanRemove());
     const { path, stat } = first;
     this.permissions = request.permissions ?? (stat && { ...stat, mode: withoutGroupRights(stat.mode) });
+    // A new upload gets the server's default permissions. Anything else is private until it has been given its own.
+    if (stat || request.expected) this.createMode = "createPrivate";
 
     // An upload sends nothing before it is wanted. An edit is sent while the old contents come down for comparing.
     const settling = this.conflicts.settle(first);
@@ -108,10 +112,18 @@ export class Save {
         this.staged = record;
         return;
       }
-      // A file that could be made and not written, as over a quota, would fare no better under another name.
-      if (await this.sftp.lstat(record.temporary).catch(ifRefused)) throw new AppError("remoteFailure");
+      const begun = await this.sftp.lstat(record.temporary).catch(ifRefused);
+      if (begun) return this.stageWithDefaultMode(folders, begun);
       this.forget(record);
     }
+  }
+
+  /** ProFTPD makes the file and then refuses its mode, if it forbids chmod. Any other failure would only come again. */
+  private async stageWithDefaultMode(folders: readonly RemotePath[], begun: RemoteStat): Promise<void> {
+    if (this.createMode === "create" || begun.size > 0 || begun.mode === 0o600) throw new AppError("remoteFailure");
+    if (!((this.permissions?.mode ?? 0) & OTHERS_READ)) await this.conflicts.ask("mayWidenAccess");
+    this.createMode = "create";
+    await this.stageIn(folders);
   }
 
   private async planAndCommit(first: Target): Promise<void> {
@@ -243,6 +255,8 @@ export class Save {
     const paths = { target, temporary: staged.temporary, backup: staged.backup };
     if (this.hasBackup) await sftp.removeFile(paths.backup);
     this.hasBackup = true;
+    // A shell could not make it private in a folder that has a default ACL.
+    await sftp.writeFile(paths.backup, new Uint8Array(), this.createMode);
     const overwrite = await backUp(sftp, await this.commandsFor(target), paths, request.contents);
     const write = (): Promise<void> => keepingMode(sftp, target, mode, overwrite);
     return {
@@ -268,11 +282,6 @@ export class Save {
   private commandsFor(path: RemotePath): Promise<FileCommands | undefined> {
     if (!this.commandsByPath.has(path)) this.commandsByPath.set(path, this.access.commandsFor(path));
     return this.commandsByPath.get(path)!;
-  }
-
-  /** A new upload gets the server's default permissions. Anything else is private until it has been given its own. */
-  private get createMode(): CreateMode {
-    return this.permissions || this.request.expected ? "createPrivate" : "create";
   }
 }
 
