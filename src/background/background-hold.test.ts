@@ -52,3 +52,15 @@ test("the processor stays awake for the retries, but not while offline or after 
   await runOutOfRetries(world.web);
   expect(system).toEqual({ held: 1, awake: false });
 });
+
+test("a transfer on a connection that stays silent lets the processor sleep", async () => {
+  (await world.web.open()).connection.lease({ purpose: "transfer" });
+  world.web.server.script.silent = true;
+  await pass(2 * 60_000);
+  expect(system.awake).toBe(true);
+  await pass(5 * 60_000);
+  expect(system.awake).toBe(false);
+  world.web.server.script.silent = false;
+  await pass();
+  expect(system.awake).toBe(true);
+});

@@ -4,6 +4,9 @@ import type { HostConnection } from "~/connections/host-connection";
 import type { BackgroundNotice, BackgroundWork } from "~/services/device";
 import type { Tunnels } from "~/tunnels/tunnels";
 
+/** Work on a connection that has been silent for this long no longer keeps the processor awake. */
+const AWAKE_WHILE_STALLED_MS = 5 * 60_000;
+
 interface HoldContext extends Pick<ConnectionContext, "network" | "prompts"> {
   connections: Connections;
   tunnels: Tunnels;
@@ -14,14 +17,18 @@ export class BackgroundHold {
   private describe: ((hostCount: number) => BackgroundNotice) | undefined;
   private hostCount = 0;
   private awake = false;
+  private readonly stalls = new Map<HostConnection, { timer: ReturnType<typeof setTimeout>; isLong: boolean }>();
 
   constructor(
     private readonly background: BackgroundWork,
     private readonly context: HoldContext,
   ) {
     const { connections, tunnels, prompts, network } = context;
-    for (const source of [connections.state, tunnels.state, prompts.state, network])
-      source.subscribe(() => this.update());
+    connections.changed.subscribe((connection) => {
+      this.timeStall(connection);
+      this.update();
+    });
+    for (const source of [tunnels.state, prompts.state, network]) source.subscribe(() => this.update());
   }
 
   /** Sets the words of the system's notice. Call it again when the language changes. */
@@ -41,11 +48,25 @@ export class BackgroundHold {
     if (awake !== this.awake) this.background.keepAwake((this.awake = awake));
   }
 
+  private timeStall(connection: HostConnection): void {
+    const status = connection.status.getState();
+    if (status.state !== "open" || !status.stalled) {
+      clearTimeout(this.stalls.get(connection)?.timer);
+      this.stalls.delete(connection);
+    } else if (!this.stalls.has(connection)) {
+      const timer = setTimeout(() => {
+        this.stalls.set(connection, { timer, isLong: true });
+        this.update();
+      }, AWAKE_WHILE_STALLED_MS);
+      this.stalls.set(connection, { timer, isLong: false });
+    }
+  }
+
   /** An idle shell or tunnel is no work: its socket stays open while the processor sleeps, and a packet wakes that. */
   private isWorking(connection: HostConnection): boolean {
     const { network, prompts, tunnels } = this.context;
     const status = connection.status.getState();
-    if (status.state === "failed" || !network.getState().online) return false;
+    if (status.state === "failed" || this.stalls.get(connection)?.isLong || !network.getState().online) return false;
     if (status.state !== "open") return prompts.state.getState().waiting.length === 0;
     const hasClients = [...tunnels.state.getState().values()].some(
       ({ via, connections }) => via === connection && connections > 0,

@@ -25,7 +25,7 @@ export class Session {
   readonly notice = createStore<SessionNotice | null>(() => null);
   /** This fires when a shell that the user asked for first prints: not after a drop, and not in a reattached tmux. */
   readonly freshShell = new Emitter<void>();
-  /** This fires each time that the session becomes closed or failed. */
+  /** This fires each time that the session becomes closed or failed, and at each `disconnect`. */
   readonly ended = new Emitter<void>();
   /** Only `connect` changes this, when the host has been edited to lead elsewhere. */
   connection: HostConnection;
@@ -98,7 +98,10 @@ export class Session {
   /** Ends the shell, or detaches from tmux. The host's last session takes its tunnels and transfers with it. */
   disconnect(): void {
     const { lease, connection } = this;
-    if (!lease) return this.show({ state: "closed" });
+    if (!lease) {
+      this.show({ state: "closed" });
+      return this.ended.emit();
+    }
     this.end(lease, { state: "closed" });
     if (this.hasOpened && !connection.purposes.includes("tab")) connection.disconnect();
   }

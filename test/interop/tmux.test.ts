@@ -37,3 +37,33 @@ test("an edit in vim inside tmux survives a cut link", async () => {
   session.terminal.send(", and after it\x0f:wq\r");
   await expect.poll(() => readFile(path.join(server.home, "notes.txt"), "utf8")).toBe("before the cut, and after it\n");
 });
+
+test("detaching leaves the tmux session for the next tab, and ending it does not", async () => {
+  const [engine, server] = await Promise.all([forTest(startEngine()), forTest(startOpenSsh())]);
+  const core = createTestCore({ transport: engine.transport });
+  const session = core.sessions.open(await addServerHost(core, server, { resumeWithTmux: true }));
+  const found = [];
+  for (const leave of ["disconnect", "endTmux", "endTmux"]) {
+    const page = new FakeTerminalPage(session.terminal);
+    page.entries.length = 0;
+    session.connect();
+    await expect.poll(() => page.output).toContain("[whelk-");
+    found.push(session.shell.tmux);
+    await session[leave]();
+    await expect.poll(server.connectionCount).toBe(0);
+  }
+  expect(found).toEqual(["new", "reattached", "new"]);
+});
+
+test("a tmux that cannot start gives a plain shell, and says so", async () => {
+  const env = { TMUX: "/no/such/folder/socket,1,0" };
+  const [engine, server] = await Promise.all([forTest(startEngine()), forTest(startOpenSsh({ env }))]);
+  const core = createTestCore({ transport: engine.transport });
+  const session = core.sessions.open(await addServerHost(core, server, { resumeWithTmux: true }));
+  onTestFinished(() => session.disconnect());
+  const page = new FakeTerminalPage(session.terminal);
+
+  await expect.poll(() => session.notice.getState()).toBe("tmuxFailed");
+  session.terminal.send("echo $((6 * 7))-ok\r");
+  await expect.poll(() => page.output).toContain("42-ok");
+});

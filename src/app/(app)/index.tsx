@@ -8,7 +8,7 @@ import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { IconButton } from "~/components/icon-button";
 import { Mark } from "~/components/mark";
-import { OfflineBanner } from "~/components/offline-banner";
+import { NetworkBanner } from "~/areas/session/network-banner";
 import { Screen } from "~/components/screen";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
@@ -33,7 +33,7 @@ export default function HostsRoute() {
         </>
       }
     >
-      <OfflineBanner />
+      <NetworkBanner />
       <UnreadableBanner />
       {hosts.length > 0 ? (
         <HostList hosts={hosts} />

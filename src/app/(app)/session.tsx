@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { Panes } from "~/areas/session/panes";
 import { SessionHeader } from "~/areas/session/session-header";
 import { SessionToolbar } from "~/areas/session/session-toolbar";
-import { OfflineBanner } from "~/components/offline-banner";
+import { NetworkBanner } from "~/areas/session/network-banner";
 import { SafeArea } from "~/components/screen";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
@@ -35,7 +35,7 @@ export default function SessionRoute() {
   return (
     <SafeArea>
       {cramped ? null : <SessionHeader session={pane.session} />}
-      <OfflineBanner />
+      <NetworkBanner />
       <Panes />
       <SessionToolbar pane={pane} />
     </SafeArea>

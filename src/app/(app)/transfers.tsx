@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { TransferList } from "~/areas/transfers/transfer-list";
 import { TransfersMenu } from "~/areas/transfers/transfers-menu";
 import { EmptyState } from "~/components/empty-state";
-import { OfflineBanner } from "~/components/offline-banner";
+import { NetworkBanner } from "~/areas/session/network-banner";
 import { Screen } from "~/components/screen";
 import { useCore } from "~/hooks/use-core";
 
@@ -12,7 +12,7 @@ export default function TransfersRoute() {
   const empty = useStore(useCore().transfers.state, ({ all }) => all.length === 0);
   return (
     <Screen title={t("transfers.title")} actions={empty ? null : <TransfersMenu />}>
-      <OfflineBanner />
+      <NetworkBanner />
       {empty ? (
         <EmptyState icon="repeat" title={t("transfers.empty.title")} help={t("transfers.empty.help")} />
       ) : (

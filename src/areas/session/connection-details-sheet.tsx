@@ -8,6 +8,7 @@ import { Fact } from "~/components/fact";
 import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
+import { hasCode } from "~/errors/app-error";
 import { useErrorText } from "~/hooks/use-error-text";
 import { useFormat } from "~/hooks/use-format";
 import { CONNECT_TIMEOUT_MS } from "~/connections/dialer";
@@ -28,7 +29,7 @@ function ConnectionDetails({ session, connection, close }: DetailsProps & SheetP
   const roundTrip = useQuery({
     queryKey: ["round-trip", sheet],
     queryFn: async () => Math.ceil(await connection.probe(CONNECT_TIMEOUT_MS)),
-    refetchInterval: (query) => !query.state.error && 2000,
+    refetchInterval: ({ state: { error } }) => (!error || hasCode(error, "stalled")) && 2000,
     gcTime: 0,
   });
   const facts = [

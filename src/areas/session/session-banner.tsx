@@ -5,13 +5,13 @@ import { Banner } from "~/components/banner";
 import { stateLooks } from "~/components/session-looks";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
-import { useSessionStatus } from "~/hooks/use-sessions";
-import { RETRY_DELAYS_MS } from "~/connections/retry";
+import { useConnections, useSessionStatus } from "~/hooks/use-sessions";
+import { outageKind } from "~/session/outage";
 import type { Session } from "~/session/session";
 import { useFailureText } from "./use-failure-text";
 import { useReconnect } from "./use-reconnect";
 
-/** Says what has happened to a session that was open, and leaves its screen readable. */
+/** Says what has happened to a session that was open, and leaves its screen readable. The network has its own banner. */
 export function SessionBanner({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { sessions } = useCore();
@@ -22,8 +22,13 @@ export function SessionBanner({ session }: { session: Session }) {
   const notice = useStore(session.notice);
   const look = stateLooks[status.state];
   const stateName = t(`session.states.${status.state}`);
+  const connection = useConnections().find((each) => each === session.connection);
 
+  if (connection && outageKind(connection) && status.state !== "closed") return null;
   if (status.state === "open") {
+    if (connection?.isOutdated) {
+      return <Banner tone="waiting" icon="info" text={t("session.outdated", { label: session.host.label })} />;
+    }
     return notice ? (
       <Banner tone="waiting" icon="info" text={t(`session.notices.${notice}`)}>
         <TextButton label={t("common.dismiss")} onPress={() => session.notice.setState(null)} />
@@ -32,10 +37,8 @@ export function SessionBanner({ session }: { session: Session }) {
   }
 
   if (status.state !== "closed" && status.state !== "failed") {
-    const attempt =
-      "attempt" in status && t("session.attempt", { attempt: status.attempt, of: RETRY_DELAYS_MS.length });
     return (
-      <Banner {...look} text={stateName} detail={attempt || undefined}>
+      <Banner {...look} text={stateName}>
         <TextButton label={t("common.cancel")} onPress={() => session.disconnect()} />
       </Banner>
     );

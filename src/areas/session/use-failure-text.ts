@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { formatEndpoint } from "~/addresses/address";
-import type { ConnectionFailure } from "~/connections/failure";
+import { type ConnectionFailure, isNetworkFailure } from "~/connections/failure";
+import { useOnline } from "~/hooks/use-online";
 import type { Session } from "~/session/session";
 
 const WITH_ADVICE = [
@@ -14,14 +15,19 @@ const WITH_ADVICE = [
   "authFailed",
   "tooManyFailures",
   "needsAnswer",
+  "noChannel",
   "credentialUnavailable",
   "forwardingForbidden",
 ] as const;
 
-/** What went wrong, at which hop, and what to try. */
+/** Puts a failure into words: what went wrong, at which hop, and what to try. */
 export function useFailureText(session: Session): (failure: ConnectionFailure) => { title: string; help: string } {
   const { t } = useTranslation();
-  return ({ code, host }) => {
+  const online = useOnline();
+  return (failure) => {
+    if (!online && isNetworkFailure(failure))
+      return { title: t("session.notConnected"), help: t("session.outage.offline") };
+    const { code, host } = failure;
     const advised = WITH_ADVICE.find((other) => other === code);
     const hop = host.id !== session.host.id && t("session.atJumpHost", { label: host.label });
     const advice = advised && t(`session.advice.${advised}`, { endpoint: formatEndpoint(host.host, host.port) });

@@ -9,6 +9,7 @@ import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import { sortHosts } from "~/hosts/host-list";
 import type { Session } from "~/session/session";
+import { shownState } from "~/session/status";
 import { showConnectionDetails } from "./connection-details-sheet";
 import { useCanSplit, useLayoutChoices } from "./use-layout";
 
@@ -36,9 +37,33 @@ export function useSessionActions(session: Session): SessionActions {
   };
 
   const disconnect = async () => {
+    const title = t("session.disconnectFrom", { label: session.title });
+    const isLastTab = !sessions.state
+      .getState()
+      .live.some((other) => other !== session && other.connection === session.connection);
+    const hasOtherWork = session.connection.purposes.some((purpose) => purpose === "tunnel" || purpose === "transfer");
+    const help = (text: string) => (isLastTab && hasOtherWork ? `${text} ${t("session.stopsOtherWork")}` : text);
+    if (session.shell && session.isInTmux) {
+      return showActions(title, [
+        {
+          icon: "log-out",
+          label: t("session.tmux.detach"),
+          detail: help(t("session.tmux.detachHelp")),
+          run: () => sessions.close(session),
+        },
+        {
+          icon: "power",
+          label: t("session.tmux.end"),
+          detail: help(t("session.tmux.endHelp")),
+          destructive: true,
+          disabled: shownState(session.status.getState()) !== "open",
+          run: () => session.endTmux().then(() => sessions.close(session)),
+        },
+      ]);
+    }
     const question = {
-      title: t("session.disconnectFrom", { label: session.title }),
-      message: t("session.disconnectHelp"),
+      title,
+      message: help(t(session.shell ? "session.disconnectHelp" : "session.closesTab")),
       confirm: t("session.disconnect"),
       destructive: true,
     };

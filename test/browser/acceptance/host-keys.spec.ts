@@ -26,8 +26,9 @@ test("5. Changed host key", async ({ app, page, practice }) => {
   await expect(prompt).toContainText(old);
   await expect(prompt).toContainText(practice.fingerprint);
   await app.button("Abort").click();
+  await expect(page.getByText("Nothing was sent to it")).toBeVisible();
 
-  await app.hostRow().click();
+  await app.button("Reconnect").click();
   await expect(app.button("Replace")).toBeVisible();
   expect(practice.eventsOf("auth")).toEqual([]);
   await app.button("Replace").click();

@@ -7,6 +7,7 @@ export const routes = {
     async (core) => void (await addSession(core)),
     async (core) => void (await addSession(core, { silent: true }, "connecting")),
     async (core) => void (await addSession(core, { connectError: "unreachable" }, "failed")),
+    async (core) => void (await addSession(core)).connection.ssh.end("connectionLost"),
   ],
 };
 

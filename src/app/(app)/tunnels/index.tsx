@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TunnelList } from "~/areas/tunnels/tunnel-list";
 import { IconButton } from "~/components/icon-button";
-import { OfflineBanner } from "~/components/offline-banner";
+import { NetworkBanner } from "~/areas/session/network-banner";
 import { Screen } from "~/components/screen";
 import { SearchField } from "~/components/search-field";
 import { useCore } from "~/hooks/use-core";
@@ -22,7 +22,7 @@ export default function TunnelsRoute() {
 
   return (
     <Screen title={t("tunnels.title")} actions={hasHosts ? add : null}>
-      <OfflineBanner />
+      <NetworkBanner />
       {many || query ? <SearchField label={t("tunnels.search")} value={query} onChange={setQuery} /> : null}
       <TunnelList query={query} />
     </Screen>
