@@ -96,6 +96,14 @@ test("a message from PAM before the password does not keep the saved one from an
   expect(prompts).toEqual([]);
 });
 
+test("a message from PAM before the password is shown to whoever has to type it", async () => {
+  const { core, machine, open } = await setUp(["auth optional pam_echo.so Staff only", PASSWORD], { saved: "nothing" });
+  const prompts = core.answerPrompts({ password: () => ({ password: machine.password, save: false }) });
+  await reaches(open(), "open");
+
+  expect(prompts).toMatchObject([{ kind: "password", question: { banner: "Staff only" } }]);
+});
+
 test("an expired password is changed, and the saved one is never given as the new one", async () => {
   const { core, machine, open } = await setUp([PASSWORD]);
   const before = await machine.asRoot("chage --lastday 0 admin; cut -d: -f2 /etc/shadow");

@@ -111,7 +111,9 @@ export class SignIn {
     const mayBeCode = this.stagePassed && this.login.password === undefined;
     const passwordAt = spent || mayBeCode ? -1 : questions.findIndex(asksForPassword);
     const others = questions.filter((_, index) => index !== passwordAt);
-    if (others.length === 0) return { kind: "responses", responses: [await this.givePassword(instruction)] };
+    // PAM's messages, such as that the account is locked, are the lines in front of its question.
+    const notice = questions[passwordAt]?.text.trimEnd().split("\n").slice(0, -1).join("\n") ?? "";
+    if (others.length === 0) return { kind: "responses", responses: [await this.givePassword(instruction + notice)] };
 
     // The password is asked for first, since a code expires.
     const password = passwordAt >= 0 ? await this.givePassword() : undefined;
