@@ -25,6 +25,10 @@ test("the queue", async ({ openSamples, page, practice, stage, ui, scene }) => {
     await ui.choose("files.download");
     await scene("failure-toast", ui.text("errors.permissionDenied"));
     stage.mend();
+    await ui.press("site.crt");
+    await ui.choose("files.download");
+    await scene("save-or-share", ui.control("transfers.saveToDevice"));
+    await ui.choose("transfers.saveToDevice");
     await ui.press("db-dump.sql.gz");
     await ui.choose("files.download");
     await ui.press("transfers.title");
