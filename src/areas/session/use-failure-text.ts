@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { formatEndpoint } from "~/addresses/address";
 import { type ConnectionFailure, isNetworkFailure } from "~/connections/failure";
 import { useOnline } from "~/hooks/use-online";
@@ -20,6 +21,12 @@ const WITH_ADVICE = [
   "forwardingForbidden",
 ] as const;
 
+/** iOS does not tell whether Local Network access was refused, and any name may lead to a local address. */
+function mayLackLocalAccess({ code, host }: ConnectionFailure): boolean {
+  if (Platform.OS !== "ios" || host.jumpHostId) return false;
+  return code === "unreachable" || (code === "hostNotFound" && /\.local\.?$/i.test(host.host));
+}
+
 /** Puts a failure into words: what went wrong, at which hop, and what to try. */
 export function useFailureText(session: Session): (failure: ConnectionFailure) => { title: string; help: string } {
   const { t } = useTranslation();
@@ -28,7 +35,7 @@ export function useFailureText(session: Session): (failure: ConnectionFailure) =
     if (!online && isNetworkFailure(failure))
       return { title: t("session.notConnected"), help: t("session.outage.offline") };
     const { code, host } = failure;
-    const advised = WITH_ADVICE.find((other) => other === code);
+    const advised = mayLackLocalAccess(failure) ? "localNetwork" : WITH_ADVICE.find((other) => other === code);
     const hop = host.id !== session.host.id && t("session.atJumpHost", { label: host.label });
     const advice = advised && t(`session.advice.${advised}`, { endpoint: formatEndpoint(host.host, host.port) });
     return {
