@@ -23,6 +23,25 @@ test("a slow link keeps bytes in order, and is no faster than its delay and rate
   expect(performance.now() - start).toBeGreaterThanOrEqual(300);
 });
 
+test("an uneven link keeps bytes in order, and is no faster than its slower direction", async () => {
+  const { dial } = await relayToEcho({ delayMs: 30, jitterMs: 30, bitsPerSecond: 80e6, upBitsPerSecond: 8e6 });
+  const sent = randomBytes(300_000);
+  const start = performance.now();
+  expect(sent.equals(await buffer(dial().end(sent)))).toBe(true);
+  expect(performance.now() - start).toBeGreaterThanOrEqual(300);
+});
+
+test("one connection's backlog does not hold up another, and a change of rate applies to it", async () => {
+  const { relay, dial } = await relayToEcho({ bitsPerSecond: 200_000 });
+  const sent = randomBytes(5_000_000);
+  const echoed = buffer(dial().end(sent));
+  await new Promise((resolve) => relay.traffic.subscribe(resolve));
+  expect(await text(dial().end("overtakes"))).toBe("overtakes");
+
+  relay.change({ bitsPerSecond: Infinity });
+  expect(sent.equals(await echoed)).toBe(true);
+});
+
 test("a stalled link holds bytes until it is restored", async () => {
   const { relay, dial, dialDirectly } = await relayToEcho();
   relay.stall();

@@ -1,20 +1,16 @@
 import { connect, createServer, type Socket } from "node:net";
 import { Emitter } from "~/utils/emitter";
 import { listen, LOOPBACK } from "../../dev/processes/ports";
-import { Link } from "./link";
+import { Link, type LinkConditions } from "./link";
 
-interface RelayOptions {
-  /** The loopback port to relay to. */
-  port: number;
-  /** Added in each direction: 50 makes a round trip of 100 ms. */
-  delayMs?: number;
-  /** Caps each direction, for all connections together. */
-  bitsPerSecond?: number;
+export interface RelayConditions extends LinkConditions {
+  /** This takes the place of `bitsPerSecond` toward the server. */
+  upBitsPerSecond?: number;
 }
 
-/** Puts a network that can be slow, silent or broken in front of a loopback port. */
-export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }: RelayOptions) {
-  const links = [new Link(delayMs, bitsPerSecond), new Link(delayMs, bitsPerSecond)] as const;
+/** Puts a network that can be slow, uneven, silent or broken in front of a loopback port. */
+export async function startRelay({ port, ...conditions }: RelayConditions & { port: number }) {
+  const links = [new Link({}), new Link({})] as const;
   const sockets = new Set<Socket>();
   const socketOptions = { allowHalfOpen: true, noDelay: true };
   const traffic = new Emitter<{ from: Socket; bytes: number }>();
@@ -31,6 +27,13 @@ export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }
     links[1].carry(server, client);
   });
 
+  function change(changes: RelayConditions) {
+    const { bitsPerSecond, upBitsPerSecond = bitsPerSecond, seed } = Object.assign(conditions, changes);
+    links[0].conditions = { ...conditions, bitsPerSecond: upBitsPerSecond, seed: `${seed} up` };
+    links[1].conditions = { ...conditions };
+  }
+  change({});
+
   function cut() {
     isCut = true;
     links.forEach((link) => link.clear());
@@ -42,6 +45,8 @@ export async function startRelay({ port, delayMs = 0, bitsPerSecond = Infinity }
     port: await listen(listener),
     /** Fires as each piece of data comes in from either side, in time for a `cut` or `stall` to catch it. */
     traffic,
+    /** Changes some of the conditions, also for data that is waiting for the bottleneck. */
+    change,
     /** Drops every connection with what it had in flight, and resets new ones until `restore`. */
     cut,
     /** Passes nothing on and tells nobody, until `restore`. No byte is lost. */
