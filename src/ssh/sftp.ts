@@ -1,5 +1,3 @@
-import type { SshConnection } from "./transport";
-
 /**
  * A remote path or name. Remote names are bytes, so this is UTF-8 text in which `%` and every byte that is
  * not valid UTF-8 are written `%XX`.
@@ -9,8 +7,6 @@ export type RemotePath = string;
 export interface SftpOptions {
   /** Starts the server by a command, as under sudo, in place of the `sftp` subsystem. */
   launch?: SftpLaunch;
-  /** Signs in again, for when the server has no channel left. The `Sftp` closes what this returns. */
-  spareConnection?: () => Promise<SshConnection>;
 }
 
 /** The command runs once, so this `Sftp` keeps to one channel. A command that starts no server is `sftpUnavailable`. */

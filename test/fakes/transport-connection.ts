@@ -130,12 +130,7 @@ export class FakeConnection implements Ssh.SshConnection {
   async openSftp(options: SftpOptions = {}): Promise<Sftp> {
     await this.request();
     if (!this.server.script.sftp) throw new AppError("sftpUnavailable");
-    try {
-      this.requireFreeChannel();
-    } catch (error) {
-      if (!options.spareConnection) throw error;
-      return (await options.spareConnection()).openSftp({ launch: options.launch });
-    }
+    this.requireFreeChannel();
     const sftp = await this.server.script.sftp(options, this.ended);
     const channel = { running: true };
     this.channels.push(channel);

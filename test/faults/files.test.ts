@@ -75,7 +75,7 @@ const BAD_REPLIES = [
 test.each(BAD_REPLIES)("a bad reply (%s) at any step fails only that save or download", async (kind, message) => {
   const [ofSave, ofDownload] = [
     ["LSTAT", "WRITE"],
-    ["STAT", "OPEN", "FSTAT", "READ"],
+    ["READ", "OPEN", "FSTAT", "STAT"],
   ];
   const world = await editing("new", {});
   const { server, session, save, download, onDisk, onServer, onDevice } = world;

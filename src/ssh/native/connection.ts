@@ -81,7 +81,7 @@ function createConnection(
     openShell: (options) => openShell(object, options),
     run: (command, signal) => startCommand(object, command, signal),
     exec: async (command, stdin = "", signal) => collectOutput(await startCommand(object, command, signal), stdin),
-    openSftp: (options = {}) => openSftp(object, options, objectOf),
+    openSftp: (options = {}) => openSftp(object, options),
     forward: (request, onStatus) => openForward(object, request, onStatus),
     probe: (timeoutMs) => object.call("connection.probe", { timeoutMs }),
     setInteractive: (interactive) => void object.call("connection.setInteractive", { interactive }).catch(() => {}),

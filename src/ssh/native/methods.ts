@@ -67,7 +67,7 @@ export interface Methods {
   "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
   "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;
 
-  "sftp.open": (params: { launch?: SftpLaunch; spare?: number }) => Opened & SftpExtensions;
+  "sftp.open": (params: { launch?: SftpLaunch }) => Opened & SftpExtensions;
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
   "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint>;
   "sftp.realPath": (params: AtPath) => RemotePath;

@@ -1,37 +1,13 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
-import { hasCode } from "~/errors/app-error";
-import type { Sftp, SftpExtensions, SftpOptions } from "../sftp";
-import type { SshConnection } from "../transport";
+import type { Sftp, SftpOptions } from "../sftp";
 import type { EngineObject } from "./engine-object";
 import type { Opened } from "./methods";
 
-export async function openSftp(
-  connection: EngineObject,
-  { launch, spareConnection }: SftpOptions,
-  objectOf: (connection: SshConnection) => EngineObject,
-): Promise<Sftp> {
-  const open = async (spare?: SshConnection): Promise<Sftp> => {
-    const params = { launch, spare: spare && objectOf(spare).handle };
-    const opened = await connection.call("sftp.open", params);
-    return createSftp(connection.at(opened), opened);
-  };
+export async function openSftp(connection: EngineObject, { launch }: SftpOptions): Promise<Sftp> {
+  const { handle, ...abilities } = await connection.call("sftp.open", { launch });
+  const sftp = connection.at({ handle });
 
-  try {
-    return await open();
-  } catch (error) {
-    if (!spareConnection || !hasCode(error, "noChannel")) throw error;
-  }
-  const spare = await spareConnection();
-  try {
-    return await open(spare);
-  } catch (error) {
-    await spare.close();
-    throw error;
-  }
-}
-
-function createSftp(sftp: EngineObject, { canReplace, canCopyOnServer }: SftpExtensions): Sftp {
   /** Reads a long job's results until it is over. Closing it waits for it to stop. */
   async function runJob<Result>(
     starting: Promise<Opened<Result>>,
@@ -43,8 +19,7 @@ function createSftp(sftp: EngineObject, { canReplace, canCopyOnServer }: SftpExt
   }
 
   return {
-    canReplace,
-    canCopyOnServer,
+    ...abilities,
     realPath: (path) => sftp.call("sftp.realPath", { path }),
     stat: (path) => sftp.call("sftp.stat", { path }),
     lstat: (path) => sftp.call("sftp.lstat", { path }),
