@@ -44,8 +44,11 @@ export interface SearchMatches {
 export type TerminalCommand =
   | { type: "draw"; entries: Entry[] }
   | { type: "visible"; visible: boolean }
-  /** Follows each write to the shell, in its place among the output. `keys` is null for anything but typed keys. */
-  | { type: "sent"; keys: string | null }
+  /**
+   * Gives the page the input that did not come from its own keyboard. Null stands for anything whose effect cannot be
+   * guessed, such as a paste or a mouse report, and stops prediction until the next echo.
+   */
+  | { type: "predict"; keys: string | null }
   | { type: "scrollToEnd" }
   | { type: "scrollPage"; toward: "older" | "newer" }
   /** The line was changed from outside the keyboard, whose idea of the current word is now wrong. */

@@ -88,7 +88,8 @@ export class Terminal {
 
   /** Sends input as it is, as if from the emulator and not from the user. */
   send(input: string | Uint8Array): void {
-    this.write(input, null);
+    this.write(input);
+    this.stopPredicting();
   }
 
   /** Shows `text` on lines of its own, without its control characters. */
@@ -128,6 +129,7 @@ export class Terminal {
   /** Steps a modifier from off, to the next key only, to locked, and back to off. */
   latch(modifier: Modifier): void {
     this.state.setState((state) => ({ [modifier]: NEXT_LATCH[state[modifier]] }));
+    this.stopPredicting();
     this.page?.post({ type: "endWord" });
   }
 
@@ -220,6 +222,7 @@ export class Terminal {
     this.shell = null;
     this.modes = PLAIN_MODES;
     this.needsReset = true;
+    this.stopPredicting();
     this.wake();
   }
 
@@ -251,18 +254,21 @@ export class Terminal {
   private input(source: InputSource, text: string): void {
     const keys = source === "paste" ? null : this.applyLatches(text);
     this.typed.emit();
-    this.write(keys ?? text, keys);
+    this.write(keys ?? text);
     if (source === "keyboard" && keys === text) return;
     // The line has changed in a way that the page's keyboard knows nothing of.
+    this.page?.post({ type: "predict", keys });
     this.page?.post({ type: "endWord" });
     this.page?.post({ type: "scrollToEnd" });
   }
 
-  /** This is the only way to the shell, so the page hears of every write. With no shell, input is dropped, never queued. */
-  private write(input: string | Uint8Array, keys: string | null): void {
-    if (!this.shell || input.length === 0) return;
-    this.page?.post({ type: "sent", keys });
-    this.shell.write(input).catch(ignore);
+  /** While no shell runs, input is dropped, never queued. */
+  private write(input: string | Uint8Array): void {
+    if (input.length > 0) this.shell?.write(input).catch(ignore);
+  }
+
+  private stopPredicting(): void {
+    this.page?.post({ type: "predict", keys: null });
   }
 
   private applyLatches(keys: string): string {

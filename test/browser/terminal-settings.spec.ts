@@ -54,3 +54,22 @@ test("toolbar keys can be removed, added, and moved with or without dragging", a
   await app.button("Restore").click();
   await keys.toEqual(DEFAULT_TOOLBAR_KEYS);
 });
+
+test("a locked Ctrl lets go when its key is removed", async ({ app, page, terminal, listen }) => {
+  const received = await listen();
+  const ctrl = page.getByRole("switch", { name: "Ctrl" });
+  await ctrl.tap();
+  await ctrl.tap();
+  await expect(ctrl).toHaveAccessibleName("Ctrl, locked");
+
+  await app.button("Back").click();
+  await app.button("Settings").click();
+  await page.getByRole("link", { name: "Toolbar keys" }).click();
+  await app.button("Remove Ctrl").click();
+  await app.button("Back").click();
+  await app.button("Back").click();
+  await page.getByRole("tab").click();
+  await terminal.expectText("listening");
+  await terminal.type("d");
+  await received("d");
+});

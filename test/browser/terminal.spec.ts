@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
+import { startRelay } from "../harness";
 import { PROMPT, terminalOf } from "./terminal-driver";
 import { expect, test } from "./terminal-support";
 
@@ -145,6 +146,23 @@ test("output causes no React render", async ({ app, page }) => {
   await terminal.expectText(/^200000$/m);
   expect(before).toBeGreaterThan(0);
   expect(await commits()).toBe(before);
+});
+
+test("on a slow link, keys show before their echo with no setting changed", async ({ app, page, practice }) => {
+  const relay = await startRelay({ port: practice.port, delayMs: 60 });
+  await app.openSession({ hosts: [{ port: relay.port }], knownHosts: [{ port: relay.port }] });
+  const terminal = terminalOf(page);
+  await terminal.expectText(PROMPT);
+  await terminal.frame.locator("#prediction").evaluate((overlay) => {
+    const record = () => (overlay.dataset.drawn += overlay.textContent);
+    new MutationObserver(record).observe(overlay, { childList: true });
+  });
+  for (const typed of ["7", "78", "789"]) {
+    await terminal.type(typed.at(-1));
+    await terminal.expectText(`$ ${typed}`);
+  }
+  await expect(terminal.frame.locator("#prediction")).toHaveAttribute("data-drawn", /^[^7]*9/);
+  await relay.stop();
 });
 
 test("Ctrl-C stops a flood", async ({ app, terminal }) => {

@@ -8,12 +8,22 @@ const PADDING = " ";
 const IME_KEY = 229;
 const ENTER_KEY = 13;
 
+interface KeyboardOptions {
+  isReplaying(): boolean;
+  /** Hears of typed keys before the app does, in time for the next frame. */
+  onKeys(keys: string): void;
+}
+
 /**
  * Sends the app what is typed, and what the emulator reports. xterm.js encodes hardware keys, but is kept from seeing
  * text input, where it doubles words under Gboard and loses Chinese punctuation on iOS. Soft keyboards edit the current
  * word in the hidden field as they please, and each change to it is sent at once as the keys that make that change.
  */
-export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: () => boolean): { endWord(): void } {
+export function attachKeyboard(
+  term: Terminal,
+  host: HTMLElement,
+  { isReplaying, onKeys }: KeyboardOptions,
+): { endWord(): void } {
   const field = term.textarea!;
   let sent = "";
   let composing = false;
@@ -122,8 +132,12 @@ export function attachKeyboard(term: Terminal, host: HTMLElement, isReplaying: (
     endWord();
   });
   term.onData((data) => {
-    if (typing) post({ type: "keys", text: data });
-    else if (!isReplaying()) post({ type: "report", data });
+    if (typing) {
+      onKeys(data);
+      post({ type: "keys", text: data });
+    } else if (!isReplaying()) {
+      post({ type: "report", data });
+    }
     typing = false;
   });
   term.onBinary((data) => post({ type: "report", data: Array.from(data, (byte) => byte.charCodeAt(0)) }));

@@ -35,7 +35,10 @@ function start(): void {
   const prediction = new PredictionOverlay(term, grid);
   const painter = new Painter(term, () => prediction.noteOutput());
   const selection = new TouchSelection(term, grid);
-  const keyboard = attachKeyboard(term, host, () => painter.replaying);
+  const keyboard = attachKeyboard(term, host, {
+    isReplaying: () => painter.replaying,
+    onKeys: (keys) => prediction.noteInput(keys),
+  });
   const search = attachSearch(term);
   const fit = watchFit(term, host);
   attachTouch(term, grid, selection, attachLinks(term, grid));
@@ -44,7 +47,7 @@ function start(): void {
     switch (command.type) {
       case "draw":
         return painter.draw(command.entries);
-      case "sent":
+      case "predict":
         return prediction.noteInput(command.keys);
       case "visible":
         return painter.setVisible(command.visible);

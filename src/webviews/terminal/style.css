@@ -85,9 +85,11 @@ body {
   background: linear-gradient(var(--cell-background), var(--cell-background)) var(--background);
 }
 
-#prediction > .unconfirmed {
-  text-decoration: underline var(--accent);
-  text-underline-offset: 0.15em;
+#prediction > .unconfirmed::after {
+  content: "";
+  position: absolute;
+  inset: auto 0 1px;
+  border-top: 1px solid var(--accent);
 }
 
 #prediction > .cursor-block {

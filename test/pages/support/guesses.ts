@@ -14,7 +14,10 @@ export async function watchGuesses(view: WebView) {
     };
     window.watch = watch;
     performance.now = () => watch.clock;
-    addEventListener("message", ({ data }) => (watch.clock += JSON.parse(data).type === "sent" ? 250 : 0));
+    const tick = (json) => (watch.clock += ["keys", "predict"].includes(JSON.parse(json).type) ? 250 : 0);
+    const { postMessage } = window.ReactNativeWebView;
+    window.ReactNativeWebView.postMessage = (json) => (tick(json), postMessage(json));
+    addEventListener("message", ({ data }) => tick(data));
     const record = () => overlay.hasChildNodes() && watch.drawn.push(watch.text());
     new MutationObserver(record).observe(overlay, { childList: true });
   });
