@@ -1,3 +1,4 @@
+import { startRelay } from "../harness";
 import { test } from "./support";
 import { SIZES } from "./support/camera";
 import { showHealth } from "./support/health";
@@ -60,6 +61,31 @@ test("tabs, menus and a lost link", async ({ openSamples, page, practice, stage,
   stage.fail("connect", "connectionRefused");
   await ui.press("session.reconnect");
   await scene("failed", ui.text("errors.connectionRefused"));
+});
+
+test("an outage in tmux", async ({ openSamples, context, practice, stage, ui, scene }) => {
+  const relay = await startRelay({ port: practice.port });
+  stage.connectThrough(relay.port);
+  await openSamples({ hosts: [{ label: "web-01", resumeWithTmux: true }], knownHosts: [{}], tunnels: [] });
+  await ui.connect();
+  await ui.terminal().expectText("[whelk-");
+  await ui.press("session.disconnect");
+  await scene("detach", ui.text("session.tmux.detachHelp"));
+  await ui.dismiss();
+
+  relay.stall();
+  await ui.press("Esc");
+  await ui.text("session.outage.work.inTmux").waitFor({ timeout: 30_000 });
+  await scene("stalled", ui.control("session.reconnectAll"));
+  await context.setOffline(true);
+  await scene("offline", ui.text("session.outage.offline"));
+  await context.setOffline(false);
+  relay.restore();
+  await ui.text("session.outage.work.inTmux").waitFor({ state: "hidden" });
+  await ui.press("session.disconnect");
+  await ui.choose("session.tmux.end");
+  await ui.heading("hosts.title").waitFor();
+  await relay.stop();
 });
 
 test("split panes", async ({ openSamples, page, practice, ui, scene }) => {

@@ -23,9 +23,12 @@ test("saved tunnels", async ({ openSamples, page, stage, ui, scene }) => {
   await ui.choose("common.edit");
   await scene("edit", ui.text("tunnels.editStops"));
   await ui.press("common.back");
-  await ui.press(name);
-  await ui.choose("tunnels.showSession");
-  await ui.control("session.menu").waitFor();
+  await ui.press("common.back");
+  await scene("without-tab", ui.text("session.withoutTab.title"));
+  await ui.text("session.withoutTab.title").click();
+  await scene("disconnect-host", ui.heading("session.withoutTab.choose"));
+  await ui.dismiss();
+  await ui.connect();
   await ui.press("session.views.tunnels");
   await scene("pane", ui.text("errors.portInUse"));
 
