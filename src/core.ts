@@ -12,6 +12,7 @@ import { assignRoutes } from "~/keychain/known-hosts";
 import { Vault } from "~/keychain/vault";
 import { AppLock } from "~/lock/app-lock";
 import { Restoration } from "~/restoration/restoration";
+import { MoshServers } from "~/mosh/mosh-servers";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
 import { Sessions } from "~/session/sessions";
@@ -55,7 +56,8 @@ export function createCore(services: Services): Core {
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
   const connections = new Connections({ transport, store, keychain, hostBook, prompts, network, newId });
-  const sessions = new Sessions(store, connections, newId);
+  const moshServers = new MoshServers(transport, store, newId);
+  const sessions = new Sessions(store, connections, moshServers, newId);
   const startupSnippets = new StartupSnippets(store, sessions);
   const workspace = new Workspace(sessions);
   const lock = new AppLock(services, store, vault, sessions);
@@ -74,12 +76,16 @@ export function createCore(services: Services): Core {
   transport.onPanic((error) => crashes.report(error));
   void lock.check();
   void keychain.sweep();
+  const checkNetwork = () => {
+    connections.checkAll();
+    moshServers.redialAll();
+  };
   services.network.subscribe(({ online }) => {
     network.setState({ online });
-    connections.checkAll();
+    checkNetwork();
   });
   services.activity.subscribe((state) => {
-    if (state === "active") connections.checkAll();
+    if (state === "active") checkNetwork();
   });
 
   return {

@@ -78,5 +78,5 @@ export class BackgroundHold {
 /** A connection that waits for the network keeps the hold, since Android allows no new one from the background. */
 function goesOnByItself(connection: HostConnection): boolean {
   const status = connection.status.getState();
-  return status.state !== "failed" || status.restarts;
+  return status.state !== "failed" || status.restarts || connection.hasWorkWithoutSsh;
 }

@@ -51,7 +51,8 @@ export class HostConnection {
     this.supervisor = new Supervisor(
       {
         host: () => this.host,
-        dial: (options) => this.dial(options),
+        dial: ({ mayAsk, ...options }) =>
+          this.dial({ ...options, mayAsk: () => (mayAsk() === "codes" && !this.isNeeded ? "nothing" : mayAsk()) }),
         mayRestart: () => !this.isOutdated,
         hasWorkAtRisk: () => this.hasWorkAtRisk,
       },
@@ -94,6 +95,15 @@ export class HostConnection {
   /** Tells whether remote work, such as a shell outside tmux, would end with the present connection. */
   get hasWorkAtRisk(): boolean {
     return this.allLeases().some(({ options }) => options.hasWorkAtRisk?.());
+  }
+
+  /** This is false if all its users carry on without it. A reconnect is then worth neither a prompt nor a banner. */
+  get isNeeded(): boolean {
+    return this.allLeases().some(({ options }) => !options.worksWithoutSsh?.());
+  }
+
+  get hasWorkWithoutSsh(): boolean {
+    return this.allLeases().some(({ options }) => options.worksWithoutSsh?.());
   }
 
   lease(options: LeaseOptions): Lease {

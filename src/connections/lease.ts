@@ -14,6 +14,8 @@ export interface LeaseOptions {
   connect?: "asking" | "silently" | "never";
   /** Tells whether remote work would end with the present connection. A stalled one is then given longer to answer. */
   hasWorkAtRisk?: () => boolean;
+  /** Tells whether the holder carries on while the connection is down, as a Mosh shell does. */
+  worksWithoutSsh?: () => boolean;
 }
 
 /** A lease keeps a host connected. The connection closes when its last lease is released. */

@@ -27,6 +27,7 @@ const hosts = listOf({
   keepAliveSec: fc.nat(600),
   legacyAlgorithms: fc.boolean(),
   resumeWithTmux: fc.boolean(),
+  useMosh: fc.boolean(),
   createdAt: time,
   lastConnectedAt: maybe(time),
   link: fc.nat(5),

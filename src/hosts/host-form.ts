@@ -39,6 +39,7 @@ export const hostFormSchema = hostSchema.omit({ createdAt: true, lastConnectedAt
   inactiveCredentialId: z.string(),
   legacyAlgorithms: z.boolean(),
   resumeWithTmux: z.boolean(),
+  useMosh: z.boolean(),
   /** This password is saved when no credential is chosen. */
   password: z.string(),
   tunnels: z.array(tunnelFormSchema),
@@ -66,6 +67,7 @@ export function hostFormValues(id: string, host: Host | undefined, tunnels: read
     newJumpHosts: [],
     legacyAlgorithms: host?.legacyAlgorithms ?? false,
     resumeWithTmux: host?.resumeWithTmux ?? false,
+    useMosh: host?.useMosh ?? false,
     tunnels: tunnels.filter(({ hostId }) => hostId === id).map((tunnel) => tunnelFormValues(tunnel.id, tunnel)),
   };
 }

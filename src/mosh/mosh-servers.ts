@@ -1,10 +1,10 @@
 import { toUint8Array } from "js-base64";
 import { quote } from "shlex";
 import type { HostConnection } from "~/connections/host-connection";
-import { AppError } from "~/errors/app-error";
+import { AppError, hasCode } from "~/errors/app-error";
 import { throughSh } from "~/ssh/through-sh";
 import type { ShellOptions, SshTransport } from "~/ssh/transport";
-import type { Store } from "~/store";
+import { ifStorable, type Store } from "~/store";
 import type { MoshServerRecord } from "~/store/mosh-servers";
 import { MoshShell } from "./mosh-shell";
 
@@ -21,7 +21,7 @@ export type MoshFallback = "moshMissing" | "moshNoLocale" | "moshNoUdp" | "moshJ
 /** This starts mosh-server over SSH, and records each server until it is known to have ended. */
 export class MoshServers {
   /** The key is the id of the server's record. A server whose record is not here has been left behind. */
-  private readonly shells = new Map<string, MoshShell | undefined>();
+  private readonly shells = new Map<string, MoshShell>();
 
   constructor(
     private readonly transport: SshTransport,
@@ -41,36 +41,37 @@ export class MoshServers {
     const records = this.store.moshServers.all().filter((record) => !this.shells.has(record.id));
     const leftBehind = records.filter(({ hostId }) => hostId === host.id);
     const startedAt = Date.now();
-    const { stdout, stderr } = await connection.exec(
-      throughSh([...leftBehind.map(stopScript), startScript(id, command)].join("; ")),
-    );
+    const script = [...leftBehind.map(stopScript), startScript(id, command)].join("; ");
+    const { stdout, stderr } = await connection.exec(throughSh(script)).catch((error: unknown) => {
+      if (!hasCode(error, "shellRefused")) throw error;
+      return { stdout: "", stderr: "" };
+    });
     this.forget([...leftBehind, ...records.filter(({ hostId }) => !this.store.hosts.get(hostId))]);
 
     const [, port, key] = /MOSH CONNECT (\d{1,5}) ([A-Za-z0-9+/]{22})\s/.exec(stdout) ?? [];
-    if (!key)
-      return stdout.includes(NOT_INSTALLED) ? "moshMissing" : /UTF-8/.test(stderr) ? "moshNoLocale" : "moshFailed";
-    const record = { id, hostId: host.id, pid: Number(/detached, pid = (\d+)/.exec(stderr)?.[1]) };
-    // A server that no datagram reaches exits within a minute, so the record is in time.
-    this.remember(record);
+    const pid = Number(/detached, pid = (\d{1,9})/.exec(stdout + stderr)?.[1]);
+    if (stdout.trimEnd().endsWith(NOT_INSTALLED)) return "moshMissing";
+    if (!key || !(pid > 1)) return stderr.includes("needs a UTF-8") ? "moshNoLocale" : "moshFailed";
     const socket = await this.transport.openMoshSocket(toUint8Array(key));
     // The name is for a network that has no route to the address, such as one with IPv6 only.
     const dial = (): Promise<void> =>
       socket.dial(address, Number(port)).catch(() => socket.dial(host.host, Number(port)));
     const shell = new MoshShell(socket, dial, size);
+    const record = { id, hostId: host.id, pid };
     this.follow(shell, record, connection, address);
+    // A server that no datagram has reached exits within a minute, so the record is in time.
+    ifStorable(() => this.store.moshServers.put(record));
 
     if (await resolvesWithin(shell.connected, FIRST_REPLY_MS + Math.min(Date.now() - startedAt, FIRST_REPLY_MS))) {
       return shell;
     }
     shell.abandon(new AppError("unreachable"));
-    await connection.exec(throughSh(stopScript(record)));
-    this.forget([record]);
     return "moshNoUdp";
   }
 
   /** Call this when the network has changed or the app has come forward. */
   redialAll(): void {
-    for (const shell of this.shells.values()) shell?.redial();
+    for (const shell of this.shells.values()) shell.redial();
   }
 
   /** Over UDP, a server that a reboot has ended looks like a bad network. So during a silence, SSH is asked. */
@@ -78,11 +79,9 @@ export class MoshServers {
     let timer: ReturnType<typeof setInterval> | undefined;
     const endIfGone = async (): Promise<void> => {
       const { ssh } = connection;
-      if (!record.pid || !ssh || ssh.stalled || (await ssh.details()).address !== address) return;
+      if (!ssh || ssh.stalled || (await ssh.details()).address !== address) return;
       const { stdout } = await connection.exec(throughSh(`kill -0 ${record.pid} || echo gone-${record.id}`));
-      if (!stdout.includes(`gone-${record.id}`)) return;
-      this.forget([record]);
-      shell.abandon(new AppError("connectionLost"));
+      if (stdout.includes(`gone-${record.id}`)) shell.abandon(new AppError("connectionLost"));
     };
     shell.status.subscribe(({ silentSince }, before) => {
       if (silentSince === null) clearInterval(timer);
@@ -93,22 +92,19 @@ export class MoshServers {
     void shell.finished.then((serverEnded) => {
       clearInterval(timer);
       this.shells.delete(record.id);
+      // If SSH is down too, the record stays for the host's next shell.
       if (serverEnded) this.forget([record]);
+      else this.stop(connection, record).catch(() => {});
     });
   }
 
-  /** The records only bring a server's end forward, so a device that cannot store them still gets its shell. */
-  private remember(record: MoshServerRecord): void {
-    this.shells.set(record.id, undefined);
-    try {
-      this.store.moshServers.put(record);
-    } catch {}
+  private async stop(connection: HostConnection, record: MoshServerRecord): Promise<void> {
+    await connection.exec(throughSh(stopScript(record)));
+    this.forget([record]);
   }
 
   private forget(records: MoshServerRecord[]): void {
-    try {
-      for (const { id } of records) this.store.moshServers.remove(id);
-    } catch {}
+    for (const { id } of records) ifStorable(() => this.store.moshServers.remove(id));
   }
 }
 

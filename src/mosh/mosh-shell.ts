@@ -14,7 +14,7 @@ const RESEND_MARGIN_MS = 200;
 const HEARTBEAT_MS = 3000;
 /** Silence shows once two of the server's heartbeats are missing. */
 const SILENT_MS = 6500;
-/** Keys that the server has not taken by now are withdrawn, and after this much silence no more are accepted. */
+/** After this much silence, the keys that the server has not taken are withdrawn, and no more are accepted. */
 const KEYS_EXPIRE_MS = 10_000;
 const REDIAL_MS = 10_000;
 const WAKE_GRACE_MS = 2000;
@@ -210,11 +210,12 @@ export class MoshShell implements SshShell {
   }
 
   private followSilence(now: number): void {
-    const { keysWaitingSince = now } = this.input;
-    if (now - keysWaitingSince >= KEYS_EXPIRE_MS) this.withdrawingSince ??= keysWaitingSince;
-    const since = Math.min(this.heardAt, this.withdrawingSince ?? now);
     const justWoke = now - this.wokeAt < WAKE_GRACE_MS && this.status.getState().silentSince === null;
-    const silence = justWoke ? 0 : now - since;
+    const heardAt = justWoke ? now : this.heardAt;
+    // A server that is heard but takes no keys counts as silent too.
+    const since = Math.min(heardAt, this.withdrawingSince ?? this.input.keysWaitingSince ?? now);
+    const silence = now - since;
+    if (silence >= KEYS_EXPIRE_MS && this.input.hasKeys) this.withdrawingSince ??= since;
     const typingPaused = silence >= KEYS_EXPIRE_MS || this.withdrawingSince !== undefined;
     this.setStatus({ silentSince: typingPaused || silence >= SILENT_MS ? since - setBackBy : null, typingPaused });
   }

@@ -6,8 +6,11 @@ import { Screen } from "./screen";
 const MANY_STATES = 256;
 const INTERVAL_WHEN_MANY_MS = 5000;
 
-/** Mosh has no scrollback, and its server expects cursor keys in application mode. */
-const SET_UP_TERMINAL = "\x1b[?1049h\x1b[?1h";
+/**
+ * Mosh has no scrollback, so it takes the alternate screen, where a drag must not send arrows to the shell's prompt.
+ * Its server expects cursor keys in application mode.
+ */
+const SET_UP_TERMINAL = "\x1b[?1049h\x1b[?1007l\x1b[?1h";
 
 /** This holds each of the server's screens that a later diff may start from, and knows which one the terminal shows. */
 export class ScreenStates {

@@ -16,10 +16,10 @@ export interface Outage {
   work: "ended" | "waiting" | "inTmux" | undefined;
 }
 
-/** Gives undefined for a connection that works, that is being made for the first time, or that has a fault of its own. */
-export function outageKind({ status, wasOpen }: HostConnection): Outage["kind"] | undefined {
+/** Gives undefined for a connection that works, is not needed, is being made for the first time, or has its own fault. */
+export function outageKind({ status, wasOpen, isNeeded }: HostConnection): Outage["kind"] | undefined {
   const current = status.getState();
-  if (current.state === "closed") return undefined;
+  if (current.state === "closed" || !isNeeded) return undefined;
   if (current.state === "open") return current.stalled ? "stalled" : undefined;
   if (current.state === "failed" && current.failure.code === "needsAnswer") return "needsAnswer";
   if (!wasOpen) return undefined;
@@ -33,9 +33,9 @@ export function findOutage(active: readonly HostConnection[], sessions: readonly
   if (!kind) return undefined;
 
   const fates = sessions
-    .filter(({ connection, status, hasOpened }) => {
+    .filter(({ connection, status, hasOpened, shell }) => {
       const hadShell = hasOpened && connection.allowsShell && status.getState().state !== "closed";
-      return hadShell && connections.includes(connection);
+      return hadShell && !shell?.mosh && connections.includes(connection);
     })
     .map(({ isInTmux, shell }) => (isInTmux ? "inTmux" : shell ? "waiting" : "ended"));
   return { kind, connections, work: (["ended", "waiting", "inTmux"] as const).find((fate) => fates.includes(fate)) };

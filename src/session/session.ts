@@ -7,6 +7,7 @@ import type { Lease } from "~/connections/lease";
 import { Pause, RETRY_DELAYS_MS } from "~/connections/retry";
 import { hasEnded } from "~/connections/status";
 import { throwIfAborted } from "~/errors/app-error";
+import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
@@ -14,7 +15,7 @@ import { Emitter } from "~/utils/emitter";
 import { endTmux, type OpenedShell, openShell } from "./shell";
 import type { SessionStatus } from "./status";
 
-export type SessionNotice = "noTmux" | "tmuxFailed" | "noTerminal" | "noShell" | "notSaved";
+export type SessionNotice = "noTmux" | "tmuxFailed" | "noTerminal" | "noShell" | "notSaved" | MoshFallback;
 
 /** A session is one tab: a lease on its host's connection, a terminal, and the shells that feed the terminal in turn. */
 export class Session {
@@ -44,6 +45,7 @@ export class Session {
   /** @param number This tells apart the tabs of one host, from 1, and names the tab's tmux session. */
   constructor(
     private readonly connections: Connections,
+    private readonly moshServers: MoshServers,
     host: Host,
     readonly id: string,
     readonly number: number,
@@ -71,8 +73,9 @@ export class Session {
     const connection = (this.connection = this.connections.of(this.host));
     // The new lease comes first, so that the sign-ins on the route are kept.
     this.lease = undefined;
-    const hasWorkAtRisk = () => this.shell !== undefined && !this.isInTmux;
-    const lease = (this.lease = connection.lease({ purpose: "tab", connect: how, hasWorkAtRisk }));
+    const worksWithoutSsh = () => this.shell?.mosh !== undefined;
+    const hasWorkAtRisk = () => this.shell !== undefined && !this.isInTmux && !worksWithoutSsh();
+    const lease = (this.lease = connection.lease({ purpose: "tab", connect: how, hasWorkAtRisk, worksWithoutSsh }));
     previous?.release();
     this.shell = this.withoutShell = undefined;
     this.wantsFreshShell = how === "asking";
@@ -153,7 +156,12 @@ export class Session {
   private async runShell(lease: Lease, withTmux: boolean, onOpen: () => void): Promise<ShellExit | undefined> {
     const { connection, signal } = lease;
     throwIfAborted(signal);
-    const opened = await openShell(connection, this.terminal.size, withTmux ? this.tmuxName : undefined);
+    const opened = await openShell(
+      connection,
+      this.moshServers,
+      this.terminal.size,
+      withTmux ? this.tmuxName : undefined,
+    );
     const close = () => void opened?.shell.close();
     signal.addEventListener("abort", close);
     try {
@@ -180,7 +188,9 @@ export class Session {
     this.shell = opened;
     this.isInTmux = opened.tmux === "new" || opened.tmux === "reattached";
     this.connection.allowsShell = true;
+    opened.mosh?.status.subscribe(() => this.shell === opened && this.refresh());
     if (!opened.shell.hasTerminal) this.notice.setState("noTerminal");
+    else if (opened.moshFallback) this.notice.setState(opened.moshFallback);
     else if (opened.tmux === "missing") this.notice.setState("noTmux");
     else if (this.host.resumeWithTmux && !withTmux) this.notice.setState("tmuxFailed");
     else if (this.notice.getState() !== "notSaved") this.notice.setState(null);
@@ -194,7 +204,8 @@ export class Session {
   private refresh(): void {
     const shared = this.connection.status.getState();
     const own = this.status.getState();
-    const stalled = shared.state === "open" && shared.stalled;
+    const mosh = this.shell?.mosh?.status.getState();
+    const stalled = mosh ? mosh.silentSince !== null : shared.state === "open" && shared.stalled;
     // After a refused sign-in, someone else's Reconnect may bring this tab a shell, and no snippet should run in it.
     if (shared.state === "failed" && !shared.restarts) this.wantsFreshShell = false;
 

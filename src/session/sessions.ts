@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { Connections } from "~/connections/connections";
 import { hasEnded } from "~/connections/status";
+import type { MoshServers } from "~/mosh/mosh-servers";
 import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import { Emitter } from "~/utils/emitter";
@@ -33,6 +34,7 @@ export class Sessions {
   constructor(
     { hosts }: Store,
     private readonly connections: Connections,
+    private readonly moshServers: MoshServers,
     private readonly newId: () => string,
   ) {
     hosts.state.subscribe(() => {
@@ -52,7 +54,7 @@ export class Sessions {
 
   /** Adds a tab and starts connecting. */
   open(host: Host, { number = this.freeNumber(host), connect }: OpenOptions = {}): Session {
-    const session = new Session(this.connections, host, this.newId(), number);
+    const session = new Session(this.connections, this.moshServers, host, this.newId(), number);
     session.freshShell.subscribe(() => this.freshShell.emit(session));
     session.status.subscribe((status) => {
       this.list(this.all());

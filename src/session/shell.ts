@@ -1,5 +1,7 @@
 import type { HostConnection } from "~/connections/host-connection";
 import { AppError, hasCode } from "~/errors/app-error";
+import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
+import type { MoshShell } from "~/mosh/mosh-shell";
 import { throughSh } from "~/ssh/through-sh";
 import type { SshShell, TerminalSize } from "~/ssh/transport";
 import { inLineMode } from "./line-mode";
@@ -11,6 +13,10 @@ export interface OpenedShell {
   shell: SshShell;
   /** This is `missing` when tmux was wanted and the server has none. */
   tmux?: "new" | "reattached" | "missing";
+  /** This is set if the shell runs over Mosh, and so outlasts the SSH connection. */
+  mosh?: MoshShell;
+  /** This is set if Mosh was wanted and could not be used. */
+  moshFallback?: MoshFallback;
   /** This resolves when the shell first prints. */
   firstOutput: Promise<void>;
   /**
@@ -43,6 +49,7 @@ export async function endTmux(connection: HostConnection, name: string): Promise
  */
 export async function openShell(
   connection: HostConnection,
+  moshServers: MoshServers,
   size: TerminalSize,
   tmuxName: string | undefined,
 ): Promise<OpenedShell | undefined> {
@@ -50,9 +57,11 @@ export async function openShell(
     const found = tmuxName === undefined ? undefined : await findTmux(connection, tmuxName);
     // -D detaches the client that a dropped connection left behind, which would otherwise hold the window's size.
     const command = found && found !== "missing" ? tmux(`-u new-session -A -D -s ${tmuxName}`) : undefined;
+    const mosh = connection.host.useMosh ? await moshServers.openShell(connection, { ...size, command }) : undefined;
+    if (typeof mosh === "object") return { ...observe(mosh), tmux: found, mosh };
     const shell = await connection.withChannel((ssh) => ssh.openShell({ ...size, command }));
     const onInput = () => connection.prober.probeSoon();
-    return { ...observe(shell.hasTerminal ? shell : inLineMode(shell), onInput), tmux: found };
+    return { ...observe(shell.hasTerminal ? shell : inLineMode(shell), onInput), tmux: found, moshFallback: mosh };
   } catch (error) {
     // With a cause, `noChannel` means that a further connection could not be made, which says nothing of the account.
     const hasNoChannels = error instanceof AppError && error.code === "noChannel" && !(error.cause instanceof AppError);
@@ -61,7 +70,7 @@ export async function openShell(
   }
 }
 
-function observe(shell: SshShell, onInput: () => void): OpenedShell {
+function observe(shell: SshShell, onInput?: () => void): OpenedShell {
   const openedAt = Date.now();
   let typed = false;
   let printed: () => void;
@@ -69,7 +78,7 @@ function observe(shell: SshShell, onInput: () => void): OpenedShell {
     firstOutput: new Promise((resolve) => (printed = resolve)),
     wasFalseStart: () => !typed && Date.now() - openedAt < FALSE_START_MS,
     shell: {
-      ...shell,
+      hasTerminal: shell.hasTerminal,
       async read() {
         const output = await shell.read();
         if ("base64" in output) printed();
@@ -77,7 +86,7 @@ function observe(shell: SshShell, onInput: () => void): OpenedShell {
       },
       write(input) {
         typed = true;
-        onInput();
+        onInput?.();
         return shell.write(input);
       },
       resize: (size) => shell.resize(size),

@@ -19,6 +19,7 @@ export const hostSchema = z.object({
   jumpHostId: idField.optional(),
   legacyAlgorithms: z.boolean().default(false),
   resumeWithTmux: z.boolean().default(false),
+  useMosh: z.boolean().default(false),
   createdAt: timeField,
   lastConnectedAt: timeField.optional(),
 });

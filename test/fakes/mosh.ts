@@ -5,7 +5,7 @@ import type { TerminalSize } from "~/ssh/transport";
 
 /** A fake server's `exec` gives this for a mosh-server that starts. */
 export const MOSH_STARTED = {
-  stdout: `\nMOSH CONNECT 60001 ${"A".repeat(22)}\n`,
+  stdout: `\nMOSH CONNECT 60001 ${"Q".repeat(22)}\n`,
   stderr: "[mosh-server detached, pid = 4242]\n",
 };
 

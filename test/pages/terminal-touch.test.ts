@@ -43,6 +43,13 @@ test("a drag sends arrow keys on the alternate screen", async ({ view, shell }) 
   await shell.receives(/^(.OA){9,15}(.OB){9,15}x$/);
 });
 
+test("a drag sends nothing once alternate scrolling is off, as it is under Mosh", async ({ view, shell }) => {
+  await shell.draw("\x1b[?1049h\x1b[?1007l");
+  await view.touch.drag(HIGH, LOW);
+  await view.type("x");
+  await shell.receives(/^x$/);
+});
+
 test("a drag sends wheel reports and a tap clicks when the mouse is tracked", async ({ view, shell }) => {
   await shell.draw("\x1b[?1049h\x1b[?1000;1006h");
   await view.touch.drag(HIGH, LOW);

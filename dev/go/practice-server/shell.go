@@ -18,6 +18,7 @@ func (s *session) shell(args ...string) program {
 	return func(ctx context.Context) int {
 		cmd := exec.CommandContext(ctx, s.ShellCommand[0], slices.Concat(s.ShellCommand[1:], args)...)
 		cmd.Dir = s.Home
+		cmd.Env = []string{"SSH_CONNECTION=127.0.0.1 0 127.0.0.1 0"} // This keeps mosh-server on loopback too.
 		for name, value := range s.Env {
 			cmd.Env = append(cmd.Env, name+"="+value)
 		}

@@ -29,7 +29,7 @@ export function ConnectionFields({ form }: { form: HostForm }) {
           inputMode="numeric"
         />
       </Fields>
-      {(["resumeWithTmux", "legacyAlgorithms"] as const).map((name) => (
+      {(["resumeWithTmux", "useMosh", "legacyAlgorithms"] as const).map((name) => (
         <Controller
           key={name}
           control={control}

@@ -35,6 +35,7 @@ function ConnectionDetails({ session, connection, close }: DetailsProps & SheetP
   const facts = [
     ["address", formatAddress(session.host)],
     ["started", format.dateTime(session.startedAt)],
+    ["terminalOver", session.shell?.mosh ? "Mosh" : "SSH"],
     ["roundTrip", roundTrip.isSuccess ? t("session.details.milliseconds", { ms: roundTrip.data }) : undefined],
     ["serverVersion", details.data?.serverVersion],
     ["keyExchange", details.data?.keyExchange],

@@ -4,6 +4,7 @@ import { TerminalView } from "~/areas/terminal/terminal-view";
 import { TunnelsPane } from "~/areas/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import type { Pane } from "~/session/workspace";
+import { MoshSilence, SshDownBanner } from "./mosh-status";
 import { SessionBanner } from "./session-banner";
 import { SessionCover } from "./session-cover";
 
@@ -17,15 +18,18 @@ interface PaneBodyProps {
 export function PaneBody({ pane: { session, view }, visible, focused, onFocus }: PaneBodyProps) {
   useSessionStatus(session);
   const { hasOpened, terminal } = session;
+  const mosh = visible ? session.shell?.mosh : undefined;
 
   return (
     <View className="flex-1">
       {hasOpened && visible ? <SessionBanner session={session} /> : null}
+      {mosh && view !== "terminal" ? <SshDownBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
       <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">
         {view === "terminal" ? (
           <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
         ) : null}
+        {mosh && view === "terminal" ? <MoshSilence session={session} mosh={mosh} /> : null}
         {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
         {view === "tunnels" ? <TunnelsPane session={session} /> : null}
       </View>

@@ -53,7 +53,7 @@ export function planConfigImport(lines: Line[], { store, newId }: PlanContext, d
     if (hostIds.has(key)) return id;
     if (hostIds.set(key, id).size > MOST_RECORDS) throw new ImportError("tooMany");
     if (savedHosts.has(key)) plan.duplicates.hosts++;
-    else plan.hosts.push({ ...host, id, createdAt, legacyAlgorithms: false, resumeWithTmux: false });
+    else plan.hosts.push({ ...host, id, createdAt, legacyAlgorithms: false, resumeWithTmux: false, useMosh: false });
     return id;
   }
 

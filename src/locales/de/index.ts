@@ -7,6 +7,7 @@ import files from "./files.json";
 import hosts from "./hosts.json";
 import keychain from "./keychain.json";
 import lock from "./lock.json";
+import mosh from "./mosh.json";
 import plugins from "./plugins.json";
 import session from "./session.json";
 import settings from "./settings.json";
@@ -26,6 +27,7 @@ export const de = {
   hosts,
   keychain,
   lock,
+  mosh,
   plugins,
   session,
   settings,

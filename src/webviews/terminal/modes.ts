@@ -6,9 +6,13 @@ export const ENTER_ALTERNATE = "\x1b[?1049h";
 const MOUSE_MODES = { none: 0, x10: 9, vt200: 1000, drag: 1002, any: 1003 };
 const MOUSE_ENCODINGS = [1006, 1016];
 const SHOW_CURSOR = 25;
+const ALTERNATE_SCROLL = 1007;
 
 /** Follows the terminal's modes, including those that xterm.js neither exposes nor serializes. */
 export class ModeWatcher {
+  /** While this is on, scrolling the alternate screen sends arrow keys. */
+  alternateScroll = true;
+
   private cursorHidden = false;
   private cursorShape = "";
   private mouseEncoding = 0;
@@ -63,17 +67,20 @@ export class ModeWatcher {
       this.mouseEncoding,
     ];
     const switches = on.map((mode) => (mode ? `\x1b[?${mode}h` : "")).join("");
-    return switches + this.cursorShape + (this.cursorHidden ? `\x1b[?${SHOW_CURSOR}l` : "");
+    const scrolling = this.alternateScroll ? "" : `\x1b[?${ALTERNATE_SCROLL}l`;
+    return switches + scrolling + this.cursorShape + (this.cursorHidden ? `\x1b[?${SHOW_CURSOR}l` : "");
   }
 
   private switch(modes: number[], on: boolean): void {
     for (const mode of modes) {
       if (mode === SHOW_CURSOR) this.cursorHidden = !on;
+      if (mode === ALTERNATE_SCROLL) this.alternateScroll = on;
       if (MOUSE_ENCODINGS.includes(mode)) this.mouseEncoding = on ? mode : 0;
     }
   }
 
   private softReset(): void {
+    this.alternateScroll = true;
     this.cursorHidden = false;
     this.cursorShape = this.scrollRegion = "";
   }

@@ -1,5 +1,6 @@
 import type { Terminal } from "@xterm/xterm";
 import type { Grid, Point } from "./grid";
+import { ModeWatcher } from "./modes";
 
 /** Programs move three to five lines for each wheel report. */
 const ROWS_PER_REPORT = 3;
@@ -12,6 +13,7 @@ const RECENT_MS = 100;
 
 /** Turns a finger's travel into wheel reports, arrow keys or scrolled history, whichever the running program expects. */
 export class Scroller {
+  private readonly modes: ModeWatcher;
   private origin: Point = { clientX: 0, clientY: 0 };
   private trail: { y: number; time: number }[] = [];
   private remainder = 0;
@@ -20,7 +22,9 @@ export class Scroller {
   constructor(
     private readonly term: Terminal,
     private readonly grid: Grid,
-  ) {}
+  ) {
+    this.modes = new ModeWatcher(term);
+  }
 
   /** Returns true if the finger landed on a fling, and so stopped it. */
   grab({ clientX, clientY }: Point, time: number): boolean {
@@ -52,7 +56,7 @@ export class Scroller {
 
   private target(): "mouse" | "arrows" | "history" {
     if (!["none", "x10"].includes(this.term.modes.mouseTrackingMode)) return "mouse";
-    return this.term.buffer.active.type === "alternate" ? "arrows" : "history";
+    return this.term.buffer.active.type === "alternate" && this.modes.alternateScroll ? "arrows" : "history";
   }
 
   private coast(speed: number, since: number, target: string): void {
