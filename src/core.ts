@@ -5,6 +5,7 @@ import { Prompts } from "~/connections/prompts";
 import { CrashReports } from "~/crash/crash-reports";
 import { Files } from "~/files/files";
 import { Saves } from "~/files/save/saves";
+import { Drafts } from "~/files/text/drafts";
 import { Editor } from "~/files/text/editor";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
@@ -64,7 +65,7 @@ export function createCore(services: Services): Core {
   const crashes = new CrashReports(services.crashReporter, store.settings, sessions, workspace);
   const files = new Files(connections);
   const saves = new Saves(store, files, newId);
-  const editor = new Editor(saves);
+  const editor = new Editor(saves, new Drafts(store.drafts, vault), cipher);
   const transfers = new Transfers({ files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, connections, services);
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
@@ -73,6 +74,7 @@ export function createCore(services: Services): Core {
 
   assignRoutes(store);
   lock.onceUnlocked(() => restoration.start());
+  lock.onceUnlocked(() => void editor.drafts.load());
   transport.onPanic((error) => crashes.report(error));
   void lock.check();
   void keychain.sweep();
@@ -85,6 +87,7 @@ export function createCore(services: Services): Core {
     checkNetwork();
   });
   services.activity.subscribe((state) => {
+    if (state !== "active") void editor.drafts.flush();
     if (state === "active") checkNetwork();
   });
 

@@ -79,3 +79,20 @@ test("searches, jumps and saves in a file of 1 MB", async ({ app, page, practice
   await editor.save();
   expect((await onServer()) === lines.with(8999, `#${lines[8999]}`).join("\n")).toBe(true);
 });
+
+test("unsaved text outlasts the app, and a change on the server is still noticed", async ({ app, page, practice }) => {
+  const { editor, path, onServer } = await openFile({ app, page, practice }, "old\n");
+  const hasDraft = () => page.evaluate(() => Object.keys(localStorage).some((key) => key.includes("draft/")));
+  await editor.press({ text: "#" });
+  await expect.poll(hasDraft).toBe(true);
+  await writeFile(path, "OLD\n");
+
+  await page.reload();
+  await page.getByRole("dialog").getByRole("button", { name: "Keep editing" }).click();
+  await expect(editor.field).toContainText("#old");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await app.button("Save").click();
+  await app.button("Overwrite").click();
+  await expect.poll(onServer).toBe("#old\n");
+  await expect.poll(hasDraft).toBe(false);
+});

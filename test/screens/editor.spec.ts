@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { appendFile } from "node:fs/promises";
+import { appendFile, chmod } from "node:fs/promises";
 import { test } from "./support";
 import { HOME } from "./support/stage";
 
@@ -39,6 +39,15 @@ test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
   await appendFile(`${practice.home}/nginx.conf`, "# theirs\n");
   await ui.press("common.retry");
   await scene("changed", ui.heading("editor.ask.changed.title"));
+  await chmod(`${practice.home}/nginx.conf`, 0o444);
+  await ui.press("editor.ask.changed.confirm");
+  await scene("read-only", ui.heading("editor.ask.readOnly.title"));
+
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes("draft/")));
+  await page.reload();
+  await scene("draft-offer", ui.control("editor.draft.later"));
+  await ui.press("editor.draft.later");
+  await scene("draft", ui.control("common.discard.confirm"));
 });
 
 test("an interrupted save", async ({ openSamples, ui, scene }) => {

@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useDraftOffer } from "~/areas/editor/unsaved-edits";
 import { PluginHost } from "~/areas/plugins/plugin-host";
 import { ScreenRestorer } from "~/areas/session/screen-restorer";
 import { useKeepScreenOn } from "~/areas/session/use-keep-screen-on";
@@ -15,6 +16,7 @@ export default function AppLayout() {
   useStartupDialogue();
   useKeepScreenOn();
   useTransferNotices();
+  useDraftOffer();
 
   return (
     <>

@@ -1,5 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { InterruptedSavesWithoutHost } from "~/areas/editor/interrupted-saves";
+import { UnsavedEdits } from "~/areas/editor/unsaved-edits";
 import { HostList } from "~/areas/hosts/host-list";
 import { UnreadableBanner } from "~/areas/hosts/unreadable-banner";
 import { SessionDock } from "~/areas/session/session-dock";
@@ -35,6 +37,8 @@ export default function HostsRoute() {
     >
       <NetworkBanner />
       <UnreadableBanner />
+      <InterruptedSavesWithoutHost />
+      <UnsavedEdits />
       {hosts.length > 0 ? (
         <HostList hosts={hosts} />
       ) : (

@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { RootBanner } from "~/areas/sudo/root-banner";
+import { Banner } from "~/components/banner";
 import { SafeArea } from "~/components/screen";
 import { useDiscardGuard } from "~/components/sheets/use-discard-guard";
 import type { TextFile } from "~/files/text/text-file";
@@ -18,7 +20,9 @@ import { useEditorActions } from "./use-editor-actions";
 import { useEditorPage } from "./use-editor-page";
 
 export function FileEditor({ file }: { file: TextFile }) {
+  const { t } = useTranslation();
   const { editor } = useCore();
+  const draftFailed = useStore(editor.drafts.state, (drafts) => drafts.failed);
   const { access, dirty, version } = useStore(file.state);
   const { view, page, history, matches } = useEditorPage(file);
   const [searching, setSearching] = useState(false);
@@ -35,6 +39,7 @@ export function FileEditor({ file }: { file: TextFile }) {
       <LinkBanner file={file} />
       <InterruptedSaves connection={access.connection} />
       {loaded ? <FailureBanner file={file} /> : null}
+      {draftFailed ? <Banner tone="waiting" text={t("editor.draft.notKept")} /> : null}
       <View className="flex-1">
         {/* The page starts up while the file is on its way. */}
         <View aria-hidden={!loaded} className="flex-1 border-t border-line">

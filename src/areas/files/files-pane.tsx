@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { InterruptedSaves } from "~/areas/editor/interrupted-saves";
+import { UnsavedEdits } from "~/areas/editor/unsaved-edits";
 import { RootBanner } from "~/areas/sudo/root-banner";
 import type { FileBrowser } from "~/files/file-browser";
 import { filterEntries } from "~/files/filter";
@@ -53,6 +54,7 @@ function Folder({ browser }: { browser: FileBrowser }) {
       </View>
       {filtering ? <FilterField browser={browser} /> : null}
       <InterruptedSaves connection={browser.user.connection} />
+      <UnsavedEdits />
       <ProblemBanner browser={browser} />
       {deletions.map((deletion) => (
         <DeletionRow key={deletion.id} deletion={deletion} />

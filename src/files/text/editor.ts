@@ -1,8 +1,10 @@
 import { createStore } from "zustand/vanilla";
 import type { Lease } from "~/connections/lease";
+import type { Cipher } from "~/services/security";
 import type { RemotePath } from "~/ssh/sftp";
 import type { FileAccess } from "../file-access";
 import type { Saves } from "../save/saves";
+import type { Drafts } from "./drafts";
 import { TextFile } from "./text-file";
 
 /** Holds the one file that is being edited, also if its screen is taken away. */
@@ -10,16 +12,13 @@ export class Editor {
   readonly state = createStore<{ file?: TextFile; wrap: boolean }>(() => ({ wrap: true }));
 
   private lease: Lease | undefined;
+  private unsubscribes: (() => void)[] = [];
 
-  constructor(private readonly saves: Saves) {
-    let unsubscribe: (() => void) | undefined;
-    this.state.subscribe(({ file }, before) => {
-      if (file === before.file) return;
-      unsubscribe?.();
-      unsubscribe = file?.state.subscribe(({ access }, earlier) => access !== earlier.access && this.hold("never"));
-      this.hold("never");
-    });
-  }
+  constructor(
+    private readonly saves: Saves,
+    readonly drafts: Drafts,
+    private readonly cipher: Cipher,
+  ) {}
 
   /** Connects again for the open file, which goes on through `access`. */
   reconnect(access: FileAccess): void {
@@ -27,28 +26,47 @@ export class Editor {
     this.hold("asking");
   }
 
-  /** A file with unsaved changes stays, and is returned in place of the one asked for. */
+  /** Opens a file, or its draft. An open file with unsaved changes stays, and is returned in its place. */
   open(access: FileAccess, path: RemotePath): TextFile {
     const { file: current } = this.state.getState();
     if (current?.state.getState().dirty) return current;
 
-    const file = new TextFile(this.saves, access, path);
-    void file.load();
-    this.state.setState({ file });
+    const { waiting } = this.drafts.state.getState();
+    const draft = waiting.find((kept) => kept.hostId === access.connection.host.id && kept.path === path);
+    const file = new TextFile(this.saves, this.cipher, access, path, draft);
+    this.setFile(file);
+    if (draft) this.drafts.keep(file);
+    else void file.load();
     return file;
   }
 
-  /** Lets go of the file and of any changes to it, including those that a save has yet to write. */
+  /** Lets go of the file and of any changes to it, including its draft and those that a save has yet to write. */
   close(file: TextFile): void {
-    const { file: current } = this.state.getState();
-    if (current !== file) return;
-    current?.stopSaving();
-    this.state.setState({ file: undefined });
+    if (this.state.getState().file === file) this.setFile(undefined);
   }
 
-  /** For a screen that goes away with no word from the user. */
+  /** Call this when the screen goes away with no word from the user. */
   closeIfSaved(file: TextFile): void {
     if (!file.state.getState().dirty) this.close(file);
+  }
+
+  private setFile(file: TextFile | undefined): void {
+    const { file: previous } = this.state.getState();
+    for (const unsubscribe of this.unsubscribes.splice(0)) unsubscribe();
+    if (previous) {
+      previous.stopSaving();
+      this.drafts.remove(previous.id);
+    }
+    if (file) {
+      this.unsubscribes = [
+        file.state.subscribe(({ access }, earlier) => access !== earlier.access && this.hold("never")),
+        file.changed.subscribe(() =>
+          file.state.getState().dirty ? this.drafts.keep(file) : this.drafts.remove(file.id),
+        ),
+      ];
+    }
+    this.state.setState({ file });
+    this.hold("never");
   }
 
   /** The open file keeps its host connected, also after the tab's shell has ended. */
