@@ -35,11 +35,12 @@ export class Files {
   of(tab: Tab): FileBrowser {
     const known = this.browsers.get(tab);
     if (known?.user.connection === tab.connection) return known;
-    known?.leaveRoot();
     const browser = new FileBrowser(this.on(tab.connection));
     // Root lasts through a reconnect, but not through a failure or into a session that the user starts afresh.
     tab.ended.subscribe(() => browser.leaveRoot());
     this.browsers.set(tab, browser);
+    // This comes last, since a subscriber to the old browser may ask for the new one.
+    known?.leaveRoot();
     return browser;
   }
 
