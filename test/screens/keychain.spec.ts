@@ -54,7 +54,9 @@ test("saved credentials", async ({ openSamples, practice, stage, ui, scene }) =>
   await ui.connect();
   await ui.press("session.menu");
   await ui.choose("keychain.install.menu");
-  await ui.choose("Phone");
+  // A seeded key comes from the fake key tools, so the engine could not sign in with it.
+  await ui.choose("keychain.add.generate");
+  await ui.press("keychain.generate.confirm");
   await scene("install", ui.heading("keychain.install.title", { label: "web-01" }));
   stage.fail("program.start", "shellRefused");
   await ui.choose("keychain.install.confirm");

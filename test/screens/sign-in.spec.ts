@@ -6,6 +6,7 @@ test("host keys and failures", async ({ openSamples, stage, ui, scene }) => {
   await ui.press("hosts.connectTo", { label: "bastion" });
   await scene("changed-key", ui.heading("errors.hostKeyChanged"));
   await ui.dismiss();
+  await ui.press("common.back");
 
   stage.fail("connect", "hostNotFound");
   await ui.press("hosts.connectTo", { label: "web-01" });
