@@ -68,6 +68,17 @@ describe("root", () => {
     expect([error.code, sudoMayHelp(browser.access, error)]).toEqual(["secretNeeded", true]);
   });
 
+  test("ends with a tab whose shell had already ended", async () => {
+    session.connection.lease({ purpose: "tunnel" });
+    session.terminal.send("exit\r");
+    server.shell.exit(0);
+    await reaches(session, "closed");
+    await browser.actAsRoot("pw");
+    session.disconnect();
+    await pass(3000);
+    await expect(browser.root.sftp()).rejects.toThrow("secretNeeded");
+  });
+
   test("outlasts leaving only while a job is using it", async () => {
     await browser.actAsRoot("pw");
     const sftp = await browser.root.sftp();

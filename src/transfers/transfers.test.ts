@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { bytesOf, connectToFakeFiles, idle } from "../../test/fakes/remote-files";
 import { FakeSftpServer } from "../../test/fakes/sftp";
 import { askInTurn } from "./ask-in-turn";
@@ -130,6 +130,37 @@ describe("an upload", () => {
     expect([await retry(), other.steps]).toEqual(["otherServer", []]);
     await moveHost("web.test");
     expect(await retry()).toBe("done");
+  });
+
+  test("goes on when its tab's shell ends, and then lets the connection go", async () => {
+    const { session, server, sftp, upload, ended } = await setUp();
+    let goOn;
+    const held = new Promise((resolve) => (goOn = resolve));
+    sftp.beforeStep = () => held;
+    upload().catch(() => {});
+    session.terminal.send("exit\r");
+    server.shell.exit(0);
+    await idle();
+    expect([session.status.getState().state, server.connections.size]).toEqual(["closed", 1]);
+    goOn();
+    await idle();
+    expect([ended[0].state, server.connections.size]).toEqual(["done", 0]);
+  });
+
+  test("that is retried as root from a closed tab opens no shell, and leaves no server of root's", async () => {
+    const { core, session, server, sftp, disk, root, upload, retry } = await setUp();
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    onTestFinished(() => void vi.useRealTimers());
+    sftp.sudo = {};
+    disk.folder(HOME, { uid: 0, gid: 0 });
+    await upload();
+    core.sessions.close(session);
+    root.connection.lease({ purpose: "tunnel" });
+    expect([await retry(root), core.sessions.all(), server.shells.length]).toEqual(["done", [], 1]);
+
+    sftp.sudo = { password: "needed now" };
+    await vi.advanceTimersByTimeAsync(3000);
+    await expect(root.sftp()).rejects.toThrow("secretNeeded");
   });
 
   test("that is denied can be retried as root", async () => {
