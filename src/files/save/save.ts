@@ -36,6 +36,7 @@ export class Save {
   private readonly conflicts: Conflicts;
   private readonly withoutRename: Set<RemotePath>;
   private readonly commandsByPath = new Map<RemotePath, Promise<FileCommands | undefined>>();
+  private readonly inPlaceAnswers = new Map<RemoteStat, ReturnType<typeof whyNotInPlace>>();
   /** These are the records that the save still has to clean up after. */
   private readonly records = new Set<StagingRecord>();
   /** This record's temporary file holds all of the new contents. */
@@ -83,7 +84,12 @@ export class Save {
     // An upload sends nothing before it is wanted. An edit is sent while the old contents come down for comparing.
     const settling = this.conflicts.settle(first);
     if (!request.expected) await settling;
-    if (stat) this.commandsFor(path).catch(() => {});
+    // What the plan will ask of the server is asked while the contents are on their way.
+    if (stat) {
+      this.commandsFor(path)
+        .then((commands) => (commands ? undefined : this.whyNotInPlace(path, stat)))
+        .catch(() => {});
+    }
     const folder = parentPath(path);
     const worthStaging = stat || (this.canRemove && !this.withoutRename.has(folder));
     const [target] = await both(settling, this.stageIn(worthStaging ? [folder] : []));
@@ -246,8 +252,13 @@ export class Save {
     return this.planInPlace(this.staged, path, stat);
   }
 
-  private async whyNotInPlace(path: RemotePath, stat: RemoteStat): ReturnType<typeof whyNotInPlace> {
-    return whyNotInPlace(this.sftp, await this.commandsFor(path), path, stat, this.request.contents);
+  private whyNotInPlace(path: RemotePath, stat: RemoteStat): ReturnType<typeof whyNotInPlace> {
+    const { sftp, request } = this;
+    const answer =
+      this.inPlaceAnswers.get(stat) ??
+      this.commandsFor(path).then((commands) => whyNotInPlace(sftp, commands, path, stat, request.contents));
+    this.inPlaceAnswers.set(stat, answer);
+    return answer;
   }
 
   private async planInPlace(staged: StagingRecord, target: RemotePath, { mode }: RemoteStat): Promise<Plan> {
