@@ -117,6 +117,9 @@ async function leadsTo(sftp: Sftp, symlink: RemotePath, path: RemotePath): Promi
 export async function changeMode(access: FileAccess, path: RemotePath, shown: number, wanted: number): Promise<void> {
   const sftp = await access.sftp();
   const { mode } = await sftp.stat(path);
-  await sftp.chmod(path, keepSpecialBits(wanted, shown, mode));
+  const newMode = keepSpecialBits(wanted, shown, mode);
+  await sftp.chmod(path, newMode);
   access.folderChanged(parentPath(path));
+  // rclone and some file systems report success and change nothing.
+  if (newMode !== mode && (await sftp.stat(path)).mode === mode) throw new AppError("remoteFailure");
 }

@@ -53,7 +53,7 @@ function contentsOfPicked(
       expectWhole(sent);
     },
 
-    flush: (sftp, remotePath) => sftp.flush(remotePath),
+    flush: (sftp, remotePath) => sftp.flush(remotePath, signal),
 
     async read(limit) {
       const bytes = await onDevice(file.read(limit));

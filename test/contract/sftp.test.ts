@@ -167,6 +167,58 @@ describeSftpContract("SFTP", (open) => {
     await Promise.all([0, 1, 4096, 32_769, 9_000_001].map(roundTrip));
   });
 
+  it("reads and writes ranges of an open file, which keeps to it through a rename", async () => {
+    const { sftp, remote } = await open();
+    await write(sftp, `${remote}/log`, "0123456789");
+    const [reader, writer] = await Promise.all(
+      [{ listed: true }, { writable: true }].map((options) => sftp.openFile(`${remote}/log`, options)),
+    );
+    await sftp.rename(`${remote}/log`, `${remote}/log.1`);
+    await writer.write(8, Buffer.from("-more"));
+
+    const ranges = await Promise.all([reader.read(2, 3), reader.read(6, 100), reader.read(99, 1), reader.read(0, 0)]);
+    expect(ranges.map(({ bytes }) => Buffer.from(bytes).toString())).toEqual(["234", "67-more", "", ""]);
+    expect([reader.stat.size, ranges[0].stat.size]).toEqual([10, 13]);
+    await fails(reader.read(-1, 1), "badRequest");
+    await fails(reader.read(0, 5_000_000), "badRequest");
+    await fails(sftp.openFile(remote, { listed: true }), "notRegularFile");
+    await reader.close();
+    await fails(reader.read(0, 1), "closed");
+  });
+
+  it.each(["up", "down"] as const)("resumes a copy %s, unless either side has changed", async (direction) => {
+    const { sftp, remote, local, device } = await open();
+    const request = { direction, remotePath: `${remote}/file`, localPath: `${local}/file` };
+    const onDevice = {
+      put: async (bytes: Uint8Array) => device.set(request.localPath, bytes),
+      get: async () => device.get(request.localPath),
+    };
+    const onServer = {
+      put: (bytes: Uint8Array) => sftp.writeFile(request.remotePath, bytes, "overwrite"),
+      get: () => sftp.readFile(request.remotePath, 1e6),
+    };
+    const [source, partial] = direction === "up" ? [onDevice, onServer] : [onServer, onDevice];
+    const bytes = randomBytes(300_000);
+    if (direction === "down") await write(sftp, request.remotePath);
+    await source.put(bytes);
+    let last;
+    await sftp.copy(request, (checkpoint) => (last = checkpoint));
+    const resume = () => sftp.copy({ ...request, resume: { ...last, bytesDone: 100_000 } }, ignore);
+
+    for (const damaged of [bytes.subarray(0, 99_999), randomBytes(100_000)]) {
+      await partial.put(damaged);
+      await fails(resume(), "sourceChanged");
+    }
+    await partial.put(bytes.subarray(0, 100_000));
+    await resume();
+    expect(bytes.equals(await partial.get())).toBe(true);
+
+    await source.put(randomBytes(300_001));
+    await fails(resume(), "sourceChanged");
+    const elsewhere = direction === "up" ? { remotePath: `${remote}/missing` } : { localPath: `${local}/missing` };
+    await fails(sftp.copy({ ...request, ...elsewhere, resume: last }, ignore), "sourceChanged");
+  });
+
   it("never copies over a file on either side", async () => {
     const { sftp, remote, local, device } = await open();
     const paths = { remotePath: `${remote}/file`, localPath: `${local}/file` };

@@ -32,8 +32,9 @@ export async function connectForSaving(engine, starting) {
   }
 
   async function upload(path, contents, { onProgress = () => {}, signal = new AbortController().signal } = {}) {
-    device.toPick = [`${await mkdtemp(`${engine.scratch}/upload-`)}/${baseName(path)}`];
-    await writeFile(device.toPick[0], contents);
+    const source = `${await mkdtemp(`${engine.scratch}/upload-`)}/${baseName(path)}`;
+    await writeFile(source, contents);
+    device.toPick = [source];
     const [picked] = await device.pick();
     await uploadJob(core.saves, parentPath(path), picked, ask).run(browser.access, onProgress, signal);
   }

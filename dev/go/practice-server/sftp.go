@@ -38,7 +38,7 @@ func (s *session) serveSftp(context.Context) int {
 	}
 	go func() {
 		for packet := range packets(front) {
-			send(packet)
+			send(offerFsync(packet))
 		}
 	}()
 	for packet := range packets(s.channel) {

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"encoding/binary"
 	"errors"
 	"io/fs"
 	"os"
@@ -8,6 +9,7 @@ import (
 	"syscall"
 
 	sshfx "github.com/pkg/sftp/v2/encoding/ssh/filexfer"
+	"github.com/pkg/sftp/v2/encoding/ssh/filexfer/openssh"
 )
 
 // answerLikeOpenSSH answers the requests on which pkg/sftp's server is looser than OpenSSH's, in ways that
@@ -43,8 +45,22 @@ func answerLikeOpenSSH(home string, request sshfx.Packet) sshfx.Packet {
 		return status(syscall.Unlink(local(request.Path)))
 	case *sshfx.RmdirPacket:
 		return status(syscall.Rmdir(local(request.Path)))
+	case *sshfx.ExtendedPacket:
+		if request.ExtendedRequest == openssh.ExtensionFSync().Name { // Practice files need not survive a power cut.
+			return status(nil)
+		}
 	}
 	return nil
+}
+
+// offerFsync adds to the server's greeting the extension by which a client tells a disk from object storage.
+func offerFsync(packet []byte) []byte {
+	if sshfx.PacketType(packet[4]) == sshfx.PacketTypeVersion {
+		extension, _ := openssh.ExtensionFSync().MarshalBinary()
+		packet = append(packet, extension...)
+		binary.BigEndian.PutUint32(packet, uint32(len(packet)-4))
+	}
+	return packet
 }
 
 // realPath resolves every symlink. The last part of the path need not exist.

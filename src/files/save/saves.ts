@@ -1,3 +1,4 @@
+import { AppError } from "~/errors/app-error";
 import { parentPath } from "~/ssh/remote-path";
 import type { Store } from "~/store";
 import type { FileAccess } from "../file-access";
@@ -5,6 +6,9 @@ import type { Files } from "../files";
 import type { SaveRequest } from "./request";
 import { Save } from "./save";
 import { StagingLog } from "./staging-log";
+
+/** A cancelled save waits this long for its clean-up, which a hung server or a silent link can hold up. */
+const CANCEL_WAIT_MS = 2000;
 
 /** This is the one way in which contents reach a server, from the editor and from uploads. */
 export class Saves {
@@ -16,7 +20,27 @@ export class Saves {
   }
 
   /** Writes a file whole or not at all, and changes nothing but its contents. */
-  async write(access: FileAccess, request: SaveRequest): Promise<void> {
+  write(access: FileAccess, request: SaveRequest): Promise<void> {
+    return new Promise((resolve, reject) => {
+      let waiting: ReturnType<typeof setTimeout> | undefined;
+      const stopWaitingSoon = () => (waiting = setTimeout(() => reject(new AppError("cancelled")), CANCEL_WAIT_MS));
+      const ignoreCancel = () => {
+        request.signal?.removeEventListener("abort", stopWaitingSoon);
+        clearTimeout(waiting);
+      };
+      // Once the file is being changed, only the server can say how the save ended.
+      const onCommit = () => {
+        ignoreCancel();
+        request.onCommit?.();
+      };
+      request.signal?.addEventListener("abort", stopWaitingSoon);
+      this.save(access, { ...request, onCommit })
+        .finally(ignoreCancel)
+        .then(resolve, reject);
+    });
+  }
+
+  private async save(access: FileAccess, request: SaveRequest): Promise<void> {
     const lease = access.hold({ purpose: "job", connect: "never" });
     try {
       const sftp = await access.sftp();
