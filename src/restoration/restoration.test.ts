@@ -190,3 +190,14 @@ test("a browser that acted as root comes back as the user", async () => {
   const { access, folder } = core.files.of(core.sessions.all()[0]).state.getState();
   expect([access.isRoot, folder, server.commands]).toEqual([false, "/root", []]);
 });
+
+test("a tab that has reconnected to where its edited host leads comes back there, without its old folder", async () => {
+  const tab = await openTab();
+  core.files.of(tab).open("/home/admin");
+  core.store.hosts.update(phone.host.id, { username: "deploy" });
+  tab.connect();
+  await pass();
+  await relaunch();
+  expect(core.services.transport.dials).toMatchObject([{ username: "deploy" }]);
+  expect([tabs(), core.files.of(core.sessions.all()[0]).state.getState().folder]).toEqual([["Web open"], "."]);
+});
