@@ -25,39 +25,39 @@ export const connecting =
   };
 
 /** It needs a practice server with `recordInput`. */
-export const typing =
-  ({ session, server }) =>
-  (serial) => {
-    const lines = Array.from({ length: 10 }, (_, index) => `# line ${serial}.${index}\r`);
-    const { shell, terminal } = session;
-    const before = server.input().length;
-    return {
-      async run() {
-        let next;
-        const subscriptions = [terminal.printed, session.status].map((source) => source.subscribe(() => next()));
-        for (const line of lines) {
-          terminal.type(line);
-          if (session.shell === shell) await new Promise((resolve) => (next = resolve));
-        }
-        for (const unsubscribe of subscriptions) unsubscribe();
-      },
-      async check(_, unharmed) {
-        terminal.type("# back\r");
-        const received = () => String(server.input().subarray(before)).split("# back\r");
-        await expect.poll(() => received()[1]).toBe("");
-        const [arrived] = received();
-        expect(arrived).toBe(lines.join("").slice(0, unharmed ? Infinity : arrived.length));
-        if (unharmed) return;
-        const inNewShell = server.events.slice(server.events.findLastIndex(({ type }) => type === "shell"));
-        expect(inNewShell.flatMap(({ base64 }) => (base64 ? atob(base64) : [])).join("")).toBe("# back\r");
-      },
-    };
+export const typing = (world) => (serial) => {
+  const { session, server } = world;
+  const lines = Array.from({ length: 10 }, (_, index) => `# line ${serial}.${index}\r`);
+  const { shell, terminal } = session;
+  const before = server.input().length;
+  return {
+    async run() {
+      let next;
+      const subscriptions = [terminal.printed, session.status].map((source) => source.subscribe(() => next()));
+      for (const line of lines) {
+        terminal.type(line);
+        if (session.shell === shell) await new Promise((resolve) => (next = resolve));
+      }
+      for (const unsubscribe of subscriptions) unsubscribe();
+    },
+    async check(_, unharmed) {
+      world.session.terminal.type("# back\r");
+      const received = () => String(server.input().subarray(before)).split("# back\r");
+      await expect.poll(() => received()[1]).toBe("");
+      const [arrived] = received();
+      expect(arrived).toBe(lines.join("").slice(0, unharmed ? Infinity : arrived.length));
+      if (unharmed) return;
+      const inNewShell = server.events.slice(server.events.findLastIndex(({ type }) => type === "shell"));
+      expect(inNewShell.flatMap(({ base64 }) => (base64 ? atob(base64) : [])).join("")).toBe("# back\r");
+    },
   };
+};
 
 /** `obstacle` is what keeps this server from renaming, and `atomic` says that the file is whole at every moment. */
 export const saving =
-  ({ folder, edit, staged }, { obstacle = undefined, atomic = true } = {}) =>
+  (world, { obstacle = undefined, atomic = true } = {}) =>
   async (serial) => {
+    const { folder, edit, staged } = world;
     const path = `${folder}/app.conf`;
     const [old, edited] = [60_000, serial % 2 ? 40_000 : 80_000].map((size) => randomBytes(size).toString("hex"));
     await writeFile(path, old, { mode: 0o640 });
@@ -81,6 +81,11 @@ export const saving =
         if (!saved) await save();
         expect(messageOf(file.state.getState().failure?.error)).toBeUndefined();
         expect([await version(), (await stat(path)).mode & 0o777]).toEqual(["edited", 0o640]);
+      },
+      async checkRelaunched() {
+        expect(["old", "edited"]).toContain(await version());
+        await world.user.sftp();
+        await expect.poll(staged).toEqual([]);
       },
     };
   };
@@ -130,6 +135,15 @@ export const transferring = (world, sizes) => async (serial) => {
       }
       await world.clearDevice();
     },
+    async checkRelaunched() {
+      await world.user.sftp();
+      await expect.poll(world.staged).toEqual([]);
+      for (const remotePath of sizes.map((size) => `${folder}/up-${size}`)) {
+        expect(await version({ direction: "up", remotePath })).not.toBe("damaged");
+        await rm(remotePath, { force: true });
+      }
+      await world.clearDevice();
+    },
   };
 };
 
@@ -145,7 +159,7 @@ export const tunnelling = (tunnels) => () => {
     );
   return {
     run,
-    async check(echoes, unharmed) {
+    async check(echoes = [], unharmed = false) {
       for (const echo of echoes) expect(echo.equals(sent.subarray(0, unharmed ? Infinity : echo.length))).toBe(true);
       for (const { status } of tunnels) await expect.poll(status).toMatchObject({ state: "active" });
       for (const echo of await run()) expect(echo.equals(sent)).toBe(true);

@@ -7,7 +7,8 @@ import { lastingPort } from "./world";
 const SOCKS_REPLY_BYTES = 12;
 
 /** Starts a tunnel of each type, all to one destination that sends back what it is sent. */
-export async function startEchoTunnels({ core, host }) {
+export async function startEchoTunnels(world) {
+  const { core, host } = world;
   const visitors = new Set();
   const destination = createServer({ allowHalfOpen: true, noDelay: true }, (socket) => {
     visitors.add(socket.on("error", () => {}).on("close", () => visitors.delete(socket)));
@@ -23,7 +24,7 @@ export async function startEchoTunnels({ core, host }) {
     const route = type === "dynamic" ? {} : { destHost: "127.0.0.1", destPort };
     core.store.tunnels.put({ id, hostId: host.id, type, bindPort, autoStart: true, ...route });
     core.tunnels.start(id);
-    const status = () => core.tunnels.statusOf(id);
+    const status = () => world.core.tunnels.statusOf(id);
     await expect.poll(status).toMatchObject({ state: "active" });
 
     /** `echo` is all that came back, once the connection has ended for whatever reason. */

@@ -57,7 +57,7 @@ const MISHAPS = {
  * Runs `work`, and `strike` once its traffic has come to `step`, or else when it is over. A step is a change of
  * direction or 32 KiB, which depends little on the machine's speed or on how it splits the data.
  */
-async function interrupt(relay, step, work, strike) {
+export async function interrupt(relay, step, work, strike) {
   let [steps, sender, struck] = [0];
   const strikeOnce = () => (struck ??= Promise.resolve(strike()));
   const unsubscribe = relay.traffic.subscribe(({ from, bytes }) => {
@@ -109,11 +109,17 @@ async function rehearse({ relay }, activity, serial) {
  * An activity prepares a round and gives its `run`, which must end whatever the link does, and its
  * `check(outcome, unharmed)`, which is called once the session is open again.
  */
-export async function playMishaps(world, activity, count, fromPercent = 1) {
+export function playMishaps(world, activity, count, fromPercent = 1) {
+  const mishaps = Object.keys(MISHAPS);
+  return playRounds(world, activity, { count, mishaps, fromPercent }, (round) => playRound(world, activity, round));
+}
+
+/** Draws `count` seeded rounds, each with one of `mishaps` and a step of the activity's traffic, and plays them. */
+export async function playRounds(world, activity, { count, mishaps, fromPercent = 1 }, play) {
   // The first time has extra work, such as starting SFTP.
   const steps = Math.min(await rehearse(world, activity, -2), await rehearse(world, activity, -1));
   const plan = fc.record({
-    mishap: fc.constantFrom(...Object.keys(MISHAPS)),
+    mishap: fc.constantFrom(...mishaps),
     percent: fc.integer({ min: fromPercent, max: 100 }),
     pauseMs: fc.integer({ min: 1, max: 20 }),
     againAt: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 35 })),
@@ -123,7 +129,7 @@ export async function playMishaps(world, activity, count, fromPercent = 1) {
   for (const [index, drawn] of fc.sample(plan, { seed, numRuns: count, unbiased: true }).entries()) {
     const round = { serial: index + 1, ...drawn, step: Math.floor((steps * drawn.percent) / 100) };
     const hang = sleep(HANG_MS, undefined, { ref: false }).then(() => expect.unreachable("It hangs"));
-    await Promise.race([playRound(world, activity, round), hang]).catch((error) => {
+    await Promise.race([play(round), hang]).catch((error) => {
       throw new Error(`With FAULT_SEED=${SEED}, in round ${JSON.stringify(round)}`, { cause: error });
     });
   }

@@ -17,10 +17,15 @@ interface EngineStats {
 /** Starts the real engine, behind the same transport that the app uses. */
 export async function startEngine(options?: EngineHostOptions) {
   const host = await startEngineHost(options);
-  const { call } = connectEngine(host.address, WebSocket);
+  const openClient = () => connectEngine(host.address, WebSocket);
+  const client = openClient();
+  const { call } = client;
   return {
     ...host,
     call,
+    client,
+    /** Opens another engine with the same scratch folder, as a new launch of the app does. */
+    openClient,
     transport: createNativeTransport(call),
     stats: async (): Promise<EngineStats> => (await fetch(engineUrl(host.address, "stats"))).json(),
   };

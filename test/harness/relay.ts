@@ -14,6 +14,7 @@ export async function startRelay({ port, ...conditions }: RelayConditions & { po
   const sockets = new Set<Socket>();
   const socketOptions = { allowHalfOpen: true, noDelay: true };
   const traffic = new Emitter<{ from: Socket; bytes: number }>();
+  const unrouted = new Set<Socket>();
   let isCut = false;
 
   const listener = createServer(socketOptions, (client) => {
@@ -51,6 +52,20 @@ export async function startRelay({ port, ...conditions }: RelayConditions & { po
     cut,
     /** Passes nothing on and tells nobody, until `restore`. No byte is lost. */
     stall: () => links.forEach((link) => link.stall()),
+    /**
+     * The device moves to another address. Its old connections go silent for good, and new ones work. The server finds
+     * out when it next writes, or at `timeOutOldAddresses`.
+     */
+    changeAddress() {
+      links.forEach((link) => link.clear());
+      for (const socket of sockets) {
+        if (unrouted.has(socket)) continue;
+        for (const event of ["data", "end", "error"]) socket.removeAllListeners(event);
+        unrouted.add(socket.on("error", () => {}).resume());
+        if (socket.remotePort === port) socket.once("data", () => socket.resetAndDestroy());
+      }
+    },
+    timeOutOldAddresses: () => unrouted.forEach((socket) => socket.destroy()),
     restore() {
       isCut = false;
       links.forEach((link) => link.restore());

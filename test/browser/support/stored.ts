@@ -15,7 +15,10 @@ export function openStorageCopy(entries: [string, string][]) {
       },
       secrets: {
         get: async (key) => items.get(`secret:${key}`) ?? null,
-        set: async (key, value) => void items.set(`secret:${key}`, value),
+        async set(key, value, gate) {
+          items.set(`secret:${key}`, value);
+          if (gate) items.set(`secret:${key}/enrolment`, "");
+        },
         remove: async (key) => void items.delete(`secret:${key}`),
       },
     }),
