@@ -6,14 +6,15 @@ const CODE = { challenge: { name: "", instruction: "", questions: [{ text: "Code
 const OTHER_KEY = { algo: "ssh-ed25519", fingerprint: "SHA256:other" };
 const MINUTE = 60_000;
 
-let core, server, host, prompts;
+let core, server, host, prompts, code;
 
 beforeEach(async () => {
   vi.useFakeTimers();
   core = createTestCore();
   server = core.services.transport.addServer("web.test:22", { signIn: [{ password: "pw" }] });
   host = await core.addHost({ password: "pw" });
-  prompts = core.answerPrompts({ hostKey: () => true, challenge: () => ["1"] });
+  prompts = core.answerPrompts({ hostKey: () => true, challenge: () => code });
+  code = ["1"];
 });
 afterEach(() => vi.useRealTimers());
 
@@ -196,6 +197,19 @@ describe("an outage", () => {
     expect(shown(tab)).toBe("open");
   });
 
+  test("keeps its tabs waiting when the user puts off giving a code", async () => {
+    const tab = await open();
+    server.script.signIn.push({ rounds: [CODE] });
+    code = undefined;
+    server.dropLinks();
+    await pass(10 * MINUTE);
+    expect([shown(tab), codesAsked()]).toEqual(["failed needsAnswer", 1]);
+    code = ["1"];
+    tab.connection.reconnect();
+    await pass();
+    expect(shown(tab)).toBe("open");
+  });
+
   test("is tried about once a minute, and stays failed meanwhile", async () => {
     const tab = await open();
     await runOutOfRetries();
@@ -209,7 +223,7 @@ describe("an outage", () => {
   test.each([
     ["authFailed", { signIn: [{ password: "rotated" }] }],
     ["hostKeyChanged", { hostKey: OTHER_KEY }],
-  ])("is never tried again after %s", async (code, change) => {
+  ])("is never tried again after %s", async (failure, change) => {
     const tab = await open();
     await runOutOfRetries();
     Object.assign(server.script, change);
@@ -218,7 +232,7 @@ describe("an outage", () => {
     core.services.activity.emit("active");
     tab.connection.lease({ purpose: "job", connect: "silently" });
     await setOnline(true);
-    expect([shown(tab), dials() - before]).toEqual([`failed ${code}`, 1]);
+    expect([shown(tab), dials() - before]).toEqual([`failed ${failure}`, 1]);
   });
 });
 

@@ -13,7 +13,7 @@ export class ConnectionFailure extends AppError {
   }
 }
 
-/** Lays `error` at the door of `host`, unless it already names a jump host. */
+/** Attributes `error` to `host`, unless it already names a jump host. */
 export function failureAt(host: Host, error: unknown): ConnectionFailure {
   if (error instanceof ConnectionFailure) return error;
   return new ConnectionFailure(codeOf(error), host, { cause: error });

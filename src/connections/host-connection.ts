@@ -94,7 +94,7 @@ export class HostConnection {
 
   /** Tells whether remote work, such as a shell outside tmux, would end with the present connection. */
   get hasWorkAtRisk(): boolean {
-    return this.allLeases().some(({ options }) => options.hasWorkAtRisk?.());
+    return this.allLeases().some(({ options }) => options.hasWorkAtRisk?.() ?? options.purpose === "job");
   }
 
   /** This is false if all its users carry on without it. A reconnect is then worth neither a prompt nor a banner. */

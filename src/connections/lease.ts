@@ -12,7 +12,10 @@ export interface LeaseOptions {
    * `silently` never prompts, and fails with `needsAnswer` instead. `never` only holds on to what others have opened.
    */
   connect?: "asking" | "silently" | "never";
-  /** Tells whether remote work would end with the present connection. A stalled one is then given longer to answer. */
+  /**
+   * Tells whether remote work would end with the present connection. A stalled one is then given longer to answer. By
+   * default, that is true of a `job` alone.
+   */
   hasWorkAtRisk?: () => boolean;
   /** Tells whether the holder carries on while the connection is down, as a Mosh shell does. */
   worksWithoutSsh?: () => boolean;

@@ -43,7 +43,7 @@ export type Prompt<Kinds extends PromptKind = PromptKind> = {
 /** Rejects with `cancelled` when the user declines. */
 export type Ask = <Kind extends PromptKind>(kind: Kind, question: Question<Kind>) => Promise<Answer<Kind>>;
 
-/** Questions from every session, oldest first, each waiting for its typed answer. */
+/** This class queues the questions of every connection, oldest first. Each waits for its typed answer. */
 export class Prompts {
   readonly state = createStore<{ waiting: Prompt[] }>(() => ({ waiting: [] }));
 

@@ -3,7 +3,7 @@ import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { DialOptions, MayAsk } from "./dialer";
-import { type ConnectionFailure, failureAt, isNetworkFailure } from "./failure";
+import { ConnectionFailure, failureAt, isNetworkFailure } from "./failure";
 import { Pause, RETRY_DELAYS_MS, retryDelay } from "./retry";
 import type { ConnectionStatus } from "./status";
 
@@ -74,7 +74,12 @@ export class Supervisor {
   }
 
   fail(failure: ConnectionFailure): void {
-    if (failure.code === "cancelled") return this.close();
+    if (failure.code === "cancelled") {
+      // Putting a question aside in mid-outage should not cost the user their tabs and tunnels.
+      return this.wasOpen
+        ? this.fail(new ConnectionFailure("needsAnswer", failure.host, { cause: failure }))
+        : this.close();
+    }
     if (failure.code === "tooManyFailures") return this.close(failure);
     const restarts = isNetworkFailure(failure) && this.target.mayRestart();
     if (restarts) this.start((signal) => this.dialLater(signal));

@@ -46,7 +46,8 @@ export class TunnelRun {
     const { connection } = this;
     // Nobody is watching a silent start, so a tunnel that cannot connect yet waits for Reconnect.
     this.staysOn = connect === "silently";
-    const lease = (this.lease = connection.lease({ purpose: "tunnel", connect }));
+    const hasWorkAtRisk = () => this.status.connections > 0;
+    const lease = (this.lease = connection.lease({ purpose: "tunnel", connect, hasWorkAtRisk }));
     const unsubscribe = connection.status.subscribe((status) => this.showOutage(status));
     lease.signal.addEventListener("abort", () => {
       unsubscribe();
