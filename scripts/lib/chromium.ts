@@ -16,3 +16,28 @@ export function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH;
   return findProgram("Chromium (on PATH, or named by CHROMIUM_PATH)", ...(chosen ? [chosen] : USUAL_PLACES));
 }
+
+const DISABLED_FEATURES = [
+  // Even with no window to show, each new context would load two pages for the address bar, at a second of CPU.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Chromium reads only the last list, so this one repeats what Playwright turns off to keep it steady and offline.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "ThirdPartyStoragePartitioning",
+];
+
+/** Gives the options with which tests have Playwright launch the installed Chromium. */
+export function chromiumLaunchOptions(): { executablePath: string; args: string[] } {
+  return { executablePath: findChromium(), args: [`--disable-features=${DISABLED_FEATURES.join()}`] };
+}

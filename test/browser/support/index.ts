@@ -1,6 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { type PracticeServer, startPracticeServer } from "../../harness";
-import { findChromium } from "../../../scripts/lib/chromium";
+import { chromiumLaunchOptions } from "../../../scripts/lib/chromium";
 import { App } from "./app";
 import { serveApp } from "./serve-app";
 
@@ -20,7 +20,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   launchOptions: [
-    ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: findChromium() }),
+    ({ launchOptions }, provide) => provide({ ...launchOptions, ...chromiumLaunchOptions() }),
     { scope: "worker" },
   ],
 

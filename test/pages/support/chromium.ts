@@ -1,10 +1,10 @@
 import { chromium } from "@playwright/test";
-import { findChromium } from "../../../scripts/lib/chromium";
+import { chromiumLaunchOptions } from "../../../scripts/lib/chromium";
 import { type Browser, WINDOW } from "./browser";
 
 /** Starts Android's browser engine. Text and touches go through Chromium's own input method and touch support. */
 export async function startChromium(): Promise<Browser> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(chromiumLaunchOptions());
   const page = await browser.newPage({ viewport: WINDOW, hasTouch: true });
   const cdp = await page.context().newCDPSession(page);
   const pressImeKey = (...commands: string[]) =>

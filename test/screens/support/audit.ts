@@ -10,10 +10,7 @@ const RULES = { "aria-dialog-name": { enabled: false } };
 
 /** Expects nothing that axe calls serious, in either theme, and no control too small for a thumb. */
 export async function audit(page: Page, scene: string) {
-  for (const frame of page.frames()) {
-    if (await frame.evaluate(() => "axe" in window)) continue;
-    await frame.evaluate(`${AXE}; axe.configure({ allowedOrigins: ["<unsafe_all_origins>"] })`);
-  }
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(`${AXE}; undefined`);
   await settle(page, 0);
   expect.soft(await page.evaluate(smallTargets, LEAST_TARGET), `small targets in ${scene}`).toEqual([]);
   expect.soft(await page.evaluate(violations, { rules: RULES }), scene).toEqual([]);
@@ -31,6 +28,8 @@ async function violations(options: object) {
     ...options,
     resultTypes: ["violations"],
     preload: false,
+    // A web view's bridge takes all of its messages, so axe would wait half a second for an answer that never comes.
+    iframes: false,
   });
   return results.violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
