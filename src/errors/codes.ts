@@ -5,6 +5,7 @@ export type ErrorCode =
   | ConnectionErrorCode
   | KeyErrorCode
   | SftpErrorCode
+  | TransferErrorCode
   | SudoErrorCode
   | ForwardErrorCode;
 
@@ -67,6 +68,10 @@ type SftpErrorCode =
   /** The server refused and gave no cause. */
   | "remoteFailure"
   | "sourceChanged";
+
+type TransferErrorCode =
+  /** The device no longer has the file or folder that was picked for an upload. */
+  "pickAgain" | "folderTooLarge" | "zipTooLarge" | "symlinkNotFollowed";
 
 export type SudoErrorCode = "sudoMissing" | "sudoNoSftpServer" | "sudoNotAllowed" | "sudoNoCommands";
 

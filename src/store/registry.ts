@@ -11,6 +11,7 @@ import { SettingsStore } from "./settings";
 import { snippetSchema } from "./snippets";
 import { stagingRecordSchema } from "./staging-records";
 import { StoredValue, StoredValues } from "./stored-value";
+import { transferPlanSchema, transferRecordSchema } from "./transfers";
 import { tunnelSchema } from "./tunnels";
 import { workspaceSchema } from "./workspace";
 
@@ -39,6 +40,8 @@ export const registry = {
   drafts: valuePerId("draft/<id>", z.string()),
   moshServers: collection(moshServerSchema),
   stagingFolders: collection(stagingRecordSchema, "keyPerRecord"),
+  transfers: collection(transferRecordSchema, "keyPerRecord"),
+  transferPlans: valuePerId("transferPlan/<id>", transferPlanSchema),
 };
 
 type Opener<Part> = (storage: JournaledStorage, name: string, migrations: readonly Migration[]) => Part;
