@@ -2,10 +2,11 @@ import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { describe, onTestFinished } from "vitest";
+import { describe, vi } from "vitest";
 import { findProgram } from "../../../scripts/lib/programs";
-import { signIn, startEngine, startOpenSsh } from "../../harness";
-import { forFile, forTest } from "../../harness/lifetimes";
+import { createTestCore } from "../../fakes/core";
+import { addServerHost, startEngine, startOpenSsh } from "../../harness";
+import { forFile } from "../../harness/lifetimes";
 import { startPrivateMachine } from "../../harness/private-machine";
 import { test as base, expect } from "../support";
 import { watchGuesses } from "../support/guesses";
@@ -14,10 +15,40 @@ const engine = await forFile(startEngine());
 
 const ZSH_SUGGESTIONS = "/usr/share/zsh-autosuggestions/zsh-autosuggestions.zsh";
 if (!existsSync(ZSH_SUGGESTIONS)) throw new Error("zsh-autosuggestions is needed and was not found.");
-for (const program of ["zsh", "fish", "vim", "tmux"]) findProgram(program, program);
+for (const program of ["zsh", "fish", "vim", "tmux", "mosh-server"]) findProgram(program, program);
+
+async function startWithZshrc() {
+  const server = await startOpenSsh();
+  const zshrc = `PS1='zsh%% '; RPS1=right; source ${ZSH_SUGGESTIONS}; print -s 'echo one suggestion'`;
+  await writeFile(path.join(server.home, ".zshrc"), zshrc);
+  return server;
+}
 
 const test = base.extend({
+  useMosh: false,
+  startServer: ({}, provide) => provide(startWithZshrc),
+
+  async server({ startServer }, provide) {
+    const server = await startServer();
+    await provide(server);
+    await server.stop();
+  },
+
+  async terminal({ useMosh, server }, provide) {
+    const core = createTestCore({ transport: engine.transport });
+    const session = core.sessions.open(await addServerHost(core, server, { useMosh }));
+    await provide(session.terminal);
+
+    const usedMosh = Boolean(session.shell?.mosh);
+    await session.connection.exec("tmux kill-server");
+    core.sessions.closeAll();
+    await vi.waitUntil(() => core.store.moshServers.all().length === 0, 30_000);
+    expect(usedMosh).toBe(useMosh);
+  },
+
+  /** Somebody at bash's first prompt. */
   async user({ view, terminal, screen }, provide) {
+    await screen.shows(/[$#]$/);
     const guesses = await watchGuesses(view);
     let printed = 0;
     terminal.printed.subscribe(() => printed++);
@@ -38,12 +69,6 @@ const test = base.extend({
 
     await provide({
       guesses,
-      async connect(server) {
-        const connection = await signIn(engine.transport, server);
-        terminal.run(await connection.openShell(terminal.size)).catch(() => {});
-        await screen.shows(/\$$/);
-        return connection;
-      },
       async run(command, shown) {
         terminal.runText(command);
         await screen.shows(shown);
@@ -74,17 +99,6 @@ const test = base.extend({
       },
     });
   },
-
-  /** The same user, at bash's prompt on OpenSSH. */
-  async atPrompt({ user }, provide) {
-    const server = await startOpenSsh();
-    const zshrc = `PS1='zsh%% '; RPS1=right; source ${ZSH_SUGGESTIONS}; print -s 'echo one suggestion'`;
-    await writeFile(path.join(server.home, ".zshrc"), zshrc);
-    const connection = await user.connect(server);
-    await provide(user);
-    await connection.exec("tmux kill-server");
-    await server.stop();
-  },
 });
 
 /** Passes the right margin, where a wide character has to wrap, then corrects the end of the line and its middle. */
@@ -94,104 +108,106 @@ const LONG_LINE = [
 ];
 const LONG_LINE_END = /九\s*十 Grüß the end/;
 
-test.for([
-  ["bash", "PS1='bash$ '", /^bash\$$/m],
-  ["bash, one column along", "PS1='bash:$ '", /^bash:\$$/m],
-  ["bash on the bottom row", "seq 99; PS1='bash$ '", /^bash\$$/m],
-  ["zsh with suggestions", "zsh -d", /^zsh% +right$/m],
-  [
-    "fish",
-    `mkdir -p .local/share/fish/generated_completions; fish -C 'function fish_prompt; printf "fish> "; end'`,
-    /^fish>$/m,
-  ],
-  ["bash in tmux", `tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m],
-])(
-  "a line edited in %s is guessed, and ends as it would have without guesses",
-  async ([, command, prompt], { atPrompt: user, screen }) => {
-    await user.run(command, prompt);
-    expect(await user.type(...LONG_LINE)).toBeGreaterThan(0.7);
-    await screen.shows(LONG_LINE_END);
+describe.for(["SSH", "Mosh"])("over %s", (source) => {
+  test.override({ useMosh: source === "Mosh" });
+
+  test.for([
+    ["bash", "PS1='bash$ '", /^bash\$$/m],
+    ["bash, one column along", "PS1='bash:$ '", /^bash:\$$/m],
+    ["bash on the bottom row", "seq 99; PS1='bash$ '", /^bash\$$/m],
+    ["zsh with suggestions", "zsh -d", /^zsh% +right$/m],
+    [
+      "fish",
+      `mkdir -p .local/share/fish/generated_completions; fish -C 'function fish_prompt; printf "fish> "; end'`,
+      /^fish>$/m,
+    ],
+    ["bash in tmux", `tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m],
+  ])(
+    "a line edited in %s is guessed, and ends as it would have without guesses",
+    async ([, command, prompt], { user, screen }) => {
+      await user.run(command, prompt);
+      expect(await user.type(...LONG_LINE)).toBeGreaterThan(0.7);
+      await screen.shows(LONG_LINE_END);
+      await user.expectSettled();
+    },
+  );
+
+  test("a line is guessed in one of two tmux panes, and past the pane's edge", async ({ user, screen }) => {
+    const shell = `"PS1='$ ' bash --norc"`;
+    await user.run(`tmux -f /dev/null new ${shell} \\; split-window -dh ${shell}`, /^\$ +│\$$/m);
+    expect(await user.type(..."echo one two three four five six seven")).toBeGreaterThan(0.6);
+    await screen.shows(/six seven +│/);
     await user.expectSettled();
-  },
-);
-
-test("a line is guessed in one of two tmux panes, and past the pane's edge", async ({ atPrompt: user, screen }) => {
-  const shell = `"PS1='$ ' bash --norc"`;
-  await user.run(`tmux -f /dev/null new ${shell} \\; split-window -dh ${shell}`, /^\$ +│\$$/m);
-  expect(await user.type(..."echo one two three four five six seven")).toBeGreaterThan(0.6);
-  await screen.shows(/six seven +│/);
-  await user.expectSettled();
-});
-
-test("in vim, text is guessed in insert mode and commands are not in normal mode", async ({
-  atPrompt: user,
-  screen,
-}) => {
-  await user.run("vim --clean -n notes", "[New]");
-  expect(await user.type("i")).toBe(0);
-  expect(await user.type(..."a hello all, worlx", "\x7f", "d", "left", "right")).toBeGreaterThan(0.7);
-  await user.type("\x1b");
-  await expect.poll(screen.text).not.toContain("INSERT");
-  expect(await user.type(..."0lllllwxhb")).toBe(0);
-  await screen.shows(/^a hello ll, world$/m);
-  await user.expectSettled();
-});
-
-describe("a secret never shows", () => {
-  /** Types the end of `command` key by key, so that prediction is at work when Enter comes. */
-  async function enter(user, terminal, command) {
-    terminal.paste(command);
-    expect(await user.type(..." # please")).toBeGreaterThan(0);
-    await user.type("\r");
-  }
-
-  test("at sudo's prompt", async ({ user, terminal, screen }) => {
-    const machine = await forTest(startPrivateMachine());
-    const connection = await user.connect(machine);
-    onTestFinished(() => connection.close());
-    await enter(user, terminal, "sudo whoami");
-    await screen.shows(/password for admin:$/);
-    expect(await user.typeBlind(`${machine.password}\r`)).toEqual([]);
-    await screen.shows(/^root$/m);
-    expect(await user.guesses.take()).toEqual([]);
   });
 
-  test.for(["read -s it", "read -s -p '$ ' it"])("in %s", async (command, { atPrompt: user, terminal, screen }) => {
-    await enter(user, terminal, `stty -echo; echo; echo ready; ${command}; echo "\${#it} long"`);
-    await screen.shows(/^ready$/m);
-    expect(await user.typeBlind("hunter2\r")).toEqual([]);
-    await screen.shows("7 long");
-    expect(await user.guesses.take()).toEqual([]);
+  test("in vim, text is guessed in insert mode and commands are not in normal mode", async ({ user, screen }) => {
+    await user.run("vim --clean -n notes", "[New]");
+    expect(await user.type("i")).toBe(0);
+    expect(await user.type(..."a hello all, worlx", "\x7f", "d", "left", "right")).toBeGreaterThan(0.7);
+    await user.type("\x1b");
+    await expect.poll(screen.text).not.toContain("INSERT");
+    expect(await user.type(..."0lllllwxhb")).toBe(0);
+    await screen.shows(/^a hello ll, world$/m);
+    await user.expectSettled();
   });
 
-  test("at a prompt that echoes stars", async ({ atPrompt: user, terminal, screen }) => {
-    await enter(user, terminal, "stty -echo; printf 'PIN> '; while read -rn1; do printf '*'; done");
-    await screen.shows(/^PIN>$/m);
-    expect(await user.type(..."**hunter2")).toBe(0);
-    await screen.shows("PIN> *********");
+  describe("a secret never shows", () => {
+    /** Types the end of `command` key by key, so that prediction is at work when Enter comes. */
+    async function enter(user, terminal, command) {
+      terminal.paste(command);
+      expect(await user.type(..." # please")).toBeGreaterThan(0);
+      await user.type("\r");
+    }
+
+    describe("with real sudo", () => {
+      test.override({ startServer: ({}, provide) => provide(startPrivateMachine) });
+
+      test("at its prompt", async ({ user, server, terminal, screen }) => {
+        await enter(user, terminal, "sudo whoami");
+        await screen.shows(/password for admin:$/);
+        expect(await user.typeBlind(`${server.password}\r`)).toEqual([]);
+        await screen.shows(/^root$/m);
+        expect(await user.guesses.take()).toEqual([]);
+      });
+    });
+
+    test.for(["read -s it", "read -s -p '$ ' it"])("in %s", async (command, { user, terminal, screen }) => {
+      await enter(user, terminal, `stty -echo; echo; echo ready; ${command}; echo "\${#it} long"`);
+      await screen.shows(/^ready$/m);
+      expect(await user.typeBlind("hunter2\r")).toEqual([]);
+      await screen.shows("7 long");
+      expect(await user.guesses.take()).toEqual([]);
+    });
+
+    test("at a prompt that echoes stars", async ({ user, terminal, screen }) => {
+      await enter(user, terminal, "stty -echo; printf 'PIN> '; while read -rn1; do printf '*'; done");
+      await screen.shows(/^PIN>$/m);
+      expect(await user.type(..."**hunter2")).toBe(0);
+      await screen.shows("PIN> *********");
+    });
+
+    test("when it is typed ahead of its prompt", async ({ user, terminal, screen }) => {
+      // The first `read` stands for a slow start, during which the system still echoes.
+      await enter(user, terminal, "read -n3; stty -echo; printf Password:; read");
+      expect(await user.type(..."hu")).toBe(0);
+      expect(await user.typeBlind("nter2")).toEqual([]);
+      await screen.shows(/^hun.*Password:/m);
+      expect(await user.guesses.take()).toEqual([]);
+    });
+
+    test("at a prompt that appears in mid-line", async ({ user, terminal, screen }) => {
+      await enter(user, terminal, "read -n5 -p '> '; read -s -p ' Password: '");
+      await screen.shows(/^>$/m);
+      expect(await user.type(..."admin")).toBeGreaterThan(0);
+      await screen.shows(/^> admin Password:$/m);
+      expect(await user.typeBlind("hunter2")).toEqual([]);
+    });
   });
 
-  test("when it is typed ahead of its prompt", async ({ atPrompt: user, terminal, screen }) => {
-    // The first `read` stands for a slow start, during which the system still echoes.
-    await enter(user, terminal, "read -n3; stty -echo; printf Password:; read");
-    expect(await user.type(..."hu")).toBe(0);
-    expect(await user.typeBlind("nter2")).toEqual([]);
-    await screen.shows(/^hun.*Password:/m);
-    expect(await user.guesses.take()).toEqual([]);
+  test("Paste and run runs every line in tmux", async ({ user, terminal }) => {
+    await user.run(`tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m);
+    const text = "echo $((1 + 1))\necho $((2 + 2))\n";
+    expect(terminal.pasteMayRun(text)).toBe(true);
+    await user.run(text, /^2\n4\ntmux\$$/m);
   });
-
-  test("at a prompt that appears in mid-line", async ({ atPrompt: user, terminal, screen }) => {
-    await enter(user, terminal, "read -n5 -p '> '; read -s -p ' Password: '");
-    await screen.shows(/^>$/m);
-    expect(await user.type(..."admin")).toBeGreaterThan(0);
-    await screen.shows(/^> admin Password:$/m);
-    expect(await user.typeBlind("hunter2")).toEqual([]);
-  });
-});
-
-test("Paste and run runs every line in tmux", async ({ atPrompt: user, terminal }) => {
-  await user.run(`tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m);
-  const text = "echo $((1 + 1))\necho $((2 + 2))\n";
-  expect(terminal.pasteMayRun(text)).toBe(true);
-  await user.run(text, /^2\n4\ntmux\$$/m);
 });

@@ -71,7 +71,7 @@ export function readScreen(term: Terminal): Screen {
     row: cells.map(textOf),
     rowAbove: cellsOf(above).map(textOf),
     column,
-    wrapped: buffer.cursorX === term.cols || line?.isWrapped === true,
+    wrapped: line?.isWrapped === true,
     suggestionStart: findFrom(cells, column, (cell) => cell !== undefined && isGrey(cell)),
     bracketedPaste: term.modes.bracketedPasteMode,
   };
@@ -101,7 +101,9 @@ function paneOf({ row, column }: Screen): { start: number; end: number } {
 export function textBeforeCursor(screen: Screen): string {
   const { row, rowAbove, column, wrapped } = screen;
   const { start } = paneOf(screen);
-  return [...(wrapped && start === 0 ? rowAbove : []), ...row.slice(start, column)].join("");
+  // tmux and Mosh redraw rows in place, which can leave a new line marked as the continuation of an old one.
+  const continues = wrapped && start === 0 && column > 0 && rowAbove.slice(-2).some((cell) => cell !== " ");
+  return [...(continues ? rowAbove : []), ...row.slice(start, column)].join("");
 }
 
 export function showsPrompt(screen: Screen): boolean {

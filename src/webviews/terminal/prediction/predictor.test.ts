@@ -141,6 +141,15 @@ describe("on a slow link", () => {
     expect(user.sees()).toBe("$ cat|");
   });
 
+  test("a quick typist is predicted again after a completion", () => {
+    const user = start();
+    user.echo("e");
+    user.type(..."\thos");
+    user.exchange("", "tc/");
+    user.print("h");
+    expect(user.sees()).toBe("$ etc/hos|");
+  });
+
   test.each([
     ["other output", (user) => user.exchange("q", "Q")],
     ["silence", (user) => (user.type("q"), wait(1.7 * ROUND_TRIP_MS))],
@@ -188,7 +197,8 @@ describe("a secret never shows", () => {
     ["in a shell", ACCEPTED],
     ["after a progress line", `${ACCEPTED}Working, 50% done... `],
     ["in a tmux that leaves bracketed paste on", "\r\n"],
-    ["in its right pane", "\r\n$ top   │"],
+    ["on a row that once held a wrapped line", `${"a".repeat(38)}\r \r\x1b[?2004l`],
+    ["in tmux's right pane", "\r\n$ top   │"],
   ])("when the system echoes its start ahead of the prompt, %s", (_, answer) => {
     const user = start();
     user.echo("a");

@@ -126,14 +126,11 @@ export class Predictor {
   /** Starts afresh from a screen that no key explains, and works out which keys it cannot have answered yet. */
   private startRun(guessedWrong: boolean): void {
     const { screen, at } = this.redraw!;
-    const answerable = this.answerableAt(at);
-    const isControl = this.pending.map(({ edit }) => edit === null);
-    const runStart = isControl.slice(0, answerable).lastIndexOf(true) + 1;
-    const runEnd = [...isControl, true].indexOf(true, answerable);
-    // The character before the cursor says how far the server has come, more exactly than the clock does.
+    const answerable = this.pending.slice(0, this.answerableAt(at));
+    const runStart = answerable.map(({ edit }) => edit).lastIndexOf(null) + 1;
+    // The character before the cursor says how far the server has come. A key that is kept too long goes at the next echo.
     const lastDrawn = [...textBeforeCursor(screen)].at(-1) ?? "";
-    const echoed = this.pending.slice(runStart, runEnd).map(characterOf).indexOf(lastDrawn) + 1;
-    this.giveUpOn(echoed > 0 || this.echoTimes.length === 0 ? runStart + echoed : answerable);
+    this.giveUpOn(Math.max(runStart, answerable.map(characterOf).lastIndexOf(lastDrawn) + 1));
 
     this.screen = screen;
     this.redraw = null;
