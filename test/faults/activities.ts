@@ -63,7 +63,9 @@ export const saving =
     await writeFile(path, old, { mode: 0o640 });
     const file = await edit("app.conf");
     file.edit(1, [[0, old.length, edited]]);
-    const save = () => file.save(async (question) => question === obstacle || expect.unreachable(question));
+    await world.core.editor.drafts.flush();
+    const answer = async (question) => question === obstacle || expect.unreachable(question);
+    const save = () => file.save(answer);
     const version = async () =>
       ["old", "edited"][[old, edited].indexOf(await readFile(path, "utf8").catch(() => ""))] ?? "damaged";
 
@@ -83,9 +85,18 @@ export const saving =
         expect([await version(), (await stat(path)).mode & 0o777]).toEqual(["edited", 0o640]);
       },
       async checkRelaunched() {
-        expect(["old", "edited"]).toContain(await version());
+        const { editor, store } = world.core;
+        if (atomic) expect(["old", "edited"]).toContain(await version());
         await world.user.sftp();
         await expect.poll(staged).toEqual([]);
+        expect(["old", "edited"]).toContain(await version());
+
+        await expect.poll(() => editor.drafts.state.getState().waiting.length).toBe(store.drafts.ids().length);
+        const reopened = editor.open(world.user, path);
+        await until(reopened.state, ({ busy }) => !busy);
+        expect(reopened.text === edited).toBe(true);
+        if (reopened.state.getState().dirty) await reopened.save(answer);
+        expect([await version(), store.drafts.ids()]).toEqual(["edited", []]);
       },
     };
   };

@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { act, renderHook } from "@testing-library/react-native";
 import { useSearch } from "~/hooks/use-search";
 
