@@ -8,8 +8,8 @@ export function addHost({ store, services }, fields = {}) {
 }
 
 /** Connects to a trusted, scripted server and shows the session, once it has reached `state`. */
-export async function addSession(core, script = {}, state = "open") {
-  const host = addHost(core);
+export async function addSession(core, script = {}, state = "open", hostFields = {}) {
+  const host = addHost(core, hostFields);
   const { algo, fingerprint } = core.services.transport.addServer(`${host.host}:${host.port}`, script).script.hostKey;
   core.store.knownHosts.put({ ...host, algo, fingerprintSha256: fingerprint, addedAt: host.createdAt });
 

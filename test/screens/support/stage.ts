@@ -1,20 +1,37 @@
 import type { Page } from "@playwright/test";
 import type { ErrorCode } from "~/errors/codes";
+import { FakeMoshServer, MOSH_STARTED } from "../../fakes/mosh";
 import { freePort, type PracticeServer } from "../../harness";
 
 export const HOME = "/home/deploy";
+const MOSH_HANDLE = -1;
+const PRINT_MOSH_STARTED = `echo '${MOSH_STARTED.stdout}${MOSH_STARTED.stderr}'`;
+
+async function callMosh({ socket }: FakeMoshServer, { method, params }) {
+  if (method === "mosh.open") return { handle: MOSH_HANDLE };
+  if (method === "mosh.send") await socket.send(params.instructions.map((text) => Buffer.from(text, "base64")));
+  if (method !== "read") return null;
+  const messages = await socket.receive();
+  return {
+    value: messages.map((each) => ({ ...each, instruction: Buffer.from(each.instruction).toString("base64") })),
+  };
+}
 
 /**
  * Stands between the app and the real engine, to dress the practice server as any host. Every address leads to it, its
- * home reads as `HOME`, tunnels take free ports, and sudo takes any password. A scene can also fail or hold a method.
+ * home reads as `HOME`, tunnels take free ports, sudo takes any password, and Mosh leads to a fake server.
+ * A scene can also fail or hold a method.
  */
 export async function setStage(page: Page, practice: PracticeServer) {
   const scripted = new Map<string, ErrorCode | "held">();
   const held: (() => void)[] = [];
+  const mosh = new FakeMoshServer();
+  page.once("close", () => void mosh.socket.close());
   let { port } = practice;
 
   async function redirect({ method, params }) {
     if (method === "connect") return { ...params, host: practice.host, port };
+    if (/WHELK=|gone-/.test(params?.command)) return { command: PRINT_MOSH_STARTED };
     if (params?.bindPort) return { ...params, bindPort: await freePort() };
     return params?.launch ? { ...params, launch: undefined } : params;
   }
@@ -32,11 +49,18 @@ export async function setStage(page: Page, practice: PracticeServer) {
 
       if (outcome === "held") held.push(pass);
       else if (outcome) app.send(`${id} ${JSON.stringify({ error: outcome })}`);
-      else pass();
+      else if (request.method.startsWith("mosh.") || params?.handle === MOSH_HANDLE) {
+        const reply = await callMosh(mosh, request).then(
+          (result) => ({ result }),
+          () => ({ error: "closed" }),
+        );
+        app.send(`${id} ${JSON.stringify(reply)}`);
+      } else pass();
     });
   });
 
   return {
+    mosh,
     connectThrough: (relayPort: number) => void (port = relayPort),
     fail: (method: string, code: ErrorCode) => void scripted.set(method, code),
     hold: (method: string) => void scripted.set(method, "held"),
