@@ -16,6 +16,7 @@ import { Restoration } from "~/restoration/restoration";
 import { MoshServers } from "~/mosh/mosh-servers";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
+import { EchoPacing } from "~/session/echo-pacing";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { StartupSnippets } from "~/snippets/startup";
@@ -56,7 +57,8 @@ export function createCore(services: Services): Core {
   const keychain = new Keychain(store, vault, cipher, transport.keys);
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
-  const connections = new Connections({ transport, store, keychain, hostBook, prompts, network, newId });
+  const pacing = new EchoPacing(transport);
+  const connections = new Connections({ transport: pacing, store, keychain, hostBook, prompts, network, newId });
   const moshServers = new MoshServers(transport, store, newId);
   const sessions = new Sessions(store, connections, moshServers, newId);
   const startupSnippets = new StartupSnippets(store, sessions);
@@ -73,6 +75,7 @@ export function createCore(services: Services): Core {
   const restoration = new Restoration({ store, connections, sessions, workspace, files, tunnels });
 
   assignRoutes(store);
+  pacing.follow(sessions);
   lock.onceUnlocked(() => restoration.start());
   lock.onceUnlocked(() => void editor.drafts.load());
   transport.onPanic((error) => crashes.report(error));

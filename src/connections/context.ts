@@ -7,7 +7,7 @@ import type { Prompts } from "./prompts";
 
 /** A connection needs these parts of the rest of the app. */
 export interface ConnectionContext {
-  transport: SshTransport;
+  transport: Pick<SshTransport, "connect" | "keys">;
   store: Store;
   keychain: Keychain;
   hostBook: HostBook;

@@ -44,12 +44,13 @@ export class Terminal {
   readonly printed = new Emitter<string>();
   /** Fires when the user types or pastes. */
   readonly typed = new Emitter<void>();
+  /** This says whether the user can see the attached page. */
+  readonly visible = createStore(() => false);
 
   private readonly log = new OutputLog();
   private shell: SshShell | null = null;
   private page: TerminalPage | null = null;
   private feed: PageFeed | null = null;
-  private visible = false;
   private modes = PLAIN_MODES;
   /** The last entry of the previous shell. The modes that it left are not the running shell's. */
   private deadThrough = 0;
@@ -72,7 +73,7 @@ export class Terminal {
         const output = await shell.read();
         if ("exitCode" in output) return output;
         if (this.shell === shell) this.append({ kind: "output", base64: output.base64 });
-        while (this.shell === shell && this.visible && this.feed?.behind) {
+        while (this.shell === shell && this.visible.getState() && this.feed?.behind) {
           await new Promise<void>((resolve) => (this.wake = resolve));
         }
       }
@@ -170,7 +171,7 @@ export class Terminal {
       (entries) => page.post({ type: "draw", entries }),
       () => this.requestRepaint(),
     );
-    page.post({ type: "visible", visible: this.visible });
+    page.post({ type: "visible", visible: this.visible.getState() });
     this.feed.flush();
     this.wake();
     return () => {
@@ -183,7 +184,7 @@ export class Terminal {
 
   /** Says whether the user can see the attached page. */
   setVisible(visible: boolean): void {
-    this.visible = visible;
+    this.visible.setState(visible);
     this.page?.post({ type: "visible", visible });
     this.wake();
   }

@@ -35,6 +35,7 @@ export function useTerminalPage(
     terminal.setVisible(visible);
     return activity.subscribe((state) => terminal.setVisible(visible && state !== "background"));
   }, [activity, terminal, visible]);
+  useEffect(() => () => terminal.setVisible(false), [terminal]);
 
   useEffect(() => {
     if (page) terminal.setKeyboard(hasKeyboard);
