@@ -1,7 +1,16 @@
+import { freePort } from "../harness";
 import { expect, test } from "./support";
 import { terminalOf } from "./terminal-driver";
+import { tunnelOf } from "./tunnel-driver";
 
 const tab = (page, name) => page.getByRole("tab", { name, exact: true });
+
+/** Playwright's own offline mode would also cut the page off from its engine. */
+const setOnline = (page, online) =>
+  page.evaluate((value) => {
+    Object.defineProperty(navigator, "onLine", { value, configurable: true });
+    dispatchEvent(new Event(value ? "online" : "offline"));
+  }, online);
 
 async function openSecondTab(app, page) {
   await app.button("New tab").click();
@@ -59,6 +68,61 @@ test("a session outlives a restart of its server, with its scrollback", async ({
   await app.button("Connection details").click();
   await expect(page.getByRole("dialog")).toContainText(/\d+ ms.*SSH-2\.0.*mlkem768x25519/s);
   await expect(page.getByRole("dialog")).toContainText(practice.fingerprint);
+});
+
+test("one banner tells of an offline spell, and every tab comes back by itself", async ({ app, page, practice }) => {
+  await app.openSession();
+  await terminalOf(page).run("true");
+  await openSecondTab(app, page);
+  await terminalOf(page).run("true");
+  expect(practice.connectionCount()).toBe(1);
+
+  await setOnline(page, false);
+  await practice.shutDown();
+  await expect(page.getByRole("alert")).toHaveText(/You are offline.*Shells outside tmux have ended/);
+  await practice.restart();
+  await setOnline(page, true);
+  for (const name of ["Practice", "Practice (2)"]) await expect(tab(page, `${name}, Connected`)).toBeVisible();
+  await expect(page.getByRole("alert")).toBeHidden();
+});
+
+test("a host that only a tunnel keeps connected shows on Hosts, and can be disconnected there", async ({
+  app,
+  page,
+  practice,
+}) => {
+  const bindPort = await freePort();
+  await app.open({ hosts: [{}], knownHosts: [{}], tunnels: [{ type: "dynamic", bindPort }] });
+  await app.button("Tunnels").click();
+  const { row, toggle } = tunnelOf(page, `${bindPort} → SOCKS5`);
+  await toggle.click();
+  await expect(row).toContainText("Active");
+  await app.button("Back").click();
+  await expect(app.hostRow()).toContainText("Connected");
+
+  await page.getByRole("button", { name: "In use without a tab" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Practice" }).click();
+  await app.button("Disconnect").click();
+  await expect.poll(practice.connectionCount).toBe(0);
+  expect(practice.eventsOf("shell")).toEqual([]);
+});
+
+test("a connected host that is edited to another address no longer shows as connected", async ({
+  app,
+  page,
+  practice,
+}) => {
+  await app.openSession();
+  await app.button("Back").click();
+  await app.button("Actions for Practice").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Edit" }).click();
+  await page.getByRole("textbox", { name: "Port", exact: true }).fill(String(await freePort()));
+  await app.button("Save").click();
+  await expect(tab(page, `${practice.username}@${practice.host}:${practice.port}, Connected`)).toBeVisible();
+  await expect(app.hostRow()).toContainText("ago");
+
+  await app.hostRow().click();
+  await expect(page.getByRole("heading", { name: "Connection refused" })).toBeVisible();
 });
 
 test("a failed connection names its cause and can be tried again", async ({ app, page, practice }) => {

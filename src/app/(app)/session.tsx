@@ -7,6 +7,7 @@ import { Panes } from "~/areas/session/panes";
 import { SessionHeader } from "~/areas/session/session-header";
 import { SessionToolbar } from "~/areas/session/session-toolbar";
 import { NetworkBanner } from "~/areas/session/network-banner";
+import { useLayout } from "~/areas/session/use-layout";
 import { SafeArea } from "~/components/screen";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
@@ -18,7 +19,9 @@ const CRAMPED_HEIGHT = 260;
 export default function SessionRoute() {
   const router = useRouter();
   const { workspace } = useCore();
-  const pane = useStore(workspace.state, ({ panes, focused }) => panes[focused]);
+  const { panes, focused } = useStore(workspace.state);
+  const pane = panes[focused];
+  const inView = (useLayout() === "single" ? [pane] : panes).flatMap((each) => each?.session ?? []);
   const empty = !pane;
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -35,7 +38,7 @@ export default function SessionRoute() {
   return (
     <SafeArea>
       {cramped ? null : <SessionHeader session={pane.session} />}
-      <NetworkBanner />
+      <NetworkBanner inView={inView} />
       <Panes />
       <SessionToolbar pane={pane} />
     </SafeArea>

@@ -6,6 +6,7 @@ import { RETRY_DELAYS_MS } from "~/connections/retry";
 import { useOnline } from "~/hooks/use-online";
 import { useConnections, useSessions } from "~/hooks/use-sessions";
 import { findOutage } from "~/session/outage";
+import type { Session } from "~/session/session";
 
 const kinds = {
   needsAnswer: { title: "errors.needsAnswer", look: { icon: "log-in", tone: "waiting" } },
@@ -14,8 +15,13 @@ const kinds = {
   stalled: { title: "session.states.stalled", look: stateLooks.stalled },
 } as const;
 
+interface NetworkBannerProps {
+  /** These sessions are in view. If none of them is affected, an outage elsewhere takes no room from them. */
+  inView?: readonly Session[];
+}
+
 /** This is the one banner for the network: it says what is down, whether the remote work is safe, and what comes next. */
-export function NetworkBanner() {
+export function NetworkBanner({ inView }: NetworkBannerProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const outage = findOutage(useConnections(), useSessions().all);
@@ -26,7 +32,7 @@ export function NetworkBanner() {
     const detail = withWork(t(outage ? "session.outage.offline" : "common.offline.help"));
     return <Banner tone="waiting" icon="wifi-off" text={t("common.offline.title")} detail={detail} />;
   }
-  if (!outage) return null;
+  if (!outage || inView?.every(({ connection }) => !outage.connections.includes(connection))) return null;
 
   const { kind, connections } = outage;
   const only = connections.length === 1 ? connections[0] : undefined;
