@@ -1,6 +1,8 @@
 import { createMMKV } from "react-native-mmkv";
 import type { DeviceStorage } from "~/services/storage";
 
+const LARGEST_PAGE_BYTES = 16 * 1024;
+
 // Left to itself, MMKV discards the whole file when a checksum fails.
 const mmkv = createMMKV({ id: "whelk", recoveryStrategy: "recover-on-error" });
 
@@ -9,5 +11,10 @@ export const keyValue: DeviceStorage = {
   get: (key) => mmkv.getString(key),
   set: (key, value) => mmkv.set(key, value),
   remove: (key) => void mmkv.remove(key),
-  clear: () => mmkv.clearAll(),
+  clear() {
+    // MMKV cuts its file to one memory page and leaves the old text in that page, so the page is overwritten too.
+    mmkv.clearAll();
+    mmkv.set("filler", " ".repeat(LARGEST_PAGE_BYTES));
+    mmkv.clearAll();
+  },
 };

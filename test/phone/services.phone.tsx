@@ -25,6 +25,12 @@ test("values are stored and removed", () => {
   expect(keyValue.get("key")).toBeUndefined();
 });
 
+test("clearing leaves no key, not even the one that overwrites the old text", () => {
+  keyValue.set("key", "value");
+  keyValue.clear();
+  expect(keyValue.keys()).toEqual([]);
+});
+
 test("sealed bytes open only with their key", async () => {
   const key = cipher.randomBytes(32);
   const sealed = await cipher.seal(key, Uint8Array.of(1, 2, 3));
