@@ -4,6 +4,8 @@ import { Touchable } from "./touchable";
 
 interface TextButtonProps {
   label: string;
+  /** This names the button for a screen reader where `label` alone does not say what it acts on. */
+  "aria-label"?: string;
   onPress: () => void;
   /** `link` when it leads to another screen. */
   role?: Extract<Role, "button" | "link">;

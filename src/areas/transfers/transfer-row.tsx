@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSudo } from "~/areas/sudo/use-sudo";
 import { DetailLine } from "~/components/detail-line";
 import { IconButton } from "~/components/icon-button";
@@ -44,6 +45,7 @@ export const TransferRow = memo(function TransferRow({ transfer }: { transfer: T
     >
       <DetailLine text={place} />
       <Status transfer={transfer} name={name} />
+      {state === "done" && direction === "down" ? <SaveAndShare transfer={transfer} name={name} /> : null}
     </Row>
   );
 });
@@ -78,27 +80,41 @@ function Failure({ transfer: { id, access, error } }: { transfer: Transfer }) {
   );
 }
 
+function SaveAndShare({ transfer: { id }, name }: PartProps) {
+  const { t } = useTranslation();
+  const { transfers } = useCore();
+  const attempt = useAttempt();
+
+  return (
+    <View className="flex-row flex-wrap gap-x-6">
+      <TextButton
+        label={t("common.save")}
+        aria-label={t("transfers.save", { name })}
+        onPress={() => attempt(() => saveToDevice(t, () => transfers.save(id)))}
+      />
+      <TextButton
+        label={t("common.share")}
+        aria-label={t("transfers.share", { name })}
+        onPress={() => attempt(() => transfers.share(id))}
+      />
+    </View>
+  );
+}
+
 function Controls({ transfer, name }: PartProps) {
   const { t } = useTranslation();
   const { transfers } = useCore();
   const attempt = useAttempt();
-  const { id, state, direction, cancelling } = transfer;
-  const action = (verb: "cancel" | "retry" | "share" | "remove") => ({
+  const { id, state, cancelling } = transfer;
+  const action = (verb: "cancel" | "retry" | "remove") => ({
     label: t(`transfers.${verb}`, { name }),
     onPress: () => attempt(() => transfers[verb](id)),
   });
-  const save = () => attempt(() => saveToDevice(t, () => transfers.save(id)));
 
   if (isActive(transfer)) return <IconButton icon="x" disabled={cancelling} {...action("cancel")} />;
   return (
     <>
       {state === "done" ? null : <IconButton icon="rotate-cw" {...action("retry")} />}
-      {state === "done" && direction === "down" ? (
-        <>
-          <IconButton icon="save" label={t("transfers.save", { name })} onPress={save} />
-          <IconButton icon="share-2" {...action("share")} />
-        </>
-      ) : null}
       <IconButton icon="trash-2" tone="muted" {...action("remove")} />
     </>
   );
