@@ -235,7 +235,7 @@ describe("a secret never shows", () => {
     user.echo("l");
     user.type("s", "\r");
     wait(2000);
-    user.exchange("", `\r\nMessage from root\r\n$ l`, 0);
+    user.exchange("", "\r(redrawn) $ l", 0);
     user.type(..."s123");
     user.print("s");
     expect(user.everShown).not.toMatch(/\d/);
