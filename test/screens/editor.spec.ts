@@ -44,7 +44,7 @@ test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
   await scene("read-only", ui.heading("editor.ask.readOnly.title"));
 
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes("draft/")));
-  await page.reload();
+  await page.goto(new URL("/", page.url()).href);
   await scene("draft-offer", ui.control("editor.draft.later"));
   await ui.press("editor.draft.later");
   await scene("draft", ui.control("common.discard.confirm"));

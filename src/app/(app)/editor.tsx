@@ -1,10 +1,13 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 import { FileEditor } from "~/areas/editor/file-editor";
 import { Missing } from "~/components/missing";
 import { useCore } from "~/hooks/use-core";
 
 export default function EditorRoute() {
-  // Read once, so that the text stays in view while the screen slides away.
-  const [{ file }] = useState(useCore().editor.state.getState);
+  const open = useStore(useCore().editor.state, (state) => state.file);
+  // A closed file stays in view while the screen slides away.
+  const [file, setFile] = useState(open);
+  if (open && !file) setFile(open);
   return file ? <FileEditor file={file} /> : <Missing />;
 }
