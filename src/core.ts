@@ -68,7 +68,7 @@ export function createCore(services: Services): Core {
   const files = new Files(connections);
   const saves = new Saves(store, files, newId);
   const editor = new Editor(saves, new Drafts(store.drafts, vault), cipher);
-  const transfers = new Transfers({ files, saves, device: services.files, newId });
+  const transfers = new Transfers({ store, connections, files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, connections, services);
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
   const plugins = new Plugins({ store, cipher, workspace, lock });
@@ -77,6 +77,7 @@ export function createCore(services: Services): Core {
   assignRoutes(store);
   pacing.follow(sessions);
   lock.onceUnlocked(() => restoration.start());
+  lock.onceUnlocked(() => transfers.restore());
   lock.onceUnlocked(() => void editor.drafts.load());
   transport.onPanic((error) => crashes.report(error));
   void lock.check();

@@ -15,12 +15,18 @@ export interface EngineClient {
 }
 
 export interface ScratchFile {
-  /** Where the engine finds the file. */
+  /** This is the file's path within the scratch folder's cache. */
+  readonly id: string;
+  /** The engine finds the file at this path. */
   readonly path: string;
-  /** Serves the file as an attachment. */
+  /** This address serves the file as an attachment. */
   readonly downloadUrl: string;
   put(body: Blob | string): Promise<void>;
-  /** Deletes the file and its folder. */
+  append(body: Blob): Promise<void>;
+  makeFolder(): Promise<void>;
+  /** Deletes the file alone. */
+  removeFile(): Promise<void>;
+  /** Deletes the folder that was reserved for it. */
   remove(): Promise<void>;
 }
 
@@ -64,6 +70,7 @@ export function connectEngine(address: EngineAddress, Socket: typeof WebSocket =
 /** The engine's scratch folder. `reserve` makes a new folder there for a file that does not exist yet. */
 export function scratchFiles(address: EngineAddress): {
   reserve(name: string): Promise<ScratchFile>;
+  at(id: string): ScratchFile;
   removeAll(): Promise<void>;
 } {
   const cache = "cache";
@@ -72,18 +79,27 @@ export function scratchFiles(address: EngineAddress): {
     if (!response.ok) throw new Error(`The engine host answered ${response.status} to ${method}.`);
   }
 
+  function at(id: string): ScratchFile {
+    const names = id.split("/");
+    const url = engineUrl(address, "files", cache, ...names);
+    return {
+      id,
+      path: `${address.scratch}/${cache}/${id}`,
+      downloadUrl: url,
+      put: (body) => send("PUT", url, body),
+      append: (body) => send("PATCH", url, body),
+      makeFolder: () => send("POST", url),
+      removeFile: () => send("DELETE", url),
+      remove: () => send("DELETE", engineUrl(address, "files", cache, names[0]!)),
+    };
+  }
+
   return {
+    at,
     async reserve(name) {
       const folder = crypto.randomUUID();
-      const folderUrl = engineUrl(address, "files", cache, folder);
-      const fileUrl = engineUrl(address, "files", cache, folder, name);
-      await send("POST", folderUrl);
-      return {
-        path: `${address.scratch}/${cache}/${folder}/${name}`,
-        downloadUrl: fileUrl,
-        put: (body) => send("PUT", fileUrl, body),
-        remove: () => send("DELETE", folderUrl),
-      };
+      await at(folder).makeFolder();
+      return at(`${folder}/${name}`);
     },
     removeAll: () => send("DELETE", engineUrl(address, "files", cache)),
   };

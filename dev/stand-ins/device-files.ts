@@ -1,5 +1,6 @@
-import type { DeviceFiles, PickedFile } from "~/services/device-files";
-import { scratchFiles, type EngineAddress } from "../processes/engine-client";
+import { AppError } from "~/errors/app-error";
+import type { CachedEntry, CachedFile, DeviceFiles, PickedEntry, PickedFile } from "~/services/device-files";
+import { type EngineAddress, type ScratchFile, scratchFiles } from "../processes/engine-client";
 
 type Scratch = ReturnType<typeof scratchFiles>;
 
@@ -8,24 +9,38 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
   const scratch = scratchFiles(engine);
   return {
     async pick({ multiple } = { multiple: false }) {
-      return (await chooseFiles(multiple)).map((file) => toPickedFile(file, scratch));
+      return (await chooseFiles({ multiple })).map((file) => toPickedFile(file, scratch));
     },
-    async reserve(name) {
-      const place = await scratch.reserve(name);
-      return {
-        enginePath: place.path,
-        write: (text) => place.put(text),
-        share: () => download(place.downloadUrl, name),
-        save: () => download(place.downloadUrl, name).then(() => true),
-        remove: () => place.remove(),
-      };
+
+    async pickFolder({ mostEntries, mostBytes = Infinity, onChosen }) {
+      const files = await chooseFiles({ webkitdirectory: true });
+      const name = files[0]?.webkitRelativePath.split("/")[0];
+      if (!name) return undefined;
+      onChosen?.();
+      const byPath = new Map(files.map((file) => [file.webkitRelativePath.slice(name.length + 1), file]));
+      const entries = listEntries(byPath);
+      const bytes = files.reduce((sum, { size }) => sum + size, 0);
+      if (entries.length > mostEntries || bytes > mostBytes) throw new AppError("folderTooLarge");
+
+      const copy = await scratch.reserve(name);
+      await copy.makeFolder();
+      for (const { path, isFolder } of entries) {
+        const entry = scratch.at(`${copy.id}/${path}`);
+        await (isFolder ? entry.makeFolder() : entry.put(byPath.get(path)!));
+      }
+      return { name, entries, copy: toCachedFile(copy, scratch) };
     },
+
+    reserve: async (name) => toCachedFile(await scratch.reserve(name), scratch),
+    reopen: (id) => toCachedFile(scratch.at(id), scratch),
+    // Other pages share the scratch folder, and it goes when the engine host stops.
+    sweep() {},
     erase: () => scratch.removeAll(),
   };
 }
 
-function chooseFiles(multiple: boolean) {
-  const input = Object.assign(document.createElement("input"), { type: "file", multiple, hidden: true });
+function chooseFiles(options: Partial<Pick<HTMLInputElement, "multiple" | "webkitdirectory">>): Promise<File[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file", hidden: true }, options);
   document.body.append(input);
   return new Promise<File[]>((resolve) => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
@@ -34,23 +49,65 @@ function chooseFiles(multiple: boolean) {
   }).finally(() => input.remove());
 }
 
+/** A browser lists only files, so the folders are taken from their paths. */
+function listEntries(files: ReadonlyMap<string, File>): PickedEntry[] {
+  const entries = new Map<string, PickedEntry>();
+  for (const [path, { size }] of files) {
+    for (const { index } of path.matchAll(/\//g)) {
+      entries.set(path.slice(0, index), { path: path.slice(0, index), isFolder: true, size: 0 });
+    }
+    entries.set(path, { path, isFolder: false, size });
+  }
+  return [...entries.values()];
+}
+
 function toPickedFile(file: File, scratch: Scratch): PickedFile {
-  let copy: ReturnType<Scratch["reserve"]> | undefined;
+  let copy: Promise<ScratchFile> | undefined;
   let filled: Promise<void> | undefined;
   return {
     name: file.name,
     size: file.size,
     read: async (limit) => new Uint8Array(await file.slice(0, limit).arrayBuffer()),
-    async enginePath() {
+    async keep() {
       const place = await (copy ??= scratch.reserve("picked"));
       await (filled ??= place.put(file));
-      return place.path;
+      return place.id;
     },
     async release() {
       const made = copy;
       copy = filled = undefined;
       await (await made)?.remove();
     },
+  };
+}
+
+function toCachedFile(place: ScratchFile, scratch: Scratch): CachedFile {
+  const { id, downloadUrl } = place;
+  const name = id.slice(id.indexOf("/") + 1);
+  return {
+    id,
+    enginePath: place.path,
+    at: (path) => toCachedEntry(path ? scratch.at(`${id}/${path}`) : place),
+    write: (text) => place.put(text),
+    append: (bytes) => place.append(new Blob([bytes.slice()])),
+    share: () => download(downloadUrl, name),
+    save: () => download(downloadUrl, name).then(() => true),
+    remove: () => place.remove(),
+  };
+}
+
+function toCachedEntry(entry: ScratchFile): CachedEntry {
+  return {
+    enginePath: entry.path,
+    exists: async () => (await fetch(entry.downloadUrl, { method: "HEAD" })).status !== 404,
+    async read(offset, length) {
+      const response = await fetch(entry.downloadUrl, { headers: { Range: `bytes=${offset}-${offset + length - 1}` } });
+      if (response.status === 416) return new Uint8Array();
+      if (!response.ok) throw new Error("The file to read does not exist");
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    makeFolder: () => entry.makeFolder(),
+    removeFile: () => entry.removeFile(),
   };
 }
 

@@ -1,52 +1,79 @@
-import type { DeviceFiles, OutgoingFile } from "~/services/device-files";
+import type { CachedFile, DeviceFiles } from "~/services/device-files";
 import type { RemotePath } from "~/ssh/sftp";
+import { downloadFile } from "./download-file";
+import { downloadFolder } from "./folder/download-folder";
+import { zipFolder } from "./folder/zip";
 import { localName } from "./local-name";
 import { onDevice } from "./on-device";
+import type { StoredTransfer } from "./stored-transfer";
 import type { Job } from "./transfer";
 
-/** How long another app may take to open a file that was shared with it. */
+/** Another app may take this long to open a file that was shared with it. */
 const SHARE_GRACE_MS = 60_000;
 
 export interface RemoteFile {
   path: RemotePath;
   size: number | null;
+  isFolder?: boolean;
 }
 
-export function downloadJob(device: DeviceFiles, { path: remotePath, size }: RemoteFile): Job {
-  let finished: OutgoingFile | undefined;
-  let sharedAt = -Infinity;
+/** Makes the job that brings a file or folder into the device's cache, from where the user saves or shares it. */
+export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
+  const { record } = stored;
+  const name = localName(record.remotePath);
+  const cached = (): CachedFile | undefined => (record.cachedId ? device.reopen(record.cachedId) : undefined);
+  let zip: CachedFile | undefined;
+  let shared: { id: string; at: number } | undefined;
+
+  async function reserve(): Promise<CachedFile> {
+    const file = await onDevice(device.reserve(name));
+    stored.save({ cachedId: file.id });
+    return file;
+  }
+
+  async function discard(): Promise<void> {
+    const removing = release().catch(() => {});
+    if (record.cachedId) stored.save({ cachedId: undefined, file: undefined, folder: undefined });
+    await removing;
+  }
+
+  async function release(): Promise<void> {
+    // A later launch sweeps away what is spared here.
+    const sparedId = shared && Date.now() - shared.at < SHARE_GRACE_MS ? shared.id : undefined;
+    const files = [cached(), zip].filter((file) => file?.id !== sparedId);
+    zip = undefined;
+    for (const file of files) await file?.remove();
+  }
 
   return {
-    direction: "down",
-    remotePath,
-    size,
+    stored,
+    discard,
+    release,
 
-    async run(access, onProgress, signal) {
-      const sftp = await access.sftp();
-      const file = await onDevice(device.reserve(localName(remotePath)));
-      try {
-        await sftp.copy(
-          { direction: "down", remotePath, localPath: file.enginePath, listedSize: size ?? undefined },
-          onProgress,
-          signal,
-        );
-        finished = file;
-      } catch (error) {
-        await file.remove().catch(() => {});
-        throw error;
+    async run(attempt) {
+      // The system may have cleared the cache since the last attempt.
+      const partial = cached();
+      if (partial && !(await onDevice(partial.at("").exists()))) await discard();
+      const target = cached() ?? (await reserve());
+      if (record.isFolder) return downloadFolder(stored, target, attempt);
+      const source = { path: record.remotePath, size: record.size };
+      await downloadFile(source, target.at(""), { ...attempt, stored, progress: (record.file ??= {}) });
+    },
+
+    async share(onZipped) {
+      const download = cached();
+      if (!download) return;
+      if (record.isFolder) {
+        zip ??= await zipFolder(device, stored, download, onZipped).finally(() => onZipped(undefined));
       }
+      const file = zip ?? download;
+      await onDevice(file.share());
+      shared = { id: file.id, at: Date.now() };
     },
 
-    async share() {
-      if (finished) await onDevice(finished.share());
-      sharedAt = Date.now();
-    },
-
-    save: async () => finished !== undefined && onDevice(finished.save()),
-
-    async release() {
-      // A later launch sweeps away what is spared here.
-      if (Date.now() - sharedAt > SHARE_GRACE_MS) await finished?.remove();
+    async save() {
+      const download = cached();
+      return download !== undefined && onDevice(download.save());
     },
   };
 }

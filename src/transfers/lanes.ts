@@ -1,19 +1,28 @@
 import pLimit, { type LimitFunction } from "p-limit";
 import type { HostConnection } from "~/connections/host-connection";
+import type { TransferRecord } from "~/store/transfers";
 
 const MIB = 1024 * 1024;
 
-/**
- * Small files cost round trips and large ones cost bandwidth, so many of the first run at once and few of the second.
- * Each size has its own lane, and each connection its own lanes: neither a huge file nor a dead link holds up the rest.
- */
-export class Lanes {
-  private readonly byConnection = new WeakMap<HostConnection, Record<"small" | "medium" | "large", LimitFunction>>();
+/** Small files cost round trips and large ones cost bandwidth, so many of the first run at once and few of the second. */
+export const LANES = [
+  { mostBytes: MIB / 4, atOnce: 64 },
+  { mostBytes: 32 * MIB, atOnce: 4 },
+  { mostBytes: Infinity, atOnce: 2 },
+];
 
-  for(connection: HostConnection, size: number | null): LimitFunction {
-    const lanes = this.byConnection.get(connection) ?? { small: pLimit(64), medium: pLimit(4), large: pLimit(2) };
+/** Gives the index into `LANES` for a file of this size. */
+export function laneOf(size: number): number {
+  return LANES.findIndex(({ mostBytes }) => size <= mostBytes);
+}
+
+/** Each connection has lanes of its own, so neither a huge file nor a dead connection holds up the rest. */
+export class Lanes {
+  private readonly byConnection = new WeakMap<HostConnection, LimitFunction[]>();
+
+  for(connection: HostConnection, { isFolder, size }: TransferRecord): LimitFunction {
+    const lanes = this.byConnection.get(connection) ?? LANES.map(({ atOnce }) => pLimit(atOnce));
     this.byConnection.set(connection, lanes);
-    if (size === null) return lanes.medium;
-    return size <= MIB / 4 ? lanes.small : size <= 32 * MIB ? lanes.medium : lanes.large;
+    return lanes[laneOf(isFolder || size === null ? MIB : size)]!;
   }
 }

@@ -3,6 +3,6 @@ import { AppError } from "~/errors/app-error";
 /** Gives a failure of the device's own files a code that a screen can put into words. */
 export function onDevice<Result>(call: Promise<Result>): Promise<Result> {
   return call.catch((cause: unknown) => {
-    throw new AppError("localFileFailed", { cause });
+    throw cause instanceof AppError ? cause : new AppError("localFileFailed", { cause });
   });
 }

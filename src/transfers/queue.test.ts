@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
@@ -12,29 +13,26 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function newAccess() {
-  const connection = { status: createStore(() => ({ state: "open", ssh: { details: async () => ({}) } })) };
+  const connection = {
+    host: { username: "demo", host: "web.test", port: 22 },
+    status: createStore(() => ({ state: "open", ssh: { details: async () => ({}) } })),
+  };
   return { connection, hold: (options) => new Lease(connection, options), requireServer() {} };
 }
 
-function newQueue() {
-  let ids = 0;
-  return new TransferQueue(
-    () => String(ids++),
-    (access) => access,
-  );
-}
+const newQueue = () => new TransferQueue((access) => access);
 
 /** A job that runs until the test ends it through `running`. */
-function newJob(size) {
+function newJob(size, id = randomUUID()) {
+  const record = { id, request: 1, index: 0, direction: "down", size, shown: { bytesDone: 0, bytesTotal: size } };
   const job = {
-    size,
-    direction: "down",
-    remotePath: "/file",
+    stored: { record, save() {}, saveNowAndThen() {}, keep() {}, forget() {} },
+    discard: async () => {},
     running: undefined,
     overlapped: false,
     successes: 0,
     releases: 0,
-    run: (_, report, signal) =>
+    run: ({ report, signal }) =>
       new Promise((succeed, fail) => {
         job.overlapped ||= job.running !== undefined;
         job.running = { succeed, fail, report, signal };
@@ -90,10 +88,10 @@ test("speed and time left follow the last few seconds, past 4 GiB and into a sta
   expect([shown().bytesPerSecond, secondsLeft(shown())]).toEqual([0, undefined]);
 });
 
-test("queued transfers wait out a reconnect, and fail when the connection does", async () => {
+test("queued transfers wait out a reconnect, and fail when the sign-in does", async () => {
   const [queue, access] = [newQueue(), newAccess()];
   const after = async (state) => {
-    access.connection.status.setState({ state });
+    access.connection.status.setState({ state, failure: new AppError("authFailed") });
     await publish();
     return queue.state.getState().counts;
   };
@@ -115,6 +113,7 @@ test("whatever happens in whatever order, each state shown is true", async () =>
     progress: ({ job }) => job.running?.report({ bytesDone: 1, bytesTotal: GIB }),
     succeed: ({ job }) => job.running?.succeed(),
     fail: ({ job }) => job.running?.fail(new AppError("remoteFailure")),
+    cut: ({ job }) => job.running?.fail(new AppError("connectionLost")),
     drop: ({ status }) => status.setState({ state: "reconnecting" }),
     open: ({ status }) => status.setState({ state: "open" }),
     close: ({ status }) => status.setState({ state: "closed" }),
@@ -123,7 +122,7 @@ test("whatever happens in whatever order, each state shown is true", async () =>
   const bursts = fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), { maxLength: 25, size: "max" });
 
   const property = fc.asyncProperty(bursts, async (script) => {
-    const [queue, access, jobs] = [newQueue(), newAccess(), newJobs(4, GIB)];
+    const [queue, access, jobs] = [newQueue(), newAccess(), ["0", "1", "2", "3"].map((id) => newJob(GIB, id))];
     const { status } = access.connection;
     queue.add(access, jobs);
     const drain = jobs.map(() => [["open", 0], ...jobs.map((_, index) => ["succeed", index])]);
@@ -141,7 +140,7 @@ test("whatever happens in whatever order, each state shown is true", async () =>
         expect(job.successes).toBe(shown.state === "done" ? 1 : 0);
         expect(shown.error !== undefined).toBe(shown.state === "failed");
         expect(Boolean(shown.cancelling)).toBe(Boolean(job.running?.signal.aborted));
-        expect(shown.bytesDone).toBe({ queued: 0, done: GIB }[shown.state] ?? shown.bytesDone);
+        if (!shown.waitingFor) expect(shown.bytesDone).toBe({ queued: 0, done: GIB }[shown.state] ?? shown.bytesDone);
       }
     }
     expect(queue.idsIn("queued", "running")).toEqual([]);

@@ -2,15 +2,16 @@ import { createStore } from "zustand/vanilla";
 import type { FileAccess } from "~/files/file-access";
 import { Emitter } from "~/utils/emitter";
 import { Entry } from "./entry";
+import { type FailedEntry, failuresOf } from "./folder/plan";
 import { Lanes } from "./lanes";
-import { isActive, type Job, type Transfer, type TransferState } from "./transfer";
+import { canRetry, isActive, type Job, type Transfer, type TransferState } from "./transfer";
 
 const PUBLISH_EVERY_MS = 100;
 /** With no news, running transfers are published this often, so that a stall shows in their speed. */
 const REFRESH_EVERY_MS = 1000;
 
 interface QueueState {
-  /** The newest request first, with its files in the order given. */
+  /** The newest request comes first, with its files in the order given. */
   all: readonly Transfer[];
   counts: Record<TransferState, number>;
 }
@@ -18,31 +19,27 @@ interface QueueState {
 /** Runs jobs, and tells of them at most ten times a second however many there are. */
 export class TransferQueue {
   readonly state = createStore<QueueState>(() => summarise([]));
-  /** Fires when a transfer becomes done, failed or cancelled. */
+  /** This fires when a transfer becomes done, failed or cancelled. */
   readonly ended = new Emitter<Transfer>();
 
   private readonly entries = new Map<string, Entry>();
   private readonly lanes = new Lanes();
+  private ordered: Entry[] | undefined;
   private publishing: ReturnType<typeof setTimeout> | undefined;
   private refreshing: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(
-    private readonly newId: () => string,
-    private readonly accessForRetry: (access: FileAccess) => FileAccess,
-  ) {}
+  constructor(private readonly accessForRetry: (access: FileAccess) => FileAccess) {}
 
+  /** Queues the jobs that the user has just asked for. */
   add(access: FileAccess, jobs: readonly Job[]): void {
-    const common = { access, alone: jobs.length === 1, state: "queued", bytesDone: 0 } as const;
-    const added = jobs.map((job) => {
-      const { direction, remotePath, size } = job;
-      return new Entry(
-        { ...common, id: this.newId(), direction, remotePath, bytesTotal: size ?? 0 },
-        job,
-        this.onChange,
-      );
-    });
-    for (const entry of added) this.enqueue(entry, access);
-    for (const entry of added.reverse()) this.entries.set(entry.transfer.id, entry);
+    for (const job of jobs) this.enqueue(this.list(access, job), access, { isResumed: false });
+  }
+
+  /** Lists the job of an earlier launch, and queues it unless it has ended or needs sudo. */
+  protected addRestored(access: FileAccess, job: Job): void {
+    if (this.entries.has(job.stored.record.id)) return;
+    const entry = this.list(access, job);
+    if (isActive(entry.transfer) && !access.isRoot) this.enqueue(entry, access, { isResumed: true });
   }
 
   cancel(id: string): void {
@@ -52,8 +49,18 @@ export class TransferQueue {
   /** Starts a failed or cancelled transfer from zero, as another account if `access` is given. */
   retry(id: string, access?: FileAccess): void {
     const entry = this.entries.get(id);
-    if (entry?.transfer.state !== "failed" && entry?.transfer.state !== "cancelled") return;
-    this.enqueue(entry, this.accessForRetry(access ?? entry.transfer.access));
+    if (!entry || !canRetry(entry.transfer)) return;
+    const current = this.accessForRetry(access ?? entry.transfer.access);
+    entry.reset(current);
+    this.enqueue(entry, current, { isResumed: false });
+  }
+
+  /** Goes on with every transfer that was waiting for the user to unlock `root`. */
+  resumeAsRoot(root: FileAccess): void {
+    for (const entry of this.entries.values()) {
+      const { waitingFor, access } = entry.transfer;
+      if (waitingFor === "sudo" && access === root) this.enqueue(entry, root, { isResumed: true });
+    }
   }
 
   /** Takes a transfer that has ended off the list, with its file on the device. */
@@ -61,30 +68,52 @@ export class TransferQueue {
     const entry = this.entries.get(id);
     if (!entry || isActive(entry.transfer)) return;
     this.entries.delete(id);
-    // A later launch sweeps away what cannot be deleted now.
-    entry.job.release().catch(() => {});
+    this.ordered = undefined;
+    entry.release();
     this.publishSoon();
   }
 
+  /** Lists what could not be copied of a folder. */
+  failuresOf(id: string): FailedEntry[] {
+    const entry = this.entries.get(id);
+    return entry ? failuresOf(entry.job.stored) : [];
+  }
+
+  /** Shares a finished download. A folder goes as one zip. */
   async share(id: string): Promise<void> {
-    await this.entries.get(id)?.job.share?.();
+    await this.entries.get(id)?.share();
   }
 
   async save(id: string): Promise<boolean> {
     return (await this.entries.get(id)?.job.save?.()) ?? false;
   }
 
-  /** The ids of the transfers that are in one of `states` at this moment. */
+  /** Gives the ids of the transfers that are in one of `states` at this moment. */
   idsIn(...states: TransferState[]): string[] {
     return this.inOrder().flatMap(({ transfer }) => (states.includes(transfer.state) ? transfer.id : []));
   }
 
-  private inOrder(): Entry[] {
-    return [...this.entries.values()].reverse();
+  protected stateOf(id: string): TransferState | undefined {
+    return this.entries.get(id)?.transfer.state;
   }
 
-  private enqueue(entry: Entry, access: FileAccess): void {
-    entry.enqueue(access, this.lanes.for(access.connection, entry.job.size));
+  private inOrder(): Entry[] {
+    return (this.ordered ??= [...this.entries.values()].sort((first, second) => {
+      const [a, b] = [first.job.stored.record, second.job.stored.record];
+      return b.request - a.request || a.index - b.index;
+    }));
+  }
+
+  private list(access: FileAccess, job: Job): Entry {
+    const entry = new Entry(job, access, this.onChange);
+    this.entries.set(entry.transfer.id, entry);
+    this.ordered = undefined;
+    this.publishSoon();
+    return entry;
+  }
+
+  private enqueue(entry: Entry, access: FileAccess, { isResumed }: { isResumed: boolean }): void {
+    entry.enqueue(access, this.lanes.for(access.connection, entry.job.stored.record), isResumed);
   }
 
   private readonly onChange = (now: Transfer, before: Transfer): void => {

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { bytesOf, connectToFakeFiles, idle } from "../../test/fakes/remote-files";
 import { FakeSftpServer } from "../../test/fakes/sftp";
-import { askInTurn } from "./ask-in-turn";
+import { askInTurn } from "./questions";
 
 const HOME = "/home/demo";
 const PATH = `${HOME}/a.txt`;

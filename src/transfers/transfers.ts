@@ -1,32 +1,141 @@
+import { AppError } from "~/errors/app-error";
+import type { Connections } from "~/connections/connections";
 import type { FileAccess } from "~/files/file-access";
 import type { Files } from "~/files/files";
-import type { Saves } from "~/files/save/saves";
-import type { DeviceFiles, PickedFile } from "~/services/device-files";
+import type { PickedFile, PickedFolder } from "~/services/device-files";
+import { joinPath, toRemotePath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
+import { ifStorable } from "~/store";
+import { type TransferRecord, transferRecordSchema } from "~/store/transfers";
 import { downloadJob, type RemoteFile } from "./download";
+import { accountOf } from "./entry";
+import type { UploadQuestions } from "./questions";
 import { TransferQueue } from "./queue";
-import { type AskAboutUpload, uploadJob } from "./upload";
+import { StoredTransfer } from "./stored-transfer";
+import { abandonPartialUploads, type UploadContext, uploadJob } from "./upload";
 
-interface TransfersContext {
+/** A launch brings back a finished download or a failed transfer for this long. */
+const KEEP_ENDED_MS = 24 * 60 * 60 * 1000;
+/** A picked file is copied ahead of its turn only if that leaves this much of the device's storage free. */
+const SPARE_BYTES = 1024 ** 3;
+
+interface TransfersContext extends UploadContext {
+  connections: Connections;
   files: Files;
-  saves: Saves;
-  device: DeviceFiles;
   newId: () => string;
 }
 
-/** This is the one queue of uploads and downloads, for all hosts. */
+type Request = Pick<TransferRecord, "direction" | "remotePath" | "isFolder" | "size" | "cachedId">;
+
+const nobodyToAsk = (): Promise<never> => Promise.reject(new AppError("alreadyExists"));
+
+/** This is the one queue of uploads and downloads, for all hosts. It outlasts the app. */
 export class Transfers extends TransferQueue {
+  /** The uploads of an earlier launch ask through these. The screens set them. */
+  questionsOfRestored: UploadQuestions = { aboutFile: nobodyToAsk, aboutExisting: nobodyToAsk };
+
+  private lastRequest: number;
+
   constructor(private readonly context: TransfersContext) {
-    super(context.newId, (access) => context.files.forRetry(access));
+    super((access) => context.files.forRetry(access));
+    this.lastRequest = context.store.transfers.all().reduce((last, { request }) => Math.max(last, request), 0);
+    this.sweep();
   }
 
   download(access: FileAccess, files: readonly RemoteFile[]): void {
-    const jobs = files.map((file) => downloadJob(this.context.device, file));
+    const requests = files.map(({ path, size, isFolder = false }): Request => {
+      return { direction: "down", remotePath: path, isFolder, size: isFolder ? null : size };
+    });
+    const jobs = this.record(access, requests).map((stored) => downloadJob(this.context.device, stored));
     this.add(access, jobs);
   }
 
-  upload(access: FileAccess, folder: RemotePath, files: readonly PickedFile[], ask: AskAboutUpload): void {
-    const jobs = files.map((file) => uploadJob(this.context.saves, folder, file, ask));
+  upload(
+    access: FileAccess,
+    folder: RemotePath,
+    files: readonly PickedFile[],
+    ask: UploadQuestions["aboutFile"],
+  ): void {
+    const requests = files.map(({ name, size }): Request => {
+      return { direction: "up", remotePath: uploadPath(folder, name), isFolder: false, size };
+    });
+    const records = this.record(access, requests);
+    const questions = { aboutFile: ask, aboutExisting: nobodyToAsk };
+    const jobs = records.map((stored, index) => uploadJob(this.context, stored, questions, files[index]));
     this.add(access, jobs);
+    void this.copyAhead(records, files);
   }
+
+  uploadFolder(access: FileAccess, parent: RemotePath, folder: PickedFolder, questions: UploadQuestions): void {
+    const { name, entries, copy } = folder;
+    const size = entries.reduce((sum, entry) => sum + entry.size, 0);
+    const remotePath = uploadPath(parent, name);
+    const stored = this.record(access, [{ direction: "up", remotePath, isFolder: true, size, cachedId: copy.id }])[0]!;
+    stored.setPlan(entries.map(({ path, ...entry }) => ({ ...entry, from: path, to: toRemotePath(path) })));
+    this.add(access, [uploadJob(this.context, stored, questions)]);
+  }
+
+  /** Brings back the transfers of earlier launches, and goes on with them. Call it once App lock has been passed. */
+  restore(): void {
+    const { store, connections, files, device } = this.context;
+    const questions: UploadQuestions = {
+      aboutFile: (...question) => this.questionsOfRestored.aboutFile(...question),
+      aboutExisting: (...question) => this.questionsOfRestored.aboutExisting(...question),
+    };
+    const oldestFirst = [...store.transfers.all()].sort((a, b) => a.request - b.request || a.index - b.index);
+
+    for (const record of oldestFirst) {
+      const host = store.hosts.get(record.hostId);
+      if (!host) continue;
+      const access = files.on(connections.of(host))[record.asRoot ? "root" : "user"];
+      // Parsing makes the copy that is changed in place.
+      const stored = new StoredTransfer(store, transferRecordSchema.parse(record));
+      if (!record.ended && record.address !== accountOf(access).address) {
+        stored.save({ ended: { at: Date.now(), error: "otherServer" } });
+      }
+      const job = record.direction === "up" ? uploadJob(this.context, stored, questions) : downloadJob(device, stored);
+      this.addRestored(access, job);
+    }
+  }
+
+  private record(access: FileAccess, requests: readonly Request[]): StoredTransfer[] {
+    const { store, newId } = this.context;
+    const { hostKey } = access.connection;
+    const common = { ...accountOf(access), hostKey, request: ++this.lastRequest, alone: requests.length === 1 };
+    return requests.map((request, index) => {
+      const shown = { bytesDone: 0, bytesTotal: request.size ?? 0 };
+      const stored = new StoredTransfer(store, { ...common, ...request, id: newId(), index, shown });
+      stored.save();
+      return stored;
+    });
+  }
+
+  /** Android lends a picked file only until the app ends, so those that wait their turn are copied meanwhile. */
+  private async copyAhead(records: readonly StoredTransfer[], files: readonly PickedFile[]): Promise<void> {
+    for (const [index, stored] of records.entries()) {
+      if (this.stateOf(stored.record.id) !== "queued") continue;
+      // The file's own turn tries again, and reports the failure.
+      const cachedId = await files[index]!.keep(SPARE_BYTES).catch(() => undefined);
+      if (cachedId && !stored.record.cachedId) stored.save({ cachedId });
+    }
+  }
+
+  /** Deletes old records, and then all that belongs to no record: plans, files on the device, and partial uploads. */
+  private sweep(): void {
+    const { store, device } = this.context;
+    const { transfers, transferPlans, hosts } = store;
+    const isOld = ({ ended }: TransferRecord): boolean => Math.abs(Date.now() - (ended?.at ?? NaN)) > KEEP_ENDED_MS;
+    const lacksHost = ({ hostId }: TransferRecord): boolean => !hosts.get(hostId) && hosts.unreadableCount === 0;
+    ifStorable(() => {
+      transfers.removeWhere((record) => isOld(record) || lacksHost(record));
+      for (const id of transferPlans.ids()) if (!transfers.get(id)) transferPlans.of(id).remove();
+      abandonPartialUploads(this.context, (id) => !transfers.get(id));
+    });
+    device.sweep(transfers.all().flatMap(({ cachedId }) => cachedId ?? []));
+  }
+}
+
+/** On Android a picked name is whatever another app says it is. */
+function uploadPath(folder: RemotePath, name: string): RemotePath {
+  return joinPath(folder, toRemotePath(name.replace(/[/\0]/g, "_").replace(/^\.{0,2}$/, "_")));
 }

@@ -1,64 +1,67 @@
 import { AppError } from "~/errors/app-error";
-import type { Contents, SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
-import type { PickedFile } from "~/services/device-files";
-import { joinPath, toRemotePath } from "~/ssh/remote-path";
-import type { CopyProgress, RemotePath } from "~/ssh/sftp";
+import type { CachedFile, DeviceFiles, PickedFile } from "~/services/device-files";
+import type { Store } from "~/store";
+import { uploadFolder } from "./folder/upload-folder";
 import { onDevice } from "./on-device";
+import type { UploadQuestions } from "./questions";
+import type { StoredTransfer } from "./stored-transfer";
 import type { Job } from "./transfer";
+import { type FileUpload, uploadFile } from "./upload-file";
 
-/** Must answer no once `signal` aborts. */
-export type AskAboutUpload = (question: SaveQuestion, path: RemotePath, signal: AbortSignal) => Promise<boolean>;
-
-export function uploadJob(saves: Saves, folder: RemotePath, file: PickedFile, ask: AskAboutUpload): Job {
-  // On Android the name is whatever another app says it is.
-  const name = file.name.replace(/[/\0]/g, "_").replace(/^\.{0,2}$/, "_");
-  const path = joinPath(folder, toRemotePath(name));
-
-  return {
-    direction: "up",
-    remotePath: path,
-    size: file.size,
-
-    async run(access, onProgress, signal) {
-      await (await access.sftp()).expectUpload(file.size ?? 0);
-      const contents = contentsOfPicked(file, onProgress, signal);
-      await saves.write(access, { path, contents, signal, ask: (question) => ask(question, path, signal) });
-      await file.release().catch(() => {});
-    },
-
-    release: () => file.release(),
-  };
+export interface UploadContext {
+  store: Store;
+  saves: Saves;
+  device: DeviceFiles;
 }
 
-function contentsOfPicked(
-  file: PickedFile,
-  onProgress: (progress: CopyProgress) => void,
-  signal: AbortSignal,
-): Contents {
-  /** A cloud drive can end its stream early with no error. */
-  function expectWhole(length: number, limit = Infinity) {
-    if (length < Math.min(file.size ?? 0, limit)) throw new AppError("sourceChanged");
+/** Makes the job that sends a file or folder. Only the launch in which a file was picked has its `picked`. */
+export function uploadJob(
+  context: UploadContext,
+  stored: StoredTransfer,
+  questions: UploadQuestions,
+  picked?: PickedFile,
+): Job {
+  const { saves, device } = context;
+  const { record } = stored;
+
+  async function openSource(): Promise<CachedFile> {
+    if (picked && !record.cachedId) stored.save({ cachedId: await onDevice(picked.keep()) });
+    const source = record.cachedId ? device.reopen(record.cachedId) : undefined;
+    if (!source || !(await onDevice(source.at("").exists()))) throw new AppError("pickAgain");
+    return source;
   }
 
   return {
-    async write(sftp, remotePath, how) {
-      const localPath = await onDevice(file.enginePath());
-      let sent = 0;
-      const count = (progress: CopyProgress) => {
-        sent = progress.bytesDone;
-        onProgress(progress);
-      };
-      await sftp.copy({ direction: "up", remotePath, localPath, how }, count, signal);
-      expectWhole(sent);
+    stored,
+
+    async run(attempt) {
+      const source = await openSource();
+      if (record.isFolder) return uploadFolder({ saves, stored, source, questions }, attempt);
+      const { id: resumeKey, remotePath: path, size } = record;
+      const ask: FileUpload["ask"] = (question) => questions.aboutFile(question, path, attempt.signal);
+      const upload = { source: source.at(""), size, path, resumeKey, ask };
+      await uploadFile(saves, upload, { ...attempt, stored, progress: (record.file ??= {}) });
     },
 
-    flush: (sftp, remotePath) => sftp.flush(remotePath, signal),
+    async discard(access) {
+      const hasBegun = record.file ?? record.folder;
+      if (hasBegun) stored.save({ file: undefined, folder: undefined });
+      // Root's partial files wait until the user next gives sudo.
+      if (abandonPartialUploads(context, (id) => id === record.id) && !access.isRoot) void saves.log.recover(access);
+    },
 
-    async read(limit) {
-      const bytes = await onDevice(file.read(limit));
-      expectWhole(bytes.length, limit);
-      return bytes;
+    async release() {
+      if (picked) await picked.release();
+      else if (record.cachedId) await device.reopen(record.cachedId).remove();
     },
   };
+}
+
+/** Gives up the partial files on servers of the transfers whose ids match, and tells whether there were any. */
+export function abandonPartialUploads({ store, saves }: UploadContext, matches: (id: string) => boolean): boolean {
+  // A resume key is a transfer's id. For a file of a folder, a slash and an index follow.
+  const records = store.stagingFolders.all().filter(({ resumeKey }) => resumeKey && matches(resumeKey.split("/")[0]!));
+  for (const { resumeKey } of records) saves.log.abandon(resumeKey);
+  return records.length > 0;
 }

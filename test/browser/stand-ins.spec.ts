@@ -23,7 +23,7 @@ test("files pass between the browser and the engine's scratch folder", async ({ 
   await page.mouse.click(0, 0);
   const picked = await files.evaluateHandle(async (files) => (await files.pick())[0]);
   expect(await picked.evaluate(async (file) => new TextDecoder().decode(await file.read(6)))).toBe("picked");
-  const copy = await picked.evaluate((file) => file.enginePath());
+  const copy = await files.evaluate(async (files, file) => files.reopen(await file.keep()).enginePath, picked);
   expect(readFileSync(copy, "utf8")).toBe("picked text");
   await picked.evaluate((file) => file.release());
   expect(existsSync(copy)).toBe(false);

@@ -12,23 +12,48 @@ function deviceFilesOf({ device }) {
   let folders = 0;
   const shared = [];
   const saved = [];
+  const under = (path) => [...device.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+  const madeFolders = new Set();
+  const entryAt = (enginePath) => ({
+    enginePath,
+    exists: async () => device.has(enginePath) || madeFolders.has(enginePath),
+    read: async (offset, length) => device.get(enginePath).subarray(offset, offset + length),
+    makeFolder: async () => void madeFolders.add(enginePath),
+    removeFile: async () => void device.delete(enginePath),
+  });
+  const reopen = (id) => ({
+    id,
+    enginePath: id,
+    at: (path) => entryAt(path ? `${id}/${path}` : id),
+    append: async (bytes) => void device.set(id, Buffer.concat([device.get(id) ?? Buffer.of(), bytes])),
+    share: async () => void shared.push(id),
+    save: async () => saved.push(id) > 0,
+    remove: async () => under(id).forEach((key) => device.delete(key)),
+  });
   return {
     shared,
     saved,
+    reopen,
     picked(name, text, size = bytesOf(text).length) {
       const path = `/picked/${++folders}`;
       device.set(path, bytesOf(text));
       const read = async (limit) => device.get(path).subarray(0, limit);
-      return { name, size, read, enginePath: async () => path, release: async () => void device.delete(path) };
+      return { name, size, read, keep: async () => path, release: reopen(path).remove };
     },
-    async reserve(name) {
-      const enginePath = `/outgoing/${++folders}/${name}`;
-      return {
-        enginePath,
-        share: async () => void shared.push(enginePath),
-        save: async () => saved.push(enginePath) > 0,
-        remove: async () => void device.delete(enginePath),
-      };
+    /** `contents` maps each path to its text, or to null for a folder. */
+    pickedFolder(name, contents) {
+      const copy = reopen(`/picked/${++folders}`);
+      madeFolders.add(copy.id);
+      const entries = Object.entries(contents).map(([path, text]) => {
+        if (text !== null) device.set(`${copy.id}/${path}`, bytesOf(text));
+        return { path, isFolder: text === null, size: bytesOf(text ?? "").length };
+      });
+      return { name, entries, copy };
+    },
+    reserve: async (name) => reopen(`/outgoing/${++folders}/${name}`),
+    sweep(keptIds) {
+      const kept = new Set(keptIds.flatMap(under));
+      for (const key of [...under("/picked"), ...under("/outgoing")]) if (!kept.has(key)) device.delete(key);
     },
   };
 }

@@ -1,8 +1,10 @@
 // What the user is doing when the link fails, in the form that `playMishaps` takes.
 import { randomBytes } from "node:crypto";
-import { readFile, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
 import { expect } from "vitest";
 import { hasEnded } from "~/connections/status";
+import { isActive } from "~/transfers/transfer";
 import { messageOf, until } from "./world";
 
 const LINK_MESSAGES = ["Connection lost", "Disconnected"];
@@ -101,62 +103,78 @@ export const saving =
     };
   };
 
-/** For each of `sizes`, one file comes down and one goes up, which in every other round replaces a file. */
-export const transferring = (world, sizes) => async (serial) => {
-  const { core, user, folder } = world;
-  const old = serial % 2 ? Buffer.from("old") : undefined;
-  const [contents, picked, remote] = [new Map(), [], []];
-  for (const size of sizes) {
-    const bytes = randomBytes(size);
-    const [up, down] = [`${folder}/up-${size}`, `${folder}/down-${size}`];
-    contents.set(up, bytes).set(down, bytes);
-    await Promise.all([writeFile(down, bytes), old && writeFile(up, old)]);
-    picked.push(await world.pick(`up-${size}`, bytes));
-    remote.push({ path: down, size });
-  }
+/**
+ * For each of `sizes`, one file comes down and one goes up, which in every other round replaces a file. With `inFolders`,
+ * they go as one folder each way.
+ */
+export const transferring =
+  (world, sizes, { inFolders = false } = {}) =>
+  async (serial) => {
+    const { core, user, folder, session } = world;
+    const contents = new Map(
+      sizes.map((size, index) => [inFolders ? `${index % 3}/${size}` : `${size}`, randomBytes(size)]),
+    );
+    const [up, down, picked] = [`${folder}/up`, `${folder}/down`, `${world.engine.scratch}/picked/up`];
+    async function write(path, bytes) {
+      await mkdir(dirname(path), { recursive: true });
+      await writeFile(path, bytes);
+    }
+    await mkdir(up);
+    for (const [name, bytes] of contents) {
+      await Promise.all([write(`${down}/${name}`, bytes), write(`${picked}/${name}`, bytes)]);
+      if (serial % 2) await write(`${up}/${name}`, "old");
+    }
 
-  async function version(transfer) {
-    const path = transfer.direction === "up" ? transfer.remotePath : await world.pathOf(transfer);
-    const found = path && (await readFile(path).catch(() => undefined));
-    if (found?.equals(contents.get(transfer.remotePath))) return "whole";
-    return (old && path ? found?.equals(old) : !found) ? "untouched" : "damaged";
-  }
+    const names = [...contents.keys()];
+    world.device.toPick = inFolders ? [picked] : names.map((name) => `${picked}/${name}`);
+    const chosen = await (inFolders ? world.device.pickFolder() : world.device.pick());
+    const asked = [];
+    const questions = {
+      aboutFile: async (question, path) => asked.push(path) && question === "exists",
+      aboutExisting: async (path) => asked.push(path) && "replace",
+    };
+    function start() {
+      if (inFolders) core.transfers.uploadFolder(user, folder, chosen, questions);
+      else core.transfers.upload(user, up, chosen, questions.aboutFile);
+      const files = names.map((name) => ({ path: `${down}/${name}`, size: contents.get(name).length }));
+      core.transfers.download(user, inFolders ? [{ path: down, size: null, isFolder: true }] : files);
+    }
+    world.onLaunch = ({ transfers }) => (transfers.questionsOfRestored = questions);
 
-  return {
-    run: () =>
-      world.transfer(contents.size, () => {
-        core.transfers.upload(user, folder, picked, async (question) => question === "exists");
-        core.transfers.download(user, remote);
-      }),
-    async check(ended, unharmed) {
-      await expect.poll(world.staged).toEqual([]);
-      const downloaded = ended.filter(({ direction, state }) => direction === "down" && state === "done");
-      expect(await world.onDevice()).toHaveLength(downloaded.length);
+    async function check() {
+      const { transfers } = world.core;
+      await expect.poll(() => transfers.idsIn("queued", "running"), { interval: 5, timeout: 50_000 }).toEqual([]);
+      expect(asked, "no question is asked twice").toEqual([...new Set(asked)]);
+      for (const id of transfers.idsIn("failed", "cancelled")) {
+        const { all } = await until(transfers.state, ({ all }) => all.some((one) => one.id === id && !isActive(one)));
+        expect(messageOf(all.find((one) => one.id === id).error)).toBe("Disconnected");
+        expect(await world.retry({ id })).toMatchObject({ state: "done" });
+      }
 
-      for (const transfer of ended) {
-        if (transfer.state !== "done") {
-          expect(unharmed ? [] : LINK_MESSAGES).toContain(messageOf(transfer.error));
-          // An upload is whole if only the reply to its rename was lost.
-          expect(await version(transfer)).not.toBe("damaged");
-          expect(await world.retry(transfer)).toMatchObject({ state: "done" });
+      const done = transfers.idsIn("done");
+      for (const id of done) await transfers.save(id);
+      const saved = world.device.saved.splice(0);
+      const copies = inFolders ? names.map((name) => `${saved[0]}/${name}`) : saved;
+      for (const [index, name] of names.entries()) {
+        for (const path of [copies[index], `${up}/${name}`]) {
+          expect((await readFile(path)).equals(contents.get(name)), path).toBe(true);
         }
-        expect(await version(transfer)).toBe("whole");
-        core.transfers.remove(transfer.id);
-        await rm(transfer.remotePath);
       }
-      await world.clearDevice();
-    },
-    async checkRelaunched() {
-      await world.user.sftp();
       await expect.poll(world.staged).toEqual([]);
-      for (const remotePath of sizes.map((size) => `${folder}/up-${size}`)) {
-        expect(await version({ direction: "up", remotePath })).not.toBe("damaged");
-        await rm(remotePath, { force: true });
-      }
-      await world.clearDevice();
-    },
+      const onServer = await readdir(up, { recursive: true, withFileTypes: true });
+      expect(onServer.filter((entry) => entry.isFile())).toHaveLength(names.length);
+      expect(await world.onDevice()).toHaveLength(saved.length);
+
+      for (const id of done) transfers.remove(id);
+      expect([world.core.store.transfers.all(), world.core.store.transferPlans.ids()]).toEqual([[], []]);
+      await expect.poll(world.onDevice, { interval: 2 }).toEqual([]);
+      await Promise.all([up, down, picked].map((path) => rm(path, { recursive: true })));
+    }
+
+    // A transfer outlasts its connection, so `run` ends with the first of the two.
+    const lost = () => until(session.status, ({ state }) => state !== "open");
+    return { run: () => Promise.race([world.transfer(inFolders ? 2 : 2 * names.length, start), lost()]), check };
   };
-};
 
 export const tunnelling = (tunnels) => () => {
   const sent = randomBytes(400_000);

@@ -100,7 +100,7 @@ test.each(BAD_REPLIES)("a bad reply (%s) at any step fails only that save or dow
   expect(session.status.getState()).toBe(status);
 });
 
-test("queued transfers wait out a cut, even while the terminal is still drawing what came before it", async () => {
+test("transfers wait out a cut, even while the terminal is still drawing what came before it", async () => {
   const { core, session, relay, user, folder, transfer } = await openWorld();
   const page = new FakeTerminalPage(session.terminal);
   session.terminal.setVisible(true);
@@ -115,11 +115,10 @@ test("queued transfers wait out a cut, even while the terminal is still drawing 
   await expect.poll(() => core.transfers.idsIn("running")).toHaveLength(2);
   relay.cut();
   relay.restore();
-  await expect.poll(() => core.transfers.state.getState().counts.failed).toBeGreaterThanOrEqual(2);
+  await expect.poll(() => core.transfers.idsIn("queued"), { interval: 2 }).toHaveLength(10);
 
   page.detach();
   await reaches(session, "reconnecting");
   session.connection.check();
-  const messages = (await ended).flatMap(({ error }) => messageOf(error) ?? []);
-  expect(messages).toEqual(["Connection lost", "Connection lost"]);
+  expect(await ended).toMatchObject(Array(10).fill({ state: "done" }));
 });

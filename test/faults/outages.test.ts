@@ -33,6 +33,12 @@ describe.each([
     [12, "typing", typing],
     [16, "saving", (world) => saving(world)],
     [12, "transferring", (world) => transferring(world, [0, 5000, 300_001])],
+    [6, "transferring large files", (world) => transferring(world, [5_000_001])],
+    [
+      10,
+      "transferring folders",
+      (world) => transferring(world, [0, 1, 700, 5000, 40_000, 1_200_001], { inFolders: true }),
+    ],
     [8, "tunnelling", (_, tunnels) => tunnelling(tunnels)],
   ])(
     "%i of them while %s lose nothing, repeat nothing and need no tap",

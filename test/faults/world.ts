@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, writeFile } from "node:fs/promises";
 import { expect, onTestFinished } from "vitest";
 import english from "~/locales/en/errors.json";
 import { createNativeTransport } from "~/ssh/native/transport";
@@ -109,11 +109,14 @@ export async function openWorld(starting = startPracticeServer(), engineOptions 
   }
 
   const world = {
-    ...{ engine, server, relay, core, host, session, user, folder, transfer, pick, prompts },
+    ...{ engine, server, relay, core, host, session, user, folder, transfer, pick, prompts, device },
+    /** This is called with each new core before it starts anything, as the screens would be. */
+    onLaunch: (_core) => {},
     /** Ends the app as the system does: it gets no warning, and can store, send and delete nothing more. */
     endApp: () => app.end(),
     async launch() {
       app = startApp(engine.openClient());
+      world.onLaunch(app.core);
       await app.core.lock.check();
       world.core = app.core;
       [world.session] = app.core.sessions.all();
@@ -140,7 +143,6 @@ export async function openWorld(starting = startPracticeServer(), engineOptions 
     },
     onServer: () => readdir(folder),
     onDevice: () => readdir(downloads),
-    clearDevice: () => rm(downloads, { recursive: true }).then(() => mkdir(downloads)),
     staged: async () => (await readdir(server.home, { recursive: true })).filter((name) => name.includes(".whelk-")),
     /** Closes every tab, and waits for both ends to be as they were before the first connection. */
     async expectNothingLeft() {

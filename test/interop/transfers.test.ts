@@ -56,36 +56,55 @@ test.each([
   expect(await checksums(await shareAll())).toEqual(expected);
 });
 
-test.each([
-  ["up", "cancelled"],
-  ["up", "failed"],
-  ["down", "cancelled"],
-  ["down", "failed"],
-])("a transfer %s that is %s leaves no partial file, and its retry is whole", async (direction, state) => {
+/** Starts a copy of 8 MiB, and resolves once half of it is done. */
+async function halfWay(direction) {
   const world = await setUp([8 * MIB], {}, SLOW);
-  const { transfers, folder, scratch, relay, sources, remotes } = world;
+  const { transfers, folder, scratch, sources, remotes } = world;
   if (direction === "down") await writeFile(remotes[0], await readFile(sources[0]));
   const everything = () => Promise.all([readdir(folder), readdir(scratch)]);
   const before = await everything();
+  async function expectWhole() {
+    await world.reach("done");
+    expect(await checksums(direction === "up" ? remotes : await world.shareAll())).toEqual(await checksums(sources));
+  }
 
-  const interrupted = new Promise((resolve) => {
-    const stop = transfers.state.subscribe(({ all: [{ id, bytesDone }] }) => {
-      if (bytesDone === 0) return;
-      stop();
-      if (state === "cancelled") transfers.cancel(id);
-      else relay.cut();
-      resolve(id);
-    });
-  });
   await world.start[direction]();
-  const id = await interrupted;
-  await world.reach(state);
-  if (state === "failed") await world.restoreLink();
-  await expect.poll(everything).toEqual(before);
+  const id = await new Promise((resolve) =>
+    transfers.state.subscribe(({ all: [{ id, bytesDone }] }) => bytesDone >= 4 * MIB && resolve(id)),
+  );
+  return { ...world, id, expectWhole, expectNothingLeft: () => expect.poll(everything).toEqual(before) };
+}
 
-  transfers.retry(id);
-  await world.reach("done");
-  expect(await checksums(direction === "up" ? remotes : await world.shareAll())).toEqual(await checksums(sources));
+test.each([
+  ["up", "running"],
+  ["up", "cut"],
+  ["down", "running"],
+  ["down", "cut"],
+])(
+  "a transfer %s that is cancelled while %s leaves no partial file, and its retry is whole",
+  async (direction, when) => {
+    const { transfers, id, relay, reach, restoreLink, expectNothingLeft, expectWhole } = await halfWay(direction);
+    if (when === "cut") {
+      relay.cut();
+      await reach("queued");
+    }
+    transfers.cancel(id);
+    await reach("cancelled");
+    if (when === "cut") await restoreLink();
+    await expectNothingLeft();
+    transfers.retry(id);
+    await expectWhole();
+  },
+);
+
+test.each(["up", "down"])("a transfer %s that is cut moves only the rest afterwards", async (direction) => {
+  const { relay, restoreLink, expectWhole } = await halfWay(direction);
+  relay.cut();
+  let bytesAfterCut = 0;
+  relay.traffic.subscribe(({ bytes }) => (bytesAfterCut += bytes));
+  await restoreLink();
+  await expectWhole();
+  expect(bytesAfterCut).toBeLessThan(4.5 * MIB);
 });
 
 test("a name that is not UTF-8 and holds a newline is downloaded under a safe one", async () => {

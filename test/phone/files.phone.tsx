@@ -11,6 +11,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const files = createDeviceFiles();
 const fileAt = (path) => new File(`file://${path}`);
+const copyOf = async (picked) => fileAt(files.reopen(await picked.keep()).enginePath);
 
 afterEach(() => jest.useRealTimers());
 
@@ -31,7 +32,7 @@ test("a cancelled picker gives no files", async () => {
 test("releasing a picked file deletes every copy, and never Android's original", async () => {
   const { source, picked } = await pick("abcdef");
   expect(String.fromCharCode(...(await picked.read(3)))).toBe("abc");
-  const copy = fileAt(await picked.enginePath());
+  const copy = await copyOf(picked);
   expect(await copy.text()).toBe("abcdef");
 
   await picked.release();
@@ -98,7 +99,7 @@ if (Platform.OS === "android") {
 }
 
 test("erasing leaves nothing in the cache", async () => {
-  await (await pick("key")).picked.enginePath();
+  await (await pick("key")).picked.keep();
   await (await files.reserve("export.json")).write("{}");
   new File(Paths.cache, "left-by-a-library").write("picture");
 
@@ -107,15 +108,59 @@ test("erasing leaves nothing in the cache", async () => {
 });
 
 test("a launch sweeps picked copies at once, and shared files after a day", async () => {
-  const copy = fileAt(await (await pick("key")).picked.enginePath());
+  const copy = await copyOf((await pick("key")).picked);
   const outgoing = await files.reserve("export.json");
   await outgoing.write("{}");
 
-  createDeviceFiles();
+  files.sweep([]);
   expect(copy.exists).toBe(false);
   expect(fileAt(outgoing.enginePath).exists).toBe(true);
 
   jest.useFakeTimers({ now: Date.now() + 25 * 60 * 60 * 1000 });
-  createDeviceFiles();
+  files.sweep([]);
   expect(fileAt(outgoing.enginePath).exists).toBe(false);
+});
+
+test("a launch spares the files of stored transfers at any age, by ids that do not name the app's folder", async () => {
+  const partial = await files.reserve("dump [1].sql");
+  await partial.append(Uint8Array.of(1, 2));
+  await partial.append(Uint8Array.of(3));
+  const ids = [partial.id, await (await pick("abc")).picked.keep()];
+  expect(ids).toEqual([expect.stringMatching(/^outgoing\//), expect.stringMatching(/^picked\//)]);
+
+  jest.useFakeTimers({ now: Date.now() + 25 * 60 * 60 * 1000 });
+  const relaunched = createDeviceFiles();
+  relaunched.sweep(ids);
+  const ends = await Promise.all(ids.map((id) => relaunched.reopen(id).at("").read(1, 9)));
+  expect(ends.map((bytes) => [...bytes])).toEqual([
+    [2, 3],
+    [98, 99],
+  ]);
+});
+
+test("a picked folder is listed from a copy, and one past a limit is not copied", async () => {
+  const source = new Directory(Paths.document, "my site");
+  new Directory(source, "css").create({ intermediates: true });
+  new File(source, "css", "main.css").write("body");
+  const picker = jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(source);
+
+  await files.erase();
+  await expect(files.pickFolder({ mostEntries: 1 })).rejects.toThrow("folderTooLarge");
+  await expect(files.pickFolder({ mostEntries: 2, mostBytes: 3 })).rejects.toThrow("folderTooLarge");
+  expect(Paths.cache.list()).toEqual([]);
+
+  const { name, entries, copy } = await files.pickFolder({ mostEntries: 2, mostBytes: 4 });
+  expect([name, entries]).toEqual([
+    "my site",
+    [
+      { path: "css", isFolder: true, size: 0 },
+      { path: "css/main.css", isFolder: false, size: 4 },
+    ],
+  ]);
+  expect(String.fromCharCode(...(await copy.at("css/main.css").read(0, 9)))).toBe("body");
+  await copy.remove();
+  expect([await copy.at("").exists(), source.exists]).toEqual([false, true]);
+
+  picker.mockRejectedValueOnce({ code: Platform.OS === "ios" ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED" });
+  expect(await files.pickFolder({ mostEntries: 2 })).toBeUndefined();
 });

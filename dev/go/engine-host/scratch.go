@@ -1,6 +1,7 @@
 package main
 
 import (
+	"archive/zip"
 	"errors"
 	"io"
 	"io/fs"
@@ -17,7 +18,8 @@ type scratch struct{ root *os.Root }
 
 func (s scratch) register(routes *http.ServeMux) {
 	routes.Handle("GET /files/{name...}", fileHandler(s.get))
-	routes.Handle("PUT /files/{name...}", fileHandler(s.put))
+	routes.Handle("PUT /files/{name...}", s.write(os.O_TRUNC))
+	routes.Handle("PATCH /files/{name...}", s.write(os.O_APPEND))
 	routes.Handle("POST /files/{name...}", fileHandler(s.makeFolder))
 	routes.Handle("DELETE /files/{name...}", fileHandler(s.remove))
 }
@@ -47,6 +49,9 @@ func (s scratch) get(w http.ResponseWriter, r *http.Request, name string) error 
 		return err
 	}
 	defer file.Close()
+	if info, err := file.Stat(); err == nil && info.IsDir() {
+		return s.getFolder(w, name)
+	}
 	disposition := mime.FormatMediaType("attachment", map[string]string{"filename": path.Base(name)})
 	w.Header().Set("Content-Disposition", disposition)
 	w.Header().Set("Content-Type", "application/octet-stream")
@@ -54,13 +59,26 @@ func (s scratch) get(w http.ResponseWriter, r *http.Request, name string) error 
 	return nil
 }
 
-func (s scratch) put(_ http.ResponseWriter, r *http.Request, name string) error {
-	file, err := s.root.Create(name)
+// getFolder serves a folder as a zip, since a browser can only download files.
+func (s scratch) getFolder(w http.ResponseWriter, name string) error {
+	folder, err := fs.Sub(s.root.FS(), name)
 	if err != nil {
 		return err
 	}
-	_, err = io.Copy(file, r.Body)
-	return errors.Join(err, file.Close())
+	w.Header().Set("Content-Type", "application/zip")
+	archive := zip.NewWriter(w)
+	return errors.Join(archive.AddFS(folder), archive.Close())
+}
+
+func (s scratch) write(flag int) fileHandler {
+	return func(_ http.ResponseWriter, r *http.Request, name string) error {
+		file, err := s.root.OpenFile(name, os.O_WRONLY|os.O_CREATE|flag, 0o666)
+		if err != nil {
+			return err
+		}
+		_, err = io.Copy(file, r.Body)
+		return errors.Join(err, file.Close())
+	}
 }
 
 func (s scratch) makeFolder(_ http.ResponseWriter, _ *http.Request, name string) error {

@@ -4,7 +4,7 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { showToast } from "~/hooks/use-toast";
 import type { RemotePath } from "~/ssh/sftp";
-import { askInTurn } from "~/transfers/ask-in-turn";
+import { askInTurn } from "~/transfers/questions";
 import type { RemoteFile } from "~/transfers/download";
 import { showSaveQuestion } from "./save-question-sheet";
 

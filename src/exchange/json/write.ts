@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import type { DeviceFiles, OutgoingFile } from "~/services/device-files";
+import type { DeviceFiles, CachedFile } from "~/services/device-files";
 import type { Store } from "~/store";
 import { onDevice } from "~/transfers/on-device";
 import { FORMAT, FORMAT_VERSION } from "./format";
@@ -29,7 +29,7 @@ export async function saveExport(files: DeviceFiles, text: string): Promise<bool
   return onDevice(file.save()).finally(() => file.remove().catch(() => {}));
 }
 
-async function createExportFile(files: DeviceFiles, text: string): Promise<OutgoingFile> {
+async function createExportFile(files: DeviceFiles, text: string): Promise<CachedFile> {
   const file = await onDevice(files.reserve(`whelk-${dayjs().format("YYYY-MM-DD")}.json`));
   await onDevice(file.write(text));
   return file;

@@ -1,51 +1,69 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
-import type { DeviceFiles } from "~/services/device-files";
+import type { CachedEntry, CachedFile, DeviceFiles } from "~/services/device-files";
 import { SaveDialog } from "../../../modules/save-dialog";
 import { adoptPickedFile } from "./picked-file";
-import { eraseCache, ScratchFile, sweepScratch } from "./scratch";
+import { chooseFolder, pickFolder } from "./picked-folder";
+import { eraseCache, pathOf, readRange, ScratchFile, sweepScratch, uriInCache } from "./scratch";
 
 export function createDeviceFiles(): DeviceFiles {
-  sweepScratch();
   // Neither system shows a share sheet or a save dialog while another is open.
   const inDialogQueue = pLimit(1);
+
+  function reopen(id: string): CachedFile {
+    const scratch = new ScratchFile(id);
+    const { file } = scratch;
+    return {
+      id,
+      enginePath: pathOf(file.uri),
+      at: (path) => entryAt(uriInCache(path ? `${id}/${path}` : id)),
+      write: async (text) => file.write(text),
+      append: async (bytes) => file.write(bytes, { append: true }),
+      share: () => inDialogQueue(() => shareAsync(file.uri)),
+      save: () => inDialogQueue(save, file.uri),
+      remove: async () => scratch.remove(),
+    };
+  }
 
   return {
     async pick({ multiple } = { multiple: false }) {
       const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false });
       return Promise.all((assets ?? []).map(adoptPickedFile));
     },
-
-    async reserve(name) {
-      const scratch = new ScratchFile("outgoing", name);
-      return {
-        enginePath: scratch.path,
-        write: async (text) => scratch.file.write(text),
-        share: () => inDialogQueue(() => shareAsync(scratch.file.uri)),
-        save: () => inDialogQueue(save, scratch),
-        remove: async () => scratch.remove(),
-      };
-    },
-
+    pickFolder: (options) => pickFolder(options, reopen),
+    reserve: async (name) => reopen(ScratchFile.create("outgoing", name).id),
+    reopen,
+    sweep: sweepScratch,
     erase: async () => eraseCache(),
   };
 }
 
-async function save({ file, path }: ScratchFile): Promise<boolean> {
-  const { exists, isDirectory } = Paths.info(file.uri);
+function entryAt(uri: string): CachedEntry {
+  return {
+    enginePath: pathOf(uri),
+    exists: async () => Paths.info(uri).exists,
+    read: async (offset, length) => readRange(new File(uri), offset, length),
+    makeFolder: async () => new Directory(uri).create({ intermediates: true, idempotent: true }),
+    async removeFile() {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+  };
+}
+
+async function save(uri: string): Promise<boolean> {
+  const { exists, isDirectory } = Paths.info(uri);
   // The system may have cleared the cache, and iOS ends an app that offers a missing file to its dialog.
   if (!exists) throw new Error("The file to save does not exist");
-  return isDirectory && Platform.OS === "android" ? saveFolder(new Directory(file.uri)) : SaveDialog.save(path);
+  return isDirectory && Platform.OS === "android" ? saveFolder(new Directory(uri)) : SaveDialog.save(pathOf(uri));
 }
 
 /** Android's save dialog makes only single files, so a folder goes through the folder picker. */
 async function saveFolder(source: Directory): Promise<boolean> {
-  const parent = await Directory.pickDirectoryAsync().catch((error: Error & { code?: string }) => {
-    if (error.code !== "ERR_PICKER_CANCELLED") throw error;
-  });
+  const parent = await chooseFolder();
   if (!parent) return false;
 
   // The provider numbers the name if it is taken, so the target is always a new folder.

@@ -1,9 +1,10 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
-import { File, FileMode } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
+import { AppError } from "~/errors/app-error";
 import type { PickedFile } from "~/services/device-files";
-import { ScratchFile } from "./scratch";
+import { readRange, ScratchFile } from "./scratch";
 
 /**
  * iOS's picker gives a copy, which is moved at once to where a later launch would sweep it. Android's gives the
@@ -24,14 +25,17 @@ export async function adoptPickedFile({ uri, name, size }: DocumentPickerAsset):
 
     async read(limit) {
       try {
-        if (!copy) return readStart(new File(uri), limit);
+        if (!copy) return readRange(new File(uri), 0, limit);
       } catch {
         // A provider that streams its file, as cloud drives may, gives no handle that can be read in place.
       }
-      return readStart((await ownCopy()).file, limit);
+      return readRange((await ownCopy()).file, 0, limit);
     },
 
-    enginePath: async () => (await ownCopy()).path,
+    async keep(spareBytes = 0) {
+      if (!copy && (size ?? 0) + spareBytes > Paths.availableDiskSpace) throw new AppError("localDiskFull");
+      return (await ownCopy()).id;
+    },
 
     async release() {
       const made = copy?.catch(() => undefined);
@@ -42,7 +46,7 @@ export async function adoptPickedFile({ uri, name, size }: DocumentPickerAsset):
 }
 
 async function makeOwnCopy(uri: string): Promise<ScratchFile> {
-  const scratch = new ScratchFile("picked", "file");
+  const scratch = ScratchFile.create("picked", "file");
   try {
     if (Platform.OS === "ios") {
       await new File(uri).move(scratch.file);
@@ -55,14 +59,5 @@ async function makeOwnCopy(uri: string): Promise<ScratchFile> {
   } catch (error) {
     scratch.remove();
     throw error;
-  }
-}
-
-function readStart(file: File, limit: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(limit);
-  } finally {
-    handle.close();
   }
 }

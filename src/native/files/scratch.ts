@@ -1,23 +1,24 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-/** How long a folder that an earlier launch left is kept. Another app may have yet to read a file that was shared. */
+/** What an earlier launch left is kept for this long. Another app may have yet to read a file that was shared. */
 const KEEP_MS = { picked: 0, outgoing: 24 * 60 * 60 * 1000 };
 
-/** A file that does not exist yet, alone in a new folder of the app's cache. */
+/** A scratch file is alone in a folder of the app's cache. Its id is its path within the cache. */
 export class ScratchFile {
   readonly file: File;
-  private readonly folder: Directory;
+  readonly folder: Directory;
 
-  constructor(kind: keyof typeof KEEP_MS, name: string) {
-    this.folder = new Directory(Paths.cache, kind, `${Date.now()}-${randomUUID()}`);
-    this.folder.create({ intermediates: true });
-    // Joining would leave `[`, `]` and `|` unencoded, which Android rejects.
-    this.file = new File(this.folder.uri.replace(/\/?$/, "/") + encodeURIComponent(name));
+  constructor(readonly id: string) {
+    this.folder = new Directory(uriInCache(folderOf(id)));
+    this.file = new File(uriInCache(id));
   }
 
-  get path(): string {
-    return decodeURIComponent(new URL(this.file.uri).pathname);
+  /** Makes a new folder for a file that does not exist yet. */
+  static create(kind: keyof typeof KEEP_MS, name: string): ScratchFile {
+    const scratch = new ScratchFile(`${kind}/${Date.now()}-${randomUUID()}/${name}`);
+    scratch.folder.create({ intermediates: true });
+    return scratch;
   }
 
   remove(): void {
@@ -25,13 +26,38 @@ export class ScratchFile {
   }
 }
 
-/** Deletes what earlier launches left behind. */
-export function sweepScratch(): void {
+/** Expo's own joining would leave `[`, `]` and `|` unencoded, which Android rejects. */
+export function uriInCache(path: string): string {
+  return Paths.cache.uri.replace(/\/?$/, "/") + path.split("/").map(encodeURIComponent).join("/");
+}
+
+export function pathOf(uri: string): string {
+  return decodeURIComponent(new URL(uri).pathname).replace(/\/$/, "");
+}
+
+function folderOf(id: string): string {
+  return id.split("/", 2).join("/");
+}
+
+export function readRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    if (offset > 0) handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Deletes what earlier launches left behind, except for the scratch files in `keptIds`. */
+export function sweepScratch(keptIds: readonly string[]): void {
+  const kept = new Set(keptIds.map(folderOf));
   for (const [kind, keepMs] of Object.entries(KEEP_MS)) {
     const parent = new Directory(Paths.cache, kind);
     try {
       for (const folder of parent.exists ? parent.list() : []) {
-        if (Math.abs(Date.now() - parseInt(folder.name, 10)) >= keepMs) folder.delete();
+        const isDue = Math.abs(Date.now() - parseInt(folder.name, 10)) >= keepMs;
+        if (isDue && !kept.has(`${kind}/${folder.name}`)) folder.delete();
       }
     } catch {
       // The system may be clearing the cache too. That must not stop the launch, and the next one tries again.

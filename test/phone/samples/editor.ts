@@ -5,7 +5,8 @@ import { addSession } from "../support/records";
 
 async function connect(core) {
   const sftp = new FakeSftpServer();
-  sftp.disk.file("/text", "port = 80\n").file("/binary", "\0");
+  sftp.disk.file("/text", "port = 80\n").file("/binary", "\0").folder("/etc").fifo("/etc/pipe");
+  sftp.beforeStep = ({ path }) => (path === "/endless" ? new Promise(() => {}) : undefined);
   return core.files.of(await addSession(core, { sftp: sftp.open })).user;
 }
 
@@ -15,11 +16,9 @@ const editing = (path) => async (core) => {
 };
 
 async function transferring(core) {
-  const access = await connect(core);
-  const runs = [async () => {}, () => Promise.reject(new Error()), () => access.connection.ssh.ended];
-  const jobs = runs.map((run) => ({ direction: "down", remotePath: "/text", size: 10, run }));
-  core.transfers.add(access, jobs);
-  await waitFor(() => expect(core.transfers.state.getState().counts).toMatchObject({ done: 1, failed: 1, running: 1 }));
+  const files = ["/text", "/missing", "/endless"].map((path) => ({ path, size: 10 }));
+  core.transfers.download(await connect(core), [...files, { path: "/etc", size: null, isFolder: true }]);
+  await waitFor(() => expect(core.transfers.state.getState().counts).toMatchObject({ done: 2, failed: 1, running: 1 }));
 }
 
 export const routes = {

@@ -1,0 +1,44 @@
+import { hasCode } from "~/errors/app-error";
+import type { CopyCheckpoint, CopyRequest, Sftp } from "~/ssh/sftp";
+import type { FileProgress } from "~/store/transfers";
+import type { StoredTransfer } from "./stored-transfer";
+import type { Attempt } from "./transfer";
+
+/** This is an attempt at one file, which may be one of a folder. */
+export interface FileAttempt extends Attempt {
+  stored: StoredTransfer;
+  /** This is the file's part of the stored record. */
+  progress: FileProgress;
+}
+
+/** Copies a file from zero or from `request.resume`, and notes each checkpoint. Every transfer's bytes pass here. */
+export function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt): Promise<void> {
+  const { stored, progress, signal } = attempt;
+  if (progress.checkpoint && !request.resume) {
+    // A later launch must not apply the old checkpoint to the new partial file.
+    progress.checkpoint = undefined;
+    stored.save();
+  }
+  const onProgress = (checkpoint: CopyCheckpoint): void => {
+    progress.checkpoint = checkpoint;
+    attempt.report({ bytesDone: checkpoint.bytesDone, bytesTotal: checkpoint.bytesTotal });
+  };
+  return sftp.copy(request, onProgress, signal);
+}
+
+/** Goes on from the checkpoint if the engine finds both sides unchanged, and otherwise starts from zero. */
+export async function resumeFile(
+  sftp: Sftp,
+  request: CopyRequest,
+  attempt: FileAttempt,
+  removePartial: () => Promise<void>,
+): Promise<void> {
+  const resume = attempt.progress.checkpoint;
+  try {
+    if (resume) return await copyFile(sftp, { ...request, resume }, attempt);
+  } catch (error) {
+    if (!hasCode(error, "sourceChanged")) throw error;
+  }
+  await removePartial();
+  await copyFile(sftp, request, attempt);
+}

@@ -1,0 +1,143 @@
+import pLimit from "p-limit";
+import { AppError, hasCode } from "~/errors/app-error";
+import { ifMissing, ifRefused } from "~/files/refusals";
+import type { SaveQuestion } from "~/files/save/request";
+import type { Saves } from "~/files/save/saves";
+import type { CachedFile } from "~/services/device-files";
+import { baseName, joinPath, parentPath, toRemotePath } from "~/ssh/remote-path";
+import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
+import type { PlannedEntry } from "~/store/transfers";
+import type { ExistingChoice, UploadQuestions } from "../questions";
+import type { StoredTransfer } from "../stored-transfer";
+import type { Attempt } from "../transfer";
+import { uploadFile, versionOf } from "../upload-file";
+import { FreeNames } from "./free-names";
+import { beginPlan, carryOutPlan, folderMaker, LISTINGS_AT_ONCE } from "./plan";
+
+/** The one question about a folder's existing files stands for these. */
+const ANSWERED_FOR_ALL: SaveQuestion[] = ["exists", "readOnly"];
+
+interface FolderUpload {
+  saves: Saves;
+  stored: StoredTransfer;
+  source: CachedFile;
+  questions: UploadQuestions;
+}
+
+/** These are the server's entries, by their paths from the uploaded folder down. */
+type Existing = ReadonlyMap<RemotePath, RemoteEntry>;
+
+/** Copies a picked folder to the server, into any folder of its name, going on from where its record has got to. */
+export async function uploadFolder(
+  { saves, stored, source, questions }: FolderUpload,
+  attempt: Attempt,
+): Promise<void> {
+  const { access, signal } = attempt;
+  const { id, remotePath: root } = stored.record;
+  if (!stored.plan) throw new AppError("pickAgain");
+  const sftp = await access.sftp();
+  const isNew = await makeFolder(sftp, root);
+  access.folderChanged(parentPath(root));
+
+  if (!stored.record.folder) {
+    const entries = stored.plan.map(({ from, isFolder, size }) => ({ from, to: toRemotePath(from), isFolder, size }));
+    const existing: Existing = isNew ? new Map() : await listExisting(sftp, root, entries, signal);
+    const taken = entries.filter((entry) => isTaken(entry, existing)).map(({ to }) => to);
+    const choice = taken.length > 0 ? await questions.aboutExisting(root, taken, signal) : "skip";
+    if (!choice) throw new AppError("cancelled");
+    beginPlan(stored, applyChoice(entries, existing, choice));
+  }
+
+  const makeFolderOf = folderMaker(async (path) => {
+    await makeFolder(await access.sftp(), joinPath(root, path));
+    access.folderChanged(parentPath(joinPath(root, path)));
+  });
+  await carryOutPlan(stored, attempt, async (entry, fileAttempt, index) => {
+    await makeFolderOf(entry);
+    if (entry.isFolder) return;
+    const path = joinPath(root, entry.to);
+    async function ask(question: SaveQuestion): Promise<boolean> {
+      // The file has appeared or changed since the user was asked, so the answer does not cover it.
+      if (ANSWERED_FOR_ALL.includes(question)) throw new AppError("alreadyExists");
+      return questions.aboutFile(question, path, signal);
+    }
+    if (entry.replaces) fileAttempt.progress.agreed ??= { version: entry.replaces, questions: ANSWERED_FOR_ALL };
+    const upload = { source: source.at(entry.from), size: entry.size, path, resumeKey: `${id}/${index}`, ask };
+    await uploadFile(saves, upload, fileAttempt);
+  });
+}
+
+/** Resolves with false if the folder is there already. A symlink does not count, since it could lead anywhere. */
+async function makeFolder(sftp: Sftp, path: RemotePath): Promise<boolean> {
+  // Some servers let a folder be made twice, so only the look that goes ahead tells whether it is new.
+  const found = await sftp.lstat(path).catch(ifMissing);
+  if (found?.kind === "directory") return false;
+  if (found) throw new AppError(found.kind === "symlink" ? "symlinkNotFollowed" : "alreadyExists");
+  return sftp.makeDirectory(path).then(
+    () => true,
+    async (error: unknown) => {
+      if (!hasCode(error, "alreadyExists") || (await sftp.lstat(path)).kind !== "directory") throw error;
+      return false;
+    },
+  );
+}
+
+/** Lists those folders on the server into which the upload leads. */
+async function listExisting(
+  sftp: Sftp,
+  root: RemotePath,
+  entries: readonly PlannedEntry[],
+  signal: AbortSignal,
+): Promise<Existing> {
+  const inTurn = pLimit(LISTINGS_AT_ONCE);
+  const folders = new Set(entries.flatMap(({ to, isFolder }) => (isFolder ? to : [])));
+  const existing = new Map<RemotePath, RemoteEntry>();
+
+  async function visit(folder: RemotePath): Promise<void> {
+    const below: RemotePath[] = [];
+    function addPage(page: RemoteEntry[]): void {
+      for (const found of page) {
+        const path = joinPath(folder, found.name);
+        existing.set(path, found);
+        if (found.kind === "directory" && folders.has(path)) below.push(path);
+      }
+    }
+    // A drop box takes files but cannot be listed. Each file still checks that its own name is free.
+    await inTurn(() => sftp.list(folder ? joinPath(root, folder) : root, addPage, signal)).catch(ifRefused);
+    await Promise.all(below.map(visit));
+  }
+
+  await visit("");
+  return existing;
+}
+
+/** A folder is merged into a folder of its name. Anything else under an entry's name is in its way. */
+function isTaken({ to, isFolder }: PlannedEntry, existing: Existing): boolean {
+  const found = existing.get(to);
+  return found !== undefined && !(isFolder && found.kind === "directory");
+}
+
+/** Decides what becomes of each entry. Each folder must come before what it holds, which shares its fate. */
+function applyChoice(entries: readonly PlannedEntry[], existing: Existing, choice: ExistingChoice): PlannedEntry[] {
+  const paths = choice === "keepBoth" ? [...existing.keys(), ...entries.map(({ to }) => to)] : [];
+  const takenPaths = new FreeNames(paths);
+  const folders = new Map<string, PlannedEntry>();
+
+  function decide(entry: PlannedEntry): Partial<PlannedEntry> {
+    if (!isTaken(entry, existing)) {
+      const { to = "", skipped, error } = folders.get(parentPath(entry.from)) ?? {};
+      return { to: joinPath(to, baseName(entry.to)), skipped, error };
+    }
+    const found = existing.get(entry.to)!;
+    if (choice === "skip") return { skipped: true };
+    if (choice === "keepBoth") return { to: takenPaths.take(entry.to) };
+    if (found.kind === "symlink") return { error: "symlinkNotFollowed" };
+    return found.kind === "file" && !entry.isFolder ? { replaces: versionOf(found) } : { error: "alreadyExists" };
+  }
+
+  return entries.map((entry) => {
+    const decided = { ...entry, ...decide(entry) };
+    if (entry.isFolder) folders.set(entry.from, decided);
+    return decided;
+  });
+}
