@@ -1,7 +1,7 @@
 import { hasCode } from "~/errors/app-error";
 
 /** Tells whether the server said no, as opposed to saying nothing or running out of room. */
-export function isRefusal(error: unknown): boolean {
+function isRefusal(error: unknown): boolean {
   return hasCode(error, "permissionDenied", "remoteFailure", "notFound");
 }
 

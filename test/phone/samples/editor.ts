@@ -29,6 +29,7 @@ export const routes = {
 export const sheets = {
   "save-question": [
     () => [showSaveQuestion, { question: "changed", path: "/etc/hosts" }],
+    () => [showSaveQuestion, { question: "mayWidenAccess", path: "/etc/hosts" }],
     () => [showSaveQuestion, { question: "unmovable", path: "/etc/hosts", several: true }],
   ],
 };
