@@ -33,6 +33,8 @@ export class ScreenStates {
     if (this.held.size >= MANY_STATES && Math.abs(Date.now() - this.heldAt) < INTERVAL_WHEN_MANY_MS) return;
 
     const screen = old.after(diff);
+    // A state that is not acknowledged counts as lost, and the server sends a newer one.
+    if (!screen) return;
     this.held.set(newState, screen);
     this.heldAt = Date.now();
     if (newState > this.newestState || newState === SHUTDOWN) [this.newestState, this.newest] = [newState, screen];

@@ -7,7 +7,12 @@ import type { TerminalSize } from "~/ssh/transport";
 import type { ScreenDiff } from "./instruction";
 
 /** Once a screen's diffs are this long, the emulator folds them into its snapshot. */
-const MAX_DIFFS_LENGTH = 8 * 1024;
+const LONG_DIFFS = 8 * 1024;
+const MAX_DIFFS = 32 * 1024;
+/** With no JIT, a snapshot of a tablet's screen takes tens of milliseconds. The emulator then rests this many times as long. */
+const REST_FACTOR = 3;
+const MAX_REST_MS = 1000;
+let restsUntil = 0;
 
 const CLEAR = "\x1b[r\x1b[0m\x1b[H\x1b[2J";
 const CURSOR_VISIBLE = "25";
@@ -32,12 +37,18 @@ export class Screen {
   private readonly id = Symbol();
   private madeFrom: { id: symbol; diff: string } | undefined;
 
-  /** Gives the screen that results from a diff. This one goes on showing the same. */
-  after({ output, size }: ScreenDiff): Screen {
+  /**
+   * Gives the screen that results from a diff, and leaves this one showing the same. Gives undefined under a flood that
+   * the emulator cannot keep up with.
+   */
+  after({ output, size }: ScreenDiff): Screen | undefined {
     if (!output && !size) return this;
-    if (this.diffs.length > MAX_DIFFS_LENGTH) {
+    const startedAt = performance.now();
+    if (this.diffs.length > LONG_DIFFS && startedAt >= restsUntil) {
       [this.snapshot, this.diffs] = [takeSnapshot(this.snapshot + this.diffs, this.size), ""];
+      restsUntil = performance.now() + Math.min(REST_FACTOR * (performance.now() - startedAt), MAX_REST_MS);
     }
+    if (this.diffs.length > MAX_DIFFS) return undefined;
 
     const next = new Screen();
     next.size = size ?? this.size;

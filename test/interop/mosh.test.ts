@@ -86,6 +86,26 @@ describe.concurrent("with the real mosh-server", () => {
     await context.expect.poll(() => screen.cells(), PATIENT).toEqual(direct.cells());
   });
 
+  test("a flood on a large screen ends on its last lines", async (context) => {
+    const { terminal, screen, run } = await openTab(context);
+    screen.terminal.resize(200, 80);
+    terminal.receive({ type: "fitted", size: { cols: 200, rows: 80 } });
+    await run("timeout 2 base64 -w 199 /dev/urandom; echo; seq 100000; echo do''ne", "done");
+    context.expect(screen.text()).toContain(Array.from({ length: 70 }, (_, index) => 99_931 + index).join("\n"));
+  });
+
+  test("a login shell that is not a Bourne shell starts the server, and tmux in it", async (context) => {
+    const start = async () => {
+      const server = await startOpenSsh({ env: { SHELL: "./login-shell" } });
+      await writeFile(`${server.home}/login-shell`, `#!/bin/sh\nshift; SHELL=/bin/sh exec fish "$@"`, { mode: 0o700 });
+      return server;
+    };
+    const { session, run } = await openTab(context, { start, host: { resumeWithTmux: true } });
+    context.onTestFinished(async () => void (await session.connection.exec("tmux kill-server").catch(() => {})));
+    context.expect(session.shell.mosh).toBeDefined();
+    await run("echo in ${TMUX:+tmux}", "in tmux");
+  });
+
   test("a long paste arrives whole through 30% loss", async (context) => {
     const { terminal, udp, run, shows } = await openTab(context);
     await run("stty -echo; echo re''ady; cmp - <(seq 5000) && echo sa''me", "ready");
@@ -169,7 +189,7 @@ describe.concurrent("with the real mosh-server", () => {
 
   test("in tmux, the work outlasts even the server", async (context) => {
     const { session, pids, run } = await openTab(context, { host: { resumeWithTmux: true } });
-    context.onTestFinished(async () => void (await session.connection.exec("tmux kill-server")));
+    context.onTestFinished(async () => void (await session.connection.exec("tmux kill-server").catch(() => {})));
     const first = session.shell;
     await run("kept=yes; echo in ${TMUX:+tmux}", "in tmux");
     process.kill([...pids][0], "SIGKILL");
