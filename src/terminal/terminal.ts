@@ -5,6 +5,7 @@ import { encodeKey, withModifiers, type KeyName } from "./keys";
 import { OutputLog } from "./output-log";
 import { PageFeed } from "./page-feed";
 import type { Content, Modes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
+import { ProgramSignals } from "./signals";
 import { encodePaste, inertText } from "./text";
 
 export type Modifier = "ctrl" | "alt";
@@ -46,6 +47,7 @@ export class Terminal {
   readonly typed = new Emitter<void>();
   /** This says whether the user can see the attached page. */
   readonly visible = createStore(() => false);
+  readonly signals = new ProgramSignals(this.visible);
 
   private readonly log = new OutputLog();
   private shell: SshShell | null = null;
@@ -215,7 +217,9 @@ export class Terminal {
   private append(content: Content): void {
     this.log.append(content, this.size);
     this.feed?.flush();
-    if (content.kind === "output") this.printed.emit(content.base64);
+    if (content.kind !== "output") return;
+    this.signals.noteOutput(content.base64);
+    this.printed.emit(content.base64);
   }
 
   private release(shell: SshShell | null): void {
@@ -223,6 +227,7 @@ export class Terminal {
     this.shell = null;
     this.modes = PLAIN_MODES;
     this.needsReset = true;
+    this.signals.noteShellEnd();
     this.stopPredicting();
     this.wake();
   }

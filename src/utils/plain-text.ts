@@ -6,6 +6,12 @@ export function isPlainLine(text: string): boolean {
   return !NOT_PLAIN.test(text);
 }
 
+/** Makes one plain line of `text`, with at most `limit` characters. */
+export function toPlainLine(text: string, limit: number): string {
+  const start = Array.from(text.slice(0, 2 * limit)).slice(0, limit);
+  return start.join("").split(NOT_PLAIN).filter(Boolean).join(" ").trim();
+}
+
 /** Drops the zero-width and direction marks that come with text copied from a web page. */
 export function withoutInvisibleMarks(text: string): string {
   return text.replace(/[\u200b-\u200f\ufeff]/g, "");
