@@ -115,7 +115,13 @@ export async function startWebKit(): Promise<Browser> {
     commit: (text) => evaluate(inputText, { text, composing: false }),
     deleteBackward: () => evaluate(() => void document.execCommand("delete")),
     touch: (...steps) => evaluate(fireTouches, steps),
-    screenshot: async () => Buffer.from(await send("screenshot"), "base64"),
+    async screenshot() {
+      // The driver waits for the next paint, which on a still page never comes.
+      await evaluate(
+        () => void document.documentElement.animate({ opacity: [1, 0.99] }, { duration: 100, iterations: 50 }),
+      );
+      return Buffer.from(await send("screenshot"), "base64");
+    },
   };
 }
 
