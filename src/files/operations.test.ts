@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { entriesOf, openFakeBrowser } from "../../test/fakes/file-browser";
 import { ROOT_USER } from "../../test/fakes/sftp-disk";
-import { createEntry, locate, readLinkTarget, regularFiles, renameEntry } from "./operations";
+import { createEntry, locate, readLinkTarget, filesAndFolders, renameEntry } from "./operations";
 
 let files, disk, browser, changed;
 
@@ -84,9 +84,14 @@ test("a symlink is broken only if its target is missing", async () => {
   expect(await read("site")).toMatchObject({ path: "www", broken: false, stat: { kind: "directory" } });
 });
 
-test("a download takes files, and links to files with their target's size", async () => {
+test("a download takes files and folders, and symlinks to them with their target's size", async () => {
   disk.symlink("/srv/link", "/srv/a").symlink("/srv/site", "www").fifo("/srv/pipe");
-  expect(await regularFiles(browser.user, await entriesOf(browser, "/srv"))).toEqual(
-    ["a", "b", "link"].map((name) => ({ path: `/srv/${name}`, size: 1 })),
+  const byPath = (a, b) => a.path.localeCompare(b.path);
+  const found = await filesAndFolders(browser.user, await entriesOf(browser, "/srv"));
+  expect(found.sort(byPath)).toMatchObject(
+    [
+      ...["site", "www"].map((name) => ({ path: `/srv/${name}`, isFolder: true })),
+      ...["a", "b", "link"].map((name) => ({ path: `/srv/${name}`, size: 1, isFolder: false })),
+    ].sort(byPath),
   );
 });

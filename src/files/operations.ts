@@ -32,17 +32,18 @@ export async function readLinkTarget(access: FileAccess, link: RemotePath): Prom
   return { path, ...target };
 }
 
-/** Those of `entries` that are regular files, or links to one. */
-export async function regularFiles(
+/** Gives those of `entries` that are regular files or folders, or symlinks to one. */
+export async function filesAndFolders(
   access: FileAccess,
   entries: readonly ListedEntry[],
-): Promise<{ path: RemotePath; size: number }[]> {
+): Promise<{ path: RemotePath; size: number; isFolder: boolean }[]> {
   const contents = await pLimit(LINKS_AT_ONCE).map(entries, async (entry) =>
     entry.kind === "symlink" ? (await readLinkTarget(access, entry.path)).stat : entry,
   );
   return entries.flatMap(({ path }, index) => {
     const content = contents[index];
-    return content?.kind === "file" ? { path, size: content.size } : [];
+    if (content?.kind !== "file" && content?.kind !== "directory") return [];
+    return { path, size: content.size, isFolder: content.kind === "directory" };
   });
 }
 

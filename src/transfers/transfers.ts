@@ -1,5 +1,5 @@
-import { AppError } from "~/errors/app-error";
 import type { Connections } from "~/connections/connections";
+import { AppError } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
 import type { Files } from "~/files/files";
 import type { PickedFile, PickedFolder } from "~/services/device-files";
@@ -27,13 +27,14 @@ interface TransfersContext extends UploadContext {
 
 type Request = Pick<TransferRecord, "direction" | "remotePath" | "isFolder" | "size" | "cachedId">;
 
+/** This makes the questions of one request. With `several` files, an answer can be given for all of them. */
+type NewQuestions = (several: boolean) => UploadQuestions;
+
 const nobodyToAsk = (): Promise<never> => Promise.reject(new AppError("alreadyExists"));
 
 /** This is the one queue of uploads and downloads, for all hosts. It outlasts the app. */
 export class Transfers extends TransferQueue {
-  /** The uploads of an earlier launch ask through these. The screens set them. */
-  questionsOfRestored: UploadQuestions = { aboutFile: nobodyToAsk, aboutExisting: nobodyToAsk };
-
+  private newQuestions: NewQuestions = () => ({ aboutFile: nobodyToAsk, aboutExisting: nobodyToAsk });
   private lastRequest: number;
 
   constructor(private readonly context: TransfersContext) {
@@ -78,10 +79,7 @@ export class Transfers extends TransferQueue {
   /** Brings back the transfers of earlier launches, and goes on with them. Call it once App lock has been passed. */
   restore(): void {
     const { store, connections, files, device } = this.context;
-    const questions: UploadQuestions = {
-      aboutFile: (...question) => this.questionsOfRestored.aboutFile(...question),
-      aboutExisting: (...question) => this.questionsOfRestored.aboutExisting(...question),
-    };
+    const questionsByRequest = new Map<number, UploadQuestions>();
     const oldestFirst = [...store.transfers.all()].sort((a, b) => a.request - b.request || a.index - b.index);
 
     for (const record of oldestFirst) {
@@ -93,9 +91,26 @@ export class Transfers extends TransferQueue {
       if (!record.ended && record.address !== accountOf(access).address) {
         stored.save({ ended: { at: Date.now(), error: "otherServer" } });
       }
+      const questions = questionsByRequest.get(record.request) ?? this.questionsOfRestored(record);
+      questionsByRequest.set(record.request, questions);
       const job = record.direction === "up" ? uploadJob(this.context, stored, questions) : downloadJob(device, stored);
       this.addRestored(access, job);
     }
+  }
+
+  /** Says how the uploads of an earlier launch reach the user. */
+  setQuestionsOfRestored(newQuestions: NewQuestions): void {
+    this.newQuestions = newQuestions;
+  }
+
+  /** The questions are made when the first is asked, since transfers are restored before any screen is drawn. */
+  private questionsOfRestored({ alone, isFolder }: TransferRecord): UploadQuestions {
+    let made: UploadQuestions | undefined;
+    const questions = (): UploadQuestions => (made ??= this.newQuestions(isFolder || !alone));
+    return {
+      aboutFile: (...question) => questions().aboutFile(...question),
+      aboutExisting: (...question) => questions().aboutExisting(...question),
+    };
   }
 
   private record(access: FileAccess, requests: readonly Request[]): StoredTransfer[] {

@@ -1,4 +1,6 @@
-import { readdir, readFile, truncate, writeFile } from "node:fs/promises";
+import { randomBytes } from "node:crypto";
+import { mkdir, readdir, readFile, symlink, truncate, writeFile } from "node:fs/promises";
+import { unzipSync } from "fflate";
 import { startRelay } from "../harness";
 import { filesOf } from "./files-driver";
 import { expect, test } from "./support";
@@ -65,4 +67,63 @@ test("several downloads show progress, can be cancelled, and are shared one by o
   } finally {
     await relay.stop();
   }
+});
+
+test("a download and an upload go on after the app is ended", async ({ app, page, practice }) => {
+  const buffer = randomBytes(5e6);
+  await writeFile(`${practice.home}/down.bin`, buffer);
+  const relay = await startRelay({ port: practice.port, bitsPerSecond: 1e6 });
+  try {
+    await app.openSession({ hosts: [{ port: relay.port }], knownHosts: [{ port: relay.port }] });
+    const files = filesOf(page);
+    await files.show();
+    await files.act("down.bin", "Download");
+    const [picker] = await Promise.all([page.waitForEvent("filechooser"), files.menu("Upload files")]);
+    await picker.setFiles({ name: "up.bin", mimeType: "application/octet-stream", buffer });
+    await app.button("Transfers, 2 under way").first().click();
+    await expect(page.getByText(/^[1-9]\d%$/)).toHaveCount(2, { timeout: 30_000 });
+
+    await page.reload();
+    await app.button("Transfers, 2 under way").first().click();
+    await expect(page.getByText(/^([5-9]|\d\d)%$/)).toHaveCount(2);
+    relay.change({ bitsPerSecond: 1e9 });
+    const [download] = await Promise.all([page.waitForEvent("download"), files.choose("Save to device")]);
+    await expect(page.getByText("Uploaded", { exact: true })).toBeVisible();
+    for (const copy of [await download.path(), `${practice.home}/up.bin`]) {
+      expect(buffer.equals(await readFile(copy))).toBe(true);
+    }
+  } finally {
+    await relay.stop();
+  }
+});
+
+test("a folder goes up with one question, and comes down as a zip with a list of what failed", async ({
+  app,
+  page,
+  practice,
+}, { outputDir }) => {
+  const [mine, theirs] = [`${outputDir}/site`, `${practice.home}/site`];
+  for (const folder of [mine, theirs]) await mkdir(`${folder}/css`, { recursive: true });
+  for (const file of [`${mine}/index.html`, `${mine}/css/a.css`, `${theirs}/css/a.css`]) await writeFile(file, file);
+  await symlink("..", `${theirs}/home`);
+  await app.openSession();
+  const files = filesOf(page);
+  await files.show();
+
+  const [picker] = await Promise.all([page.waitForEvent("filechooser"), files.menu("Upload a folder")]);
+  await picker.setFiles(mine);
+  await expect(files.sheet).toContainText("css/a.css");
+  await files.choose("Keep both");
+  await expect(page.getByText("Uploaded site")).toBeVisible();
+
+  await files.act("site", "Download");
+  await expect(page.getByText("site: 1 item was not copied")).toBeVisible();
+  await app.button("Transfers, 1 failed").first().click();
+  const [zip] = await Promise.all([page.waitForEvent("download"), app.button("Share site").click()]);
+  const zipped = unzipSync(await readFile(await zip.path()));
+  expect(
+    ["index.html", "css/a.css", "css/a (2).css"].map((name) => String(Buffer.from(zipped[`site/${name}`]))),
+  ).toEqual([`${mine}/index.html`, `${theirs}/css/a.css`, `${mine}/css/a.css`]);
+  await app.button("Show 1 failure").click();
+  await expect(files.sheet).toContainText("This is a symlink, and it was not followed");
 });

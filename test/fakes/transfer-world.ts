@@ -43,7 +43,7 @@ export async function openTransferWorld() {
       const { services } = world.core;
       const keyValue = Object.assign(new MemoryKeyValue(), { entries: new Map(services.keyValue.entries) });
       world.core = createTestCore({ ...services, keyValue });
-      world.core.transfers.questionsOfRestored = world.questions;
+      world.core.transfers.setQuestionsOfRestored(() => world.questions);
       return world.pass();
     },
     /** Gives the text of each file on the device, by its path within its own folder of the cache. */

@@ -139,7 +139,7 @@ export const transferring =
       const files = names.map((name) => ({ path: `${down}/${name}`, size: contents.get(name).length }));
       core.transfers.download(user, inFolders ? [{ path: down, size: null, isFolder: true }] : files);
     }
-    world.onLaunch = ({ transfers }) => (transfers.questionsOfRestored = questions);
+    world.onLaunch = ({ transfers }) => transfers.setQuestionsOfRestored(() => questions);
 
     async function check() {
       const { transfers } = world.core;

@@ -1,4 +1,4 @@
-import { truncate, writeFile } from "node:fs/promises";
+import { mkdir, symlink, truncate, writeFile } from "node:fs/promises";
 import { startRelay } from "../harness";
 import { test } from "./support";
 
@@ -35,6 +35,49 @@ test("the queue", async ({ openSamples, page, practice, stage, ui, scene }) => {
     await scene("list", page.getByText(/B\/s$/));
     await ui.press("common.moreFor", { name: ui.t("transfers.title") });
     await scene("menu", ui.control("transfers.all.cancel"));
+  } finally {
+    await relay.stop();
+  }
+});
+
+test("folders", async ({ openSamples, page, practice, stage, ui, scene }, { outputDir }) => {
+  const [mine, theirs] = [`${outputDir}/storefront`, `${practice.home}/storefront`];
+  for (const folder of [mine, theirs]) {
+    await mkdir(`${folder}/assets`, { recursive: true });
+    const names = ["index.html", "robots.txt", "checkout.html", "assets/app.js", "assets/app.css", "assets/logo.svg"];
+    for (const name of names) await writeFile(`${folder}/${name}`, name.repeat(900));
+  }
+  await symlink("../../nginx.conf", `${theirs}/assets/nginx.conf`);
+  await symlink("releases/41", `${theirs}/current`);
+  const relay = await startRelay({ port: practice.port, bitsPerSecond: 8e6 });
+  async function download() {
+    await ui.press("common.moreFor", { name: "storefront" });
+    await ui.choose("files.download");
+  }
+
+  try {
+    stage.connectThrough(relay.port);
+    await openSamples();
+    await ui.connect();
+    await ui.press("session.views.files");
+    await ui.control("storefront").waitFor();
+    await ui.press("files.menu");
+    const [picker] = await Promise.all([page.waitForEvent("filechooser"), ui.choose("transfers.uploadFolder")]);
+    await picker.setFiles(mine);
+    await scene("folder-existing", ui.control("transfers.existing.keepBoth"));
+    await ui.choose("transfers.existing.keepBoth");
+    await ui.text("transfers.uploaded", { name: "storefront" }).waitFor();
+    await download();
+    await ui.text("transfers.failures.toast", { name: "storefront", count: 2 }).waitFor();
+    await truncate(`${theirs}/assets/app.js`, 90e6);
+    await download();
+    await ui.press("transfers.title");
+    await scene("folder-list", page.getByText(/B\/s$/));
+    await ui.press("transfers.failures.show", { count: 2 });
+    await scene("folder-failures", ui.text("errors.symlinkNotFollowed"));
+    await ui.dismiss();
+    relay.cut();
+    await scene("waiting", ui.text("transfers.waitingFor.connection"));
   } finally {
     await relay.stop();
   }

@@ -5,7 +5,7 @@ import { IconButton } from "~/components/icon-button";
 import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
-import { regularFiles } from "~/files/operations";
+import { filesAndFolders } from "~/files/operations";
 import { useAttempt } from "~/hooks/use-attempt";
 import { showToast } from "~/hooks/use-toast";
 import type { RemotePath } from "~/ssh/sftp";
@@ -31,7 +31,7 @@ export function SelectionBar({ browser, selection, entries, rows }: SelectionBar
   const downloadChosen = async () => {
     const { access } = browser;
     end();
-    const files = await regularFiles(access, chosen);
+    const files = await filesAndFolders(access, chosen);
     if (files.length > 0) download(access, files);
     const count = chosen.length - files.length;
     if (count > 0) showToast(t("files.select.notFiles", { count }), "danger");

@@ -60,6 +60,10 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
         { icon: "download", label: t("files.download"), run: () => download(browser.access, [{ path, size }]) },
       );
     }
+    if (content?.kind === "directory") {
+      const folder = { path, size: null, isFolder: true };
+      actions.push({ icon: "download", label: t("files.download"), run: () => download(browser.access, [folder]) });
+    }
     actions.push({ icon: "edit-2", label: t("common.rename"), run: () => rename(entry) });
     if (content) actions.push({ icon: "lock", label: t("files.permissions.title"), run: () => chmod(entry, content) });
     actions.push(

@@ -22,7 +22,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
   const router = useRouter();
   const askName = useNamePrompt();
   const sudo = useBrowseAsRoot();
-  const { upload } = useTransferActions();
+  const { upload, uploadFolder } = useTransferActions();
   const folder = location ?? HOME;
 
   const goTo = () =>
@@ -67,6 +67,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
     const { access, order, showHidden } = browser.state.getState();
     const actions: Action[] = [
       { icon: "upload", label: t("files.upload"), run: () => upload(access, folder) },
+      { icon: "upload-cloud", label: t("transfers.uploadFolder"), run: () => uploadFolder(access, folder) },
       { icon: "folder-plus", label: t("files.create.directory"), run: () => create("directory") },
       { icon: "file-plus", label: t("files.create.file"), run: () => create("file") },
       { icon: "check-square", label: t("files.select.start"), run: () => browser.set({ selection: new Set() }) },

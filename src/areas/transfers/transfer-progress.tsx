@@ -7,7 +7,7 @@ import { secondsLeft, type Transfer } from "~/transfers/transfer";
 export function TransferProgress({ transfer, name }: { transfer: Transfer; name: string }) {
   const { t } = useTranslation();
   const { bytes } = useFormat();
-  const { bytesDone, bytesTotal, bytesPerSecond, cancelling } = transfer;
+  const { bytesDone, bytesTotal, bytesPerSecond, cancelling, isFolder, files } = transfer;
   const left = secondsLeft(transfer);
 
   function timeLeft(total: number) {
@@ -15,6 +15,7 @@ export function TransferProgress({ transfer, name }: { transfer: Transfer; name:
     return t(`transfers.left.${total < 60 ? "seconds" : total < 3600 ? "minutes" : "hours"}`, parts);
   }
 
+  if (isFolder && !files && !cancelling) return <DetailLine text={t("transfers.listing")} />;
   return (
     <>
       <DetailLine

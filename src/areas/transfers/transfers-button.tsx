@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { IconButton } from "~/components/icon-button";
 import { useCore } from "~/hooks/use-core";
+import { hasFailures } from "~/transfers/transfer";
 
 /** Leads to Transfers, with a badge for those under way. Unless `always`, it is absent while the queue is empty. */
 export function TransfersButton({ always }: { always?: boolean }) {
@@ -11,7 +12,7 @@ export function TransfersButton({ always }: { always?: boolean }) {
   const { state } = useCore().transfers;
   const empty = useStore(state, ({ all }) => all.length === 0);
   const active = useStore(state, ({ counts }) => counts.queued + counts.running);
-  const failed = useStore(state, ({ counts }) => counts.failed);
+  const failed = useStore(state, ({ all }) => all.filter(hasFailures).length);
   if (empty && !always) return null;
 
   const label = [

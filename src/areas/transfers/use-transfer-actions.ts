@@ -4,14 +4,15 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { showToast } from "~/hooks/use-toast";
 import type { RemotePath } from "~/ssh/sftp";
-import { askInTurn } from "~/transfers/questions";
 import type { RemoteFile } from "~/transfers/download";
-import { showSaveQuestion } from "./save-question-sheet";
+import { MOST_ENTRIES } from "~/transfers/folder/plan";
+import { newUploadQuestions } from "./upload-questions";
 
 interface TransferActions {
   download(access: FileAccess, files: readonly RemoteFile[]): void;
   /** Opens the device's picker, and asks before replacing anything. */
   upload(access: FileAccess, folder: RemotePath): void;
+  uploadFolder(access: FileAccess, parent: RemotePath): void;
 }
 
 export function useTransferActions(): TransferActions {
@@ -28,12 +29,14 @@ export function useTransferActions(): TransferActions {
     upload: (access, folder) =>
       attempt(async () => {
         const files = await services.files.pick({ multiple: true });
-        const ask = askInTurn(async (question, path, signal) => {
-          const answer = await showSaveQuestion({ question, path, several: files.length > 1 }, signal);
-          // Whoever dismisses the sheet does not want the same one again for every other file.
-          return { yes: answer?.choice === "yes", forAll: answer?.forAll ?? !signal.aborted };
-        });
-        transfers.upload(access, folder, files, ask);
+        transfers.upload(access, folder, files, newUploadQuestions(files.length > 1).aboutFile);
+      }),
+
+    uploadFolder: (access, parent) =>
+      attempt(async () => {
+        const onChosen = () => showToast(t("transfers.listing"));
+        const folder = await services.files.pickFolder({ mostEntries: MOST_ENTRIES, onChosen });
+        if (folder) transfers.uploadFolder(access, parent, folder, newUploadQuestions(true));
       }),
   };
 }

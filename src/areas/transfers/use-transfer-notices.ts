@@ -11,8 +11,12 @@ import { useLocked } from "~/hooks/use-lock";
 import { showToast } from "~/hooks/use-toast";
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { Transfer } from "~/transfers/transfer";
+import { newUploadQuestions } from "./upload-questions";
 
-/** Tells of transfers that end, over whichever screen is in front. A lone download offers Save and Share. */
+/**
+ * Tells of transfers that end, and lets restored uploads ask their questions, over whichever screen is in front. A lone
+ * download offers Save and Share.
+ */
 export function useTransferNotices(): void {
   const { t } = useTranslation();
   const { transfers } = useCore();
@@ -22,10 +26,13 @@ export function useTransferNotices(): void {
   const locked = useLocked();
   const offering = useRef(false);
 
-  const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error }: Transfer) => {
+  const tell = useEffectEvent(({ id, state, direction, alone, remotePath, error, files }: Transfer) => {
     const name = displayPath(baseName(remotePath));
     if (state === "failed" && !listInView)
       showToast(t("transfers.failed", { name, cause: errorText(error) }), "danger");
+    if (state === "done" && files?.failed) {
+      return listInView ? undefined : showToast(t("transfers.failures.toast", { name, count: files.failed }), "danger");
+    }
     if (state !== "done" || !alone) return;
     if (direction === "up") return showToast(t("transfers.uploaded", { name }));
 
@@ -36,5 +43,6 @@ export function useTransferNotices(): void {
     attempt(() => showSaveOrShare(t, t("transfers.ready", { name }), file).finally(() => (offering.current = false)));
   });
 
+  useEffect(() => transfers.setQuestionsOfRestored(newUploadQuestions), [transfers]);
   useEffect(() => transfers.ended.subscribe((transfer) => tell(transfer)), [transfers]);
 }
