@@ -29,15 +29,21 @@ export async function collectOutput(command: SshCommand, stdin?: string): Promis
   }
 }
 
-/** Once its input ends, this subshell ends its whole process group, by force if that takes two seconds. */
-const WATCHER = "{ trap '' TERM HUP; read -r _; kill -s TERM 0; sleep 2; kill -s KILL 0; } <&3 >/dev/null 2>&1";
-
 /**
- * Runs a one-line `sh` script that takes no input. On any server, every process that it started ends with its channel:
- * when it is closed, `signal` aborts or the connection ends. `run` alone relies on the server to pass a signal on, but
- * Dropbear signals only the first process, and OpenSSH signals none under a forced command or, in 9.2, for root.
+ * Runs a one-line `sh` script that takes no input. Where the server has `setsid` or job control, every process that the
+ * script started ends with its channel: when that is closed, `signal` aborts or the connection ends. `run` alone relies on
+ * the server to pass a signal on, but Dropbear signals only the first process, and OpenSSH signals none under a forced
+ * command or, in 9.2, for root.
  */
 export function runScript(connection: SshConnection, script: string, signal?: AbortSignal): Promise<SshCommand> {
-  const watched = `exec 3<&0; ${WATCHER} & (${script}) </dev/null 3<&-; code=$?; kill -s KILL $! ; exit $code`;
-  return connection.run(throughSh(watched), signal);
+  const steps = [
+    // The script needs a process group of its own, because Dropbear runs commands in the same group as the connection.
+    "exec 3<&0; detach=$(command -v setsid) || set -m 2>/dev/null",
+    `$detach ${throughSh(script)} </dev/null 3<&- & job=$! `,
+    'stop() { trap "" TERM HUP USR1; kill -TERM -$job || kill $job; sleep 1; kill -KILL -$job; exit; }',
+    // This watcher stops the script when the server signals or the input ends. SIGUSR1 dismisses it.
+    "{ trap stop TERM HUP; read -r _; stop; } <&3 >/dev/null 2>&1 & exec >/dev/null 2>&1",
+    "wait $job; code=$?; kill -USR1 $! ; exit $code",
+  ];
+  return connection.run(throughSh(steps.join("; ")), signal);
 }

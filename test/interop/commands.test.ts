@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { runScript } from "~/ssh/commands";
 import { readUntil, signIn, startDropbear, startEngine, startOpenSsh } from "../harness";
 import { forFile, forTest } from "../harness/lifetimes";
-import { isRunning } from "../harness/processes";
+import { startPrivateMachine } from "../harness/private-machine";
 
 const engine = await forFile(startEngine());
 
@@ -15,23 +15,24 @@ async function connect(starting) {
   return connection;
 }
 
-async function expectCancelToEnd(start) {
+async function expectCancelToEnd(connection, start) {
   const cancel = new AbortController();
   const command = await start(cancel.signal);
   const pids = String(Buffer.from((await command.read()).stdout))
     .split(" ")
     .map(Number);
-  expect(pids.map(isRunning)).toEqual([true, true]);
+  const countRunning = async () => Number((await connection.exec(`ps -o stat= -p ${pids.join()} | grep -vc Z`)).stdout);
+  expect(await countRunning()).toBe(2);
   const reading = command.read();
   cancel.abort();
   await expect(reading).rejects.toThrow("cancelled");
-  await expect.poll(() => pids.map(isRunning)).toEqual([false, false]);
+  await expect.poll(countRunning).toBe(0);
 }
 
-// OpenSSH 9.2 passes on no signal for root.
-test.skipIf(process.getuid() === 0)("OpenSSH kills a cancelled command and its child", async () => {
-  const connection = await connect(startOpenSsh({ config: { ForceCommand: null } }));
-  await expectCancelToEnd((signal) => connection.run(STUBBORN, signal));
+// OpenSSH 9.2 passes on no signal for root or under a forced command, so this needs an ordinary account.
+test.runIf(process.platform === "linux")("OpenSSH kills a cancelled command and its child", async () => {
+  const connection = await connect(startPrivateMachine());
+  await expectCancelToEnd(connection, (signal) => connection.run(STUBBORN, signal));
 });
 
 test("OpenSSH with PermitTTY no runs the shell without a terminal", async () => {
@@ -44,10 +45,17 @@ test("OpenSSH with PermitTTY no runs the shell without a terminal", async () => 
 describe.each([
   ["OpenSSH with a forced command", startOpenSsh],
   ["Dropbear", startDropbear],
+  ...(process.platform === "linux" ? [["OpenSSH that passes signals on", startPrivateMachine]] : []),
 ])("a script on %s", (_, start) => {
-  test("ends with its child when it is cancelled", async () => {
+  test("ends with its child when it is cancelled, and leaves the connection open", async () => {
     const connection = await connect(start());
-    await expectCancelToEnd((signal) => runScript(connection, STUBBORN, signal));
+    await expectCancelToEnd(connection, (signal) => runScript(connection, STUBBORN, signal));
+  });
+
+  test("ends a child that outlasts it", async () => {
+    const connection = await connect(start());
+    const script = `sh -c 'trap "" TERM; echo $PPID $$; exec sleep 120' & wait`;
+    await expectCancelToEnd(connection, (signal) => runScript(connection, script, signal));
   });
 
   test("reads no input, and gives its own exit code", async () => {
