@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactElement } from "react";
-import type { PageHandle } from "~/services/page-view";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { PageHandle, PageName } from "~/services/page-view";
 import { useCore } from "./use-core";
 
 /** This page has loaded and is listening. */
@@ -31,6 +32,11 @@ export function usePage<Outgoing, Incoming extends { type: string }>({
   const handle = useRef<PageHandle>(null);
   const [mounts, setMounts] = useState(0);
   const [page, setPage] = useState<Page<Outgoing> | null>(null);
+  const { language } = useTranslation().i18n;
+
+  useEffect(() => {
+    if (page) handle.current?.post(JSON.stringify({ type: "pageName", title: label, language } satisfies PageName));
+  }, [page, label, language]);
 
   function receive(json: string) {
     const message = JSON.parse(json) as Incoming;

@@ -18,3 +18,10 @@ export interface PageHandle {
   /** Gives the page the keyboard's focus. */
   focus(): void;
 }
+
+/** The app sends this to every page, whose document takes its title and language from it. */
+export interface PageName {
+  type: "pageName";
+  title: string;
+  language: string;
+}

@@ -1,5 +1,6 @@
 import type { TerminalSize } from "~/ssh/transport";
 import type { Look } from "./look";
+import type { Shortcut } from "./shortcuts";
 
 /** One thing for the page to draw. */
 export type Content =
@@ -72,7 +73,7 @@ export type TerminalEvent =
 export type ViewCommand =
   | { type: "look"; look: Look }
   | { type: "keyboard"; shown: boolean }
-  | { type: "selection"; action: "copy" | "all" | "clear" };
+  | { type: "selection"; action: "copy" | "share" | "all" | "clear" };
 
 /** The rows that a selection covers, in points from the top of the page. */
 export interface SelectionBounds {
@@ -88,6 +89,8 @@ export type ViewEvent =
   | { type: "tapped" }
   | { type: "paste"; text: string }
   | { type: "copy"; text: string }
+  | { type: "share"; text: string }
+  | { type: "shortcut"; shortcut: Shortcut }
   /** An http or https address, in the ASCII form that a browser would request. */
   | { type: "link"; url: string; host: string }
   | { type: "pinched"; fontSize: number }

@@ -5,6 +5,7 @@ import { encodeKey, withModifiers, type KeyName } from "./keys";
 import { OutputLog } from "./output-log";
 import { PageFeed } from "./page-feed";
 import type { Content, Modes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
+import { RecentOutput } from "./recent-output";
 import { ProgramSignals } from "./signals";
 import { encodePaste, inertText } from "./text";
 
@@ -48,6 +49,7 @@ export class Terminal {
   /** This says whether the user can see the attached page. */
   readonly visible = createStore(() => false);
   readonly signals = new ProgramSignals(this.visible);
+  readonly recent = new RecentOutput(this.visible);
 
   private readonly log = new OutputLog();
   private shell: SshShell | null = null;
@@ -219,6 +221,7 @@ export class Terminal {
     this.feed?.flush();
     if (content.kind !== "output") return;
     this.signals.noteOutput(content.base64);
+    this.recent.noteOutput(content.base64, this.size);
     this.printed.emit(content.base64);
   }
 
@@ -243,6 +246,7 @@ export class Terminal {
   private resize(size: TerminalSize): void {
     if (size.cols === this.size.cols && size.rows === this.size.rows) return;
     this.size = size;
+    this.recent.noteResize();
     this.append({ kind: "resize" });
     this.shell?.resize(size).catch(ignore);
   }

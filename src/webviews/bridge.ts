@@ -1,3 +1,5 @@
+import type { PageName } from "~/services/page-view";
+
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
 /** Sends a message to the app. JSON escapes NUL, at which iOS would cut the string. */
@@ -10,7 +12,12 @@ export function listenToApp<Incoming>(onMessage: (message: Incoming) => void): v
   // Android sends the event to the document and iOS to the window. Capturing on the window sees both.
   window.addEventListener(
     "message",
-    (event: MessageEvent<string>) => onMessage(JSON.parse(event.data) as Incoming),
+    (event: MessageEvent<string>) => {
+      const message = JSON.parse(event.data) as PageName;
+      if (message.type !== "pageName") return onMessage(message as Incoming);
+      document.title = message.title;
+      document.documentElement.lang = message.language;
+    },
     true,
   );
   postToApp({ type: "ready" });

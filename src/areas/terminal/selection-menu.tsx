@@ -7,13 +7,14 @@ import type { SelectionBounds } from "~/terminal/protocol";
 const ACTIONS = [
   ["copy", "common.copy"],
   ["paste", "terminal.paste.action"],
+  ["share", "common.share"],
   ["all", "terminal.selectAll"],
 ] as const;
 
 const HEIGHT = 48;
 const GAP = 12;
 
-/** Above the selection if there is room, else below it, else over its middle. */
+/** Places the menu above the selection if there is room, else below it, else over its middle. */
 function placement({ top, bottom, pageHeight }: SelectionBounds): number {
   const lowest = pageHeight - HEIGHT - GAP;
   if (top > HEIGHT + GAP) return Math.min(top - HEIGHT - GAP, lowest);
@@ -34,7 +35,12 @@ export function SelectionMenu({ bounds, onAction }: SelectionMenuProps) {
       style={{ top: placement(bounds) }}
     >
       {ACTIONS.map(([action, label]) => (
-        <Touchable key={action} role="menuitem" className="h-11 justify-center px-2.5" onPress={() => onAction(action)}>
+        <Touchable
+          key={action}
+          role="menuitem"
+          className="h-11 min-w-11 items-center justify-center px-2.5"
+          onPress={() => onAction(action)}
+        >
           <Text variant="label" maxFontSizeMultiplier={1.1}>
             {t(label)}
           </Text>

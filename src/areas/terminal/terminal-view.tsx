@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Share, View } from "react-native";
 import { showLink } from "~/components/sheets/link";
+import { useAttempt } from "~/hooks/use-attempt";
 import { useCopy } from "~/hooks/use-copy";
 import { usePage } from "~/hooks/use-page";
 import { useSetting } from "~/hooks/use-stored";
@@ -10,6 +11,7 @@ import type { PageCommand, PageEvent, SelectionBounds } from "~/terminal/protoco
 import type { Terminal } from "~/terminal/terminal";
 import { html } from "~/webviews/generated/terminal";
 import { SelectionMenu } from "./selection-menu";
+import { shortcutPressed } from "./use-shortcuts";
 import { useTerminalLook } from "./use-terminal-look";
 import { useTerminalPage } from "./use-terminal-page";
 import { useTerminalPaste } from "./use-terminal-paste";
@@ -34,6 +36,7 @@ export function TerminalView(props: TerminalViewProps) {
 function TerminalPage({ terminal, visible, focused, onFocus, label }: TerminalViewProps) {
   const { t } = useTranslation();
   const look = useTerminalLook();
+  const attempt = useAttempt();
   const copy = useCopy();
   const paste = useTerminalPaste(terminal);
   const [, setFontSize] = useSetting("fontSize");
@@ -51,6 +54,10 @@ function TerminalPage({ terminal, visible, focused, onFocus, label }: TerminalVi
         return paste(event.text);
       case "copy":
         return event.text && copy(event.text);
+      case "share":
+        return event.text && attempt(() => Share.share({ message: event.text }));
+      case "shortcut":
+        return event.shortcut === "paste" ? paste() : shortcutPressed.emit(event.shortcut);
       case "link":
         return void showLink(event);
       case "pinched":
@@ -62,7 +69,7 @@ function TerminalPage({ terminal, visible, focused, onFocus, label }: TerminalVi
     }
   }
 
-  function act(action: "copy" | "paste" | "all") {
+  function act(action: "copy" | "paste" | "share" | "all") {
     if (action !== "all") setSelection(null);
     page?.post({ type: "selection", action: action === "paste" ? "clear" : action });
     if (action === "paste") paste();

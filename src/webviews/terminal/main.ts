@@ -13,6 +13,7 @@ import { post } from "./post";
 import { PredictionOverlay } from "./prediction/overlay";
 import { attachSearch } from "./search";
 import { TouchSelection } from "./selection";
+import { attachShortcuts } from "./shortcuts";
 import { attachTouch } from "./touch";
 
 function start(): void {
@@ -41,6 +42,7 @@ function start(): void {
   });
   const search = attachSearch(term);
   const fit = watchFit(term, host);
+  attachShortcuts();
   attachTouch(term, grid, selection, attachLinks(term, grid));
 
   listenToApp<PageCommand>((command) => {

@@ -70,11 +70,11 @@ export class TouchSelection {
     this.show();
   }
 
-  act(action: "copy" | "all" | "clear"): void {
+  act(action: "copy" | "share" | "all" | "clear"): void {
     const { baseY, cursorY, type, length } = this.term.buffer.active;
     const usedRows = type === "alternate" ? length : baseY + cursorY + 1;
     if (action === "all") return this.select({ start: 0, end: usedRows * this.term.cols });
-    if (action === "copy") post({ type: "copy", text: this.term.getSelection() });
+    if (action !== "clear") post({ type: action, text: this.term.getSelection() });
     this.term.clearSelection();
   }
 
