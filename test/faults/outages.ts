@@ -94,13 +94,13 @@ const ENDINGS = {
  * built from what was stored and has connected, the activity's `checkRelaunched` is called, or else its `check` with no
  * outcome. It needs `useFastClock`.
  */
-export function playRelaunches(world, activity, count) {
+export function playRelaunches(world, activity, count, fromPercent = 1) {
   const whatIsOpen = () => [
     world.core.sessions.all().map(({ title }) => title),
     [...world.core.tunnels.state.getState().keys()],
   ];
 
-  return playRounds(world, activity, { count, mishaps: Object.keys(ENDINGS) }, async (round) => {
+  return playRounds(world, activity, { count, mishaps: Object.keys(ENDINGS), fromPercent }, async (round) => {
     const { run, check, checkRelaunched = check } = await activity(round.serial);
     const before = whatIsOpen();
     /** What an ended app was doing never finishes. */

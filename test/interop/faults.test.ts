@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { saving, transferring, tunnelling } from "../faults/activities";
 import { startEchoTunnels } from "../faults/echo-tunnels";
 import { playMishaps } from "../faults/mishaps";
+import { playRelaunches, useFastClock } from "../faults/outages";
 import { openWorld } from "../faults/world";
 import { startOpenSsh } from "../harness";
 import { sftpServer } from "./files-support";
@@ -24,11 +25,23 @@ test.each([
 );
 
 // Only in these last steps is the file ever less than whole.
-test.each([
+const RISKY_SAVES = [
   ["by moving aside", "posix-rename", undefined, 75],
   ["in place", "posix-rename,rename", "unmovable", 82],
-])("cuts and stalls late in a save %s are rolled back", SLOW, (_, denied, obstacle, late) =>
+] as const;
+
+test.each(RISKY_SAVES)("cuts and stalls late in a save %s are rolled back", SLOW, (_, denied, obstacle, late) =>
   playOnOpenSsh({ Subsystem: sftpServer(`-P ${denied}`) }, (world) => saving(world, { atomic: false, obstacle }), late),
+);
+
+test.each(RISKY_SAVES)(
+  "the app's end late in a save %s loses neither the file nor the edit",
+  SLOW,
+  async (_, denied, obstacle, late) => {
+    useFastClock();
+    const world = await openWorld(startOpenSsh({ config: { Subsystem: sftpServer(`-P ${denied}`) } }));
+    await playRelaunches(world, saving(world, { atomic: false, obstacle }), 15, late);
+  },
 );
 
 test("an upload reaches the server's disk before it replaces a file", async () => {

@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore, reaches } from "../fakes/core";
 import { FakeTerminalPage } from "../fakes/terminal-page";
+import { openWorld } from "../faults/world";
 import { addServerHost, startEngine, startOpenSsh, startRelay } from "../harness";
 import { forTest } from "../harness/lifetimes";
 
@@ -66,4 +67,31 @@ test("a tmux that cannot start gives a plain shell, and says so", async () => {
   await expect.poll(() => session.notice.getState()).toBe("tmuxFailed");
   session.terminal.send("echo $((6 * 7))-ok\r");
   await expect.poll(() => page.output).toContain("42-ok");
+});
+
+test("after the app's end, each tab returns to its own tmux session", async () => {
+  findProgram("tmux", "tmux");
+  const world = await openWorld(startOpenSsh());
+  world.core.sessions.closeAll();
+  world.core.store.hosts.update(world.host.id, { resumeWithTmux: true });
+  async function run(session, command, output) {
+    const page = new FakeTerminalPage(session.terminal);
+    await expect.poll(() => page.output).toContain("[whelk-");
+    session.terminal.send(`${command}\r`);
+    await expect.poll(() => page.output).toContain(output);
+  }
+
+  try {
+    const tabs = [1, 2, 3].map(() => world.core.sessions.open(world.host));
+    await Promise.all(tabs.map((tab) => run(tab, `tab=${tab.number}; echo set-$tab`, `set-${tab.number}`)));
+    world.core.sessions.close(tabs[0]);
+    world.endApp();
+    await world.launch();
+
+    const restored = world.core.sessions.all();
+    expect(restored.map(({ number }) => number)).toEqual([2, 3]);
+    await Promise.all(restored.map((tab) => run(tab, "echo still-$tab", `still-${tab.number}`)));
+  } finally {
+    await world.core.sessions.all()[0]?.connection.exec("tmux kill-server");
+  }
 });
