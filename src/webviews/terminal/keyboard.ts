@@ -80,7 +80,7 @@ export function attachKeyboard(
     if (awaitingCommit) sendEdit();
   });
   intercept("beforeinput", (event) => {
-    composing = event.isComposing;
+    composing = event.isComposing || awaitingCommit;
     if (!composing) repairField();
     // A keyboard's own clipboard inserts text without a paste event.
     if (event.cancelable && event.data && /[\r\n]./s.test(event.data)) {
