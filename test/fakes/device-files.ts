@@ -4,8 +4,10 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 async function readRange(file, offset, length) {
-  await using handle = await open(file);
-  const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
+  const handle = await open(file);
+  const { buffer, bytesRead } = await handle
+    .read(new Uint8Array(length), 0, length, offset)
+    .finally(() => handle.close());
   return buffer.subarray(0, bytesRead);
 }
 
