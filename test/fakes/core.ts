@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { setMaxListeners } from "node:events";
 import { createCore } from "../../src/core";
 import { createFakeServices } from "./services";
+
+// Node takes an eleventh listener for a leak, and all the files of a folder that are under way listen to one signal.
+setMaxListeners(200);
 
 /** The whole app without its screens, on a device in memory. Pass `transport` to use the real engine. */
 export function createTestCore(overrides = {}) {

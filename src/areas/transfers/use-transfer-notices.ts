@@ -39,7 +39,13 @@ export function useTransferNotices(): void {
     const covered = locked || AppState.currentState !== "active" || useOpenSheets.getState().sheets.length > 0;
     if (covered || offering.current) return showToast(t("transfers.downloaded", { name }));
     offering.current = true;
-    const file = { save: () => transfers.save(id), share: () => transfers.share(id) };
+    const file = {
+      save: () => transfers.save(id),
+      share() {
+        if (files) showToast(t("transfers.zipping"));
+        return transfers.share(id);
+      },
+    };
     attempt(() => showSaveOrShare(t, t("transfers.ready", { name }), file).finally(() => (offering.current = false)));
   });
 

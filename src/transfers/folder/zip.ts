@@ -1,4 +1,4 @@
-import { Zip, ZipDeflate } from "fflate";
+import { Deflate, deflateSync, Zip, ZipPassThrough } from "fflate";
 import { AppError } from "~/errors/app-error";
 import type { CachedFile, DeviceFiles } from "~/services/device-files";
 import { takingTurns } from "~/utils/taking-turns";
@@ -8,12 +8,38 @@ import type { StoredTransfer } from "../stored-transfer";
 import { outcomesOf } from "./plan";
 
 const CHUNK_BYTES = 64 * 1024;
-/** fflate writes no Zip64, so every offset has to fit in 32 bits. */
+/** A larger zip would keep the user waiting for many minutes, and needs as much storage again. */
 const MOST_ZIP_BYTES = 4e9;
-/** Deflating is slow without a compiling JavaScript engine, so a larger folder is stored as it is. */
-const MOST_DEFLATED_BYTES = 32 * 1024 * 1024;
+/** Deflating in JavaScript is slow, so a larger folder is packed as it is. */
+const MOST_DEFLATED_BYTES = 4 * 1024 * 1024;
 
-/** Packs what was downloaded of a folder into a new zip. It holds one chunk in memory at a time. */
+/** A `Zip` holds on to all its members, and fflate's own `ZipDeflate` would keep 100 KB of buffers for each. */
+class Member extends ZipPassThrough {
+  private deflate: Deflate | undefined;
+
+  constructor(
+    path: string,
+    isFolder: boolean,
+    private readonly level: 0 | 1,
+  ) {
+    super(isFolder ? `${path}/` : path);
+    this.compression = isFolder ? 0 : 8;
+    // Info-ZIP reads a name as UTF-8 only if the zip says that it comes from Unix, and then it needs a mode.
+    this.os = 3;
+    this.attrs = (isFolder ? 0o40755 : 0o100644) << 16;
+  }
+
+  protected override process(chunk: Uint8Array<ArrayBuffer>, isLast: boolean): void {
+    if (this.compression === 0) return super.process(chunk, isLast);
+    // A stream sets up far larger tables than a small file needs.
+    if (isLast && !this.deflate) return super.process(deflateSync(chunk, { level: this.level }), true);
+    this.deflate ??= new Deflate({ level: this.level }, (bytes, final) => this.ondata(null, bytes, final));
+    this.deflate.push(chunk, isLast);
+    if (isLast) this.deflate = undefined;
+  }
+}
+
+/** Packs what was downloaded of a folder into a new zip. It holds only a few chunks in memory. */
 export async function zipFolder(
   device: DeviceFiles,
   stored: StoredTransfer,
@@ -25,38 +51,34 @@ export async function zipFolder(
   onProgress(0);
   const name = localName(remotePath);
   const target = await onDevice(device.reserve(`${name}.zip`));
+  // Java's ZipInputStream refuses a stored member whose size comes after it, so level 0 stands in for storing.
+  const level = shown.bytesTotal <= MOST_DEFLATED_BYTES ? 1 : 0;
   const unwritten: Uint8Array[] = [];
+  let [bytesRead, unwrittenBytes] = [0, 0];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     unwritten.push(bytes);
+    unwrittenBytes += bytes.length;
   });
   const giveWay = takingTurns();
-  let [bytesRead, bytesWritten] = [0, 0];
 
   async function flush(): Promise<void> {
-    for (const bytes of unwritten.splice(0)) {
-      // Files may have grown since they were listed.
-      if ((bytesWritten += bytes.length) >= 2 ** 32) throw new AppError("zipTooLarge");
-      if (bytes.length > 0) await target.append(bytes);
-    }
+    const joined = new Uint8Array(unwrittenBytes);
+    for (const bytes of unwritten.splice(0).reverse()) joined.set(bytes, (unwrittenBytes -= bytes.length));
+    await target.append(joined);
     onProgress(bytesRead);
-    await giveWay();
   }
 
   async function add(path: string, isFolder: boolean): Promise<void> {
-    const nameInZip = [name, path].filter(Boolean).join("/") + (isFolder ? "/" : "");
-    // Java's ZipInputStream refuses a stored member whose size comes after it, so level 0 stands in for storing.
-    const member = new ZipDeflate(nameInZip, { level: shown.bytesTotal <= MOST_DEFLATED_BYTES ? 1 : 0 });
-    // Info-ZIP reads a name as UTF-8 only if the zip says that it comes from Unix, and then it needs a mode.
-    member.os = 3;
-    member.attrs = (isFolder ? 0o40755 : 0o100644) << 16;
+    const member = new Member([name, path].filter(Boolean).join("/"), isFolder, level);
     zip.add(member);
     for (let offset = 0, isLast = false; !isLast; offset += CHUNK_BYTES) {
       const bytes = isFolder ? new Uint8Array() : await folder.at(path).read(offset, CHUNK_BYTES);
       isLast = bytes.length < CHUNK_BYTES;
       bytesRead += bytes.length;
       member.push(bytes, isLast);
-      await flush();
+      if (unwrittenBytes >= CHUNK_BYTES) await flush();
+      await giveWay();
     }
   }
 
