@@ -3,21 +3,21 @@ import type { Modifier } from "./terminal";
 
 export type ToolbarKey = KeyName | Modifier | "tmuxPrefix";
 
-/** What is printed on each key, in the order that Settings offers them. */
+/** This gives what is printed on each key, in the order of the default toolbar. Six keys fit on the narrowest phone. */
 export const KEY_CAPS: Record<ToolbarKey, string> = {
   esc: "Esc",
   ctrl: "Ctrl",
-  alt: "Alt",
   tab: "Tab",
-  left: "←",
-  down: "↓",
-  up: "↑",
-  right: "→",
-  slash: "/",
+  ctrlC: "^C",
   dash: "-",
   pipe: "|",
+  up: "↑",
+  slash: "/",
+  alt: "Alt",
+  left: "←",
+  down: "↓",
+  right: "→",
   tilde: "~",
-  ctrlC: "^C",
   tmuxPrefix: "tmux",
   home: "Home",
   end: "End",

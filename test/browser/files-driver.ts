@@ -11,7 +11,12 @@ export function filesOf(page: Page) {
     sheet,
     row,
     choose,
-    show: () => page.getByLabel("Files", { exact: true }).click(),
+    async show() {
+      const more = button("More keys and tools");
+      await more.or(button("Files")).waitFor();
+      if (await more.isVisible()) await more.click();
+      await button("Files").click();
+    },
     /** The names of the rows that are drawn, from the top. */
     names: () =>
       page

@@ -108,7 +108,7 @@ test("a new key is installed over a password session, then signs in with a code"
   await field(page, "Passphrase for Whelk key").fill("phrase");
   await app.button("Sign in").click();
   await expect(page.getByText("Practice signs in with Whelk key.")).toBeVisible();
-  await app.button("Disconnect").click();
+  await app.tool("Disconnect");
   await page.getByRole("dialog").getByRole("button", { name: "Disconnect" }).click();
   await expect(app.hostRow()).toBeVisible();
 

@@ -33,7 +33,7 @@ test("tabs keep their screens through switches and a visit to Hosts", async ({ a
   await tab(page, "Practice (2), Connected").click();
   await terminal.expectText("second-2");
 
-  await app.button("Disconnect").click();
+  await app.tool("Disconnect");
   await page.getByRole("dialog").getByRole("button", { name: "Disconnect" }).click();
   await terminal.expectText("first-1");
   await terminal.run("exit");
@@ -164,8 +164,7 @@ test("the scrollback can be paged and copied without a drag", async ({ app, page
   await app.openSession();
   await terminal.run("seq -f row-%g 70");
   await terminal.expectText(/row-70.*\$$/s);
-  await app.button("Font size and text tools").click();
-  await app.button("Search output").click();
+  await app.tool("Search");
   await app.button("Scroll up a page").click();
   await terminal.expectText(/^row-1$/m);
   await app.button("Session menu").click();

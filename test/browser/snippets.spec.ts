@@ -13,7 +13,7 @@ test("a snippet written from the drawer asks for its variable, and inserts it as
   await app.openSession();
   const terminal = terminalOf(page);
   await terminal.expectText(PROMPT);
-  await app.button("Snippets").click();
+  await app.tool("Snippets");
   await app.button("Add snippet").click();
 
   await expect(app.button("Add snippet")).toBeHidden();
@@ -31,7 +31,7 @@ test("a snippet written from the drawer asks for its variable, and inserts it as
   await expect(page.getByRole("alert")).toHaveCount(0);
   await app.button("Save").click();
 
-  await app.button("Snippets").click();
+  await app.tool("Snippets");
   await row(page, "Insert Greet").click();
   await expect(field(page, "who")).toHaveValue("world");
   await field(page, "who").fill("a\tb");
@@ -75,7 +75,7 @@ test("the drawer reorders by a drag, and a double tap runs a snippet once", asyn
   await app.openSession({ snippets: [{ body: "whoami", runOnTap: true }, { body: "id" }, { body: "pwd" }] });
   const terminal = terminalOf(page);
   await terminal.expectText(PROMPT);
-  await app.button("Snippets").click();
+  await app.tool("Snippets");
 
   await app.button("Move whoami").hover();
   const { x, y } = await app.button("Move whoami").boundingBox();
@@ -114,7 +114,7 @@ test("a startup snippet asks, runs on connecting only, and leaves its host when 
   await terminal.run("sleep 0.5; echo now $((n + 1))");
   await terminal.expectText("now 1");
 
-  await app.button("Snippets").click();
+  await app.tool("Snippets");
   await app.button("Actions for Begin").click();
   await app.button("Delete").click();
   await expect(page.getByText("It is the startup snippet of 1 host")).toBeVisible();

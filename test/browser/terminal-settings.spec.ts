@@ -29,7 +29,7 @@ test("the preview and the terminal follow the settings", async ({ app, page }) =
   await app.connect();
   await expectChosenLook();
 
-  await app.button("Font size and text tools").click();
+  await app.tool("Font size");
   await app.button("Smaller text").click();
   await expect(rows).toHaveCSS("font-size", "13px");
 });

@@ -18,8 +18,7 @@ test("the compose line keeps an input method's text until it is sent", async ({
   practice,
 }) => {
   await terminal.type("echo ");
-  await app.button("Font size and text tools").tap();
-  await app.button("Compose a line").tap();
+  await app.tool("Compose");
   const line = page.getByRole("textbox", { name: "Type or dictate" });
   await expect(line).toBeFocused();
   await cdp.send("Input.imeSetComposition", { text: "shi jie", selectionStart: 7, selectionEnd: 7 });
@@ -35,7 +34,7 @@ test.describe("on the narrowest phone", () => {
 
   test("the toolbar latches, repeats and leaves the focus alone", async ({ app, page, terminal, touch, listen }) => {
     const toolbar = page.getByRole("toolbar", { name: "Keys" });
-    for (const name of ["Esc", "Ctrl", "Alt", "Tab", "Left arrow", "Down arrow", "Up arrow", "Right arrow"]) {
+    for (const name of ["Esc", "Ctrl", "Tab", "Ctrl-C", "Dash", "Pipe", "Paste", "More keys and tools"]) {
       const key = toolbar.getByLabel(name, { exact: true });
       await expect(key).toBeInViewport({ ratio: 1 });
       const { width, height } = await key.boundingBox();
@@ -45,8 +44,15 @@ test.describe("on the narrowest phone", () => {
     const received = await listen(String.raw`\033[?1h`);
     const ctrl = toolbar.getByRole("switch", { name: "Ctrl" });
     await app.button("Esc").tap();
+    await app.button("More keys and tools").tap();
+    for (const name of ["Alt", "Left arrow", "Down arrow", "Up arrow", "Right arrow"]) {
+      await expect(toolbar.getByLabel(name, { exact: true })).toBeInViewport({ ratio: 1 });
+    }
     await app.button("Up arrow").click();
-    await received("\x1b\x1bOA");
+    await expect(page.getByRole("group", { name: "Tools" })).toBeHidden();
+    await app.button("Up arrow").click();
+    await page.keyboard.type("q");
+    await received("\x1b\x1bOA\x1bOAq");
     await expect(terminal.field).toBeFocused();
 
     await ctrl.tap();
@@ -56,18 +62,26 @@ test.describe("on the narrowest phone", () => {
     await ctrl.tap();
     await ctrl.tap();
     await expect(ctrl).toHaveAccessibleName("Ctrl, locked");
+    await app.button("More keys and tools").tap();
     await toolbar.getByRole("switch", { name: "Alt" }).tap();
     await app.button("Left arrow").tap();
     await page.keyboard.type("ae");
     await received("\x1b[1;7D\x01\x05");
     await ctrl.tap();
 
+    const { x, y } = await app.button("Ctrl-C").boundingBox();
+    await touch.drag({ x: x + 20, y: y + 20 }, { x: x - 30, y: y + 20 });
+    await touch.drag({ x: x + 20, y: y + 20 }, { x: x + 20, y: y - 30 });
+    await received("\x1bOD\x1bOD\x1bOD\x1bOA");
+
+    await app.button("More keys and tools").tap();
     const down = await app.button("Down arrow").boundingBox();
     await touch.down({ x: down.x + 20, y: down.y + 20 });
     await received(/^(.OB){4,}$/);
     await touch.up();
     await page.keyboard.type("x");
     await received(/^(.OB)*x$/);
+    await app.button("More keys and tools").tap();
     await app.button("tmux prefix").tap();
     await received("\x02");
   });
@@ -188,8 +202,7 @@ test("a long press copies a word, Search finds one, and a pinch changes the font
   await page.getByRole("menuitem", { name: "Copy" }).tap();
   await expect.poll(() => readClipboard(page)).toBe("990");
 
-  await app.button("Font size and text tools").tap();
-  await app.button("Search output").tap();
+  await app.tool("Search");
   await page.getByRole("searchbox").fill("42");
   await expect(page.getByText("20/20")).toBeVisible();
   await app.button("Later match").tap();
@@ -227,7 +240,6 @@ test("a paste that would run asks first, and 2,000 lines arrive in order", async
   const lines = Array.from({ length: 2000 }, (_, index) => `line ${index} é\n`).join("");
   await terminal.run("printf wait; echo ing; cat > pasted");
   await terminal.expectText("waiting");
-  await app.button("Font size and text tools").tap();
 
   await writeClipboard(page, "not\nthis");
   await app.button("Paste").tap();
@@ -247,7 +259,6 @@ test("on the alternate screen, where tmux may hide any shell, a paste of several
 }) => {
   await writeClipboard(page, "one\ntwo");
   const received = await listen(String.raw`\033[?1049h\033[?2004h`);
-  await app.button("Font size and text tools").tap();
   await app.button("Paste").tap();
   await app.button("Paste and run").click();
   await received("\x1b[200~one\rtwo\x1b[201~\r");

@@ -10,7 +10,7 @@ test("a tunnel is made in a session, used, edited and deleted", async ({ app, pa
   const [site, bindPort] = [await startWebServer("Behind the tunnel"), await freePort()];
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   await app.openSession();
-  await app.button("Tunnels").click();
+  await app.tool("Tunnels");
   await app.button("Add tunnel").click();
   await field(page, "Destination host").fill(`localhost:${site.port}`);
   await field(page, "Bind port").fill("80");
@@ -83,6 +83,6 @@ test("a host's tunnels are saved and discarded with it, and start when it connec
   expect(await stored()).toMatchObject([{ type: "dynamic", bindPort, autoStart: true }]);
 
   await app.connect();
-  await app.button("Tunnels").click();
+  await app.tool("Tunnels");
   await expect(tunnelOf(page, `${bindPort} → SOCKS5`).row).toContainText("Active");
 });

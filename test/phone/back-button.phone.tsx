@@ -28,6 +28,7 @@ beforeEach(async () => {
 });
 
 test("back closes the top sheet, the one beneath, a panel and only then the screen", async () => {
+  fireEvent.press(await findButton("More keys and tools"));
   fireEvent.press(await findButton("Tunnels"));
   fireEvent.press(await findButton("Snippets"));
   await findText("No snippets yet");
@@ -47,10 +48,10 @@ test("back closes the top sheet, the one beneath, a panel and only then the scre
 });
 
 test("back closes a toolbar tool before the screen", async () => {
-  fireEvent.press(await findButton("Font size and text tools"));
-  fireEvent.press(await findButton("Search output"));
+  fireEvent.press(await findButton("More keys and tools"));
+  fireEvent.press(await findButton("Search"));
   await pressBack();
-  await findButton("Font size and text tools");
+  await findButton("More keys and tools");
   expect(router.canGoBack()).toBe(true);
   await pressBack();
   expect(router.canGoBack()).toBe(false);

@@ -6,7 +6,7 @@ import { HOME } from "./support/stage";
 test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
   await openSamples();
   await ui.connect();
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await ui.press("latest.log");
   await ui.choose("files.openInEditor");
   await scene("too-large", ui.heading("editor.refused.tooLarge.title"));
@@ -60,7 +60,7 @@ test("an interrupted save", async ({ openSamples, ui, scene }) => {
     },
   });
   await ui.connect();
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await ui.control("backups").waitFor();
   await scene("interrupted", ui.control("editor.interrupted.restore"));
 });

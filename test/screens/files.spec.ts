@@ -7,7 +7,7 @@ test.beforeEach(async ({ openSamples, ui }) => {
 
 test("browsing", async ({ page, stage, ui, scene }) => {
   stage.hold("sftp.list");
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await scene("loading", ui.heading("files.loading.title"));
   stage.mend();
   await scene("list", ui.text("logs/access.log"));
@@ -38,7 +38,7 @@ test("browsing", async ({ page, stage, ui, scene }) => {
 });
 
 test("changing", async ({ page, stage, ui, scene }) => {
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await ui.press("nginx.conf");
   await scene("file-menu", ui.control("files.openInEditor"));
   await ui.choose("files.permissions.title");

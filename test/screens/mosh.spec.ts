@@ -27,7 +27,7 @@ test("a Mosh tab through a silence", async ({ openSamples, page, practice, stage
   mosh.drops = () => false;
   await scene("keys-dropped", ui.text("mosh.keysDropped"));
   expect(mosh.input).toBe("ls\r");
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await scene("files-without-ssh", ui.text("mosh.sshDown"));
 });
 

@@ -35,7 +35,7 @@ test("phone.png", async ({ openSamples, page, practice, ui }) => {
   await showHealth(ui.terminal(), practice.home);
   const terminal = await snap(page, "dark");
 
-  await ui.press("session.views.files");
+  await ui.tool("session.views.files");
   await ui.text("logs/access.log").waitFor();
   const files = await snap(page, "light");
 

@@ -15,14 +15,16 @@ test("the terminal and its tools", async ({ openSamples, page, context, practice
   await scene("link", ui.heading("terminal.link.title"));
   await ui.dismiss();
 
-  await ui.press("terminal.toolbar.textTools");
-  await scene("text-tools", ui.control("terminal.fontSize.larger"));
-  await ui.press("terminal.search.open");
+  await ui.press("toolbar.more");
+  await scene("tools", ui.control("toolbar.fontSize"));
+  await ui.press("toolbar.fontSize");
+  await scene("font-size", ui.control("terminal.fontSize.larger"));
+  await ui.press("common.close");
+  await ui.tool("common.search");
   await page.getByRole("searchbox").fill("502");
   await scene("search", page.getByText("2/2"));
-  await ui.press("terminal.toolbar.closeTools");
-  await ui.press("terminal.toolbar.textTools");
-  await ui.press("terminal.compose.open");
+  await ui.press("common.close");
+  await ui.tool("toolbar.compose");
   await ui.press("Ctrl");
   await scene("compose", ui.field("terminal.compose.field"));
 
@@ -45,7 +47,7 @@ test("tabs, menus and a lost link", async ({ openSamples, page, practice, stage,
   await ui.choose("session.details.title");
   await scene("details", ui.text("SSH-2.0"));
   await ui.dismiss();
-  await ui.press("session.disconnect");
+  await ui.tool("session.disconnect");
   await scene("disconnect", ui.text("session.disconnectHelp"));
   await ui.dismiss();
   await ui.terminal().run("exit 3");
@@ -63,13 +65,38 @@ test("tabs, menus and a lost link", async ({ openSamples, page, practice, stage,
   await scene("failed", ui.text("errors.connectionRefused"));
 });
 
+test("three tabs and the switcher", async ({ openSamples, page, practice, ui, scene }) => {
+  const terminal = ui.terminal();
+  const onceReady = (command) => terminal.run(`until [ -e ready ]; do sleep 0.1; done; sleep 2; clear; ${command}`);
+  await openSamples();
+  await ui.connect();
+  await onceReady("echo Deployed 14 services.");
+  await ui.press("session.newTab");
+  await ui.choose("db-primary");
+  await page.getByRole("tab", { name: `db-primary, ${ui.t("session.states.open")}` }).waitFor();
+  await onceReady(String.raw`printf 'Restore over the live database? [y/N] \a'; read`);
+  await ui.tool("tabs.title");
+  await ui.choose("session.newTab");
+  await ui.heading("session.newTab").waitFor();
+  await ui.choose("web-01");
+  await page.getByRole("tab", { name: `web-01 (2), ${ui.t("session.states.open")}` }).waitFor();
+  await terminal.run(String.raw`touch ready; printf '\033]2;health check\a'`);
+  await showHealth(terminal, practice.home);
+  await page.getByRole("tab", { name: ui.t("tabs.unread") }).waitFor();
+  await scene("three-tabs", page.getByRole("tab", { name: ui.t("tabs.attention") }));
+  await ui.press("tabs.showAll", { amount: 3 });
+  await scene("switcher", ui.text("Deployed 14 services."));
+  await ui.choose("tabs.closeAll.action");
+  await scene("close-all", ui.text("tabs.closeAll.shellsEnd"));
+});
+
 test("an outage in tmux", async ({ openSamples, context, practice, stage, ui, scene }) => {
   const relay = await startRelay({ port: practice.port });
   stage.connectThrough(relay.port);
   await openSamples({ hosts: [{ label: "web-01", resumeWithTmux: true }], knownHosts: [{}], tunnels: [] });
   await ui.connect();
   await ui.terminal().expectText("[whelk-");
-  await ui.press("session.disconnect");
+  await ui.tool("session.disconnect");
   await scene("detach", ui.text("session.tmux.detachHelp"));
   await ui.dismiss();
 
@@ -82,7 +109,7 @@ test("an outage in tmux", async ({ openSamples, context, practice, stage, ui, sc
   await context.setOffline(false);
   relay.restore();
   await ui.text("session.outage.work.inTmux").waitFor({ state: "hidden" });
-  await ui.press("session.disconnect");
+  await ui.tool("session.disconnect");
   await ui.choose("session.tmux.end");
   await ui.heading("hosts.title").waitFor();
   await relay.stop();

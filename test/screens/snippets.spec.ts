@@ -24,14 +24,14 @@ test("saved snippets", async ({ openSamples, ui, scene }) => {
   await ui.press("common.back");
 
   await ui.connect();
-  await ui.press("snippets.title");
+  await ui.tool("snippets.title");
   await scene("drawer", ui.text(name));
   await ui.choose("common.moreFor", { name });
   await scene("menu", ui.control("common.duplicate"));
   await ui.choose("snippets.run");
   await scene("values", ui.text("snippets.preview", { target: "web-01" }));
   await ui.dismiss();
-  await ui.press("snippets.title");
+  await ui.tool("snippets.title");
   await ui.choose("snippets.row.run", { name: "About this machine" });
   await scene("several-lines", ui.heading("terminal.paste.title", { count: 3 }));
 });
@@ -42,7 +42,7 @@ test("a saved snippet that is no longer safe to send", async ({ openSamples, ui,
     snippets: [{ name, body: 'grep "{{text}}" log', variables: [{ name: "text", defaultValue: "" }] }],
   });
   await ui.connect();
-  await ui.press("snippets.title");
+  await ui.tool("snippets.title");
   await ui.choose("snippets.row.insert", { name });
   await scene("not-sent", ui.heading("snippets.notSent", { name }));
 });

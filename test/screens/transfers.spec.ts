@@ -12,7 +12,7 @@ test("the queue", async ({ openSamples, page, practice, stage, ui, scene }) => {
     await scene("empty", ui.heading("transfers.empty.title"));
     await ui.press("common.back");
     await ui.connect();
-    await ui.press("session.views.files");
+    await ui.tool("session.views.files");
     await ui.control("nginx.conf").waitFor();
     await ui.press("files.menu");
     await ui.pick(() => ui.choose("files.upload"), { "nginx.conf": "mine", "site.crt": "new" });
@@ -59,7 +59,7 @@ test("folders", async ({ openSamples, page, practice, stage, ui, scene }, { outp
     stage.connectThrough(relay.port);
     await openSamples();
     await ui.connect();
-    await ui.press("session.views.files");
+    await ui.tool("session.views.files");
     await ui.control("storefront").waitFor();
     await ui.press("files.menu");
     const [picker] = await Promise.all([page.waitForEvent("filechooser"), ui.choose("transfers.uploadFolder")]);

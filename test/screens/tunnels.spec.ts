@@ -29,7 +29,7 @@ test("saved tunnels", async ({ openSamples, page, stage, ui, scene }) => {
   await scene("disconnect-host", ui.heading("session.withoutTab.choose"));
   await ui.dismiss();
   await ui.connect();
-  await ui.press("session.views.tunnels");
+  await ui.tool("session.views.tunnels");
   await scene("pane", ui.text("errors.portInUse"));
 
   await page.evaluate(() => localStorage.setItem("device:suspends", "true"));

@@ -1,7 +1,5 @@
 import { useFocusEffect, useRouter } from "expo-router";
 import { useCallback } from "react";
-import { useWindowDimensions } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { Panes } from "~/areas/session/panes";
 import { SessionHeader } from "~/areas/session/session-header";
@@ -13,9 +11,6 @@ import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
 import { mainView } from "~/session/workspace";
 
-/** A phone on its side with the keyboard up has a few rows left, and they go to the terminal. */
-const CRAMPED_HEIGHT = 260;
-
 export default function SessionRoute() {
   const router = useRouter();
   const { workspace } = useCore();
@@ -23,9 +18,6 @@ export default function SessionRoute() {
   const pane = panes[focused];
   const inView = (useLayout() === "single" ? [pane] : panes).flatMap((each) => each?.session ?? []);
   const empty = !pane;
-  const { height } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const cramped = keyboardHeight > 0 && height - keyboardHeight < CRAMPED_HEIGHT;
 
   useFocusEffect(
     useCallback(() => {
@@ -37,7 +29,7 @@ export default function SessionRoute() {
 
   return (
     <SafeArea>
-      {cramped ? null : <SessionHeader session={pane.session} />}
+      <SessionHeader pane={pane} />
       <NetworkBanner inView={inView} />
       <Panes />
       <SessionToolbar pane={pane} />

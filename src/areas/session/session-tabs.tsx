@@ -1,16 +1,19 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { Icon } from "~/components/icon";
-import { stateLooks } from "~/components/session-looks";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
-import { useSessions, useSessionStatus } from "~/hooks/use-sessions";
+import { useSessions } from "~/hooks/use-sessions";
 import type { Session } from "~/session/session";
-import { shownState } from "~/session/status";
+import { useTabLook } from "./use-tab-look";
 
-/** How much of the tab before the selected one stays in view. */
-const PEEK = 48;
+/** At least this many tabs are in view at once. Any others scroll in. */
+const TABS_IN_VIEW = 3;
+/** With less room than this, a tab has smaller type and shows only what tells it from the others. */
+const ROOMY_WIDTH = 130;
+/** Names such as web-01 and web-02 differ at the end, so a name that is cut short keeps this many last characters. */
+const KEPT_ENDING = 3;
 
 interface SessionTabsProps {
   selected?: Session;
@@ -21,13 +24,15 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
   const { t } = useTranslation();
   const { all } = useSessions();
   const scroller = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const { width } = useWindowDimensions();
-  const offset = selected && offsets[selected.id];
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const [width, setWidth] = useState(0);
+  const middle = selected && middles[selected.id];
+  const share = width / Math.min(all.length, TABS_IN_VIEW);
+  const isCompact = width > 0 && share < ROOMY_WIDTH;
 
   useEffect(() => {
-    if (offset !== undefined) scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
-  }, [offset, width]);
+    if (middle !== undefined) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
+  }, [middle, width]);
 
   return (
     <ScrollView
@@ -38,14 +43,17 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       className="flex-1"
+      contentContainerStyle={isCompact ? { width: share * all.length } : undefined}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {all.map((session) => (
         <Tab
           key={session.id}
           session={session}
           selected={session === selected}
+          isCompact={isCompact}
           onPress={() => onSelect(session)}
-          onPlaced={(x) => setOffsets((known) => ({ ...known, [session.id]: x }))}
+          onPlaced={(box) => setMiddles((known) => ({ ...known, [session.id]: box.x + box.width / 2 }))}
         />
       ))}
     </ScrollView>
@@ -55,27 +63,51 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
 interface TabProps {
   session: Session;
   selected: boolean;
+  isCompact: boolean;
   onPress: () => void;
-  onPlaced: (x: number) => void;
+  onPlaced: (box: LayoutRectangle) => void;
 }
 
-function Tab({ session, selected, onPress, onPlaced }: TabProps) {
-  const { t } = useTranslation();
-  const state = shownState(useSessionStatus(session));
-  const { icon, tone } = stateLooks[state];
+function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
+  const { icon, tone, needsIcon, isUnread, windowTitle, accessibleName } = useTabLook(session);
+  const name = Array.from(session.title.replaceAll(" ", "\u00a0"));
+  const type = {
+    variant: isCompact ? "detail" : "label",
+    tone: selected ? "ink" : "muted",
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
+
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={`${session.title}, ${t(`session.states.${state}`)}`}
+      aria-label={accessibleName}
       onPress={onPress}
-      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.x)}
-      className={`min-h-12 max-w-52 flex-row items-center gap-2 border-b-2 px-3 ${selected ? "border-ink" : "border-ground"}`}
+      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout)}
+      className={`min-h-11 min-w-11 flex-row items-center border-b-2 ${selected ? "border-ink" : "border-ground"} ${
+        isCompact ? "justify-center gap-0.5 px-1" : "max-w-56 gap-2 px-3"
+      }`}
+      // Compact tabs share the room by the length of their names, within limits.
+      style={isCompact ? { flex: Math.min(Math.max(name.length + (needsIcon ? 3 : 1), 7), 12) } : undefined}
     >
-      <Icon name={icon} tone={tone} size={16} />
-      <Text variant="label" tone={selected ? "ink" : "muted"} numberOfLines={1} className="shrink">
-        {session.title}
-      </Text>
+      {needsIcon || !isCompact ? <Icon name={icon} tone={tone} size={isCompact ? 12 : 16} /> : null}
+      <View className="shrink">
+        <View className="flex-row">
+          <Text {...type} className="shrink">
+            {name.slice(0, -KEPT_ENDING).join("")}
+          </Text>
+          <Text {...type} className="shrink-0">
+            {name.slice(-KEPT_ENDING).join("")}
+          </Text>
+        </View>
+        {windowTitle && !isCompact ? (
+          <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {windowTitle}
+          </Text>
+        ) : null}
+      </View>
+      {isUnread ? <View className="absolute right-1 top-1.5 h-2 w-2 rounded-full bg-accent" /> : null}
     </Touchable>
   );
 }

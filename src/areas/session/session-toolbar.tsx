@@ -2,41 +2,47 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { showSnippetDrawer } from "~/areas/snippets/snippet-drawer-sheet";
 import { KeyToolbar } from "~/areas/terminal/key-toolbar";
-import { IconButton } from "~/components/icon-button";
+import { type Tool, ToolTile } from "~/areas/terminal/tool-tile";
 import { viewIcons } from "~/components/session-looks";
 import { useCore } from "~/hooks/use-core";
-import type { Pane, PaneView } from "~/session/workspace";
-import { useSessionActions } from "./use-session-actions";
+import { type Pane, type PaneView, paneViews } from "~/session/workspace";
+import { showTabSwitcher } from "./tab-switcher-sheet";
+import { useSessionMenu } from "./use-session-menu";
+import { useTabActions } from "./use-tab-actions";
 
+/** Under a terminal, the session's tools are in the panel of its key row. Under any other view they are the row. */
 export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
   const { t } = useTranslation();
   const { workspace } = useCore();
-  const { disconnect } = useSessionActions(session);
+  const tabs = useTabActions();
+  const showMenu = useSessionMenu(session);
 
-  const viewButton = (target: PaneView) => (
-    <IconButton
-      icon={viewIcons[target]}
-      label={t(`session.views.${target}`)}
-      tone={target === view ? "accent" : "ink"}
-      onPress={() => workspace.show(session, target)}
-    />
-  );
-  const buttons = (
-    <>
-      <IconButton icon="code" label={t("snippets.title")} onPress={() => void showSnippetDrawer({ session })} />
-      {viewButton("files")}
-      {viewButton("tunnels")}
-      <IconButton icon="power" label={t("session.disconnect")} onPress={disconnect} />
-    </>
-  );
+  const viewTool = (target: PaneView): Tool => ({
+    icon: viewIcons[target],
+    label: t(`session.views.${target}`),
+    tone: target === view ? "accent" : "ink",
+    run: () => workspace.show(session, target),
+  });
+  const snippets: Tool = { icon: "code", label: t("snippets.title"), run: () => void showSnippetDrawer({ session }) };
+  const disconnect: Tool = { icon: "power", label: t("session.disconnect"), run: () => tabs.disconnect(session) };
 
-  return view === "terminal" ? (
-    <KeyToolbar terminal={session.terminal}>{buttons}</KeyToolbar>
-  ) : (
+  if (view === "terminal") {
+    const tools: Tool[] = [
+      snippets,
+      ...paneViews.filter((other) => other !== view).map(viewTool),
+      { icon: "layers", label: t("tabs.title"), run: () => void showTabSwitcher({}) },
+      { icon: "more-horizontal", label: t("toolbar.menu"), run: showMenu },
+      { ...disconnect, tone: "danger" },
+    ];
+    return <KeyToolbar key={session.id} terminal={session.terminal} tools={tools} />;
+  }
+
+  return (
     <View className="items-center border-t border-line">
-      <View className="w-full max-w-md flex-row justify-around">
-        {viewButton("terminal")}
-        {buttons}
+      <View className="w-full max-w-lg flex-row px-1">
+        {[...paneViews.map(viewTool), snippets, disconnect].map((tool) => (
+          <ToolTile key={tool.label} {...tool} />
+        ))}
       </View>
     </View>
   );

@@ -1,19 +1,19 @@
 import * as Haptics from "expo-haptics";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { type GestureResponderEvent, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "~/components/icon";
 import { Touchable } from "~/components/touchable";
-import { Unfocusable } from "~/components/unfocusable";
 import { useSetting } from "~/hooks/use-stored";
+import { ArrowSlide } from "~/terminal/arrow-slide";
 import type { Modifier, Terminal } from "~/terminal/terminal";
 import { KEY_CAPS, repeatsWhenHeld, TMUX_PREFIX_CODES, type ToolbarKey } from "~/terminal/toolbar-keys";
 import { KeyCap, useKeyName } from "./key-cap";
 
 const REPEAT = { afterMs: 300, everyMs: 50 };
-const HALF_A_KEY = 22;
-const KEY_BOX = "h-11 min-w-11 grow items-center justify-center rounded-lg px-1";
+export const KEY_SIZE = 44;
+const KEY_BOX = "h-11 min-w-11 grow items-center justify-center rounded-lg";
 const LATCHES = {
   off: { box: "", tone: "ink" },
   once: { box: "bg-ink", tone: "ground" },
@@ -25,19 +25,20 @@ function tick() {
   Haptics.selectionAsync().catch(() => {});
 }
 
-function ModifierKey({ terminal, name }: { terminal: Terminal; name: Modifier }) {
+type KeyProps<Name> = Omit<KeysProps, "keys"> & { name: Name };
+
+function ModifierKey({ terminal, name, onUsed }: KeyProps<Modifier>) {
   const { t } = useTranslation();
   const latch = useStore(terminal.state, (state) => state[name]);
-  // Once its key has left the screen, nothing would show a latch or let it go.
-  useEffect(() => () => terminal.unlatch(name), [terminal, name]);
   return (
     <Touchable
       role="switch"
       aria-checked={latch !== "off"}
-      aria-label={latch === "locked" ? t("terminal.toolbar.locked", { key: KEY_CAPS[name] }) : KEY_CAPS[name]}
+      aria-label={latch === "locked" ? t("toolbar.locked", { key: KEY_CAPS[name] }) : KEY_CAPS[name]}
       className={`${KEY_BOX} ${LATCHES[latch].box}`}
       onPress={() => {
         terminal.latch(name);
+        onUsed?.();
         tick();
       }}
     >
@@ -46,12 +47,16 @@ function ModifierKey({ terminal, name }: { terminal: Terminal; name: Modifier })
   );
 }
 
-function Key({ terminal, name }: { terminal: Terminal; name: Exclude<ToolbarKey, Modifier> }) {
+function Key({ terminal, name, onUsed }: KeyProps<Exclude<ToolbarKey, Modifier>>) {
   const keyName = useKeyName();
   const [tmuxPrefix] = useSetting("tmuxPrefix");
   const [held, setHeld] = useState(false);
 
-  const send = () => (name === "tmuxPrefix" ? terminal.type(TMUX_PREFIX_CODES[tmuxPrefix]) : terminal.press(name));
+  function send() {
+    if (name === "tmuxPrefix") terminal.type(TMUX_PREFIX_CODES[tmuxPrefix]);
+    else terminal.press(name);
+    onUsed?.();
+  }
   const repeat = useEffectEvent(send);
 
   useEffect(() => {
@@ -65,16 +70,19 @@ function Key({ terminal, name }: { terminal: Terminal; name: Exclude<ToolbarKey,
     tick();
   }
 
+  function hold() {
+    press();
+    setHeld(true);
+  }
+
   return (
     <Touchable
       aria-label={keyName(name)}
       className={KEY_BOX}
       delayLongPress={REPEAT.afterMs}
       onPress={press}
-      onLongPress={() => {
-        press();
-        setHeld(repeatsWhenHeld(name));
-      }}
+      // Any other key waits for the finger to lift, so that resting on Ctrl-C before a slide interrupts nothing.
+      onLongPress={repeatsWhenHeld(name) ? hold : undefined}
       onPressOut={() => setHeld(false)}
     >
       <KeyCap name={name} />
@@ -82,15 +90,61 @@ function Key({ terminal, name }: { terminal: Terminal; name: Exclude<ToolbarKey,
   );
 }
 
-/** The keys that the user chose. Eight fit on the narrowest phone, and the rest scroll in. */
-export function KeyRow({ terminal, className }: { terminal: Terminal; className?: string }) {
-  const { t } = useTranslation();
-  const [keys] = useSetting("toolbarKeys");
+interface KeysProps {
+  terminal: Terminal;
+  keys: ToolbarKey[];
+  /** This is called after a key has been sent or latched. */
+  onUsed?: () => void;
+}
+
+function Keys({ keys, ...props }: KeysProps) {
+  return keys.map((name) =>
+    name === "ctrl" || name === "alt" ? (
+      <ModifierKey key={name} name={name} {...props} />
+    ) : (
+      <Key key={name} name={name} {...props} />
+    ),
+  );
+}
+
+/** Draws the keys that fit the row. A finger that slides over them sends arrow keys, as on a trackpad. */
+export function MainKeys({ terminal, keys }: KeysProps) {
+  const slide = useRef<ArrowSlide>(null);
+  const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+
+  function start(event: GestureResponderEvent) {
+    slide.current = new ArrowSlide(pointOf(event));
+    return false;
+  }
+
+  function move(event: GestureResponderEvent) {
+    const arrows = slide.current?.moveTo(pointOf(event)) ?? [];
+    for (const arrow of arrows) terminal.press(arrow);
+    if (arrows.length > 0) tick();
+  }
+
+  return (
+    <View
+      className="flex-1 flex-row overflow-hidden"
+      onStartShouldSetResponderCapture={start}
+      onMoveShouldSetResponderCapture={(event) =>
+        event.nativeEvent.touches.length === 1 && Boolean(slide.current?.startsAt(pointOf(event)))
+      }
+      onResponderMove={(event) => event.nativeEvent.touches.length === 1 && move(event)}
+      onResponderTerminationRequest={() => false}
+    >
+      <Keys terminal={terminal} keys={keys} />
+    </View>
+  );
+}
+
+/** Draws the keys that do not fit the row, which scroll if they must. */
+export function OtherKeys(props: KeysProps) {
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [offset, setOffset] = useState(0);
   return (
-    <Unfocusable role="toolbar" aria-label={t("terminal.toolbar.keys")} className={className}>
+    <View className="flex-1 bg-wash">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -101,19 +155,13 @@ export function KeyRow({ terminal, className }: { terminal: Terminal; className?
         onContentSizeChange={(full) => setContentWidth(full)}
         onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
       >
-        {keys.map((name) =>
-          name === "ctrl" || name === "alt" ? (
-            <ModifierKey key={name} terminal={terminal} name={name} />
-          ) : (
-            <Key key={name} terminal={terminal} name={name} />
-          ),
-        )}
+        <Keys {...props} />
       </ScrollView>
-      {contentWidth - width - offset > HALF_A_KEY ? (
-        <View className="pointer-events-none absolute inset-y-0 right-0 justify-center bg-ground">
+      {contentWidth - width - offset > KEY_SIZE / 2 ? (
+        <View className="pointer-events-none absolute inset-y-0 right-0 justify-center bg-wash">
           <Icon name="chevron-right" tone="muted" size={12} />
         </View>
       ) : null}
-    </Unfocusable>
+    </View>
   );
 }

@@ -9,11 +9,11 @@ function positionOf({ index, count }: SearchMatches): string {
   return count >= MOST_MATCHES ? `${count}+` : `${index + 1}/${count}`;
 }
 
-export function SearchLine({ terminal }: { terminal: Terminal }) {
+export function SearchLine({ terminal, onClose }: { terminal: Terminal; onClose: () => void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const matches = useStore(terminal.state, (state) => state.matches);
-  // With nothing to find they turn pages, for those who cannot drag.
+  // With nothing to find, the arrows turn pages, for those who cannot drag.
   const step = (toward: "older" | "newer") =>
     query
       ? {
@@ -31,7 +31,8 @@ export function SearchLine({ terminal }: { terminal: Terminal }) {
       label={t("terminal.search.open")}
       query={query}
       onChange={setQuery}
-      onSubmit={() => terminal.search(query)}
+      // Enter in the empty field gives a hardware keyboard its way back to the terminal.
+      onSubmit={() => (query ? terminal.search(query) : onClose())}
       position={matches ? positionOf(matches) : undefined}
       found={Boolean(matches?.count)}
       up={step("older")}

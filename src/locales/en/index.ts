@@ -12,7 +12,9 @@ import plugins from "./plugins.json";
 import session from "./session.json";
 import settings from "./settings.json";
 import snippets from "./snippets.json";
+import tabs from "./tabs.json";
 import terminal from "./terminal.json";
+import toolbar from "./toolbar.json";
 import transfers from "./transfers.json";
 import tunnels from "./tunnels.json";
 import validation from "./validation.json";
@@ -32,7 +34,9 @@ export const en = {
   session,
   settings,
   snippets,
+  tabs,
   terminal,
+  toolbar,
   transfers,
   tunnels,
   validation,

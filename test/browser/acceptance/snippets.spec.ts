@@ -6,7 +6,7 @@ test("6. Snippet run", async ({ app, page }) => {
   const terminal = terminalOf(page);
   await terminal.expectText(PROMPT);
 
-  await app.button("Snippets").click();
+  await app.tool("Snippets");
   const row = page.getByRole("button", { name: "Insert uptime" });
   await row.hover();
   await page.mouse.down();

@@ -55,6 +55,12 @@ export class App {
     return this.page.getByRole("button", { name, exact: true });
   }
 
+  /** Opens the panel of the terminal's toolbar, and presses a tool in it. */
+  async tool(name: string) {
+    await this.button("More keys and tools").click();
+    await this.button(name).click();
+  }
+
   hostRow(label = "Practice") {
     return this.page.getByRole("button", { name: `Connect to ${label},` });
   }

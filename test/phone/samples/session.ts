@@ -1,4 +1,5 @@
 import { showConnectionDetails } from "~/areas/session/connection-details-sheet";
+import { showTabSwitcher } from "~/areas/session/tab-switcher-sheet";
 import { showLink } from "~/components/sheets/link";
 import { MOSH_STARTED } from "../../fakes/mosh";
 import { addSession } from "../support/records";
@@ -20,6 +21,10 @@ export const sheets = {
   "connection-details": async (core) => {
     const session = await addSession(core);
     return [showConnectionDetails, { session, connection: session.connection.ssh }];
+  },
+  "tab-switcher": async (core) => {
+    await addSession(core);
+    return [showTabSwitcher, {}];
   },
   link: () => [showLink, { url: "https://example.org/a", host: "example.org" }],
 };

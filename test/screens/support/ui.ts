@@ -35,6 +35,15 @@ export function uiOf(page: Page, language: string) {
     editor: page.frameLocator(`iframe[title="${t("editor.title")}"]`),
     terminal: (index = 0) => terminalOf(page, index, t("terminal.title")),
 
+    /** Presses a tool of the session's toolbar. Under a terminal, that takes opening its panel. */
+    async tool(name: string) {
+      const more = control("toolbar.more");
+      const tool = page.getByRole("button", { name: t(name), exact: true });
+      await more.or(tool).first().waitFor();
+      if (await more.isVisible()) await more.click();
+      await tool.click();
+    },
+
     /** Presses a control of the open sheet. */
     choose: (name: string, values?: object) => sheet.locator(control(name, values)).last().click(),
 
