@@ -1,4 +1,5 @@
 import type { TerminalSize } from "~/ssh/transport";
+import { SEPARATE_EMOJI_MODE } from "~/terminal/widths";
 import { type Instruction, type ScreenDiff, SHUTDOWN } from "./instruction";
 import { Screen } from "./screen";
 
@@ -10,7 +11,7 @@ const INTERVAL_WHEN_MANY_MS = 5000;
  * Mosh has no scrollback, so it takes the alternate screen, where a drag must not send arrows to the shell's prompt.
  * Its server expects cursor keys in application mode.
  */
-const SET_UP_TERMINAL = "\x1b[?1049h\x1b[?1007l\x1b[?1h";
+const SET_UP_TERMINAL = `\x1b[?1049h\x1b[?1007l\x1b[?1h\x1b[?${SEPARATE_EMOJI_MODE}h`;
 
 /** This holds each of the server's screens that a later diff may start from, and knows which one the terminal shows. */
 export class ScreenStates {

@@ -1,9 +1,9 @@
 import "./navigator-polyfill";
 import { SerializeAddon } from "@xterm/addon-serialize";
-import { Unicode11Addon } from "@xterm/addon-unicode11";
 import { Terminal } from "@xterm/headless";
 import { AppError } from "~/errors/app-error";
 import type { TerminalSize } from "~/ssh/transport";
+import { applyWidths } from "~/terminal/widths";
 import type { ScreenDiff } from "./instruction";
 
 /** Once a screen's diffs are this long, the emulator folds them into its snapshot. */
@@ -88,8 +88,7 @@ function createEmulator(): NonNullable<typeof emulator> {
   const terminal = new Terminal({ allowProposedApi: true, scrollback: 0, logLevel: "off" });
   const serializer = new SerializeAddon();
   terminal.loadAddon(serializer);
-  terminal.loadAddon(new Unicode11Addon());
-  terminal.unicode.activeVersion = "11";
+  applyWidths(terminal.unicode, () => false);
   return { terminal, serializer };
 }
 

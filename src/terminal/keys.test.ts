@@ -6,7 +6,10 @@ it.each([
   ["home", "\x1b[H", "\x1bOH"],
   ["pageUp", "\x1b[5~", "\x1b[5~"],
 ] as const)("encodes %s in both cursor modes", (key, normal, application) => {
-  expect([encodeKey(key, false), encodeKey(key, true)]).toEqual([normal, application]);
+  expect([false, true].map((applicationCursor) => encodeKey(key, { applicationCursor }))).toEqual([
+    normal,
+    application,
+  ]);
 });
 
 it.each([

@@ -34,13 +34,27 @@ const PLAIN_KEYS = {
 /** The final letter of each key that follows application cursor mode. */
 const CURSOR_KEYS = { up: "A", down: "B", right: "C", left: "D", home: "H", end: "F" };
 
+/**
+ * A program may have asked for kitty's or xterm's form of modified keys. Any other gets Alt-Enter, which passes through
+ * tmux and Mosh, and starts a new line in zsh, fish and most prompts that take several.
+ */
+const SHIFT_ENTER = { plain: `${ESC}\r`, kitty: `${ESC}[13;2u`, xterm: `${ESC}[27;2;13~` };
+
+export type KeyProtocol = keyof typeof SHIFT_ENTER;
 export type KeyName = keyof typeof PLAIN_KEYS | keyof typeof CURSOR_KEYS;
+
+/** These are the modes of a terminal that change what a key sends. */
+export interface KeyModes {
+  applicationCursor: boolean;
+  keyProtocol: KeyProtocol;
+}
 
 function isCursorKey(key: KeyName): key is keyof typeof CURSOR_KEYS {
   return key in CURSOR_KEYS;
 }
 
-export function encodeKey(key: KeyName, applicationCursor: boolean): string {
+export function encodeKey(key: KeyName | "shiftEnter", { applicationCursor, keyProtocol }: KeyModes): string {
+  if (key === "shiftEnter") return SHIFT_ENTER[keyProtocol];
   return isCursorKey(key) ? ESC + (applicationCursor ? "O" : "[") + CURSOR_KEYS[key] : PLAIN_KEYS[key];
 }
 

@@ -1,4 +1,5 @@
 import type { TerminalSize } from "~/ssh/transport";
+import type { KeyModes } from "./keys";
 import type { Look } from "./look";
 import type { Shortcut } from "./shortcuts";
 
@@ -24,8 +25,7 @@ export type Entry = Content & {
   at: number;
 };
 
-export interface Modes {
-  applicationCursor: boolean;
+export interface Modes extends KeyModes {
   bracketedPaste: boolean;
   alternateScreen: boolean;
   /** The escape sequences that put a fresh terminal in these modes and all the others. */
@@ -41,8 +41,26 @@ export interface SearchMatches {
   count: number;
 }
 
+export interface HistoryRequest {
+  /** This is the most lines that the page would keep. */
+  lines: number;
+  /** A drag began in this cell of the screen. A search or a turn of the page has none. */
+  draggedAt?: { column: number; row: number };
+}
+
+/** These give a page the history that tmux keeps on the server. An `id` names the request that is answered. */
+export type HistoryCommand =
+  | { type: "historySource"; isRemote: boolean }
+  /** The text has colours, and ends with the rows on screen. A longer one for the same request may follow. */
+  | { type: "history"; id: number; text: string }
+  | { type: "noHistory"; id: number; reason: "program" | "failed" };
+
+export type HistoryEvent =
+  { type: "historyWanted"; id: number; request: HistoryRequest } | { type: "historyShown" } | { type: "historyClosed" };
+
 /** From a `Terminal` to its page. */
 export type TerminalCommand =
+  | HistoryCommand
   | { type: "draw"; entries: Entry[] }
   | { type: "visible"; visible: boolean }
   /**
@@ -59,6 +77,7 @@ export type TerminalCommand =
 
 /** From a page to its `Terminal`. */
 export type TerminalEvent =
+  | HistoryEvent
   | { type: "drawn"; through: number; modes: Modes }
   | { type: "fitted"; size: TerminalSize }
   | { type: "snapshot"; through: number; text: string; size: TerminalSize }

@@ -6,6 +6,7 @@ import { OutputLog } from "./output-log";
 import { PageFeed } from "./page-feed";
 import type { Content, Modes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
 import { RecentOutput } from "./recent-output";
+import { RemoteHistory } from "./remote-history";
 import { ProgramSignals } from "./signals";
 import { encodePaste, inertText } from "./text";
 
@@ -28,7 +29,13 @@ interface TerminalPage {
 type InputSource = "keyboard" | "toolbar" | "paste";
 
 const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
-const PLAIN_MODES: Modes = { applicationCursor: false, bracketedPaste: false, alternateScreen: false, sequences: "" };
+const PLAIN_MODES: Modes = {
+  applicationCursor: false,
+  bracketedPaste: false,
+  alternateScreen: false,
+  keyProtocol: "plain",
+  sequences: "",
+};
 
 let lastId = 0;
 
@@ -49,6 +56,9 @@ export class Terminal {
   /** This says whether the user can see the attached page. */
   readonly visible = createStore(() => false);
   readonly signals = new ProgramSignals(this.visible);
+  readonly history = new RemoteHistory((command) => this.page?.post(command));
+  /** This is true once `size` has come from a page. */
+  readonly isFitted = createStore(() => false);
   readonly recent = new RecentOutput(this.visible);
 
   private readonly log = new OutputLog();
@@ -105,7 +115,7 @@ export class Terminal {
 
   /** Sends a named key, with the latched modifiers. */
   press(key: KeyName): void {
-    this.type(encodeKey(key, this.modes.applicationCursor));
+    this.type(encodeKey(key, this.modes));
   }
 
   /** Sends `keys` as if typed, with the latched modifiers. */
@@ -176,6 +186,7 @@ export class Terminal {
       () => this.requestRepaint(),
     );
     page.post({ type: "visible", visible: this.visible.getState() });
+    this.history.reset();
     this.feed.flush();
     this.wake();
     return () => {
@@ -202,7 +213,12 @@ export class Terminal {
         this.feed?.acknowledge(event.through);
         return this.wake();
       case "fitted":
-        return this.resize(event.size);
+        this.resize(event.size);
+        return this.isFitted.setState(true);
+      case "historyWanted":
+      case "historyShown":
+      case "historyClosed":
+        return this.history.receive(event);
       case "snapshot":
         return this.log.compact(event.through, event.text, event.size);
       case "keys":

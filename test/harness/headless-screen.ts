@@ -1,7 +1,7 @@
-import { Unicode11Addon } from "@xterm/addon-unicode11";
 import { Terminal } from "@xterm/headless";
 import fc from "fast-check";
 import type { TerminalSize } from "~/ssh/transport";
+import { applyWidths } from "~/terminal/widths";
 
 /** Generates pieces of output on which terminals agree: text, colours, moves, erasing and scrolling. */
 export function drawings({ cols, rows }: TerminalSize) {
@@ -19,10 +19,9 @@ export function drawings({ cols, rows }: TerminalSize) {
 export class HeadlessScreen {
   readonly terminal: Terminal;
 
-  constructor(size: TerminalSize) {
+  constructor(size: TerminalSize, { joinsEmoji = false } = {}) {
     this.terminal = new Terminal({ ...size, allowProposedApi: true, scrollback: 0 });
-    this.terminal.loadAddon(new Unicode11Addon());
-    this.terminal.unicode.activeVersion = "11";
+    applyWidths(this.terminal.unicode, () => joinsEmoji);
   }
 
   write(output: string | Uint8Array) {

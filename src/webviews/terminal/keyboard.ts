@@ -1,6 +1,7 @@
-import type { Terminal } from "@xterm/xterm";
+import { encodeKey } from "~/terminal/keys";
 import { keysForEdit } from "./edit";
 import { post } from "./post";
+import type { Surface } from "./surface";
 
 /** Gives Backspace something to delete: a soft keyboard may report nothing in an empty field. */
 const PADDING = " ";
@@ -10,6 +11,7 @@ const ENTER_KEY = 13;
 
 interface KeyboardOptions {
   isReplaying(): boolean;
+  selectedText(): string;
   /** Hears of typed keys before the app does, in time for the next frame. */
   onKeys(keys: string): void;
 }
@@ -20,15 +22,16 @@ interface KeyboardOptions {
  * word in the hidden field as they please, and each change to it is sent at once as the keys that make that change.
  */
 export function attachKeyboard(
-  term: Terminal,
-  host: HTMLElement,
-  { isReplaying, onKeys }: KeyboardOptions,
+  { term, host, modes }: Surface,
+  { isReplaying, selectedText, onKeys }: KeyboardOptions,
 ): { endWord(): void } {
   const field = term.textarea!;
   let sent = "";
   let composing = false;
   let awaitingCommit = false;
   let typing = false;
+  /** A soft keyboard that is set to capitals can report Shift with its Enter, but it holds no Shift key down. */
+  let shiftIsDown = false;
 
   /** Waits for the end of a composition, or the keyboard could commit the word a second time. */
   function endWord() {
@@ -45,6 +48,13 @@ export function attachKeyboard(
   function sendKeys(keys: string) {
     typing = true;
     term.input(keys);
+  }
+
+  function replaceKey(event: KeyboardEvent, keys: string): false {
+    event.preventDefault();
+    sendKeys(keys);
+    endWord();
+    return false;
   }
 
   function sendEdit() {
@@ -107,20 +117,21 @@ export function attachKeyboard(
 
   // Returning false leaves a key to the field.
   term.attachCustomKeyEventHandler((event) => {
+    if (event.key === "Shift") shiftIsDown = event.type === "keydown";
     if (event.type !== "keydown") return true;
     if (event.keyCode === IME_KEY || event.key === "Dead" || event.key === "AltGraph") return false;
     if (composing && (event.key === "Enter" || event.key === "Backspace")) return false;
     if (event.ctrlKey && event.shiftKey && event.code === "KeyC") {
       event.preventDefault();
-      post({ type: "copy", text: term.getSelection() });
+      post({ type: "copy", text: selectedText() });
       return false;
     }
     // iOS gives a hardware Ctrl-C the key code of Enter, by which xterm.js would run the line.
     if (event.keyCode === ENTER_KEY && event.ctrlKey && (event.code === "KeyC" || event.key.toLowerCase() === "c")) {
-      event.preventDefault();
-      sendKeys("\x03");
-      endWord();
-      return false;
+      return replaceKey(event, "\x03");
+    }
+    if (event.key === "Enter" && shiftIsDown && event.shiftKey && !event.ctrlKey && !event.altKey) {
+      return replaceKey(event, encodeKey("shiftEnter", modes.current()));
     }
     return true;
   });

@@ -2,6 +2,8 @@ import type { ITheme, Terminal } from "@xterm/xterm";
 import type { Palette } from "~/terminal/color-schemes";
 import type { Look } from "~/terminal/look";
 
+export const SYMBOLS_FONT = "NerdFontSymbols";
+
 const HUES = ["Black", "Red", "Green", "Yellow", "Blue", "Magenta", "Cyan", "White"];
 const ANSI_NAMES = [...HUES.map((hue) => hue.toLowerCase()), ...HUES.map((hue) => `bright${hue}`)];
 
@@ -18,7 +20,7 @@ function themeOf({ background, foreground, accent, ansi }: Palette): ITheme {
 
 export function applyLook(term: Terminal, look: Look): void {
   term.options = {
-    fontFamily: `"${look.font}", monospace`,
+    fontFamily: `"${look.font}", ${SYMBOLS_FONT}, monospace`,
     fontSize: look.fontSize,
     cursorStyle: look.cursor,
     cursorInactiveStyle: look.cursor === "block" ? "outline" : look.cursor,

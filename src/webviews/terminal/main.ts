@@ -1,49 +1,38 @@
 import "./style.css";
-import { Unicode11Addon } from "@xterm/addon-unicode11";
-import { Terminal } from "@xterm/xterm";
 import type { PageCommand } from "~/terminal/protocol";
 import { listenToApp } from "../bridge";
 import { watchFit } from "./fit";
-import { Grid } from "./grid";
 import { attachKeyboard } from "./keyboard";
-import { attachLinks } from "./links";
-import { applyLook } from "./look";
+import { SYMBOLS_FONT } from "./look";
 import { Painter } from "./painter";
 import { post } from "./post";
 import { PredictionOverlay } from "./prediction/overlay";
-import { attachSearch } from "./search";
-import { TouchSelection } from "./selection";
+import { Scrollback } from "./scrollback";
+import { Scroller, turnWheel } from "./scroller";
 import { attachShortcuts } from "./shortcuts";
+import { createSurface } from "./surface";
 import { attachTouch } from "./touch";
 
 function start(): void {
-  const host = document.body.appendChild(document.createElement("div"));
-  host.id = "terminal";
-
-  const term = new Terminal({
-    allowProposedApi: true,
-    drawBoldTextInBrightColors: false,
-    // Many programs print white whatever the background. This rescues such text and leaves legible colours alone.
-    minimumContrastRatio: 3,
-  });
-  term.loadAddon(new Unicode11Addon());
-  term.unicode.activeVersion = "11";
-  term.open(host);
+  const live = createSurface("terminal");
+  const { host, term, grid, modes } = live;
   // xterm.js draws no cursor until it has had the focus or been told which screen to use.
   term.write("\x1b[?47l");
 
-  const grid = new Grid(term);
   const prediction = new PredictionOverlay(term, grid);
-  const painter = new Painter(term, () => prediction.noteOutput());
-  const selection = new TouchSelection(term, grid);
-  const keyboard = attachKeyboard(term, host, {
+  const painter = new Painter(term, modes, () => prediction.noteOutput());
+  const scrollback = new Scrollback(live, (lines) => turnWheel(term, lines));
+  const keyboard = attachKeyboard(live, {
     isReplaying: () => painter.replaying,
-    onKeys: (keys) => prediction.noteInput(keys),
+    selectedText: () => scrollback.surface.term.getSelection(),
+    onKeys(keys) {
+      scrollback.scrollToEnd();
+      prediction.noteInput(keys);
+    },
   });
-  const search = attachSearch(term);
   const fit = watchFit(term, host);
   attachShortcuts();
-  attachTouch(term, grid, selection, attachLinks(term, grid));
+  attachTouch(scrollback, new Scroller(scrollback));
 
   listenToApp<PageCommand>((command) => {
     switch (command.type) {
@@ -54,7 +43,7 @@ function start(): void {
       case "visible":
         return painter.setVisible(command.visible);
       case "look":
-        applyLook(term, command.look);
+        scrollback.setLook(command.look);
         prediction.setEnabled(command.look.predictEcho);
         return fit();
       case "keyboard":
@@ -62,18 +51,23 @@ function start(): void {
       case "endWord":
         return keyboard.endWord();
       case "scrollToEnd":
-        return term.scrollToBottom();
+        return scrollback.scrollToEnd();
       case "scrollPage":
-        return term.scrollPages(command.toward === "older" ? -1 : 1);
+        return scrollback.scroll((term.rows - 1) * (command.toward === "older" ? -1 : 1));
       case "search":
-        return search(command.query, command.toward);
+        return scrollback.search(command.query, command.toward);
+      case "historySource":
+      case "history":
+      case "noHistory":
+        return scrollback.receive(command);
       case "selection":
-        return selection.act(command.action);
+        return scrollback.surface.selection.act(command.action);
       case "readScreen":
-        return post({ type: "screen", text: grid.visibleText() });
+        return post({ type: "screen", text: scrollback.surface.grid.visibleText() });
     }
   });
 }
 
-// xterm.js measures a font once, so it has to be there first.
-void Promise.allSettled([...document.fonts].map((font) => font.load())).then(start);
+// xterm.js measures a font once, so it has to be there first. The large font of symbols loads when one is first drawn.
+const textFonts = [...document.fonts].filter(({ family }) => family !== SYMBOLS_FONT);
+void Promise.allSettled(textFonts.map((font) => font.load())).then(start);

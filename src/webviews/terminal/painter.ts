@@ -1,7 +1,7 @@
 import type { Terminal } from "@xterm/xterm";
 import { toUint8Array } from "js-base64";
 import type { Entry } from "~/terminal/protocol";
-import { ModeWatcher } from "./modes";
+import type { ModeWatcher } from "./modes";
 import { post } from "./post";
 import { withoutScrolledOffLines } from "./skip";
 import { Snapshots } from "./snapshots";
@@ -30,7 +30,6 @@ export class Painter {
   replaying = false;
 
   private readonly batches: Entry[][] = [];
-  private readonly modes: ModeWatcher;
   private readonly snapshots: Snapshots;
   private visible = true;
   private rest: number | undefined;
@@ -38,9 +37,9 @@ export class Painter {
   /** `onDrawn` fires when the buffer holds all of a batch. */
   constructor(
     private readonly term: Terminal,
+    private readonly modes: ModeWatcher,
     private readonly onDrawn: () => void,
   ) {
-    this.modes = new ModeWatcher(term);
     this.snapshots = new Snapshots(term, this.modes, () => this.batches.length > 0);
   }
 

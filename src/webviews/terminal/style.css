@@ -18,6 +18,11 @@
   font-weight: bold;
   src: url("../../../assets/fonts/terminal/Hack-Bold.woff2");
 }
+@font-face {
+  font-family: NerdFontSymbols;
+  src: url("../../../assets/fonts/terminal/NerdFontSymbols.woff2");
+  unicode-range: U+23FB-23FE, U+2B58, U+E000-F533, U+F0001-F1AF0;
+}
 
 html {
   background: var(--background);
@@ -35,9 +40,21 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
-#terminal {
+#terminal,
+#history {
   position: absolute;
   inset: 2px 4px;
+}
+
+body:not(.in-history) #history,
+.in-history #terminal,
+.in-history #prediction {
+  visibility: hidden;
+}
+
+/* A hidden field would lose the keyboard. */
+#terminal .xterm-helper-textarea {
+  visibility: visible;
 }
 
 /* For inverse text, the contrast floor compares the foreground colour with itself, and "rescues" it to a dim grey. */

@@ -1,8 +1,7 @@
-import type { Terminal } from "@xterm/xterm";
-import type { Grid, Point } from "./grid";
+import type { Point } from "./grid";
 import { post } from "./post";
-import { Scroller } from "./scroller";
-import type { TouchSelection } from "./selection";
+import type { Scrollback } from "./scrollback";
+import type { Scroller } from "./scroller";
 
 const LONG_PRESS_MS = 450;
 /** How far a finger can wander and still be pressing. */
@@ -23,28 +22,24 @@ function fingers(event: TouchEvent): Point[] {
 }
 
 /** Recognises taps, drags, long presses and pinches, none of which xterm.js handles. */
-export function attachTouch(
-  term: Terminal,
-  grid: Grid,
-  selection: TouchSelection,
-  tapLink: (point: Point) => boolean,
-): void {
-  const scroller = new Scroller(term, grid);
+export function attachTouch(scrollback: Scrollback, scroller: Scroller): void {
+  const { term } = scrollback.live;
   let gesture: Gesture = { kind: "none" };
   let pressTimer: number | undefined;
 
   function become(next: Gesture) {
     clearTimeout(pressTimer);
-    if (gesture.kind === "select") selection.release();
+    if (gesture.kind === "select") scrollback.surface.selection.release();
     gesture = next;
   }
 
   function tap(point: Point) {
+    const { selection, tapLink, term: shown } = scrollback.surface;
     if (selection.active) return selection.act("clear");
     if (tapLink(point)) return;
     term.focus();
     post({ type: "tapped" });
-    if (term.modes.mouseTrackingMode === "none") return;
+    if (shown.modes.mouseTrackingMode === "none") return;
     for (const type of ["mousedown", "mouseup"]) {
       term.element?.dispatchEvent(new MouseEvent(type, { ...point, bubbles: true }));
     }
@@ -54,12 +49,12 @@ export function attachTouch(
     const [first, second] = fingers(event);
     if (!first) return;
     if (second) return become({ kind: "pinch", spread: distance(first, second), fontSize: term.options.fontSize! });
-    if (selection.grabHandle(event.target, first)) return become({ kind: "select" });
+    if (scrollback.surface.selection.grabHandle(event.target, first)) return become({ kind: "select" });
     if (scroller.grab(first, event.timeStamp)) return become({ kind: "scroll" });
     become({ kind: "press", at: first });
     pressTimer = window.setTimeout(() => {
       become({ kind: "select" });
-      selection.selectWord(first);
+      scrollback.surface.selection.selectWord(first);
     }, LONG_PRESS_MS);
   }
 
@@ -68,7 +63,7 @@ export function attachTouch(
     if (!first) return;
     if (gesture.kind === "press" && distance(first, gesture.at) > SLOP) become({ kind: "scroll" });
     if (gesture.kind === "scroll") scroller.drag(first, event.timeStamp);
-    if (gesture.kind === "select") selection.dragTo(first);
+    if (gesture.kind === "select") scrollback.surface.selection.dragTo(first);
     if (gesture.kind === "pinch" && second) {
       const fontSize = Math.round((gesture.fontSize * distance(first, second)) / Math.max(gesture.spread, 1));
       if (fontSize !== term.options.fontSize) post({ type: "pinched", fontSize });

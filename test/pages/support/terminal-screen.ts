@@ -62,7 +62,9 @@ export async function showTerminal(view: WebView, terminal: Terminal) {
     /** The rows as drawn, without trailing blanks. */
     async rows() {
       const rows = await view.evaluate(() =>
-        [...document.querySelectorAll(".xterm-rows > div")].map((row) => row.textContent),
+        [...document.querySelectorAll(".xterm-rows > div")]
+          .filter((row) => getComputedStyle(row).visibility === "visible")
+          .map((row) => row.textContent),
       );
       return rows.map((row) => row.replaceAll("\u00a0", " ").trimEnd());
     },

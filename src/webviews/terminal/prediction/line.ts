@@ -32,6 +32,8 @@ export interface Guess {
 // Servers and terminals disagree on the width of emoji, marks and much else, so only these characters are predicted.
 const NARROW = /^(?![\p{C}\p{M}])[ -\u052f\u1e00-\u1fff\u2010-\u2027\u20ac]$/u;
 const WIDE = /^(?![\p{C}\p{M}])[\u3000-\u303e\u3041-\u30ff\u3400-\u4db5\u4e00-\u9fef\uac00-\ud7a3\uff01-\uff60]$/u;
+/** An emoji sequence fills one wide cell, but most line editors delete it, and move through it, a part at a time. */
+const EMOJI_SEQUENCE = /\u200d|\ufe0f|\p{Emoji_Modifier}|\p{Regional_Indicator}/u;
 const NAMED_EDITS: Record<string, Edit> = {
   "\x7f": "backspace",
   "\x1b[D": "left",
@@ -141,6 +143,8 @@ function applyEdit({ before, after }: Line, edit: Edit, columns: number): Line |
     const padding = before.length % columns === columns - 1 ? [" "] : [];
     return { before: [...before, ...padding, edit.insert, ""], after };
   }
+  const passed = edit === "right" ? after[0] : before.at(-1) || before.at(-2);
+  if (EMOJI_SEQUENCE.test(passed ?? "")) return null;
   if (edit === "right") {
     const width = after[1] === "" ? 2 : 1;
     return after.length > 0 ? { before: [...before, ...after.slice(0, width)], after: after.slice(width) } : null;
