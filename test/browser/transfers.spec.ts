@@ -84,7 +84,6 @@ test("a download and an upload go on after the app is ended", async ({ app, page
     await expect(page.getByText(/^[1-9]\d%$/)).toHaveCount(2, { timeout: 30_000 });
 
     await page.reload();
-    await app.button("Transfers, 2 under way").first().click();
     await expect(page.getByText(/^([5-9]|\d\d)%$/)).toHaveCount(2);
     relay.change({ bitsPerSecond: 1e9 });
     const [download] = await Promise.all([page.waitForEvent("download"), files.choose("Save to device")]);

@@ -44,4 +44,4 @@ function FailedEntryRow({ path, isFolder, error }: FailedEntry) {
   );
 }
 
-export const showFailedEntries = defineSheet<FailedEntriesProps, Answer>(FailedEntriesSheet);
+export const showFailedEntries = defineSheet<FailedEntriesProps, Answer>(FailedEntriesSheet, { draggable: false });
