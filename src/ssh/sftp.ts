@@ -33,7 +33,7 @@ export interface SftpLaunch {
 export interface Sftp {
   /** Whether `replace` is available. */
   readonly canReplace: boolean;
-  /** This says whether `copyOnServer` is available. */
+  /** The server has copy-data. Without it, the bytes of `copyOnServer` come down to the engine and go up again. */
   readonly canCopyOnServer: boolean;
 
   realPath(path: RemotePath): Promise<RemotePath>;
@@ -51,8 +51,11 @@ export interface Sftp {
   rename(from: RemotePath, to: RemotePath): Promise<void>;
   /** Renames over `to` in one step (posix-rename). */
   replace(from: RemotePath, to: RemotePath): Promise<void>;
-  /** Empties the existing file `to`, which must not be `from`, and has the server fill and flush it (copy-data). */
-  copyOnServer(from: RemotePath, to: RemotePath): Promise<void>;
+  /**
+   * Fills `to` in order from another file, which is known to be regular, and flushes it. `overwrite` empties `to` first,
+   * once `from` is open.
+   */
+  copyOnServer(from: RemotePath, to: RemotePath, how: WriteMode, signal?: AbortSignal): Promise<void>;
   /** Has the server write a file that `copy` made to its disk, where it can. */
   flush(path: RemotePath, signal?: AbortSignal): Promise<void>;
   chmod(path: RemotePath, mode: number): Promise<void>;
@@ -132,6 +135,11 @@ export interface CopyRequest {
   localPath: string;
   /** This says how an upload makes its file. The default is `create`. */
   how?: CreateMode;
+  /**
+   * The upload's file is of no use under any other path. If it is large and its folder is moved meanwhile, it is emptied
+   * where the server allows, and the copy fails with `notFound`.
+   */
+  temporary?: boolean;
   /** A listing has just shown that a download's source is a regular file of this size. It saves a round trip. */
   listedSize?: number;
   /**

@@ -10,6 +10,8 @@ const fileAtRiskSchema = z.object({
   how: z.enum(["movedAside", "overwritten", "incomplete", "superseded"]),
   /** An `overwritten` file had this mode before the save. */
   mode: z.number().optional(),
+  /** This device was filling the `overwritten` file, so the writing stopped with the link. */
+  throughDevice: z.boolean().optional(),
 });
 
 /** The device remembers a save's temporary file and backup from before they are made until they are gone. */

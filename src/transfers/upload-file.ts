@@ -82,13 +82,13 @@ function contentsOf({ source, size }: FileUpload, attempt: FileAttempt): Content
     if (length < Math.min(size ?? 0, limit)) throw new AppError("sourceChanged");
   }
 
-  function requestFor(remotePath: RemotePath, how: CreateMode): CopyRequest {
-    return { direction: "up", remotePath, localPath: source.enginePath, how };
+  function requestFor(remotePath: RemotePath, how: CreateMode, ownName = false): CopyRequest {
+    return { direction: "up", remotePath, localPath: source.enginePath, how, temporary: !ownName };
   }
 
   return {
-    async write(sftp, path, how) {
-      await copyFile(sftp, requestFor(path, how), attempt);
+    async write(sftp, path, how, options) {
+      await copyFile(sftp, requestFor(path, how, options?.ownName), attempt);
       expectWhole(attempt.progress.checkpoint?.bytesDone);
     },
 
@@ -96,6 +96,8 @@ function contentsOf({ source, size }: FileUpload, attempt: FileAttempt): Content
       await resumeFile(sftp, requestFor(path, how), attempt, () => sftp.removeFile(path).catch(ifRefused));
       expectWhole(attempt.progress.checkpoint?.bytesDone);
     },
+
+    hasBegun: () => attempt.progress.checkpoint !== undefined,
 
     flush: (sftp, path) => sftp.flush(path, attempt.signal),
 

@@ -96,10 +96,15 @@ export function createFakeClient(
       if (how === "overwrite") await next(() => (node.bytes = node.bytes.slice(0, bytes.length)));
     },
 
-    async copyOnServer(path, to) {
-      const next = <Result>(effect: () => Result) => step({ method: "copyOnServer", path }, effect);
+    async copyOnServer(path, to, how, signal) {
+      const next = <Result>(effect: () => Result) => step({ method: "copyOnServer", path }, effect, signal);
       const { bytes } = await next(() => account.open(path, "read"));
-      const node = await next(() => Object.assign(account.open(to, "write"), { bytes: new Uint8Array() }));
+      const node = await next(() =>
+        how === "overwrite"
+          ? Object.assign(account.open(to, "write"), { bytes: new Uint8Array() })
+          : account.create(to, "file", NEW_FILE_MODES[how]),
+      );
+      if (!canCopyOnServer) await next(() => account.write(node, bytes.subarray(0, (bytes.length >> 13) << 12)));
       await next(() => account.write(node, bytes));
     },
 

@@ -36,7 +36,9 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
       for (const id of transfers.idsIn("done")) await transfers.share(id).then(() => transfers.remove(id));
       return services.files.shared.splice(0).map((path) => readFileSync(path));
     }
-    return { ...world, access, folder, list, downloadAll, names: () => readdirSync(folder, { recursive: true }) };
+    const isSpare = (name) => name === ".whelk-empty" && refuses.includes("remove");
+    const names = () => readdirSync(folder, { recursive: true }).filter((name) => !isSpare(name));
+    return { ...world, access, folder, list, downloadAll, names };
   }
 
   /** An operation either takes effect, or fails and changes nothing. */
@@ -79,7 +81,9 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
       await save(path, text);
       expect([readFileSync(path, "utf8"), statSync(path).mode & 0o777, names()]).toEqual([text, newFileMode, ["f"]]);
     }
-    expect(asked.filter((question) => question !== "unmovable")).toEqual([]);
+    expect(asked.filter((question) => question !== "unmovable")).toEqual(
+      refuses.includes("writeInPlace") ? Array(3).fill("mayWidenAccess") : [],
+    );
 
     const stop = new AbortController();
     const cancelled = upload(`${folder}/g`, LARGE.subarray(0, 5 * MIB), {

@@ -1,7 +1,7 @@
 import { startDropbear, startOpenSsh, startProFtpd, startRclone } from "../harness";
 import { sftpServer } from "./files-support";
 
-type Operation = "makeFolder" | "rename" | "remove" | "chmod" | "resumeUpload" | "readGrowing";
+type Operation = "makeFolder" | "rename" | "remove" | "chmod" | "resumeUpload" | "readGrowing" | "writeInPlace";
 
 interface FileServer {
   name: string;
@@ -51,7 +51,7 @@ export const FILE_SERVERS: FileServer[] = [
     startOpenSsh({ config: { Subsystem: sftpServer("", "prlimit --nofile=12") } }),
   ),
 
-  restrictedProFtpd(["HiddenStores on"], { refuses: ["resumeUpload"], movesBytesItsOwnWay: true }),
+  restrictedProFtpd(["HiddenStores on"], { refuses: ["resumeUpload", "writeInPlace"], movesBytesItsOwnWay: true }),
   restrictedProFtpd(['SFTPClientMatch ".*" channelWindowSize 256KB channelPacketSize 16KB'], {
     movesBytesItsOwnWay: true,
   }),

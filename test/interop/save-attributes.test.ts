@@ -3,12 +3,13 @@ import { describe, expect, test } from "vitest";
 import { startEngine, startRclone } from "../harness";
 import { forFile } from "../harness/lifetimes";
 import { startPrivateMachine } from "../harness/private-machine";
-import { MIB } from "./files-support";
+import { MIB, sftpServer } from "./files-support";
 import { connectForSaving } from "./save-support";
 
 const engine = await forFile(startEngine());
 const SFTP_ONLY = { config: { ForceCommand: "internal-sftp" } };
 const WITHOUT_COPY_DATA = { config: { ForceCommand: "internal-sftp -P copy-data" } };
+const COMMANDS_WITHOUT_COPY_DATA = { config: { Subsystem: sftpServer("-P copy-data") } };
 const LARGE = "x".repeat(5 * MIB);
 
 async function connect({ asRoot = false, ...options } = {}) {
@@ -78,33 +79,36 @@ test("with BusyBox's programs, a file keeps its ACL", async () => {
   expect([await run("cat f; stat -c %i f"), await attributes(), asked]).toEqual([`new${inode}`, before, []]);
 });
 
-describe.each([{}, SFTP_ONLY])("a large upload in place, with %j", (options) => {
-  test("reaches every hard link and keeps the ACL", async () => {
-    const { prepare, upload, asked } = await connect(options);
-    const { run, path, attributes } = await prepare("head -c 6000000 /dev/zero >f; ln f other; setfacl -m u:33:rw f");
-    const before = await attributes();
-    await upload(path, LARGE);
-    expect(await run("tr -cd x <other | wc -c; wc -c <f")).toBe(`${LARGE.length}\n${LARGE.length}\n`);
-    expect([await attributes(), asked]).toEqual([before, []]);
-  });
+describe.each([{}, SFTP_ONLY, WITHOUT_COPY_DATA, COMMANDS_WITHOUT_COPY_DATA])(
+  "a large upload in place, with %j",
+  (options) => {
+    test("reaches every hard link and keeps the ACL", async () => {
+      const { prepare, upload, asked } = await connect(options);
+      const { run, path, attributes } = await prepare("head -c 6000000 /dev/zero >f; ln f other; setfacl -m u:33:rw f");
+      const before = await attributes();
+      await upload(path, LARGE);
+      expect(await run("tr -cd x <other | wc -c; wc -c <f")).toBe(`${LARGE.length}\n${LARGE.length}\n`);
+      expect([await attributes(), asked]).toEqual([before, []]);
+    });
 
-  test("leaves the old contents when the disk fills up", async () => {
-    const { prepare, upload } = await connect(options);
-    const { run, path } = await prepare('mount -t tmpfs -o size=8m tmpfs "$PWD"');
-    await run("echo old >f; chown admin:admin f; ln f other");
-    await expect(upload(path, LARGE)).rejects.toThrow("remoteDiskFull");
-    expect(await run("ls -A; cat other")).toBe("f\nother\nold\n");
-  });
-});
+    test("leaves the old contents when the disk fills up", async () => {
+      const { prepare, upload } = await connect(options);
+      const { run, path } = await prepare('mount -t tmpfs -o size=8m tmpfs "$PWD"');
+      await run("echo old >f; chown admin:admin f; ln f other");
+      await expect(upload(path, LARGE)).rejects.toThrow("remoteDiskFull");
+      expect(await run("ls -A; cat other")).toBe("f\nother\nold\n");
+    });
+  },
+);
 
-test.each([
-  ["644", []],
-  ["660", ["mayWidenAccess"]],
-])("where the server cannot copy, a large upload over a file of mode %s asks %j", async (mode, questions) => {
-  const { prepare, upload, asked } = await connect(WITHOUT_COPY_DATA);
-  const { run, path } = await prepare(`chmod ${mode} f`);
-  await upload(path, LARGE);
-  expect([await run("stat -c '%a %s' f"), asked]).toEqual([`${mode} ${LARGE.length}\n`, questions]);
+test("where removing is forbidden, a file keeps its ACL and hard links, and one empty file stays", async () => {
+  const { prepare, upload, edit, asked } = await connect({ config: { ForceCommand: "internal-sftp -P remove" } });
+  const { run, path } = await prepare("ln f other; setfacl -m u:33:- f");
+  const before = await run("getfacl -n f");
+  await upload(path, "uploaded");
+  await edit(path, "edited");
+  expect([await run("cat other .whelk-empty"), await run("getfacl -n f"), asked]).toEqual(["edited", before, []]);
+  expect(await run("LC_ALL=C ls -A")).toBe(".whelk-empty\nf\nother\n");
 });
 
 test.each([
@@ -136,5 +140,5 @@ test("on rclone, which makes its modes up, a private file stays private or its u
 
   await edit(path, "again", () => rename(path, `${path}.moved`));
   await upload(path, LARGE);
-  expect(asked).toEqual(["deleted", "mayWidenAccess", "mayWidenAccess"]);
+  expect(asked).toEqual(["deleted", "mayWidenAccess"]);
 });

@@ -1,21 +1,22 @@
 import { mkdtemp, writeFile } from "node:fs/promises";
 import { expect, onTestFinished } from "vitest";
-import { baseName, parentPath } from "~/ssh/remote-path";
-import { uploadJob } from "~/transfers/upload";
+import { baseName } from "~/ssh/remote-path";
+import { uploadFile } from "~/transfers/upload-file";
 import { createTestCore, reaches } from "../fakes/core";
 import { FakeDeviceFiles } from "../fakes/device-files";
-import { addServerHost } from "../harness";
+import { addServerHost, startRelay } from "../harness";
 import { forTest } from "../harness/lifetimes";
 
 /**
- * Opens a session on the server that is `starting`, with the two ways to save.
+ * Opens a session on the server that is `starting`, over `link` if that is given, with the two ways to save.
  * Every question is answered yes, and noted unless it is `exists`.
  */
-export async function connectForSaving(engine, starting) {
+export async function connectForSaving(engine, starting, link) {
   const server = await forTest(starting);
+  const relay = link && (await forTest(startRelay({ port: server.port, ...link })));
   const device = new FakeDeviceFiles(engine.scratch);
   const core = createTestCore({ transport: engine.transport, files: device });
-  const session = core.sessions.open(await addServerHost(core, server));
+  const session = core.sessions.open(await addServerHost(core, server, { port: (relay ?? server).port }));
   onTestFinished(() => core.sessions.close(session));
   await reaches(session, "open");
   const browser = core.files.of(session);
@@ -36,8 +37,10 @@ export async function connectForSaving(engine, starting) {
     await writeFile(source, contents);
     device.toPick = [source];
     const [picked] = await device.pick();
-    await uploadJob(core.saves, parentPath(path), picked, ask).run(browser.access, onProgress, signal);
+    const cached = device.reopen(await picked.keep()).at("");
+    const attempt = { access: browser.access, signal, report: onProgress, stored: { save() {} }, progress: {} };
+    await uploadFile(core.saves, { source: cached, size: picked.size, path, resumeKey: source, ask }, attempt);
   }
 
-  return { server, core, browser, asked, edit, upload };
+  return { server, relay, core, browser, asked, edit, upload };
 }

@@ -1,71 +1,75 @@
 import { AppError } from "~/errors/app-error";
-import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
+import type { CreateMode, RemotePath, Sftp } from "~/ssh/sftp";
 import type { ExecResult } from "~/ssh/transport";
+import type { FileAtRisk } from "~/store/staging-records";
 import type { FileCommands } from "../commands";
 import { both, ifMissing, ifRefused, isAllowed, wentUnanswered } from "../refusals";
 import { OWNER_WRITE } from "./attributes";
-import type { Contents } from "./request";
+import type { SaveRequest } from "./request";
 
-/** Where the server cannot copy a file itself, the backup passes through this device's memory. */
-const MOST_BACKUP_BYTES = 4 * 1024 * 1024;
+/** Contents up to this size may be held in memory, to write them again or to compare them. */
+const MOST_HELD_BYTES = 4 * 1024 * 1024;
 const SHORT_CONTENTS_BYTES = 128 * 1024;
 const BLOCK_BYTES = 4096;
 const SETUID_AND_SETGID = 0o6000;
 
-// In both scripts the input is opened first, so that a missing one empties nothing.
-const BACK_UP = '[ -O "$backup" ] && [ -w "$target" ] && LC_ALL=C cat <"$target" >"$backup"';
-/** It runs to its end even if the link is lost. */
+const CAN_OVERWRITE = '[ -O "$temporary" ] && [ -w "$target" ]';
+const BACK_UP = `${CAN_OVERWRITE} && [ -O "$backup" ] && LC_ALL=C dd bs=65536 conv=fsync <"$target" >"$backup"`;
+/** This runs to its end even if the link is lost. It opens its input first, so that a missing one empties nothing. */
 const OVERWRITE = 'LC_ALL=C cat <"$temporary" >"$target" || { cat <"$backup" >"$target"; exit 1; }';
 
 /** `temporary` holds the new contents, by which a rollback tells its own half-written file from somebody's later work. */
 export type SavePaths = Record<"target" | "temporary" | "backup", RemotePath>;
 
-/** Resolves with undefined when the file can be written in place. */
-export async function whyNotInPlace(
-  sftp: Sftp,
-  commands: FileCommands | undefined,
-  path: RemotePath,
-  { mode, size }: RemoteStat,
-  contents: Contents,
-): Promise<"permissionDenied" | "tooLarge" | undefined> {
+export async function canWriteInPlace(sftp: Sftp, path: RemotePath, mode: number): Promise<boolean> {
   // This is undefined on a server that can only write whole files, such as ProFTPD with HiddenStores.
   const writable = await sftp.canWrite(path).catch(ifRefused);
   // Whoever may give a read-only file the mode that it has may also make it writable.
-  const canUnlock = writable === false && !(mode & OWNER_WRITE) && (await isAllowed(sftp.chmod(path, mode)));
-  if (!writable && !canUnlock) return "permissionDenied";
-  if (commands || sftp.canCopyOnServer) return undefined;
-  const fits = size <= MOST_BACKUP_BYTES && (await contents.read(MOST_BACKUP_BYTES + 1)).length <= MOST_BACKUP_BYTES;
-  return fits ? undefined : "tooLarge";
+  return writable || (writable === false && !(mode & OWNER_WRITE) && isAllowed(sftp.chmod(path, mode)));
 }
 
-/** Fills the empty backup file, on the server if it can, and returns the step that writes over the target. */
+/** Makes the backup, and returns the step that writes over the target. */
 export async function backUp(
   sftp: Sftp,
   commands: FileCommands | undefined,
   paths: SavePaths,
-  contents: Contents,
-): Promise<() => Promise<void>> {
+  how: CreateMode,
+  { contents, signal }: SaveRequest,
+): Promise<{ overwrite: () => Promise<void>; throughDevice?: boolean }> {
   const { target, temporary, backup } = paths;
-  if (commands && succeeded(await commands.run(BACK_UP, paths))) {
-    await sftp.flush(backup);
-    return async () => {
-      if (!succeeded(await commands.run(OVERWRITE, paths))) throw new AppError("remoteFailure");
-    };
+  const run = async (script: string): Promise<boolean> => !!commands && succeeded(await commands.run(script, paths));
+  async function byCommand(): Promise<void> {
+    if (!(await run(OVERWRITE))) throw new AppError("remoteFailure");
   }
 
-  const copying = sftp.canCopyOnServer
-    ? sftp.copyOnServer(target, backup)
-    : sftp.readFile(target, MOST_BACKUP_BYTES).then((old) => sftp.writeFile(backup, old, "overwrite"));
-  // A copy on the server leaves the file empty for a round trip, so short contents are sent again.
-  const mostResent = sftp.canCopyOnServer ? SHORT_CONTENTS_BYTES : MOST_BACKUP_BYTES;
-  const [[bytes, { size }]] = await both(both(contents.read(mostResent + 1), sftp.lstat(target)), copying);
-  if (bytes.length <= mostResent && size <= MOST_BACKUP_BYTES) return () => sftp.writeFile(target, bytes, "overwrite");
-  if (!sftp.canCopyOnServer) throw new AppError("tooLarge");
-  return () =>
-    sftp.copyOnServer(temporary, target).catch(async (error: unknown) => {
-      if (!wentUnanswered(error)) await sftp.copyOnServer(backup, target);
-      throw error;
-    });
+  const commandCopies = commands && !sftp.canCopyOnServer;
+  if (commandCopies) {
+    // A shell could not make the backup private in a folder that has a default ACL.
+    await sftp.writeFile(backup, new Uint8Array(), how);
+    if (await run(BACK_UP)) return { overwrite: byCommand };
+  }
+
+  // A copy leaves the file empty for a round trip, so short contents are sent again.
+  const mostResent = sftp.canCopyOnServer ? SHORT_CONTENTS_BYTES : MOST_HELD_BYTES;
+  const [[, commandCanWrite], [{ size }, { size: newSize }]] = await both(
+    both(sftp.copyOnServer(target, backup, commandCopies ? "overwrite" : how, signal), run(CAN_OVERWRITE)),
+    both(sftp.lstat(target), sftp.lstat(temporary)),
+  );
+  if (commandCanWrite) return { overwrite: byCommand };
+  if (newSize <= mostResent && size <= MOST_HELD_BYTES) {
+    const bytes = await contents.read(newSize + 1);
+    if (bytes.length !== newSize) throw new AppError("sourceChanged");
+    return { overwrite: () => sftp.writeFile(target, bytes, "overwrite") };
+  }
+  return {
+    throughDevice: !sftp.canCopyOnServer,
+    overwrite: () =>
+      sftp.copyOnServer(temporary, target, "overwrite").catch(async (error: unknown) => {
+        // A rollback could not tell that the server has stopped copying.
+        if (sftp.canCopyOnServer && !wentUnanswered(error)) await sftp.copyOnServer(backup, target, "overwrite");
+        throw error;
+      }),
+  };
 }
 
 function succeeded({ exitCode, stderr }: ExecResult): boolean {
@@ -90,7 +94,7 @@ export async function keepingMode(
 export async function undoOverwrite(
   sftp: Sftp,
   { target, temporary, backup }: SavePaths,
-  mode: number = OWNER_WRITE,
+  { mode = OWNER_WRITE, throughDevice }: FileAtRisk,
 ): Promise<"whole" | "superseded"> {
   const sizeOf = async (path: RemotePath): Promise<number | undefined> => {
     const stat = await sftp.lstat(path).catch(ifMissing);
@@ -101,18 +105,35 @@ export async function undoOverwrite(
   if (newSize === undefined || size === undefined || size > Math.max(oldSize, newSize)) return "superseded";
 
   let repair = async (): Promise<void> => {};
-  if (Math.max(oldSize, newSize) > MOST_BACKUP_BYTES) {
+  const restore = (): Promise<void> => sftp.copyOnServer(backup, target, "overwrite");
+  if (throughDevice) {
+    const [found, ...sources] = await Promise.all(
+      [target, backup, temporary].map((path) => readEnds(sftp, path, size)),
+    );
+    const [startsAsOld, startsAsNew] = sources.map((ends) => ends.every((block, i) => sameBytes(block, found![i]!)));
+    if (!startsAsOld && !startsAsNew) return "superseded";
+    // Where the samples match both, the length proves nothing.
+    if (startsAsOld === startsAsNew || size !== (startsAsOld ? oldSize : newSize)) repair = restore;
+  } else if (Math.max(oldSize, newSize) > MOST_HELD_BYTES) {
     // A file this large is emptied and filled in order, so its length tells. The server may still be at it.
-    if (size === 0 && sftp.canCopyOnServer) repair = () => sftp.copyOnServer(backup, target);
+    if (size === 0 && sftp.canCopyOnServer) repair = restore;
     else if (size !== oldSize && size !== newSize) throw new AppError("remoteFailure");
   } else {
-    const read = (path: RemotePath): Promise<Uint8Array> => sftp.readFile(path, MOST_BACKUP_BYTES);
+    const read = (path: RemotePath): Promise<Uint8Array> => sftp.readFile(path, MOST_HELD_BYTES);
     const [old, intended, found] = await Promise.all([read(backup), read(temporary), read(target)]);
     if (!isHalfWritten(found, old, intended)) return "superseded";
     if (!sameBytes(found, old) && !sameBytes(found, intended)) repair = () => sftp.writeFile(target, old, "overwrite");
   }
   await keepingMode(sftp, target, mode, repair);
   return "whole";
+}
+
+/** Reads the first and the last block of a file's first `length` bytes. */
+async function readEnds(sftp: Sftp, path: RemotePath, length: number): Promise<Uint8Array[]> {
+  const file = await sftp.openFile(path, { listed: true });
+  const block = Math.min(length, BLOCK_BYTES);
+  const ranges = await both(file.read(0, block), file.read(length - block, block)).finally(() => file.close());
+  return ranges.map(({ bytes }) => bytes);
 }
 
 export function sameBytes(a: Uint8Array, b: Uint8Array): boolean {

@@ -7,7 +7,7 @@ export type Obstacle = "readOnlyFolder" | "foreignOwner" | "unmovable";
 /** A conflict is something about the file that its user may not have seen. Yes to it saves regardless. */
 export type Conflict = "exists" | "changed" | "deleted" | "readOnly";
 
-/** `mayWidenAccess` is asked when the file can be neither written in place nor given its permissions for certain. */
+/** `mayWidenAccess` is asked when the file can be neither written in place nor given its attributes for certain. */
 export type SaveQuestion = Conflict | Obstacle | "mayWidenAccess";
 
 export interface SaveRequest {
@@ -31,10 +31,12 @@ export interface SaveRequest {
 }
 
 export interface Contents {
-  /** Writes them to a new file. */
-  write(sftp: Sftp, path: RemotePath, how: CreateMode): Promise<void>;
+  /** Writes them to a new file, which is a temporary one unless it has its `ownName`. */
+  write(sftp: Sftp, path: RemotePath, how: CreateMode, options?: { ownName: boolean }): Promise<void>;
   /** Completes the file that an earlier `write` began, which may be missing. It goes with a `resumeKey`. */
   resume?(sftp: Sftp, path: RemotePath, how: CreateMode): Promise<void>;
+  /** Tells whether the last `write` or `resume` got as far as opening its file. */
+  hasBegun?(): boolean;
   /** Gets that file onto the server's disk, where `write` has not. */
   flush?(sftp: Sftp, path: RemotePath): Promise<void>;
   /** Reads them for writing in place. It may stop after `limit` bytes. */

@@ -208,3 +208,24 @@ test.each([
     expect([disk.text(PATH) === (step === 1 ? old : text), staged()]).toEqual([true, []]);
   }
 });
+
+test.each([
+  ["is rolled back", 5_000_000, undefined],
+  ["is rolled back although it has the old length", 3 * 2 ** 20, undefined],
+  ["leaves somebody's later work alone", 5_000_000, "repaired by hand"],
+])("a large file that was cut off while this device filled it %s", async (_, oldSize, theirs) => {
+  const { core, user, sftp, disk, staged, reconnect } = await setUp("no commands");
+  const old = "o".repeat(oldSize);
+  disk.file(PATH, old);
+  sftp.beforeStep = ({ method, path }) => {
+    if (method !== "copyOnServer" || !path.endsWith(".new")) return;
+    sftp.beforeStep = undefined;
+    sftp.cutAtStep(2, "after");
+  };
+  const request = { path: PATH, contents: contentsOf(bytesOf("n".repeat(6 * 2 ** 20))), ask: async () => true };
+  await expect(core.saves.write(user, request)).rejects.toThrow("connectionLost");
+  expect(disk.text(PATH)).toHaveLength(3 * 2 ** 20);
+  if (theirs) disk.file(PATH, theirs);
+  await reconnect().then(idle);
+  expect([disk.text(PATH) === (theirs ?? old), staged().length]).toEqual([true, theirs ? 2 : 0]);
+});

@@ -7,7 +7,7 @@ import type { FileAccess } from "../file-access";
 import { both, ifMissing, ifRefused, isAllowed, wentUnanswered } from "../refusals";
 import { copyAttributes, type Permissions, setMode, setOwner, withoutGroupRights } from "./attributes";
 import { Conflicts, findTarget, type Target, versionOf } from "./conflicts";
-import { backUp, keepingMode, whyNotInPlace } from "./in-place";
+import { backUp, canWriteInPlace, keepingMode } from "./in-place";
 import type { Obstacle, SaveRequest } from "./request";
 import type { StagingLog } from "./staging-log";
 
@@ -36,7 +36,7 @@ export class Save {
   private readonly conflicts: Conflicts;
   private readonly withoutRename: Set<RemotePath>;
   private readonly commandsByPath = new Map<RemotePath, Promise<FileCommands | undefined>>();
-  private readonly inPlaceAnswers = new Map<RemoteStat, ReturnType<typeof whyNotInPlace>>();
+  private readonly inPlaceAnswers = new Map<RemoteStat, Promise<boolean>>();
   /** These are the records that the save still has to clean up after. */
   private readonly records = new Set<StagingRecord>();
   /** This record's temporary file holds all of the new contents. */
@@ -59,15 +59,18 @@ export class Save {
   }
 
   async run(): Promise<void> {
-    let interrupted = false;
+    let failure: unknown;
     try {
       await this.planAndCommit(await this.sendContents());
     } catch (error) {
-      interrupted = wentUnanswered(error);
+      failure = error;
       throw error;
     } finally {
       const release = (record: StagingRecord): Promise<void> =>
-        this.log.release(this.access, record.id, { interrupted, written: record === this.staged });
+        this.log.release(this.access, record.id, {
+          interrupted: wentUnanswered(failure),
+          written: record === this.staged || hasCode(failure, "notFound"),
+        });
       await Promise.all([...this.records].map(release));
     }
   }
@@ -87,7 +90,7 @@ export class Save {
     // What the plan will ask of the server is asked while the contents are on their way.
     if (stat) {
       this.commandsFor(path)
-        .then((commands) => (commands ? undefined : this.whyNotInPlace(path, stat)))
+        .then((commands) => (commands ? undefined : this.canWriteInPlace(path, stat)))
         .catch(() => {});
     }
     const folder = parentPath(path);
@@ -114,9 +117,13 @@ export class Save {
       const record = kept ?? this.log.add(this.access, start, resumeKey);
       this.records.add(record);
       const write = (kept && contents.resume) ?? contents.write;
-      if (await isAllowed(write(this.sftp, record.temporary, this.createMode))) {
+      try {
+        await write(this.sftp, record.temporary, this.createMode);
         this.staged = record;
         return;
+      } catch (error) {
+        ifRefused(error);
+        if (hasCode(error, "notFound") && contents.hasBegun?.()) throw error;
       }
       const begun = await this.sftp.lstat(record.temporary).catch(ifRefused);
       if (begun) return this.stageWithDefaultMode(folders, begun);
@@ -175,7 +182,7 @@ export class Save {
     this.records.add(record);
     try {
       await this.risking(record, { target, how: "incomplete" }, async () => {
-        await this.request.contents.write(this.sftp, target, this.createMode);
+        await this.request.contents.write(this.sftp, target, this.createMode, { ownName: true });
         await this.restorePermissions(target);
       });
     } catch (error) {
@@ -201,27 +208,28 @@ export class Save {
   private async planReplacing(path: RemotePath, stat: RemoteStat): Promise<Plan> {
     const { sftp, staged } = this;
     if (!staged || this.obstacle) return this.offerInPlace(path, stat);
-    const byRename = { commit: () => this.renameOver(staged, path) };
-
     // Else a power cut could leave neither the old contents nor the new. Some servers will not open a file twice.
-    await this.request.contents.flush?.(sftp, staged.temporary).catch(ifRefused);
-    const [has, outcome] = await both(
-      sftp.lstat(staged.temporary),
-      this.commandsFor(path).then((commands) => copyAttributes(commands, path, staged.temporary)),
-    );
-    if (outcome === "copied") return byRename;
-    if (outcome === "foreignOwner") {
-      this.obstacle = outcome;
-      return this.offerInPlace(path, stat);
-    }
-    if (this.canRemove && !(await this.whyNotInPlace(path, stat))) return this.planInPlace(staged, path, stat);
+    const flushing = this.request.contents.flush?.(sftp, staged.temporary).catch(ifRefused);
+    const [plan] = await both(this.planRenameOrInPlace(staged, path, stat), Promise.resolve(flushing));
+    return plan;
+  }
 
-    if (!(await setOwner(sftp, staged.temporary, has, stat))) {
+  private async planRenameOrInPlace(staged: StagingRecord, path: RemotePath, stat: RemoteStat): Promise<Plan> {
+    const { sftp } = this;
+    const byRename = { commit: () => this.renameOver(staged, path) };
+    const outcome = await copyAttributes(await this.commandsFor(path), path, staged.temporary);
+    if (outcome === "copied") return byRename;
+    if (outcome === "notCopied" && (await this.canWriteInPlace(path, stat)))
+      return this.planInPlace(staged, path, stat);
+
+    const has = await sftp.lstat(staged.temporary);
+    if (outcome === "foreignOwner" || !(await setOwner(sftp, staged.temporary, has, stat))) {
       this.obstacle = "foreignOwner";
       return this.offerInPlace(path, stat);
     }
-    const modeHeld = await setMode(sftp, staged.temporary, has.mode, stat.mode);
-    if (!modeHeld || withoutGroupRights(stat.mode) !== stat.mode) await this.conflicts.ask("mayWidenAccess");
+    // SFTP shows neither an ACL nor a hard link, and this rename would lose both.
+    await this.conflicts.ask("mayWidenAccess");
+    await setMode(sftp, staged.temporary, has.mode, stat.mode);
     return byRename;
   }
 
@@ -242,9 +250,7 @@ export class Save {
   }
 
   private async offerInPlace(path: RemotePath, stat: RemoteStat): Promise<Plan> {
-    const reason = await this.whyNotInPlace(path, stat);
-    // sudo gets past every obstacle but a mount.
-    if (reason) throw new AppError(this.obstacle === "unmovable" ? reason : "permissionDenied");
+    if (!(await this.canWriteInPlace(path, stat))) throw new AppError("permissionDenied");
     // /tmp comes last, since a restart may empty it.
     if (!this.staged) await this.stageIn([await this.sftp.realPath("."), "/tmp"]);
     if (!this.staged) throw new AppError("permissionDenied");
@@ -252,11 +258,8 @@ export class Save {
     return this.planInPlace(this.staged, path, stat);
   }
 
-  private whyNotInPlace(path: RemotePath, stat: RemoteStat): ReturnType<typeof whyNotInPlace> {
-    const { sftp, request } = this;
-    const answer =
-      this.inPlaceAnswers.get(stat) ??
-      this.commandsFor(path).then((commands) => whyNotInPlace(sftp, commands, path, stat, request.contents));
+  private canWriteInPlace(path: RemotePath, stat: RemoteStat): Promise<boolean> {
+    const answer = this.inPlaceAnswers.get(stat) ?? canWriteInPlace(this.sftp, path, stat.mode);
     this.inPlaceAnswers.set(stat, answer);
     return answer;
   }
@@ -266,13 +269,12 @@ export class Save {
     const paths = { target, temporary: staged.temporary, backup: staged.backup };
     if (this.hasBackup) await sftp.removeFile(paths.backup);
     this.hasBackup = true;
-    // A shell could not make it private in a folder that has a default ACL.
-    await sftp.writeFile(paths.backup, new Uint8Array(), this.createMode);
-    const overwrite = await backUp(sftp, await this.commandsFor(target), paths, request.contents);
+    const commands = await this.commandsFor(target);
+    const { overwrite, throughDevice } = await backUp(sftp, commands, paths, this.createMode, request);
     const write = (): Promise<void> => keepingMode(sftp, target, mode, overwrite);
     return {
       hasBackup: true,
-      commit: () => this.risking(staged, { target, how: "overwritten", mode }, write).then(() => true),
+      commit: () => this.risking(staged, { target, how: "overwritten", mode, throughDevice }, write).then(() => true),
     };
   }
 

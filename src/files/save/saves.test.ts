@@ -164,11 +164,10 @@ describe("a new file", () => {
   });
 
   test.each(["resumed", "abandoned"])("with a resume key keeps its temporary file until that is %s", async (end) => {
-    const { sftp, disk, save, leftovers, relaunch } = await setUp();
+    const { core, user, sftp, disk, save, leftovers, reconnect } = await setUp();
     sftp.cutAtStep(4, "after");
     await expect(save({ ...NEW, text: "abcd", resumeKey: "key" })).rejects.toThrow("connectionLost");
-    const { core, user } = await relaunch();
-    await idle();
+    await reconnect().then(idle);
     expect(leftovers().map((path) => disk.text(path))).toEqual(["ab"]);
 
     const contents = { resume: async (_, path) => void disk.file(path, `${disk.text(path)}cd`) };
@@ -197,11 +196,11 @@ describe("asks before it destroys", () => {
 
   test.each([
     ["the new contents are sent", {}, /new$/],
-    ["the backup is made", { mounted: true }, /old$/],
+    ["the backup is made", { mounted: true }, /conf$/],
   ])("a change made while %s", async (_, traits, during) => {
     const { sftp, disk, save, asked } = await setUp(traits);
     sftp.beforeStep = ({ method, path }) => {
-      if (method === "writeFile" && during.test(path)) disk.file(PATH, "theirs", traits);
+      if (["writeFile", "copyOnServer"].includes(method) && during.test(path)) disk.file(PATH, "theirs", traits);
     };
     await expect(save({ answer: () => asked.at(-1) !== "changed" })).rejects.toThrow("cancelled");
     expect(disk.text(PATH)).toBe("theirs");

@@ -74,7 +74,7 @@ export class StagingLog {
 
   /**
    * Rolls back if need be, and removes the files. What cannot be done now is left for `recover`.
-   * `interrupted` keeps a file that can be resumed. `written` says that the file was made, wherever it is now.
+   * `interrupted` keeps a file that can be resumed. `written` says that the file may have been made, wherever it is now.
    */
   async release(access: FileAccess, id: string, save: { interrupted: boolean; written: boolean }): Promise<void> {
     this.inUse.delete(id);
@@ -147,6 +147,8 @@ export class StagingLog {
       }
       return this.forget(id);
     }
+
+    if (sameOrigin && written && !record.atRisk && (await removeStagedFiles(sftp, record))) return this.forget(id);
 
     const search = !sameOrigin ? "never" : written || record.atRisk ? "always" : "ifFolderMissing";
     const found = await findStagedFiles(sftp, record, search);

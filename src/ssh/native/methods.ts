@@ -84,7 +84,7 @@ export interface Methods {
   "sftp.removeFile": (params: AtPath) => void;
   "sftp.rename": (params: AtPath<{ to: RemotePath }>) => void;
   "sftp.replace": (params: AtPath<{ to: RemotePath }>) => void;
-  "sftp.copyOnServer": (params: AtPath<{ to: RemotePath }>) => void;
+  "sftp.copyOnServer": (params: AtPath<{ to: RemotePath; how: WriteMode }>) => void;
   "sftp.chmod": (params: AtPath<{ mode: number }>) => void;
   "sftp.chown": (params: AtPath<{ uid: number; gid: number }>) => void;
   "sftp.openFile": (params: AtPath<OpenFileOptions>) => Opened & { stat: RemoteStat };

@@ -31,7 +31,7 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
     flush: (path, signal) => sftp.call("sftp.flush", { path }, signal),
-    copyOnServer: (path, to) => sftp.call("sftp.copyOnServer", { path, to }),
+    copyOnServer: (path, to, how, signal) => sftp.call("sftp.copyOnServer", { path, to, how }, signal),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
