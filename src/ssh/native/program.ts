@@ -55,6 +55,7 @@ function outputReader<Output>(
 ): () => Promise<Output | ShellExit> {
   let exit: ShellExit | undefined;
   return async () => {
+    if (exit) return exit;
     const output = await program.read();
     if (output?.exit) {
       exit = output.exit;
