@@ -4,7 +4,7 @@ import { CodedError } from "~/errors/coded-error";
 import type { PickedFile } from "~/services/device-files";
 import { readPickedFile } from "~/services/picked-file";
 
-const KEY_SIZE_LIMIT = 64 * 1024;
+export const KEY_SIZE_LIMIT = 64 * 1024;
 
 type KeyTextProblem =
   | "tooLarge"
@@ -48,13 +48,18 @@ const LOOKALIKES: [RegExp, KeyTextProblem][] = [
   [/^0[^]{0,5}[\x02\x06]/, "der"],
 ];
 
+/** Removes white space, and whatever else a key picks up on its way through mail, chat or source code. */
+export function withoutWrapping(text: string): string {
+  return text.replace(ESCAPES, "").replace(WRAPPING, "").replace(DASHES, "-");
+}
+
 /**
  * Finds the one private key in text as people paste or save it, and lays it out as well-formed PEM.
  * Throws a `KeyTextError` that says what the text is instead, or `keyUnsupported` for a cipher that the engine lacks.
  */
 export function cleanKeyText(text: string): string {
   if (text.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
-  const packed = text.replace(ESCAPES, "").replace(WRAPPING, "").replace(DASHES, "-");
+  const packed = withoutWrapping(text);
   const blocks = packed.split("-BEGIN").slice(1);
   const [key, another] = new Set(blocks.flatMap((block) => toPem(block) ?? []));
   if (another) throw new KeyTextError("severalKeys");

@@ -5,6 +5,7 @@ import type { GenerateOptions, KeyTools } from "~/ssh/keys";
 import type { Store } from "~/store";
 import type { Credential, KeyCredential, PasswordCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
+import { parseUserCertificate } from "./certificate";
 import { authMethodOf, unusedName } from "./credential";
 import { cleanKeyText } from "./key-text";
 import type { Vault } from "./vault";
@@ -116,6 +117,14 @@ export class Keychain {
     return this.store.hosts.all().filter((host) => host.credentialId === id);
   }
 
+  /** Gives a key the user certificate in `text`, or throws a `CertificateError`. Undefined removes the certificate. */
+  setCertificate({ id }: KeyCredential, text: string | undefined): void {
+    const key = this.find(id);
+    if (key.type !== "privateKey") throw new AppError("credentialUnavailable");
+    const certificate = text === undefined ? undefined : parseUserCertificate(text, key.fingerprint).line;
+    this.store.credentials.put({ ...key, certificate });
+  }
+
   rename({ id }: Credential, name: string): void {
     const others = this.store.credentials.all().filter((other) => other.id !== id);
     this.store.credentials.update(id, { name: unusedName(name, others) });
@@ -173,7 +182,9 @@ export class Keychain {
 
     const { id, name, createdAt } = identify();
     const old = this.store.credentials.get(id);
-    const credential = { id, name, createdAt, ...fields, secretRef } as Kind;
+    const isSameKey = old?.type === "privateKey" && "fingerprint" in fields && fields.fingerprint === old.fingerprint;
+    // The same key keeps its certificate.
+    const credential = { ...(isSameKey && old), id, name, createdAt, ...fields, secretRef } as Kind;
     const linkedHostIds = this.hostsUsing(credential).map((host) => host.id);
     this.store.transaction(() => {
       this.markLoose(secretRef, false);

@@ -19,6 +19,8 @@ export const credentialSchema = z.discriminatedUnion("type", [
     hasPassphrase: z.boolean(),
     /** The passphrase is in the vault too when this is true. Otherwise each connection asks for it. */
     passphraseSaved: z.boolean().optional(),
+    /** The key's user certificate is kept as the line of its `-cert.pub` file, without the comment. */
+    certificate: z.string().optional(),
   }),
 ]);
 

@@ -17,6 +17,14 @@ export const hostSchema = z.object({
   keepAliveSec: z.int("keepAlive").min(0, "keepAlive").max(600, "keepAlive"),
   /** Connections to this host go through the host with this id. */
   jumpHostId: idField.optional(),
+  /** The host's key is trusted under this name, in place of its address and port. */
+  hostKeyAlias: z
+    .string()
+    .trim()
+    .regex(/^\S{1,255}$/, "host")
+    .optional(),
+  /** The server may ask for signatures by the keys with these credential ids. With none, no agent is forwarded. */
+  forwardedKeyIds: z.array(idField).optional(),
   legacyAlgorithms: z.boolean().default(false),
   resumeWithTmux: z.boolean().default(false),
   useMosh: z.boolean().default(false),

@@ -15,5 +15,18 @@ export const knownHostSchema = z.object({
   addedAt: timeField,
 });
 
+/** A rule says what one line of a `known_hosts` file says. It names no route, and overrides no known host's key. */
+export const hostKeyRuleSchema = z.object({
+  id: idField,
+  /** An `authority` signs the certificates of the hosts. A `revoked` key is refused, as a host's or an authority's. */
+  kind: z.enum(["key", "authority", "revoked"]),
+  /** The hosts are one hashed name, or patterns with commas between them, such as `*.example.com,[db]:2222`. */
+  hosts: z.string().min(1),
+  algo: z.string(),
+  fingerprintSha256: z.string(),
+  addedAt: timeField,
+});
+
+export type HostKeyRule = z.infer<typeof hostKeyRuleSchema>;
 export type TrustedRoute = z.infer<typeof routeSchema>;
 export type KnownHost = z.infer<typeof knownHostSchema>;

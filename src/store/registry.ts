@@ -3,7 +3,7 @@ import { Collection, type Identified, type Layout } from "./collection";
 import { credentialSchema } from "./credentials";
 import { hostSchema } from "./hosts";
 import type { JournaledStorage } from "./journal";
-import { knownHostSchema } from "./known-hosts";
+import { hostKeyRuleSchema, knownHostSchema } from "./known-hosts";
 import type { Migration } from "./migrations";
 import { moshServerSchema } from "./mosh-servers";
 import { pluginLogSchema, pluginSchema, pluginStorageSchema } from "./plugins";
@@ -28,6 +28,7 @@ export const registry = {
    */
   looseSecrets: value(z.array(z.string())),
   knownHosts: collection(knownHostSchema),
+  hostKeyRules: collection(hostKeyRuleSchema),
   snippets: collection(snippetSchema),
   tunnels: collection(tunnelSchema),
   settings: settings(),

@@ -1,0 +1,38 @@
+import { hmac } from "@noble/hashes/hmac.js";
+import { sha1 } from "@noble/hashes/legacy.js";
+import { fromUint8Array, toUint8Array } from "js-base64";
+import type { Store } from "~/store";
+import { DEFAULT_PORT, type Host } from "~/store/hosts";
+import type { HostKeyRule } from "~/store/known-hosts";
+import { matchesPatternList } from "~/utils/wildcard";
+
+export type RuleDraft = Omit<HostKeyRule, "id" | "addedAt">;
+export type NamedHost = Pick<Host, "host" | "port" | "hostKeyAlias">;
+
+/** A hashed name is a salt of 20 bytes and the name's HMAC-SHA1 under it, both in Base64. */
+export const HASHED_NAME = /^\|1\|([A-Za-z\d+/]{27}=)\|([A-Za-z\d+/]{27}=)$/;
+
+/** Gives the name under which ssh looks a host up in `known_hosts`. */
+export function knownHostsName({ host, port, hostKeyAlias }: NamedHost): string {
+  return (hostKeyAlias ?? (port === DEFAULT_PORT ? host : `[${host}]:${port}`)).toLowerCase();
+}
+
+/** Tells whether a rule's hosts include `name`, which comes from `knownHostsName`. */
+export function ruleCovers({ hosts }: Pick<RuleDraft, "hosts">, name: string): boolean {
+  const [, salt, hash] = HASHED_NAME.exec(hosts) ?? [];
+  if (!salt) return matchesPatternList(hosts.toLowerCase().split(","), name);
+  return fromUint8Array(hmac(sha1, toUint8Array(salt), new TextEncoder().encode(name))) === hash;
+}
+
+/** Lists the drafts that are not stored yet, each of them once. */
+export function unknownRules({ hostKeyRules }: Store, drafts: readonly RuleDraft[]): RuleDraft[] {
+  const identify = ({ kind, hosts, fingerprintSha256 }: RuleDraft): string => `${kind} ${hosts} ${fingerprintSha256}`;
+  const unknown = new Map(drafts.map((draft) => [identify(draft), draft]));
+  for (const stored of hostKeyRules.all()) unknown.delete(identify(stored));
+  return [...unknown.values()];
+}
+
+export function addRules(store: Store, drafts: readonly RuleDraft[], newId: () => string): void {
+  const addedAt = new Date().toISOString();
+  store.hostKeyRules.putAll(unknownRules(store, drafts).map((draft) => ({ ...draft, id: newId(), addedAt })));
+}
