@@ -6,10 +6,11 @@ const MIB = 1024 * 1024;
 
 /** Small files cost round trips and large ones cost bandwidth, so many of the first run at once and few of the second. */
 export const LANES = [
-  { mostBytes: MIB / 4, atOnce: 64 },
-  { mostBytes: 32 * MIB, atOnce: 4 },
-  { mostBytes: Infinity, atOnce: 2 },
+  { mostBytes: MIB / 4, atOnce: 64, atOnceInFolder: 128 },
+  { mostBytes: 32 * MIB, atOnce: 4, atOnceInFolder: 4 },
+  { mostBytes: Infinity, atOnce: 2, atOnceInFolder: 2 },
 ];
+const FOLDERS_AT_ONCE = 2;
 
 /** Gives the index into `LANES` for a file of this size. */
 export function laneOf(size: number): number {
@@ -18,11 +19,14 @@ export function laneOf(size: number): number {
 
 /** Each connection has lanes of its own, so neither a huge file nor a dead connection holds up the rest. */
 export class Lanes {
-  private readonly byConnection = new WeakMap<HostConnection, LimitFunction[]>();
+  private readonly byConnection = new WeakMap<HostConnection, { files: LimitFunction[]; folders: LimitFunction }>();
 
   for(connection: HostConnection, { isFolder, size }: TransferRecord): LimitFunction {
-    const lanes = this.byConnection.get(connection) ?? LANES.map(({ atOnce }) => pLimit(atOnce));
+    const lanes = this.byConnection.get(connection) ?? {
+      files: LANES.map(({ atOnce }) => pLimit(atOnce)),
+      folders: pLimit(FOLDERS_AT_ONCE),
+    };
     this.byConnection.set(connection, lanes);
-    return lanes[laneOf(isFolder || size === null ? MIB : size)]!;
+    return isFolder ? lanes.folders : lanes.files[laneOf(size ?? MIB)]!;
   }
 }

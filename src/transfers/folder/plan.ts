@@ -95,10 +95,10 @@ export async function carryOutPlan(
     tally.report();
   }
 
-  for (const [lane, { atOnce }] of LANES.entries()) {
+  for (const [lane, { atOnceInFolder }] of LANES.entries()) {
     const indexes = due.filter((index) => laneOf(entries[index]!.size) === lane);
     // The copies that are under way are waited for, so that none of them meets the next attempt or the clean-up.
-    await pLimit(atOnce).map(indexes, async (index) => {
+    await pLimit(atOnceInFolder).map(indexes, async (index) => {
       if (!stop) await copyEntry(index).catch((error: unknown) => (stop ??= { error }));
     });
   }

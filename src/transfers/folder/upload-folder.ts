@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { AppError, hasCode } from "~/errors/app-error";
-import { ifMissing, ifRefused } from "~/files/refusals";
+import type { FileAccess } from "~/files/file-access";
+import { ifRefused } from "~/files/refusals";
 import type { SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { CachedFile } from "~/services/device-files";
@@ -35,23 +36,18 @@ export async function uploadFolder(
   const { access, signal } = attempt;
   const { id, remotePath: root } = stored.record;
   if (!stored.plan) throw new AppError("pickAgain");
-  const sftp = await access.sftp();
-  const isNew = await makeFolder(sftp, root);
-  access.folderChanged(parentPath(root));
+  await makeFolder(access, root);
 
   if (!stored.record.folder) {
     const entries = stored.plan.map(({ from, isFolder, size }) => ({ from, to: toRemotePath(from), isFolder, size }));
-    const existing: Existing = isNew ? new Map() : await listExisting(sftp, root, entries, signal);
+    const existing = await listExisting(await access.sftp(), root, entries, signal);
     const taken = entries.filter((entry) => isTaken(entry, existing)).map(({ to }) => to);
     const choice = taken.length > 0 ? await questions.aboutExisting(root, taken, signal) : "skip";
     if (!choice) throw new AppError("cancelled");
     beginPlan(stored, applyChoice(entries, existing, choice));
   }
 
-  const makeFolderOf = folderMaker(async (path) => {
-    await makeFolder(await access.sftp(), joinPath(root, path));
-    access.folderChanged(parentPath(joinPath(root, path)));
-  });
+  const makeFolderOf = folderMaker((path) => makeFolder(access, joinPath(root, path)));
   await carryOutPlan(stored, attempt, async (entry, fileAttempt, index) => {
     await makeFolderOf(entry);
     if (entry.isFolder) return;
@@ -67,19 +63,18 @@ export async function uploadFolder(
   });
 }
 
-/** Resolves with false if the folder is there already. A symlink does not count, since it could lead anywhere. */
-async function makeFolder(sftp: Sftp, path: RemotePath): Promise<boolean> {
-  // Some servers let a folder be made twice, so only the look that goes ahead tells whether it is new.
-  const found = await sftp.lstat(path).catch(ifMissing);
-  if (found?.kind === "directory") return false;
-  if (found) throw new AppError(found.kind === "symlink" ? "symlinkNotFollowed" : "alreadyExists");
-  return sftp.makeDirectory(path).then(
-    () => true,
-    async (error: unknown) => {
-      if (!hasCode(error, "alreadyExists") || (await sftp.lstat(path)).kind !== "directory") throw error;
-      return false;
-    },
-  );
+/** Makes a folder, unless it is there already. A symlink does not count, since it could lead anywhere. */
+async function makeFolder(access: FileAccess, path: RemotePath): Promise<void> {
+  const sftp = await access.sftp();
+  try {
+    await sftp.makeDirectory(path);
+    access.folderChanged(parentPath(path));
+  } catch (error) {
+    if (!hasCode(error, "alreadyExists")) ifRefused(error);
+    const found = await sftp.lstat(path).catch(ifRefused);
+    if (found?.kind === "symlink") throw new AppError("symlinkNotFollowed");
+    if (found?.kind !== "directory") throw error;
+  }
 }
 
 /** Lists those folders on the server into which the upload leads. */
