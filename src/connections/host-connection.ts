@@ -190,8 +190,9 @@ export class HostConnection {
 
   private connectAsking(): void {
     this.userAsked = true;
-    this.supervisor.connectAsking();
+    // The jump host starts first, or this dial would end at once with its earlier failure.
     this.jumpLease?.connection.connectAsking();
+    this.supervisor.connectAsking();
   }
 
   private async dial(options: Pick<DialOptions, "signal" | "mayAsk" | "onStep">): Promise<SshConnection> {

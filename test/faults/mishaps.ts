@@ -10,13 +10,13 @@ const HANG_MS = 60_000;
 const untilDown = ({ status }) => until(status, ({ state }) => state === "reconnecting" || hasEnded(state));
 
 /** Cuts the wait short, and resolves once that retry has worked or failed. */
-function retryNow(session) {
-  const waiting = session.status.getState();
-  session.connection.check();
-  return until(session.status, (status) => status !== waiting);
+function retryNow({ connections }, { connection }) {
+  const waiting = connection.status.getState();
+  connections.checkAll();
+  return until(connection.status, (status) => status !== waiting);
 }
 
-/** What happens to the link. Each strikes before it first waits, and all but the first lose the connection. */
+/** Each mishap strikes before it first waits, and all but the first lose the connection. */
 const MISHAPS = {
   async "a stall that passes"({ relay }, { pauseMs }) {
     relay.stall();
@@ -31,15 +31,15 @@ const MISHAPS = {
     await sleep(pauseMs);
     relay.cut();
   },
-  async "a cut that outlasts the retries"({ relay, session }) {
+  async "a cut that outlasts the retries"({ relay, core, session }) {
     relay.cut();
-    let status = await untilDown(session);
-    while (status.state === "reconnecting") status = await retryNow(session);
+    let status = await untilDown(session.connection);
+    while (status.state === "reconnecting") status = await retryNow(core, session);
     expect(["Connection lost", "Host unreachable"]).toContain(messageOf(status.failure));
   },
   async "a silence that is noticed, and then a cut"({ relay, session }, { pauseMs }) {
     relay.stall();
-    // A keep-alive, with less patience. A reply that was already on its way can still open the session.
+    // The probe stands in for a keep-alive. A reply that was already on its way can still open the session.
     await sleep(pauseMs);
     const { ssh } = session.connection;
     if (ssh) await expect(ssh.probe(pauseMs)).rejects.toThrow("stalled");
@@ -71,13 +71,14 @@ export async function interrupt(relay, step, work, strike) {
 }
 
 /** Restores the link once both ends know that it was lost, and tries it. */
-async function reconnect({ relay, server, session }) {
+async function reconnect({ relay, server, core, session }) {
+  await untilDown(session.connection);
   await untilDown(session);
   relay.restore();
   // On a busy machine, the session's own retry may come first.
   await expect.poll(() => server.connectionCount() === 0 || session.connection.ssh, { interval: 2 }).toBeTruthy();
   if (hasEnded(session.status.getState().state)) session.connect();
-  while (session.status.getState().state === "reconnecting") await retryNow(session);
+  while (session.connection.status.getState().state === "reconnecting") await retryNow(core, session);
   return until(session.status, ({ state }) => state === "open" || hasEnded(state));
 }
 
