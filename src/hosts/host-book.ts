@@ -48,7 +48,11 @@ export class HostBook {
   /** Makes the host sign in with a key from the keychain, unless that key has been deleted. */
   linkKey(hostId: string, credentialId: string): void {
     const key = this.store.credentials.get(credentialId);
-    if (key) this.keychain.link([hostId], key);
+    if (!key) return;
+    this.store.transaction(() => {
+      this.keychain.link([hostId], key);
+      this.store.hosts.update(hostId, { candidateKeyIds: undefined });
+    });
   }
 
   /** Copies the host and its tunnels, adding `suffix` to the label. */

@@ -8,6 +8,11 @@ export function authMethodOf({ type, hasPassphrase }: Credential): Host["authMet
   return hasPassphrase ? "keyPassphrase" : "key";
 }
 
+/** Lists the keys to offer in turn. The first is the host's credential, so linking any other ends the search. */
+export function candidateKeyIdsOf({ credentialId, candidateKeyIds = [] }: Host): string[] {
+  return candidateKeyIds[0] === credentialId ? candidateKeyIds : [];
+}
+
 /** Writes a key's `authorized_keys` line. The comment is the key's name, which cannot start another line. */
 export function publicKeyLine({ publicKey, name }: KeyCredential): string {
   return `${publicKey} ${name.replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")}`;

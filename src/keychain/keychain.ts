@@ -30,6 +30,8 @@ interface Prepared<Kind extends Credential> {
   fields: Omit<Kind, keyof Identity | "secretRef">;
 }
 
+export type PreparedKey = Prepared<KeyCredential>;
+
 /**
  * The keychain keeps credentials: their records in the store, and their secrets in the vault. A secret is never written
  * over. A new one goes under a new ref and one transaction points the record at it, so an interruption leaves the old
@@ -53,6 +55,26 @@ export class Keychain {
   async addKey(name: string, key: KeyInput): Promise<KeyCredential> {
     const prepared = await this.prepareKey(key);
     return this.change(() => this.commit(() => this.newIdentity(name), prepared));
+  }
+
+  /** Stores several keys under ids that the caller has chosen, along with what `inSameTransaction` writes, or nothing. */
+  addKeys(
+    keys: readonly { id: string; name: string; prepared: PreparedKey }[],
+    inSameTransaction: () => void,
+  ): Promise<void> {
+    return this.change(async () => {
+      const written: Omit<KeyCredential, "createdAt">[] = [];
+      for (const { id, name, prepared } of keys) {
+        written.push({ id, name, ...prepared.fields, secretRef: await this.writeLoose(prepared.secret) });
+      }
+      this.store.transaction(() => {
+        for (const key of written) {
+          this.markLoose(key.secretRef, false);
+          this.store.credentials.put({ ...key, ...this.newIdentity(key.name), id: key.id });
+        }
+        inSameTransaction();
+      });
+    });
   }
 
   async generateKey(name: string, options: GenerateOptions & PassphraseChoice): Promise<KeyCredential> {
@@ -149,7 +171,8 @@ export class Keychain {
     });
   }
 
-  private async prepareKey({ passphrase, savePassphrase = true, ...key }: KeyInput): Promise<Prepared<KeyCredential>> {
+  /** Opens a key, and stores nothing. It rejects as `addKey` does. */
+  async prepareKey({ passphrase, savePassphrase = true, ...key }: KeyInput): Promise<Prepared<KeyCredential>> {
     const privateKey = cleanKeyText(key.privateKey);
     const { algo, publicKey, fingerprint, encrypted } = await this.keys.inspect(privateKey, passphrase);
     const passphraseSaved = encrypted && savePassphrase;
@@ -174,12 +197,7 @@ export class Keychain {
     { secret, fields }: Prepared<Kind>,
     inSameTransaction?: (credential: Kind) => void,
   ): Promise<Kind> {
-    const secretRef = `secret.${this.cipher.randomId()}`;
-    const text = JSON.stringify(secret);
-    this.markLoose(secretRef, true);
-    await this.vault.write(secretRef, text);
-    if ((await this.vault.read(secretRef)) !== text) throw new AppError("credentialUnavailable");
-
+    const secretRef = await this.writeLoose(secret);
     const { id, name, createdAt } = identify();
     const old = this.store.credentials.get(id);
     const isSameKey = old?.type === "privateKey" && "fingerprint" in fields && fields.fingerprint === old.fingerprint;
@@ -194,6 +212,16 @@ export class Keychain {
       inSameTransaction?.(credential);
     });
     return credential;
+  }
+
+  /** Puts a secret in the vault under a new ref, which is marked as loose until a record names it. */
+  private async writeLoose(secret: Secrets[Credential["type"]]): Promise<string> {
+    const secretRef = `secret.${this.cipher.randomId()}`;
+    const text = JSON.stringify(secret);
+    this.markLoose(secretRef, true);
+    await this.vault.write(secretRef, text);
+    if ((await this.vault.read(secretRef)) !== text) throw new AppError("credentialUnavailable");
+    return secretRef;
   }
 
   /**

@@ -12,6 +12,8 @@ export const hostSchema = z.object({
   username: z.string().trim().min(1, "username"),
   authMethod: z.enum(["password", "key", "keyPassphrase"]),
   credentialId: idField.optional(),
+  /** An import could not tell which of these keys the server takes. `candidateKeyIdsOf` says when they count. */
+  candidateKeyIds: z.array(idField).optional(),
   groupName: nameField.optional(),
   startupSnippetId: idField.optional(),
   keepAliveSec: z.int("keepAlive").min(0, "keepAlive").max(600, "keepAlive"),

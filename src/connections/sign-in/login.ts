@@ -1,4 +1,5 @@
 import { AppError, hasCode } from "~/errors/app-error";
+import { candidateKeyIdsOf } from "~/keychain/credential";
 import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import type { ConnectionContext } from "../context";
@@ -23,6 +24,8 @@ export class Login {
   failures = 0;
   /** The user asked to save these secrets. Each maps to whether the server has accepted it yet. */
   private readonly unsaved = new Map<SecretKind, boolean>();
+  /** These are the ids of the host's candidate keys that the server has not been offered yet. */
+  private untriedKeyIds: string[] = [];
 
   private constructor(
     private readonly context: ConnectionContext,
@@ -32,13 +35,26 @@ export class Login {
   /** Rejects with `credentialUnavailable` when the host's saved secret cannot be read. */
   static async load(context: ConnectionContext, host: Host): Promise<Login> {
     const login = new Login(context, host);
-    await login.read(host.credentialId);
+    const isKey = (id: string): boolean => context.store.credentials.get(id)?.type === "privateKey";
+    login.untriedKeyIds = candidateKeyIdsOf(host).filter(isKey);
+    await (login.hasUntriedKeys ? login.loadNextKey() : login.read(host.credentialId));
     return login;
+  }
+
+  get hasUntriedKeys(): boolean {
+    return this.untriedKeyIds.length > 0;
+  }
+
+  /** Loads the host's next candidate key, which is linked to the host once the server accepts it. */
+  async loadNextKey(): Promise<void> {
+    await this.read(this.untriedKeyIds.shift());
+    this.unsaved.set("key", false);
   }
 
   async askPassword(ask: Ask, shown: SignInContext): Promise<string> {
     // A host has one credential, so a password that follows a key is not offered for saving.
-    const canSave = this.context.store.credentials.get(this.host.credentialId)?.type !== "privateKey" && !this.key;
+    const hasKey = this.context.store.credentials.get(this.host.credentialId)?.type === "privateKey";
+    const canSave = !this.key && (!hasKey || candidateKeyIdsOf(this.host).length > 0);
     const { password, save } = await ask("password", { ...shown, canSave });
     this.password = password;
     if (save && canSave) this.unsaved.set("password", false);

@@ -29,10 +29,11 @@ const password = (typed, save = false) => ["password", { password: typed, save }
 const challenge = (...typed) => ["challenge", typed];
 
 /** Connects with `user` as the exact prompts to expect, each with its answer. Keys go by their name in `keys`. */
-async function connect({ stages, key = undefined, saved = undefined, authMethod = "password", user = [] }) {
+async function connect({ stages, key = undefined, saved = undefined, authMethod = "password", user = [], candidates }) {
   server.script.signIn = stages.map((stage) => ({ ...stage, publicKey: keys[stage.key]?.publicKey }));
   const host = await core.addHost({ password: saved, authMethod });
   if (key) core.hostBook.linkKey(host.id, keys[key].id);
+  core.store.hosts.update(host.id, { candidateKeyIds: candidates?.map((name) => keys[name].id) });
 
   const left = [...user];
   const asked = [];
@@ -199,6 +200,39 @@ describe("saving what was typed", () => {
   test("a chosen key is linked", async () => {
     const { savedHost } = await connect({ stages: [{ key: "saved" }], user: [["key", { key: "saved", save: true }]] });
     expect(savedHost()).toMatchObject({ authMethod: "keyPassphrase", credentialId: keys.saved.id });
+  });
+});
+
+describe("candidate keys", () => {
+  const candidates = ["plain", "other", "saved", "asked"];
+
+  test("are offered in turn with no failure counted, and the accepted one is linked", async () => {
+    const user = [["passphrase", "phrase"]];
+    const { session, savedHost } = await connect({ stages: [{ key: "asked" }], key: "plain", candidates, user });
+    expect([session.status.getState().state, sent()]).toEqual(["open", Array(4).fill("key")]);
+    expect([savedHost().credentialId, savedHost().candidateKeyIds]).toEqual([keys.asked.id, undefined]);
+  });
+
+  test("give way to a password, which can be saved", async () => {
+    const user = [password("pw", true)];
+    const { savedHost } = await connect({
+      stages: [{ key: "other", password: "pw" }],
+      key: "plain",
+      candidates: ["plain"],
+      user,
+    });
+    await vi.waitFor(() => expect(savedHost().authMethod).toBe("password"));
+  });
+
+  test("do not count once the host is linked to another key", async () => {
+    await connect({ stages: [{ key: "saved" }], key: "other", candidates });
+    expect(sent()).toEqual(["key"]);
+  });
+
+  test("leave out a key that has been deleted", async () => {
+    await core.keychain.remove(keys.other);
+    const { savedHost } = await connect({ stages: [{ key: "saved" }], key: "plain", candidates });
+    expect([savedHost().credentialId, sent()]).toEqual([keys.saved.id, ["key", "key"]]);
   });
 });
 

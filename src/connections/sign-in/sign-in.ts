@@ -59,6 +59,9 @@ export class SignIn {
       this.passwordAccepted ||= given.has("password");
     } else if (given.size === 0) {
       this.challengesWork = false;
+    } else if (given.has("key") && login.hasUntriedKeys) {
+      login.forget("key");
+      this.keyTried = false;
     } else {
       if (!this.options.byUser && !given.has("responses")) throw new AppError("authFailed");
       if (++login.failures >= MOST_FAILURES) throw new AppError("tooManyFailures");
@@ -89,6 +92,7 @@ export class SignIn {
     if (this.keyTried && (login.key || otherMethods)) return undefined;
     this.keyTried = true;
     const wanted = login.host.authMethod !== "password" || !otherMethods;
+    if (!login.key && login.hasUntriedKeys) await login.loadNextKey();
     if (!login.key && wanted && byUser) await login.askKey(ask, shown, otherMethods);
 
     const { key } = login;
