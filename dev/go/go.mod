@@ -13,6 +13,8 @@ require (
 )
 
 require (
+	github.com/ProtonMail/go-crypto v1.5.2 // indirect
+	github.com/klauspost/compress v1.21.1 // indirect
 	github.com/kr/fs v0.1.0 // indirect
 	github.com/wzshiming/socks5 v0.8.0 // indirect
 	github.com/youmark/pkcs8 v0.0.0-20240726163527-a2c0da244d78 // indirect

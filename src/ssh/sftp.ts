@@ -78,6 +78,8 @@ export interface Sftp {
    * at the end. After a failure the caller resumes or removes the partial file, at once if it likes.
    */
   copy(request: CopyRequest, onProgress: (checkpoint: CopyCheckpoint) => void, signal?: AbortSignal): Promise<void>;
+  /** Gives the share of its size that a sample from the first `length` bytes of a device's file keeps when compressed. */
+  sampleRatio(localPath: string, length: number): Promise<number>;
   /** Hints that `size` bytes will soon be copied up, so that the channels for them can open meanwhile. */
   expectUpload(size: number): Promise<void>;
 
@@ -148,6 +150,21 @@ export interface CopyRequest {
    * write into a file. The caller then removes the partial file and starts from zero.
    */
   resume?: CopyCheckpoint;
+  /**
+   * The bytes from `resume.bytesDone` to `resume.bytesTotal` pass through this command, compressed. An upload has to be
+   * `temporary`. A fault of the command or its data is `remoteFailure`, after which `resume` still holds.
+   */
+  through?: StreamCommand;
+}
+
+/**
+ * The command is sent `stdin`, and prints the line `whelk-stream zstd` or `whelk-stream gzip`. For a download it then
+ * reads numbers, one to a line, and for each prints that many 4 KiB blocks of the stream, until that ends. For an upload it
+ * reads the stream, and prints `whelk-stream done` once the checksum has matched and all is written.
+ */
+export interface StreamCommand {
+  command: string;
+  stdin: string;
 }
 
 export interface CopyProgress {
@@ -162,4 +179,6 @@ export interface CopyProgress {
 export interface CopyCheckpoint extends CopyProgress {
   /** For a download this is the source's `modifiedAt`. For an upload it is in microseconds. */
   sourceModifiedAt: number;
+  /** A copy `through` a command has moved this many compressed bytes. */
+  streamedBytes?: number;
 }

@@ -1,6 +1,7 @@
 import { hasCode } from "~/errors/app-error";
 import type { CopyCheckpoint, CopyRequest, Sftp } from "~/ssh/sftp";
 import type { FileProgress } from "~/store/transfers";
+import { copyCompressing, type Prospect } from "./compression/copy";
 import type { StoredTransfer } from "./stored-transfer";
 import type { Attempt } from "./transfer";
 
@@ -9,11 +10,13 @@ export interface FileAttempt extends Attempt {
   stored: StoredTransfer;
   /** This is the file's part of the stored record. */
   progress: FileProgress;
+  /** An upload without this is never compressed. */
+  prospect?: Prospect;
 }
 
 /** Copies a file from zero or from `request.resume`, and notes each checkpoint. Every transfer's bytes pass here. */
 export function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt): Promise<void> {
-  const { stored, progress, signal } = attempt;
+  const { stored, progress } = attempt;
   if (progress.checkpoint && !request.resume) {
     // A later launch must not apply the old checkpoint to the new partial file.
     progress.checkpoint = undefined;
@@ -23,7 +26,7 @@ export function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt)
     progress.checkpoint = checkpoint;
     attempt.report({ bytesDone: checkpoint.bytesDone, bytesTotal: checkpoint.bytesTotal });
   };
-  return sftp.copy(request, onProgress, signal);
+  return copyCompressing(sftp, request, { ...attempt, onProgress });
 }
 
 /** Goes on from the checkpoint if the engine finds both sides unchanged, and otherwise starts from zero. */

@@ -5,6 +5,7 @@ import type { Contents, SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { CachedEntry } from "~/services/device-files";
 import type { CopyRequest, CreateMode, RemotePath, RemoteStat } from "~/ssh/sftp";
+import { assessUpload } from "./compression/copy";
 import { copyFile, type FileAttempt, resumeFile } from "./copy-file";
 import { onDevice } from "./on-device";
 
@@ -54,8 +55,9 @@ export async function uploadFile(saves: Saves, upload: FileUpload, attempt: File
     if ((progress.checkpoint?.bytesTotal ?? 0) > COMPARED_BYTES) stored.save();
   }
 
-  await sftp.expectUpload((size ?? 0) - (progress.checkpoint?.bytesDone ?? 0));
-  const contents = contentsOf(upload, attempt);
+  const prospect = await assessUpload(access, sftp, upload.source.enginePath, size ?? 0);
+  if (!prospect) await sftp.expectUpload((size ?? 0) - (progress.checkpoint?.bytesDone ?? 0));
+  const contents = contentsOf(upload, { ...attempt, prospect });
   await saves.write(access, { path, contents, signal, resumeKey, ask, onCommit }).catch((error: unknown) => {
     if (!(hasArrived && hasCode(error, "cancelled"))) throw error;
   });

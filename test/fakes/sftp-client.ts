@@ -110,6 +110,9 @@ export function createFakeClient(
 
     async expectUpload() {},
 
+    /** Nothing shrinks here, since the fake has no compressor to run. */
+    sampleRatio: async () => 1,
+
     async openFile(path, { writable } = {}, signal) {
       let closed = false;
       const next = async <Result>(effect: () => Result, signal?: AbortSignal) => {

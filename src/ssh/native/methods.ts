@@ -77,6 +77,7 @@ export interface Methods {
   "sftp.canWrite": (params: AtPath) => boolean;
   "sftp.readFile": (params: AtPath<{ limit: number }>) => Base64;
   "sftp.writeFile": (params: AtPath<{ bytes: Base64; how: WriteMode }>) => void;
+  "sftp.sampleRatio": (params: { localPath: string; length: number }) => number;
   "sftp.expectUpload": (params: { size: number }) => void;
   "sftp.flush": (params: AtPath) => void;
   "sftp.makeDirectory": (params: AtPath<{ mode: number }>) => void;

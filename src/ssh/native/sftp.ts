@@ -52,6 +52,7 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
       };
     },
     copy: (request, onProgress, signal) => runJob(sftp.call("sftp.copy", request, signal), onProgress, signal),
+    sampleRatio: (localPath, length) => sftp.call("sftp.sampleRatio", { localPath, length }),
     expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
   };
