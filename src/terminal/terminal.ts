@@ -51,8 +51,8 @@ export class Terminal {
   readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null, draft: "" }));
   /** Fires with each piece of a shell's output, in base64, whether or not a page shows it. */
   readonly printed = new Emitter<string>();
-  /** Fires when the user types or pastes. */
-  readonly typed = new Emitter<void>();
+  /** This fires with what the user types or pastes. */
+  readonly typed = new Emitter<string>();
   /** This says whether the user can see the attached page. */
   readonly visible = createStore(() => false);
   readonly signals = new ProgramSignals(this.visible);
@@ -279,7 +279,7 @@ export class Terminal {
   /** All that the user types or pastes passes through here. */
   private input(source: InputSource, text: string): void {
     const keys = source === "paste" ? null : this.applyLatches(text);
-    this.typed.emit();
+    this.typed.emit(keys ?? text);
     this.write(keys ?? text);
     if (source === "keyboard" && keys === text) return;
     // The line has changed in a way that the page's keyboard knows nothing of.

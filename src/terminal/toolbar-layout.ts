@@ -10,11 +10,16 @@ function gatherArrows(row: ToolbarKey[], arrows: ToolbarKey[]): ToolbarKey[] {
   return row.flatMap((key, index) => (index === last ? arrows : isArrow(key) ? [] : key));
 }
 
-/** Splits the chosen keys into the first that fit the row, and the others. One of the two sets has all of the arrows. */
+/**
+ * Splits the chosen keys into the first that fit the row, and the others. Where the others are few, the last main keys
+ * fill their row. One of the two sets has all of the arrows.
+ */
 export function splitKeys(keys: ToolbarKey[], room: number): Record<"main" | "other", ToolbarKey[]> {
   const arrows = ARROWS.filter((arrow) => keys.includes(arrow));
-  const [main, other] = [keys.slice(0, room), keys.slice(room)];
-  return other.some(isArrow)
-    ? { main, other: gatherArrows(other, arrows) }
-    : { main: gatherArrows(main, arrows), other };
+  const first = keys.slice(0, room);
+  const rest = keys.length > room ? keys.slice(Math.min(room, keys.length - room)) : [];
+  return {
+    main: arrows.every((arrow) => first.includes(arrow)) ? gatherArrows(first, arrows) : first,
+    other: gatherArrows(rest, arrows),
+  };
 }

@@ -50,9 +50,11 @@ test.describe("on the narrowest phone", () => {
     }
     await app.button("Up arrow").click();
     await expect(page.getByRole("group", { name: "Tools" })).toBeHidden();
-    await app.button("Up arrow").click();
     await page.keyboard.type("q");
-    await received("\x1b\x1bOA\x1bOAq");
+    await received("\x1b\x1bOAq");
+    await app.button("Up arrow").click();
+    await page.keyboard.press("Enter");
+    await received("\x1bOA\r");
     await expect(terminal.field).toBeFocused();
 
     await ctrl.tap();
@@ -67,6 +69,7 @@ test.describe("on the narrowest phone", () => {
     await app.button("Left arrow").tap();
     await page.keyboard.type("ae");
     await received("\x1b[1;7D\x01\x05");
+    await app.button("Back to the main keys").tap();
     await ctrl.tap();
 
     const { x, y } = await app.button("Ctrl-C").boundingBox();

@@ -80,7 +80,7 @@ test("three tabs and the switcher", async ({ openSamples, page, practice, ui, sc
   await ui.heading("session.newTab").waitFor();
   await ui.choose("web-01");
   await page.getByRole("tab", { name: `web-01 (2), ${ui.t("session.states.open")}` }).waitFor();
-  await terminal.run(String.raw`touch ready; printf '\033]2;health check\a'`);
+  await terminal.run(String.raw`touch ready; clear; printf '\033]2;health check\a'`);
   await showHealth(terminal, practice.home);
   await page.getByRole("tab", { name: ui.t("tabs.unread") }).waitFor();
   await scene("three-tabs", page.getByRole("tab", { name: ui.t("tabs.attention") }));

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useShortcuts } from "~/areas/terminal/use-shortcuts";
 import { TransfersButton } from "~/areas/transfers/transfers-button";
@@ -25,7 +25,7 @@ import { useTabLook } from "./use-tab-look";
 const LEAST_KEYBOARD_HEIGHT = 120;
 /** A phone on its side with the keyboard up has a few rows left, and they all go to the terminal. */
 const CRAMPED_HEIGHT = 260;
-/** On a narrower screen, New tab gives its place to further tabs, and stays in the switcher. */
+/** On a narrower screen, further tabs take the places of New tab and the menu, which the switcher and toolbar also have. */
 const WIDE = 640;
 
 /** Draws the tabs. While a phone's keyboard is up in a terminal, they shrink to one line of text. */
@@ -73,33 +73,47 @@ export function SessionHeader({ pane: { session, view } }: { pane: Pane }) {
           </Text>
         </View>
       </Touchable>
-      <IconButton compact icon="more-vertical" label={t("session.menu")} onPress={showMenu} />
+      {all.length < 3 || width >= WIDE || view !== "terminal" ? (
+        <IconButton compact icon="more-vertical" label={t("session.menu")} onPress={showMenu} />
+      ) : null}
     </View>
   );
 }
 
-/** Says which server gets the keys, and which other tabs have news. */
+/**
+ * Says which server gets the keys, and which other tabs have news. A tap puts the keyboard away, as the toolbar's
+ * full-sized Keyboard tool does.
+ */
 function TitleLine({ session, all }: { session: Session; all: readonly Session[] }) {
+  const { t } = useTranslation();
   const { icon, tone, windowTitle, accessibleName } = useTabLook(session);
+
+  function hideKeyboard() {
+    session.terminal.setKeyboard(false);
+    Keyboard.dismiss();
+  }
+
   return (
-    <View className="min-h-5 flex-row items-center gap-2 overflow-hidden bg-wash px-2">
+    <Touchable
+      aria-label={`${t("toolbar.hideKeyboard")}, ${accessibleName}`}
+      className="min-h-6 flex-row items-center gap-2 overflow-hidden bg-wash px-3"
+      onPress={hideKeyboard}
+    >
       <Icon name={icon} tone={tone} size={12} />
-      <Text aria-label={accessibleName} variant="detail" tone="ink" numberOfLines={1} className="max-w-[60%]">
+      <Text variant="detail" tone="ink" numberOfLines={1} className="max-w-[60%]">
         {session.title}
       </Text>
       <Text variant="detail" numberOfLines={1} className="flex-1">
         {windowTitle}
       </Text>
       {all.map((other) => (other === session ? null : <OtherTabMark key={other.id} session={other} />))}
-    </View>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
   );
 }
 
 function OtherTabMark({ session }: { session: Session }) {
-  const { icon, tone, news, needsIcon, accessibleName } = useTabLook(session);
-  return news ? (
-    <View accessible role="img" aria-label={accessibleName}>
-      {needsIcon ? <Icon name={icon} tone={tone} size={12} /> : <View className="h-2 w-2 rounded-full bg-accent" />}
-    </View>
-  ) : null;
+  const { icon, tone, needsIcon, isUnread } = useTabLook(session);
+  if (needsIcon) return <Icon name={icon} tone={tone} size={12} />;
+  return isUnread ? <View className="h-2 w-2 rounded-full bg-accent" /> : null;
 }

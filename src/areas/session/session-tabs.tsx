@@ -86,10 +86,10 @@ function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
       onPress={onPress}
       onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout)}
       className={`min-h-11 min-w-11 flex-row items-center border-b-2 ${selected ? "border-ink" : "border-ground"} ${
-        isCompact ? "justify-center gap-0.5 px-1" : "max-w-56 gap-2 px-3"
+        isCompact ? "justify-center gap-1 px-1" : "max-w-56 gap-2 px-3"
       }`}
       // Compact tabs share the room by the length of their names, within limits.
-      style={isCompact ? { flex: Math.min(Math.max(name.length + (needsIcon ? 3 : 1), 7), 12) } : undefined}
+      style={isCompact ? { flex: Math.min(Math.max(name.length, 6), 10) + (needsIcon ? 4 : 2) } : undefined}
     >
       {needsIcon || !isCompact ? <Icon name={icon} tone={tone} size={isCompact ? 12 : 16} /> : null}
       <View className="shrink">
@@ -108,6 +108,7 @@ function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
         ) : null}
       </View>
       {isUnread ? <View className="absolute right-1 top-1.5 h-2 w-2 rounded-full bg-accent" /> : null}
+      {isCompact ? <View className="absolute inset-y-3.5 right-0 w-px bg-line" /> : null}
     </Touchable>
   );
 }

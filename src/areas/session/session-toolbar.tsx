@@ -24,7 +24,6 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
     run: () => workspace.show(session, target),
   });
   const snippets: Tool = { icon: "code", label: t("snippets.title"), run: () => void showSnippetDrawer({ session }) };
-  const disconnect: Tool = { icon: "power", label: t("session.disconnect"), run: () => tabs.disconnect(session) };
 
   if (view === "terminal") {
     const tools: Tool[] = [
@@ -32,7 +31,7 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
       ...paneViews.filter((other) => other !== view).map(viewTool),
       { icon: "layers", label: t("tabs.title"), run: () => void showTabSwitcher({}) },
       { icon: "more-horizontal", label: t("toolbar.menu"), run: showMenu },
-      { ...disconnect, tone: "danger" },
+      { icon: "power", label: t("session.disconnect"), tone: "danger", run: () => tabs.disconnect(session) },
     ];
     return <KeyToolbar key={session.id} terminal={session.terminal} tools={tools} />;
   }
@@ -40,7 +39,7 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
   return (
     <View className="items-center border-t border-line">
       <View className="w-full max-w-lg flex-row px-1">
-        {[...paneViews.map(viewTool), snippets, disconnect].map((tool) => (
+        {[...paneViews.map(viewTool), snippets].map((tool) => (
           <ToolTile key={tool.label} {...tool} />
         ))}
       </View>

@@ -13,7 +13,7 @@ export function useKeyName(): (key: ToolbarKey) => string {
 export function KeyCap({ name, tone }: { name: ToolbarKey; tone?: Tone }) {
   if (isArrow(name)) return <Icon name={`arrow-${name}`} tone={tone} size={20} />;
   return (
-    <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+    <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
       {KEY_CAPS[name]}
     </Text>
   );

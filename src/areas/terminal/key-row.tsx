@@ -13,7 +13,7 @@ import { KeyCap, useKeyName } from "./key-cap";
 
 const REPEAT = { afterMs: 300, everyMs: 50 };
 export const KEY_SIZE = 44;
-const KEY_BOX = "h-11 min-w-11 grow items-center justify-center rounded-lg";
+const KEY_BOX = "h-11 min-w-11 shrink grow items-center justify-center rounded-lg";
 const LATCHES = {
   off: { box: "", tone: "ink" },
   once: { box: "bg-ink", tone: "ground" },
@@ -27,7 +27,7 @@ function tick() {
 
 type KeyProps<Name> = Omit<KeysProps, "keys"> & { name: Name };
 
-function ModifierKey({ terminal, name, onUsed }: KeyProps<Modifier>) {
+function ModifierKey({ terminal, name, onLatched }: KeyProps<Modifier>) {
   const { t } = useTranslation();
   const latch = useStore(terminal.state, (state) => state[name]);
   return (
@@ -38,7 +38,7 @@ function ModifierKey({ terminal, name, onUsed }: KeyProps<Modifier>) {
       className={`${KEY_BOX} ${LATCHES[latch].box}`}
       onPress={() => {
         terminal.latch(name);
-        onUsed?.();
+        onLatched?.();
         tick();
       }}
     >
@@ -47,16 +47,12 @@ function ModifierKey({ terminal, name, onUsed }: KeyProps<Modifier>) {
   );
 }
 
-function Key({ terminal, name, onUsed }: KeyProps<Exclude<ToolbarKey, Modifier>>) {
+function Key({ terminal, name }: KeyProps<Exclude<ToolbarKey, Modifier>>) {
   const keyName = useKeyName();
   const [tmuxPrefix] = useSetting("tmuxPrefix");
   const [held, setHeld] = useState(false);
 
-  function send() {
-    if (name === "tmuxPrefix") terminal.type(TMUX_PREFIX_CODES[tmuxPrefix]);
-    else terminal.press(name);
-    onUsed?.();
-  }
+  const send = () => (name === "tmuxPrefix" ? terminal.type(TMUX_PREFIX_CODES[tmuxPrefix]) : terminal.press(name));
   const repeat = useEffectEvent(send);
 
   useEffect(() => {
@@ -93,8 +89,7 @@ function Key({ terminal, name, onUsed }: KeyProps<Exclude<ToolbarKey, Modifier>>
 interface KeysProps {
   terminal: Terminal;
   keys: ToolbarKey[];
-  /** This is called after a key has been sent or latched. */
-  onUsed?: () => void;
+  onLatched?: () => void;
 }
 
 function Keys({ keys, ...props }: KeysProps) {
@@ -113,7 +108,8 @@ export function MainKeys({ terminal, keys }: KeysProps) {
   const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
 
   function start(event: GestureResponderEvent) {
-    slide.current = new ArrowSlide(pointOf(event));
+    // Two thumbs that overlap in time are typing, and the distance between them is no slide.
+    slide.current = event.nativeEvent.touches.length === 1 ? new ArrowSlide(pointOf(event)) : null;
     return false;
   }
 
@@ -127,10 +123,8 @@ export function MainKeys({ terminal, keys }: KeysProps) {
     <View
       className="flex-1 flex-row overflow-hidden"
       onStartShouldSetResponderCapture={start}
-      onMoveShouldSetResponderCapture={(event) =>
-        event.nativeEvent.touches.length === 1 && Boolean(slide.current?.startsAt(pointOf(event)))
-      }
-      onResponderMove={(event) => event.nativeEvent.touches.length === 1 && move(event)}
+      onMoveShouldSetResponderCapture={(event) => Boolean(slide.current?.startsAt(pointOf(event)))}
+      onResponderMove={move}
       onResponderTerminationRequest={() => false}
     >
       <Keys terminal={terminal} keys={keys} />
@@ -155,7 +149,9 @@ export function OtherKeys(props: KeysProps) {
         onContentSizeChange={(full) => setContentWidth(full)}
         onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
       >
-        <Keys {...props} />
+        <View className="grow flex-row">
+          <Keys {...props} />
+        </View>
       </ScrollView>
       {contentWidth - width - offset > KEY_SIZE / 2 ? (
         <View className="pointer-events-none absolute inset-y-0 right-0 justify-center bg-wash">

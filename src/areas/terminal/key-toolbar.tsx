@@ -56,14 +56,17 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
 
   useBackHandler(mode !== "mainKeys", close);
   useShortcuts((shortcut) => shortcut === "search" && setMode("search"));
-  // Typing brings the main keys back, unless that would let go of a locked modifier.
-  const noteTyping = useEffectEvent(() => {
+  // Typing closes the panel. Enter also brings Ctrl-C back, unless that would let go of a locked modifier.
+  const noteTyping = useEffectEvent((typed: string) => {
     const isLocked = keys.other.some(
       (key) => (key === "ctrl" || key === "alt") && terminal.state.getState()[key] === "locked",
     );
-    setMode(isLocked ? "otherKeys" : "mainKeys");
+    setMode(keys.other.length === 0 || (typed === "\r" && !isLocked) ? "mainKeys" : "otherKeys");
   });
-  useEffect(() => (isExpanded ? terminal.typed.subscribe(() => noteTyping()) : undefined), [isExpanded, terminal]);
+  useEffect(
+    () => (isExpanded ? terminal.typed.subscribe((typed) => noteTyping(typed)) : undefined),
+    [isExpanded, terminal],
+  );
   useLatchRelease(terminal, "ctrl", isExpanded || (hasKeys && keys.main.includes("ctrl")));
   useLatchRelease(terminal, "alt", isExpanded || (hasKeys && keys.main.includes("alt")));
 
@@ -102,7 +105,7 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
         {hasKeys ? (
           <Unfocusable role="toolbar" aria-label={t("toolbar.keys")} className={`flex-row ${isWide ? "flex-1" : ""}`}>
             {isExpanded && keys.other.length > 0 ? (
-              <OtherKeys terminal={terminal} keys={keys.other} onUsed={() => setMode("otherKeys")} />
+              <OtherKeys terminal={terminal} keys={keys.other} onLatched={() => setMode("otherKeys")} />
             ) : (
               <MainKeys terminal={terminal} keys={keys.main} />
             )}
@@ -116,7 +119,10 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
               icon={isExpanded ? "x" : "grid"}
               tone={isExpanded ? "accent" : "ink"}
               label={t(isExpanded ? "toolbar.less" : "toolbar.more")}
-              onPress={() => setMode(isExpanded ? "mainKeys" : "tools")}
+              onPress={() => {
+                close();
+                if (!isExpanded) setMode("tools");
+              }}
             />
           </Unfocusable>
         ) : null}
