@@ -75,6 +75,7 @@ export function createCore(services: Services): Core {
   const restoration = new Restoration({ store, connections, sessions, workspace, files, tunnels });
 
   assignRoutes(store);
+  hostBook.removeUnusedTemporary();
   pacing.follow(sessions);
   lock.onceUnlocked(() => restoration.start());
   lock.onceUnlocked(() => transfers.restore());

@@ -9,10 +9,12 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (query: string) => void;
+  /** This makes the keyboard's Enter key read Go, and is called when it is pressed. */
+  onGo?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, onGo, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <View className="px-4 py-2">
@@ -20,7 +22,8 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        enterKeyHint="search"
+        enterKeyHint={onGo ? "go" : "search"}
+        onSubmitEditing={onGo}
         autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}

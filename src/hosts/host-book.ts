@@ -1,9 +1,11 @@
 import { routeTo } from "~/addresses/route";
 import type { Keychain } from "~/keychain/keychain";
-import type { Store } from "~/store";
+import { ifStorable, type Store } from "~/store";
 import { nameOfCopy } from "~/store/copy-name";
+import { NAME_LIMIT } from "~/store/fields";
 import { DEFAULT_KEEP_ALIVE_SEC, type Host, hostSchema } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
+import type { TypedHost } from "./typed-host";
 
 /** The host book changes hosts, along with the other records that each change affects. */
 export class HostBook {
@@ -17,6 +19,7 @@ export class HostBook {
   async save({ password, tunnels, newJumpHosts, inactiveCredentialId, ...draft }: HostDraft): Promise<Host> {
     const { store, keychain } = this;
     const host: Host = { createdAt: new Date().toISOString(), ...store.hosts.get(draft.id), ...draft };
+    delete host.isTemporary;
     const { username, authMethod, createdAt } = host;
     const defaults = { authMethod, createdAt, keepAliveSec: DEFAULT_KEEP_ALIVE_SEC };
     const unsaved = newJumpHosts.map((jump) =>
@@ -39,9 +42,41 @@ export class HostBook {
     return store.hosts.get(host.id) ?? host;
   }
 
+  /** Adds a host for an address that was typed. Its sign-in asks which key or password to use. */
+  addTemporary(typed: TypedHost): Host {
+    const { hosts, credentials } = this.store;
+    const host = hostSchema.parse({
+      ...typed,
+      id: this.newId(),
+      label: `${typed.username}@${typed.host}`.slice(0, NAME_LIMIT),
+      authMethod: credentials.all().some(({ type }) => type === "privateKey") ? "key" : "password",
+      keepAliveSec: DEFAULT_KEEP_ALIVE_SEC,
+      isTemporary: true,
+      createdAt: new Date().toISOString(),
+    });
+    hosts.put(host);
+    return host;
+  }
+
+  /** Saves a temporary host. */
+  keep(hostId: string): void {
+    this.store.hosts.update(hostId, { isTemporary: undefined });
+  }
+
+  /** Removes the temporary hosts that nothing stored refers to. */
+  removeUnusedTemporary(): void {
+    const { hosts, workspace, tunnels, transfers, stagingFolders, drafts } = this.store;
+    // A draft is sealed, so it may belong to any host.
+    if (!hosts.all().some(({ isTemporary }) => isTemporary) || drafts.ids().length > 0) return;
+    const records = [...(workspace.get()?.tabs ?? []), ...tunnels.all(), ...transfers.all(), ...stagingFolders.all()];
+    const used = new Set([...records.map(({ hostId }) => hostId), ...hosts.all().map(({ jumpHostId }) => jumpHostId)]);
+    ifStorable(() => hosts.removeWhere(({ id, isTemporary = false }) => isTemporary && !used.has(id)));
+  }
+
   /** Saves a password that the host has just accepted. */
   async savePassword(hostId: string, password: string): Promise<void> {
     const host = this.store.hosts.get(hostId);
+    if (host?.isTemporary) this.keep(hostId);
     if (host) await this.keychain.setHostPassword(host, password);
   }
 

@@ -23,7 +23,7 @@ const newJumpHostSchema = hostSchema
   .pick({ id: true, label: true, host: true, port: true, username: true, jumpHostId: true })
   .partial({ username: true });
 
-export const hostFormSchema = hostSchema.omit({ createdAt: true, lastConnectedAt: true }).extend({
+export const hostFormSchema = hostSchema.omit({ isTemporary: true, createdAt: true, lastConnectedAt: true }).extend({
   port: typedNumber(shape.port),
   keepAliveSec: typedNumber(shape.keepAliveSec),
   groupName: blankable(shape.groupName),

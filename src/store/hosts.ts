@@ -30,6 +30,8 @@ export const hostSchema = z.object({
   legacyAlgorithms: z.boolean().default(false),
   resumeWithTmux: z.boolean().default(false),
   useMosh: z.boolean().default(false),
+  /** The address was typed into the search and has not been saved. A launch removes such a host once it is unused. */
+  isTemporary: z.boolean().optional(),
   createdAt: timeField,
   lastConnectedAt: timeField.optional(),
 });

@@ -6,18 +6,29 @@ import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
 import { useSearch } from "~/hooks/use-search";
 import { findHosts, type HostListItem, sortHosts, withGroupHeadings } from "~/hosts/host-list";
+import { parseTypedHost } from "~/hosts/typed-host";
 import type { Host } from "~/store/hosts";
 import { HostRow } from "./host-row";
+import { TypedHostRow, useConnectToTyped } from "./typed-host-row";
 
 export function HostList({ hosts }: { hosts: readonly Host[] }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const sorted = useMemo(() => sortHosts(hosts), [hosts]);
   const results = useSearch(sorted, query, findHosts);
+  const typed = parseTypedHost(query, hosts);
+  const connectToTyped = useConnectToTyped(typed, () => setQuery(""));
+  const hasMatches = results.found.length > 0;
   return (
     <>
-      <SearchField label={t("hosts.search")} value={query} onChange={setQuery} />
-      <Results {...results} />
+      <SearchField
+        label={t("hosts.search")}
+        value={query}
+        onChange={setQuery}
+        onGo={hasMatches ? undefined : connectToTyped}
+      />
+      {typed ? <TypedHostRow typed={typed} onPress={connectToTyped} /> : null}
+      {hasMatches || !typed ? <Results {...results} /> : null}
     </>
   );
 }

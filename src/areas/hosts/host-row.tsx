@@ -27,7 +27,8 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
   const reachable = online || state !== undefined;
   const address = formatAddress(host);
   const lastSeen = host.lastConnectedAt ? format.ago(host.lastConnectedAt, now) : t("hosts.neverConnected");
-  const when = state ? t(`session.states.${state}`) : lastSeen;
+  const activity = state ? t(`session.states.${state}`) : lastSeen;
+  const when = host.isTemporary ? `${t("signIn.temporary.notSaved")} · ${activity}` : activity;
 
   return (
     <SwipeRow
@@ -73,7 +74,9 @@ function useHostActions(host: Host): Action[] {
 
   return [
     { icon: "edit-2", label: t("common.edit"), run: () => router.navigate(`/hosts/${host.id}`) },
-    { icon: "copy", label: t("common.duplicate"), run: () => hostBook.duplicate(host, t("hosts.copySuffix")) },
+    host.isTemporary
+      ? { icon: "save", label: t("common.save"), run: () => hostBook.keep(host.id) }
+      : { icon: "copy", label: t("common.duplicate"), run: () => hostBook.duplicate(host, t("hosts.copySuffix")) },
     { icon: "trash-2", label: t("common.delete"), destructive: true, run: remove },
   ];
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { FilesPane } from "~/areas/files/files-pane";
+import { TemporaryHostBanner } from "~/areas/hosts/temporary-host-banner";
 import { TerminalView } from "~/areas/terminal/terminal-view";
 import { TunnelsPane } from "~/areas/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
@@ -23,6 +24,7 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
   return (
     <View className="flex-1">
       {hasOpened && visible ? <SessionBanner session={session} /> : null}
+      {hasOpened && visible ? <TemporaryHostBanner hostId={session.host.id} /> : null}
       {mosh && view !== "terminal" ? <SshDownBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
       <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">

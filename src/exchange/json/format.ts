@@ -4,4 +4,9 @@ export const FORMAT = "whelk-export";
 export const FORMAT_VERSION = 1;
 
 /** A file names no credential, so it cannot have one that is on the device sent to an address of its choosing. */
-export const exportedHostSchema = hostSchema.omit({ credentialId: true, candidateKeyIds: true, forwardedKeyIds: true });
+export const exportedHostSchema = hostSchema.omit({
+  credentialId: true,
+  candidateKeyIds: true,
+  forwardedKeyIds: true,
+  isTemporary: true,
+});

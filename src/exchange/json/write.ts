@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import type { DeviceFiles, CachedFile } from "~/services/device-files";
 import type { Store } from "~/store";
 import { onDevice } from "~/transfers/on-device";
-import { FORMAT, FORMAT_VERSION } from "./format";
+import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
 
 export function writeExport({ hosts, snippets, tunnels }: Store, appVersion: string): string {
   const contents = {
@@ -10,9 +10,9 @@ export function writeExport({ hosts, snippets, tunnels }: Store, appVersion: str
     formatVersion: FORMAT_VERSION,
     appVersion,
     exportedAt: new Date().toISOString(),
-    hosts: hosts.all().map(({ credentialId, ...host }) => host),
+    hosts: hosts.all().flatMap((host) => (host.isTemporary ? [] : exportedHostSchema.parse(host))),
     snippets: snippets.all(),
-    tunnels: tunnels.all(),
+    tunnels: tunnels.all().filter(({ hostId }) => !hosts.get(hostId)?.isTemporary),
   };
   return `${JSON.stringify(contents, null, 2)}\n`;
 }

@@ -11,6 +11,7 @@ import mosh from "./mosh.json";
 import plugins from "./plugins.json";
 import session from "./session.json";
 import settings from "./settings.json";
+import signIn from "./sign-in.json";
 import snippets from "./snippets.json";
 import tabs from "./tabs.json";
 import terminal from "./terminal.json";
@@ -33,6 +34,7 @@ export const de = {
   plugins,
   session,
   settings,
+  signIn,
   snippets,
   tabs,
   terminal,
