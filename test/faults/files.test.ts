@@ -9,7 +9,7 @@ import { lastingPort, messageOf, openWorld } from "./world";
 const MIB = 1024 * 1024;
 const LARGE = randomBytes(9 * MIB);
 const MALFORMED = "The server sent a malformed SFTP reply";
-const ENDED = "The server's SFTP process ended";
+const ENDED = "The server's SFTP process ended or stopped answering";
 
 /** A world with `app.conf` open in the editor, changed from "old" to `text`. `save` gives the message of its failure. */
 async function editing(text, serverOptions, engineOptions = {}) {
