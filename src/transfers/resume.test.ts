@@ -120,6 +120,32 @@ test.each([10, 2_000_000])("an upload of %i bytes whose last reply is lost is do
   expect([(await pass(3000)).state, asked, starts, disk.paths(HOME)]).toEqual(["done", [], [0], [PATH]]);
 });
 
+test.each([
+  ["makes a new file", () => {}],
+  ["replaces by a rename", ({ disk }) => disk.file(PATH, "theirs")],
+  ["moves the old file aside", ({ disk, sftp }) => (disk.file(PATH, "theirs"), (sftp.canReplace = false))],
+  ["writes in place", ({ disk }) => disk.file(PATH, "theirs", { uid: 0, mode: 0o666 })],
+])("an upload that %s ends whole and asks nothing twice, whichever step is cut", async (_, prepare) => {
+  for (let step = 1, wasCut = true; wasCut; step++) {
+    const world = await openTransferWorld();
+    const { core, user, device, sftp, disk, server, questions, asked, pass } = world;
+    prepare(world);
+    wasCut = false;
+    sftp.beforeStep = () => {
+      if (sftp.steps.length !== step) return undefined;
+      wasCut = true;
+      return new Promise(() => server.dropLinks());
+    };
+    // A rollback gives the file a new time, and the upload cannot tell that from somebody's edit.
+    const ask = (question) => questions.aboutFile(`${question} ${disk.find(PATH).modifiedAt}`);
+    core.transfers.upload(user, HOME, [device.picked("a.txt", TEXT)], ask);
+    const { state, error } = await pass(3000);
+    const outcome = [error?.code ?? state, disk.paths(HOME), disk.text(PATH), asked];
+    expect(outcome, `step ${step}`).toEqual(["done", [PATH], TEXT, [...new Set(asked)]]);
+    vi.useRealTimers();
+  }
+});
+
 test("a transfer that is cancelled just before the app's end stays cancelled, and leaves nothing", async () => {
   const { core, id, relaunch, copies, onDevice } = await cut("up");
   core.transfers.cancel(id);

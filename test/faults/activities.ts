@@ -1,5 +1,6 @@
 // What the user is doing when the link fails, in the form that `playMishaps` takes.
 import { randomBytes } from "node:crypto";
+import { statSync } from "node:fs";
 import { mkdir, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { expect } from "vitest";
@@ -130,7 +131,8 @@ export const transferring =
     const chosen = await (inFolders ? world.device.pickFolder() : world.device.pick());
     const asked = [];
     const questions = {
-      aboutFile: async (question, path) => asked.push(path) && question === "exists",
+      // A file that was written in place and rolled back has a new time, and is rightly asked about again.
+      aboutFile: async (question, path) => asked.push(`${path} ${statSync(path).mtimeMs}`) && question === "exists",
       aboutExisting: async (path) => asked.push(path) && "replace",
     };
     function start() {

@@ -116,6 +116,8 @@ export class Save {
       const kept = this.log.takeUp(this.access, resumeKey);
       const record = kept ?? this.log.add(this.access, start, resumeKey);
       this.records.add(record);
+      // The earlier save may have begun a backup. It had not touched the file, or its record would not have been kept.
+      if (kept) await this.sftp.removeFile(kept.backup).catch(ifRefused);
       const write = (kept && contents.resume) ?? contents.write;
       try {
         await write(this.sftp, record.temporary, this.createMode);
