@@ -7,6 +7,7 @@ import { display } from "~/native/display";
 import { createDeviceFiles } from "~/native/files/device-files";
 import { keyValue } from "~/native/key-value";
 import { createNetworkMonitor } from "~/native/network";
+import { notifications } from "~/native/notifications";
 import { PageView } from "~/native/page-view";
 import { secrets } from "~/native/secrets";
 import { transport } from "~/native/transport";
@@ -25,6 +26,7 @@ start({
   activity,
   uptime,
   background: createBackgroundWork(),
+  notifications,
   display,
   PageView,
 });

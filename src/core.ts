@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { Alerts } from "~/background/alerts";
 import { BackgroundHold } from "~/background/background-hold";
 import { Connections } from "~/connections/connections";
 import { Prompts } from "~/connections/prompts";
@@ -44,6 +45,7 @@ export interface Core {
   transfers: Transfers;
   tunnels: Tunnels;
   background: BackgroundHold;
+  alerts: Alerts;
   plugins: Plugins;
   restoration: Restoration;
 }
@@ -71,6 +73,7 @@ export function createCore(services: Services): Core {
   const transfers = new Transfers({ store, connections, files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, connections, services);
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
+  const alerts = new Alerts(services.notifications, services.activity, store, sessions);
   const plugins = new Plugins({ store, cipher, workspace, lock });
   const restoration = new Restoration({ store, connections, sessions, workspace, files, tunnels });
 
@@ -115,6 +118,7 @@ export function createCore(services: Services): Core {
     transfers,
     tunnels,
     background,
+    alerts,
     plugins,
     restoration,
   };

@@ -21,6 +21,14 @@ export function start(services: Services): void {
     }));
   setNotice();
   i18n.on("languageChanged", setNotice);
+  const setAlertWords = () =>
+    (core.alerts.words = {
+      channel: i18n.t("programs.alerts.channel"),
+      bell: i18n.t("programs.alerts.bell"),
+      locked: i18n.t("programs.alerts.locked"),
+    });
+  setAlertWords();
+  i18n.on("languageChanged", setAlertWords);
   const routes = require.context("./app");
 
   registerRootComponent(function Whelk() {

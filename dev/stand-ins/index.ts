@@ -10,6 +10,7 @@ import { createDeviceFiles } from "./device-files";
 import { display } from "./display";
 import { openStorageArea } from "./key-value";
 import { network } from "./network";
+import { notifications } from "./notifications";
 import { PageView } from "./page-view";
 import { secrets } from "./secrets";
 
@@ -26,6 +27,7 @@ export function createStandIns(engine: EngineAddress): Services {
     activity,
     uptime: () => performance.now(),
     background,
+    notifications,
     display,
     PageView,
     crashReporter,

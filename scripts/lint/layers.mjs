@@ -14,6 +14,7 @@ export const logicLayers = [
   "hosts",
   "connections",
   "mosh",
+  "tmux",
   "session",
   "lock",
   "crash",

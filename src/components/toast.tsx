@@ -5,6 +5,8 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Themed } from "./themed";
 
+const ICONS = { ok: "check", danger: "alert-triangle", accent: "bell" } as const;
+
 /** Sits under the header, where the keyboard cannot cover it. */
 export function Toast() {
   const toast = useToast((state) => state.toast);
@@ -15,7 +17,7 @@ export function Toast() {
     <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
       <Themed className="max-w-full">
         <View role="status" className="flex-row items-center gap-3 rounded-lg border-2 border-ink bg-ground px-4 py-3">
-          <Icon name={toast.tone === "ok" ? "check" : "alert-triangle"} tone={toast.tone} size={20} />
+          <Icon name={ICONS[toast.tone]} tone={toast.tone} size={20} />
           <Text className="shrink">{toast.text}</Text>
         </View>
       </Themed>

@@ -35,7 +35,7 @@ export async function planImport(file: PickedFile, context: ImportContext): Prom
   const text = await readText(file);
   const trimmed = text.trim();
   if (!trimmed) throw new ImportError("empty");
-  if (trimmed.startsWith("{")) return planJsonImport(readExport(trimmed), context.store);
+  if (trimmed.startsWith("{")) return planJsonImport(readExport(trimmed, context.store.settings.get()), context.store);
 
   const lines = readLines(text);
   if (!lines.some(({ keyword }) => ["host", "match", "include"].includes(keyword))) {

@@ -3,7 +3,8 @@ import { create } from "zustand";
 
 interface Toast {
   text: string;
-  tone: "ok" | "danger";
+  /** The accent is for a program's notification. */
+  tone: "ok" | "danger" | "accent";
 }
 
 export const useToast = create<{ toast?: Toast }>(() => ({}));

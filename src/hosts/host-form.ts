@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { lowerCaseHost, type RoutedAddress } from "~/addresses/address";
 import { NAME_LIMIT, typedNumber } from "~/store/fields";
-import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host, hostSchema } from "~/store/hosts";
+import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host, type HostDefaults, hostSchema } from "~/store/hosts";
 import type { Tunnel } from "~/store/tunnels";
 import { tunnelFormSchema, tunnelFormValues } from "./tunnel-form";
 
@@ -40,6 +40,7 @@ export const hostFormSchema = hostSchema.omit({ isTemporary: true, createdAt: tr
   legacyAlgorithms: z.boolean(),
   resumeWithTmux: z.boolean(),
   useMosh: z.boolean(),
+  programsCopy: z.enum(["ask", "always", "never"]).transform((choice) => (choice === "ask" ? undefined : choice)),
   /** This password is saved when no credential is chosen. */
   password: z.string(),
   tunnels: z.array(tunnelFormSchema),
@@ -49,7 +50,12 @@ export type HostFormValues = z.input<typeof hostFormSchema>;
 export type HostDraft = z.output<typeof hostFormSchema>;
 
 /** Fills the form for `host`, or for a new host with this id. `tunnels` may hold those of other hosts too. */
-export function hostFormValues(id: string, host: Host | undefined, tunnels: readonly Tunnel[]): HostFormValues {
+export function hostFormValues(
+  id: string,
+  host: Host | undefined,
+  tunnels: readonly Tunnel[],
+  defaults?: HostDefaults,
+): HostFormValues {
   return {
     id,
     label: host?.label ?? "",
@@ -66,8 +72,9 @@ export function hostFormValues(id: string, host: Host | undefined, tunnels: read
     jumpHostId: host?.jumpHostId ?? "",
     newJumpHosts: [],
     legacyAlgorithms: host?.legacyAlgorithms ?? false,
-    resumeWithTmux: host?.resumeWithTmux ?? false,
-    useMosh: host?.useMosh ?? false,
+    resumeWithTmux: (host ?? defaults)?.resumeWithTmux ?? false,
+    useMosh: (host ?? defaults)?.useMosh ?? false,
+    programsCopy: host?.programsCopy ?? "ask",
     tunnels: tunnels.filter(({ hostId }) => hostId === id).map((tunnel) => tunnelFormValues(tunnel.id, tunnel)),
   };
 }

@@ -70,11 +70,20 @@ export class Restoration {
     this.screen = screen;
   }
 
-  private restoreTab({ hostId, number, connects, folder, order, showHidden }: StoredTab): Session | undefined {
+  private restoreTab({
+    hostId,
+    number,
+    connects,
+    tmuxSession,
+    size,
+    folder,
+    order,
+    showHidden,
+  }: StoredTab): Session | undefined {
     const { store, sessions, files } = this.dependencies;
     const host = store.hosts.get(hostId);
     if (!host) return undefined;
-    const session = sessions.open(host, { number, connect: connects ? "silently" : "never" });
+    const session = sessions.open(host, { number, tmuxSession, size, connect: connects ? "silently" : "never" });
     const browser = files.of(session);
     browser.open(folder);
     browser.set({ order: sortOrders.find((known) => known === order) ?? "name", showHidden });
@@ -121,7 +130,9 @@ export class Restoration {
     this.watched.add(browser);
     const { folder, order, showHidden } = browser.state.getState();
     const connects = this.mayReconnect(session.connection) && isStillWanted(session.status.getState());
-    return { hostId: session.host.id, number: session.number, connects, folder, order, showHidden };
+    const tmuxSession = session.tmux.otherSession.getState();
+    const size = session.host.resumeWithTmux || tmuxSession !== undefined ? session.terminal.size : undefined;
+    return { hostId: session.host.id, number: session.number, connects, tmuxSession, size, folder, order, showHidden };
   }
 
   /** Only a connection whose sign-in has worked is made again unasked. */

@@ -33,6 +33,17 @@ export interface BackgroundWork {
   release(): void;
 }
 
+/** These notifications are made on the device. No push service is involved. */
+export interface LocalNotifications {
+  /** Asks the user to allow them, unless the system has asked before. */
+  askPermission(): void;
+  /** Shows a notification in place of any other with this id. */
+  show(id: string, notice: BackgroundNotice): void;
+  dismiss(id: string): void;
+  /** Fires with the id of each notification that the user taps. */
+  onOpen(listener: (id: string) => void): void;
+}
+
 export interface Display {
   /** Makes the keyboard and system dialogs match the app. */
   setColorScheme(scheme: "system" | "light" | "dark"): void;

@@ -1,6 +1,6 @@
 import type { SshTransport } from "~/ssh/transport";
 import type { CrashReporter } from "./crash-reporter";
-import type { AppActivity, BackgroundWork, Display, NetworkMonitor } from "./device";
+import type { AppActivity, BackgroundWork, Display, LocalNotifications, NetworkMonitor } from "./device";
 import type { DeviceFiles } from "./device-files";
 import type { PageView } from "./page-view";
 import type { Biometrics, Cipher, SecretStore } from "./security";
@@ -19,6 +19,7 @@ export interface Services {
   /** Milliseconds on a clock that cannot be set, and that runs on while the device sleeps. */
   uptime: () => number;
   background: BackgroundWork;
+  notifications: LocalNotifications;
   display: Display;
   PageView: PageView;
   /** Null in a build with no crash service. */

@@ -170,6 +170,17 @@ describe("Resume with tmux", () => {
     ]);
   });
 
+  test("waits for the size of a page that is loading, but not for ever", async () => {
+    server.script.exec = () => ({ exitCode: 1 });
+    const { host } = await open({ resumeWithTmux: true });
+    const [loading, broken] = [core.sessions.open(host), core.sessions.open(host)];
+    for (const { terminal } of [loading, broken]) terminal.setVisible(true);
+    await pass(1000);
+    loading.terminal.receive({ type: "fitted", size: { cols: 48, rows: 40 } });
+    await pass(5000);
+    expect(server.shells.map(({ options }) => options.cols)).toEqual([80, 48, 80]);
+  });
+
   test("does not blame tmux on an account with no shell", async () => {
     Object.assign(server.script, { exec: () => ({ exitCode: 0 }), onShell: (shell) => shell.exit(0) });
     const session = await open({ resumeWithTmux: true });
@@ -191,7 +202,7 @@ describe("Resume with tmux", () => {
     await reaches(core.sessions.open(first.host), "open");
 
     const [before, after, other] = server.shells.map((shell) => shell.options.command);
-    expect(before).toContain("tmux -u new-session -A");
+    expect(before).toContain("new-session -A");
     expect(after).toBe(before);
     expect(other).not.toBe(before);
   });
@@ -200,10 +211,11 @@ describe("Resume with tmux", () => {
     [0, { fresh: 0, notice: null, inTmux: true }],
     [1, { fresh: 1, notice: null, inTmux: true }],
     [127, { fresh: 1, notice: "noTmux", inTmux: false }],
-  ])("when has-session exits with %i", async (exitCode, expected) => {
+  ])("when the listing of sessions exits with %i", async (exitCode, expected) => {
     let fresh = 0;
     core.sessions.freshShell.subscribe(() => fresh++);
-    Object.assign(server.script, { exec: () => ({ exitCode }), onShell: (shell) => shell.print("$ ") });
+    const exec = (command) => ({ exitCode, stdout: exitCode ? "" : `session $0 0 ${/whelk-\w+-1/.exec(command)}` });
+    Object.assign(server.script, { exec, onShell: (shell) => shell.print("$ ") });
     const session = await open({ resumeWithTmux: true });
     expect({ fresh, notice: session.notice.getState(), inTmux: Boolean(server.shell.options.command) }).toEqual(
       expected,

@@ -11,8 +11,9 @@ import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
+import { TmuxTab } from "~/tmux/tmux-tab";
 import { Emitter } from "~/utils/emitter";
-import { endTmux, type OpenedShell, openShell } from "./shell";
+import { type OpenedShell, openShell } from "./shell";
 import type { SessionStatus } from "./status";
 
 export type SessionNotice = "noTmux" | "tmuxFailed" | "noTerminal" | "noShell" | "notSaved" | MoshFallback;
@@ -21,6 +22,7 @@ export type SessionNotice = "noTmux" | "tmuxFailed" | "noTerminal" | "noShell" |
 export class Session {
   readonly startedAt = new Date().toISOString();
   readonly terminal = new Terminal();
+  readonly tmux: TmuxTab;
   readonly status;
   /** A notice is something worth saying that did not stop the session. */
   readonly notice = createStore<SessionNotice | null>(() => null);
@@ -51,6 +53,7 @@ export class Session {
     readonly number: number,
   ) {
     this.connection = connections.of(host);
+    this.tmux = new TmuxTab(`whelk-${host.id.slice(0, 8)}-${number}`, () => this.connection);
     this.status = createStore<SessionStatus>(() => ({ state: "closed" }));
   }
 
@@ -109,13 +112,13 @@ export class Session {
     if (this.hasOpened && !connection.purposes.includes("tab")) connection.disconnect();
   }
 
-  /** Ends the tab's tmux session, and disconnects. If that cannot be done, it rejects and the tab stays as it is. */
+  /** Ends the tab's own tmux session, and disconnects. If that cannot be done, it rejects and the tab stays as it is. */
   async endTmux(): Promise<void> {
     const { connection } = this;
     // The shell exits before the command does, and its lease goes with it.
     const lease = connection.lease({ purpose: "job", connect: "never" });
     try {
-      await endTmux(connection, this.tmuxName);
+      await this.tmux.endOwnSession();
       this.disconnect();
       if (!connection.purposes.includes("tab")) connection.disconnect();
     } finally {
@@ -123,8 +126,8 @@ export class Session {
     }
   }
 
-  private get tmuxName(): string {
-    return `whelk-${this.host.id.slice(0, 8)}-${this.number}`;
+  private get wantsTmux(): boolean {
+    return this.host.resumeWithTmux || this.tmux.otherSession.getState() !== undefined;
   }
 
   /** Opens a shell whenever the last one was lost, and resolves when one exits. */
@@ -133,7 +136,7 @@ export class Session {
     for (let failedOpens = 0; ;) {
       const ssh = await lease.whenOpen(undefined, { throughFailure: true });
       try {
-        const exit = await this.runShell(lease, this.host.resumeWithTmux, () => (failedOpens = 0));
+        const exit = await this.runShell(lease, this.wantsTmux, () => (failedOpens = 0));
         if (exit) return exit;
         connection.allowsShell = false;
         this.withoutShell = ssh;
@@ -156,12 +159,7 @@ export class Session {
   private async runShell(lease: Lease, withTmux: boolean, onOpen: () => void): Promise<ShellExit | undefined> {
     const { connection, signal } = lease;
     throwIfAborted(signal);
-    const opened = await openShell(
-      connection,
-      this.moshServers,
-      this.terminal.size,
-      withTmux ? this.tmuxName : undefined,
-    );
+    const opened = await openShell(connection, this.moshServers, this.terminal, withTmux ? this.tmux : undefined);
     const close = () => void opened?.shell.close();
     signal.addEventListener("abort", close);
     try {
@@ -186,15 +184,16 @@ export class Session {
 
   private adopt(opened: OpenedShell, withTmux: boolean): void {
     this.shell = opened;
-    this.isInTmux = opened.tmux === "new" || opened.tmux === "reattached";
+    this.isInTmux = opened.tmux !== undefined && opened.tmux !== "missing";
+    this.terminal.history.setSource(this.isInTmux ? this.tmux.readHistory : undefined);
     this.connection.allowsShell = true;
     opened.mosh?.status.subscribe(() => this.shell === opened && this.refresh());
     if (!opened.shell.hasTerminal) this.notice.setState("noTerminal");
     else if (opened.moshFallback) this.notice.setState(opened.moshFallback);
     else if (opened.tmux === "missing") this.notice.setState("noTmux");
-    else if (this.host.resumeWithTmux && !withTmux) this.notice.setState("tmuxFailed");
+    else if (this.wantsTmux && !withTmux) this.notice.setState("tmuxFailed");
     else if (this.notice.getState() !== "notSaved") this.notice.setState(null);
-    if (this.wantsFreshShell && opened.tmux !== "reattached") {
+    if (this.wantsFreshShell && (!this.isInTmux || opened.tmux === "new")) {
       void opened.firstOutput.then(() => this.shell === opened && this.freshShell.emit());
     }
     this.refresh();

@@ -2,8 +2,10 @@ import { createStore } from "zustand/vanilla";
 import type { Connections } from "~/connections/connections";
 import { hasEnded } from "~/connections/status";
 import type { MoshServers } from "~/mosh/mosh-servers";
+import type { TerminalSize } from "~/ssh/transport";
 import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
+import type { TmuxSession, TmuxWindow } from "~/tmux/listing";
 import { Emitter } from "~/utils/emitter";
 import { Session } from "./session";
 
@@ -19,6 +21,10 @@ interface OpenOptions {
   number?: number;
   /** With `never`, the tab starts out closed. */
   connect?: Parameters<Session["connect"]>[0] | "never";
+  /** The tab attaches to the tmux session of this name, in place of its own. */
+  tmuxSession?: string;
+  /** The terminal has this size until a page has been fitted. */
+  size?: TerminalSize;
 }
 
 /** This class holds the open tabs. */
@@ -53,8 +59,11 @@ export class Sessions {
   }
 
   /** Adds a tab and starts connecting. */
-  open(host: Host, { number = this.freeNumber(host), connect }: OpenOptions = {}): Session {
+  open(host: Host, { number = this.freeNumber(host), connect, tmuxSession, size }: OpenOptions = {}): Session {
     const session = new Session(this.connections, this.moshServers, host, this.newId(), number);
+    session.tmux.otherSession.setState(tmuxSession);
+    session.tmux.otherSession.subscribe(() => this.list(this.all()));
+    if (size) session.terminal.size = size;
     session.freshShell.subscribe(() => this.freshShell.emit(session));
     session.status.subscribe((status) => {
       this.list(this.all());
@@ -81,6 +90,15 @@ export class Sessions {
     const ended = all.findLast((session) => session.host.id === host.id && !live.includes(session));
     ended?.connect();
     return ended ?? this.open(host);
+  }
+
+  /** Gives a tab that shows a tmux window: `from` if that is in tmux, or else one that is attached to its session. */
+  async reachTmuxWindow(from: Session, owner: TmuxSession, window: TmuxWindow): Promise<Session> {
+    if (from.isInTmux) return from.tmux.switchTo(owner, window).then(() => from);
+    await from.tmux.select(owner, window);
+    const onServer = this.state.getState().live.filter(({ connection }) => connection === from.connection);
+    const attached = onServer.find(({ tmux }) => tmux.otherSession.getState() === owner.name);
+    return attached ?? this.open(from.host, { tmuxSession: owner.name });
   }
 
   /** Disconnects the session and removes its tab. */

@@ -2,17 +2,20 @@ import type { HostConnection } from "~/connections/host-connection";
 import { AppError, hasCode } from "~/errors/app-error";
 import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
 import type { MoshShell } from "~/mosh/mosh-shell";
-import { throughSh } from "~/ssh/through-sh";
-import type { SshShell, TerminalSize } from "~/ssh/transport";
+import type { SshShell } from "~/ssh/transport";
+import type { Terminal } from "~/terminal/terminal";
+import type { TmuxStart, TmuxTab } from "~/tmux/tmux-tab";
 import { inLineMode } from "./line-mode";
+import { utf8Variables } from "./locale";
 
-const COMMAND_NOT_FOUND = 127;
+/** A page that has not loaded by then is not waited for. */
+const FIT_TIMEOUT_MS = 5000;
 const FALSE_START_MS = 10_000;
 
 export interface OpenedShell {
   shell: SshShell;
-  /** This is `missing` when tmux was wanted and the server has none. */
-  tmux?: "new" | "reattached" | "missing";
+  /** This is set if tmux was wanted. */
+  tmux?: TmuxStart["state"];
   /** This is set if the shell runs over Mosh, and so outlasts the SSH connection. */
   mosh?: MoshShell;
   /** This is set if Mosh was wanted and could not be used. */
@@ -26,40 +29,37 @@ export interface OpenedShell {
   wasFalseStart(): boolean;
 }
 
-/** The command also looks in the folders that only a login would add to PATH. */
-function tmux(command: string): string {
-  return throughSh(`PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"; exec tmux ${command}`);
-}
-
-async function findTmux(connection: HostConnection, name: string): Promise<OpenedShell["tmux"]> {
-  const { exitCode } = await connection.exec(tmux(`has-session -t =${name}`));
-  if (exitCode === COMMAND_NOT_FOUND) return "missing";
-  return exitCode === 0 ? "reattached" : "new";
-}
-
-/** Ends the tmux session `name` with all that runs in it. One that has already gone is no failure. */
-export async function endTmux(connection: HostConnection, name: string): Promise<void> {
-  const { exitCode } = await connection.exec(tmux(`kill-session -t =${name}`));
-  if (exitCode !== 0 && (await findTmux(connection, name)) === "reattached") throw new AppError("remoteFailure");
+/** Waits until a terminal that is in view has its size. A program in tmux would otherwise be drawn at 80 by 24 first. */
+function whenFitted({ isFitted, visible }: Terminal): Promise<void> {
+  return new Promise((resolve) => {
+    if (isFitted.getState() || !visible.getState()) return resolve();
+    const timer = setTimeout(resolve, FIT_TIMEOUT_MS);
+    isFitted.subscribe(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 }
 
 /**
- * This is the one place where a tab gets its source of bytes. It opens the login shell, or the tmux session `tmuxName`,
+ * This is the one place where a tab gets its source of bytes. It opens the login shell, or a session of `tmux`,
  * and resolves with undefined when the server allows neither.
  */
 export async function openShell(
   connection: HostConnection,
   moshServers: MoshServers,
-  size: TerminalSize,
-  tmuxName: string | undefined,
+  terminal: Terminal,
+  tmux: TmuxTab | undefined,
 ): Promise<OpenedShell | undefined> {
   try {
-    const found = tmuxName === undefined ? undefined : await findTmux(connection, tmuxName);
-    // -D detaches the client that a dropped connection left behind, which would otherwise hold the window's size.
-    const command = found && found !== "missing" ? tmux(`-u new-session -A -D -s ${tmuxName}`) : undefined;
+    const { state: found, command } = (await tmux?.prepare()) ?? {};
+    if (command) await whenFitted(terminal);
+    const { size } = terminal;
     const mosh = connection.host.useMosh ? await moshServers.openShell(connection, { ...size, command }) : undefined;
     if (typeof mosh === "object") return { ...observe(mosh), tmux: found, mosh };
-    const shell = await connection.withChannel((ssh) => ssh.openShell({ ...size, command }));
+    const shell = await connection.withChannel(async (ssh) =>
+      ssh.openShell({ ...size, command, env: utf8Variables((await ssh.details()).serverVersion) }),
+    );
     const onInput = () => connection.prober.probeSoon();
     return { ...observe(shell.hasTerminal ? shell : inLineMode(shell), onInput), tmux: found, moshFallback: mosh };
   } catch (error) {

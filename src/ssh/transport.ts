@@ -112,6 +112,8 @@ export interface TerminalSize {
 export interface ShellOptions extends TerminalSize {
   /** Runs in the terminal in place of the login shell. */
   command?: string;
+  /** The server is asked to set these variables, and may ignore any of them. */
+  env?: Record<string, string>;
 }
 
 export interface SshShell {

@@ -32,8 +32,13 @@ export const hostSchema = z.object({
   useMosh: z.boolean().default(false),
   /** The address was typed into the search and has not been saved. A launch removes such a host once it is unused. */
   isTemporary: z.boolean().optional(),
+  /** This says whether the host's programs may set the clipboard. Without it, the user is asked each time. */
+  programsCopy: z.enum(["always", "never"]).optional(),
   createdAt: timeField,
   lastConnectedAt: timeField.optional(),
 });
+
+/** The settings give these fields to each new host. */
+export type HostDefaults = Pick<Host, "resumeWithTmux" | "useMosh">;
 
 export type Host = z.infer<typeof hostSchema>;

@@ -24,6 +24,9 @@ const settingsSchema = z.object({
   announceOutput: z.boolean().default(false),
   toolbarKeys: z.array(z.enum(TOOLBAR_KEYS)).default(DEFAULT_TOOLBAR_KEYS),
   tmuxPrefix: z.enum(TMUX_PREFIXES).default("C-b"),
+  /** These two are the defaults for new and imported hosts. */
+  resumeWithTmux: z.boolean().default(false),
+  useMosh: z.boolean().default(false),
   keepAwake: z.boolean().default(false),
   appLock: z.boolean().default(false),
   layout: z.enum(["single", "splitH", "splitV"]).default("single"),

@@ -7,6 +7,10 @@ const tabSchema = z.object({
   number: z.int().min(1),
   /** A tab that had ended, or whose sign-in was refused, comes back without connecting. */
   connects: z.boolean(),
+  /** This names the tmux session that the tab shows in place of its own. */
+  tmuxSession: z.string().optional(),
+  /** A tab in tmux that is restored out of sight attaches at this size, so that its programs are not resized. */
+  size: z.object({ cols: z.int().min(2).max(2000), rows: z.int().min(1).max(2000) }).optional(),
   folder: z.string(),
   order: z.string(),
   showHidden: z.boolean(),

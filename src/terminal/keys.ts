@@ -41,7 +41,7 @@ const CURSOR_KEYS = { up: "A", down: "B", right: "C", left: "D", home: "H", end:
 const SHIFT_ENTER = { plain: `${ESC}\r`, kitty: `${ESC}[13;2u`, xterm: `${ESC}[27;2;13~` };
 
 export type KeyProtocol = keyof typeof SHIFT_ENTER;
-export type KeyName = keyof typeof PLAIN_KEYS | keyof typeof CURSOR_KEYS;
+export type KeyName = keyof typeof PLAIN_KEYS | keyof typeof CURSOR_KEYS | "shiftEnter";
 
 /** These are the modes of a terminal that change what a key sends. */
 export interface KeyModes {
@@ -53,7 +53,7 @@ function isCursorKey(key: KeyName): key is keyof typeof CURSOR_KEYS {
   return key in CURSOR_KEYS;
 }
 
-export function encodeKey(key: KeyName | "shiftEnter", { applicationCursor, keyProtocol }: KeyModes): string {
+export function encodeKey(key: KeyName, { applicationCursor, keyProtocol }: KeyModes): string {
   if (key === "shiftEnter") return SHIFT_ENTER[keyProtocol];
   return isCursorKey(key) ? ESC + (applicationCursor ? "O" : "[") + CURSOR_KEYS[key] : PLAIN_KEYS[key];
 }

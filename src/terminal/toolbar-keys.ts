@@ -23,6 +23,7 @@ export const KEY_CAPS: Record<ToolbarKey, string> = {
   end: "End",
   pageUp: "PgUp",
   pageDown: "PgDn",
+  shiftEnter: "S-Enter",
   shiftTab: "S-Tab",
   ctrlD: "^D",
   ctrlR: "^R",

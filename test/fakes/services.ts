@@ -57,6 +57,23 @@ export function createFakeServices(overrides = {}) {
         this.awake = false;
       },
     },
+    notifications: {
+      shown: new Map(),
+      tapped: new Emitter(),
+      timesAsked: 0,
+      askPermission() {
+        this.timesAsked++;
+      },
+      show(id, notice) {
+        this.shown.set(id, notice);
+      },
+      dismiss(id) {
+        this.shown.delete(id);
+      },
+      onOpen(listener) {
+        this.tapped.subscribe(listener);
+      },
+    },
     display: {
       previewHidden: false,
       setColorScheme() {},

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useDraftOffer } from "~/areas/editor/unsaved-edits";
 import { PluginHost } from "~/areas/plugins/plugin-host";
 import { ScreenRestorer } from "~/areas/session/screen-restorer";
+import { useAlerts } from "~/areas/session/use-alerts";
 import { useKeepScreenOn } from "~/areas/session/use-keep-screen-on";
 import { usePromptSheets } from "~/areas/sign-in/use-prompt-sheets";
 import { useStartupDialogue } from "~/areas/snippets/use-snippet-dialogue";
@@ -15,6 +16,7 @@ export default function AppLayout() {
   usePromptSheets();
   useStartupDialogue();
   useKeepScreenOn();
+  useAlerts();
   useTransferNotices();
   useDraftOffer();
 

@@ -28,6 +28,7 @@ export function ConnectionFields({ form }: { form: HostForm }) {
           help={t("hosts.fields.keepAliveHelp")}
           inputMode="numeric"
         />
+        <ProgramsCopyField form={form} />
       </Fields>
       {(["resumeWithTmux", "useMosh", "legacyAlgorithms"] as const).map((name) => (
         <Controller
@@ -45,6 +46,23 @@ export function ConnectionFields({ form }: { form: HostForm }) {
         />
       ))}
     </>
+  );
+}
+
+function ProgramsCopyField({ form }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control: form.control, name: "programsCopy" }).field;
+  return (
+    <SelectField
+      label={t("programs.copy.field")}
+      help={t("programs.copy.fieldHelp")}
+      value={value}
+      choices={(["ask", "always", "never"] as const).map((each) => ({
+        value: each,
+        label: t(`programs.copy.${each}`),
+      }))}
+      onChange={onChange}
+    />
   );
 }
 

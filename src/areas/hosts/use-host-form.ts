@@ -54,7 +54,7 @@ export function useHostForm(host: Host | undefined): { form: HostForm; saving: b
   const { hostBook, store, services } = useCore();
   const attempt = useAttempt();
   const [defaultValues] = useState(() =>
-    hostFormValues(host?.id ?? services.cipher.randomId(), host, store.tunnels.all()),
+    hostFormValues(host?.id ?? services.cipher.randomId(), host, store.tunnels.all(), store.settings.get()),
   );
   const form: HostForm = useForm({ defaultValues, resolver: zodResolver(hostFormSchema) });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });

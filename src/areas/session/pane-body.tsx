@@ -5,9 +5,11 @@ import { TerminalView } from "~/areas/terminal/terminal-view";
 import { TunnelsPane } from "~/areas/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import type { Pane } from "~/session/workspace";
+import { CopyRequestBanner } from "./copy-request-banner";
 import { MoshSilence, SshDownBanner } from "./mosh-status";
 import { SessionBanner } from "./session-banner";
 import { SessionCover } from "./session-cover";
+import { TmuxHistoryBadge } from "./tmux-history-badge";
 
 interface PaneBodyProps {
   pane: Pane;
@@ -26,12 +28,14 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
       {hasOpened && visible ? <SessionBanner session={session} /> : null}
       {hasOpened && visible ? <TemporaryHostBanner hostId={session.host.id} /> : null}
       {mosh && view !== "terminal" ? <SshDownBanner session={session} /> : null}
+      {visible && view === "terminal" ? <CopyRequestBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
       <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">
         {view === "terminal" ? (
           <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
         ) : null}
         {mosh && view === "terminal" ? <MoshSilence session={session} mosh={mosh} /> : null}
+        {visible && view === "terminal" ? <TmuxHistoryBadge session={session} /> : null}
         {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
         {view === "tunnels" ? <TunnelsPane session={session} /> : null}
       </View>

@@ -7,6 +7,7 @@ import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import type { Session } from "~/session/session";
 import { showConnectionDetails } from "./connection-details-sheet";
+import { showTmuxSessions } from "./tmux-sheet";
 import { useCanSplit, useLayoutChoices } from "./use-layout";
 import { useTabActions } from "./use-tab-actions";
 
@@ -42,6 +43,7 @@ export function useSessionMenu(session: Session): () => void {
           label: t("terminal.copyScreen"),
           run: async () => copy(await session.terminal.readScreen()),
         },
+      session.shell && { icon: "grid", label: t("tmux.title"), run: () => showTmuxSessions({ session }) },
       connection && installKey,
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
       ...pluginCommands,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
-import { showActions, showChoices } from "~/components/sheets/choices";
+import { type Action, showActions, showChoices } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
@@ -44,22 +44,22 @@ export function useTabActions(): TabActions {
     const help = (text: string) =>
       isLastTab && hasOtherWork(session) ? `${text} ${t("session.stopsOtherWork")}` : text;
     if (session.shell && session.isInTmux) {
-      return showActions(title, [
-        {
-          icon: "log-out",
-          label: t("session.tmux.detach"),
-          detail: help(t("session.tmux.detachHelp")),
-          run: () => sessions.close(session),
-        },
-        {
-          icon: "power",
-          label: t("session.tmux.end"),
-          detail: help(t("session.tmux.endHelp")),
-          destructive: true,
-          disabled: shownState(session.status.getState()) !== "open",
-          run: () => session.endTmux().then(() => sessions.close(session)),
-        },
-      ]);
+      const detach: Action = {
+        icon: "log-out",
+        label: t("session.tmux.detach"),
+        detail: help(t("session.tmux.detachHelp")),
+        run: () => sessions.close(session),
+      };
+      const end: Action = {
+        icon: "power",
+        label: t("session.tmux.end"),
+        detail: help(t("session.tmux.endHelp")),
+        destructive: true,
+        disabled: shownState(session.status.getState()) !== "open",
+        run: () => session.endTmux().then(() => sessions.close(session)),
+      };
+      // Whelk ends only a tab's own session.
+      return showActions(title, session.tmux.otherSession.getState() === undefined ? [detach, end] : [detach]);
     }
     const question = {
       title,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { NAME_LIMIT } from "~/store/fields";
+import type { HostDefaults } from "~/store/hosts";
 import { importedSnippetSchema } from "~/snippets/validation";
 import { tunnelSchema } from "~/store/tunnels";
 import { ImportError } from "../import-error";
@@ -11,14 +12,18 @@ import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
 const LONGEST_LIST = 10_000;
 
 /** Reads the records of an export, and checks each by itself. Throws an `ImportError` for the first fault. */
-export function readExport(text: string): Records {
+export function readExport(text: string, defaults?: HostDefaults): Records {
   const file = fieldsOf(parseJson(text));
   if (file.format !== FORMAT) throw new ImportError("otherJson");
   const version = z.int().min(1).safeParse(file.formatVersion).data;
   if (!version) throw new ImportError("badField", { field: "formatVersion", message: "invalid" });
   if (version > FORMAT_VERSION) throw new ImportError("newerFormat");
+  const hostSchema = exportedHostSchema.extend({
+    resumeWithTmux: z.boolean().default(defaults?.resumeWithTmux ?? false),
+    useMosh: z.boolean().default(defaults?.useMosh ?? false),
+  });
   return {
-    hosts: readList("hosts", file.hosts, exportedHostSchema),
+    hosts: readList("hosts", file.hosts, hostSchema),
     snippets: readList("snippets", file.snippets, importedSnippetSchema),
     tunnels: readList("tunnels", file.tunnels, tunnelSchema),
   };

@@ -41,6 +41,7 @@ export function planConfigImport(lines: Line[], { store, newId }: PlanContext, d
   const resolver = new Resolver(config, defaultUser);
   const plan = { ...emptyPlan(), notes: config.notes };
   const createdAt = new Date().toISOString();
+  const { resumeWithTmux, useMosh } = store.settings.get();
   const savedHosts = new Map(store.hosts.all().map((host) => [hostKey(host), host.id]));
   const savedTunnels = new Set(store.tunnels.all().map((tunnel) => tunnelKey(tunnel.hostId, tunnel)));
   const hostIds = new Map<string, string>();
@@ -53,7 +54,15 @@ export function planConfigImport(lines: Line[], { store, newId }: PlanContext, d
     if (hostIds.has(key)) return id;
     if (hostIds.set(key, id).size > MOST_RECORDS) throw new ImportError("tooMany");
     if (savedHosts.has(key)) plan.duplicates.hosts++;
-    else plan.hosts.push({ ...host, id, createdAt, legacyAlgorithms: false, resumeWithTmux: false, useMosh: false });
+    else
+      plan.hosts.push({
+        ...host,
+        id,
+        createdAt,
+        legacyAlgorithms: false,
+        resumeWithTmux,
+        useMosh: useMosh && !jumpHostId,
+      });
     return id;
   }
 

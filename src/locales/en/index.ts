@@ -9,12 +9,14 @@ import keychain from "./keychain.json";
 import lock from "./lock.json";
 import mosh from "./mosh.json";
 import plugins from "./plugins.json";
+import programs from "./programs.json";
 import session from "./session.json";
 import settings from "./settings.json";
 import signIn from "./sign-in.json";
 import snippets from "./snippets.json";
 import tabs from "./tabs.json";
 import terminal from "./terminal.json";
+import tmux from "./tmux.json";
 import toolbar from "./toolbar.json";
 import transfers from "./transfers.json";
 import tunnels from "./tunnels.json";
@@ -32,12 +34,14 @@ export const en = {
   lock,
   mosh,
   plugins,
+  programs,
   session,
   settings,
   signIn,
   snippets,
   tabs,
   terminal,
+  tmux,
   toolbar,
   transfers,
   tunnels,

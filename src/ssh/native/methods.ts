@@ -50,7 +50,11 @@ export interface Methods {
   "connection.setInteractive": (params: { interactive: boolean }) => void;
   "connection.probe": (params: { timeoutMs: number }) => number;
 
-  "program.start": (params: { command?: string; terminal?: Ssh.TerminalSize }) => Opened<ProgramOutput> & {
+  "program.start": (params: {
+    command?: string;
+    env?: Record<string, string>;
+    terminal?: Ssh.TerminalSize;
+  }) => Opened<ProgramOutput> & {
     hasTerminal: boolean;
   };
   "program.write": (params: { chunks: Base64[]; end: boolean }) => void;

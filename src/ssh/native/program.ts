@@ -5,8 +5,12 @@ import type { ShellExit, ShellOptions, SshCommand, SshShell, TerminalSize } from
 import type { EngineObject } from "./engine-object";
 import type { ProgramOutput } from "./methods";
 
-export async function openShell(connection: EngineObject, { command, cols, rows }: ShellOptions): Promise<SshShell> {
-  const started = await connection.call("program.start", { command, terminal: { cols, rows } });
+export async function openShell(
+  connection: EngineObject,
+  { command, env, cols, rows }: ShellOptions,
+): Promise<SshShell> {
+  const params = { command, env: { COLORTERM: "truecolor", ...env }, terminal: { cols, rows } };
+  const started = await connection.call("program.start", params);
   const shell = connection.at(started);
   return {
     hasTerminal: started.hasTerminal,

@@ -6,6 +6,20 @@ import { SectionTitle } from "~/components/section-title";
 import { SwitchRow } from "~/components/switch";
 import { Text } from "~/components/text";
 import { useSetting } from "~/hooks/use-stored";
+import type { HostDefaults } from "~/store/hosts";
+
+function HostDefaultRow({ name }: { name: keyof HostDefaults }) {
+  const { t } = useTranslation();
+  const [value, setValue] = useSetting(name);
+  return (
+    <SwitchRow
+      title={t(`hosts.fields.${name}`)}
+      detail={t(`hosts.fields.${name}Help`)}
+      value={value}
+      onChange={setValue}
+    />
+  );
+}
 
 export default function SessionSettingsRoute() {
   const { t } = useTranslation();
@@ -22,6 +36,9 @@ export default function SessionSettingsRoute() {
         value={keepAwake}
         onChange={setKeepAwake}
       />
+      <SectionTitle>{t("tmux.newHosts")}</SectionTitle>
+      <HostDefaultRow name="resumeWithTmux" />
+      <HostDefaultRow name="useMosh" />
       <SectionTitle>{t("session.layout.title")}</SectionTitle>
       <Text variant="detail" className="px-4">
         {t("settings.layoutHelp")}

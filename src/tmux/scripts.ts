@@ -1,0 +1,101 @@
+// These are all the commands that Whelk gives tmux. They pass through the login shell, so they hold no backslash and no
+// exclamation mark that fish or csh would change, and no name that the server chose.
+import { quote } from "shlex";
+import { throughSh } from "~/ssh/through-sh";
+import type { HistoryRequest } from "~/terminal/protocol";
+import { SEPARATE_EMOJI_MODE } from "~/terminal/widths";
+
+export const NOT_INSTALLED = 127;
+export const PROGRAM_HAS_SCREEN = 10;
+/** This many lines of history are sent first, so that scrolling can start while the rest is on its way. */
+const RECENT_LINES = 200;
+/** The title is the one that a program has set, or else the window's name. */
+const TITLE = "#{?#{==:#{pane_title},#{host}},#{window_name},#{pane_title}}";
+
+/** A tab attaches to its own session by name, and creates it if need be. It attaches to any other by id. */
+export type Attachment = "own" | { sessionId: string };
+
+/** The script also looks for tmux in the folders that only a login would add to PATH. */
+function script(...steps: string[]): string {
+  const path = 'PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"';
+  return throughSh([path, `command -v tmux >/dev/null || exit ${NOT_INSTALLED}`, ...steps].join("; "));
+}
+
+/**
+ * Sets `$client` and `$session` to the tab's tmux client and the session that it shows. The client is known by a variable
+ * in its environment, so nothing has to be stored in tmux. BusyBox's `ps` has no `-p`, and the BSDs have no /proc.
+ */
+function findClient(tab: string): string {
+  const environment = "{ xargs -0 echo </proc/$pid/environ || ps eww -p $pid; } 2>/dev/null";
+  return [
+    "client= session=",
+    "for each in $(tmux list-clients -F '#{client_pid},#{client_tty},#{session_id}' 2>/dev/null)",
+    "do pid=${each%%,*} each=${each#*,}",
+    `${environment} | grep -qF WHELK_TAB=${tab}. && client=\${each%,*} session=\${each#*,}`,
+    "done",
+  ].join("; ");
+}
+
+export function listScript(tab: string): string {
+  return script(
+    findClient(tab),
+    'echo; echo "shown $session"',
+    "exec tmux -u list-sessions -F 'session #{session_id} #{session_attached} #{session_name}' ';' " +
+      "list-windows -a -F 'window #{session_id} #{window_id} #{window_index} #{window_active} #{window_name}'",
+  );
+}
+
+export function attachScript(tab: string, to: Attachment): string {
+  // -E keeps this connection's variables out of a session that is the user's.
+  const commands =
+    to === "own"
+      ? [
+          "set-environment -gu WHELK_TAB",
+          `new-session -A -s ${tab}`,
+          `set-option -t =${tab}: set-titles-string ${quote(TITLE)}`,
+          `set-option -t =${tab}: set-titles on`,
+        ]
+      : [`attach-session -E -t ${quote(to.sessionId)}`];
+  return script(
+    // The client that a dropped connection left behind would hold the window's size.
+    findClient(tab),
+    '[ -z "$client" ] || tmux detach-client -t "$client"',
+    "locale charmap 2>/dev/null | grep -qi utf || " +
+      "for each in $(locale -a 2>/dev/null | grep -iE '^(C|en_US).utf-?8$' | head -n 1); do export LC_CTYPE=$each; done",
+    `tmux -V | grep -qE ' ([12][.]|3[.][0-3][a-z]?$)' && printf '\\033[?${SEPARATE_EMOJI_MODE}h'`,
+    `export WHELK_TAB=${tab}.; exec tmux -u ${commands.join(" ';' ")}`,
+  );
+}
+
+/** If the tab has a client, that moves to the window's session. */
+export function selectScript(tab: string | undefined, sessionId: string, windowId: string): string {
+  const select = `tmux select-window -t ${quote(`${sessionId}:${windowId}`)} || exit`;
+  if (tab === undefined) return script(select);
+  const switchClient = `exec tmux switch-client -E -c "$client" -t ${quote(sessionId)}`;
+  return script(findClient(tab), '[ -n "$client" ] || exit 1', select, switchClient);
+}
+
+/** A session that has already gone is no failure. */
+export function endScript(tab: string): string {
+  return script(`tmux kill-session -t =${tab} || if tmux has-session -t =${tab}; then exit 1; fi`);
+}
+
+/** Prints `marker`, a pane's recent lines, `marker` and all its lines. One tmux command takes both, so they end alike. */
+export function historyScript(tab: string, { lines, draggedAt }: HistoryRequest, marker: string): string {
+  const format =
+    "#{pane_active} #{pane_id} #{alternate_on}#{pane_in_mode} #{pane_left} #{pane_right} #{pane_top} #{pane_bottom}";
+  const { column = -1, row = -1 } = draggedAt ?? {};
+  const isUnderFinger = `[ $l -le ${column} ] && [ $r -ge ${column} ] && [ $t -le ${row} ] && [ $b -ge ${row} ]`;
+  const capture = (count: number): string => `capture-pane -p -e -J -t "$2" -S -${count}`;
+  return script(
+    findClient(tab),
+    '[ -n "$client" ] || exit 1',
+    // The active pane sorts first. So it wins where it is zoomed over another, and where no pane is under the finger.
+    `panes=$(tmux list-panes -t "$session:" -F '${format}' | sort -r)`,
+    `set -- $(echo "$panes" | while read a id busy l r t b; do ${isUnderFinger} && echo $a $id $busy; done) $panes`,
+    '[ -n "$2" ] || exit 1',
+    ...(draggedAt ? [`[ $1 = 0 ] || [ $3 = 00 ] || exit ${PROGRAM_HAS_SCREEN}`] : []),
+    `echo ${marker}`,
+    `exec tmux -u ${capture(RECENT_LINES)} ';' display-message -p ${marker} ';' ${capture(lines)}`,
+  );
+}
