@@ -37,6 +37,7 @@ export const hostFormSchema = hostSchema.omit({ isTemporary: true, createdAt: tr
   newJumpHosts: z.array(newJumpHostSchema),
   /** This keeps the chosen key while the method is a password, and the chosen password while it is a key. */
   inactiveCredentialId: z.string(),
+  isProduction: z.boolean().transform((isOn) => isOn || undefined),
   legacyAlgorithms: z.boolean(),
   resumeWithTmux: z.boolean(),
   useMosh: z.boolean(),
@@ -71,6 +72,7 @@ export function hostFormValues(
     keepAliveSec: String(host?.keepAliveSec ?? DEFAULT_KEEP_ALIVE_SEC),
     jumpHostId: host?.jumpHostId ?? "",
     newJumpHosts: [],
+    isProduction: host?.isProduction ?? false,
     legacyAlgorithms: host?.legacyAlgorithms ?? false,
     resumeWithTmux: (host ?? defaults)?.resumeWithTmux ?? false,
     useMosh: (host ?? defaults)?.useMosh ?? false,

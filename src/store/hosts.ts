@@ -14,7 +14,12 @@ export const hostSchema = z.object({
   credentialId: idField.optional(),
   /** An import could not tell which of these keys the server takes. `candidateKeyIdsOf` says when they count. */
   candidateKeyIds: z.array(idField).optional(),
+  /** On the phone that exported them, the hosts with this id shared a credential. It counts until one is linked. */
+  missingCredential: z.object({ id: idField, name: nameField }).optional(),
   groupName: nameField.optional(),
+  isPinned: z.boolean().optional(),
+  /** A host is also production when its group is, so read the mark with `isProduction` in `hosts/groups.ts`. */
+  isProduction: z.boolean().optional(),
   startupSnippetId: idField.optional(),
   keepAliveSec: z.int("keepAlive").min(0, "keepAlive").max(600, "keepAlive"),
   /** Connections to this host go through the host with this id. */
