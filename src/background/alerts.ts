@@ -44,6 +44,7 @@ export class Alerts {
     sessions.state.subscribe(({ all }) => all.forEach((session) => this.follow(session)));
     sessions.removed.subscribe((session) => {
       this.withdraw(session);
+      clearTimeout(this.tabs.get(session)?.timer);
       this.tabs.delete(session);
     });
     notifications.onOpen((id) => {

@@ -94,7 +94,11 @@ export class Sessions {
 
   /** Gives a tab that shows a tmux window: `from` if that is in tmux, or else one that is attached to its session. */
   async reachTmuxWindow(from: Session, owner: TmuxSession, window: TmuxWindow): Promise<Session> {
-    if (from.isInTmux) return from.tmux.switchTo(owner, window).then(() => from);
+    if (from.isInTmux) {
+      await from.tmux.switchTo(owner, window);
+      from.terminal.history.reset();
+      return from;
+    }
     await from.tmux.select(owner, window);
     const onServer = this.state.getState().live.filter(({ connection }) => connection === from.connection);
     const attached = onServer.find(({ tmux }) => tmux.otherSession.getState() === owner.name);

@@ -6,12 +6,24 @@ import { Platform, Text, View } from "react-native";
 import { browserOnlyContent, phoneServices, settle } from "./support/app";
 import { localModules } from "./support/local-modules";
 
-const { background, cipher, crashReporter, keyValue, network, PageView, secrets, transport } = phoneServices();
+const { background, cipher, crashReporter, keyValue, network, notifications, PageView, secrets, transport } =
+  phoneServices();
 
 test("the transport calls the native engine", async () => {
   localModules.SshEngine.call.mockResolvedValue('{"error":"hostNotFound"}');
   await expect(transport.connect({ host: "web.example", port: 22 })).rejects.toMatchObject({ code: "hostNotFound" });
   expect(localModules.SshEngine.call).toHaveBeenCalledWith(expect.stringContaining("web.example"));
+});
+
+test("notifications go to the native module, and a tap comes back", () => {
+  const { show, addListener } = localModules.LocalNotifications;
+  const onOpen = jest.fn();
+  notifications.onOpen(onOpen);
+  notifications.askPermission();
+  notifications.show("tab", { channel: "Alerts", title: "web", text: "done" });
+  addListener.mock.lastCall[1]({ id: "tab" });
+  expect(show).toHaveBeenCalledWith("tab", "Alerts", "web", "done");
+  expect(onOpen).toHaveBeenCalledWith("tab");
 });
 
 test("a build without Firebase has no crash reporter", () => {

@@ -79,7 +79,7 @@ describe.each(["SSH", "Mosh"])("tmux over %s", (source) => {
     user,
   }) => {
     await user.run("seq 1000 1300", "1300\n$");
-    await tab.tmux(`split-window -h 'seq 2000 2300 >n; vim --clean -n -c "set mouse= so=99" + n'`);
+    await tab.tmux(`split-window -h 'vim --clean -c "set mouse= so=99" -c "call setline(1, range(2000, 2300))" +'`);
     await screen.shows("│2300");
     await user.dragToOlder(50);
     await screen.shows(/^1240$/m);
