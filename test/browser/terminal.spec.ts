@@ -84,7 +84,6 @@ test.describe("on the narrowest phone", () => {
     await touch.up();
     await page.keyboard.type("x");
     await received(/^(.OB)*x$/);
-    await app.button("More keys and tools").tap();
     await app.button("tmux prefix").tap();
     await received("\x02");
   });
