@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { runScript } from "~/ssh/commands";
-import { readUntil, signIn, startDropbear, startEngine, startOpenSsh } from "../harness";
+import { readUntil, signIn, startDropbear, startEngine, startOpenSsh, startRelay } from "../harness";
 import { forFile, forTest } from "../harness/lifetimes";
 import { startPrivateMachine } from "../harness/private-machine";
 
@@ -33,6 +34,19 @@ async function expectCancelToEnd(connection, start) {
 test.runIf(process.platform === "linux")("OpenSSH kills a cancelled command and its child", async () => {
   const connection = await connect(startPrivateMachine());
   await expectCancelToEnd(connection, (signal) => connection.run(STUBBORN, signal));
+});
+
+test("Dropbear starts sessions while short commands are exiting", async () => {
+  const server = await forTest(startDropbear());
+  const relay = await forTest(startRelay({ port: server.port, delayMs: 30 }));
+  const connection = await signIn(engine.transport, { ...server, port: relay.port });
+  onTestFinished(() => connection.close());
+  const outputs = ["a", "b", "c", "d"].map(async (word, index) => {
+    await sleep(20 * index);
+    const [{ stdout }] = await Promise.all([connection.exec(`echo ${word}`), connection.openSftp()]);
+    return stdout;
+  });
+  expect((await Promise.all(outputs)).join("")).toBe("a\nb\nc\nd\n");
 });
 
 test("OpenSSH with PermitTTY no runs the shell without a terminal", async () => {
