@@ -2,8 +2,8 @@ import { hasCode, throwIfAborted } from "~/errors/app-error";
 import type { FileCommands } from "~/files/commands";
 import type { FileAccess } from "~/files/file-access";
 import type { CopyCheckpoint, CopyRequest, RemotePath, Sftp } from "~/ssh/sftp";
-import { chooseEffort, LEAST_FILE_BYTES, MOST_RATIO, type PlainCopy, StreamWatch } from "./decision";
-import { type Effort, receiveRest, sendRest } from "./scripts";
+import { compressionPays, LEAST_FILE_BYTES, MOST_RATIO, type PlainCopy, StreamWatch } from "./decision";
+import { receiveRest, sendRest } from "./scripts";
 
 /** After compression has failed on a connection, its copies stay plain for this long. */
 const REST_MS = 10 * 60_000;
@@ -12,11 +12,11 @@ const REST_MS = 10 * 60_000;
 const busy = new WeakSet<Sftp>();
 const restingUntil = new WeakMap<Sftp, number>();
 
-/** This is what can be learned of a file while its plain copy runs. */
+/** This is what is learned of an upload before it starts. */
 export interface Prospect {
   /** A sample of the file shrinks to this share of its size. */
   ratio: number;
-  /** An upload has these in advance, since not every server could go on with it after a pause. */
+  /** These are asked for in advance, since not every server could go on with an upload after a pause. */
   commands?: Promise<FileCommands | undefined>;
 }
 
@@ -28,10 +28,9 @@ interface CopyContext {
 }
 
 /** A plain copy stopped here to let compression take over. */
-interface Pause extends Prospect {
+interface Pause {
   checkpoint: CopyCheckpoint;
   plain: PlainCopy;
-  effort: Effort;
 }
 
 /** Samples a file that is about to be uploaded, without a round trip. It gives undefined if the file should go plain. */
@@ -78,7 +77,7 @@ async function copyUntilCompressionPays(
 ): Promise<Pause | undefined> {
   let start: { at: number; bytesDone: number } | undefined;
   let tripMs: number | undefined;
-  let latest: Pick<Pause, "checkpoint" | "plain"> | undefined;
+  let latest: Pause | undefined;
   let sampling: Promise<void> | undefined;
   let ratio: number | undefined;
   let pause: Pause | undefined;
@@ -93,14 +92,13 @@ async function copyUntilCompressionPays(
   function decide(): void {
     if (!latest || stop.signal.aborted || busy.has(sftp) || isResting(sftp)) return;
     // Nothing is sampled until even the best ratio would pay.
-    const effort = chooseEffort(latest.plain, ratio ?? 0);
-    if (!effort) return;
+    if (!compressionPays(latest.plain, ratio ?? 0)) return;
     // The copy itself reports whatever made sampling fail.
     sampling ??= Promise.resolve(latest.checkpoint)
       .then(sample)
       .catch(() => {});
     if (ratio === undefined) return;
-    pause = { ...prospect, ...latest, ratio, effort };
+    pause = latest;
     busy.add(sftp);
     stop.abort();
   }
@@ -137,8 +135,8 @@ async function copyUntilCompressionPays(
 async function compressRest(
   sftp: Sftp,
   request: CopyRequest,
-  { checkpoint: resume, plain, effort, commands: known }: Pause,
-  { access, signal, onProgress }: CopyContext,
+  { checkpoint: resume, plain }: Pause,
+  { access, signal, prospect, onProgress }: CopyContext,
 ): Promise<CopyCheckpoint | undefined> {
   const stop = new AbortController();
   const watch = new StreamWatch(plain);
@@ -148,9 +146,9 @@ async function compressRest(
     const stopped = new Promise<undefined>((resolve) =>
       stop.signal.addEventListener("abort", () => resolve(undefined)),
     );
-    const commands = await Promise.race([known ?? commandsFor(access, sftp, request.remotePath), stopped]);
+    const commands = await Promise.race([prospect?.commands ?? commandsFor(access, sftp, request.remotePath), stopped]);
     if (!commands) return resume;
-    const script = request.direction === "down" ? sendRest(resume, effort) : receiveRest(resume);
+    const script = request.direction === "down" ? sendRest(resume) : receiveRest(resume);
     const through = commands.commandLine(script, { path: request.remotePath });
     await sftp.copy(
       { ...request, resume, through },

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { chooseEffort, StreamWatch } from "./decision";
+import { compressionPays, StreamWatch } from "./decision";
 
 const MB = 1e6;
 const after = (elapsedMs, megabits, remainingBytes) => ({
@@ -10,16 +10,16 @@ const after = (elapsedMs, megabits, remainingBytes) => ({
 });
 
 test.each([
-  ["a large log, on its first bytes", after(100, 1, 100 * MB), 0.1, "thorough"],
-  ["a large log on a fast link", after(100, 150, 500 * MB), 0.1, "quick"],
-  ["a large log on a link that outruns a compressor", after(100, 900, 5000 * MB), 0.1, undefined],
-  ["a large file that hardly shrinks", after(1000, 1, 100 * MB), 0.8, undefined],
-  ["a small log, before the rate is known", after(100, 1, 2 * MB), 0.1, undefined],
-  ["a small log, once the link has proved slow", after(400, 1, 2 * MB), 0.1, "thorough"],
-  ["a log that is nearly all on its way", after(400, 20, 3 * MB), 0.1, undefined],
-  ["a copy whose clock has not moved", { ...after(0, 1, 100 * MB), tripMs: 0 }, 0.1, undefined],
-])("chooses for %s", (_, copy, ratio, effort) => {
-  expect(chooseEffort(copy, ratio)).toBe(effort);
+  ["a large log, on its first bytes", after(100, 1, 100 * MB), 0.1, true],
+  ["a large log on a fast link", after(100, 150, 500 * MB), 0.1, true],
+  ["a large log on a link that outruns a compressor", after(100, 900, 5000 * MB), 0.1, false],
+  ["a large file that hardly shrinks", after(1000, 1, 100 * MB), 0.8, false],
+  ["a small log, before the rate is known", after(100, 1, 2 * MB), 0.1, false],
+  ["a small log, once the link has proved slow", after(400, 1, 2 * MB), 0.1, true],
+  ["a log that is nearly all on its way", after(400, 20, 3 * MB), 0.1, false],
+  ["a copy whose clock has not moved", { ...after(0, 1, 100 * MB), tripMs: 0 }, 0.1, false],
+])("decides on %s", (_, copy, ratio, pays) => {
+  expect(compressionPays(copy, ratio)).toBe(pays);
 });
 
 /** Gives the second at which a stream is given up on a link of 1 MB a second, or undefined if it lasts 200. */

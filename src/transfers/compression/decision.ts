@@ -1,5 +1,3 @@
-import type { Effort } from "./scripts";
-
 /** A plain copy has at least this much on its way, which a change to compression throws away. */
 const LEAST_IN_FLIGHT_BYTES = 256 * 1024;
 export const LEAST_FILE_BYTES = 2 * LEAST_IN_FLIGHT_BYTES;
@@ -10,8 +8,8 @@ const LEAST_SAVED_TRIPS = 8;
 /** For this many round trips a copy is still gathering speed, and is credited with `STARTING_BYTES_PER_TRIP`. */
 const STARTING_TRIPS = 3;
 const STARTING_BYTES_PER_TRIP = 1024 * 1024;
-/** An ordinary server compresses well ahead of these link rates, in bytes a millisecond. */
-const MOST_RATE: Record<Effort, number> = { thorough: 8_000, quick: 30_000 };
+/** A link of this many bytes a millisecond may outrun the server's gzip. */
+const FAST_RATE = 30_000;
 
 /** This is what a plain copy has shown so far. `tripMs` is how long its first bytes took. */
 export interface PlainCopy {
@@ -21,19 +19,18 @@ export interface PlainCopy {
   tripMs: number;
 }
 
-/** Says how hard to compress the rest of a file that shrinks to `ratio` of its size, or undefined if that would not pay. */
-export function chooseEffort(copy: PlainCopy, ratio: number): Effort | undefined {
+/** Tells whether to compress the rest of a file that shrinks to `ratio` of its size. */
+export function compressionPays(copy: PlainCopy, ratio: number): boolean {
   const { movedBytes, remainingBytes, elapsedMs, tripMs } = copy;
   const measured = movedBytes / elapsedMs;
-  if (ratio > MOST_RATIO || !(measured < MOST_RATE.quick)) return undefined;
+  if (ratio > MOST_RATIO || !(measured < FAST_RATE)) return false;
 
   const isStarting = elapsedMs < STARTING_TRIPS * tripMs;
   const rate = isStarting ? Math.max(measured, STARTING_BYTES_PER_TRIP / tripMs) : measured;
   // At full speed a second's worth is on its way as well.
   const inFlight = LEAST_IN_FLIGHT_BYTES + (isStarting ? 0 : measured * 1000);
   const savedMs = (remainingBytes * (1 - ratio) - inFlight) / rate;
-  if (savedMs < LEAST_SAVED_TRIPS * tripMs) return undefined;
-  return measured < MOST_RATE.thorough ? "thorough" : "quick";
+  return savedMs >= LEAST_SAVED_TRIPS * tripMs;
 }
 
 /** A compressed copy starts with this many seconds in hand, and can save up no more than the second figure. */
