@@ -1,7 +1,10 @@
+import { addRules, type RuleDraft } from "~/keychain/host-key-rules";
+import type { Keychain, PreparedKey } from "~/keychain/keychain";
 import type { Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import type { Snippet } from "~/store/snippets";
 import type { Tunnel } from "~/store/tunnels";
+import type { SourceFile } from "./source-files";
 
 export const RECORD_KINDS = ["hosts", "snippets", "tunnels"] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
@@ -13,51 +16,155 @@ export interface Records {
   tunnels: Tunnel[];
 }
 
+/** With one of these reasons, a note names a host that is not imported. */
+export const LEFT_OUT_REASONS = [
+  "inInclude",
+  "proxyCommand",
+  "uncertain",
+  "canonicalName",
+  "neverApplies",
+  "badAddress",
+  "badSetting",
+  "notUtf8",
+  "noJumpHost",
+  "jumpLoop",
+] as const;
+
+/** With one of these reasons, a note names a host or a key that will not work as it does on the computer. */
+export const WARNING_REASONS = [
+  "undefinedJumpHost",
+  "missingKey",
+  "missingCertificate",
+  "noKeyToForward",
+  "skippedKey",
+  "badKey",
+  "badCertificate",
+  "expiredCertificate",
+  "noSnippet",
+] as const;
+
 export type Reason =
-  | "noSnippet"
-  | "noJumpHost"
+  | (typeof LEFT_OUT_REASONS | typeof WARNING_REASONS)[number]
   | "noHost"
   | "unsupported"
   | "command"
-  | "proxyCommand"
-  | "include"
-  | "inInclude"
-  | "uncertain"
-  | "canonicalName"
-  | "keyFile"
   | "condition"
   | "skippedBlock"
   | "unmatched"
   | "badValue"
-  | "badAddress"
-  | "badSetting"
-  | "jumpLoop"
   | "longKeepAlive"
   | "socket"
   | "remoteSocks"
   | "lowPort"
-  | "bindAddress";
+  | "bindAddress"
+  | "sharedForward"
+  | "badKnownHost"
+  | "includedByName"
+  | "unusedFile";
 
-/** A note names something in the file that is left out, or not imported as it was written. */
+/** A note names something in the files that is left out, or not imported as it was written. */
 export interface Note {
   reason: Reason;
-  /** This is the line's text, or the record's name. */
+  /** The text is the name of a record, a file or a setting, or else a whole line. */
   text: string;
-  line?: number;
+  /** This is the line to look at. */
+  line?: { file: string; number: number; text: string };
+  /** This key in the locales says more than the reason does. */
+  message?: string;
+  /** This command turns the file into one that can be imported. */
+  command?: string;
 }
 
-/** A plan holds what an import would add. It never changes a record that the device has. */
+/** An update makes a saved host what the config says now. */
+export interface HostUpdate {
+  saved: Host;
+  changes: Partial<Host>;
+  /** These tunnels of the host have a new destination. */
+  tunnels: Tunnel[];
+  isAccepted: boolean;
+}
+
+export interface PlannedKey {
+  id: string;
+  name: string;
+  fingerprint: string;
+  hasPassphrase: boolean;
+  /** A key that the keychain already holds has none. */
+  prepared?: PreparedKey;
+  /** The key gets this certificate. */
+  certificate?: string;
+}
+
+/** A plan holds what an import would store. Only its updates and certificates change a record that the device has. */
 export interface ImportPlan extends Records {
+  updates: HostUpdate[];
+  keys: PlannedKey[];
+  hostKeyRules: RuleDraft[];
   duplicates: Counts;
   notes: Note[];
+  /** These paths of `Include` lines were not found among the files, whether or not the user has answered for them. */
+  missingIncludes: string[];
+  /** `offerSavedKeys` would affect this many hosts. */
+  hostsForSavedKeys: number;
+}
+
+/** These are the user's answers in the review. */
+export interface ImportChoices {
+  /** These files stand for a missing `Include` path. An empty list means that the config is whole without it. */
+  includes: ReadonlyMap<string, readonly SourceFile[]>;
+  /** The saved hosts with these ids stay as they are. */
+  declinedUpdates: ReadonlySet<string>;
+  /** A host whose key is not among the files may try the keys that the keychain held before. */
+  offerSavedKeys: boolean;
+}
+
+export const DEFAULT_CHOICES: ImportChoices = {
+  includes: new Map(),
+  declinedUpdates: new Set(),
+  offerSavedKeys: false,
+};
+
+/** A planner works out the plan for each set of choices. It resolves with undefined if the user cancels a question. */
+export type Planner = (choices: ImportChoices) => Promise<ImportPlan | undefined>;
+
+export interface ImportContext {
+  store: Store;
+  keychain: Keychain;
+  newId: () => string;
 }
 
 export function emptyPlan(): ImportPlan {
-  return { hosts: [], snippets: [], tunnels: [], duplicates: { hosts: 0, snippets: 0, tunnels: 0 }, notes: [] };
+  return {
+    hosts: [],
+    snippets: [],
+    tunnels: [],
+    updates: [],
+    keys: [],
+    hostKeyRules: [],
+    duplicates: { hosts: 0, snippets: 0, tunnels: 0 },
+    notes: [],
+    missingIncludes: [],
+    hostsForSavedKeys: 0,
+  };
 }
 
 export function countRecords({ hosts, snippets, tunnels }: Record<RecordKind, readonly unknown[]>): Counts {
   return { hosts: hosts.length, snippets: snippets.length, tunnels: tunnels.length };
+}
+
+export const COUNTED_KINDS = [...RECORD_KINDS, "keys", "certificates", "hostKeyRules"] as const;
+export type PlanCounts = Partial<Record<(typeof COUNTED_KINDS)[number], number>>;
+
+export function countChanges(plan: ImportPlan): { added: PlanCounts; updated: PlanCounts } {
+  return {
+    added: {
+      ...countRecords(plan),
+      keys: plan.keys.filter(({ prepared }) => prepared).length,
+      certificates: plan.keys.filter(({ certificate }) => certificate).length,
+      hostKeyRules: plan.hostKeyRules.length,
+    },
+    updated: { hosts: plan.updates.filter(({ isAccepted }) => isAccepted).length },
+  };
 }
 
 /** A file cannot make a host that the device already has do anything by itself. */
@@ -66,10 +173,16 @@ export function planTunnel(plan: ImportPlan, store: Store, tunnel: Tunnel): void
 }
 
 /** Stores the whole plan, or nothing of it. */
-export function applyPlan(store: Store, plan: ImportPlan): void {
-  store.transaction(() => {
+export function applyPlan({ store, keychain, newId }: ImportContext, plan: ImportPlan): Promise<void> {
+  const newKeys = plan.keys.flatMap(({ id, name, prepared }) => (prepared ? { id, name, prepared } : []));
+  const updates = plan.updates.filter(({ isAccepted }) => isAccepted);
+  return keychain.addKeys(newKeys, () => {
+    for (const { id, certificate } of plan.keys) if (certificate) store.credentials.update(id, { certificate });
+    addRules(store, plan.hostKeyRules, newId);
     store.snippets.addMissing(plan.snippets);
     store.hosts.addMissing(plan.hosts);
+    store.hosts.putAll(updates.map(({ saved, changes }) => ({ ...saved, ...store.hosts.get(saved.id), ...changes })));
     store.tunnels.addMissing(plan.tunnels);
+    store.tunnels.putAll(updates.flatMap(({ tunnels }) => tunnels));
   });
 }

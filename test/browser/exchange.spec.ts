@@ -6,7 +6,7 @@ import { expect, test } from "./support";
 const route = "/settings/exchange";
 
 async function choose(page, name, text) {
-  const button = page.getByRole("button", { name: "Choose file" });
+  const button = page.getByRole("button", { name: "Choose files or a zip" });
   const [picker] = await Promise.all([page.waitForEvent("filechooser"), button.click()]);
   await picker.setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
 }
@@ -51,13 +51,18 @@ test("a fault is named, and the preview shows what would run before anything is 
   await expect(page.getByText("Nothing to export yet")).toBeVisible();
 });
 
-test("an OpenSSH config asks for a username, lists what is left out, and adds nothing twice", async ({ app, page }) => {
+test("an OpenSSH config asks about a missing Include and for a username, and adds nothing twice", async ({
+  app,
+  page,
+}) => {
   const config = "Include conf.d/*\nHost web\n  HostName %h.example.com\n  ProxyJump ops@gate.example.com\n";
   const review = async () => {
     await choose(page, "config", config);
+    await expect(page.getByText("1 host is left out.")).toBeVisible();
+    await app.button("Do without it").click();
     await page.getByRole("textbox", { name: "Username" }).fill("ada");
     await app.button("Continue").click();
-    await expect(page.getByText("Line 1: Include conf.d/*")).toBeVisible();
+    await expect(page.getByText("Read as if there were no such file.")).toBeVisible();
   };
   await app.open({ route });
   await review();

@@ -1,34 +1,59 @@
 import { randomUUID } from "node:crypto";
 import { routeTo } from "~/addresses/route";
-import { planImport } from "../../src/exchange/import-file";
-import { applyPlan } from "../../src/exchange/plan";
-import { openStore } from "../../src/store";
-import { MemoryKeyValue } from "./services";
+import { applyPlan, DEFAULT_CHOICES } from "~/exchange/plan";
+import { readImport } from "~/exchange/read-import";
+import { readPickedFiles } from "~/exchange/source-files";
+import { createTestCore } from "./core";
 
-function pickedFile(contents) {
+function pickedFile([name, contents]) {
   const bytes = Buffer.from(contents);
-  return { name: "file", size: null, read: async (limit) => bytes.subarray(0, limit), release: async () => {} };
+  return { name, size: null, read: async (limit) => bytes.subarray(0, limit), release: async () => {} };
 }
 
-/** A fresh install that imports text or bytes. Asked for a username, its user gives `username`. */
-export function createImporter({ username = "me" } = {}) {
-  const keyValue = new MemoryKeyValue();
-  const store = openStore(keyValue);
-  const asked = { times: 0 };
-  const askUsername = async () => {
-    asked.times++;
-    return username ?? undefined;
+/** Reads `{ name: contents }` as files that were picked together. */
+export const looseFiles = (files) => readPickedFiles(Object.entries(files).map(pickedFile));
+
+/** Reads `{ path: contents }` as a picked folder. */
+export const folderOf = (files) =>
+  Object.entries(files).map(([path, contents]) => ({ path, bytes: Buffer.from(contents), isLoose: false }));
+
+/**
+ * Makes a fresh install that imports one file's text or bytes, or else `looseFiles` or a `folderOf`. Its user answers
+ * with `username`, and with `passphrases` by the key's file name.
+ */
+export function createImporter({ username = "me", passphrases = {}, core = createTestCore() } = {}) {
+  const { store, keychain } = core;
+  const asked = [];
+  const context = {
+    store,
+    keychain,
+    newId: randomUUID,
+    async askUsername(suggestion) {
+      asked.push(suggestion ? `username (${suggestion})` : "username");
+      return username ?? undefined;
+    },
+    async askPassphrase(name, open) {
+      asked.push(name);
+      if (passphrases[name]) await open(passphrases[name]);
+    },
   };
-  const plan = (contents) => planImport(pickedFile(contents), { store, newId: randomUUID, askUsername });
+
+  async function plan(contents, choices = {}) {
+    const isOneFile = typeof contents === "string" || contents instanceof Uint8Array;
+    const planner = await readImport(await (isOneFile ? looseFiles({ file: contents }) : contents), context);
+    return planner({ ...DEFAULT_CHOICES, ...choices });
+  }
 
   return {
-    keyValue,
+    core,
+    keyValue: core.services.keyValue,
     store,
     asked,
     plan,
-    async take(contents) {
-      const planned = await plan(contents);
-      applyPlan(store, planned);
+    apply: (planned) => applyPlan(context, planned),
+    async take(contents, choices = {}) {
+      const planned = await plan(contents, choices);
+      await applyPlan(context, planned);
       return planned;
     },
     host: (label) => store.hosts.all().find((host) => host.label === label),

@@ -10,7 +10,7 @@ test("an import is refused, previewed and reported with a phone's views", async 
     const bytes = new TextEncoder().encode(JSON.stringify(contents));
     const file = { name: "whelk.json", size: null, read: async () => bytes, release: async () => {} };
     jest.spyOn(core.services.files, "pick").mockResolvedValueOnce([file]);
-    await press("Choose file", expected);
+    await press("Choose files or a zip", expected);
   }
   async function press(name, expected) {
     fireEvent.press(await findButton(name));

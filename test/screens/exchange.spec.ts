@@ -2,7 +2,7 @@ import { test } from "./support";
 import { readSample } from "./support/samples";
 
 test("export and import", async ({ app, ui, scene }) => {
-  const choose = (files) => ui.pick(() => ui.press("exchange.import.choose"), files);
+  const choose = (files) => ui.pick(() => ui.press("exchange.import.files"), files);
   const sample = readSample("test/formats/export-1.json");
   await app.open({ route: "/settings/exchange" });
   await scene("empty", ui.text("exchange.export.empty"));
@@ -13,7 +13,7 @@ test("export and import", async ({ app, ui, scene }) => {
   await ui.press("common.back");
 
   const hosts = Array.from({ length: 20 }, (_, index) => `Host node-${index + 1}\n  HostName %h.example\n`);
-  await choose({ config: `Include conf.d/*\n${hosts.join("")}` });
+  await choose({ config: hosts.join("") });
   await scene("username", ui.heading("exchange.username.title"));
   await ui.field("hosts.fields.username").fill("deploy");
   await ui.choose("common.continue");

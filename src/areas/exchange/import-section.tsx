@@ -1,44 +1,66 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Banner } from "~/components/banner";
 import { Button } from "~/components/button";
+import { CodeBlock } from "~/components/code-block";
 import { Fields } from "~/components/fields";
 import { Row } from "~/components/row";
-import { SectionTitle } from "~/components/section-title";
 import { TextButton } from "~/components/text-button";
 import type { FieldFault, ImportError } from "~/exchange/import-error";
-import { MOST_FILE_BYTES, MOST_RECORDS } from "~/exchange/limits";
-import type { Counts } from "~/exchange/plan";
+import { MOST_FILE_BYTES, MOST_FILES, MOST_RECORDS } from "~/exchange/limits";
 import { useFormat } from "~/hooks/use-format";
 import { useValidationText } from "~/hooks/use-validation-text";
 import { useCountsText } from "./use-counts-text";
+import type { Importer, ImportResult } from "./use-import";
 
-export function ImportSection({ busy, onChoose }: { busy: boolean; onChoose: () => void }) {
+export function ImportSection({ importer: { state, choose } }: { importer: Importer }) {
   const { t } = useTranslation(undefined, { keyPrefix: "exchange.import" });
+  const reading = state.step === "reading" ? state.source : undefined;
   return (
     <>
-      <SectionTitle>{t("title")}</SectionTitle>
+      <Row icon="terminal" title={t("openssh")} detail={t("opensshHelp")}>
+        <View className="pt-1">
+          <CodeBlock>cd ~ && zip -r ssh.zip .ssh</CodeBlock>
+        </View>
+      </Row>
       <Row icon="file-text" title={t("whelk")} detail={t("whelkHelp")} />
-      <Row icon="terminal" title={t("openssh")} detail={t("opensshHelp")} />
       <Fields>
-        <Button kind="secondary" label={t("choose")} busy={busy} onPress={onChoose} />
+        {(["files", "folder"] as const).map((source) => (
+          <Button
+            key={source}
+            kind="secondary"
+            label={t(source)}
+            busy={reading === source}
+            disabled={reading !== undefined}
+            onPress={() => choose(source)}
+          />
+        ))}
       </Fields>
     </>
   );
 }
 
-export function ImportedBanner({ added, duplicates }: { added: Counts; duplicates: Counts }) {
+/** Tells how the last import ended. */
+export function ImportOutcome({ importer: { state, dismiss } }: { importer: Importer }) {
+  if (state.step === "refused") return <RefusalBanner {...state} onDismiss={dismiss} />;
+  return state.step === "done" ? <ImportedBanner {...state} /> : null;
+}
+
+function ImportedBanner({ added, updated, duplicates }: ImportResult) {
   const { t } = useTranslation();
   const router = useRouter();
   const countsText = useCountsText();
-  const skipped = countsText(duplicates);
+  const describe = (outcome: "imported" | "updated" | "skipped", records: string) =>
+    records && t(`exchange.${outcome}`, { records });
+  const [text = "", ...details] = [
+    describe("imported", countsText(added)),
+    describe("updated", countsText(updated)),
+    describe("skipped", countsText(duplicates)),
+  ].filter(Boolean);
+  if (added.keys) details.push(t("exchange.deleteFiles"));
   return (
-    <Banner
-      tone="ok"
-      icon="check-circle"
-      text={t("exchange.imported", { records: countsText(added) })}
-      detail={skipped && t("exchange.skipped", { records: skipped })}
-    >
+    <Banner tone="ok" icon="check-circle" text={text} detail={details.join("\n")}>
       <TextButton role="link" label={t("common.missing.action")} onPress={() => router.dismissTo("/")} />
     </Banner>
   );
@@ -61,7 +83,13 @@ export function RefusalBanner({ fileName, error: { code, fault }, onDismiss }: R
     return [where, field && t("exchange.field", { field })].filter(Boolean).join(t("exchange.separator"));
   }
 
-  const cause = t(`exchange.problems.${code}`, { limit, most: MOST_RECORDS, message, place: fault && placeOf(fault) });
+  const cause = t(`exchange.problems.${code}`, {
+    limit,
+    most: MOST_RECORDS,
+    files: MOST_FILES,
+    message,
+    place: fault && placeOf(fault),
+  });
   return (
     <Banner text={t("exchange.refused", { name: fileName })} detail={cause}>
       <TextButton label={t("common.dismiss")} onPress={onDismiss} />

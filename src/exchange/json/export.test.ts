@@ -3,12 +3,13 @@ import { expect, test } from "vitest";
 import { createTestCore } from "../../../test/fakes/core";
 import { refuseWrites } from "../../../test/fakes/full-disk";
 import { createImporter } from "../../../test/fakes/exchange";
-import sample from "../../../test/formats/export-1.json";
+import firstFormat from "../../../test/formats/export-1.json";
 import { openStore } from "~/store";
 import { countRecords } from "../plan";
 import { previewOf, revealMarks } from "../preview";
 import { writeExport } from "./write";
 
+const sample = { ...firstFormat, hosts: firstFormat.hosts.map((fields) => ({ ...fields, useMosh: false })) };
 const file = (lists) => JSON.stringify({ ...sample, hosts: [], snippets: [], tunnels: [], ...lists });
 const host = (fields = {}) => ({ ...sample.hosts[0], id: randomUUID(), ...fields });
 const snippet = (fields = {}) => ({ ...sample.snippets[0], id: randomUUID(), ...fields });
@@ -73,7 +74,7 @@ test("the preview shows the snippet that would really run", async () => {
   const planned = await plan(
     file({ hosts: [host({ startupSnippetId: mine.id })], snippets: [{ ...mine, body: "ls" }] }),
   );
-  expect(previewOf(planned, store).sections.startup).toMatchObject([{ snippet: mine }]);
+  expect(previewOf(planned, store).items.filter(({ kind }) => kind === "startup")).toMatchObject([{ snippet: mine }]);
   expect(revealMarks("ls #\u202eé\n")).toBe("ls #<U+202E>é\n");
 });
 

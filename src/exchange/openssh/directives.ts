@@ -3,7 +3,7 @@ import type { ForwardRequest } from "~/ssh/forward";
 import { hostSchema } from "~/store/hosts";
 import type { Reason } from "../plan";
 import { readForward, readPort } from "./forwards";
-import type { Line } from "./lines";
+import { isMisread, type Line } from "./lines";
 
 /** For each of these the first value wins. */
 export type OptionName =
@@ -12,17 +12,30 @@ export type OptionName =
   | "port"
   | "proxyjump"
   | "keepAlive"
-  | "usesKey"
+  | "hostkeyalias"
+  | "forwardagent"
+  | "identitiesonly"
+  | "pubkeyauthentication"
+  | "preferredauthentications"
   | "clearallforwardings"
   | "canonicalizehostname"
   | "canonicaldomains"
-  | "include";
+  | (typeof ALGORITHM_OPTIONS)[number];
+
+export const ALGORITHM_OPTIONS = [
+  "ciphers",
+  "hostkeyalgorithms",
+  "kexalgorithms",
+  "macs",
+  "pubkeyacceptedalgorithms",
+  "pubkeyacceptedkeytypes",
+] as const;
 
 /** These options decide which machine a host is. */
 export const ROUTE_OPTIONS: OptionName[] = ["hostname", "port", "proxyjump"];
 
 export interface Option {
-  /** Undefined when it is not valid. It still wins, so that no host quietly falls back on another address. */
+  /** The value is undefined when it is not valid. It still wins, so that no host quietly falls back on another address. */
   value: string | undefined;
   line: Line;
   /** This says why a well-formed line has no value. */
@@ -34,7 +47,9 @@ export interface Option {
 interface Directive {
   option?: [OptionName, Option];
   forward?: ForwardRequest;
-  /** Why the line is not imported as written. */
+  /** The line names a key or a certificate. Such lines add up, as forwards do. */
+  namesKeyFile?: boolean;
+  /** This says why the line is not imported as written. */
   reason?: Reason;
 }
 
@@ -42,7 +57,24 @@ const LONGEST_VALUE = 1024;
 const LONGEST_KEEP_ALIVE = hostSchema.shape.keepAliveSec.maxValue ?? 0;
 const SECONDS: Record<string, number> = { m: 60, h: 3600, d: 86_400, w: 604_800 };
 
-/** What a line inside a block means to Whelk. */
+/** These are the algorithms that a host's legacy setting adds, and that ssh too uses only when a config asks. */
+const LEGACY_ALGORITHM = /^(?:ssh-rsa|diffie-hellman-.*-sha1|(?:aes128|3des)-cbc|hmac-sha1(?:-96)?)$/;
+
+export function isOn(option: Option | undefined): boolean {
+  return option?.value !== undefined && !isOff(option);
+}
+
+export function isOff(option: Option | undefined): boolean {
+  return option?.value === "no" || option?.value === "false";
+}
+
+/** Tells whether one of the `ALGORITHM_OPTIONS` allows a legacy algorithm. A list that starts with `-` removes them. */
+export function allowsLegacy(option: Option | undefined): boolean {
+  const list = option?.value ?? "";
+  return !list.startsWith("-") && list.split(/[+^,]/).some((name) => LEGACY_ALGORITHM.test(name));
+}
+
+/** Tells what a line inside a block means to Whelk. */
 export function readDirective(line: Line): Directive {
   const { keyword, words } = line;
   const [first = ""] = words;
@@ -56,10 +88,19 @@ export function readDirective(line: Line): Directive {
     case "hostname":
     case "user":
     case "proxyjump":
-      return set(keyword, word);
+      return isMisread(word)
+        ? { option: [keyword, { value: undefined, line, unknown: "notUtf8" }] }
+        : set(keyword, word);
+    case "hostkeyalias":
+      return set(keyword, hostSchema.shape.hostKeyAlias.safeParse(word.toLowerCase()).data);
+    case "forwardagent":
+    case "pubkeyauthentication":
+    case "preferredauthentications":
+      return set(keyword, word.toLowerCase());
     case "port":
       return set(keyword, readPort(word)?.toString());
     case "clearallforwardings":
+    case "identitiesonly":
       return set(keyword, /^(?:yes|true|no|false)$/.exec(word.toLowerCase())?.[0]);
     case "serveraliveinterval": {
       const seconds = readSeconds(word.toLowerCase());
@@ -84,14 +125,17 @@ export function readDirective(line: Line): Directive {
     case "canonicaldomains":
       return set(keyword, first.toLowerCase(), "unsupported");
     case "identityfile":
-      return isNone(word) ? {} : set("usesKey", "yes", "keyFile");
+    case "certificatefile":
+      return word ? { namesKeyFile: true } : { reason: "badValue" };
+    case "userknownhostsfile":
+      return {};
     case "localcommand":
     case "remotecommand":
     case "knownhostscommand":
       return { reason: "command" };
-    case "include":
-      return set(keyword, first, "include");
     default: {
+      const algorithms = ALGORITHM_OPTIONS.find((name) => name === keyword);
+      if (algorithms) return set(algorithms, word, allowsLegacy({ value: word, line }) ? undefined : "unsupported");
       // A keyword with stray marks on it, such as `HostName:`, must not leave its host with a default in its place.
       const garbled = /\W/.test(keyword) && ROUTE_OPTIONS.find((name) => keyword.includes(name.replace("jump", "")));
       return garbled ? set(garbled, undefined) : { reason: "unsupported" };
@@ -99,14 +143,14 @@ export function readDirective(line: Line): Directive {
   }
 }
 
-/** `90`, `90s` or `1m30s`. */
+/** Reads `90`, `90s` or `1m30s`. */
 function readSeconds(text: string): number | undefined {
   const parts = [...text.matchAll(/(\d+)([smhdw]?)/g)];
   if (!text || parts.map(([part]) => part).join("") !== text) return undefined;
   return parts.reduce((sum, [, count, unit = ""]) => sum + Number(count) * (SECONDS[unit] ?? 1), 0);
 }
 
-/** Replaces `%h` and the like. Undefined if `text` has a token that `tokens` lacks, or grows beyond any address. */
+/** Replaces `%h` and the like. It gives undefined if `text` has a token that `tokens` lacks, or grows beyond any address. */
 export function expandTokens(text: string, tokens: Record<string, string>): string | undefined {
   let expanded = "";
   for (const [part, letter] of text.matchAll(/%(.?)|[^%]+/g)) {

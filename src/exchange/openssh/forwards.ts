@@ -6,14 +6,14 @@ import type { Reason } from "../plan";
 const typedPort = typedNumber(portField);
 const bindPortField = tunnelSchema.options[0].shape.bindPort;
 
-/** `port`, `host:port` or `[address]:port`. */
+/** This matches `port`, `host:port` or `[address]:port`. */
 const ENDPOINT = /^(?:(?:\[([^\]]*)\]|([^:]*)):)?([^:]*)$/;
 
 export function readPort(text: string | undefined): number | undefined {
   return typedPort.safeParse(text).data;
 }
 
-/** With both a forward and a reason, it is imported but not quite as written. */
+/** A forward that comes with a reason is imported, but not quite as written. */
 export function readForward(
   type: ForwardRequest["type"],
   words: string[],

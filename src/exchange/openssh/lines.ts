@@ -4,16 +4,20 @@ import { MOST_LINES, MOST_WORDS } from "../limits";
 import type { Note, Reason } from "../plan";
 
 export interface Line {
+  file: string;
   number: number;
   text: string;
-  /** In lower case. */
+  /** The keyword is in lower case. */
   keyword: string;
-  /** Empty when a quote is left open. */
+  /** There are no words when a quote is left open. */
   words: string[];
 }
 
-/** The lines of a config, without blank ones and comments. */
-export function readLines(config: string): Line[] {
+/**
+ * Lists the lines of a config, without blank ones and comments. The `ssh-config` package cannot do this: it imports
+ * `node:child_process`, keeps no line numbers, and reads single quotes and `#` otherwise than ssh does.
+ */
+export function readLines(file: string, config: string): Line[] {
   const texts = config.split(/\r\n?|\n/, MOST_LINES + 1);
   if (texts.length > MOST_LINES) throw new ImportError("tooComplex");
   let wordCount = 0;
@@ -25,11 +29,11 @@ export function readLines(config: string): Line[] {
     const words = splitWords(text.slice(start.length));
     wordCount += words.length;
     if (wordCount > MOST_WORDS) throw new ImportError("tooComplex");
-    return { number: index + 1, text, keyword: keyword.replaceAll('"', "").toLowerCase(), words };
+    return { file, number: index + 1, text, keyword: keyword.replaceAll('"', "").toLowerCase(), words };
   });
 }
 
-/** Not a shell's rules: a backslash escapes inside single quotes too, and stays before any ordinary character. */
+/** These are not a shell's rules: a backslash escapes inside single quotes too, and stays before any ordinary character. */
 function splitWords(text: string): string[] {
   const words: string[] = [];
   let parts: string[] = [];
@@ -55,6 +59,12 @@ function splitWords(text: string): string[] {
   return quote ? [] : words;
 }
 
-export function noteOn({ number, text }: Line, reason: Reason): Note {
-  return { reason, line: number, text };
+/** Makes a note that is named after the line's keyword, as it was written. */
+export function noteOn(line: Line, reason: Reason): Note {
+  return { reason, line, text: line.text.split(/[\s=]/, 1)[0] || line.text };
+}
+
+/** Tells whether `text` held bytes that are not UTF-8, each of which the decoder has replaced. */
+export function isMisread(text: string): boolean {
+  return text.includes("\ufffd");
 }

@@ -1,50 +1,27 @@
+import { matchesPatternList } from "~/utils/wildcard";
 import type { Budget } from "./budget";
 
 export const WILDCARD = /[*?]/;
 
-/** Patterns with `*` and `?`. A name matches when one of them fits it, and none that starts with `!` does. */
+/** A name matches a list when one of its patterns fits, and none that starts with `!` does. */
 export class PatternList {
-  readonly positive: string[];
-  private readonly literals: Set<string>;
-  private readonly wild: string[];
+  /** These are the names that the list spells out. */
+  readonly names: Set<string>;
+  /** These patterns have a wildcard, or are negated. */
+  private readonly others: string[];
 
   constructor(patterns: string[]) {
-    this.positive = patterns.filter((pattern) => !pattern.startsWith("!"));
-    this.literals = new Set(patterns);
-    this.wild = patterns.filter((pattern) => WILDCARD.test(pattern));
+    const isName = (pattern: string): boolean => !pattern.startsWith("!") && !WILDCARD.test(pattern);
+    this.names = new Set(patterns.filter(isName));
+    this.others = patterns.filter((pattern) => !isName(pattern));
+  }
+
+  get matchesOnlyItsNames(): boolean {
+    return this.others.every((pattern) => pattern.startsWith("!"));
   }
 
   matches(name: string, budget: Budget): boolean {
-    if (this.literals.has(`!${name}`)) return false;
-    let found = this.literals.has(name);
-    budget.spend(this.wild.length);
-    for (const pattern of this.wild) {
-      if (!pattern.startsWith("!")) found ||= fits(pattern, name, budget);
-      else if (fits(pattern.slice(1), name, budget)) return false;
-    }
-    return found;
+    for (const pattern of this.others) budget.spendOnMatch(pattern, name);
+    return matchesPatternList(this.names.has(name) ? ["*", ...this.others] : this.others, name);
   }
-}
-
-/** Only the latest `*` is ever retried. A regular expression would retry them all, in exponential time. */
-function fits(pattern: string, name: string, budget: Budget): boolean {
-  let afterStar = -1;
-  let retryAt = 0;
-  for (let inPattern = 0, inName = 0; inName < name.length || inPattern < pattern.length; budget.spend(1)) {
-    const wanted = pattern[inPattern];
-    if (wanted === "*") {
-      afterStar = ++inPattern;
-      if (afterStar === pattern.length) return true;
-      retryAt = inName;
-    } else if (inName < name.length && (wanted === "?" || wanted === name[inName])) {
-      inPattern++;
-      inName++;
-    } else if (afterStar >= 0 && retryAt < name.length) {
-      inPattern = afterStar;
-      inName = ++retryAt;
-    } else {
-      return false;
-    }
-  }
-  return true;
 }

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { formatAddress } from "~/addresses/address";
 import { createImporter } from "../../../test/fakes/exchange";
 
+const lineNumber = (number) => expect.objectContaining({ number });
 const repeat = (count, block) => Array.from({ length: count }, (_, n) => block(n)).join("\n");
 
 test.each([
@@ -22,7 +23,7 @@ test.each([
   ["Host web\n ProxyCommand ssh -W localhost:2201 gate", "me@gate:22 me@localhost:2201"],
   ['Host web\n Port 2\nMatch exec "true"\n Port 1', "me@web:2"],
   ['Match exec "test $a = b" host db\n ProxyJump gate\nHost web', "me@web:22"],
-  ["Include more\nHost web\n HostName web.test", "me@web.test:22"],
+  ["Host web\n HostName w.test\n Port 2\n ProxyJump none\nInclude more", "me@w.test:2"],
   ["Host web\n ProxyJump ops@[::1]:2,ssh://a%40b@gate:3", "ops@[::1]:2 a@b@gate:3 me@web:22"],
   ["Host web\n User ada\n ProxyJump %r@Gate\nHost Gate\n HostName g.test\n Port 2", "ada@g.test:2 ada@web:22"],
   ["Host web\n ProxyJump a,b\nHost a\n ProxyJump x\nHost b\n ProxyJump y", "me@x:22 me@a:22 me@b:22 me@web:22"],
@@ -35,7 +36,9 @@ test.each([
 test.each([
   ["Compression yes", "unsupported"],
   ["LocalCommand true", "command"],
-  ["IdentityFile ~/.ssh/id", "keyFile"],
+  ["IdentityFile ~/.ssh/id", "missingKey"],
+  ["CertificateFile ~/.ssh/id-cert.pub", "missingCertificate"],
+  ["ForwardAgent yes", "noKeyToForward"],
   ["ServerAliveInterval 1h", "longKeepAlive"],
   ["ServerAliveInterval soon", "badValue"],
   ["LocalForward 80 localhost:80", "lowPort"],
@@ -49,7 +52,7 @@ test.each([
   ['Host "open\n Port 1', "badValue", "skippedBlock"],
 ])("%j is listed as %s, and does not stop the rest", async (lines, ...reasons) => {
   const { notes, hosts } = await createImporter().take(`Host web\n${lines}\nHost db`);
-  expect(notes).toMatchObject(reasons.map((reason, at) => ({ reason, line: 2 + at })));
+  expect(notes).toMatchObject(reasons.map((reason, at) => ({ reason, line: { number: 2 + at } })));
   expect(hosts.map(formatAddress)).toEqual(["me@web:22", "me@db:22"]);
 });
 
@@ -67,7 +70,7 @@ test.each([
   ["ProxyCommand ssh -W %C:%p gate", "badSetting"],
 ])("with %j a host is left out, not pointed somewhere else", async (line, reason) => {
   const { notes, hosts } = await createImporter().take(`Host web\n${line}\nHost db\nHost *\nPort 2`);
-  expect(notes).toContainEqual({ reason, line: 2, text: "web" });
+  expect(notes).toContainEqual({ reason, line: lineNumber(2), text: "web" });
   expect(hosts).toMatchObject([{ label: "db" }]);
 });
 
@@ -86,8 +89,8 @@ test.each([
 ])("a host behind %j is left out by name, and so is one that jumps through it", async (command) => {
   const config = `Host web\n ProxyCommand ${command}\nHost inner\n ProxyJump web\nHost db`;
   const { notes, hosts } = await createImporter().take(config);
-  expect(notes).toContainEqual({ reason: "proxyCommand", line: 2, text: "web" });
-  expect(notes).toContainEqual({ reason: "noJumpHost", line: 4, text: "inner" });
+  expect(notes).toContainEqual({ reason: "proxyCommand", line: lineNumber(2), text: "web" });
+  expect(notes).toContainEqual({ reason: "noJumpHost", line: lineNumber(4), text: "inner" });
   expect(hosts).toMatchObject([{ label: "db" }]);
 });
 
@@ -97,10 +100,14 @@ test.each([
   ['Host "w*\n Port 2\nHost web', "uncertain"],
   ["Host web\n Include route\n HostName 10.0.0.5", "inInclude"],
   ["\nInclude addresses\nHost web", "inInclude"],
+  ["\nInclude conf.d/*\nHost web\n HostName 10.0.0.5", "inInclude"],
+  ["\nHost web !w*", "neverApplies"],
   ["CanonicalizeHostname yes\nCanonicalDomains corp.test\nHost web", "canonicalName"],
 ])("with %j the host's address or route is not known, so it is left out", async (config, reason) => {
-  const { notes, hosts } = await createImporter().take(`${config}\nHost db.test`);
-  expect(notes).toContainEqual({ reason, line: 2, text: "web" });
+  const { notes, hosts } = await createImporter().take(
+    `Host db.test\nHostName %h\nPort 2\nProxyJump none\nHost *\n${config}`,
+  );
+  expect(notes).toContainEqual({ reason, line: lineNumber(7), text: "web" });
   expect(hosts).toMatchObject([{ label: "db.test" }]);
 });
 
@@ -117,37 +124,36 @@ test("a host has Whelk's defaults, a label that fits, and signs in by key if it 
 test("a username is asked for once, and only when a host lacks one", async () => {
   const { plan, asked } = createImporter();
   await plan("Host a b\nHost *\n User ada");
-  expect(asked.times).toBe(0);
+  expect(asked).toEqual([]);
   await plan("Host a b c");
-  expect(asked.times).toBe(1);
+  expect(asked).toEqual(["username"]);
   expect(await createImporter({ username: null }).plan("Host a")).toBeUndefined();
 });
 
-test("a second import adds only what is new, and never changes a saved host", async () => {
-  const { store, take, host } = createImporter();
-  const config = "Host a b\n ProxyJump gate\n DynamicForward 1080\nHost gate\n";
-  expect(await take(config)).toMatchObject({
-    hosts: { length: 3 },
-    tunnels: [{ autoStart: true }, { autoStart: true }],
-  });
-  expect(await take(config)).toMatchObject({ hosts: [], tunnels: [], duplicates: { hosts: 3, tunnels: 2 } });
-  const { tunnels } = await take(`${config} RemoteForward 9000 [::1]:80`);
-  expect(tunnels).toMatchObject([{ hostId: host("gate").id, destHost: "::1", autoStart: false }]);
-
-  const saved = store.hosts.all();
-  await take(`${config} HostName other.test`);
-  expect(store.hosts.all().slice(0, 3)).toEqual(saved);
+test.each([
+  ["HostKeyAlgorithms +ssh-rsa", true],
+  ["KexAlgorithms curve25519-sha256,diffie-hellman-group1-sha1", true],
+  ["Ciphers -aes128-cbc,3des-cbc", false],
+  ["HostKeyAlgorithms ssh-ed25519", false],
+])("with %j, legacy algorithms are %s", async (line, legacyAlgorithms) => {
+  expect((await createImporter().plan(`Host web\n${line}`)).hosts).toMatchObject([{ legacyAlgorithms }]);
 });
 
-// Trying each of these blocks on each host would overrun the step budget many times.
-test.each([
-  (n) => `Host web-${n}\n HostName 10.0.${n >> 8}.${n & 255}\n LocalForward 8080 localhost:80`,
-  (n) => `Host web-${n} web-${n}-*.example.com *-${n}.*\n Port 2`,
-  (n) => `Host web-${n}\nHost *\n User ada\n DynamicForward 1080`,
-  (n) => `Host web-${n}\n HostName %h.test\nMatch host web-${n}.test\n Port 2`,
-])("10,000 blocks stay within the budget (%#)", async (block) => {
-  const { hosts, notes } = await createImporter().plan(repeat(10_000, block));
-  expect([hosts.length, notes]).toEqual([10_000, []]);
+test("one line's forward starts by itself once for each machine that listens", async () => {
+  const { tunnels } = await createImporter().plan(
+    "Host a b\n HostName one.test\nHost a b c\n DynamicForward 1080\n RemoteForward 9000 localhost:80",
+  );
+  const starts = (type) => tunnels.filter((tunnel) => tunnel.type === type).map(({ autoStart }) => autoStart);
+  expect(starts("dynamic")).toEqual([true, false, false]);
+  expect(starts("remote")).toEqual([true, false, true]);
+});
+
+test("10,000 hosts under 50 patterns stay within the budget", async () => {
+  const named = repeat(10_000, (n) => `Host web-${n}.dc${n % 50}\n HostName 10.0.${n >> 8}.${n & 255}`);
+  const { hosts, notes } = await createImporter().plan(
+    `${named}\n${repeat(50, (n) => `Host *.dc${n}\n Port ${n + 1}`)}`,
+  );
+  expect([hosts.length, hosts.at(-1).port, notes]).toEqual([10_000, 50, []]);
 });
 
 test("a pattern with many stars does not backtrack", async () => {

@@ -1,93 +1,96 @@
-import type { ForwardRequest } from "~/ssh/forward";
-import type { Store } from "~/store";
-import { nameOfCopy } from "~/store/copy-name";
-import { NAME_LIMIT } from "~/store/fields";
-import type { Host } from "~/store/hosts";
-import { requestOf } from "~/tunnels/route";
+import { unknownRules } from "~/keychain/host-key-rules";
 import { ImportError } from "../import-error";
 import { MOST_RECORDS } from "../limits";
-import { emptyPlan, type ImportPlan, planTunnel } from "../plan";
-import { readConfig } from "./blocks";
-import { type Line, noteOn } from "./lines";
-import { Resolver } from "./resolver";
-import { routeOf, type Stop } from "./route";
+import { emptyPlan, type ImportChoices, type ImportPlan, type Planner } from "../plan";
+import { type Config, readConfig } from "./blocks";
+import { Budget } from "./budget";
+import { HostPlanner } from "./host-planner";
+import { KeyChooser } from "./key-chooser";
+import { type KeyFileContext, type KeyFiles, readKeyFiles, savedKeysOf } from "./key-files";
+import { findKnownHostsFiles, type KnownHostsFile, readKnownHosts } from "./known-hosts";
+import { Resolver, UsernameNeeded } from "./resolver";
+import type { SshFile } from "./ssh-file";
+import { SshFolder } from "./ssh-folder";
 
-export interface PlanContext {
-  store: Store;
-  newId(): string;
+export interface SshImportContext extends KeyFileContext {
+  /** Asks for the username of the hosts that have no `User`. No answer cancels the plan. */
+  askUsername(suggestion: string | undefined): Promise<string | undefined>;
 }
 
-// A config has no ids, so these tell which records are the same.
+/** Opens the folder's keys, and returns the planner for its config, keys and known hosts. */
+export async function readSshFolder(folder: SshFolder, context: SshImportContext): Promise<Planner> {
+  const keyFiles = await readKeyFiles(folder, context);
+  const knownHosts = new Map<SshFile, KnownHostsFile>();
+  let defaultUser: string | undefined;
 
-function hostKey({ label, host, port, username, jumpHostId }: Stop & Pick<Host, "jumpHostId">): string {
-  return JSON.stringify([label, host.toLowerCase(), port, username, jumpHostId]);
-}
-
-function tunnelKey(hostId: string, forward: ForwardRequest): string {
-  return JSON.stringify([hostId, requestOf(forward)]);
-}
-
-function labelOf({ label, host }: Stop): string {
-  const name = label.trim() || host;
-  return name.length > NAME_LIMIT ? nameOfCopy(name, "…") : name;
-}
-
-/**
- * Makes a host of each alias and each jump host, and a tunnel of each forward. Throws `UsernameNeeded` if a host has no
- * `User` and there is no `defaultUser`.
- */
-export function planConfigImport(lines: Line[], { store, newId }: PlanContext, defaultUser?: string): ImportPlan {
-  const config = readConfig(lines);
-  const resolver = new Resolver(config, defaultUser);
-  const plan = { ...emptyPlan(), notes: config.notes };
-  const createdAt = new Date().toISOString();
-  const { resumeWithTmux, useMosh } = store.settings.get();
-  const savedHosts = new Map(store.hosts.all().map((host) => [hostKey(host), host.id]));
-  const savedTunnels = new Set(store.tunnels.all().map((tunnel) => tunnelKey(tunnel.hostId, tunnel)));
-  const hostIds = new Map<string, string>();
-  const tunnelKeys = new Set<string>();
-
-  function addHost(stop: Stop, jumpHostId: string | undefined): string {
-    const host = { ...stop, label: labelOf(stop), jumpHostId };
-    const key = hostKey(host);
-    const id = hostIds.get(key) ?? savedHosts.get(key) ?? newId();
-    if (hostIds.has(key)) return id;
-    if (hostIds.set(key, id).size > MOST_RECORDS) throw new ImportError("tooMany");
-    if (savedHosts.has(key)) plan.duplicates.hosts++;
-    else
-      plan.hosts.push({
-        ...host,
-        id,
-        createdAt,
-        legacyAlgorithms: false,
-        resumeWithTmux,
-        useMosh: useMosh && !jumpHostId,
-      });
-    return id;
+  async function addKnownHosts(plan: ImportPlan, files: Set<SshFile>): Promise<void> {
+    for (const file of files) if (!knownHosts.has(file)) knownHosts.set(file, await readKnownHosts(file));
+    const contents = [...files].map((file) => knownHosts.get(file)!);
+    plan.hostKeyRules = unknownRules(
+      context.store,
+      contents.flatMap(({ rules }) => rules),
+    );
+    if (plan.hostKeyRules.length > MOST_RECORDS) throw new ImportError("tooMany");
+    plan.notes = plan.notes.concat(contents.flatMap(({ notes }) => notes));
   }
 
-  function addTunnel(hostId: string, forward: ForwardRequest): void {
-    const key = tunnelKey(hostId, forward);
-    if (tunnelKeys.has(key)) return;
-    if (tunnelKeys.add(key).size > MOST_RECORDS) throw new ImportError("tooMany");
-    if (savedTunnels.has(key)) plan.duplicates.tunnels++;
-    // ssh opens a host's forwards with every connection.
-    else planTunnel(plan, store, { ...forward, id: newId(), hostId, autoStart: true });
-  }
-
-  for (const [alias, line] of config.aliases) {
-    const route = routeOf(resolver, alias);
-    if (!Array.isArray(route)) {
-      plan.notes.push({ reason: route.reason, line: (route.line ?? line).number, text: alias });
-      continue;
+  return async function planWith(choices): Promise<ImportPlan | undefined> {
+    try {
+      const { plan, config } = planConfig(folder, keyFiles, context, choices, defaultUser);
+      const knownHostsFiles = findKnownHostsFiles(folder, config.knownHostsPaths);
+      await addKnownHosts(plan, knownHostsFiles);
+      for (const file of folder.files) {
+        const isUsed = config.files.has(file) || knownHostsFiles.has(file);
+        const isWorthNaming = ["config", "knownHosts", "other"].includes(file.kind) && file.text.trim() !== "";
+        if (!isUsed && isWorthNaming) plan.notes.push({ reason: "unusedFile", text: file.path });
+      }
+      return plan;
+    } catch (error) {
+      if (!(error instanceof UsernameNeeded)) throw error;
+      defaultUser = (await context.askUsername(guessUsername(folder)))?.trim();
+      return defaultUser === undefined ? undefined : planWith(choices);
     }
-    const hostId = route.reduce((jumpHostId, stop) => addHost(stop, jumpHostId || undefined), "");
-    const { options, forwards } = resolver.resolve(alias);
-    if (["yes", "true"].includes(options.clearallforwardings?.value ?? "")) continue;
-    for (const forward of forwards) addTunnel(hostId, forward);
+  };
+}
+
+function planConfig(
+  folder: SshFolder,
+  keyFiles: KeyFiles,
+  context: SshImportContext,
+  choices: ImportChoices,
+  defaultUser: string | undefined,
+): { plan: ImportPlan; config: Config } {
+  const plan = emptyPlan();
+  const budget = new Budget();
+  const answered = new Map(Array.from(choices.includes, ([path, files]) => [path, new SshFolder(files).files]));
+  const missingIncludes = new Set<string>();
+  const includedByName = new Set<SshFile>();
+
+  function findIncluded(path: string): readonly SshFile[] | undefined {
+    const found = folder.findIncluded(path);
+    for (const file of found ?? []) if (file.isLoose) includedByName.add(file);
+    if (found) return found;
+    missingIncludes.add(path);
+    if (answered.get(path)?.some((file) => !file.canBeIncluded)) throw new ImportError("notAConfig");
+    return answered.get(path);
   }
 
-  for (const { line, uncertain } of resolver.unused) if (line && !uncertain) plan.notes.push(noteOn(line, "unmatched"));
-  plan.notes.sort((a, b) => (a.line ?? 0) - (b.line ?? 0));
-  return plan;
+  const config = readConfig(folder.mainConfigs(), findIncluded, budget);
+  const resolver = new Resolver(config, defaultUser, budget);
+  const keyChooser = new KeyChooser(folder, keyFiles.identities, savedKeysOf(context), choices.offerSavedKeys);
+  plan.notes = [...keyFiles.notes, ...config.notes];
+  new HostPlanner(context, plan, config, keyChooser, choices).addAliases(resolver);
+  plan.keys = [...keyChooser.keys];
+  plan.missingIncludes = [...missingIncludes];
+  for (const { path } of includedByName) plan.notes.push({ reason: "includedByName", text: path });
+  for (const { line, uncertain } of resolver.unused) {
+    if (line && !uncertain) plan.notes.push({ reason: "unmatched", text: line.words.join(" "), line });
+  }
+  return { plan, config };
+}
+
+/** ssh-keygen puts `user@computer` at the end of a public key, unless it is given a comment such as a mail address. */
+function guessUsername(folder: SshFolder): string | undefined {
+  const ownKeys = folder.files.filter(({ name }) => /^id_\w+\.pub$/.test(name));
+  return ownKeys.map(({ text }) => / ([\w.-]+)@[\w-]+(?:\.local)?\s*$/.exec(text)?.[1]).find(Boolean);
 }

@@ -1,18 +1,25 @@
 import { lowerCaseHost, parseAddress } from "~/addresses/address";
 import { isNone } from "~/addresses/ssh-command";
 import { hostField } from "~/store/fields";
-import { DEFAULT_KEEP_ALIVE_SEC, DEFAULT_PORT, type Host } from "~/store/hosts";
+import { DEFAULT_PORT, type Host } from "~/store/hosts";
 import { MOST_JUMPS } from "../limits";
 import type { Reason } from "../plan";
-import { expandTokens } from "./directives";
+import { expandTokens, isOn } from "./directives";
 import { readPort } from "./forwards";
-import type { Line } from "./lines";
-import { canonicalizes, type Resolved, type Resolver } from "./resolver";
+import { isMisread, type Line } from "./lines";
+import type { Resolved, Resolver } from "./resolver";
 
-/** One machine on the way. Its label may be too long for a record. */
-export type Stop = Pick<Host, "label" | "host" | "port" | "username" | "authMethod" | "keepAliveSec">;
+/** A stop is one machine on the way. Its label may be too long for a record. */
+export interface Stop extends Pick<Host, "label" | "host" | "port" | "username"> {
+  alias: string;
+  settings: Resolved;
+  /** A jump host that the config does not define has its address from this saved host of the same name. */
+  saved?: Host;
+  /** This line names a jump host that neither the config nor a saved host defines, and that has no domain. */
+  undefinedAt?: Line;
+}
 
-/** Why an alias is left out, and the line to blame if it is not the alias's own. */
+/** A refusal says why an alias is left out, and names the line to blame if that is not the alias's own. */
 interface Refusal {
   reason: Reason;
   line?: Line;
@@ -25,37 +32,52 @@ interface Hop {
   port?: number;
 }
 
-/** The machines that `ssh alias` connects to, in order, ending with the alias itself. */
-export function routeOf(resolver: Resolver, alias: string): Stop[] | Refusal {
+/** Lists the machines that `ssh alias` connects to, in order, ending with the alias itself. */
+export function routeOf(
+  resolver: Resolver,
+  alias: string,
+  findSaved: (label: string) => Host | undefined,
+): Stop[] | Refusal {
+  if (isMisread(alias)) return { reason: "notUtf8" };
   const route: Stop[] = [];
   let hops: Hop[] = [{ text: alias, alias }];
   let jumpLine: Line | undefined;
+  let namingLine: Line | undefined;
   const refuse = (reason: Reason, line?: Line): Refusal =>
     jumpLine ? { reason: "noJumpHost", line: jumpLine } : { reason, line };
 
   for (let hop; (hop = hops.pop());) {
     if (route.length + hops.length > MOST_JUMPS) return { reason: "jumpLoop", line: jumpLine };
     const settings = resolver.resolve(hop.alias);
-    const { hostname, user, port, proxyjump, keepAlive, usesKey } = settings.options;
+    const { hostname, user, port, proxyjump } = settings.options;
     const invalid = [hostname, user, port, proxyjump].find((option) => option && !option.value);
     if (invalid) return refuse(invalid.unknown ?? "badSetting", invalid.line);
-    const host = hostField.safeParse(settings.address).data;
+    if (!jumpLine && !settings.isSpelledOut) return refuse("neverApplies");
+    const isUndefined = !settings.isSpelledOut && !hostname;
+    const namesake = isUndefined ? findSaved(hop.alias) : undefined;
+    // A full address needs no saved host to define it, so the config's patterns go on applying to it.
+    const saved = hasDomain(hop.alias) && namesake?.host === settings.address ? undefined : namesake;
+    const host = saved?.host ?? hostField.safeParse(settings.address).data;
     if (!host) return refuse("badAddress", hostname?.line);
-    const incomplete = whyIncomplete(settings);
-    if (incomplete) return refuse(incomplete.reason, incomplete.line);
+    const { canonicaldomains, canonicalizehostname } = settings.options;
+    if (canonicaldomains && isOn(canonicalizehostname) && !saved && !hasDomain(host)) {
+      return refuse("canonicalName", canonicaldomains.line);
+    }
 
     const stop: Stop = {
       label: [...hops, hop].map(({ text }) => text).join(" → "),
       host,
-      port: hop.port ?? Number(port?.value ?? DEFAULT_PORT),
-      username: hop.username ?? resolver.userOf(settings),
-      authMethod: usesKey ? "key" : "password",
-      keepAliveSec: Number(keepAlive?.value ?? DEFAULT_KEEP_ALIVE_SEC),
+      port: hop.port ?? saved?.port ?? Number(port?.value ?? DEFAULT_PORT),
+      username: hop.username ?? saved?.username ?? resolver.userOf(settings),
+      alias: hop.alias,
+      settings,
+      saved,
+      undefinedAt: isUndefined && !saved && !hasDomain(host) ? namingLine : undefined,
     };
     route.unshift(stop);
 
     // Only the first hop of a list goes by its own ProxyJump. Each other one is reached through the hop before it.
-    if (hops.length > 0 || !proxyjump?.value || isNone(proxyjump.value)) continue;
+    if (hops.length > 0 || saved || !proxyjump?.value || isNone(proxyjump.value)) continue;
     const tokens = { h: host, n: hop.alias, p: String(stop.port), r: stop.username };
     const next = proxyjump.value.split(",", MOST_JUMPS + 1).map((written) => readHop(written, tokens));
     if (!next.every((each) => each !== undefined)) return refuse("badSetting", proxyjump.line);
@@ -67,18 +89,14 @@ export function routeOf(resolver: Resolver, alias: string): Stop[] | Refusal {
       stop.port = targetPort;
     }
     hops = next;
-    jumpLine ??= proxyjump.line;
+    namingLine = proxyjump.line;
+    jumpLine ??= namingLine;
   }
   return route;
 }
 
-/** Refuses a name with no domain, where ssh would complete it from DNS or from a file that is not here. */
-function whyIncomplete(settings: Resolved): Refusal | undefined {
-  const { hostname, include, canonicaldomains } = settings.options;
-  if (/[.:]|^localhost$/.test(settings.address)) return undefined;
-  if (include && !hostname) return { reason: "inInclude", line: include.line };
-  if (canonicaldomains && canonicalizes(settings)) return { reason: "canonicalName", line: canonicaldomains.line };
-  return undefined;
+function hasDomain(address: string): boolean {
+  return /[.:]|^localhost$/.test(address);
 }
 
 /** Reads `[user@]host[:port]`, or the same as an `ssh://` address. The host keeps its letter case, as it may be an alias. */
