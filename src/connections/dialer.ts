@@ -1,19 +1,20 @@
 import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
-import type { ErrorCode } from "~/errors/codes";
 import type { Destination } from "~/keychain/known-hosts";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { ConnectionContext } from "./context";
 import type { Ask, PromptKind, Question } from "./prompts";
-import { preferredHostKeyType, trustHostKey } from "./sign-in/host-trust";
+import { StartAgain } from "./sign-in/banners";
+import { preferredHostKeyTypes, trustHostKey } from "./sign-in/host-trust";
 import { Login } from "./sign-in/login";
+import { RefusalError } from "./sign-in/refusal";
 import { SignIn } from "./sign-in/sign-in";
 import type { DialStep } from "./status";
 
 export const CONNECT_TIMEOUT_MS = 15_000;
 const MOST_REDIALS = 2;
 
-/** This says what a dial may ask the user. `codes` are a server's challenges, whose answers cannot be kept. */
+/** This says what a dial may ask the user. `codes` are a server's challenges and approvals, whose answers cannot be kept. */
 export type MayAsk = "anything" | "codes" | "nothing";
 
 /** A server may sign in with a key alone, accept it and ask for more (`partial`), or refuse it. */
@@ -56,17 +57,18 @@ export class Dialer {
     const { context, login } = this;
     const { signal, mayAsk, onStep, onBanner = () => {} } = options;
     let asked = false;
-    const ask: Ask = async (kind, question) => {
-      const allowed = mayAsk() === "anything" || (mayAsk() === "codes" && kind === "challenge");
-      if (!allowed) throw new AppError(reasonToAsk(question));
+    const ask: Ask = async (kind, question, until = signal) => {
+      const allowed =
+        mayAsk() === "anything" || (mayAsk() === "codes" && (kind === "challenge" || kind === "approval"));
+      if (!allowed) throw failureInPlaceOf(question);
       asked = true;
-      return context.prompts.ask(kind, question, signal).catch((cause: unknown) => {
+      return context.prompts.ask(kind, question, until).catch((cause: unknown) => {
         // Abort at the warning about a changed key is a failure, so that the screen goes on saying what happened.
-        throw reasonToAsk(question) === "hostKeyChanged" ? new AppError("hostKeyChanged", { cause }) : cause;
+        throw "offered" in question && question.known ? failureInPlaceOf(question) : cause;
       });
     };
 
-    for (let redials = 0; ; redials++, asked = false) {
+    for (let redials = 0; ; asked = false) {
       onStep?.("connecting");
       const connection = await this.connect(options);
       const close = () => void connection.close();
@@ -76,15 +78,17 @@ export class Dialer {
         onStep?.("verifying");
         await trustHostKey(context, this.destination, connection.hostKey, ask);
         onStep?.("authenticating");
-        const byUser = mayAsk() === "anything" || !this.hasSignedIn;
-        await new SignIn(login, { ask, byUser, onBanner }).run(connection);
+        const isWatched = () => mayAsk() === "anything";
+        const byUser = isWatched() || !this.hasSignedIn;
+        await new SignIn(login, { ask, byUser, isWatched, onBanner }).run(connection);
         throwIfAborted(signal);
         this.hasSignedIn = true;
         return connection;
       } catch (error) {
         close();
+        if (error instanceof StartAgain) continue;
         // Servers hang up on a user who takes long over a prompt. What they answered is kept for the next try.
-        if (!asked || redials === MOST_REDIALS || !hasCode(error, "connectionLost")) throw error;
+        if (!asked || redials++ === MOST_REDIALS || !hasCode(error, "connectionLost")) throw error;
       } finally {
         signal.removeEventListener("abort", close);
       }
@@ -98,8 +102,8 @@ export class Dialer {
     const { signal } = options;
     if (!key) throw new AppError("credentialUnavailable");
     const ask: Ask = (kind, question) => context.prompts.ask(kind, question, signal);
-    const refuseToAsk: Ask = (_, question) => Promise.reject(new AppError(reasonToAsk(question)));
-    await login.unlock(key, ask, { host, refused: false, banner: "" });
+    const refuseToAsk: Ask = (_, question) => Promise.reject(failureInPlaceOf(question));
+    await login.unlock(key, ask, { host, banner: "" });
 
     const connection = await this.connect(options);
     const close = () => void connection.close();
@@ -136,7 +140,7 @@ export class Dialer {
         username: host.username,
         keepAliveSec: host.keepAliveSec,
         legacyAlgorithms: host.legacyAlgorithms,
-        preferredHostKeyType: preferredHostKeyType(this.context.store, this.destination),
+        preferredHostKeyTypes: preferredHostKeyTypes(this.context.store, this.destination),
         timeoutMs: CONNECT_TIMEOUT_MS,
         via,
       },
@@ -146,7 +150,8 @@ export class Dialer {
 }
 
 /** Gives the failure that stands in for a question which may not be asked. */
-function reasonToAsk(question: Question<PromptKind>): ErrorCode {
-  if ("offered" in question) return question.known ? "hostKeyChanged" : "needsAnswer";
-  return question.refused ? "authFailed" : "needsAnswer";
+function failureInPlaceOf(question: Question<PromptKind>): AppError {
+  if ("refused" in question && question.refused) return new RefusalError("authFailed", question.refused);
+  if (!("offered" in question && question.known)) return new AppError("needsAnswer");
+  return new AppError(question.known.isAuthority ? "hostNotCertified" : "hostKeyChanged");
 }

@@ -1,6 +1,7 @@
 import { AppError, codeOf, hasCode } from "~/errors/app-error";
 import type { ErrorCode } from "~/errors/codes";
 import type { Host } from "~/store/hosts";
+import { type Refusal, RefusalError } from "./sign-in/refusal";
 
 /** This error says why a connection could not go on, and at which host of its route. */
 export class ConnectionFailure extends AppError {
@@ -10,6 +11,11 @@ export class ConnectionFailure extends AppError {
     options?: ErrorOptions,
   ) {
     super(code, options);
+  }
+
+  /** This says what the server turned down, if that is what ended the sign-in. */
+  get refusal(): Refusal | undefined {
+    return this.cause instanceof RefusalError ? this.cause.refusal : undefined;
   }
 }
 

@@ -5,6 +5,7 @@ import type { ExecResult, SshConnection } from "~/ssh/transport";
 import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import { Emitter } from "~/utils/emitter";
+import { ForwardedAgent } from "./agent/forwarded-agent";
 import { Channels } from "./channels";
 import type { ConnectionContext } from "./context";
 import { Dialer, type DialOptions, type KeyTrial } from "./dialer";
@@ -35,6 +36,7 @@ export class HostConnection {
   isOutdated = false;
 
   private readonly supervisor: Supervisor;
+  private readonly agent: ForwardedAgent;
   private readonly leases = new Map<Purpose, Set<Lease>>();
   private dialer: Dialer | undefined;
   private channels: Channels | undefined;
@@ -48,6 +50,7 @@ export class HostConnection {
     private readonly jump?: HostConnection | AppError,
   ) {
     this.id = context.newId();
+    this.agent = new ForwardedAgent(context, () => (this.isOutdated ? undefined : this.host));
     this.supervisor = new Supervisor(
       {
         host: () => this.host,
@@ -88,6 +91,10 @@ export class HostConnection {
     return this.isOutdated ? formatAddress(this.host) : this.host.label;
   }
 
+  get forwardsAgent(): boolean {
+    return this.agent.keys.length > 0;
+  }
+
   get purposes(): Purpose[] {
     return [...this.leases.keys()];
   }
@@ -115,6 +122,7 @@ export class HostConnection {
       alike.delete(lease);
       if (alike.size > 0) return;
       this.leases.delete(purpose);
+      if (purpose === "tab") this.agent.endSession();
       if (this.leases.size === 0 && this.status.getState().state !== "closed") this.close();
       else this.changed.emit();
     });
@@ -131,7 +139,11 @@ export class HostConnection {
    */
   async withChannel<Result>(request: (ssh: SshConnection) => Promise<Result>): Promise<Result> {
     if (!this.channels) throw new AppError("connectionLost");
-    return this.prober.watch(this.channels.open(request));
+    const withAgent = async (ssh: SshConnection): Promise<Result> => {
+      await ssh.forwardAgent((message, signal) => this.agent.answer(message, signal));
+      return request(ssh);
+    };
+    return this.prober.watch(this.channels.open(this.forwardsAgent ? withAgent : request));
   }
 
   /** Runs a command to its end, as `SshConnection.exec` does, on any connection that has a channel left. */
@@ -246,6 +258,7 @@ export class HostConnection {
       // The dialer holds the secrets.
       this.dialer = this.jumpLease = undefined;
       this.userAsked = false;
+      this.agent.endSession();
       for (const lease of leases) lease?.release();
     }
     this.changed.emit();

@@ -1,23 +1,37 @@
 import { createStore } from "zustand/vanilla";
 import { AppError } from "~/errors/app-error";
 import type { Challenge, HostKey } from "~/ssh/transport";
+import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import type { KnownHost } from "~/store/known-hosts";
+import type { SignaturePurpose } from "./agent/messages";
+import type { Refusal } from "./sign-in/refusal";
 
-/** What every sign-in question shows above its fields. */
+/** Every sign-in question shows this above its fields. */
 export interface SignInContext {
   host: Host;
-  /** The server refused the previous attempt. */
-  refused: boolean;
+  /** This is set if the server refused the previous attempt. */
+  refused?: Refusal;
   banner: string;
 }
+
+export type HostCertificateProblem = "otherAuthority" | "otherName" | "expired" | "notYetValid" | "sha1" | "unusable";
 
 interface Kinds {
   /**
    * `known` is the key that was trusted before, when this one differs from it. `knownElsewhere` says that another key
    * is trusted for the same address on another route.
    */
-  hostKey: { question: { host: Host; offered: HostKey; known?: KnownHost; knownElsewhere?: boolean }; answer: true };
+  hostKey: {
+    question: {
+      host: Host;
+      offered: HostKey;
+      known?: Pick<KnownHost, "algo" | "fingerprintSha256" | "isAuthority">;
+      knownElsewhere?: boolean;
+      certificateProblem?: HostCertificateProblem;
+    };
+    answer: true;
+  };
   password: { question: SignInContext & { canSave: boolean }; answer: { password: string; save: boolean } };
   key: {
     question: SignInContext & { passwordAllowed: boolean };
@@ -25,6 +39,13 @@ interface Kinds {
   };
   passphrase: { question: SignInContext & { keyName: string; wrong: boolean }; answer: string };
   challenge: { question: SignInContext & Challenge; answer: string[] };
+  /** The server has sent a banner and waits. The question is withdrawn when the server goes on. */
+  approval: { question: { host: Host; banner: string }; answer: "startAgain" };
+  /** The server asks the forwarded agent for a signature. */
+  signature: {
+    question: { host: Host; credential: KeyCredential; purpose: SignaturePurpose; wasRefused: boolean };
+    answer: "allow" | "allowForSession" | "refuse" | "refuseForSession";
+  };
 }
 
 export type PromptKind = keyof Kinds;
@@ -40,8 +61,12 @@ export type Prompt<Kinds extends PromptKind = PromptKind> = {
   };
 }[Kinds];
 
-/** Rejects with `cancelled` when the user declines. */
-export type Ask = <Kind extends PromptKind>(kind: Kind, question: Question<Kind>) => Promise<Answer<Kind>>;
+/** Rejects with `cancelled` when the user declines, or when `signal` aborts. */
+export type Ask = <Kind extends PromptKind>(
+  kind: Kind,
+  question: Question<Kind>,
+  signal?: AbortSignal,
+) => Promise<Answer<Kind>>;
 
 /** This class queues the questions of every connection, oldest first. Each waits for its typed answer. */
 export class Prompts {

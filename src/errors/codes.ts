@@ -25,6 +25,11 @@ type ConnectionErrorCode =
   | "noCommonAlgorithm"
   /** The server showed another host key when keys were exchanged again. */
   | "hostKeyChanged"
+  /** Known hosts lists the server's key, or the authority that signed it, as revoked. */
+  | "hostKeyRevoked"
+  /** The host was trusted through an authority, and now shows no valid certificate from it. */
+  | "hostNotCertified"
+  | "passwordChangeRequired"
   /** The server ended the sign-in, as it does after too many failures. */
   | "authFailed"
   /** Whelk ended the sign-in after three refusals. */

@@ -5,7 +5,7 @@ import { KEY_SIZE_LIMIT, withoutWrapping } from "./key-text";
 import { readPublicKey } from "./public-key";
 import { WireReader } from "./wire-reader";
 
-type CertificateProblem = "notACertificate" | "damaged" | "several" | "hostCertificate" | "otherKey";
+type CertificateProblem = "notACertificate" | "utf16" | "damaged" | "several" | "hostCertificate" | "otherKey";
 
 export class CertificateError extends CodedError<CertificateProblem> {
   override readonly name = "CertificateError";
@@ -46,7 +46,7 @@ export function parseCertificate(text: string): Certificate {
       throw new CertificateError("damaged", { cause });
     }
   });
-  if (!first) throw new CertificateError("notACertificate");
+  if (!first) throw new CertificateError(text.includes("c\0e\0r\0t") ? "utf16" : "notACertificate");
   if (others.some(({ line }) => line !== first.line)) throw new CertificateError("several");
   return first;
 }
@@ -62,6 +62,11 @@ export function parseUserCertificate(text: string, fingerprint: string): Certifi
 export function validityOf({ validAfter, validBefore }: Certificate, now = Date.now()): Validity {
   if (now < validAfter) return "notYetValid";
   return now < validBefore ? "valid" : "expired";
+}
+
+/** Tells whether a key has a certificate that has expired, or is not valid yet. */
+export function needsRenewal({ certificate }: { certificate?: string }): boolean {
+  return certificate !== undefined && validityOf(parseCertificate(certificate)) !== "valid";
 }
 
 /** The fields are those of OpenSSH's PROTOCOL.certkeys. */

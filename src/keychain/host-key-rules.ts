@@ -24,6 +24,54 @@ export function ruleCovers({ hosts }: Pick<RuleDraft, "hosts">, name: string): b
   return fromUint8Array(hmac(sha1, toUint8Array(salt), new TextEncoder().encode(name))) === hash;
 }
 
+/** As in ssh, a rule that names no port also applies to a host's other ports. So does an exclusion from trust. */
+export function ruleAppliesTo(rule: HostKeyRule, host: NamedHost): boolean {
+  const names = [...new Set([knownHostsName(host), knownHostsName({ ...host, port: DEFAULT_PORT })])];
+  const isExcluded = (name: string): boolean => !ruleCovers({ hosts: `*,${rule.hosts}` }, name);
+  return names.some((name) => ruleCovers(rule, name)) && (rule.kind === "revoked" || !names.some(isExcluded));
+}
+
+/** Another port may lead to another server, so only the keys for the `samePort` can tell that a key has changed. */
+export function findRules(
+  { hostKeyRules }: Store,
+  kind: HostKeyRule["kind"],
+  host: NamedHost,
+  only?: "samePort",
+): HostKeyRule[] {
+  const name = knownHostsName(host);
+  return hostKeyRules
+    .all()
+    .filter((rule) => rule.kind === kind && (only ? ruleCovers(rule, name) : ruleAppliesTo(rule, host)));
+}
+
+/** The fingerprint is compared first, so that hardly any name is hashed. */
+export function hasRuleFor(
+  { hostKeyRules }: Store,
+  kind: HostKeyRule["kind"],
+  host: NamedHost,
+  fingerprint: string,
+): boolean {
+  return hostKeyRules
+    .all()
+    .some((rule) => rule.fingerprintSha256 === fingerprint && rule.kind === kind && ruleAppliesTo(rule, host));
+}
+
+/** Removes a host's imported keys, as `ssh-keygen -R` does. A rule with a wildcard stays, since other hosts need it. */
+export function removeImportedKeys(store: Store, host: NamedHost): void {
+  const found = new Set(findRules(store, "key", host, "samePort"));
+  store.hostKeyRules.removeWhere((rule) => found.has(rule) && !/[*?]/.test(rule.hosts));
+}
+
+/** Removes a rule. The hosts that were trusted only through it are asked about as new ones. */
+export function removeRule(store: Store, id: string): void {
+  store.transaction(() => {
+    store.hostKeyRules.remove(id);
+    store.knownHosts.removeWhere(
+      (known) => !!known.isAuthority && !hasRuleFor(store, "authority", known, known.fingerprintSha256),
+    );
+  });
+}
+
 /** Lists the drafts that are not stored yet, each of them once. */
 export function unknownRules({ hostKeyRules }: Store, drafts: readonly RuleDraft[]): RuleDraft[] {
   const identify = ({ kind, hosts, fingerprintSha256 }: RuleDraft): string => `${kind} ${hosts} ${fingerprintSha256}`;

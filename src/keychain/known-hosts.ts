@@ -5,7 +5,7 @@ import type { HostKey } from "~/ssh/transport";
 import { ifStorable, type Store } from "~/store";
 import type { Host } from "~/store/hosts";
 import type { KnownHost, TrustedRoute } from "~/store/known-hosts";
-import { sortByText } from "~/utils/sort";
+import { removeImportedKeys } from "./host-key-rules";
 
 /** A key is trusted for a destination: a host name and port, together with the jump hosts that lead there. */
 export interface Destination {
@@ -20,45 +20,65 @@ interface KnownKeys {
   elsewhere: KnownHost[];
 }
 
+/** This is a host's own key, or that of the authority which certified it. */
+type TrustedKey = HostKey & Pick<KnownHost, "isAuthority">;
+
 function endpointOf({ host, port }: Host | KnownHost): string {
   return formatEndpoint(host.toLowerCase(), port);
+}
+
+/** Gives the name under which a key is trusted: the alias if there is one, and otherwise the address and port. */
+export function trustedNameOf(host: Host | KnownHost): string {
+  return host.hostKeyAlias?.toLowerCase() ?? endpointOf(host);
 }
 
 function sameRoute(a: TrustedRoute, b: TrustedRoute): boolean {
   return a.join(" ") === b.join(" ");
 }
 
-function isTrustedOn({ routes }: KnownHost, route: TrustedRoute): boolean {
+export function isTrustedOn({ routes }: KnownHost, route: TrustedRoute): boolean {
   return routes?.some((other) => sameRoute(other, route)) ?? true;
 }
 
-export function isSameKey(known: KnownHost, key: HostKey): boolean {
-  return known.algo === key.algo && known.fingerprintSha256 === key.fingerprint;
+export function isSameKey(known: KnownHost, key: TrustedKey): boolean {
+  return (
+    !known.isAuthority === !key.isAuthority && known.algo === key.algo && known.fingerprintSha256 === key.fingerprint
+  );
 }
 
 export function findKnownKeys({ knownHosts }: Store, { host, jumpHosts }: Destination): KnownKeys {
-  const endpoint = endpointOf(host);
+  const name = trustedNameOf(host);
   const route = jumpHosts.map(endpointOf);
-  const all = knownHosts.all().filter((known) => endpointOf(known) === endpoint);
+  const all = knownHosts.all().filter((known) => trustedNameOf(known) === name);
   return {
     trusted: all.filter((known) => isTrustedOn(known, route)),
     elsewhere: all.filter((known) => !isTrustedOn(known, route)),
   };
 }
 
-/** Adds the destination's route to a known key, unless the key already names it. */
-export function addRoute({ knownHosts }: Store, { id, routes = [] }: KnownHost, { jumpHosts }: Destination): void {
-  const route = jumpHosts.map(endpointOf);
-  if (!routes.some((other) => sameRoute(other, route))) knownHosts.update(id, { routes: [...routes, route] });
+/** Trusts `key` for the destination, beside any others. It writes nothing if that is so already. */
+export function trustKey(store: Store, destination: Destination, key: TrustedKey, newId: () => string): void {
+  const { host, port, hostKeyAlias } = destination.host;
+  const route = destination.jumpHosts.map(endpointOf);
+  const { trusted, elsewhere } = findKnownKeys(store, destination);
+  const { routes = [], ...known }: KnownHost = [...trusted, ...elsewhere].find((other) => isSameKey(other, key)) ?? {
+    id: newId(),
+    host,
+    port,
+    hostKeyAlias,
+    algo: key.algo,
+    fingerprintSha256: key.fingerprint,
+    isAuthority: key.isAuthority,
+    addedAt: new Date().toISOString(),
+  };
+  if (!routes.some((other) => sameRoute(other, route))) store.knownHosts.put({ ...known, routes: [...routes, route] });
 }
 
 /** Makes `key` the only one that is trusted for the destination. Other routes keep their keys. */
 export function replaceKeys(store: Store, destination: Destination, key: HostKey, newId: () => string): void {
   const { knownHosts } = store;
-  const { host, port } = destination.host;
   const route = destination.jumpHosts.map(endpointOf);
   const { trusted, elsewhere } = findKnownKeys(store, destination);
-  const existing = elsewhere.find((known) => isSameKey(known, key));
 
   store.transaction(() => {
     for (const old of trusted) {
@@ -66,17 +86,19 @@ export function replaceKeys(store: Store, destination: Destination, key: HostKey
       if (routes.length > 0) knownHosts.update(old.id, { routes });
       else knownHosts.remove(old.id);
     }
-    if (existing) return addRoute(store, existing, destination);
-    const addedAt = new Date().toISOString();
-    knownHosts.put({
-      id: newId(),
-      host,
-      port,
-      algo: key.algo,
-      fingerprintSha256: key.fingerprint,
-      routes: [route],
-      addedAt,
-    });
+    // Where other routes lead to the same name, the imported keys may be those of their servers.
+    if (elsewhere.length === 0) removeImportedKeys(store, destination.host);
+    trustKey(store, destination, key, newId);
+  });
+}
+
+/** Forgets a trusted key, and the imported keys that would let the next connection trust its host without a question. */
+export function forgetKey(store: Store, id: string): void {
+  const known = store.knownHosts.get(id);
+  if (!known) return;
+  store.transaction(() => {
+    store.knownHosts.remove(id);
+    removeImportedKeys(store, known);
   });
 }
 
@@ -88,17 +110,19 @@ export function assignRoutes({ knownHosts, hosts }: Store): void {
   const unassigned = knownHosts.all().filter(({ routes }) => !routes);
   if (unassigned.length === 0) return;
   const jumpHostIds = new Set(hosts.all().map(({ jumpHostId }) => jumpHostId));
-  const saved = groupByEndpoint(hosts.all());
+  const saved = groupByName(hosts.all());
   const assigned = unassigned.flatMap((known) => {
-    const used = saved.get(endpointOf(known))?.filter(({ host }) => host.lastConnectedAt || jumpHostIds.has(host.id));
+    const used = saved
+      .get(trustedNameOf(known))
+      ?.filter(({ host }) => host.lastConnectedAt || jumpHostIds.has(host.id));
     const routes = new Map(used?.map(({ route }) => [route.join(" "), route]));
     return routes.size > 0 ? { ...known, routes: [...routes.values()] } : [];
   });
   ifStorable(() => knownHosts.putAll(assigned));
 }
 
-/** Groups hosts by name and port, each with its route. A host whose jump hosts are missing or loop is left out. */
-function groupByEndpoint(hosts: readonly Host[]): Map<string, { host: Host; route: TrustedRoute }[]> {
+/** Groups hosts by their trusted name, each with its route. A host whose jump hosts are missing or loop is left out. */
+export function groupByName(hosts: readonly Host[]): Map<string, { host: Host; route: TrustedRoute }[]> {
   const byId = new Map(hosts.map((host) => [host.id, host]));
   const groups = new Map<string, { host: Host; route: TrustedRoute }[]>();
   for (const host of hosts) {
@@ -106,33 +130,12 @@ function groupByEndpoint(hosts: readonly Host[]): Map<string, { host: Host; rout
       const route = routeTo(host, (id) => byId.get(id))
         .slice(0, -1)
         .map(endpointOf);
-      const group = groups.get(endpointOf(host)) ?? [];
+      const group = groups.get(trustedNameOf(host)) ?? [];
       group.push({ host, route });
-      groups.set(endpointOf(host), group);
+      groups.set(trustedNameOf(host), group);
     } catch (error) {
       if (!hasCode(error, "jumpLoop", "jumpHostMissing")) throw error;
     }
   }
   return groups;
-}
-
-export interface ListedKnownHost extends KnownHost {
-  endpoint: string;
-  /** The labels name the saved hosts that this key is trusted for. */
-  labels: string;
-}
-
-/** Lists the trusted keys in order of endpoint. */
-export function listKnownHosts(known: readonly KnownHost[], hosts: readonly Host[]): ListedKnownHost[] {
-  const saved = groupByEndpoint(hosts);
-  return sortByText(known, endpointOf).map((entry) => {
-    const endpoint = endpointOf(entry);
-    const users = saved.get(endpoint)?.filter(({ route }) => isTrustedOn(entry, route)) ?? [];
-    return { ...entry, endpoint, labels: users.map(({ host }) => host.label).join(", ") };
-  });
-}
-
-/** Gives the text that a search of Known hosts looks through. */
-export function knownHostText({ endpoint, routes = [], labels, algo, fingerprintSha256 }: ListedKnownHost): string {
-  return [endpoint, ...routes.flat(), labels, algo, fingerprintSha256].join(" ");
 }

@@ -1,7 +1,9 @@
 import { sha256 } from "@noble/hashes/sha2.js";
+import { concatBytes } from "@noble/hashes/utils.js";
 import { fromUint8Array, toUint8Array } from "js-base64";
 import type { HostKey } from "~/ssh/transport";
 import { WireReader } from "./wire-reader";
+import { wireString } from "./wire-writer";
 
 /** A public key of each type has this many fields after its type. */
 const FIELD_COUNTS = new Map([
@@ -18,11 +20,9 @@ const FIELD_COUNTS = new Map([
 export function readPublicKey(reader: WireReader, algo = reader.text()): HostKey {
   const length = FIELD_COUNTS.get(algo);
   if (!length) throw new RangeError("The key is of an unknown type");
-  const hash = sha256.create();
-  for (const field of [new TextEncoder().encode(algo), ...Array.from({ length }, () => reader.bytes())]) {
-    hash.update(Uint8Array.from([24, 16, 8, 0], (shift) => field.length >>> shift)).update(field);
-  }
-  return { algo, fingerprint: `SHA256:${fromUint8Array(hash.digest()).replace(/=+$/, "")}` };
+  const fields = [algo, ...Array.from({ length }, () => reader.bytes())];
+  const hash = sha256(concatBytes(...fields.map(wireString)));
+  return { algo, fingerprint: `SHA256:${fromUint8Array(hash).replace(/=+$/, "")}` };
 }
 
 /** Reads `type base64 [comment]`. Anything else, such as a certificate or a damaged key, gives undefined. */

@@ -4,6 +4,8 @@ export interface KeyTools {
   generate(options: GenerateOptions): Promise<{ privateKey: string } & KeyInfo>;
   /** Opens one well-formed OpenSSH, PEM or PKCS#8 private key. A needless passphrase is ignored. */
   inspect(privateKey: string, passphrase?: string): Promise<KeyInfo>;
+  /** Signs with an algorithm such as `rsa-sha2-512`, and gives the signature in SSH's wire format. */
+  sign(key: { privateKey: string; passphrase?: string }, algorithm: string, data: Uint8Array): Promise<Uint8Array>;
   /** Stretches a passphrase into 32 bytes with Argon2id. The salt has at least 16 bytes. */
   derive(passphrase: string, salt: Uint8Array): Promise<Uint8Array>;
 }

@@ -29,8 +29,8 @@ export interface ConnectOptions {
   timeoutMs: number;
   /** 0 turns keep-alives off. Each one is a `probe(timeoutMs)`. */
   keepAliveSec: number;
-  /** The type of the key already trusted for this host, which is then asked for first. */
-  preferredHostKeyType?: string;
+  /** The server is asked for these types of key first. It is asked for a certificate only if its type is among them. */
+  preferredHostKeyTypes?: string[];
   /** Also offer SHA-1 and CBC. */
   legacyAlgorithms?: boolean;
   /** A signed-in connection to dial through. It stays the caller's to close, and its end loses this connection. */
@@ -47,10 +47,12 @@ export interface SshConnection {
   onStallChange(listener: (stalled: boolean) => void): () => void;
 
   /** Accepts `hostKey` and starts signing in. To refuse the key, `close()`. */
-  verifyHostKey(): Promise<AuthStep>;
+  verifyHostKey(onBanner?: BannerListener): Promise<AuthStep>;
   /** Answers the previous step. A key that cannot be opened rejects, and leaves the step open to another answer. */
   authenticate(answer: AuthAnswer): Promise<AuthStep>;
 
+  /** Offers `agent` to the shells and commands that start from now on. Any of them can use it while the connection lasts. */
+  forwardAgent(agent: Agent): Promise<void>;
   openShell(options: ShellOptions): Promise<SshShell>;
   /** Starts a command with no terminal. Aborting `signal` closes it, and `read` then rejects with `cancelled`. */
   run(command: string, signal?: AbortSignal): Promise<SshCommand>;
@@ -77,12 +79,18 @@ export interface HostKey {
   algo: string;
   /** `SHA256:…`, as `ssh-keygen -l` prints it. */
   fingerprint: string;
+  /** A server may show a certificate for its key. The engine has checked the signature, and nothing else about it. */
+  certificate?: string;
 }
 
-/** What the server wants next. `banner` holds any text that it sent since the previous step. */
-export type AuthStep = { banner?: string } & (
-  { kind: "done" } | ({ kind: "choose" } & AuthChoice) | ({ kind: "challenge" } & Challenge)
-);
+/** This takes a server's text as it arrives. It may return how many milliseconds to wait for the next step. */
+export type BannerListener = (text: string) => number | undefined;
+
+/** This answers one message of the agent protocol, and never rejects. `signal` aborts when nobody waits for the reply. */
+export type Agent = (message: Uint8Array, signal: AbortSignal) => Promise<Uint8Array>;
+
+/** A step is what the server wants next. */
+export type AuthStep = { kind: "done" } | ({ kind: "choose" } & AuthChoice) | ({ kind: "challenge" } & Challenge);
 
 export interface AuthChoice {
   /** These are the server's method names, such as `password`. */
@@ -100,7 +108,7 @@ export interface Challenge {
 
 export type AuthAnswer =
   | { kind: "password"; password: string }
-  | { kind: "publickey"; privateKey: string; passphrase?: string }
+  | { kind: "publickey"; privateKey: string; passphrase?: string; certificate?: string }
   | { kind: "keyboard-interactive" }
   | { kind: "responses"; responses: string[] };
 

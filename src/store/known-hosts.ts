@@ -10,6 +10,10 @@ export const knownHostSchema = z.object({
   port: portField,
   algo: z.string(),
   fingerprintSha256: z.string(),
+  /** The key is trusted for the hosts with this `hostKeyAlias`, whatever their address. */
+  hostKeyAlias: z.string().optional(),
+  /** The key is that of the authority which signs the host's certificates. */
+  isAuthority: z.boolean().optional(),
   /** The key is trusted on these routes. Without the field it is trusted on every route. */
   routes: z.array(routeSchema).optional(),
   addedAt: timeField,

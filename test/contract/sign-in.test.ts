@@ -17,11 +17,13 @@ describeContract("signing in", (world) => {
     const server = await world.serve({ banner: "Authorized use only\n" });
     const connection = await world.connect(server);
     const choice = { kind: "choose", methods: ["password"] };
-    expect(await connection.verifyHostKey()).toEqual({ ...choice, banner: "Authorized use only\n" });
+    const banners = [];
+    expect(await connection.verifyHostKey((text) => void banners.push(text))).toEqual(choice);
     const refusal = await connection.authenticate({ kind: "password", password: "wrong" });
     expect(refusal).toEqual({ ...choice, previous: "refused" });
     expect(await connection.authenticate({ kind: "password", password: PASSWORD })).toEqual({ kind: "done" });
     await expect.poll(server.attempts).toEqual(["none", "password", "password"]);
+    expect(banners).toEqual(["Authorized use only\n"]);
   });
 
   it("is done at once on a server that asks for nothing", async () => {

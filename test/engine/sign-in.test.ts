@@ -79,7 +79,7 @@ test("key then code: a code is replayed neither at a redial nor at a reconnect",
   const session = open();
 
   const slow = await prompt("challenge");
-  expect(slow.question.refused).toBe(false);
+  expect(slow.question.refused).toBeUndefined();
   await server.restart({ rounds: code("222") });
   slow.answer(["111"]);
   (await prompt("challenge")).answer(["222"]);

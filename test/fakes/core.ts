@@ -34,6 +34,8 @@ export function createTestCore(overrides = {}) {
     const seen = [];
     core.prompts.state.subscribe(({ waiting }) => {
       for (const prompt of waiting.filter((other) => !seen.includes(other))) {
+        // On a busy machine, any banner may look as if the server were waiting.
+        if (prompt.kind === "approval" && !answers.approval) continue;
         seen.push(prompt);
         if (prompt.kind in answers) prompt.answer(answers[prompt.kind](prompt.question));
       }

@@ -15,6 +15,7 @@ export class FakeConnection implements Ssh.SshConnection {
   readonly hostKey: Ssh.HostKey;
   readonly ended: Promise<AppError>;
   stalled = false;
+  agent?: Ssh.Agent;
 
   private readonly signIn: FakeSignIn;
   private readonly atEnd: ((reason: AppError) => void)[] = [];
@@ -74,8 +75,23 @@ export class FakeConnection implements Ssh.SshConnection {
     if (this.signIn.step?.kind !== "done") throw new AppError("badRequest");
   }
 
-  verifyHostKey(): Promise<Ssh.AuthStep> {
-    return this.signInStep(() => this.signIn.start());
+  verifyHostKey(onBanner?: Ssh.BannerListener): Promise<Ssh.AuthStep> {
+    return this.signInStep(async () => {
+      const step = this.signIn.start();
+      const { banner, approval } = this.server.script;
+      const waitMs = banner ? onBanner?.(banner) : undefined;
+      if (!approval) return step;
+      const timer = setTimeout(() => this.end("unreachable"), waitMs ?? this.options.timeoutMs);
+      await Promise.race([approval, this.ended]);
+      clearTimeout(timer);
+      if (this.reason) throw this.reason;
+      return step;
+    });
+  }
+
+  async forwardAgent(agent: Ssh.Agent): Promise<void> {
+    if (this.reason) throw this.reason;
+    this.agent = agent;
   }
 
   authenticate(answer: Ssh.AuthAnswer): Promise<Ssh.AuthStep> {

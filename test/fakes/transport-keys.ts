@@ -28,6 +28,11 @@ export const fakeKeys: KeyTools = {
     return key.info;
   },
 
+  async sign({ privateKey, passphrase }, algorithm, data) {
+    const { fingerprint } = await this.inspect(privateKey, passphrase);
+    return new Uint8Array(createHash("sha256").update(`${fingerprint} ${algorithm}`).update(data).digest());
+  },
+
   async derive(passphrase, salt) {
     if (salt.length < 16) throw new AppError("badRequest");
     return new Uint8Array(createHash("sha256").update(salt).update(passphrase).digest());

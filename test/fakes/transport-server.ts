@@ -24,6 +24,8 @@ export interface ServerScript {
   /** The server hangs up at this many refusals. */
   maxAuthTries: number;
   banner?: string;
+  /** After its banner, the server says nothing until this resolves. */
+  approval?: Promise<void>;
   /** Connecting fails with this at once. */
   connectError?: ErrorCode;
   /** Connecting needs `legacyAlgorithms`. */

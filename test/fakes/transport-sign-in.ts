@@ -17,8 +17,7 @@ export class FakeSignIn {
   start(): AuthStep {
     if (this.step) throw new AppError("badRequest");
     this.server.authAttempts.push({ kind: "none" });
-    this.step = this.offer();
-    return { ...this.step, banner: this.server.script.banner };
+    return (this.step = this.offer());
   }
 
   async answer(answer: AuthAnswer): Promise<AuthStep> {

@@ -3,7 +3,7 @@ import type { KeyType } from "../../dev/processes/practice-settings";
 import { findProgram } from "../../scripts/lib/programs";
 import { capture } from "../../scripts/lib/run";
 
-const sshKeygen = (...args: string[]) => capture(findProgram("OpenSSH's client", "ssh-keygen"), args);
+export const sshKeygen = (...args: string[]) => capture(findProgram("OpenSSH's client", "ssh-keygen"), args);
 
 /** Has OpenSSH write a new key to `file`, and its public half to `file.pub`. */
 export async function generateKeyFile(file: string, type: KeyType = "ed25519") {

@@ -48,7 +48,7 @@ describe.each([
   test("the fingerprint is what ssh-keygen prints, for Ed25519 or else for the type already trusted", async () => {
     expect((await connect()).hostKey).toEqual({ algo: "ssh-ed25519", fingerprint: server.fingerprint });
     for (const hostKey of server.hostKeys) {
-      expect((await connect({ preferredHostKeyType: hostKey.algo })).hostKey).toEqual(hostKey);
+      expect((await connect({ preferredHostKeyTypes: [hostKey.algo] })).hostKey).toEqual(hostKey);
     }
   });
 

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "~/components/banner";
 import { Divider } from "~/components/divider";
@@ -15,6 +16,7 @@ import { useGoBack } from "~/hooks/use-go-back";
 import { useRecords } from "~/hooks/use-stored";
 import type { Credential, KeyCredential } from "~/store/credentials";
 import { CredentialFacts } from "./credential-facts";
+import { KeyCertificate } from "./key-certificate";
 import { SavePassphraseSwitch } from "./passphrase-fields";
 import { PublicKey } from "./public-key";
 import { useCredentialActions } from "./use-credential-actions";
@@ -42,7 +44,7 @@ export function CredentialPage({ credential }: { credential: Credential }) {
       <Fields>
         <CredentialFacts credential={credential} facts={["type", "fingerprint", "added"]} />
       </Fields>
-      {credential.type === "privateKey" ? <PublicKey credential={credential} /> : null}
+      {credential.type === "privateKey" ? <KeySections credential={credential} /> : null}
       <Divider />
       {credential.hasPassphrase ? (
         <>
@@ -60,6 +62,16 @@ export function CredentialPage({ credential }: { credential: Credential }) {
       <HostLinks hosts={hosts} />
     </ScrollScreen>
   );
+}
+
+/** A key that has a certificate is mostly opened to renew it, so that comes first. The order stays while the page is open. */
+function KeySections({ credential }: { credential: KeyCredential }) {
+  const [hadCertificate] = useState(credential.certificate !== undefined);
+  const sections = [
+    <PublicKey key="public" credential={credential} />,
+    <KeyCertificate key="certificate" credential={credential} />,
+  ];
+  return hadCertificate ? sections.reverse() : sections;
 }
 
 /** This banner shows when a secret cannot be read, as after a backup is restored to another device. */

@@ -8,6 +8,7 @@ import { useCopy } from "~/hooks/use-copy";
 import { useCredentialType } from "~/hooks/use-credentials";
 import { publicKeyLine } from "~/keychain/credential";
 import type { Credential } from "~/store/credentials";
+import { CertificateLine } from "./key-certificate";
 import { useCredentialActions } from "./use-credential-actions";
 
 export const CredentialRow = memo(function CredentialRow({ credential }: { credential: Credential }) {
@@ -36,6 +37,7 @@ export const CredentialRow = memo(function CredentialRow({ credential }: { crede
     >
       <DetailLine text={typeOf(credential)} />
       {key ? <DetailLine text={key.fingerprint} /> : null}
+      {key?.certificate ? <CertificateLine certificate={key.certificate} /> : null}
     </SwipeRow>
   );
 });

@@ -7,28 +7,45 @@ import { Text } from "~/components/text";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
-import type { ListedKnownHost } from "~/keychain/known-hosts";
+import { removeRule } from "~/keychain/host-key-rules";
+import type { KnownHostEntry } from "~/keychain/known-host-list";
+import { forgetKey } from "~/keychain/known-hosts";
 
-export function KnownHostRow({ id, endpoint, routes = [], labels, algo, fingerprintSha256, addedAt }: ListedKnownHost) {
+const ICONS = { trusted: "shield", key: "download", authority: "award", revoked: "slash" } as const;
+
+export function KnownHostRow({
+  id,
+  kind,
+  name,
+  routes = [],
+  labels,
+  algo,
+  fingerprintSha256,
+  addedAt,
+}: KnownHostEntry) {
   const { t } = useTranslation();
-  const { knownHosts } = useCore().store;
+  const { store } = useCore();
   const attempt = useAttempt();
   const format = useFormat();
+  const endpoint = name || t("signIn.rules.hashedName");
 
   const forget = async () => {
+    const texts = kind === "trusted" ? "keychain.knownHosts" : (`signIn.rules.${kind}` as const);
     const confirmed = await showConfirm({
-      title: t("keychain.knownHosts.forgetTitle"),
-      message: t("keychain.knownHosts.forgetHelp", { endpoint }),
+      title: t(`${texts}.forgetTitle`),
+      message: t(`${texts}.forgetHelp`, { endpoint }),
       confirm: t("keychain.knownHosts.forget"),
       destructive: true,
     });
-    if (confirmed) knownHosts.remove(id);
+    if (confirmed) (kind === "trusted" ? forgetKey : removeRule)(store, id);
   };
 
   return (
     <Row
-      icon="shield"
+      icon={ICONS[kind]}
+      iconTone={kind === "revoked" ? "danger" : undefined}
       title={endpoint}
+      detail={kind === "trusted" ? undefined : t(`signIn.rules.${kind}.name`)}
       control={
         <IconButton
           icon="trash-2"

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { RenewLink } from "~/areas/sign-in/renew-link";
 import { Banner } from "~/components/banner";
 import { stateLooks } from "~/components/session-looks";
 import { TextButton } from "~/components/text-button";
@@ -51,6 +52,7 @@ export function SessionBanner({ session }: { session: Session }) {
     : { title: stateName, help: code ? t("session.exitCode", { code }) : "" };
   return (
     <Banner {...(failure ? stateLooks.failed : look)} text={title} detail={help}>
+      <RenewLink refusal={failure?.refusal} />
       {failure ? (
         <TextButton role="link" label={t("hosts.edit")} onPress={() => router.navigate(`/hosts/${failure.host.id}`)} />
       ) : null}

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
+import { RenewLink } from "~/areas/sign-in/renew-link";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { Spinner } from "~/components/spinner";
@@ -43,6 +44,7 @@ function Ended({ session, failure }: { session: Session; failure?: ConnectionFai
     <EmptyState failed {...text}>
       <Button {...reconnect(failure)} />
       <Button kind="secondary" label={t("session.closeTab")} onPress={() => sessions.close(session)} />
+      <RenewLink refusal={failure?.refusal} />
       <TextButton
         role="link"
         label={t("hosts.edit")}

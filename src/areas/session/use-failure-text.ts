@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { formatEndpoint } from "~/addresses/address";
+import { useRefusalText } from "~/areas/sign-in/use-refusal-text";
 import { type ConnectionFailure, isNetworkFailure } from "~/connections/failure";
 import { useOnline } from "~/hooks/use-online";
 import type { Session } from "~/session/session";
@@ -13,6 +14,9 @@ const WITH_ADVICE = [
   "notSsh",
   "noCommonAlgorithm",
   "hostKeyChanged",
+  "hostKeyRevoked",
+  "hostNotCertified",
+  "passwordChangeRequired",
   "authFailed",
   "tooManyFailures",
   "needsAnswer",
@@ -31,16 +35,17 @@ function mayLackLocalAccess({ code, host }: ConnectionFailure): boolean {
 export function useFailureText(session: Session): (failure: ConnectionFailure) => { title: string; help: string } {
   const { t } = useTranslation();
   const online = useOnline();
+  const refusalText = useRefusalText();
   return (failure) => {
     if (!online && isNetworkFailure(failure))
       return { title: t("session.notConnected"), help: t("session.outage.offline") };
-    const { code, host } = failure;
+    const { code, host, refusal } = failure;
     const advised = mayLackLocalAccess(failure) ? "localNetwork" : WITH_ADVICE.find((other) => other === code);
     const hop = host.id !== session.host.id && t("session.atJumpHost", { label: host.label });
     const advice = advised && t(`session.advice.${advised}`, { endpoint: formatEndpoint(host.host, host.port) });
     return {
       title: t(`errors.${code}`),
-      help: [hop, advice].filter(Boolean).join(" "),
+      help: [hop, refusal && refusalText(refusal), advice].filter(Boolean).join(" "),
     };
   };
 }

@@ -7,6 +7,7 @@ import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { TextField } from "~/components/text-field";
 import type { Question } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
+import { LinkButtons } from "./link-buttons";
 import { SignInSheet } from "./sign-in-sheet";
 import { useAnswer } from "./use-answer";
 
@@ -27,6 +28,7 @@ function SignInChallenge({
     <SignInSheet {...context} onSubmit={submit} onCancel={close}>
       <Fields>
         {intro ? <CodeBlock>{intro}</CodeBlock> : null}
+        <LinkButtons text={[intro, ...questions.map(({ text }) => text)].join("\n")} />
         {questions.map(({ text, echo }, index) => (
           <TextField
             key={index}

@@ -11,6 +11,9 @@ import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
 import type { SignInContext } from "~/connections/prompts";
 import { inertText } from "~/terminal/text";
+import { LinkButtons } from "./link-buttons";
+import { RenewLink } from "./renew-link";
+import { useRefusalText } from "./use-refusal-text";
 
 interface SignInSheetProps extends SignInContext {
   /** This is absent where pressing a row is the answer. */
@@ -23,6 +26,7 @@ interface SignInSheetProps extends SignInContext {
 export function SignInSheet({ host, refused, banner, onSubmit, onCancel, children }: SignInSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const refusalText = useRefusalText();
   const edit = () => {
     onCancel();
     router.navigate(`/hosts/${host.id}`);
@@ -33,6 +37,7 @@ export function SignInSheet({ host, refused, banner, onSubmit, onCancel, childre
   const notice = words ? (
     <Fields>
       <CodeBlock>{words}</CodeBlock>
+      <LinkButtons text={words} />
     </Fields>
   ) : null;
 
@@ -42,8 +47,9 @@ export function SignInSheet({ host, refused, banner, onSubmit, onCancel, childre
         {formatAddress(host)}
       </Text>
       {refused ? (
-        <Banner text={t("errors.authFailed")}>
+        <Banner text={t("errors.authFailed")} detail={refusalText(refused)}>
           <TextButton role="link" label={t("hosts.edit")} onPress={edit} />
+          <RenewLink refusal={refused} onLeave={onCancel} />
         </Banner>
       ) : null}
       {brief ? notice : null}

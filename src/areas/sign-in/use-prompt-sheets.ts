@@ -3,11 +3,13 @@ import { useStore } from "zustand";
 import type { ShowSheet } from "~/components/sheets/registry";
 import { useCore } from "~/hooks/use-core";
 import type { Answer, Prompt, PromptKind, Question } from "~/connections/prompts";
+import { showApproval } from "./approval-sheet";
 import { showSignInChallenge } from "./challenge-sheet";
 import { showHostKey } from "./host-key-sheet";
 import { showSignInKey } from "./key-sheet";
 import { showSignInPassphrase } from "./passphrase-sheet";
 import { showSignInPassword } from "./password-sheet";
+import { showSignature } from "./signature-sheet";
 
 const sheets: { [Kind in PromptKind]: ShowSheet<Question<Kind>, Answer<Kind>> } = {
   hostKey: showHostKey,
@@ -15,6 +17,8 @@ const sheets: { [Kind in PromptKind]: ShowSheet<Question<Kind>, Answer<Kind>> } 
   key: showSignInKey,
   passphrase: showSignInPassphrase,
   challenge: showSignInChallenge,
+  approval: showApproval,
+  signature: showSignature,
 };
 
 async function present<Kind extends PromptKind>(prompt: Prompt<Kind>, signal: AbortSignal): Promise<void> {

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { assignRoutes, listKnownHosts } from "~/keychain/known-hosts";
+import { addRules } from "~/keychain/host-key-rules";
+import { listKnownHosts } from "~/keychain/known-host-list";
+import { assignRoutes, forgetKey } from "~/keychain/known-hosts";
 import { createTestCore } from "../../../test/fakes/core";
 import { refuseWrites } from "../../../test/fakes/full-disk";
-import { preferredHostKeyType, trustHostKey } from "./host-trust";
+import { preferredHostKeyTypes, trustHostKey } from "./host-trust";
 
 let core, store, berlin, paris, direct;
 
@@ -31,7 +33,7 @@ async function offer(destination, fingerprint) {
 }
 
 const listed = () =>
-  listKnownHosts(store.knownHosts.all(), store.hosts.all()).map((key) => [
+  listKnownHosts(store.knownHosts.all(), store.hostKeyRules.all(), store.hosts.all()).map((key) => [
     key.fingerprintSha256,
     key.routes,
     key.labels,
@@ -60,7 +62,7 @@ test("the key of another route counts as changed on a route that has its own", a
 
 test("a known server is not asked about on a new route, and a later change there warns", async () => {
   await offer(berlin, "B");
-  expect(preferredHostKeyType(store, paris)).toBe("ssh-rsa");
+  expect(preferredHostKeyTypes(store, paris)).toEqual(["ssh-rsa"]);
   expect(await offer(paris, "B")).toBe("trusted");
   expect(await offer(paris, "X")).toBe("changed from B");
   expect(await offer(berlin, "B")).toBe("trusted");
@@ -99,5 +101,72 @@ describe("a key that was stored without routes", () => {
     refuseWrites(core.services.keyValue, "knownHosts");
     assignRoutes(store);
     expect(await offer(berlin, "B")).toBe("trusted");
+  });
+});
+
+describe("imported keys", () => {
+  const importKeys = (hosts, fingerprints, kind = "key") =>
+    addRules(
+      store,
+      [...fingerprints].map((fingerprintSha256) => ({ kind, hosts, algo: "ssh-rsa", fingerprintSha256 })),
+      randomUUID,
+    );
+
+  test("are all trusted, and any other key counts as changed", async () => {
+    importKeys("db,10.0.0.5", "AB");
+    expect(preferredHostKeyTypes(store, direct)).toEqual(["ssh-rsa"]);
+    expect([await offer(direct, "B"), await offer(direct, "A")]).toEqual(["trusted", "trusted"]);
+    expect(await offer(direct, "X")).toBe("changed from B");
+    expect(await offer(paris, "A")).toBe("new on this route");
+  });
+
+  test("warn at the first connection, and raise no alarm on a second route", async () => {
+    importKeys("10.0.0.*", "A");
+    expect(await offer(direct, "X")).toBe("changed from A");
+    expect(await offer(paris, "P")).toBe("new on this route");
+  });
+
+  test("never override a trusted key", async () => {
+    await offer(direct, "D");
+    importKeys("10.0.0.5", "A");
+    expect([await offer(direct, "D"), await offer(direct, "A")]).toEqual(["trusted", "changed from D"]);
+  });
+
+  test("keep to the routes on which they were first seen", async () => {
+    importKeys("10.0.0.5", "BP");
+    expect([await offer(berlin, "B"), await offer(paris, "P")]).toEqual(["trusted", "trusted"]);
+    expect(await offer(paris, "B")).toBe("changed from P");
+  });
+
+  test("with no port vouch for another port, and raise no alarm there", async () => {
+    importKeys("10.0.0.5", "A");
+    const atPort = (port) => ({ ...direct, host: { ...direct.host, port } });
+    expect([await offer(atPort(23), "A"), await offer(atPort(24), "X")]).toEqual(["trusted", "new"]);
+  });
+
+  test("do not count for a name that they exclude", async () => {
+    importKeys("*,!10.0.0.?", "A");
+    expect(await offer(direct, "A")).toBe("new");
+  });
+
+  test("are found by a host's alias, which keeps servers at one address apart", async () => {
+    importKeys("one", "A");
+    const as = (hostKeyAlias) => ({ ...direct, host: { ...direct.host, hostKeyAlias } });
+    expect([await offer(as("One"), "A"), await offer(as("two"), "B")]).toEqual(["trusted", "new"]);
+    expect(await offer(as("one"), "B")).toBe("changed from A");
+  });
+
+  test("are listed once, and forgotten with their host", async () => {
+    importKeys("10.0.0.5", "A");
+    await offer(direct, "A");
+    expect(listed()).toEqual([["A", [[]], "Direct"]]);
+    forgetKey(store, store.knownHosts.all()[0].id);
+    expect(await offer(direct, "A")).toBe("new");
+  });
+
+  test("that are revoked are refused, even once trusted", async () => {
+    await offer(direct, "D");
+    importKeys("*", "D", "revoked");
+    await expect(offer(direct, "D")).rejects.toThrow("hostKeyRevoked");
   });
 });

@@ -1,5 +1,6 @@
 import { AppError, hasCode } from "~/errors/app-error";
 import { candidateKeyIdsOf } from "~/keychain/credential";
+import type { KeyTools } from "~/ssh/keys";
 import type { KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 import type { ConnectionContext } from "../context";
@@ -7,10 +8,23 @@ import type { Ask, SignInContext } from "../prompts";
 
 type SecretKind = "password" | "key";
 
-interface LoadedKey {
+export interface LoadedKey {
   credential: KeyCredential;
   privateKey: string;
   passphrase?: string;
+}
+
+/** Asks until the passphrase opens the key. The server sees none of the tries. */
+export async function unlockKey(keys: KeyTools, key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
+  for (let wrong = false; key.credential.hasPassphrase && key.passphrase === undefined; wrong = true) {
+    const passphrase = await ask("passphrase", { ...shown, keyName: key.credential.name, wrong });
+    try {
+      await keys.inspect(key.privateKey, passphrase);
+      key.passphrase = passphrase;
+    } catch (error) {
+      if (!hasCode(error, "wrongPassphrase", "passphraseNeeded")) throw error;
+    }
+  }
 }
 
 /**
@@ -70,17 +84,14 @@ export class Login {
     if (answer.save) this.unsaved.set("key", false);
   }
 
-  /** Asks until the passphrase opens the key. The server sees none of the tries. */
-  async unlock(key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
-    for (let wrong = false; key.credential.hasPassphrase && key.passphrase === undefined; wrong = true) {
-      const passphrase = await ask("passphrase", { ...shown, keyName: key.credential.name, wrong });
-      try {
-        await this.context.transport.keys.inspect(key.privateKey, passphrase);
-        key.passphrase = passphrase;
-      } catch (error) {
-        if (!hasCode(error, "wrongPassphrase", "passphraseNeeded")) throw error;
-      }
-    }
+  unlock(key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
+    return unlockKey(this.context.transport.keys, key, ask, shown);
+  }
+
+  /** Gives the key's record as it is now stored, since its certificate may have been renewed after it was loaded. */
+  latestRecordOf({ credential }: LoadedKey): KeyCredential {
+    const stored = this.context.store.credentials.get(credential.id);
+    return stored?.type === "privateKey" && stored.fingerprint === credential.fingerprint ? stored : credential;
   }
 
   markAccepted(secret: SecretKind): void {

@@ -159,7 +159,30 @@ test("a prompt shows the banner, the server's instruction and whether the last t
   server.script.banner = "Staff only\n";
   const rounds = [{ ...PASSWORD, challenge: { ...PASSWORD.challenge, instruction: "Use your LDAP login" } }];
   const { asked } = await connect({ stages: [{ rounds }], user: [password("no"), password("pw")] });
-  expect(asked).toMatchObject([false, true].map((refused) => ({ refused, banner: "Staff only\nUse your LDAP login" })));
+  expect(asked.map(({ banner }) => banner)).toEqual(Array(2).fill("Staff only\nUse your LDAP login"));
+  expect(asked.map(({ refused }) => refused?.password)).toEqual([undefined, true]);
+});
+
+describe("a refusal", () => {
+  const named = ({ key, password, responses }) =>
+    [key?.id, password && "password", responses && "responses"].filter(Boolean);
+
+  test("names the key or the password in the next prompt, and both in the failure", async () => {
+    const user = [password("a"), password("b")];
+    const { session, asked } = await connect({ stages: [{ key: "other", password: "pw" }], key: "plain", user });
+    expect(asked.map(({ refused }) => named(refused))).toEqual([[keys.plain.id], ["password"]]);
+    expect(named(session.status.getState().failure.refusal)).toEqual([keys.plain.id, "password"]);
+  });
+
+  test("does not name a key that was accepted, and is known when the server hangs up", async () => {
+    server.script.maxAuthTries = 1;
+    const { session } = await connect({
+      stages: [{ key: "plain" }, { rounds: [CODE] }],
+      key: "plain",
+      user: [challenge("1")],
+    });
+    expect(named(session.status.getState().failure.refusal)).toEqual(["responses"]);
+  });
 });
 
 describe("saving what was typed", () => {

@@ -1,16 +1,18 @@
-import { AppError } from "~/errors/app-error";
+import { hasCode } from "~/errors/app-error";
+import { needsRenewal } from "~/keychain/certificate";
 import type { AuthAnswer, Challenge, SshConnection } from "~/ssh/transport";
-import type { Ask, SignInContext } from "../prompts";
+import type { KeyCredential } from "~/store/credentials";
+import type { SignInContext } from "../prompts";
+import { type BannerOptions, Banners } from "./banners";
 import type { Login } from "./login";
 import { asksForPassword } from "./password-question";
+import { type Refusal, RefusalError } from "./refusal";
 
 const MOST_FAILURES = 3;
 
-export interface SignInOptions {
-  ask: Ask;
+export interface SignInOptions extends BannerOptions {
   /** This is false on an automatic reconnect, which ends if a secret that worked before is refused. */
   byUser: boolean;
-  onBanner: (text: string) => void;
 }
 
 /** A sign-in takes one connection through authentication. It picks each method, and counts the failures. */
@@ -19,6 +21,8 @@ export class SignIn {
   /** The server has been given these since it last offered its methods. `responses` were typed by the user. */
   private given = new Set<"password" | "key" | "responses">();
   private keyTried = false;
+  /** A refusal names this key. Of several candidates, it is the one whose certificate is out of date. */
+  private keyToBlame: KeyCredential | undefined;
   private stagePassed = false;
   private passwordAccepted = false;
   /** OpenSSH offers keyboard-interactive even where it has nothing to ask. */
@@ -30,22 +34,28 @@ export class SignIn {
     private readonly login: Login,
     private readonly options: SignInOptions,
   ) {
-    this.shown = { host: login.host, refused: false, banner: "" };
+    this.shown = { host: login.host, banner: "" };
   }
 
   /** Resolves once signed in. The host key must already be trusted. */
   async run(connection: SshConnection): Promise<void> {
-    for (let step = await connection.verifyHostKey(); ;) {
-      if (step.banner) {
-        this.shown.banner += step.banner;
-        this.options.onBanner(step.banner);
-      }
+    const onBanner = (text: string): void => {
+      this.shown.banner += text;
+      this.options.onBanner(text);
+    };
+    const banners = new Banners(this.login.host, { ...this.options, onBanner });
+    for (let step = await banners.waitFor(connection.verifyHostKey((text) => banners.receive(text))); ;) {
       const accepted = step.kind === "done" || (step.kind === "choose" && step.previous === "partial");
       for (const secret of this.given) if (accepted && secret !== "responses") this.login.markAccepted(secret);
       if (step.kind === "done") break;
       if (step.kind === "choose" && step.previous) this.recordOutcome(step.previous);
       const answer = step.kind === "choose" ? await this.choose(step.methods) : await this.respond(step);
-      step = await connection.authenticate(answer);
+      step = await banners.waitFor(connection.authenticate(answer)).catch((cause: unknown) => {
+        if (!hasCode(cause, "authFailed")) throw cause;
+        // The server hung up in place of its last refusal.
+        if (this.given.size > 0) this.shown.refused = this.refusalOf(this.given);
+        throw this.failure("authFailed", { cause });
+      });
     }
     this.login.failures = 0;
   }
@@ -54,7 +64,7 @@ export class SignIn {
     const { given, login } = this;
     this.given = new Set();
     if (outcome === "partial") {
-      this.shown.refused = false;
+      this.shown.refused = this.keyToBlame = undefined;
       this.stagePassed = true;
       this.passwordAccepted ||= given.has("password");
     } else if (given.size === 0) {
@@ -63,13 +73,26 @@ export class SignIn {
       login.forget("key");
       this.keyTried = false;
     } else {
-      if (!this.options.byUser && !given.has("responses")) throw new AppError("authFailed");
-      if (++login.failures >= MOST_FAILURES) throw new AppError("tooManyFailures");
-      this.shown.refused = true;
+      this.shown.refused = this.refusalOf(given);
+      if (!this.options.byUser && !given.has("responses")) throw this.failure("authFailed");
+      if (++login.failures >= MOST_FAILURES) throw this.failure("tooManyFailures");
       this.preferPassword = given.has("responses") && !given.has("password");
       if (given.has("password")) login.forget("password");
       if (given.has("key")) login.forget("key");
     }
+  }
+
+  private refusalOf(given: SignIn["given"]): Refusal {
+    return {
+      key: given.has("key") ? this.keyToBlame : undefined,
+      password: given.has("password"),
+      responses: given.has("responses"),
+    };
+  }
+
+  /** A failure names the latest refusal, and also a key that was refused before it. */
+  private failure(code: "authFailed" | "tooManyFailures", options?: ErrorOptions): RefusalError {
+    return new RefusalError(code, { ...this.shown.refused, key: this.keyToBlame }, options);
   }
 
   private async choose(methods: string[]): Promise<AuthAnswer> {
@@ -82,7 +105,7 @@ export class SignIn {
     // Before `password`, as OpenSSH does: where PAM wants a code as well, only this method can ask for it.
     if (challenges && !untried) return { kind: "keyboard-interactive" };
     if (password) return { kind: "password", password: await this.givePassword() };
-    throw new AppError("authFailed");
+    throw this.failure("authFailed");
   }
 
   private async offerKey(otherMethods: boolean): Promise<AuthAnswer | undefined> {
@@ -93,13 +116,23 @@ export class SignIn {
     this.keyTried = true;
     const wanted = login.host.authMethod !== "password" || !otherMethods;
     if (!login.key && login.hasUntriedKeys) await login.loadNextKey();
-    if (!login.key && wanted && byUser) await login.askKey(ask, shown, otherMethods);
+    if (!login.key && wanted && byUser) {
+      await login.askKey(ask, shown, otherMethods);
+      this.keyToBlame = undefined;
+    }
 
     const { key } = login;
     if (!key) return undefined;
     await login.unlock(key, ask, shown);
+    const credential = login.latestRecordOf(key);
+    if (!this.keyToBlame || !needsRenewal(this.keyToBlame)) this.keyToBlame = credential;
     this.given.add("key");
-    return { kind: "publickey", privateKey: key.privateKey, passphrase: key.passphrase };
+    return {
+      kind: "publickey",
+      privateKey: key.privateKey,
+      passphrase: key.passphrase,
+      certificate: credential.certificate,
+    };
   }
 
   private async givePassword(instruction = ""): Promise<string> {

@@ -2,15 +2,14 @@ import { AppError } from "~/errors/app-error";
 import { Emitter } from "~/utils/emitter";
 import { collectOutput } from "../commands";
 import type { Forward, ForwardRequest, ForwardStatus } from "../forward";
-import type { AuthAnswer, AuthStep, ConnectOptions, SshConnection } from "../transport";
+import type { AuthAnswer, AuthStep, BannerListener, ConnectOptions, SshConnection } from "../transport";
+import { AgentRelay } from "./agent-relay";
 import type { EngineObject } from "./engine-object";
 import type { ConnectionEvent } from "./methods";
 import { openShell, startCommand } from "./program";
 import { openSftp } from "./sftp";
 
-const MAX_BANNER_LENGTH = 64 * 1024;
-
-type SignInEvent = Exclude<ConnectionEvent, { kind: "banner" | "stalled" }>;
+type SignInEvent = Extract<ConnectionEvent, { kind: "hostKey" | AuthStep["kind"] }>;
 
 const objects = new WeakMap<SshConnection, EngineObject>();
 
@@ -43,13 +42,19 @@ function createConnection(
   first: Extract<ConnectionEvent, { kind: "hostKey" }>,
 ): SshConnection {
   const stallChanges = new Emitter<boolean>();
+  const agentRelay = new AgentRelay(object);
   let stalled = false;
-  let banner = "";
+  let onBanner: BannerListener | undefined;
   let step: SignInEvent = first;
   let onStep = (_: SignInEvent): void => {};
 
   function onEvent(event: ConnectionEvent): void {
-    if (event.kind === "banner") banner = (banner + event.data).slice(0, MAX_BANNER_LENGTH);
+    if (event.kind === "banner") {
+      const answer = { question: event.question, answer: onBanner?.(event.data) ?? null };
+      // The answer fails only once the connection has ended, which the waiting step reports.
+      object.call("connection.answer", answer).catch(() => {});
+    } else if (event.kind === "agent") void agentRelay.answer(event);
+    else if (event.kind === "agentClosed") agentRelay.abort(event.data);
     else if (event.kind === "stalled") stallChanges.emit((stalled = event.data));
     else onStep(event);
   }
@@ -57,6 +62,7 @@ function createConnection(
   const ended = object
     .readEach((events) => events.forEach(onEvent))
     .then<never, AppError>(undefined, (reason) => reason);
+  void ended.then(() => agentRelay.abortAll());
 
   async function answerStep(answer: AuthAnswer | null): Promise<AuthStep> {
     if ((answer === null) !== (step === first)) throw new AppError("badRequest");
@@ -64,9 +70,8 @@ function createConnection(
     await object.call("connection.answer", { question: step.question, answer });
     const next = await Promise.race([nextStep, ended]);
     if (next instanceof Error) throw next;
-    const result = { kind: next.kind, ...next.data, ...(banner && { banner }) } as AuthStep;
-    [step, banner] = [next, ""];
-    return result;
+    step = next;
+    return { kind: next.kind, ...next.data } as AuthStep;
   }
 
   return {
@@ -76,8 +81,12 @@ function createConnection(
       return stalled;
     },
     onStallChange: (listener) => stallChanges.subscribe(listener),
-    verifyHostKey: () => answerStep(null),
+    verifyHostKey(listener) {
+      onBanner = listener;
+      return answerStep(null);
+    },
     authenticate: answerStep,
+    forwardAgent: (agent) => agentRelay.start(agent),
     openShell: (options) => openShell(object, options),
     run: (command, signal) => startCommand(object, command, signal),
     exec: async (command, stdin = "", signal) => collectOutput(await startCommand(object, command, signal), stdin),

@@ -28,7 +28,9 @@ export type ConnectionEvent =
   | { kind: "choose"; data: Ssh.AuthChoice; question: number }
   | { kind: "challenge"; data: Ssh.Challenge; question: number }
   | { kind: "done"; data: null; question?: undefined }
-  | { kind: "banner"; data: string }
+  | { kind: "banner"; data: string; question: number }
+  | { kind: "agent"; data: { channel: number; message: Base64 }; question: number }
+  | { kind: "agentClosed"; data: number }
   | { kind: "stalled"; data: boolean };
 
 export interface ProgramOutput {
@@ -45,7 +47,8 @@ export interface Methods {
   close: (params: { handle: number }) => void;
 
   connect: (params: Omit<Ssh.ConnectOptions, "via"> & { via?: number }) => Opened<ConnectionEvent[]>;
-  "connection.answer": (params: { question?: number; answer: Ssh.AuthAnswer | null }) => void;
+  "connection.answer": (params: { question?: number; answer: Ssh.AuthAnswer | Base64 | number | null }) => void;
+  "connection.forwardAgent": () => void;
   "connection.details": () => Ssh.ConnectionDetails;
   "connection.setInteractive": (params: { interactive: boolean }) => void;
   "connection.probe": (params: { timeoutMs: number }) => number;
@@ -69,6 +72,7 @@ export interface Methods {
 
   "keys.generate": (params: GenerateOptions) => KeyInfo & { privateKey: string };
   "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
+  "keys.sign": (params: { privateKey: string; passphrase?: string; algorithm: string; data: Base64 }) => Base64;
   "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;
 
   "sftp.open": (params: { launch?: SftpLaunch }) => Opened & SftpExtensions;

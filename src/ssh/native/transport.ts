@@ -29,6 +29,8 @@ export function createNativeTransport(call: EngineCall): SshTransport {
     keys: {
       generate: (options) => engine.call("keys.generate", options),
       inspect: (privateKey, passphrase) => engine.call("keys.inspect", { privateKey, passphrase }),
+      sign: async ({ privateKey, passphrase }, algorithm, data) =>
+        toUint8Array(await engine.call("keys.sign", { privateKey, passphrase, algorithm, data: fromUint8Array(data) })),
       derive: async (passphrase, salt) =>
         toUint8Array(await engine.call("keys.derive", { passphrase, salt: fromUint8Array(salt) })),
     },

@@ -21,6 +21,7 @@ export const routes = {
   "/keychain": [() => {}, (core) => kinds.forEach((fields) => addCredential(core, fields))],
   "/keychain/[id]": eachKind,
   "/keychain/replace/[id]": eachKind,
+  "/settings/authority": () => {},
   "/settings/known-hosts": [() => {}, async (core) => void (await addSession(core))],
 };
 
