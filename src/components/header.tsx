@@ -14,14 +14,18 @@ export interface HeaderProps {
   actions?: ReactNode;
   /** What the arrow does, if not going back a screen. Null hides it. */
   onBack?: (() => void) | null;
+  /** This button takes the place of the arrow. */
+  leading?: ReactNode;
 }
 
-export function Header({ title, actions, onBack }: HeaderProps) {
+export function Header({ title, actions, onBack, leading }: HeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
     <View className="min-h-14 flex-row items-center px-1">
-      {onBack === null ? null : <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack ?? goBack} />}
+      {onBack === null
+        ? null
+        : (leading ?? <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack ?? goBack} />)}
       <Text
         role="heading"
         variant={actions && title.length > LONG_TITLE ? "strong" : "header"}

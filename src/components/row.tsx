@@ -12,6 +12,8 @@ export interface RowProps extends Omit<TouchableProps, "children"> {
   icon?: IconName;
   tone?: Tone;
   iconTone?: Tone;
+  /** This small label stands beside the title. */
+  tag?: ReactNode;
   /** Decoration at the right end, inside the pressed area. */
   trailing?: ReactNode;
   /** A control of its own at the right end. */
@@ -21,15 +23,29 @@ export interface RowProps extends Omit<TouchableProps, "children"> {
 }
 
 /** A list row. Without `onPress` it is plain content. */
-export function Row({ title, detail, icon, tone, iconTone = tone, trailing, control, children, ...press }: RowProps) {
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  iconTone = tone,
+  tag,
+  trailing,
+  control,
+  children,
+  ...press
+}: RowProps) {
   const layout = `min-h-14 flex-1 flex-row items-center gap-4 py-3 pl-4 ${control ? "" : "pr-4"}`;
   const content = (
     <>
       {icon ? <Icon name={icon} tone={iconTone} /> : null}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" tone={tone} numberOfLines={2}>
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" tone={tone} numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          {tag}
+        </View>
         {detail ? <Text variant="detail">{detail}</Text> : null}
         {children}
       </View>

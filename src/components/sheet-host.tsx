@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "~/hooks/use-theme";
 import { announceToasts } from "~/hooks/use-toast";
 import { Cover } from "./cover";
-import { dismissTop, type OpenSheet, useOpenSheets } from "./sheets/registry";
+import { dismissTop, type OpenSheet, SheetHostIds, useOpenSheets } from "./sheets/registry";
 import { TapShield } from "./tap-shield";
 import { Themed } from "./themed";
 import { Toast } from "./toast";
@@ -124,7 +124,7 @@ function SheetModal({ first, sheets, locked }: { first: OpenSheet; sheets: OpenS
       <View className="shrink" style={{ maxHeight }}>
         {sheets.map((sheet) => (
           <Themed key={sheet.id} className={sheet === top && !locked ? "shrink" : "hidden"}>
-            {sheet.content}
+            <SheetHostIds value={sheet.hostIds}>{sheet.content}</SheetHostIds>
           </Themed>
         ))}
       </View>

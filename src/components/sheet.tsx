@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-actions-sheet";
 import type { Tone } from "~/constants/theme";
 import { KeepDrags } from "./keep-drags";
+import { ProductionStrip } from "./production";
+import { SheetHostIds } from "./sheets/registry";
 import { Text } from "./text";
 
 interface SheetFrameProps {
@@ -14,13 +16,17 @@ interface SheetFrameProps {
 }
 
 function SheetTitle({ title, tone, actions }: Omit<SheetFrameProps, "children">) {
+  const hostIds = use(SheetHostIds);
   return (
-    <View className="min-h-12 flex-row items-center pl-4 pr-1">
-      <Text role="heading" variant="title" tone={tone} numberOfLines={3} className="flex-1 py-2 pr-3">
-        {title}
-      </Text>
-      {actions}
-    </View>
+    <>
+      {hostIds ? <ProductionStrip hostIds={hostIds} className="mb-1 mt-2" /> : null}
+      <View className="min-h-12 flex-row items-center pl-4 pr-1">
+        <Text role="heading" variant="title" tone={tone} numberOfLines={3} className="flex-1 py-2 pr-3">
+          {title}
+        </Text>
+        {actions}
+      </View>
+    </>
   );
 }
 

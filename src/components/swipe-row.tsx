@@ -12,10 +12,14 @@ import { type Action, showActions } from "./sheets/choices";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-interface SwipeRowProps extends Omit<RowProps, "id" | "onPress"> {
+interface SwipeRowProps extends Omit<RowProps, "id" | "onPress" | "onLongPress"> {
   /** The record's id. A list reuses a row for another record, which must not inherit an open swipe. */
   id: string;
   actions: readonly Action[];
+  /** The sheet lists these, where it has more to offer than the swipe. */
+  menuActions?: readonly Action[];
+  /** A long press does this, in place of showing the sheet. */
+  onLongPress?: () => void;
   /** Undefined disables the press. The swipe and the button still work. */
   onPress: (() => void) | undefined;
 }
@@ -23,12 +27,12 @@ interface SwipeRowProps extends Omit<RowProps, "id" | "onPress"> {
 const ACTION_WIDTH = 96;
 
 /** A row whose actions appear on a swipe to the left, and in a sheet on a long press or from its button. */
-export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
+export function SwipeRow({ id, actions, menuActions = actions, onPress, onLongPress, ...row }: SwipeRowProps) {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const swipeable = useRef<SwipeableMethods>(null);
   const [swiped, setSwiped] = useRecyclingState(false, [id]);
-  const showMenu = () => attempt(() => showActions(row.title, actions));
+  const showMenu = () => attempt(() => showActions(row.title, menuActions));
   useEffect(() => swipeable.current?.reset(), [id]);
   // Swipeable builds its gestures again whenever these change.
   const onOpening = useCallback(() => setSwiped(true), [setSwiped]);
@@ -77,7 +81,7 @@ export function SwipeRow({ id, actions, onPress, ...row }: SwipeRowProps) {
         dimmed={false}
         // The end of a swipe also arrives as a press.
         onPress={() => swiped || onPress?.()}
-        onLongPress={() => swiped || showMenu()}
+        onLongPress={() => swiped || (onLongPress ?? showMenu)()}
         control={
           <IconButton
             icon="more-vertical"

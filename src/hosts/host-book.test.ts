@@ -37,7 +37,7 @@ test("jump hosts cannot form a loop, and one in use cannot be deleted", async ()
   const third = await addHost({ jumpHostId: second.id });
 
   await expect(hostBook.save(draft({ jumpHostId: third.id }, first))).rejects.toMatchObject({ code: "jumpLoop" });
-  expect(hostBook.dependents(first.id)).toEqual([second]);
+  expect(hostBook.dependents([first.id])).toEqual([second]);
   expect(() => hostBook.remove(first.id)).toThrow();
   expect(store.hosts.all()).toEqual([first, second, third]);
 });
@@ -139,5 +139,36 @@ describe("a pasted command", () => {
     const { hostBook, store } = createTestCore();
     await hostBook.save(draft({ ...pasted("-J gate.test", store), jumpHostId: "" }));
     expect(store.hosts.all()).toHaveLength(1);
+  });
+});
+
+describe("several hosts at once", () => {
+  test("go behind a jump host, except those on its own route", async () => {
+    const { hostBook, store, addHost } = createTestCore();
+    const outer = await addHost();
+    const inner = await addHost({ jumpHostId: outer.id });
+    const web = await addHost();
+    expect(hostBook.setJumpHost([outer.id, inner.id, web.id], inner.id)).toBe(1);
+    expect(store.hosts.all().map(({ jumpHostId }) => jumpHostId)).toEqual([undefined, outer.id, inner.id]);
+    expect(() => hostBook.setJumpHost([outer.id], web.id)).toThrow("jumpLoop");
+  });
+
+  test("take a credential with its auth method", async () => {
+    const { hostBook, store, keychain, addHost } = createTestCore();
+    const [first, second, third] = [await addHost({ password: "pw" }), await addHost(), await addHost()];
+    const key = await keychain.generateKey("Key", { algo: "ed25519" });
+    hostBook.setCredential([first.id, second.id], key);
+    const linked = { authMethod: "key", credentialId: key.id };
+    expect(store.hosts.all()).toMatchObject([linked, linked, third]);
+  });
+
+  test("are deleted with their jump host, unless another host needs it", async () => {
+    const { hostBook, store, addHost } = createTestCore();
+    const gate = await addHost();
+    const [web, db] = [await addHost({ jumpHostId: gate.id }), await addHost({ jumpHostId: gate.id })];
+    expect(() => hostBook.remove([gate.id, web.id])).toThrow();
+    expect(store.hosts.all()).toHaveLength(3);
+    hostBook.remove([gate.id, web.id, db.id]);
+    expect(store.hosts.all()).toEqual([]);
   });
 });

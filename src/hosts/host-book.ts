@@ -1,7 +1,9 @@
 import { routeTo } from "~/addresses/route";
+import { AppError } from "~/errors/app-error";
 import type { Keychain } from "~/keychain/keychain";
 import { ifStorable, type Store } from "~/store";
 import { nameOfCopy } from "~/store/copy-name";
+import type { Credential } from "~/store/credentials";
 import { NAME_LIMIT } from "~/store/fields";
 import { DEFAULT_KEEP_ALIVE_SEC, type Host, hostSchema } from "~/store/hosts";
 import type { HostDraft } from "./host-form";
@@ -99,6 +101,7 @@ export class HostBook {
       label: nameOfCopy(host.label, suffix),
       createdAt: new Date().toISOString(),
       lastConnectedAt: undefined,
+      isPinned: undefined,
     };
     const own = tunnels.all().filter((tunnel) => tunnel.hostId === host.id);
     this.store.transaction(() => {
@@ -108,17 +111,47 @@ export class HostBook {
     return copy;
   }
 
-  /** Lists the hosts that connect through this one. While there are any, it cannot be deleted. */
-  dependents(hostId: string): Host[] {
-    return this.store.hosts.all().filter((host) => host.jumpHostId === hostId && host.id !== hostId);
+  /** Gives several hosts the same values. A temporary host is saved by that. */
+  updateAll(hostIds: readonly string[], changes: Partial<Omit<Host, "id">>): void {
+    const { hosts } = this.store;
+    const found = hostIds.flatMap((id) => hosts.get(id) ?? []);
+    hosts.putAll(found.map((host) => ({ ...host, ...changes, isTemporary: undefined })));
   }
 
-  /** Deletes the host and its tunnels. */
-  remove(hostId: string): void {
-    if (this.dependents(hostId).length > 0) throw new Error("Other hosts connect through this host");
+  /** Makes several hosts sign in with one credential or, given none, ask when they connect. */
+  setCredential(hostIds: readonly string[], credential: Credential | undefined): void {
     this.store.transaction(() => {
-      this.store.tunnels.removeWhere((tunnel) => tunnel.hostId === hostId);
-      this.store.hosts.remove(hostId);
+      this.updateAll(hostIds, { credentialId: undefined, candidateKeyIds: undefined, missingCredential: undefined });
+      if (credential) this.keychain.link(hostIds, credential);
+    });
+  }
+
+  /**
+   * Routes several hosts through a jump host or, given none, directly. The hosts of its own route would form a loop, so
+   * they stay as they are. It returns how many hosts it changed.
+   */
+  setJumpHost(hostIds: readonly string[], jumpHostId: string | undefined): number {
+    const jumpHost = this.store.hosts.get(jumpHostId);
+    const route = jumpHost ? routeTo(jumpHost, (id) => this.store.hosts.get(id)) : [];
+    const behind = hostIds.filter((id) => !route.some((hop) => hop.id === id));
+    if (behind.length === 0) throw new AppError("jumpLoop");
+    this.updateAll(behind, { jumpHostId: jumpHost?.id });
+    return behind.length;
+  }
+
+  /** Lists the other hosts that connect through these. While there are any, these cannot be deleted. */
+  dependents(hostIds: readonly string[]): Host[] {
+    const ids = new Set<string | undefined>(hostIds);
+    return this.store.hosts.all().filter((host) => ids.has(host.jumpHostId) && !ids.has(host.id));
+  }
+
+  /** Deletes one host or several, with their tunnels. */
+  remove(hostIds: string | readonly string[]): void {
+    const ids = new Set([hostIds].flat());
+    if (this.dependents([...ids]).length > 0) throw new Error("Other hosts connect through this host");
+    this.store.transaction(() => {
+      this.store.tunnels.removeWhere((tunnel) => ids.has(tunnel.hostId));
+      this.store.hosts.removeWhere((host) => ids.has(host.id));
     });
   }
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { findHosts, sortHosts, withGroupHeadings } from "./host-list";
+import { findHosts, sortHosts, withGroupHeadings, withPinnedAndRecent } from "./host-list";
 
 const hosts = sortHosts(
   [
@@ -20,3 +20,24 @@ test.each([
   ["root@pi.", ["pi"]],
   ["nothing", []],
 ])("the list for %j", (query, expected) => expect(names(query)).toEqual(expected));
+
+const arranged = (all, folded = []) =>
+  withPinnedAndRecent(sortHosts(all), new Set(folded)).map((item) => item.host?.label ?? `# ${item.name}`);
+
+test("a pinned host comes first and stays in its group, which can be folded", () => {
+  const pinned = hosts.map((host) => ({ ...host, isPinned: host.label === "Web-2" }));
+  const start = ["# pinned", "Web-2", "# ungrouped", "pi", "# Build"];
+  expect(arranged(pinned, ["build"])).toEqual([...start, "# Production", "Web-2", "web-10"]);
+  expect(arranged(pinned, ["production"])).toEqual([...start, "ci", "# Production"]);
+});
+
+test("a long list has the three latest hosts that are not pinned on top, and a short one keeps its order", () => {
+  const many = Array.from({ length: 9 }, (_, at) => ({
+    id: String(at),
+    label: `h${at}`,
+    isPinned: at === 8,
+    lastConnectedAt: `2027-01-0${at + 1}T00:00:00Z`,
+  }));
+  expect(arranged(many).join(" ")).toBe("# pinned h8 # recent h7 h6 h5 # ungrouped h0 h1 h2 h3 h4");
+  expect(arranged(many.slice(0, 3))).toEqual(["h0", "h1", "h2"]);
+});

@@ -1,9 +1,19 @@
 import { formatAddress } from "~/addresses/address";
+import { groupIdOf } from "~/store/groups";
 import type { Host } from "~/store/hosts";
 import { search } from "~/utils/search";
 import { sortByText } from "~/utils/sort";
 
-export type HostListItem = { kind: "group"; key: string; name: string } | { kind: "host"; key: string; host: Host };
+const MOST_RECENT_HOSTS = 3;
+/** A list of up to this many hosts fits on a screen, and so needs no section for the recent ones. */
+const SHORT_LIST = 8;
+
+export type HostListItem = { key: string } & (
+  | { kind: "section"; name: "pinned" | "recent" | "ungrouped" }
+  | { kind: "group"; name: string; hosts: Host[]; isFolded: boolean }
+  /** A row that stands apart from its group's heading names the group itself. */
+  | { kind: "host"; host: Host; namesGroup: boolean }
+);
 
 /** Puts ungrouped hosts first and then each group, all in natural order. */
 export function sortHosts(hosts: readonly Host[]): Host[] {
@@ -14,16 +24,37 @@ export function findHosts(hosts: readonly Host[], query: string): readonly Host[
   return search(hosts, query, (host) => `${host.label} ${formatAddress(host)} ${host.groupName ?? ""}`);
 }
 
-/** Puts a heading before each group of the sorted hosts. */
-export function withGroupHeadings(sorted: readonly Host[]): HostListItem[] {
-  return sorted.flatMap((host, index): HostListItem[] => {
-    const row = { kind: "host", key: host.id, host } as const;
-    const name = host.groupName;
-    const startsGroup = name && name.toLowerCase() !== sorted[index - 1]?.groupName?.toLowerCase();
-    return startsGroup ? [{ kind: "group", key: `group:${host.id}`, name }, row] : [row];
+/** Puts a heading before each group of the sorted hosts, and leaves out the hosts of the folded groups. */
+export function withGroupHeadings(sorted: readonly Host[], foldedIds?: ReadonlySet<string>): HostListItem[] {
+  const groups = new Map<string, Host[]>();
+  for (const host of sorted) {
+    const id = groupIdOf(host.groupName);
+    if (!groups.get(id)?.push(host)) groups.set(id, [host]);
+  }
+  return [...groups].flatMap(([id, hosts]): HostListItem[] => {
+    const name = hosts[0]?.groupName;
+    const isFolded = foldedIds?.has(id) ?? false;
+    const rows = hosts.map((host) => ({ kind: "host", key: host.id, host, namesGroup: false }) as const);
+    return name ? [{ kind: "group", key: `group:${id}`, name, hosts, isFolded }, ...(isFolded ? [] : rows)] : rows;
   });
 }
 
-export function groupNames(hosts: readonly Host[]): string[] {
-  return sortByText([...new Set(hosts.flatMap((host) => host.groupName ?? []))], (name) => name);
+/** Lists the pinned and the recent hosts before the rest. Each stays in its group too, so that a group is always whole. */
+export function withPinnedAndRecent(sorted: readonly Host[], foldedIds: ReadonlySet<string>): HostListItem[] {
+  const pinned = sorted.filter((host) => host.isPinned);
+  const recent = (sorted.length > SHORT_LIST ? sorted : [])
+    .flatMap((host) => (host.lastConnectedAt && !host.isPinned ? { host, at: Date.parse(host.lastConnectedAt) } : []))
+    .sort((a, b) => b.at - a.at)
+    .slice(0, MOST_RECENT_HOSTS)
+    .map(({ host }) => host);
+  const first = new Set([...pinned, ...recent]);
+  const others = sorted.filter((host) => host.groupName || !first.has(host));
+  const rest = withGroupHeadings(others, foldedIds);
+  if (first.size > 0 && rest[0]?.kind === "host") rest.unshift({ kind: "section", key: "rest", name: "ungrouped" });
+  return [...section("pinned", pinned), ...section("recent", recent), ...rest];
+}
+
+function section(name: "pinned" | "recent", hosts: readonly Host[]): HostListItem[] {
+  const rows = hosts.map((host) => ({ kind: "host", key: `${name}:${host.id}`, host, namesGroup: true }) as const);
+  return rows.length > 0 ? [{ kind: "section", key: name, name }, ...rows] : [];
 }

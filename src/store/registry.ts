@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Collection, type Identified, type Layout } from "./collection";
 import { credentialSchema } from "./credentials";
+import { groupSchema } from "./groups";
 import { hostSchema } from "./hosts";
 import type { JournaledStorage } from "./journal";
 import { hostKeyRuleSchema, knownHostSchema } from "./known-hosts";
@@ -21,6 +22,7 @@ import { workspaceSchema } from "./workspace";
  */
 export const registry = {
   hosts: collection(hostSchema),
+  groups: collection(groupSchema),
   credentials: collection(credentialSchema),
   /**
    * These refs name secrets that belong to no credential: not yet, or no longer. The secure store cannot be listed, so

@@ -28,7 +28,7 @@ interface TransfersContext extends UploadContext {
 type Request = Pick<TransferRecord, "direction" | "remotePath" | "isFolder" | "size" | "cachedId">;
 
 /** This makes the questions of one request. With `several` files, an answer can be given for all of them. */
-type NewQuestions = (several: boolean) => UploadQuestions;
+type NewQuestions = (hostId: string, several: boolean) => UploadQuestions;
 
 const nobodyToAsk = (): Promise<never> => Promise.reject(new AppError("alreadyExists"));
 
@@ -104,9 +104,9 @@ export class Transfers extends TransferQueue {
   }
 
   /** The questions are made when the first is asked, since transfers are restored before any screen is drawn. */
-  private questionsOfRestored({ alone, isFolder }: TransferRecord): UploadQuestions {
+  private questionsOfRestored({ hostId, alone, isFolder }: TransferRecord): UploadQuestions {
     let made: UploadQuestions | undefined;
-    const questions = (): UploadQuestions => (made ??= this.newQuestions(isFolder || !alone));
+    const questions = (): UploadQuestions => (made ??= this.newQuestions(hostId, isFolder || !alone));
     return {
       aboutFile: (...question) => questions().aboutFile(...question),
       aboutExisting: (...question) => questions().aboutExisting(...question),

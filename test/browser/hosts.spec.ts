@@ -64,12 +64,13 @@ test("hosts are searched, duplicated by a swipe and deleted from a long press", 
 
   await app.hostRow("db (copy)").hover();
   await page.mouse.down();
-  await expect(page.getByRole("dialog")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "1 selected" })).toBeVisible();
   await page.mouse.up();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
-  await expect(page.getByRole("heading", { name: "Delete db (copy)?" })).toBeVisible();
   await app.button("Delete").click();
+  await expect(page.getByRole("heading", { name: "Delete db (copy)?" })).toBeVisible();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
 
+  await expect(app.hostRow("db")).toBeVisible();
   await expect(app.hostRow("db (copy)")).toBeHidden();
   expect((await app.stored()).store.tunnels.all()).toHaveLength(1);
 });

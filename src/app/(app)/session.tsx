@@ -7,6 +7,7 @@ import { SessionToolbar } from "~/areas/session/session-toolbar";
 import { NetworkBanner } from "~/areas/session/network-banner";
 import { useLayout } from "~/areas/session/use-layout";
 import { SafeArea } from "~/components/screen";
+import { useScreenHost } from "~/components/sheets/registry";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
 import { mainView } from "~/session/workspace";
@@ -19,6 +20,7 @@ export default function SessionRoute() {
   const inView = (useLayout() === "single" ? [pane] : panes).flatMap((each) => each?.session ?? []);
   const empty = !pane;
 
+  useScreenHost(pane?.session.host.id);
   useFocusEffect(
     useCallback(() => {
       if (empty) router.dismissTo("/");

@@ -4,7 +4,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { RootBanner } from "~/areas/sudo/root-banner";
 import { Banner } from "~/components/banner";
+import { ProductionStrip } from "~/components/production";
 import { SafeArea } from "~/components/screen";
+import { useScreenHost } from "~/components/sheets/registry";
 import { useDiscardGuard } from "~/components/sheets/use-discard-guard";
 import type { TextFile } from "~/files/text/text-file";
 import { useBackHandler } from "~/hooks/use-back-handler";
@@ -28,6 +30,7 @@ export function FileEditor({ file }: { file: TextFile }) {
   const [searching, setSearching] = useState(false);
   const loaded = version > 0;
 
+  useScreenHost(access.connection.host.id);
   useDiscardGuard(dirty, useEditorActions(file).discard);
   useBackHandler(searching, () => setSearching(false));
   useEffect(() => () => editor.closeIfSaved(file), [editor, file]);
@@ -35,6 +38,7 @@ export function FileEditor({ file }: { file: TextFile }) {
   return (
     <SafeArea>
       <EditorHeader file={file} />
+      <ProductionStrip hostIds={[access.connection.host.id]} />
       {access.isRoot ? <RootBanner /> : null}
       <LinkBanner file={file} />
       <InterruptedSaves connection={access.connection} />

@@ -46,6 +46,7 @@ export function useDraftOffer(): void {
     if (!draft || !host || offered.current) return;
     offered.current = true;
     void showConfirm({
+      aboutHostIds: [host.id],
       title: titleOf(t, draft.path),
       message: t("editor.draft.kept", { place: placeOf(host, draft.path) }),
       confirm: t("common.discard.cancel"),

@@ -97,4 +97,4 @@ function Permissions({ name, kind, mode: initial, submit, close }: PermissionsPr
   );
 }
 
-export const showPermissions = defineSheet<PermissionsProps>(Permissions);
+export const showPermissions = defineSheet<PermissionsProps>(Permissions, { isConfirmation: true });

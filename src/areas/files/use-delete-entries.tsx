@@ -28,6 +28,7 @@ export function useDeleteEntries(browser: FileBrowser): (entries: readonly Liste
     const paths = entries.slice(0, PATHS_SHOWN).map(({ path }) => displayPath(path));
     if (entries.length > PATHS_SHOWN) paths.push("…");
     const confirmed = await showConfirm({
+      aboutHostIds: [browser.access.connection.host.id],
       title: t("files.delete.title", { what: entriesText(t, entries) }),
       message: warnings.filter(Boolean).join(" "),
       detail: <CodeBlock>{paths.join("\n")}</CodeBlock>,

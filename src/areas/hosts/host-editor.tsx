@@ -1,17 +1,21 @@
 import { useMemo } from "react";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { isPastedAddress } from "~/addresses/address";
 import { Chip } from "~/components/chip";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
+import { ProductionStrip } from "~/components/production";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
+import { useScreenHost } from "~/components/sheets/registry";
 import { SubmitButton } from "~/components/submit-button";
+import { SwitchRow } from "~/components/switch";
 import { useCore } from "~/hooks/use-core";
-import { useRecords } from "~/hooks/use-stored";
-import { groupNames } from "~/hosts/host-list";
+import { useRecord, useRecords } from "~/hooks/use-stored";
+import { groupNames } from "~/hosts/groups";
+import { groupIdOf } from "~/store/groups";
 import type { Host } from "~/store/hosts";
 import { search } from "~/utils/search";
 import { AuthFields } from "./auth-fields";
@@ -22,13 +26,16 @@ import { type HostForm, setFields, useHostForm, useSpreadAddress } from "./use-h
 export function HostEditor({ host }: { host?: Host }) {
   const { t } = useTranslation();
   const { form, saving, save } = useHostForm(host);
+  useScreenHost(host?.id);
 
   return (
     <ScrollScreen title={t(host ? "hosts.edit" : "hosts.new")} actions={<SubmitButton busy={saving} onPress={save} />}>
+      {host ? <ProductionStrip hostIds={[host.id]} className="mb-2" /> : null}
       <Fields>
         <AddressFields form={form} />
         <GroupField form={form} />
       </Fields>
+      <ProductionField form={form} />
       <SectionTitle>{t("hosts.sections.signIn")}</SectionTitle>
       <AuthFields form={form} />
       <SectionTitle>{t("hosts.sections.connection")}</SectionTitle>
@@ -103,5 +110,21 @@ function GroupField({ form }: { form: HostForm }) {
         ))}
       </ScrollView>
     </View>
+  );
+}
+
+function ProductionField({ form: { control } }: { form: HostForm }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: "isProduction" }).field;
+  const name = useWatch({ control, name: "groupName" }).trim();
+  const byGroup = useRecord(useCore().store.groups, groupIdOf(name))?.isProduction ?? false;
+  return (
+    <SwitchRow
+      title={t("hosts.production.name")}
+      detail={byGroup ? t("hosts.production.byGroup", { name }) : t("hosts.production.help")}
+      value={value || byGroup}
+      disabled={byGroup}
+      onChange={onChange}
+    />
   );
 }

@@ -4,19 +4,38 @@ import { useTranslation } from "react-i18next";
 import { LongList } from "~/components/long-list";
 import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
+import { useCore } from "~/hooks/use-core";
 import { useSearch } from "~/hooks/use-search";
-import { findHosts, type HostListItem, sortHosts, withGroupHeadings } from "~/hosts/host-list";
+import { useRecords } from "~/hooks/use-stored";
+import { findHosts, type HostListItem, sortHosts, withGroupHeadings, withPinnedAndRecent } from "~/hosts/host-list";
 import { parseTypedHost } from "~/hosts/typed-host";
 import type { Host } from "~/store/hosts";
+import { GroupHeading } from "./group-heading";
 import { HostRow } from "./host-row";
+import type { Selection } from "./selection";
 import { TypedHostRow, useConnectToTyped } from "./typed-host-row";
 
-export function HostList({ hosts }: { hosts: readonly Host[] }) {
-  const { t } = useTranslation();
+interface HostSearch {
+  /** These are all the hosts, sorted. */
+  hosts: readonly Host[];
+  query: string;
+  setQuery: (query: string) => void;
+  results: { found: readonly Host[]; query: string };
+}
+
+export function useHostSearch(): HostSearch {
+  const saved = useRecords(useCore().store.hosts);
   const [query, setQuery] = useState("");
-  const sorted = useMemo(() => sortHosts(hosts), [hosts]);
-  const results = useSearch(sorted, query, findHosts);
-  const typed = parseTypedHost(query, hosts);
+  const hosts = useMemo(() => sortHosts(saved), [saved]);
+  // The search field goes with the last host, and its text must not hide the next one.
+  if (hosts.length === 0 && query) setQuery("");
+  return { hosts, query, setQuery, results: useSearch(hosts, query, findHosts) };
+}
+
+export function HostList({ search, selection }: { search: HostSearch; selection: Selection }) {
+  const { t } = useTranslation();
+  const { hosts, query, setQuery, results } = search;
+  const typed = selection.selectedIds ? undefined : parseTypedHost(query, hosts);
   const connectToTyped = useConnectToTyped(typed, () => setQuery(""));
   const hasMatches = results.found.length > 0;
   return (
@@ -28,26 +47,44 @@ export function HostList({ hosts }: { hosts: readonly Host[] }) {
         onGo={hasMatches ? undefined : connectToTyped}
       />
       {typed ? <TypedHostRow typed={typed} onPress={connectToTyped} /> : null}
-      {hasMatches || !typed ? <Results {...results} /> : null}
+      {hasMatches || !typed ? <Results {...results} {...selection} /> : null}
     </>
   );
 }
 
 const keyOf = ({ key }: HostListItem) => key;
 
-const Results = memo(function Results({ found, query }: { found: readonly Host[]; query: string }) {
+const Results = memo(function Results({ found, query, ...selection }: HostSearch["results"] & Selection) {
+  const { t } = useTranslation();
   const now = useNow();
-  const items = useMemo(() => withGroupHeadings(found), [found]);
+  const groups = useRecords(useCore().store.groups);
+  const isSearching = query.trim() !== "";
+  const items = useMemo(() => {
+    if (isSearching) return withGroupHeadings(found);
+    return withPinnedAndRecent(found, new Set(groups.flatMap(({ id, isFolded }) => (isFolded ? id : []))));
+  }, [found, groups, isSearching]);
+
+  const renderItem = ({ item }: { item: HostListItem }) => {
+    if (item.kind === "section") return <SectionTitle>{t(`hosts.list.${item.name}`)}</SectionTitle>;
+    if (item.kind === "group") {
+      return (
+        <GroupHeading
+          name={item.name}
+          found={item.hosts}
+          isFolded={item.isFolded}
+          canFold={!isSearching}
+          {...selection}
+        />
+      );
+    }
+    const { host, namesGroup } = item;
+    const isSelected = selection.selectedIds?.has(host.id);
+    return (
+      <HostRow host={host} now={now} namesGroup={namesGroup} isSelected={isSelected} selector={selection.selector} />
+    );
+  };
   return (
-    <LongList
-      items={items}
-      view={query}
-      keyOf={keyOf}
-      getItemType={(item) => item.kind}
-      renderItem={({ item }) =>
-        item.kind === "group" ? <SectionTitle>{item.name}</SectionTitle> : <HostRow host={item.host} now={now} />
-      }
-    />
+    <LongList items={items} view={query} keyOf={keyOf} getItemType={(item) => item.kind} renderItem={renderItem} />
   );
 });
 

@@ -3,25 +3,39 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { DetailLine } from "~/components/detail-line";
+import { ProductionTag } from "~/components/production";
+import { Row } from "~/components/row";
 import { stateLooks } from "~/components/session-looks";
-import { showBlockedByHosts } from "~/components/sheets/blocked-by-hosts";
 import type { Action } from "~/components/sheets/choices";
-import { showConfirm } from "~/components/sheets/confirm";
 import { SwipeRow } from "~/components/swipe-row";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
+import { useIsProduction } from "~/hooks/use-production";
 import { useLiveState, useShowSession } from "~/hooks/use-sessions";
 import type { Host } from "~/store/hosts";
+import type { Selector } from "./selection";
+import { useDeleteHosts } from "./use-bulk-changes";
 
-export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: number }) {
+interface HostRowProps {
+  host: Host;
+  now: number;
+  namesGroup: boolean;
+  /** This is undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  selector: Selector;
+}
+
+export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected, selector }: HostRowProps) {
   const { t } = useTranslation();
   const { sessions } = useCore();
   const format = useFormat();
   const online = useOnline();
   const showSession = useShowSession();
-  const actions = useHostActions(host);
+  const toggle = () => selector.set([host], !isSelected);
+  const actions = useHostActions(host, toggle);
   const state = useLiveState(host.id);
+  const isProduction = useIsProduction(host.id);
 
   const look = state && stateLooks[state];
   const reachable = online || state !== undefined;
@@ -29,54 +43,67 @@ export const HostRow = memo(function HostRow({ host, now }: { host: Host; now: n
   const lastSeen = host.lastConnectedAt ? format.ago(host.lastConnectedAt, now) : t("hosts.neverConnected");
   const activity = state ? t(`session.states.${state}`) : lastSeen;
   const when = host.isTemporary ? `${t("signIn.temporary.notSaved")} · ${activity}` : activity;
+  const facts = [isProduction && t("hosts.production.name"), address, host.groupName, when].filter(Boolean).join(", ");
+  const content = {
+    title: host.label,
+    tag: isProduction ? <ProductionTag /> : null,
+    children: (
+      <>
+        <DetailLine text={address} />
+        <DetailLine text={namesGroup && host.groupName ? `${host.groupName} · ${when}` : when} tone={look?.tone} />
+      </>
+    ),
+  };
 
-  return (
+  return isSelected === undefined ? (
     <SwipeRow
+      {...content}
+      {...actions}
       id={host.id}
-      aria-label={[t("hosts.connectTo", { label: host.label }), address, host.groupName, when]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={`${t("hosts.connectTo", { label: host.label })}, ${facts}`}
       icon={look?.icon ?? (online ? "server" : "cloud-off")}
       tone={reachable ? "ink" : "muted"}
       iconTone={look?.tone}
-      title={host.label}
-      actions={actions}
       onPress={reachable ? () => showSession(sessions.reach(host)) : undefined}
-    >
-      <DetailLine text={address} />
-      <DetailLine text={when} tone={look?.tone} />
-    </SwipeRow>
+      onLongPress={toggle}
+    />
+  ) : (
+    <Row
+      {...content}
+      role="checkbox"
+      aria-label={`${host.label}, ${facts}`}
+      aria-checked={isSelected}
+      icon={isSelected ? "check-square" : "square"}
+      tone={isSelected ? "accent" : "ink"}
+      iconTone={isSelected ? "accent" : "muted"}
+      onPress={toggle}
+    />
   );
 });
 
-function useHostActions(host: Host): Action[] {
+function useHostActions(host: Host, select: () => void): { actions: Action[]; menuActions: Action[] } {
   const { t } = useTranslation();
   const { hostBook } = useCore();
   const router = useRouter();
+  const deleteHosts = useDeleteHosts();
 
-  const remove = async () => {
-    const hosts = hostBook.dependents(host.id);
-    if (hosts.length > 0) {
-      return showBlockedByHosts({
-        title: t("hosts.blocked.title"),
-        message: t("hosts.blocked.message", { label: host.label }),
-        hosts,
-      });
-    }
-    const confirmed = await showConfirm({
-      title: t("hosts.delete.title", { label: host.label }),
-      message: t("hosts.delete.message"),
-      confirm: t("common.delete"),
-      destructive: true,
-    });
-    if (confirmed) hostBook.remove(host.id);
+  const edit: Action = { icon: "edit-2", label: t("common.edit"), run: () => router.navigate(`/hosts/${host.id}`) };
+  const saveOrCopy: Action = host.isTemporary
+    ? { icon: "save", label: t("common.save"), run: () => hostBook.keep(host.id) }
+    : { icon: "copy", label: t("common.duplicate"), run: () => hostBook.duplicate(host, t("hosts.copySuffix")) };
+  const remove: Action = {
+    icon: "trash-2",
+    label: t("common.delete"),
+    destructive: true,
+    run: () => deleteHosts([host]),
   };
-
-  return [
-    { icon: "edit-2", label: t("common.edit"), run: () => router.navigate(`/hosts/${host.id}`) },
-    host.isTemporary
-      ? { icon: "save", label: t("common.save"), run: () => hostBook.keep(host.id) }
-      : { icon: "copy", label: t("common.duplicate"), run: () => hostBook.duplicate(host, t("hosts.copySuffix")) },
-    { icon: "trash-2", label: t("common.delete"), destructive: true, run: remove },
-  ];
+  const pin: Action = {
+    icon: "star",
+    label: t(host.isPinned ? "hosts.unpin" : "hosts.pin"),
+    run: () => hostBook.updateAll([host.id], { isPinned: !host.isPinned }),
+  };
+  return {
+    actions: [edit, saveOrCopy, remove],
+    menuActions: [edit, saveOrCopy, pin, { icon: "check-square", label: t("files.select.start"), run: select }, remove],
+  };
 }

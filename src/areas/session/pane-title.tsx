@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Icon } from "~/components/icon";
+import { ProductionTag } from "~/components/production";
 import { viewIcons } from "~/components/session-looks";
 import { showChoices } from "~/components/sheets/choices";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import { useCore } from "~/hooks/use-core";
+import { useIsProduction } from "~/hooks/use-production";
 import { type Pane, paneViews } from "~/session/workspace";
 
 interface PaneTitleProps {
@@ -18,6 +20,7 @@ export function PaneTitle({ pane, focused, onFocus }: PaneTitleProps) {
   const { t } = useTranslation();
   const { sessions, workspace } = useCore();
   const nameOf = ({ session, view }: Pane) => `${session.title} · ${t(`session.views.${view}`)}`;
+  const isProduction = useIsProduction(pane.session.host.id);
   const tone = focused ? "accent" : "muted";
 
   const choose = async () => {
@@ -36,6 +39,7 @@ export function PaneTitle({ pane, focused, onFocus }: PaneTitleProps) {
       <Text variant={focused ? "label" : "body"} tone={tone} numberOfLines={1} className="shrink">
         {nameOf(pane)}
       </Text>
+      {isProduction ? <ProductionTag /> : null}
       <Icon name="chevron-down" tone={tone} size={16} />
     </Touchable>
   );

@@ -48,6 +48,7 @@ function HostsWithoutTab() {
     if (!choice) return;
     const isJumpHost = choice.value.purposes.includes("jump");
     const confirmed = await showConfirm({
+      aboutHostIds: [choice.value.host.id],
       title: t("session.disconnectFrom", { label: choice.label }),
       message: t(isJumpHost ? "session.withoutTab.jumpHelp" : "session.stopsOtherWork"),
       confirm: t("session.disconnect"),

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { Icon } from "~/components/icon";
+import { ProductionTag } from "~/components/production";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import { useSessions } from "~/hooks/use-sessions";
@@ -69,7 +70,7 @@ interface TabProps {
 }
 
 function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
-  const { icon, tone, needsIcon, isUnread, windowTitle, accessibleName } = useTabLook(session);
+  const { icon, tone, needsIcon, isUnread, isProduction, windowTitle, accessibleName } = useTabLook(session);
   const name = Array.from(session.title.replaceAll(" ", "\u00a0"));
   const type = {
     variant: isCompact ? "detail" : "label",
@@ -101,11 +102,14 @@ function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
             {name.slice(-KEPT_ENDING).join("")}
           </Text>
         </View>
-        {windowTitle && !isCompact ? (
-          <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {windowTitle}
-          </Text>
-        ) : null}
+        <View className="flex-row items-center gap-1">
+          {isProduction ? <ProductionTag /> : null}
+          {windowTitle && !isCompact ? (
+            <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1} className="shrink">
+              {windowTitle}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {isUnread ? <View className="absolute right-1 top-1.5 h-2 w-2 rounded-full bg-accent" /> : null}
       {isCompact ? <View className="absolute inset-y-3.5 right-0 w-px bg-line" /> : null}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "~/components/button";
 import { Icon } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
+import { ProductionTag } from "~/components/production";
 import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
@@ -83,7 +84,7 @@ interface TabRowProps {
 
 function TabRow({ session, isCurrent, onSelect, onClose }: TabRowProps) {
   const { t } = useTranslation();
-  const { icon, tone, news, needsIcon, isUnread, windowTitle, accessibleName } = useTabLook(session);
+  const { icon, tone, news, needsIcon, isUnread, isProduction, windowTitle, accessibleName } = useTabLook(session);
   const lines = useLastLines(session);
   const preview = lines?.length === 0 ? [t("tabs.noOutput")] : (lines ?? []);
 
@@ -101,6 +102,7 @@ function TabRow({ session, isCurrent, onSelect, onClose }: TabRowProps) {
           <Text variant="label" tone={isCurrent ? "accent" : "ink"} numberOfLines={1} className="shrink">
             {session.title}
           </Text>
+          {isProduction ? <ProductionTag /> : null}
           {isUnread ? <View className="h-2 w-2 rounded-full bg-accent" /> : null}
           <Text
             variant="detail"

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import type { IconName } from "~/components/icon";
 import { stateLooks } from "~/components/session-looks";
 import type { Tone } from "~/constants/theme";
+import { useIsProduction } from "~/hooks/use-production";
 import { useSessionStatus } from "~/hooks/use-sessions";
 import type { Session } from "~/session/session";
 import { shownState } from "~/session/status";
@@ -15,6 +16,7 @@ interface TabLook {
   /** This is true when the icon says more than that the tab is connected. */
   needsIcon: boolean;
   isUnread: boolean;
+  isProduction: boolean;
   windowTitle: string;
   accessibleName: string;
 }
@@ -25,6 +27,7 @@ export function useTabLook(session: Session): TabLook {
   const state = shownState(useSessionStatus(session));
   const wantsAttention = useStore(signals.wantsAttention);
   const isUnread = useStore(recent.isUnread);
+  const isProduction = useIsProduction(session.host.id);
   const stateName = t(`session.states.${state}`);
   const mark = wantsAttention ? t("tabs.attention") : isUnread ? t("tabs.unread") : undefined;
 
@@ -33,7 +36,10 @@ export function useTabLook(session: Session): TabLook {
     news: state === "open" ? mark : stateName,
     needsIcon: wantsAttention || state !== "open",
     isUnread: isUnread && !wantsAttention,
+    isProduction,
     windowTitle: useStore(signals.title),
-    accessibleName: [session.title, stateName, mark].filter(Boolean).join(", "),
+    accessibleName: [session.title, stateName, isProduction && t("hosts.production.name"), mark]
+      .filter(Boolean)
+      .join(", "),
   };
 }

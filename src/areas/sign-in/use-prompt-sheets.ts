@@ -22,7 +22,8 @@ const sheets: { [Kind in PromptKind]: ShowSheet<Question<Kind>, Answer<Kind>> } 
 };
 
 async function present<Kind extends PromptKind>(prompt: Prompt<Kind>, signal: AbortSignal): Promise<void> {
-  const answer = await sheets[prompt.kind](prompt.question, signal);
+  const { question } = prompt;
+  const answer = await sheets[prompt.kind]({ ...question, aboutHostIds: [question.host.id] }, signal);
   if (!signal.aborted) prompt.answer(answer);
 }
 

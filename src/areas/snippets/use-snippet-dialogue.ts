@@ -15,13 +15,13 @@ export function useSnippetDialogue(): Dialogue {
   const router = useRouter();
   return {
     askValues: ({ session, snippet, delivery, signal }) =>
-      showSnippetValues({ snippet, delivery, target: session.title }, signal),
+      showSnippetValues({ snippet, delivery, target: session.title, aboutHostIds: [session.host.id] }, signal),
     confirm({ session, snippet, signal }, text, reason) {
       const message =
         reason === "insertWouldRun"
           ? t("terminal.paste.message")
           : t(`snippets.confirm.${reason}`, { name: snippet.name, target: session.title });
-      return confirmLines(text, message, signal);
+      return confirmLines(text, message, signal, [session.host.id]);
     },
     sayNotConnected: () => showToast(t("terminal.notConnected"), "danger"),
     async sayUnsafe({ snippet, signal }, { name, line, hazard }) {

@@ -23,6 +23,7 @@ export function useSudo(): (connection: HostConnection) => Promise<FileAccess | 
 
   const askPassword = async (connection: HostConnection) => {
     const accepted = await showTextPrompt({
+      aboutHostIds: [connection.host.id],
       title: t("files.sudo.continue"),
       message: t("files.sudo.passwordHelp", { address: formatAddress(connection.host) }),
       label: t("files.sudo.password"),

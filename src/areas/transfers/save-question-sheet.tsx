@@ -58,4 +58,4 @@ function SaveQuestionSheet({ question, path, several, close }: SaveQuestionProps
   );
 }
 
-export const showSaveQuestion = defineSheet<SaveQuestionProps, Answer>(SaveQuestionSheet);
+export const showSaveQuestion = defineSheet<SaveQuestionProps, Answer>(SaveQuestionSheet, { isConfirmation: true });

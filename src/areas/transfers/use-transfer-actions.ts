@@ -29,14 +29,19 @@ export function useTransferActions(): TransferActions {
     upload: (access, folder) =>
       attempt(async () => {
         const files = await services.files.pick({ multiple: true });
-        transfers.upload(access, folder, files, newUploadQuestions(files.length > 1).aboutFile);
+        transfers.upload(
+          access,
+          folder,
+          files,
+          newUploadQuestions(access.connection.host.id, files.length > 1).aboutFile,
+        );
       }),
 
     uploadFolder: (access, parent) =>
       attempt(async () => {
         const onChosen = () => showToast(t("transfers.listing"));
         const folder = await services.files.pickFolder({ mostEntries: MOST_ENTRIES, onChosen });
-        if (folder) transfers.uploadFolder(access, parent, folder, newUploadQuestions(true));
+        if (folder) transfers.uploadFolder(access, parent, folder, newUploadQuestions(access.connection.host.id, true));
       }),
   };
 }

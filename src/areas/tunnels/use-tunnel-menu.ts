@@ -22,6 +22,7 @@ export function useTunnelMenu(tunnel: Tunnel): () => void {
 
   const remove = async () => {
     const confirmed = await showConfirm({
+      aboutHostIds: [tunnel.hostId],
       title: t("tunnels.delete.title"),
       message: t("tunnels.delete.message", { name }),
       confirm: t("common.delete"),

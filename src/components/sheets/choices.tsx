@@ -20,6 +20,7 @@ interface ChoicesProps<Value> {
   choices: readonly Choice<Value>[];
   /** Makes the rows a radio group, with this one checked. */
   selected?: { value: Value };
+  aboutHostIds?: readonly string[];
 }
 
 type Props = ChoicesProps<unknown> & SheetProps<Choice<unknown>>;
@@ -66,7 +67,12 @@ export interface Action extends Omit<Choice<unknown>, "value"> {
 }
 
 /** Runs the action that was pressed, once the sheet has closed. */
-export async function showActions(title: string, actions: readonly Action[]): Promise<void> {
-  const choice = await showChoices({ title, choices: actions.map((action) => ({ ...action, value: action.run })) });
+export async function showActions(
+  title: string,
+  actions: readonly Action[],
+  aboutHostIds?: readonly string[],
+): Promise<void> {
+  const choices = actions.map((action) => ({ ...action, value: action.run }));
+  const choice = await showChoices({ title, choices, aboutHostIds });
   await choice?.value();
 }

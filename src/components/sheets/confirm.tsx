@@ -30,4 +30,4 @@ function Confirm({ title, message, detail, confirm, cancel, destructive, close }
   );
 }
 
-export const showConfirm = defineSheet<ConfirmProps, true>(Confirm);
+export const showConfirm = defineSheet<ConfirmProps, true>(Confirm, { isConfirmation: true });

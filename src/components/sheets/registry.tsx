@@ -1,4 +1,5 @@
-import type { ComponentType, ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ComponentType, createContext, type ReactNode, useCallback } from "react";
 import { create } from "zustand";
 
 export interface SheetProps<Result = never> {
@@ -11,6 +12,7 @@ export interface OpenSheet {
   /** Sheets that are stacked on each other share a frame, which slides away with the last of them. */
   frame: number;
   content: ReactNode;
+  hostIds: readonly string[] | undefined;
   draggable: boolean;
   /** True while the sheet, which has been answered, slides away. */
   leaving: boolean;
@@ -18,8 +20,30 @@ export interface OpenSheet {
   remove: () => void;
 }
 
+/** Every sheet takes this prop, and shows the production mark if one of these hosts has it. */
+interface AboutHosts {
+  aboutHostIds?: readonly string[];
+}
+
+/** This context holds the ids of the hosts that the sheet is about. */
+export const SheetHostIds = createContext<readonly string[] | undefined>(undefined);
+
+let screenHostIds: readonly string[] | undefined;
+
+function setScreenHosts(hostIds: readonly string[]): () => void {
+  screenHostIds = hostIds;
+  return () => {
+    if (screenHostIds === hostIds) screenHostIds = undefined;
+  };
+}
+
+/** While the screen is in front, a confirmation that names no hosts of its own is about this host. */
+export function useScreenHost(hostId: string | undefined): void {
+  useFocusEffect(useCallback(() => setScreenHosts(hostId ? [hostId] : []), [hostId]));
+}
+
 /** Resolves with undefined when the sheet is dismissed or `signal` aborts. */
-export type ShowSheet<Props, Result> = (props: Props, signal?: AbortSignal) => Promise<Result | undefined>;
+export type ShowSheet<Props, Result> = (props: Props & AboutHosts, signal?: AbortSignal) => Promise<Result | undefined>;
 
 export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
@@ -53,11 +77,12 @@ let lastId = 0;
 /**
  * Registers a sheet and returns the typed function that shows it. The last sheet resolves only once it has left
  * the screen, so that the caller may open a picker or the share sheet at once.
- * Turn `draggable` off when the content has vertical gestures of its own.
+ * Turn `draggable` off when the content has vertical gestures of its own. Unless it is given `aboutHostIds`, a sheet
+ * that `isConfirmation` is about the same hosts as the sheet beneath it, or else as the screen.
  */
 export function defineSheet<Props extends object, Result = never>(
   Content: ComponentType<Props & SheetProps<Result>>,
-  { draggable = true } = {},
+  { draggable = true, isConfirmation = false } = {},
 ): ShowSheet<Props, Result> {
   return (props, signal) =>
     new Promise((resolve) => {
@@ -81,8 +106,10 @@ export function defineSheet<Props extends object, Result = never>(
 
       signal?.addEventListener("abort", dismiss);
       const content = <Content {...props} close={close} />;
-      const beneath = useOpenSheets.getState().sheets.at(-1);
-      const frame = beneath && !beneath.leaving ? beneath.frame : id;
-      change((sheets) => [...sheets, { id, frame, content, draggable, leaving: false, dismiss, remove }]);
+      const top = useOpenSheets.getState().sheets.at(-1);
+      const beneath = top?.leaving ? undefined : top;
+      const frame = beneath?.frame ?? id;
+      const hostIds = props.aboutHostIds ?? (isConfirmation ? (beneath?.hostIds ?? screenHostIds) : undefined);
+      change((sheets) => [...sheets, { id, frame, content, hostIds, draggable, leaving: false, dismiss, remove }]);
     });
 }

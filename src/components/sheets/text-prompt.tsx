@@ -65,4 +65,4 @@ function TextPrompt({
   );
 }
 
-export const showTextPrompt = defineSheet<TextPromptProps, string>(TextPrompt);
+export const showTextPrompt = defineSheet<TextPromptProps, string>(TextPrompt, { isConfirmation: true });
