@@ -36,6 +36,11 @@ export async function collectOutput(command: SshCommand, stdin?: string): Promis
  * command or, in 9.2, for root.
  */
 export function runScript(connection: SshConnection, script: string, signal?: AbortSignal): Promise<SshCommand> {
+  return connection.run(throughSh(stoppable(script)), signal);
+}
+
+/** Wraps a script as `runScript` does. The script sees only exported variables, and is stopped when the input ends. */
+export function stoppable(script: string): string {
   const steps = [
     // The script needs a process group of its own, because Dropbear runs commands in the same group as the connection.
     "exec 3<&0; detach=$(command -v setsid) || set -m 2>/dev/null",
@@ -45,5 +50,5 @@ export function runScript(connection: SshConnection, script: string, signal?: Ab
     "{ trap stop TERM HUP; read -r _; stop; } <&3 >/dev/null 2>&1 & exec >/dev/null 2>&1",
     "wait $job; code=$?; kill -USR1 $! ; exit $code",
   ];
-  return connection.run(throughSh(steps.join("; ")), signal);
+  return steps.join("; ");
 }
