@@ -71,6 +71,14 @@ test("the tabs, panes and folders come back, each tab with its own tmux session"
   }
 });
 
+test("a tab that showed the user's tmux session attaches to it again, at the size that it had", async () => {
+  const tab = await openTab();
+  tab.terminal.receive({ type: "fitted", size: { cols: 48, rows: 40 } });
+  tab.tmux.otherSession.setState("work");
+  await relaunch({ exec: () => ({ exitCode: 0, stdout: "session $7 0 work\n" }) });
+  expect(server.shell.options).toMatchObject({ cols: 48, command: expect.stringMatching(/attach-session.*\$7/) });
+});
+
 test("a restored shell does not count as one that the user asked for", async () => {
   await openTab();
   await relaunch();

@@ -44,7 +44,9 @@ export class SignalReader {
       at = this.command === undefined ? this.readToSignal(bytes, at) : this.readCommand(this.command, bytes, at);
     }
     this.unfinished = UNFINISHED_SIGNAL.exec(bytes.slice(-LONGEST_SIGNAL))?.[0] ?? "";
-    return this.found;
+    // Only the last of each kind is decoded, so that a flood of them costs little.
+    const { title, alert, copy } = this.found;
+    return { title: title && shortText(title), alert: alert && shortText(alert), copy: copy && decode(copy) };
   }
 
   private readToSignal(bytes: string, from: number): number {
@@ -70,16 +72,16 @@ export class SignalReader {
   private interpret(command: string): void {
     const [code, argument] = splitOnce(command);
     if (code === "0" || code === "2") {
-      this.found.title = this.title = shortText(argument);
+      this.found.title = this.title = argument;
     } else if (code === "9" && !NUMBERED_EXTENSION.test(argument)) {
-      this.found.alert = shortText(argument);
+      this.found.alert = argument;
     } else if (code === "777") {
       const [action, texts] = splitOnce(argument);
-      if (action === "notify") this.found.alert = shortText(splitOnce(texts).filter(Boolean).join(": "));
+      if (action === "notify") this.found.alert = splitOnce(texts).filter(Boolean).join(": ");
     } else if (code === "52") {
       // A question mark in place of the data asks to read the clipboard, and no data asks to clear it.
       const data = splitOnce(argument)[1].replace(/[\s=]/g, "");
-      if (data && data.length % 4 !== 1 && !/[^A-Za-z0-9+/]/.test(data)) this.found.copy = decode(data);
+      if (data && data.length % 4 !== 1 && !/[^A-Za-z0-9+/]/.test(data)) this.found.copy = data;
     }
   }
 }

@@ -87,7 +87,7 @@ function TmuxSheet({ session, close }: { session: Session } & SheetProps) {
     if (places.data?.length) return <LongList items={places.data} renderItem={({ item }) => renderPlace(item)} />;
     const reason = places.data ? "none" : "missing";
     return (
-      <EmptyState icon="grid" title={t(`tmux.${reason}`)} help={t(`tmux.${reason}Help`)}>
+      <EmptyState icon="layout" title={t(`tmux.${reason}`)} help={t(`tmux.${reason}Help`)}>
         {retry}
       </EmptyState>
     );

@@ -43,7 +43,7 @@ export function useSessionMenu(session: Session): () => void {
           label: t("terminal.copyScreen"),
           run: async () => copy(await session.terminal.readScreen()),
         },
-      session.shell && { icon: "grid", label: t("tmux.title"), run: () => showTmuxSessions({ session }) },
+      session.shell && { icon: "layout", label: t("tmux.title"), run: () => showTmuxSessions({ session }) },
       connection && installKey,
       canSplit && { icon: "columns", label: t("session.layout.title"), run: chooseLayout },
       ...pluginCommands,

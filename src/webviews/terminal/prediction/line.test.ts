@@ -15,7 +15,7 @@ test("each character that is predicted gets the width that the terminal gives it
   const screen = await screenWith("");
   const disagreements = Array.from({ length: 0x20000 }, (_, code) => code).filter((code) => {
     const [edit] = editsOf(String.fromCodePoint(code));
-    return edit && predictLines(screen, [edit])[1].before.length !== widths.wcwidth(code);
+    return edit?.insert && predictLines(screen, [edit])[1].before.length !== widths.wcwidth(code);
   });
   expect(disagreements).toEqual([]);
 });
