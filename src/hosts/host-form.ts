@@ -27,6 +27,12 @@ export const hostFormSchema = hostSchema.omit({ isTemporary: true, createdAt: tr
   port: typedNumber(shape.port),
   keepAliveSec: typedNumber(shape.keepAliveSec),
   groupName: blankable(shape.groupName),
+  hostKeyAlias: blankable(shape.hostKeyAlias),
+  /** This is null while agent forwarding is switched off. */
+  forwardedKeyIds: shape.forwardedKeyIds
+    .unwrap()
+    .nullable()
+    .transform((ids) => (ids?.length ? ids : undefined)),
   credentialId: blankable(shape.credentialId),
   startupSnippetId: blankable(shape.startupSnippetId),
   jumpHostId: z
@@ -67,6 +73,8 @@ export function hostFormValues(
     credentialId: host?.credentialId ?? "",
     inactiveCredentialId: "",
     password: "",
+    hostKeyAlias: host?.hostKeyAlias ?? "",
+    forwardedKeyIds: host?.forwardedKeyIds ?? null,
     groupName: host?.groupName ?? "",
     startupSnippetId: host?.startupSnippetId ?? "",
     keepAliveSec: String(host?.keepAliveSec ?? DEFAULT_KEEP_ALIVE_SEC),
