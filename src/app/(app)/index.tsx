@@ -43,6 +43,11 @@ export default function HostsRoute() {
       ) : (
         <EmptyState figure={<Mark />} title={t("hosts.empty.title")} help={t("hosts.empty.help")}>
           <Button label={t("hosts.add")} onPress={add} />
+          <Button
+            kind="secondary"
+            label={t("exchange.import.fromComputer")}
+            onPress={() => router.navigate("/import")}
+          />
         </EmptyState>
       )}
       <SessionDock />
