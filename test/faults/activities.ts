@@ -18,7 +18,7 @@ export const connecting =
     return {
       run() {
         session.connect();
-        return until(session.status, ({ state }) => state === "open" || hasEnded(state));
+        return until(session.status, ({ state }) => ["open", "reconnecting"].includes(state) || hasEnded(state));
       },
       async check({ failure }) {
         expect([undefined, "Connection lost"]).toContain(messageOf(failure));
