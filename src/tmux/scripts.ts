@@ -45,7 +45,13 @@ export function listScript(tab: string): string {
   );
 }
 
-export function attachScript(tab: string, to: Attachment): string {
+/** Each connection has its own agent socket. Shells in tmux outlast it, so they get a symlink that every attach renews. */
+function linkAgent(tab: string): string {
+  const link = `"$HOME/.ssh/${tab}.agent"`;
+  return `[ -S "$SSH_AUTH_SOCK" ] && mkdir -p -m 700 "$HOME/.ssh" && ln -sf "$SSH_AUTH_SOCK" ${link} && export SSH_AUTH_SOCK=${link}`;
+}
+
+export function attachScript(tab: string, to: Attachment, forwardsAgent: boolean): string {
   // -E keeps this connection's variables out of a session that is the user's.
   const commands =
     to === "own"
@@ -63,6 +69,7 @@ export function attachScript(tab: string, to: Attachment): string {
     "locale charmap 2>/dev/null | grep -qi utf || " +
       "for each in $(locale -a 2>/dev/null | grep -iE '^(C|en_US).utf-?8$' | head -n 1); do export LC_CTYPE=$each; done",
     `tmux -V | grep -qE ' ([12][.]|3[.][0-3][a-z]?$)' && printf '\\033[?${SEPARATE_EMOJI_MODE}h'`,
+    ...(forwardsAgent ? [linkAgent(tab)] : []),
     `export WHELK_TAB=${tab}.; exec tmux -u ${commands.join(" ';' ")}`,
   );
 }

@@ -45,7 +45,7 @@ export class TmuxTab {
     // A further tab saves the listing's two round trips, unless a startup snippet depends on its answer.
     if (knownToHaveTmux.has(connection) && !hasChoice && !connection.host.startupSnippetId) {
       this.hasAttached = true;
-      return { state: "attached", command: attachScript(this.name, "own") };
+      return { state: "attached", command: attachScript(this.name, "own", connection.forwardsAgent) };
     }
     const sessions = await this.list();
     if (!sessions) return { state: "missing" };
@@ -55,7 +55,10 @@ export class TmuxTab {
     this.hasAttached = other !== undefined || connection.host.resumeWithTmux;
     if (!this.hasAttached) return undefined;
     const state = other || sessions.some(({ name }) => name === this.name) ? "reattached" : "new";
-    return { state, command: attachScript(this.name, other ? { sessionId: other.id } : "own") };
+    return {
+      state,
+      command: attachScript(this.name, other ? { sessionId: other.id } : "own", connection.forwardsAgent),
+    };
   }
 
   /** Lists the server's sessions, or gives undefined if it has no tmux. */

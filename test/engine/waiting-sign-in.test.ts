@@ -1,28 +1,16 @@
-// Neither OpenSSH nor Dropbear waits after a banner or sends a change request, so the ssh2 library's server does.
-import { generateKeyPairSync } from "node:crypto";
-import { once } from "node:events";
-import ssh2 from "ssh2";
 import { expect, onTestFinished, test } from "vitest";
 import { createTestCore, reaches } from "../fakes/core";
 import { startEngine } from "../harness";
-import { forFile } from "../harness/lifetimes";
+import { forFile, forTest } from "../harness/lifetimes";
+import { startScriptedServer } from "../harness/scripted-server";
 
 const engine = await forFile(startEngine());
-const hostKey = generateKeyPairSync("ec", { namedCurve: "P-256" }).privateKey.export({ type: "sec1", format: "pem" });
 
-async function open({ banner = undefined, onAttempt }) {
-  const server = new ssh2.Server({ hostKeys: [hostKey], banner }, (client) => {
-    client.on("error", () => {}).on("authentication", onAttempt);
-    client.on("session", (accept) =>
-      accept()
-        .on("pty", (grant) => grant())
-        .on("shell", (start) => start()),
-    );
-  });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+async function open(script) {
+  const server = await forTest(startScriptedServer(script));
   const core = createTestCore({ transport: engine.transport });
-  onTestFinished(() => void (core.sessions.closeAll(), server.close()));
-  const host = await core.addHost({ host: "127.0.0.1", port: server.address().port, password: "stale" });
+  onTestFinished(() => core.sessions.closeAll());
+  const host = await core.addHost({ host: server.host, port: server.port, password: "stale" });
   return { core, session: core.sessions.open(host) };
 }
 

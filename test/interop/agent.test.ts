@@ -133,3 +133,14 @@ test("a tab on a spare connection has the agent too", async () => {
   const { openTab } = await setUp({ start: () => startOpenSsh({ config: { MaxSessions: 1 } }) });
   expect(await (await openTab()).run("ssh-add -l")).toBe(0);
 });
+
+test("a shell in tmux keeps the agent through a reconnect", async () => {
+  const start = async () => startOpenSsh({ env: { TMUX_TMPDIR: origin.home } });
+  const { session, run } = await setUp({ start, fields: { resumeWithTmux: true } });
+  onTestFinished(() => session.connection.exec("tmux kill-server").then(() => {}));
+  expect(await run("kept=yes; ssh-add -l")).toBe(0);
+  const { shell } = session;
+  await session.connection.ssh.close();
+  await expect.poll(() => session.isOpen && session.shell !== shell).toBe(true);
+  expect(await run('test "$kept" && ssh-add -l')).toBe(0);
+});

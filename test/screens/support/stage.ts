@@ -28,6 +28,8 @@ export async function setStage(page: Page, practice: PracticeServer) {
   const mosh = new FakeMoshServer();
   page.once("close", () => void mosh.socket.close());
   let { port } = practice;
+  let forwardingHandle: number | undefined;
+  const answerRead = new Map<number, (value: unknown) => void>();
 
   async function redirect({ method, params }) {
     if (method === "connect") return { ...params, host: practice.host, port };
@@ -42,6 +44,10 @@ export async function setStage(page: Page, practice: PracticeServer) {
     app.onMessage(async (message: string) => {
       const [id] = message.split(" ", 1);
       const request = JSON.parse(message.slice(id.length).replaceAll(HOME, practice.home));
+      if (request.method === "connection.forwardAgent") forwardingHandle = request.handle;
+      if (request.method === "read") {
+        answerRead.set(request.params.handle, (value) => app.send(`${id} ${JSON.stringify({ result: { value } })}`));
+      }
       const sudo = request.params?.launch;
       const outcome = sudo && !sudo.secret ? "secretNeeded" : scripted.get(request.method);
       const params = await redirect(request);
@@ -61,6 +67,10 @@ export async function setStage(page: Page, practice: PracticeServer) {
 
   return {
     mosh,
+    /** Sends a message to the forwarded agent, as a program on the server would. */
+    askAgent(message: Buffer) {
+      answerRead.get(forwardingHandle)([{ kind: "agent", data: { channel: 1, message: message.toString("base64") } }]);
+    },
     connectThrough: (relayPort: number) => void (port = relayPort),
     fail: (method: string, code: ErrorCode) => void scripted.set(method, code),
     hold: (method: string) => void scripted.set(method, "held"),
