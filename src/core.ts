@@ -24,6 +24,7 @@ import { StartupSnippets } from "~/snippets/startup";
 import { openStore, type Store } from "~/store";
 import { Transfers } from "~/transfers/transfers";
 import { Tunnels } from "~/tunnels/tunnels";
+import { Viewers } from "~/viewer/viewers";
 
 /** The whole app without its screens. */
 export interface Core {
@@ -42,6 +43,7 @@ export interface Core {
   files: Files;
   saves: Saves;
   editor: Editor;
+  viewers: Viewers;
   transfers: Transfers;
   tunnels: Tunnels;
   background: BackgroundHold;
@@ -115,6 +117,7 @@ export function createCore(services: Services): Core {
     files,
     saves,
     editor,
+    viewers: new Viewers(services.activity),
     transfers,
     tunnels,
     background,

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { Icon } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
+import { IconSwitch } from "~/components/icon-switch";
 import { showTextPrompt } from "~/components/sheets/text-prompt";
-import { Touchable } from "~/components/touchable";
 import { Unfocusable } from "~/components/unfocusable";
 import type { EditorCommand, History } from "~/files/text/protocol";
 import { useCore } from "~/hooks/use-core";
@@ -44,15 +43,12 @@ export function EditorToolbar({ page, history, onSearch }: EditorToolbarProps) {
       <IconButton icon="chevrons-right" {...press("tab")} />
       <IconButton icon="search" label={t("common.search")} onPress={onSearch} />
       <IconButton icon="hash" label={t("editor.goToLine.title")} onPress={() => void goToLine()} />
-      <Touchable
-        role="switch"
-        aria-label={t("editor.wrap")}
-        aria-checked={wrap}
-        className={`m-0.5 h-11 w-11 items-center justify-center rounded-lg ${wrap ? "bg-wash" : ""}`}
-        onPress={() => state.setState({ wrap: !wrap })}
-      >
-        <Icon name="align-left" tone={wrap ? "accent" : "ink"} />
-      </Touchable>
+      <IconSwitch
+        icon="align-left"
+        label={t("editor.wrap")}
+        value={wrap}
+        onChange={(on) => state.setState({ wrap: on })}
+      />
     </Unfocusable>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { useOpenViewer } from "~/areas/viewer/use-open-viewer";
 import { Button } from "~/components/button";
 import { EmptyState } from "~/components/empty-state";
 import { Spinner } from "~/components/spinner";
@@ -16,6 +17,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
   const attempt = useAttempt();
   const errorText = useErrorText();
   const goBack = useGoBack();
+  const openViewer = useOpenViewer();
   const { access, failure, refusal } = useStore(file.state);
   const { reload, download, continueWithSudo } = useEditorActions(file);
 
@@ -27,7 +29,12 @@ export function NotLoaded({ file }: { file: TextFile }) {
   if (refusal) {
     return (
       <EmptyState icon="file" title={t(`editor.refused.${refusal}.title`)} help={t(`editor.refused.${refusal}.help`)}>
-        {refusal === "special" ? null : <Button label={t("editor.download")} onPress={downloadInstead} />}
+        {refusal === "special" ? null : (
+          <>
+            <Button label={t("viewer.view")} onPress={() => openViewer({ access, path: file.path }, "replace")} />
+            <Button kind="secondary" label={t("editor.download")} onPress={downloadInstead} />
+          </>
+        )}
       </EmptyState>
     );
   }

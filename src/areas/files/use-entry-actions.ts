@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useOpenEditor } from "~/areas/editor/use-open-editor";
 import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
+import { useOpenViewer } from "~/areas/viewer/use-open-viewer";
 import type { Action } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
 import type { FileBrowser } from "~/files/file-browser";
@@ -20,6 +21,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
   const askName = useNamePrompt();
   const deleteEntries = useDeleteEntries(browser);
   const openEditor = useOpenEditor();
+  const openViewer = useOpenViewer();
   const { download } = useTransferActions();
 
   const mayReplace = (name: RemotePath) =>
@@ -56,6 +58,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
     if (content?.kind === "file") {
       const { size } = content;
       actions.push(
+        { icon: "eye", label: t("viewer.view"), run: () => openViewer({ access: browser.access, path, listed: true }) },
         { icon: "file-text", label: t("files.openInEditor"), run: () => openEditor(browser.access, path) },
         { icon: "download", label: t("files.download"), run: () => download(browser.access, [{ path, size }]) },
       );

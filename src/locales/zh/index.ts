@@ -21,6 +21,7 @@ import toolbar from "./toolbar.json";
 import transfers from "./transfers.json";
 import tunnels from "./tunnels.json";
 import validation from "./validation.json";
+import viewer from "./viewer.json";
 
 export const zh = {
   about,
@@ -46,4 +47,5 @@ export const zh = {
   transfers,
   tunnels,
   validation,
+  viewer,
 };
