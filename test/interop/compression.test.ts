@@ -151,6 +151,7 @@ test.each([
   ["down", "holds other text", "tr G P | zstd -c"],
   ["down", "has the wrong checksum", "zstd -c | head -c -4; printf 1234"],
   ["down", "is cut short", "head -c 3000000 | zstd -c"],
+  ["down", "never starts", "exec sleep 25"],
   ["up", "is cut short with no error", "zstd -dc | { head -c 3000000; cat >/dev/null; }"],
   ["up", "turns into other text", "zstd -dc | tr G P"],
 ])("a copy %s is exact although its stream %s", async (direction, _, script) => {

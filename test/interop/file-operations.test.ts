@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
-import { chmodSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { chmodSync, linkSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { describe, expect, onTestFinished, test } from "vitest";
 
 import { readFolder } from "~/files/listing";
@@ -95,6 +95,17 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
   });
 
   if (!movesBytesItsOwnWay) return;
+
+  test("a large upload reaches every hard link, or asks first", async () => {
+    const { folder, upload, asked } = await connect();
+    const bytes = LARGE.subarray(0, 9 * MIB + 1);
+    writeFileSync(`${folder}/f`, LARGE.subarray(-10 * MIB));
+    linkSync(`${folder}/f`, `${folder}/other`);
+    await upload(`${folder}/f`, bytes);
+    expect([...["f", "other"].map((name) => bytes.equals(readFileSync(`${folder}/${name}`))), asked]).toEqual(
+      refuses.includes("writeInPlace") ? [true, false, ["mayWidenAccess"]] : [true, true, []],
+    );
+  });
 
   test("moves 30 MB each way, beside many small files", async () => {
     const { folder, upload, downloadAll } = await connect();
