@@ -4,21 +4,21 @@ import { statSync } from "node:fs";
 import { mkdir, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { expect } from "vitest";
-import { hasEnded } from "~/connections/status";
 import { isActive } from "~/transfers/transfer";
+import { untilOpenOrEnded } from "./mishaps";
 import { messageOf, until } from "./world";
 
 const LINK_MESSAGES = ["Connection lost", "Disconnected"];
 
 export const connecting =
-  ({ session, server }) =>
+  ({ core, session, server }) =>
   async () => {
     session.disconnect();
     await expect.poll(server.connectionCount).toBe(0);
     return {
       run() {
         session.connect();
-        return until(session.status, ({ state }) => ["open", "reconnecting"].includes(state) || hasEnded(state));
+        return untilOpenOrEnded(core, session);
       },
       async check({ failure }) {
         expect([undefined, "Connection lost"]).toContain(messageOf(failure));

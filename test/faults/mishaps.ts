@@ -16,6 +16,14 @@ function retryNow({ connections }, { connection }) {
   return until(connection.status, (status) => status !== waiting);
 }
 
+/** Resolves with the session's status. Meanwhile no connection on its route sleeps before a retry. */
+export function untilOpenOrEnded({ connections }, session) {
+  const endWait = (connection) => connection.status.getState().state === "reconnecting" && connection.check();
+  const unsubscribe = connections.changed.subscribe(endWait);
+  connections.active().forEach(endWait);
+  return until(session.status, ({ state }) => state === "open" || hasEnded(state)).finally(unsubscribe);
+}
+
 /** Each mishap strikes before it first waits, and all but the first lose the connection. */
 const MISHAPS = {
   async "a stall that passes"({ relay }, { pauseMs }) {
@@ -78,8 +86,7 @@ async function reconnect({ relay, server, core, session }) {
   // On a busy machine, the session's own retry may come first.
   await expect.poll(() => server.connectionCount() === 0 || session.connection.ssh, { interval: 2 }).toBeTruthy();
   if (hasEnded(session.status.getState().state)) session.connect();
-  while (session.connection.status.getState().state === "reconnecting") await retryNow(core, session);
-  return until(session.status, ({ state }) => state === "open" || hasEnded(state));
+  return untilOpenOrEnded(core, session);
 }
 
 async function playRound(world, activity, round) {
