@@ -1,5 +1,5 @@
 import { hasCode, type AppError } from "~/errors/app-error";
-import { KeyTextError } from "./key-text";
+import { KeyTextError } from "./key-text-error";
 
 interface KeyProblem {
   field: "privateKey" | "passphrase";

@@ -1,7 +1,8 @@
 import { generateKeyPairSync } from "node:crypto";
 import fc from "fast-check";
 import { describe, expect, test, vi } from "vitest";
-import { cleanKeyText, KeyTextError, readKeyFile } from "./key-text";
+import { cleanKeyText, readKeyFile } from "./key-text";
+import { KeyTextError } from "./key-text-error";
 
 const newKey = (paramEncoding = "named") => generateKeyPairSync("ec", { namedCurve: "P-256", paramEncoding });
 const { privateKey, publicKey } = newKey();
@@ -55,7 +56,8 @@ test.each([
   ["severalKeys", plain + newKey().privateKey.export({ format: "pem", type: "pkcs8" })],
   ["utf16", Buffer.from(`\ufeff${plain}`, "utf16le")],
   ["utf16", Buffer.from(plain, "utf16le").swap16()],
-  ["putty", "PuTTY-User-Key-File-3: ssh-ed25519\nEncryption: none"],
+  ["putty", "PuTTY-User-Key-File-1: ssh-rsa"],
+  ["damaged", "PuTTY-User-Key-File-3: ssh-ed25519\nEncryption: none"],
   ["sshCom", "---- BEGIN SSH2 ENCRYPTED PRIVATE KEY ----\nP2/56w=="],
   ["der", privateKey.export({ format: "der", type: "pkcs8" })],
   ["explicitCurve", newKey("explicit").privateKey.export({ format: "pem", type: "sec1" })],

@@ -1,29 +1,11 @@
 import { atob } from "js-base64";
 import { AppError } from "~/errors/app-error";
-import { CodedError } from "~/errors/coded-error";
 import type { PickedFile } from "~/services/device-files";
 import { readPickedFile } from "~/services/picked-file";
+import { KeyTextError, type KeyTextProblem } from "./key-text-error";
+import { readPuttyFile } from "./putty-file";
 
 export const KEY_SIZE_LIMIT = 64 * 1024;
-
-type KeyTextProblem =
-  | "tooLarge"
-  | "notAKey"
-  | "publicKey"
-  | "cutOff"
-  | "damaged"
-  | "severalKeys"
-  | "utf16"
-  | "dsa"
-  | "securityKey"
-  | "putty"
-  | "sshCom"
-  | "der"
-  | "explicitCurve";
-
-export class KeyTextError extends CodedError<KeyTextProblem> {
-  override readonly name = "KeyTextError";
-}
 
 /** JSON, .env files and source code spell line breaks and tabs like this. */
 const ESCAPES = /\\[nrt]/g;
@@ -41,7 +23,6 @@ const PRIME_FIELD_OID = "\x2a\x86\x48\xce\x3d\x01\x01";
 
 /** These patterns tell what a text with no private key in it holds instead. The first match counts. */
 const LOOKALIKES: [RegExp, KeyTextProblem][] = [
-  [/PuTTY-User-Key-File-/, "putty"],
   [/(?:[ -~]\0){8}/, "utf16"],
   [/-END[A-Z]{0,16}PRIVATEKEY|b3BlbnNzaC1rZXktdjE/, "cutOff"],
   [/(?:ssh|ecdsa)-[\w@.-]{3,48}AAAA|-BEGIN[A-Z\d]{0,16}(?:PUBLICKEY|CERTIFICATE)/, "publicKey"],
@@ -54,11 +35,14 @@ export function withoutWrapping(text: string): string {
 }
 
 /**
- * Finds the one private key in text as people paste or save it, and lays it out as well-formed PEM.
+ * Finds the one private key in text as people paste or save it, and lays it out as well-formed PEM. A PuTTY key keeps
+ * its own format.
  * Throws a `KeyTextError` that says what the text is instead, or `keyUnsupported` for a cipher that the engine lacks.
  */
 export function cleanKeyText(text: string): string {
   if (text.length > KEY_SIZE_LIMIT) throw new KeyTextError("tooLarge");
+  const putty = readPuttyFile(text);
+  if (putty) return putty.text;
   const packed = withoutWrapping(text);
   const blocks = packed.split("-BEGIN").slice(1);
   const [key, another] = new Set(blocks.flatMap((block) => toPem(block) ?? []));
@@ -90,9 +74,12 @@ function toPem(block: string): string | undefined {
   if (!BASE64.test(body)) throw new KeyTextError(/\.\.\.|…/.test(body) ? "cutOff" : "damaged");
   if (!body || body.length % 4 !== 0) throw new KeyTextError("cutOff");
   refuseUnusableType(atob(body.slice(0, 200)));
+  return formatPem(kind, body, cipher && `Proc-Type: 4,ENCRYPTED\nDEK-Info: ${cipher}\n\n`);
+}
 
+/** Puts PEM's armour around a private key's Base64. */
+export function formatPem(kind: string, body: string, headers = ""): string {
   const label = `${kind} PRIVATE KEY`.trim();
-  const headers = cipher ? `Proc-Type: 4,ENCRYPTED\nDEK-Info: ${cipher}\n\n` : "";
   return `-----BEGIN ${label}-----\n${headers}${body.replace(/.{1,64}/g, "$&\n")}-----END ${label}-----\n`;
 }
 

@@ -8,6 +8,8 @@ import type { Host } from "~/store/hosts";
 import { parseUserCertificate } from "./certificate";
 import { authMethodOf, unusedName } from "./credential";
 import { cleanKeyText } from "./key-text";
+import { readPuttyFile } from "./putty-file";
+import { convertPuttyKey } from "./putty-key";
 import type { Vault } from "./vault";
 
 /** The vault holds one of these for each type of credential. */
@@ -173,7 +175,9 @@ export class Keychain {
 
   /** Opens a key, and stores nothing. It rejects as `addKey` does. */
   async prepareKey({ passphrase, savePassphrase = true, ...key }: KeyInput): Promise<Prepared<KeyCredential>> {
-    const privateKey = cleanKeyText(key.privateKey);
+    const text = cleanKeyText(key.privateKey);
+    const putty = readPuttyFile(text);
+    const privateKey = putty ? await convertPuttyKey(putty, passphrase, this.keys) : text;
     const { algo, publicKey, fingerprint, encrypted } = await this.keys.inspect(privateKey, passphrase);
     const passphraseSaved = encrypted && savePassphrase;
     return {

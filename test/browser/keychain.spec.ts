@@ -28,7 +28,7 @@ test("a key is imported from the host editor, which keeps its draft, and is look
   await field(page, "Private key").fill("ssh-ed25519 AAAAC3NzaC1lZDI1NTE5 me@laptop");
   await app.button("Import").click();
   await expect(page.getByRole("alert")).toContainText("This is a public key");
-  await chooseFile(app, page, "work.ppk", "PuTTY-User-Key-File-3: ssh-ed25519");
+  await chooseFile(app, page, "work.ppk", "PuTTY-User-Key-File-1: ssh-rsa");
   await expect(page.getByText("puttygen KEY")).toBeVisible();
   await chooseFile(app, page, "work.pem", newKey("MARKER"));
   await field(page, "Passphrase").fill("slip");

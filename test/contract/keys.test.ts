@@ -24,13 +24,25 @@ describeContract("key tools", (world) => {
     expect(await world.keys.inspect(privateKey, "right")).toEqual(info);
   });
 
-  it("derives 32 bytes that depend on the passphrase and the salt alone", async () => {
-    const derive = (passphrase: string, byte: number) => world.keys.derive(passphrase, new Uint8Array(16).fill(byte));
+  it("puts a plain key under a passphrase", async () => {
+    const plain = await world.keys.generate({ algo: "ed25519" });
+    const { privateKey } = await world.keys.encrypt(plain.privateKey, "right");
+    await expect(world.keys.inspect(privateKey)).rejects.toThrow("passphraseNeeded");
+    expect(await world.keys.inspect(privateKey, "right")).toMatchObject({
+      publicKey: plain.publicKey,
+      encrypted: true,
+    });
+  });
+
+  it("derives bytes that depend on the passphrase and the salt", async () => {
+    const settings = { variant: "argon2id", passes: 1, memoryKiB: 1024, lanes: 1, length: 32 } as const;
+    const derive = (passphrase: string, byte: number) =>
+      world.keys.derive(passphrase, new Uint8Array(16).fill(byte), settings);
     const key = await derive("one", 1);
     expect(key).toHaveLength(32);
     expect(await derive("one", 1)).toEqual(key);
     expect(await derive("two", 1)).not.toEqual(key);
     expect(await derive("one", 2)).not.toEqual(key);
-    await expect(world.keys.derive("one", new Uint8Array(15))).rejects.toThrow("badRequest");
+    await expect(world.keys.derive("one", new Uint8Array(15), settings)).rejects.toThrow("badRequest");
   });
 });

@@ -16,8 +16,7 @@ export const fakeKeys: KeyTools = {
       fingerprint: `SHA256:${createHash("sha256").update(blob).digest("base64").replace("=", "")}`,
       encrypted: Boolean(passphrase),
     };
-    const body = Buffer.from(JSON.stringify({ info, passphrase })).toString("base64");
-    return { ...info, privateKey: `${BEGIN}\n${body.replace(/.{1,70}/g, "$&\n")}${END}\n` };
+    return wrap(info, passphrase);
   },
 
   async inspect(privateKey, passphrase) {
@@ -33,11 +32,18 @@ export const fakeKeys: KeyTools = {
     return new Uint8Array(createHash("sha256").update(`${fingerprint} ${algorithm}`).update(data).digest());
   },
 
-  async derive(passphrase, salt) {
+  encrypt: async (privateKey, passphrase) => wrap({ ...unwrap(privateKey).info, encrypted: true }, passphrase),
+
+  async derive(passphrase, salt, { length }) {
     if (salt.length < 16) throw new AppError("badRequest");
-    return new Uint8Array(createHash("sha256").update(salt).update(passphrase).digest());
+    return new Uint8Array(createHash("shake256", { outputLength: length }).update(salt).update(passphrase).digest());
   },
 };
+
+function wrap(info: KeyInfo, passphrase?: string) {
+  const body = Buffer.from(JSON.stringify({ info, passphrase })).toString("base64");
+  return { ...info, privateKey: `${BEGIN}\n${body.replace(/.{1,70}/g, "$&\n")}${END}\n` };
+}
 
 function unwrap(privateKey: string): { info: KeyInfo; passphrase?: string } {
   const body = new RegExp(`${BEGIN}\n([^-]+)${END}`).exec(privateKey)?.[1] ?? "";

@@ -118,11 +118,11 @@ describe("a key that cannot be imported", () => {
     expect(conversionCommand(await problemWith({ privateKey }), privateKey)).toContain("ssh-keygen -p");
   });
 
-  test.each(["private", "private-sshcom"])("puttygen's %s format, until the command shown is run", async (format) => {
+  test("in ssh.com's format, until the command shown is run", async () => {
     const { fingerprint } = await sshKeygen("-t rsa -b 2048");
     const here = { cwd: folder.path };
     const read = async (name) => ({ privateKey: await readFile(path.join(folder.path, name), "utf8") });
-    await capture(findProgram("PuTTY's tools", "puttygen"), ["KEY", "-O", format, "-o", "KEY"], here);
+    await capture(findProgram("PuTTY's tools", "puttygen"), ["KEY", "-O", "private-sshcom", "-o", "KEY"], here);
 
     await capture("/bin/sh", ["-c", conversionCommand(await problemWith(await read("KEY")), "")], here);
     expect(await core.keychain.addKey("Key", await read("NEW_KEY"))).toMatchObject({ fingerprint });

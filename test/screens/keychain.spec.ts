@@ -25,7 +25,7 @@ test("adding credentials", async ({ app, stage, ui, scene }) => {
   await scene("add", ui.control("keychain.add.import"));
   await ui.choose("keychain.add.import");
   await scene("import", ui.text("keychain.import.formats"));
-  await ui.pick(() => ui.press("keychain.import.file"), { "work.ppk": "PuTTY-User-Key-File-3: ssh-ed25519\n" });
+  await ui.pick(() => ui.press("keychain.import.file"), { "work.ppk": "PuTTY-User-Key-File-1: ssh-rsa\n" });
   await scene("import-refused", ui.text("keychain.problems.putty"));
 });
 

@@ -1,5 +1,5 @@
 import type { ForwardRequest, ForwardStatus } from "../forward";
-import type { GenerateOptions, KeyInfo } from "../keys";
+import type { Argon2Settings, GenerateOptions, KeyInfo } from "../keys";
 import type {
   CopyCheckpoint,
   CopyRequest,
@@ -73,7 +73,8 @@ export interface Methods {
   "keys.generate": (params: GenerateOptions) => KeyInfo & { privateKey: string };
   "keys.inspect": (params: { privateKey: string; passphrase?: string }) => KeyInfo;
   "keys.sign": (params: { privateKey: string; passphrase?: string; algorithm: string; data: Base64 }) => Base64;
-  "keys.derive": (params: { passphrase: string; salt: Base64 }) => Base64;
+  "keys.encrypt": (params: { privateKey: string; passphrase: string }) => KeyInfo & { privateKey: string };
+  "keys.derive": (params: { passphrase: string; salt: Base64 } & Argon2Settings) => Base64;
 
   "sftp.open": (params: { launch?: SftpLaunch }) => Opened & SftpExtensions;
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;

@@ -31,8 +31,9 @@ export function createNativeTransport(call: EngineCall): SshTransport {
       inspect: (privateKey, passphrase) => engine.call("keys.inspect", { privateKey, passphrase }),
       sign: async ({ privateKey, passphrase }, algorithm, data) =>
         toUint8Array(await engine.call("keys.sign", { privateKey, passphrase, algorithm, data: fromUint8Array(data) })),
-      derive: async (passphrase, salt) =>
-        toUint8Array(await engine.call("keys.derive", { passphrase, salt: fromUint8Array(salt) })),
+      encrypt: (privateKey, passphrase) => engine.call("keys.encrypt", { privateKey, passphrase }),
+      derive: async (passphrase, salt, settings) =>
+        toUint8Array(await engine.call("keys.derive", { ...settings, passphrase, salt: fromUint8Array(salt) })),
     },
   };
 }
