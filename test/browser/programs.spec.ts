@@ -32,7 +32,7 @@ test("Never refuses a host's later copies without a question", async ({ app, pag
   await page.evaluate(() => navigator.clipboard.writeText("mine"));
   await terminal.run(String.raw`printf '\033]52;c;b25l\a'; read; printf '\033]52;c;dHdv\a'; echo sent 'both'`);
   await app.button("Never").tap();
-  await terminal.run("");
+  await terminal.type("\n");
   await terminal.expectText("sent both");
   await expect(page.getByRole("alert")).toBeHidden();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("mine");

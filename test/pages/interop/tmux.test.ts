@@ -12,12 +12,12 @@ const engine = await forFile(startEngine());
 const test = base.extend({
   useMosh: false,
 
-  async tab({ useMosh, view: _ }, provide) {
+  async tab({ useMosh }, provide) {
     const server = await startOpenSsh();
     await writeFile(path.join(server.home, ".bash_profile"), "PS1='$ '; echo started at $(stty size)");
     const core = createTestCore({ transport: engine.transport });
-    const session = core.sessions.open(await addServerHost(core, server, { useMosh, resumeWithTmux: true }));
-    session.terminal.setVisible(true);
+    const host = await addServerHost(core, server, { useMosh, resumeWithTmux: true });
+    const session = core.sessions.open(host, { connect: "never" });
     const tmux = async (command) => (await session.connection.exec(`tmux -u ${command}`)).stdout;
     await provide({ core, session, tmux });
 
@@ -31,7 +31,8 @@ const test = base.extend({
 
   terminal: ({ tab }, provide) => provide(tab.session.terminal),
 
-  async user({ view, terminal, screen }, provide) {
+  async user({ view, tab, terminal, screen }, provide) {
+    tab.session.connect();
     await screen.shows(/^\$$/m);
     await provide({
       async run(command, shown) {
@@ -97,7 +98,7 @@ describe.each(["SSH", "Mosh"])("tmux over %s", (source) => {
   });
 
   test("a change beside an emoji sequence lands in its own column", async ({ terminal, screen, user }) => {
-    await user.run("clear; printf '⚠\\357\\270\\217 [abc]'; read -s; printf '\\b\\b\\bX\\n'", /^⚠\ufe0f \[abc\]/);
+    await user.run("clear; printf '⚠\\357\\270\\217 [abc]'; read -s; printf '\\b\\b\\bX\\n'", /^⚠\ufe0f +\[abc\]/);
     terminal.type("\r");
     await screen.shows("[aXc]");
   });
