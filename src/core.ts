@@ -71,7 +71,7 @@ export function createCore(services: Services): Core {
   const crashes = new CrashReports(services.crashReporter, store.settings, sessions, workspace);
   const files = new Files(connections);
   const saves = new Saves(store, files, newId);
-  const editor = new Editor(saves, new Drafts(store.drafts, vault), cipher);
+  const editor = new Editor({ store, files, saves, cipher }, new Drafts(store.drafts, vault));
   const transfers = new Transfers({ store, connections, files, saves, device: services.files, newId });
   const tunnels = new Tunnels(store, connections, services);
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });

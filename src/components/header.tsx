@@ -10,6 +10,8 @@ const LONG_TITLE = 15;
 
 export interface HeaderProps {
   title: string;
+  /** This line goes under the title, and says where the thing is. */
+  subtitle?: string;
   /** `IconButton`s, on the right. */
   actions?: ReactNode;
   /** What the arrow does, if not going back a screen. Null hides it. */
@@ -18,7 +20,7 @@ export interface HeaderProps {
   leading?: ReactNode;
 }
 
-export function Header({ title, actions, onBack, leading }: HeaderProps) {
+export function Header({ title, subtitle, actions, onBack, leading }: HeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -26,15 +28,21 @@ export function Header({ title, actions, onBack, leading }: HeaderProps) {
       {onBack === null
         ? null
         : (leading ?? <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack ?? goBack} />)}
-      <Text
-        role="heading"
-        variant={actions && title.length > LONG_TITLE ? "strong" : "header"}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className={`flex-1 ${onBack === null ? "px-3" : "px-1"}`}
-      >
-        {title}
-      </Text>
+      <View className={`flex-1 ${onBack === null ? "px-3" : "px-1"}`}>
+        <Text
+          role="heading"
+          variant={subtitle || (actions && title.length > LONG_TITLE) ? "strong" : "header"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {actions}
     </View>
   );

@@ -145,12 +145,13 @@ export class HostBook {
     return this.store.hosts.all().filter((host) => ids.has(host.jumpHostId) && !ids.has(host.id));
   }
 
-  /** Deletes one host or several, with their tunnels. */
+  /** Deletes one host or several, with their tunnels and check commands. */
   remove(hostIds: string | readonly string[]): void {
     const ids = new Set([hostIds].flat());
     if (this.dependents([...ids]).length > 0) throw new Error("Other hosts connect through this host");
     this.store.transaction(() => {
       this.store.tunnels.removeWhere((tunnel) => ids.has(tunnel.hostId));
+      this.store.fileChecks.removeWhere((check) => ids.has(check.hostId));
       this.store.hosts.removeWhere((host) => ids.has(host.id));
     });
   }

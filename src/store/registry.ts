@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Collection, type Identified, type Layout } from "./collection";
 import { credentialSchema } from "./credentials";
+import { fileCheckSchema } from "./file-checks";
 import { groupSchema } from "./groups";
 import { hostSchema } from "./hosts";
 import type { JournaledStorage } from "./journal";
@@ -41,6 +42,7 @@ export const registry = {
   pluginLog: valuePerId("plugin/<id>/log", pluginLogSchema),
   /** Each draft is the unsaved text of one file, sealed with the vault key. */
   drafts: valuePerId("draft/<id>", z.string()),
+  fileChecks: collection(fileCheckSchema),
   moshServers: collection(moshServerSchema),
   stagingFolders: collection(stagingRecordSchema, "keyPerRecord"),
   transfers: collection(transferRecordSchema, "keyPerRecord"),

@@ -19,7 +19,7 @@ export function withoutInvisibleMarks(text: string): string {
 
 /** Gives a character's number as Unicode writes it, such as `202E`. */
 export function hexCode(character: string): string {
-  return character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
+  return character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, "0");
 }
 
 export function utf8Length(text: string): number {

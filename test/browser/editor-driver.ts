@@ -14,6 +14,12 @@ export function editorOf(page: Page) {
     open: (name: string) => filesOf(page).act(name, "Open in editor"),
     close: () => button("Back").click(),
 
+    async choose(action: string) {
+      await page.getByRole("button", { name: /^Actions for / }).click();
+      await page.getByRole("dialog").getByRole("button", { name: action }).click();
+      await expect(page.getByRole("dialog").getByRole("button", { name: action })).toBeHidden();
+    },
+
     /** Presses keys as Playwright names them, and types whatever is `{ text }`. */
     async press(...keys: (string | { text: string })[]) {
       await expect(field).toHaveAttribute("contenteditable", "true");

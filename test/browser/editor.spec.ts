@@ -52,7 +52,8 @@ test("the text outlasts a killed page, a dead server and a change there", async 
   await expect(page.getByRole("alert").filter({ hasText: "Reconnecting" })).toBeHidden();
 
   await app.button("Retry").click();
-  await expect(page.getByRole("dialog")).toContainText("File changed on the server");
+  await expect(page.getByRole("alert")).toContainText("File changed on the server");
+  await expect(editor.frame.locator(".diff-removed, .diff-added")).toHaveText(["OLD", "my own old"]);
   expect(await onServer()).toBe("OLD\n");
   await app.button("Overwrite").click();
   await expect.poll(onServer).toBe("my own old\n");
@@ -95,4 +96,34 @@ test("unsaved text outlasts the app, and a change on the server is still noticed
   await app.button("Overwrite").click();
   await expect.poll(onServer).toBe("#old\n");
   await expect.poll(hasDraft).toBe(false);
+});
+
+test("an edit is reviewed, waits during a visit to the terminal, and is undone when its check fails", async ({
+  app,
+  page,
+  practice,
+}) => {
+  const { editor, onServer } = await openFile({ app, page, practice }, "port 80\n");
+  await editor.choose("Check command");
+  await page.getByRole("textbox", { name: "Command" }).fill('! grep -Hn bad "$FILE"');
+  await app.button("Set and run now").click();
+  await expect(page.getByRole("alert")).toContainText("Check passed");
+
+  await editor.press({ text: "bad " });
+  await editor.choose("Review changes");
+  await expect(editor.frame.locator(".diff-word")).toHaveText(["bad "]);
+  await editor.close();
+  await app.button("Go to terminal").click();
+  await expect(page.locator('iframe[title="Editor"]')).toHaveCount(0);
+  await page.getByRole("link", { name: "Back to app.conf, Unsaved" }).click();
+  await app.button("Undo").click();
+  await app.button("Redo").click();
+  await expect(editor.field).toContainText("bad port 80");
+
+  await editor.save();
+  await expect(page.getByRole("region", { name: "Output of the check" })).toContainText("app.conf:1:bad port 80");
+  await app.button("Undo save").click();
+  await expect(page.getByText("Server's version passed")).toBeVisible();
+  expect(await onServer()).toBe("port 80\n");
+  await expect(editor.field).toContainText("bad port 80");
 });

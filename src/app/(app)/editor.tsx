@@ -8,6 +8,6 @@ export default function EditorRoute() {
   const open = useStore(useCore().editor.state, (state) => state.file);
   // A closed file stays in view while the screen slides away.
   const [file, setFile] = useState(open);
-  if (open && !file) setFile(open);
-  return file ? <FileEditor file={file} /> : <Missing />;
+  if (open && open !== file) setFile(open);
+  return file ? <FileEditor key={file.id} file={file} /> : <Missing />;
 }

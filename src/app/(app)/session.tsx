@@ -1,6 +1,7 @@
 import { useFocusEffect, useRouter } from "expo-router";
 import { useCallback } from "react";
 import { useStore } from "zustand";
+import { EditorReturn } from "~/areas/editor/editor-return";
 import { Panes } from "~/areas/session/panes";
 import { SessionHeader } from "~/areas/session/session-header";
 import { SessionToolbar } from "~/areas/session/session-toolbar";
@@ -33,6 +34,7 @@ export default function SessionRoute() {
     <SafeArea>
       <SessionHeader pane={pane} />
       <NetworkBanner inView={inView} />
+      {pane.view === "terminal" ? <EditorReturn /> : null}
       <Panes />
       <SessionToolbar pane={pane} />
     </SafeArea>

@@ -19,7 +19,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
   const goBack = useGoBack();
   const openViewer = useOpenViewer();
   const { access, failure, refusal } = useStore(file.state);
-  const { reload, download, continueWithSudo } = useEditorActions(file);
+  const { retry, openAs, download, continueWithSudo } = useEditorActions(file);
 
   function downloadInstead() {
     download();
@@ -27,12 +27,21 @@ export function NotLoaded({ file }: { file: TextFile }) {
   }
 
   if (refusal) {
+    const needsEncoding = refusal === "notUtf8" || refusal === "wrongEncoding";
+    const chooseEncoding = { label: t("editor.encoding.openAs"), onPress: () => attempt(openAs) };
     return (
       <EmptyState icon="file" title={t(`editor.refused.${refusal}.title`)} help={t(`editor.refused.${refusal}.help`)}>
         {refusal === "special" ? null : (
           <>
-            <Button label={t("viewer.view")} onPress={() => openViewer({ access, path: file.path }, "replace")} />
+            {needsEncoding ? <Button {...chooseEncoding} /> : null}
+            <Button
+              kind={needsEncoding ? "secondary" : "primary"}
+              label={t("viewer.view")}
+              onPress={() => openViewer({ access, path: file.path }, "replace")}
+            />
             <Button kind="secondary" label={t("editor.download")} onPress={downloadInstead} />
+            {/* UTF-16 without a byte order mark looks binary. */}
+            {refusal === "binary" ? <Button kind="secondary" {...chooseEncoding} /> : null}
           </>
         )}
       </EmptyState>
@@ -45,7 +54,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
       {sudoMayHelp(access, failure.error) ? (
         <Button label={t("files.sudo.continue")} onPress={() => attempt(continueWithSudo)} />
       ) : (
-        <Button label={t("common.retry")} onPress={() => attempt(reload)} />
+        <Button label={t("common.retry")} onPress={() => attempt(retry)} />
       )}
     </EmptyState>
   );

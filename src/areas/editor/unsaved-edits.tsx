@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from "expo-router";
+import { useIsFocused } from "expo-router";
 import type { TFunction } from "i18next";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ import { useRecord } from "~/hooks/use-stored";
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { Host } from "~/store/hosts";
-import { useOpenEditor } from "./use-open-editor";
+import { useOpenEditor, useShowEditor } from "./use-open-editor";
 
 /** Shows each unsaved edit that has no editor on screen: one that an earlier launch left, or whose screen was closed. */
 export function UnsavedEdits() {
@@ -96,7 +96,7 @@ function DraftBanner({ draft }: { draft: Draft }) {
 
 function OpenFileBanner({ file }: { file: TextFile }) {
   const { t } = useTranslation();
-  const router = useRouter();
+  const showEditor = useShowEditor();
   const { access, dirty } = useStore(file.state);
   if (!useIsFocused() || !dirty) return null;
   return (
@@ -106,7 +106,7 @@ function OpenFileBanner({ file }: { file: TextFile }) {
       text={titleOf(t, file.path)}
       detail={placeOf(access.connection.host, file.path)}
     >
-      <TextButton label={t("common.discard.cancel")} onPress={() => router.navigate("/editor")} />
+      <TextButton label={t("common.discard.cancel")} onPress={showEditor} />
     </Banner>
   );
 }

@@ -18,7 +18,7 @@ interface SaveQuestionProps {
 }
 
 interface Answer {
-  choice: "yes" | "no" | "reload";
+  choice: "yes" | "no" | "review";
   forAll: boolean;
 }
 
@@ -51,7 +51,9 @@ function SaveQuestionSheet({ question, path, several, close }: SaveQuestionProps
           label={t(`editor.ask.${kind}.confirm`)}
           onPress={choose("yes")}
         />
-        {kind === "changed" ? <Button kind="secondary" label={t("editor.reload")} onPress={choose("reload")} /> : null}
+        {kind === "changed" ? (
+          <Button kind="secondary" label={t("editor.review.title")} onPress={choose("review")} />
+        ) : null}
         <Button kind="secondary" label={t(several ? "editor.ask.skip" : "common.cancel")} onPress={choose("no")} />
       </Fields>
     </Sheet>

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { decodeText, encodeText } from "./codec";
+import { decodeText, encodeText, findMissingCharacter } from "./codec";
+import { ENCODINGS } from "./encodings";
 
 const bytesOf = (text) => new TextEncoder().encode(text);
 
@@ -33,4 +34,49 @@ test.each([
   ["a cut-off character", [0x61, 0xf0, 0x9f], "notUtf8"],
 ])("%s is refused", (_, bytes, refusal) => {
   expect(decodeText(Uint8Array.from(bytes))).toBe(refusal);
+});
+
+test("in any encoding, a file either comes back byte for byte or is known not to", () => {
+  const byte = fc.oneof(
+    fc.constantFrom(0x0a, 0x0d, 0x30, 0x5c, 0x80, 0x81, 0xfe, 0xff),
+    fc.integer({ min: 1, max: 255 }),
+  );
+  fc.assert(
+    fc.property(fc.array(byte), fc.constantFrom(...ENCODINGS), (values, encoding) => {
+      const decoded = decodeText(Uint8Array.from(values), encoding);
+      fc.pre(typeof decoded === "object");
+      const comesBack = !findMissingCharacter(decoded) && Buffer.from(values).equals(encodeText(decoded));
+      expect(decoded.isExact).toBe(comesBack);
+    }),
+    { seed: 5, numRuns: 3000 },
+  );
+});
+
+test.each([
+  ["Windows-1252", "80e9810d0a", "€é\x81\n", true],
+  ["GB18030", "d6d09439fc36", "中😀", true],
+  ["Shift-JIS", "955c5c", "表\\", true],
+  ["UTF-16 LE", "fffe61000d000a00", "a\n", true],
+  ["UTF-16 LE", "feff0061", "a", true],
+  ["UTF-16 BE", "0061d83dde00", "a😀", true],
+  ["Shift-JIS", "8790", "≒", false],
+  ["GB18030", "80", "€", false],
+  ["GB18030", "61ff", "a\ufffd", false],
+  ["UTF-16 LE", "610062", "a\ufffd", false],
+  ["UTF-16 LE", "3dd86100", "\ufffda", false],
+])("%s reads %s as %j (exact: %s)", (encoding, hex, text, isExact) => {
+  expect(decodeText(Buffer.from(hex, "hex"), encoding)).toMatchObject({ text, isExact });
+});
+
+test("UTF-16 is not taken for text in a narrower encoding", () => {
+  expect(decodeText(Buffer.from("\ufeffab", "utf16le"), "Windows-1252")).toBe("binary");
+});
+
+test.each([
+  ["Windows-1252", "é\n€ ł 中", { character: "ł", line: 2 }],
+  ["Shift-JIS", "😀", { character: "😀", line: 1 }],
+  ["Shift-JIS", "表\n\n¥100", { character: "¥", line: 3 }],
+  ["GB18030", "ł😀", undefined],
+])("%s lacks, of %j, %j", (encoding, text, missing) => {
+  expect(findMissingCharacter({ text, format: { encoding } })).toEqual(missing);
 });

@@ -1,34 +1,72 @@
+import { sameBytes } from "../save/in-place";
+import { converters, type Encoding } from "./encodings";
+
 const BOM = "\ufeff";
 
-/** What the editor hides of a file, and a save puts back. */
+/** The format is what the editor hides of a file, and what a save puts back. */
 export interface TextFormat {
+  encoding: Encoding;
   bom: boolean;
-  /** What ends every line. In a file that mixes them it is `\n`, and each `\r` stays in the text. */
+  /** This ends every line. In a file that mixes endings it is `\n`, and each `\r` stays in the text. */
   lineEnding: "\n" | "\r\n" | "\r";
 }
 
-export interface DecodedText {
+export interface FormattedText {
   text: string;
   format: TextFormat;
 }
 
-/** `encodeText` gives back exactly these bytes. */
-export function decodeText(bytes: Uint8Array): DecodedText | "binary" | "notUtf8" {
-  const utf16 = (bytes[0] === 0xff && bytes[1] === 0xfe) || (bytes[0] === 0xfe && bytes[1] === 0xff);
-  if (!utf16 && bytes.includes(0)) return "binary";
-
-  let raw: string;
-  try {
-    raw = new TextDecoder("utf-8", { fatal: true, ignoreBOM: true }).decode(bytes);
-  } catch {
-    return "notUtf8";
-  }
-  const format = { bom: raw.startsWith(BOM), lineEnding: lineEndingOf(raw) };
-  return { text: swap(format.bom ? raw.slice(1) : raw, format.lineEnding, "\n"), format };
+export interface DecodedText extends FormattedText {
+  /** This tells whether `encodeText` gives back the same bytes. Some are invalid, and some characters have two codes. */
+  isExact: boolean;
 }
 
-export function encodeText({ text, format }: DecodedText): Uint8Array {
-  return new TextEncoder().encode((format.bom ? BOM : "") + swap(text, "\n", format.lineEnding));
+export interface MissingCharacter {
+  character: string;
+  /** The character first occurs on this line, counted from 1. */
+  line: number;
+}
+
+export function decodeText(bytes: Uint8Array, chosen: Encoding = "UTF-8"): DecodedText | "binary" | "notUtf8" {
+  const marked = utf16ByMark(bytes);
+  if (chosen === "UTF-8" && !marked && bytes.includes(0)) return "binary";
+
+  const encoding = chosen.startsWith("UTF-16") ? (marked ?? chosen) : chosen;
+  const { decode, encode } = converters[encoding];
+  const raw = unlessInvalid(() => decode(bytes));
+  if (raw === undefined) return "notUtf8";
+  if (raw.includes("\0")) return "binary";
+
+  const format = { encoding, bom: raw.startsWith(BOM), lineEnding: lineEndingOf(raw) };
+  const isExact = encoding === "UTF-8" || unlessInvalid(() => sameBytes(encode(raw), bytes)) === true;
+  return { text: swap(format.bom ? raw.slice(1) : raw, format.lineEnding, "\n"), format, isExact };
+}
+
+/** Call this only where `findMissingCharacter` finds none. */
+export function encodeText({ text, format }: FormattedText): Uint8Array {
+  return converters[format.encoding].encode((format.bom ? BOM : "") + swap(text, "\n", format.lineEnding));
+}
+
+/** Finds the first character that would not be read back as itself. Shift-JIS, for one, writes ¥ as a backslash. */
+export function findMissingCharacter({ text, format }: FormattedText): MissingCharacter | undefined {
+  if (format.encoding === "UTF-8") return undefined;
+  const { decode, encode } = converters[format.encoding];
+  const survives = (part: string): boolean => unlessInvalid(() => decode(encode(part))) === part;
+  const character = survives(text) ? undefined : [...new Set(text)].find((each) => !survives(each));
+  return character ? { character, line: text.slice(0, text.indexOf(character)).split("\n").length } : undefined;
+}
+
+function utf16ByMark(bytes: Uint8Array): Encoding | undefined {
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return "UTF-16 LE";
+  return bytes[0] === 0xfe && bytes[1] === 0xff ? "UTF-16 BE" : undefined;
+}
+
+function unlessInvalid<Result>(convert: () => Result): Result | undefined {
+  try {
+    return convert();
+  } catch {
+    return undefined;
+  }
 }
 
 function lineEndingOf(raw: string): TextFormat["lineEnding"] {

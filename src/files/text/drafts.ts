@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Vault } from "~/keychain/vault";
 import { ifStorable, type Store } from "~/store";
+import { ENCODINGS } from "./encodings";
 
 /** Typing is stored this long after it begins. A long text takes longer to seal, so it is stored less often. */
 const DELAY_MS = 500;
@@ -16,7 +17,11 @@ const draftSchema = z.object({
   path: z.string(),
   text: z.string(),
   cursor: z.number(),
-  format: z.object({ bom: z.boolean(), lineEnding: z.enum(["\n", "\r\n", "\r"]) }),
+  format: z.object({
+    encoding: z.enum(ENCODINGS).default("UTF-8"),
+    bom: z.boolean(),
+    lineEnding: z.enum(["\n", "\r\n", "\r"]),
+  }),
   /** The file has one of these hashes unless somebody else has written to it. */
   expectedSha256: z.array(z.string()),
   permissions: z.object({ mode: z.number(), uid: z.number(), gid: z.number() }).optional(),

@@ -2,22 +2,39 @@ import { createStore } from "zustand/vanilla";
 import type { Lease } from "~/connections/lease";
 import type { Cipher } from "~/services/security";
 import type { RemotePath } from "~/ssh/sftp";
+import type { Store } from "~/store";
 import type { FileAccess } from "../file-access";
+import type { Files } from "../files";
 import type { Saves } from "../save/saves";
+import { FileCheck } from "./check";
 import type { Drafts } from "./drafts";
+import { ServerCopy } from "./server-copy";
 import { TextFile } from "./text-file";
+
+interface EditorState {
+  file?: TextFile;
+  /** The user has gone to the terminal, and means to come back to the file. */
+  isSetAside?: boolean;
+  wrap: boolean;
+}
+
+interface EditorContext {
+  store: Store;
+  files: Files;
+  saves: Saves;
+  cipher: Cipher;
+}
 
 /** Holds the one file that is being edited, also if its screen is taken away. */
 export class Editor {
-  readonly state = createStore<{ file?: TextFile; wrap: boolean }>(() => ({ wrap: true }));
+  readonly state = createStore<EditorState>(() => ({ wrap: true }));
 
   private lease: Lease | undefined;
   private unsubscribes: (() => void)[] = [];
 
   constructor(
-    private readonly saves: Saves,
+    private readonly context: EditorContext,
     readonly drafts: Drafts,
-    private readonly cipher: Cipher,
   ) {}
 
   /** Connects again for the open file, which goes on through `access`. */
@@ -31,9 +48,12 @@ export class Editor {
     const { file: current } = this.state.getState();
     if (current?.state.getState().dirty) return current;
 
-    const { waiting } = this.drafts.state.getState();
-    const draft = waiting.find((kept) => kept.hostId === access.connection.host.id && kept.path === path);
-    const file = new TextFile(this.saves, this.cipher, access, path, draft);
+    const { store, files, saves, cipher } = this.context;
+    const hostId = access.connection.host.id;
+    const newId = (): string => cipher.randomId();
+    const draft = this.drafts.state.getState().waiting.find((kept) => kept.hostId === hostId && kept.path === path);
+    const check = new FileCheck({ stored: store.fileChecks, files, newId }, hostId, path);
+    const file = new TextFile(draft?.id ?? newId(), new ServerCopy(saves, cipher, path, draft), check, access, draft);
     this.setFile(file);
     if (draft) this.drafts.keep(file);
     else void file.load();
@@ -47,7 +67,12 @@ export class Editor {
 
   /** Call this when the screen goes away with no word from the user. */
   closeIfSaved(file: TextFile): void {
-    if (!file.state.getState().dirty) this.close(file);
+    if (!file.state.getState().dirty && !this.state.getState().isSetAside) this.close(file);
+  }
+
+  /** Says whether the file stays open without its screen, even if it is saved. */
+  setAside(isSetAside: boolean): void {
+    this.state.setState({ isSetAside });
   }
 
   private setFile(file: TextFile | undefined): void {
@@ -55,6 +80,7 @@ export class Editor {
     for (const unsubscribe of this.unsubscribes.splice(0)) unsubscribe();
     if (previous) {
       previous.stopSaving();
+      previous.check.close();
       this.drafts.remove(previous.id);
     }
     if (file) {
@@ -65,7 +91,7 @@ export class Editor {
         ),
       ];
     }
-    this.state.setState({ file });
+    this.state.setState({ file, isSetAside: false });
     this.hold("never");
   }
 

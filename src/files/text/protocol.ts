@@ -3,7 +3,7 @@ import type { Palette } from "~/constants/theme";
 /** The search stops counting here. */
 export const MOST_MATCHES = 1000;
 
-/** Replaces `from` to `to`, counted in UTF-16 units of the text as it was before any edit of the same message. */
+/** An edit replaces `from` to `to`, counted in UTF-16 units of the text as it was before any edit of the same message. */
 export type Edit = [from: number, to: number, insert: string];
 
 export interface EditorLook {
@@ -11,7 +11,7 @@ export interface EditorLook {
   dark: boolean;
   fontSize: number;
   wrap: boolean;
-  /** The text's accessible name. */
+  /** A screen reader names the text by this. */
   label: string;
 }
 
@@ -26,17 +26,52 @@ export interface History {
   canRedo: boolean;
 }
 
-/** From the app to the editor's page. */
+/** A snapshot holds the selection, the undo history and the scroll position. Only the page reads it. */
+export interface PageSnapshot {
+  state: object;
+  /** The line at this position was at the top of the page. */
+  top: number;
+}
+
+export interface DiffRequest {
+  before: string;
+  after: string;
+  /** A screen reader names the diff by `label`. In `unchanged`, `$` stands for a number of lines. */
+  words: { label: string; unchanged: string };
+}
+
+/** `added` and `removed` count lines, and `places` counts the runs of them. */
+export interface DiffSummary {
+  added: number;
+  removed: number;
+  places: number;
+}
+
+/** The app sends these to the editor's page. */
 export type EditorCommand =
-  | { type: "load"; version: number; path: string; text: string; cursor: number }
+  | {
+      type: "load";
+      version: number;
+      path: string;
+      text: string;
+      cursor: number;
+      readOnly?: boolean;
+      snapshot?: PageSnapshot;
+    }
   | { type: "look"; look: EditorLook }
   | { type: "key"; key: "undo" | "redo" | "tab" }
   | { type: "search"; query: string; step?: "next" | "previous" }
   | { type: "goToLine"; line: number }
+  | { type: "showDiff"; diff: DiffRequest }
+  | { type: "stepDiff"; step: "next" | "previous" }
+  | { type: "hideDiff" }
+  | { type: "takeSnapshot" }
   | { type: "blur" };
 
-/** From the page to the app. Only what changed is sent, never the whole text. */
+/** The page sends these to the app. Only what changed is sent, never the whole text. */
 export type EditorEvent =
   | { type: "edited"; version: number; edits: Edit[] }
   | { type: "history"; history: History }
-  | { type: "matches"; matches: Matches };
+  | { type: "matches"; matches: Matches }
+  | { type: "diff"; summary: DiffSummary }
+  | { type: "snapshot"; version: number; snapshot: PageSnapshot };

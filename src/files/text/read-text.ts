@@ -1,17 +1,22 @@
 import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
 import { type DecodedText, decodeText } from "./codec";
+import type { Encoding } from "./encodings";
 
 const MOST_EDITABLE_BYTES = 1024 * 1024;
 
-/** Why a file is not for the editor. */
-export type Refusal = "tooLarge" | "binary" | "notUtf8" | "special";
+/** A refusal says why a file is not for the editor. */
+export type Refusal = "tooLarge" | "binary" | "notUtf8" | "wrongEncoding" | "special";
 
-export async function readText(sftp: Sftp, path: RemotePath): Promise<(DecodedText & { bytes: Uint8Array }) | Refusal> {
+/** A revision is what a file holds at one time, both as text and as bytes. */
+export type Revision = DecodedText & { bytes: Uint8Array };
+
+export async function readText(sftp: Sftp, path: RemotePath, encoding: Encoding): Promise<Revision | Refusal> {
   try {
     const bytes = await sftp.readFile(path, MOST_EDITABLE_BYTES);
-    const decoded = decodeText(bytes);
-    return typeof decoded === "string" ? decoded : { ...decoded, bytes };
+    const decoded = decodeText(bytes, encoding);
+    if (typeof decoded === "object") return { ...decoded, bytes };
+    return encoding === "UTF-8" ? decoded : "wrongEncoding";
   } catch (error) {
     if (hasCode(error, "tooLarge")) return "tooLarge";
     if (hasCode(error, "notRegularFile")) return "special";

@@ -1,26 +1,35 @@
 import { createStore } from "zustand/vanilla";
 import { hasCode } from "~/errors/app-error";
-import type { Cipher } from "~/services/security";
-import type { RemotePath, Sftp } from "~/ssh/sftp";
+import type { RemotePath } from "~/ssh/sftp";
 import { Emitter } from "~/utils/emitter";
 import type { FileAccess } from "../file-access";
-import { ifMissing, wentUnanswered } from "../refusals";
-import { type Permissions, readPermissions } from "../save/attributes";
-import { contentsOf, type SaveRequest } from "../save/request";
-import type { Saves } from "../save/saves";
-import { encodeText, type TextFormat } from "./codec";
+import type { SaveRequest } from "../save/request";
+import type { FileCheck } from "./check";
+import { encodeText, findMissingCharacter, type MissingCharacter, type TextFormat } from "./codec";
 import type { Draft, DraftContents } from "./drafts";
-import type { Edit } from "./protocol";
-import { readText, type Refusal } from "./read-text";
+import type { Encoding } from "./encodings";
+import type { Edit, PageSnapshot } from "./protocol";
+import type { Refusal, Revision } from "./read-text";
+import { Review, type WriteJob } from "./review";
+import type { ServerCopy } from "./server-copy";
+
+export type Job = "load" | WriteJob;
 
 interface TextFileState {
   access: FileAccess;
   /** This counts how often the text has been loaded. At 0 there is none yet. */
   version: number;
+  format: TextFormat;
   dirty: boolean;
-  busy?: "load" | "save";
-  failure?: { of: "load" | "save"; error: unknown };
+  /** A save would change bytes that the user has not touched, so the text cannot be edited. */
+  readOnly?: boolean;
+  /** This is undefined until there has been a save whose previous text is known. */
+  lastSave?: "undoable" | "undone";
+  busy?: Job;
+  failure?: { of: Job; error: unknown };
   refusal?: Refusal;
+  /** The last save was refused, because the file's encoding lacks this character. */
+  missing?: MissingCharacter;
 }
 
 interface RunningSave {
@@ -31,53 +40,39 @@ interface RunningSave {
 
 /** This class is a file in the editor. The text lives here, so it outlasts the web view, the screen and the connection. */
 export class TextFile {
-  readonly id: string;
+  readonly path: RemotePath;
   readonly state;
+  readonly review: Review;
   /** This fires after each edit, load and save. Unlike `state`, it fires for every key. */
   readonly changed = new Emitter<void>();
-  text = "";
+  text: string;
   /** This is where the last edit ended. */
-  cursor = 0;
+  cursor: number;
+  /** With this, a new page carries on where the last one left off. It fits only the present text. */
+  snapshot: PageSnapshot | undefined;
 
-  private format: TextFormat = { bom: false, lineEnding: "\n" };
-  /** This is undefined for a draft, and after a save that may or may not have taken effect. */
-  private savedText: string | undefined = "";
-  /** The server holds one of these unless somebody else has written to it. A draft keeps only their hashes. */
-  private expected: { contents: Uint8Array[]; sha256: string[] } = { contents: [], sha256: [] };
-  private saveWentUnanswered = false;
-  /** This is the key of the server that the text came from. */
-  private hostKey: string | undefined;
-  /** The file is given these if it has to be created again. */
-  private permissions: Permissions | undefined;
-  private readingPermissions: Promise<unknown> | undefined;
   private saving: RunningSave | undefined;
 
   constructor(
-    private readonly saves: Saves,
-    private readonly cipher: Cipher,
+    readonly id: string,
+    private readonly server: ServerCopy,
+    readonly check: FileCheck,
     access: FileAccess,
-    readonly path: RemotePath,
     draft?: Draft,
   ) {
-    this.id = draft?.id ?? cipher.randomId();
-    this.state = createStore<TextFileState>(() => ({ access, version: draft ? 1 : 0, dirty: Boolean(draft) }));
-    if (!draft) return;
-    this.text = draft.text;
-    this.cursor = draft.cursor;
-    this.format = draft.format;
-    this.savedText = undefined;
-    // A save may have arrived just before the app ended.
-    this.expected = { contents: [encodeText(draft)], sha256: draft.expectedSha256 };
-    this.hostKey = draft.hostKey;
-    this.permissions = draft.permissions;
+    const format = draft?.format ?? { encoding: "UTF-8", bom: false, lineEnding: "\n" };
+    this.state = createStore<TextFileState>(() => ({ access, format, version: draft ? 1 : 0, dirty: Boolean(draft) }));
+    this.review = new Review(server);
+    this.path = server.path;
+    this.text = draft?.text ?? "";
+    this.cursor = draft?.cursor ?? 0;
   }
 
   async toDraft(): Promise<DraftContents> {
-    const { path, text, cursor, format, hostKey, permissions, expected } = this;
-    const { connection, isRoot: asRoot } = this.state.getState().access;
-    const hashed = await Promise.all(expected.contents.map((bytes) => this.cipher.sha256(bytes)));
-    const expectedSha256 = [...new Set([...expected.sha256, ...hashed])];
-    return { hostId: connection.host.id, hostKey, asRoot, path, text, cursor, format, expectedSha256, permissions };
+    const { path, text, cursor } = this;
+    const { access, format } = this.state.getState();
+    const account = { hostId: access.connection.host.id, asRoot: access.isRoot };
+    return { ...account, path, text, cursor, format, ...(await this.server.toDraft()) };
   }
 
   actAs(access: FileAccess): void {
@@ -85,33 +80,31 @@ export class TextFile {
   }
 
   /** Takes the server's text in place of the user's, which stays if that fails or they type meanwhile. */
-  load(): Promise<boolean> {
+  load(encoding: Encoding = this.state.getState().format.encoding): Promise<boolean> {
     return this.attempt("load", async (access) => {
       const abandoned = this.text;
       const { hostKey } = access.connection;
-      const sftp = await access.sftp();
-      await this.saves.log.recover(access);
-      this.readingPermissions = readPermissions(access, this.path).then(
-        (permissions) => (this.permissions = permissions),
-        () => {},
-      );
-      const read = await readText(sftp, this.path);
+      const read = await this.server.open(access, encoding);
       if (typeof read === "string") return this.state.setState({ refusal: read });
       if (this.text !== abandoned) return;
 
+      this.server.startFrom(read, hostKey);
       this.text = read.text;
-      this.format = read.format;
-      this.setSaved(read.text, read.bytes);
-      this.hostKey = hostKey;
       this.cursor = Math.min(this.cursor, read.text.length);
-      this.state.setState(({ version }) => ({ version: version + 1 }));
+      this.snapshot = undefined;
+      this.state.setState(({ version, lastSave }) => ({
+        version: version + 1,
+        format: read.format,
+        readOnly: !read.isExact,
+        lastSave: lastSave === "undoable" && this.server.replaced ? lastSave : undefined,
+      }));
     });
   }
 
   /** Applies edits that are in order and do not overlap. Those made to a text since replaced are dropped. */
   edit(version: number, edits: readonly Edit[]): void {
     const state = this.state.getState();
-    if (version !== state.version) return;
+    if (version !== state.version || state.readOnly) return;
 
     let edited = "";
     let kept = 0;
@@ -121,21 +114,67 @@ export class TextFile {
     }
     this.cursor = edited.length;
     this.text = edited + this.text.slice(kept);
+    this.snapshot = undefined;
     if (this.isDirty() !== state.dirty) this.state.setState({ dirty: !state.dirty });
+    if (state.missing && !this.text.includes(state.missing.character)) this.state.setState({ missing: undefined });
+    if (state.lastSave === "undone") this.state.setState({ lastSave: undefined });
+    if (this.check.state.getState().run?.is === "passed") this.check.dismiss();
+    this.review.followEdit(this.text);
     this.changed.emit();
   }
 
-  /** Resolves with whether it saved. Typing may go on meanwhile. */
-  save(ask: SaveRequest["ask"]): Promise<boolean> {
-    if (this.state.getState().busy) return Promise.resolve(false);
-    const saving: RunningSave = { stop: new AbortController(), committed: false };
-    this.saving = saving;
-    return this.attempt("save", (access) => this.write(access, ask, saving).finally(() => (this.saving = undefined)));
+  keepSnapshot(version: number, snapshot: PageSnapshot): void {
+    if (version === this.state.getState().version) this.snapshot = snapshot;
+  }
+
+  /** Resolves with whether it saved. Typing may go on meanwhile. The user has seen `overwriting`, and agreed to lose it. */
+  async save(ask: SaveRequest["ask"], overwriting?: Revision): Promise<boolean> {
+    const { text } = this;
+    const { format, readOnly } = this.state.getState();
+    if (readOnly) return false;
+    const missing = findMissingCharacter({ text, format });
+    if (missing) {
+      this.review.close();
+      this.state.setState({ missing, failure: undefined, refusal: undefined });
+      return false;
+    }
+    return this.attempt("save", async (access, saving) => {
+      const revision = { text, format, bytes: encodeText({ text, format }), isExact: true };
+      const onCommit = () => (saving.committed = true);
+      await this.server.write(access, revision, { ask, overwriting, signal: saving.stop.signal, onCommit });
+      this.state.setState({ lastSave: this.server.replaced && "undoable" });
+    });
+  }
+
+  /** Gives the server back the bytes that the last save replaced. The user's text stays, and is unsaved again. */
+  async undoSave(ask: SaveRequest["ask"], overwriting?: Revision): Promise<boolean> {
+    const { replaced } = this.server;
+    if (!replaced || this.state.getState().lastSave !== "undoable") return false;
+    return this.attempt("undo", async (access) => {
+      await this.server.write(access, replaced, { ask, overwriting });
+      this.state.setState({ lastSave: "undone" });
+    });
+  }
+
+  /** Shows what `job` would change on the server. It resolves once the server's text has been read. */
+  openReview(job: WriteJob, { isConflict = false } = {}): Promise<void> {
+    const { access, format } = this.state.getState();
+    const proposed = job === "undo" ? this.server.replaced?.text : this.text;
+    return this.review.open(access, job, { text: proposed ?? this.text, format }, isConflict);
+  }
+
+  /** Waits until the host is connected, and resolves with whether it is. A failure counts as one of `job`. */
+  connectFor(job: Job): Promise<boolean> {
+    return this.attempt(job, async (access, { stop }) => {
+      const lease = access.hold({ purpose: "files" });
+      access.connection.reconnect();
+      await lease.whenOpen(stop.signal).finally(() => lease.release());
+    });
   }
 
   /** A save may have reached the server, although Whelk has not heard so. */
   get mayBeSaved(): boolean {
-    return this.saving?.committed === true || this.saveWentUnanswered;
+    return this.saving?.committed === true || this.server.isUncertain;
   }
 
   /** Stops a save that has not yet touched the file, and tells whether there was one. It may take time to end. */
@@ -152,63 +191,29 @@ export class TextFile {
     });
   }
 
-  private async write(access: FileAccess, ask: SaveRequest["ask"], saving: RunningSave): Promise<void> {
-    const { text, format, path } = this;
-    const bytes = encodeText({ text, format });
-    const sftp = await access.sftp();
-    access.requireServer(this.hostKey);
-    await Promise.all([this.readingPermissions, this.recogniseByHash(access, sftp)]);
-    try {
-      await this.saves.write(access, {
-        path,
-        contents: contentsOf(bytes),
-        expected: this.expected.contents,
-        permissions: this.permissions,
-        ask,
-        signal: saving.stop.signal,
-        onCommit: () => (saving.committed = true),
-      });
-    } catch (error) {
-      if (saving.committed && wentUnanswered(error)) {
-        this.expected.contents.push(bytes);
-        this.saveWentUnanswered = true;
-        this.savedText = undefined;
-      }
-      throw error;
-    }
-    this.setSaved(text, bytes);
-  }
-
-  /** Expects what the server holds, if that is what the draft was made from. */
-  private async recogniseByHash(access: FileAccess, sftp: Sftp): Promise<void> {
-    const { contents, sha256 } = this.expected;
-    if (sha256.length === 0) return;
-    await this.saves.log.recover(access);
-    const read = await readText(sftp, this.path).catch(ifMissing);
-    if (typeof read === "object" && sha256.includes(await this.cipher.sha256(read.bytes))) contents.push(read.bytes);
-  }
-
-  private setSaved(text: string, bytes: Uint8Array): void {
-    this.savedText = text;
-    this.expected = { contents: [bytes], sha256: [] };
-    this.saveWentUnanswered = false;
-  }
-
   private isDirty(): boolean {
-    return this.text !== this.savedText;
+    const { isUncertain, lastSeen } = this.server;
+    return this.state.getState().version > 0 && (isUncertain || this.text !== lastSeen?.text);
   }
 
-  private async attempt(job: "load" | "save", run: (access: FileAccess) => Promise<void>): Promise<boolean> {
+  private async attempt(job: Job, run: (access: FileAccess, saving: RunningSave) => Promise<void>): Promise<boolean> {
     const { access, busy } = this.state.getState();
     if (busy) return false;
-    this.state.setState({ busy: job, failure: undefined, refusal: undefined });
+    const saving = { stop: new AbortController(), committed: false };
+    // Discarding stops only a save. An undo goes on after the user has left the file.
+    if (job === "save") this.saving = saving;
+    this.review.close();
+    this.state.setState({ busy: job, failure: undefined, refusal: undefined, missing: undefined });
     try {
-      await run(access);
+      await run(access, saving);
       return true;
     } catch (error) {
       if (!hasCode(error, "cancelled")) this.state.setState({ failure: { of: job, error } });
+      // Nobody knows now which save was the last.
+      if (job === "save" && this.server.isUncertain) this.state.setState({ lastSave: undefined });
       return false;
     } finally {
+      this.saving = undefined;
       this.state.setState({ busy: undefined, dirty: this.isDirty() });
       this.changed.emit();
     }

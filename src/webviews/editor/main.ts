@@ -1,29 +1,42 @@
 import "./style.css";
 
-import { defaultKeymap, history, historyKeymap, indentLess, redo, undo } from "@codemirror/commands";
+import { defaultKeymap, history, historyField, historyKeymap, indentLess, redo, undo } from "@codemirror/commands";
 import { bracketMatching, StreamLanguage } from "@codemirror/language";
-import { Compartment, EditorState, Text } from "@codemirror/state";
+import { Compartment, EditorSelection, EditorState } from "@codemirror/state";
 import { EditorView, highlightActiveLineGutter, highlightSpecialChars, keymap, lineNumbers } from "@codemirror/view";
 import type { EditorCommand } from "~/files/text/protocol";
 import { listenToApp } from "../bridge";
+import { DiffView } from "./diff-view";
 import { indentationOf, pressTab } from "./indent";
 import { parserFor } from "./languages";
 import { breakLine, wholeLineEndings } from "./line-endings";
 import { applyLook, highlighting } from "./look";
+import { post } from "./post";
 import { reportEdits, reportHistory } from "./report";
 import { find, searching } from "./search";
 
 const KEYS = { undo, redo, tab: pressTab };
+const SNAPSHOT_FIELDS = { history: historyField };
+/** Not every command looks at `readOnly`, so changes are filtered out as well. */
+const READ_ONLY = [
+  EditorState.readOnly.of(true),
+  EditorView.editable.of(false),
+  EditorState.changeFilter.of(() => false),
+];
 
 const look = new Compartment();
 const view = new EditorView({ parent: document.body, extensions: [look.of([]), EditorView.editable.of(false)] });
+const diffView = new DiffView(view);
+let loadedVersion = 0;
 
-function load({ version, path, text, cursor }: Extract<EditorCommand, { type: "load" }>) {
-  // Given a string, CodeMirror would take a CR for a line break too.
-  const doc = Text.of(text.split("\n"));
-  const parser = parserFor(path, doc.line(1).text.slice(0, 200));
+function load({ version, path, text, cursor, readOnly, snapshot }: Extract<EditorCommand, { type: "load" }>): void {
+  const parser = parserFor(path, text.slice(0, 200).split("\n")[0]!);
+  // A CR in the file must not become a line break, but one in pasted text must.
+  const whileLoading = new Compartment();
   const extensions = [
     look.of(look.get(view.state) ?? []),
+    whileLoading.of(EditorState.lineSeparator.of("\n")),
+    readOnly ? READ_ONLY : [],
     lineNumbers(),
     highlightActiveLineGutter(),
     highlightSpecialChars(),
@@ -42,9 +55,19 @@ function load({ version, path, text, cursor }: Extract<EditorCommand, { type: "l
     ]),
     reportEdits(version),
   ];
-  view.setState(EditorState.create({ doc, extensions }));
-  if (cursor > 0) moveTo(cursor);
+  const json = { selection: EditorSelection.single(0).toJSON() as unknown, ...snapshot?.state, doc: text };
+  const state = EditorState.fromJSON(json, { extensions }, SNAPSHOT_FIELDS);
+  view.setState(state.update({ effects: whileLoading.reconfigure([]) }).state);
+  loadedVersion = version;
+  if (snapshot) view.dispatch({ effects: EditorView.scrollIntoView(snapshot.top, { y: "start", yMargin: 0 }) });
+  else if (cursor > 0) moveTo(cursor);
   reportHistory(view.state);
+}
+
+function reportSnapshot(): void {
+  const state = { ...(view.state.toJSON(SNAPSHOT_FIELDS) as object), doc: undefined };
+  const top = view.lineBlockAtHeight(view.scrollDOM.scrollTop).from;
+  post({ type: "snapshot", version: loadedVersion, snapshot: { state, top } });
 }
 
 function moveTo(anchor: number) {
@@ -69,6 +92,14 @@ listenToApp<EditorCommand>((command) => {
     case "goToLine":
       moveTo(view.state.doc.line(Math.min(command.line, view.state.doc.lines)).from);
       return view.focus();
+    case "showDiff":
+      return post({ type: "diff", summary: diffView.show(command.diff) });
+    case "stepDiff":
+      return diffView.step(command.step);
+    case "hideDiff":
+      return diffView.hide();
+    case "takeSnapshot":
+      return reportSnapshot();
     case "blur":
       return view.contentDOM.blur();
   }

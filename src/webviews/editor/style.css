@@ -69,3 +69,58 @@ body {
     display: none;
   }
 }
+
+/* The diff lies over the editor, which comes before it and is as high. */
+:root .cm-editor.diff {
+  top: -100%;
+  background: var(--ground);
+
+  .cm-line {
+    position: relative;
+    padding-left: 2.5ch;
+  }
+
+  .diff-removed {
+    --change: var(--danger);
+    --sign: "−";
+  }
+
+  .diff-added {
+    --change: var(--ok);
+    --sign: "+";
+  }
+
+  .diff-removed,
+  .diff-added {
+    background: color-mix(in srgb, var(--change) 14%, transparent);
+
+    &::before {
+      content: var(--sign);
+      position: absolute;
+      left: 0.75ch;
+    }
+  }
+
+  .diff-word {
+    border-radius: 2px;
+    background: color-mix(in srgb, var(--change) 28%, transparent);
+  }
+
+  .diff-fold {
+    display: block;
+    width: 100%;
+    min-height: 44px;
+    margin: 0;
+    padding: 0 2.5ch;
+    border: 0;
+    border-radius: 0;
+    background: var(--wash);
+    color: var(--accent);
+    font: inherit;
+    text-align: left;
+
+    &:active {
+      opacity: 0.6;
+    }
+  }
+}
