@@ -5,11 +5,11 @@ import { useProductionCount } from "~/hooks/use-production";
 import { useRecord } from "~/hooks/use-stored";
 import { Text } from "./text";
 
-/** This tag marks the row or tab of a production host. Whatever holds it carries the accessible name. */
+/** This tag marks the row or tab of a production host. */
 export function ProductionTag() {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="rounded bg-danger px-1">
+    <View className="rounded bg-danger px-1">
       <Text variant="detail" tone="ground" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {t("hosts.production.tag")}
       </Text>

@@ -46,6 +46,11 @@ export class Dialer {
     return new Dialer(context, await Login.load(context, destination.host), destination);
   }
 
+  /** This is the fingerprint of the key that it signs in with. */
+  get keyFingerprint(): string | undefined {
+    return this.login.key?.credential.fingerprint;
+  }
+
   /** Tells whether this dialer has signed in before, with the settings that `host` has now. */
   isProvenFor(host: Host): boolean {
     const settings = ["credentialId", "authMethod", "keepAliveSec", "legacyAlgorithms"] as const;

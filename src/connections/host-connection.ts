@@ -151,6 +151,12 @@ export class HostConnection {
     return this.withChannel((ssh) => ssh.exec(...request));
   }
 
+  /** Tells whether this connection signed in with a key, or the next one would. */
+  signsInWith(fingerprint: string): boolean {
+    const saved = this.context.store.credentials.get(this.host.credentialId);
+    return [this.dialer?.keyFingerprint, saved?.type === "privateKey" && saved.fingerprint].includes(fingerprint);
+  }
+
   /** Finds out whether the server takes `key`, by signing in with it alone over the same route. */
   async tryKey(key: KeyCredential, signal: AbortSignal): Promise<KeyTrial> {
     const host = { ...this.host, credentialId: key.id };

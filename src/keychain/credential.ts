@@ -2,6 +2,9 @@ import { nameOfCopy } from "~/store/copy-name";
 import type { Credential, KeyCredential } from "~/store/credentials";
 import type { Host } from "~/store/hosts";
 
+/** This is the public half of a key in the keychain, or a pasted one whose name is its comment. */
+export type NamedPublicKey = Pick<KeyCredential, "name" | "publicKey" | "fingerprint">;
+
 /** Tells how a host signs in once it is linked to `credential`. */
 export function authMethodOf({ type, hasPassphrase }: Credential): Host["authMethod"] {
   if (type === "password") return "password";
@@ -14,7 +17,7 @@ export function candidateKeyIdsOf({ credentialId, candidateKeyIds = [] }: Host):
 }
 
 /** Writes a key's `authorized_keys` line. The comment is the key's name, which cannot start another line. */
-export function publicKeyLine({ publicKey, name }: KeyCredential): string {
+export function publicKeyLine({ publicKey, name }: NamedPublicKey): string {
   return `${publicKey} ${name.replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")}`;
 }
 

@@ -29,9 +29,7 @@ function InstallKey(props: InstallProps & SheetProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { data, error, isPending, mutate } = useMutation({
-    async mutationFn() {
-      return session.connection.withChannel((ssh) => installKey(ssh, credential));
-    },
+    mutationFn: () => installKey(session.connection, credential),
   });
   if (data && data.outcome !== "failed") return <Installed {...props} outcome={data.outcome} />;
 
@@ -76,7 +74,7 @@ function Installed({
 
   const finish = () =>
     attempt(() => {
-      if (canLink) hostBook.linkKey(host.id, credential.id);
+      if (canLink) hostBook.setCredential([host.id], credential);
       close();
       showToast(t(canLink ? "keychain.linked" : "keychain.install.accepted", names));
     });

@@ -10,6 +10,7 @@ import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import { publicKeyLine } from "~/keychain/credential";
 import type { KeyCredential } from "~/store/credentials";
+import { showKeyOnHosts } from "./key-on-hosts-sheet";
 import { useInstallOnHost } from "./use-install-key";
 
 /** Shows a key's public half, and the ways to get it onto a server. */
@@ -42,6 +43,11 @@ export function PublicKey({ credential }: { credential: KeyCredential }) {
         title={t("keychain.install.action")}
         detail={t("keychain.install.help")}
         onPress={() => attempt(install)}
+      />
+      <Row
+        icon="user-x"
+        title={t("authorizedKeys.remove.action")}
+        onPress={() => void showKeyOnHosts({ change: "remove", publicKey: credential })}
       />
     </>
   );

@@ -38,6 +38,7 @@ export function useTabActions(): TabActions {
 
   const disconnect = async (session: Session) => {
     const title = t("session.disconnectFrom", { label: session.title });
+    const aboutHostIds = [session.host.id];
     const isLastTab = !sessions.state
       .getState()
       .live.some((other) => other !== session && other.connection === session.connection);
@@ -59,9 +60,14 @@ export function useTabActions(): TabActions {
         run: () => session.endTmux().then(() => sessions.close(session)),
       };
       // Whelk ends only a tab's own session.
-      return showActions(title, session.tmux.otherSession.getState() === undefined ? [detach, end] : [detach]);
+      return showActions(
+        title,
+        session.tmux.otherSession.getState() === undefined ? [detach, end] : [detach],
+        aboutHostIds,
+      );
     }
     const question = {
+      aboutHostIds,
       title,
       message: help(t(session.shell ? "session.disconnectHelp" : "session.closesTab")),
       confirm: t("session.disconnect"),
@@ -80,8 +86,9 @@ export function useTabActions(): TabActions {
     ];
     const message = consequences.filter(Boolean).join(" ");
     const title = t("tabs.closeAll.title", { count: tabs.length });
-    if (message && !(await showConfirm({ title, message, confirm: t("tabs.closeAll.action"), destructive: true })))
-      return;
+    const aboutHostIds = [...new Set(open.map(({ host }) => host.id))];
+    const question = { aboutHostIds, title, message, confirm: t("tabs.closeAll.action"), destructive: true };
+    if (message && !(await showConfirm(question))) return;
     for (const session of tabs) sessions.close(session);
   };
 

@@ -17,6 +17,7 @@ interface TextPromptProps {
   label: string;
   initial?: string;
   secret?: boolean;
+  multiline?: boolean;
   inputMode?: InputModeOptions;
   confirm: string;
   /** Checks or uses the text. Returning a message, or throwing, keeps the sheet open with that error. */
@@ -29,6 +30,7 @@ function TextPrompt({
   label,
   initial = "",
   secret,
+  multiline,
   inputMode,
   confirm,
   submit,
@@ -51,6 +53,7 @@ function TextPrompt({
           autoFocus
           label={label}
           secret={secret}
+          multiline={multiline}
           inputMode={inputMode}
           value={text}
           error={sending.isError ? errorText(sending.error) : sending.data || undefined}

@@ -1,4 +1,5 @@
 import about from "./about.json";
+import authorizedKeys from "./authorized-keys.json";
 import common from "./common.json";
 import editor from "./editor.json";
 import errors from "./errors.json";
@@ -25,6 +26,7 @@ import viewer from "./viewer.json";
 
 export const es = {
   about,
+  authorizedKeys,
   common,
   editor,
   errors,

@@ -1,4 +1,5 @@
 import { showInstallKey } from "~/areas/keychain/install-key-sheet";
+import { showKeyOnHosts } from "~/areas/keychain/key-on-hosts-sheet";
 import { addHost, addSession } from "../support/records";
 
 const KEY = { type: "privateKey", keyAlgo: "ed25519", publicKey: "ssh-ed25519 AAAA", fingerprint: "SHA256:key" };
@@ -26,6 +27,10 @@ export const routes = {
 };
 
 export const sheets = {
+  "key-on-hosts": (core) => [
+    showKeyOnHosts,
+    { change: "remove", publicKey: addCredential(core, kinds[0]), hosts: [addHost(core, { isProduction: true })] },
+  ],
   "install-key": async (core) => [
     showInstallKey,
     { session: await addSession(core), credential: addCredential(core, kinds[0]) },
