@@ -1,5 +1,5 @@
 import { CodedError } from "~/errors/coded-error";
-import type { RecordKind } from "./plan";
+import type { ListName } from "./json/format";
 
 export type FileProblem =
   | "tooLarge"
@@ -21,7 +21,7 @@ export type FileProblem =
 /** This says which field of an export is wrong, and how. */
 export interface FieldFault {
   /** The record's `number` counts from 1. A field of the file itself has no record. */
-  record?: { kind: RecordKind; number: number; name?: string };
+  record?: { kind: ListName; number: number; name?: string };
   /** The field's name is empty when the record as a whole is wrong. */
   field: string;
   /** The message is a schema's own, or a key in the locales. */

@@ -1,7 +1,11 @@
 import { addRules, type RuleDraft } from "~/keychain/host-key-rules";
 import type { Keychain, PreparedKey } from "~/keychain/keychain";
+import { trustedNameOf } from "~/keychain/known-hosts";
 import type { Store } from "~/store";
+import type { Group } from "~/store/groups";
 import type { Host } from "~/store/hosts";
+import type { KnownHost } from "~/store/known-hosts";
+import type { Settings } from "~/store/settings";
 import type { Snippet } from "~/store/snippets";
 import type { Tunnel } from "~/store/tunnels";
 import type { SourceFile } from "./source-files";
@@ -46,6 +50,7 @@ export const WARNING_REASONS = [
 export type Reason =
   | (typeof LEFT_OUT_REASONS | typeof WARNING_REASONS)[number]
   | "noHost"
+  | "keptHostKey"
   | "unsupported"
   | "command"
   | "condition"
@@ -95,11 +100,16 @@ export interface PlannedKey {
   certificate?: string;
 }
 
-/** A plan holds what an import would store. Only its updates and certificates change a record that the device has. */
+/** A plan holds what an import would store. Only its updates, certificates and settings change what the device has. */
 export interface ImportPlan extends Records {
   updates: HostUpdate[];
   keys: PlannedKey[];
   hostKeyRules: RuleDraft[];
+  knownHosts: KnownHost[];
+  groups: Group[];
+  settings: Partial<Settings>;
+  /** An export offers this many new host keys and changed settings, whether or not the user takes them. */
+  offered: { hostKeys: number; settings: number };
   duplicates: Counts;
   notes: Note[];
   /** These paths of `Include` lines were not found among the files, whether or not the user has answered for them. */
@@ -116,12 +126,16 @@ export interface ImportChoices {
   declinedUpdates: ReadonlySet<string>;
   /** A host whose key is not among the files may try the keys that the keychain held before. */
   offerSavedKeys: boolean;
+  /** These two say whether to take an export's host keys and its settings. */
+  takeHostKeys: boolean;
+  takeSettings?: boolean;
 }
 
 export const DEFAULT_CHOICES: ImportChoices = {
   includes: new Map(),
   declinedUpdates: new Set(),
   offerSavedKeys: false,
+  takeHostKeys: true,
 };
 
 /** A planner works out the plan for each set of choices. It resolves with undefined if the user cancels a question. */
@@ -141,6 +155,10 @@ export function emptyPlan(): ImportPlan {
     updates: [],
     keys: [],
     hostKeyRules: [],
+    knownHosts: [],
+    groups: [],
+    settings: {},
+    offered: { hostKeys: 0, settings: 0 },
     duplicates: { hosts: 0, snippets: 0, tunnels: 0 },
     notes: [],
     missingIncludes: [],
@@ -152,7 +170,7 @@ export function countRecords({ hosts, snippets, tunnels }: Record<RecordKind, re
   return { hosts: hosts.length, snippets: snippets.length, tunnels: tunnels.length };
 }
 
-export const COUNTED_KINDS = [...RECORD_KINDS, "keys", "certificates", "hostKeyRules"] as const;
+export const COUNTED_KINDS = [...RECORD_KINDS, "keys", "certificates", "hostKeyRules", "settings"] as const;
 export type PlanCounts = Partial<Record<(typeof COUNTED_KINDS)[number], number>>;
 
 export function countChanges(plan: ImportPlan): { added: PlanCounts; updated: PlanCounts } {
@@ -161,9 +179,12 @@ export function countChanges(plan: ImportPlan): { added: PlanCounts; updated: Pl
       ...countRecords(plan),
       keys: plan.keys.filter(({ prepared }) => prepared).length,
       certificates: plan.keys.filter(({ certificate }) => certificate).length,
-      hostKeyRules: plan.hostKeyRules.length,
+      hostKeyRules: plan.hostKeyRules.length + plan.knownHosts.length,
     },
-    updated: { hosts: plan.updates.filter(({ isAccepted }) => isAccepted).length },
+    updated: {
+      hosts: plan.updates.filter(({ isAccepted }) => isAccepted).length,
+      settings: Object.keys(plan.settings).length,
+    },
   };
 }
 
@@ -179,6 +200,11 @@ export function applyPlan({ store, keychain, newId }: ImportContext, plan: Impor
   return keychain.addKeys(newKeys, () => {
     for (const { id, certificate } of plan.keys) if (certificate) store.credentials.update(id, { certificate });
     addRules(store, plan.hostKeyRules, newId);
+    // A connection may have trusted a key while the review was open.
+    const trustedNames = new Set(store.knownHosts.all().map(trustedNameOf));
+    store.knownHosts.addMissing(plan.knownHosts.filter((known) => !trustedNames.has(trustedNameOf(known))));
+    for (const [name, value] of Object.entries(plan.settings)) store.settings.set(name as keyof Settings, value);
+    store.groups.putAll(plan.groups);
     store.snippets.addMissing(plan.snippets);
     store.hosts.addMissing(plan.hosts);
     store.hosts.putAll(updates.map(({ saved, changes }) => ({ ...saved, ...store.hosts.get(saved.id), ...changes })));

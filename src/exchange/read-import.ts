@@ -1,6 +1,6 @@
 import { ImportError } from "./import-error";
 import { FORMAT } from "./json/format";
-import { planJsonImport } from "./json/plan-import";
+import { planExport } from "./json/plan-new-phone";
 import { readExport } from "./json/read";
 import { readSshFolder, type SshImportContext } from "./openssh/plan-import";
 import { SshFolder } from "./openssh/ssh-folder";
@@ -16,8 +16,7 @@ export async function readImport(files: readonly SourceFile[], context: SshImpor
   if (folder.files.every(({ text }) => !text.trim())) throw new ImportError("empty");
   const only = folder.files.length === 1 ? folder.files[0] : undefined;
   if (only?.text.trimStart().startsWith("{")) {
-    const records = readExport(decodeExport(only.bytes), context.store.settings.get());
-    return async () => planJsonImport(records, context.store);
+    return planExport(readExport(decodeExport(only.bytes), context.store.settings.get()), context);
   }
   if (folder.files.some(({ kind }) => kind !== "other" && kind !== "publicKey")) return readSshFolder(folder, context);
   if (only?.text.includes(FORMAT)) throw new ImportError("badJson");

@@ -75,19 +75,36 @@ export class HostBook {
     ifStorable(() => hosts.removeWhere(({ id, isTemporary = false }) => isTemporary && !used.has(id)));
   }
 
-  /** Saves a password that the host has just accepted. */
-  async savePassword(hostId: string, password: string): Promise<void> {
-    const host = this.store.hosts.get(hostId);
-    if (host?.isTemporary) this.keep(hostId);
-    if (host) await this.keychain.setHostPassword(host, password);
+  /** Lists the other hosts that shared a credential of this type with the host on the old phone, and still have none. */
+  sharingWith(hostId: string, type: Credential["type"]): Host[] {
+    const { hosts } = this.store;
+    const missingIdOf = (host: Host | undefined): string | undefined =>
+      host && !host.credentialId && (host.authMethod === "password") === (type === "password")
+        ? host.missingCredential?.id
+        : undefined;
+    const id = missingIdOf(hosts.get(hostId));
+    return id ? hosts.all().filter((other) => other.id !== hostId && missingIdOf(other) === id) : [];
   }
 
-  /** Makes the host sign in with a key from the keychain, unless that key has been deleted. */
+  /** Saves a password that the host has just accepted, also for the hosts that it is `sharingWith`. */
+  async savePassword(hostId: string, password: string): Promise<void> {
+    const { hosts, credentials } = this.store;
+    const host = hosts.get(hostId);
+    if (!host) return;
+    if (host.isTemporary) this.keep(hostId);
+    const otherIds = this.sharingWith(hostId, "password").map(({ id }) => id);
+    await this.keychain.setHostPassword({ ...host, label: host.missingCredential?.name ?? host.label }, password);
+    if (otherIds.length > 0)
+      this.setCredential([hostId, ...otherIds], credentials.get(hosts.get(hostId)?.credentialId));
+  }
+
+  /** Makes the host, and those that it is `sharingWith`, sign in with a key, unless that key has been deleted. */
   linkKey(hostId: string, credentialId: string): void {
     const key = this.store.credentials.get(credentialId);
     if (!key) return;
+    const otherIds = this.sharingWith(hostId, "privateKey").map(({ id }) => id);
     this.store.transaction(() => {
-      this.keychain.link([hostId], key);
+      this.keychain.link([hostId, ...otherIds], key);
       this.store.hosts.update(hostId, { candidateKeyIds: undefined });
     });
   }

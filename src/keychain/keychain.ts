@@ -132,7 +132,7 @@ export class Keychain {
   /** Makes hosts sign in with `credential`. Nothing else keeps a host's auth method in step with its credential. */
   link(hostIds: readonly string[], credential: Credential): void {
     const { hosts } = this.store;
-    const fields = { credentialId: credential.id, authMethod: authMethodOf(credential) };
+    const fields = { credentialId: credential.id, authMethod: authMethodOf(credential), missingCredential: undefined };
     hosts.putAll(hostIds.flatMap((id) => hosts.get(id) ?? []).map((host) => ({ ...host, ...fields })));
   }
 

@@ -12,7 +12,7 @@ function within({ min, max, initial }: typeof FONT_SIZE): z.ZodDefault<z.ZodInt>
   return z.int().min(min).max(max).default(initial);
 }
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   language: z.enum(["system", ...languages]).default("system"),
   theme: z.enum(["system", "light", "dark"]).default("system"),
   fontSize: within(FONT_SIZE),

@@ -1,12 +1,15 @@
 import Constants from "expo-constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useChangeKeyOnHosts } from "~/areas/keychain/use-install-key";
 import { Button } from "~/components/button";
 import { Fields } from "~/components/fields";
+import { Icon } from "~/components/icon";
 import { Row } from "~/components/row";
 import { SectionTitle } from "~/components/section-title";
 import { showConfirm } from "~/components/sheets/confirm";
 import { showSaveOrShare } from "~/components/sheets/save-or-share";
+import { SwitchRow } from "~/components/switch";
 import { saveExport, shareExport, writeExport } from "~/exchange/json/write";
 import { MOST_FILE_BYTES } from "~/exchange/limits";
 import { countRecords } from "~/exchange/plan";
@@ -23,14 +26,16 @@ export function ExportSection() {
   const attempt = useAttempt();
   const limit = useFormat().bytes(MOST_FILE_BYTES);
   const [busy, setBusy] = useState(false);
-  const hosts = useRecords(store.hosts);
+  const [forNewPhone, setForNewPhone] = useState(true);
+  const changeKey = useChangeKeyOnHosts();
+  const hosts = useRecords(store.hosts).filter(({ isTemporary }) => !isTemporary);
   const snippets = useRecords(store.snippets);
   const tunnels = useRecords(store.tunnels);
   const contents = useCountsText()(countRecords({ hosts, snippets, tunnels }));
 
   async function exportFile() {
     setBusy(true);
-    const text = writeExport(store, Constants.expoConfig?.version ?? "");
+    const text = writeExport(store, Constants.expoConfig?.version ?? "", { forNewPhone });
     const fits = utf8Length(text) <= MOST_FILE_BYTES;
     const question = { title: t("large"), message: t("largeHelp", { limit }), confirm: t("action") };
     if (!fits && !(await showConfirm(question))) return;
@@ -44,6 +49,13 @@ export function ExportSection() {
     <>
       <SectionTitle>{t("title")}</SectionTitle>
       <Row icon="archive" title={contents || t("empty")} detail={t(contents ? "help" : "emptyHelp")} />
+      <SwitchRow
+        icon="smartphone"
+        title={t("forNewPhone")}
+        detail={t("forNewPhoneHelp")}
+        value={forNewPhone}
+        onChange={setForNewPhone}
+      />
       <Row icon="lock" title={t("noSecrets")} detail={t("noSecretsHelp")} />
       <Fields>
         <Button
@@ -54,6 +66,15 @@ export function ExportSection() {
           onPress={() => attempt(() => exportFile().finally(() => setBusy(false)))}
         />
       </Fields>
+      {hosts.length > 0 ? (
+        <Row
+          icon="user-plus"
+          title={t("letIn")}
+          detail={t("letInHelp")}
+          trailing={<Icon name="chevron-right" tone="muted" size={20} />}
+          onPress={() => attempt(() => changeKey("install"))}
+        />
+      ) : null}
     </>
   );
 }

@@ -59,6 +59,24 @@ export function ImportPreview({ review, importer }: ImportPreviewProps) {
         <MissingInclude key={path} path={path} review={review} importer={importer} />
       ))}
       {toCheck ? <Banner tone="waiting" text={t("exchange.preview.check")} detail={toCheck} /> : null}
+      {plan.offered.hostKeys > 0 ? (
+        <SwitchRow
+          icon="shield"
+          title={t("exchange.newPhone.hostKeys")}
+          detail={t("exchange.newPhone.hostKeysHelp")}
+          value={choices.takeHostKeys}
+          onChange={(takeHostKeys) => importer.revise(review, { takeHostKeys })}
+        />
+      ) : null}
+      {plan.offered.settings > 0 ? (
+        <SwitchRow
+          icon="settings"
+          title={t("exchange.newPhone.settings")}
+          detail={t("exchange.newPhone.settingsHelp")}
+          value={Boolean(changes.updated.settings)}
+          onChange={(takeSettings) => importer.revise(review, { takeSettings })}
+        />
+      ) : null}
       {plan.hostsForSavedKeys > 0 ? (
         <SwitchRow
           icon="key"

@@ -11,6 +11,7 @@ import { useCore } from "~/hooks/use-core";
 import { useCredentials, useCredentialType } from "~/hooks/use-credentials";
 import { showToast } from "~/hooks/use-toast";
 import type { Answer, Question } from "~/connections/prompts";
+import { SharingNote } from "./sharing-note";
 import { SignInSheet } from "./sign-in-sheet";
 
 function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & SheetProps<Answer<"key">>) {
@@ -36,6 +37,7 @@ function SignInKey({ passwordAllowed, close, ...context }: Question<"key"> & She
       <Fields>
         <Text tone="muted">{t(keys.length > 0 ? "session.signIn.chooseKey" : "session.signIn.noKeys")}</Text>
         {keys.length > 0 ? <Checkbox label={t("session.signIn.saveKey")} value={save} onChange={setSave} /> : null}
+        {save ? <SharingNote hostId={context.host.id} type="privateKey" /> : null}
       </Fields>
       {keys.map((key) => (
         <Row

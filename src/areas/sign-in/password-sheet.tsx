@@ -5,13 +5,15 @@ import { Fields } from "~/components/fields";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { TextField } from "~/components/text-field";
 import type { Answer, Question } from "~/connections/prompts";
+import { SharingNote } from "./sharing-note";
 import { SignInSheet } from "./sign-in-sheet";
 import { useAnswer } from "./use-answer";
 
 function SignInPassword({ canSave, close, ...context }: Question<"password"> & SheetProps<Answer<"password">>) {
   const { t } = useTranslation();
   const [password, setPassword] = useState("");
-  const [save, setSave] = useState(false);
+  // A password that the old phone had saved is saved here too, unless the user says otherwise.
+  const [save, setSave] = useState(context.host.authMethod === "password" && Boolean(context.host.missingCredential));
   const { submit, error, sendEmptyButton } = useAnswer(password === "", () => close({ password, save }));
 
   return (
@@ -30,6 +32,7 @@ function SignInPassword({ canSave, close, ...context }: Question<"password"> & S
         />
         {sendEmptyButton}
         {canSave ? <Checkbox label={t("session.signIn.savePassword")} value={save} onChange={setSave} /> : null}
+        {canSave && save ? <SharingNote hostId={context.host.id} type="password" /> : null}
       </Fields>
     </SignInSheet>
   );

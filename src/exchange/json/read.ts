@@ -2,17 +2,27 @@ import { z } from "zod";
 import { NAME_LIMIT } from "~/store/fields";
 import type { HostDefaults } from "~/store/hosts";
 import { importedSnippetSchema } from "~/snippets/validation";
+import { hostKeyRuleSchema, knownHostSchema } from "~/store/known-hosts";
+import { type Settings, settingsSchema } from "~/store/settings";
 import { tunnelSchema } from "~/store/tunnels";
 import { ImportError } from "../import-error";
 import { MOST_RECORDS } from "../limits";
-import type { RecordKind, Records } from "../plan";
-import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
+import {
+  EXPORTED_SETTINGS,
+  type ExportContents,
+  exportedGroupSchema,
+  exportedHostSchema,
+  FORMAT,
+  FORMAT_VERSION,
+  type ListName,
+  sharedCredentialSchema,
+} from "./format";
 
 /** A schema reports every wrong item of a list, which for a million would exhaust the stack. */
 const LONGEST_LIST = 10_000;
 
 /** Reads the records of an export, and checks each by itself. Throws an `ImportError` for the first fault. */
-export function readExport(text: string, defaults?: HostDefaults): Records {
+export function readExport(text: string, defaults?: HostDefaults): ExportContents {
   const file = fieldsOf(parseJson(text));
   if (file.format !== FORMAT) throw new ImportError("otherJson");
   const version = z.int().min(1).safeParse(file.formatVersion).data;
@@ -26,11 +36,27 @@ export function readExport(text: string, defaults?: HostDefaults): Records {
     hosts: readList("hosts", file.hosts, hostSchema),
     snippets: readList("snippets", file.snippets, importedSnippetSchema),
     tunnels: readList("tunnels", file.tunnels, tunnelSchema),
+    groups: readList("groups", file.groups ?? [], exportedGroupSchema),
+    sharedCredentials: readList("sharedCredentials", file.sharedCredentials ?? [], sharedCredentialSchema),
+    knownHosts: readList("knownHosts", file.knownHosts ?? [], knownHostSchema),
+    hostKeyRules: readList("hostKeyRules", file.hostKeyRules ?? [], hostKeyRuleSchema),
+    settings: readSettings(fieldsOf(file.settings)),
   };
 }
 
+/** A value that this version does not know, such as a later colour scheme, is left out. */
+function readSettings(fields: Record<string, unknown>): ExportContents["settings"] {
+  const isValid = (name: keyof Settings): boolean =>
+    name in fields && !isOverlong([name, fields[name]]) && settingsSchema.shape[name].safeParse(fields[name]).success;
+  return Object.fromEntries(EXPORTED_SETTINGS.filter(isValid).map((name) => [name, fields[name]]));
+}
+
+function isOverlong([name, value]: [string, unknown]): boolean {
+  return Array.isArray(value) && value.flat().length > (name === "hostIds" ? MOST_RECORDS : LONGEST_LIST);
+}
+
 export function fieldError(
-  kind: RecordKind,
+  kind: ListName,
   index: number,
   record: unknown,
   field: string,
@@ -42,13 +68,13 @@ export function fieldError(
   return new ImportError("badField", { record: { kind, number: index + 1, name: shown }, field, message }, options);
 }
 
-function readList<Item>(kind: RecordKind, list: unknown, schema: z.ZodType<Item>): Item[] {
+function readList<Item>(kind: ListName, list: unknown, schema: z.ZodType<Item>): Item[] {
   if (!Array.isArray(list)) throw new ImportError("badField", { field: kind, message: "exchange.faults.list" });
   if (list.length > MOST_RECORDS) throw new ImportError("tooMany");
 
   return list.map((record: unknown, index) => {
     const fields = fieldsOf(record);
-    const overlong = Object.entries(fields).find(([, value]) => Array.isArray(value) && value.length > LONGEST_LIST);
+    const overlong = Object.entries(fields).find(isOverlong);
     if (overlong) throw fieldError(kind, index, record, overlong[0].slice(0, NAME_LIMIT), "invalid");
 
     const result = schema.safeParse(record);

@@ -1,20 +1,45 @@
 import dayjs from "dayjs";
+import { groupNames } from "~/hosts/groups";
 import type { DeviceFiles, CachedFile } from "~/services/device-files";
 import type { Store } from "~/store";
+import { groupIdOf } from "~/store/groups";
+import type { Host } from "~/store/hosts";
 import { onDevice } from "~/transfers/on-device";
-import { exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
+import { groupBy } from "~/utils/group-by";
+import { EXPORTED_SETTINGS, type ExportContents, exportedHostSchema, FORMAT, FORMAT_VERSION } from "./format";
 
-export function writeExport({ hosts, snippets, tunnels }: Store, appVersion: string): string {
+/** An export `forNewPhone` also carries known hosts, settings and which hosts share a credential. None has a secret. */
+export function writeExport(store: Store, appVersion: string, { forNewPhone = false } = {}): string {
+  const { hosts, groups, snippets, tunnels } = store;
+  const saved = hosts.all().filter(({ isTemporary }) => !isTemporary);
+  const productionGroups = groupNames(saved).filter((name) => groups.get(groupIdOf(name))?.isProduction);
   const contents = {
     format: FORMAT,
     formatVersion: FORMAT_VERSION,
     appVersion,
     exportedAt: new Date().toISOString(),
-    hosts: hosts.all().flatMap((host) => (host.isTemporary ? [] : exportedHostSchema.parse(host))),
+    hosts: saved.map((host) => exportedHostSchema.parse(host)),
+    ...(productionGroups.length > 0 && { groups: productionGroups.map((name) => ({ name, isProduction: true })) }),
     snippets: snippets.all(),
     tunnels: tunnels.all().filter(({ hostId }) => !hosts.get(hostId)?.isTemporary),
+    ...(forNewPhone && {
+      sharedCredentials: listSharedCredentials(store, saved),
+      knownHosts: store.knownHosts.all(),
+      hostKeyRules: store.hostKeyRules.all(),
+      settings: Object.fromEntries(EXPORTED_SETTINGS.map((name) => [name, store.settings.get()[name]])),
+    }),
   };
   return `${JSON.stringify(contents, null, 2)}\n`;
+}
+
+function listSharedCredentials({ credentials }: Store, hosts: readonly Host[]): ExportContents["sharedCredentials"] {
+  const uses = hosts.flatMap((host) => {
+    const credential = credentials.get(host.credentialId) ?? host.missingCredential;
+    return credential ? { hostId: host.id, credential } : [];
+  });
+  return [...groupBy(uses, ({ credential }) => credential.id).values()]
+    .filter((alike) => alike.length > 1)
+    .map((alike) => ({ name: alike[0]!.credential.name, hostIds: alike.map(({ hostId }) => hostId) }));
 }
 
 /** Opens the share sheet. The receiver may read the file late, so it is left for a later launch to sweep away. */

@@ -1,0 +1,86 @@
+import { findRules, unknownRules } from "~/keychain/host-key-rules";
+import { trustedNameOf } from "~/keychain/known-hosts";
+import type { Store } from "~/store";
+import { groupIdOf } from "~/store/groups";
+import type { Host } from "~/store/hosts";
+import type { Settings } from "~/store/settings";
+import { groupBy } from "~/utils/group-by";
+import { takingTurns } from "~/utils/taking-turns";
+import type { ImportContext, ImportPlan, Planner } from "../plan";
+import type { ExportContents } from "./format";
+import { planJsonImport } from "./plan-import";
+
+/** Plans an export's records, together with what it carries for a new phone. */
+export async function planExport(file: ExportContents, context: ImportContext): Promise<Planner> {
+  const { store } = context;
+  const records = planJsonImport(file, store);
+  const { hosts, groups } = planGroups(withMissingCredentials(records.hosts, file, context), file, store);
+  const { knownHosts, notes } = await planKnownHosts(file, context);
+  const hostKeyRules = unknownRules(store, file.hostKeyRules);
+  const saved = store.settings.get();
+  const settings = Object.entries(file.settings).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof Settings]),
+  );
+  const offered = { hostKeys: knownHosts.length + hostKeyRules.length, settings: settings.length };
+
+  // A device that is in use keeps its settings unless the user asks.
+  return async ({ takeHostKeys, takeSettings = store.hosts.all().length === 0 }) => ({
+    ...records,
+    hosts,
+    groups,
+    offered,
+    notes: [...records.notes, ...notes],
+    ...(takeHostKeys && { knownHosts, hostKeyRules }),
+    ...(takeSettings && { settings: Object.fromEntries(settings) }),
+  });
+}
+
+/** Each shared credential gets a new id, so that a file cannot add a host to those that an earlier import brought. */
+function withMissingCredentials(hosts: Host[], file: ExportContents, { newId }: ImportContext): Host[] {
+  const byHostId = new Map(
+    file.sharedCredentials.flatMap(({ name, hostIds }) => {
+      const missingCredential = { id: newId(), name };
+      return hostIds.map((id) => [id, { missingCredential }] as const);
+    }),
+  );
+  return hosts.map((host) => ({ ...host, ...byHostId.get(host.id) }));
+}
+
+/** Marks the new production groups. Where the device has a group of that name, only the new hosts in it are marked. */
+function planGroups(hosts: Host[], file: ExportContents, store: Store): Pick<ImportPlan, "hosts" | "groups"> {
+  const groupOf = (host: Host): string => groupIdOf(host.groupName);
+  const marked = new Set(file.groups.flatMap(({ name, isProduction }) => (isProduction ? groupIdOf(name) : [])));
+  const existing = new Set(store.hosts.all().map(groupOf));
+  const needsOwnMark = (id: string): boolean =>
+    marked.has(id) && existing.has(id) && !store.groups.get(id)?.isProduction;
+  const added = [...new Set(hosts.map(groupOf))].filter((id) => marked.has(id) && !existing.has(id));
+  return {
+    hosts: hosts.map((host) => (needsOwnMark(groupOf(host)) ? { ...host, isProduction: true } : host)),
+    groups: added.map((id) => ({ id, isProduction: true })),
+  };
+}
+
+/** Takes the keys of a name only if the device trusts nothing for it yet, on any route or by any rule. */
+async function planKnownHosts(
+  file: ExportContents,
+  { store, newId }: ImportContext,
+): Promise<Pick<ImportPlan, "knownHosts" | "notes">> {
+  const plan: Pick<ImportPlan, "knownHosts" | "notes"> = { knownHosts: [], notes: [] };
+  const saved = groupBy(store.knownHosts.all(), trustedNameOf);
+  const giveWay = takingTurns();
+  for (const [name, keys] of groupBy(file.knownHosts, trustedNameOf)) {
+    const host = keys[0]!;
+    const trusted = saved.get(name) ?? [
+      ...findRules(store, "key", host, "samePort"),
+      ...findRules(store, "authority", host),
+    ];
+    const fingerprints = new Set(trusted.map(({ fingerprintSha256 }) => fingerprintSha256));
+    if (trusted.length === 0) {
+      for (const key of keys) plan.knownHosts.push({ ...key, id: newId() });
+    } else if (keys.some(({ fingerprintSha256 }) => !fingerprints.has(fingerprintSha256))) {
+      plan.notes.push({ reason: "keptHostKey", text: name });
+    }
+    await giveWay();
+  }
+  return plan;
+}
