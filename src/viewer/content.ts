@@ -48,7 +48,7 @@ export async function openContent(
     source.append(await (await access.sftp()).readFile(path, MOST_BUFFERED_BYTES / 8, signal));
     return { kind: "text", source };
   }
-  const isGzip = /\.gz$/i.test(path);
+  const isGzip = /\.gz$/i.test(path) && !/\.tar\.gz$/i.test(path);
   return {
     kind: "text",
     source: isGzip ? await openGzip(subject, onProgress, signal) : new FileSource(access, path, listed),

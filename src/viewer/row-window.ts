@@ -4,6 +4,8 @@ import { isWithinPage, readRowsAround, readRowsBefore, readRowsFrom, type Row } 
 import type { Ending, Source } from "./sources/source";
 
 const MOST_ROWS = 1600;
+/** A full window sheds more than a page. FlashList keeps its place only if the number of its rows changes. */
+const KEPT_ROWS = 1200;
 
 interface WindowState {
   rows: readonly Row[];
@@ -38,7 +40,8 @@ export class RowWindow {
   async addEarlier(signal: AbortSignal): Promise<void> {
     const to = this.rows[0]?.offset ?? 0;
     if (to <= this.source.start) return;
-    this.show([...(await readRowsBefore(this.source, to, signal)), ...this.rows].slice(0, MOST_ROWS), signal);
+    const rows = [...(await readRowsBefore(this.source, to, signal)), ...this.rows];
+    this.show(rows.length > MOST_ROWS ? rows.slice(0, KEPT_ROWS) : rows, signal);
   }
 
   async addLater(signal: AbortSignal): Promise<void> {
@@ -46,20 +49,22 @@ export class RowWindow {
   }
 
   /** Moves on to the source's end. Lines that would only have flown past are not read, until the user scrolls back. */
-  async catchUp(signal: AbortSignal): Promise<void> {
+  async catchUp(signal: AbortSignal, isStillWanted: () => boolean): Promise<void> {
     const { source } = this;
     const { start, end } = source;
     const rows = isWithinPage(source, this.nextOffset()) ? await this.withNextPage(signal) : [];
     const isAtEnd = start === end || (rows.at(-1)?.end ?? start) >= end;
-    this.show(isAtEnd ? rows : await readRowsBefore(source, source.end, signal), signal);
+    const newest = isAtEnd ? rows : await readRowsBefore(source, source.end, signal);
+    // Lines that arrive after a pause must not replace those that the user has begun to read.
+    if (isStillWanted()) this.show(newest, signal);
   }
 
   private async withNextPage(signal: AbortSignal): Promise<readonly Row[]> {
     const { rows, source } = this;
     const from = this.nextOffset();
     if (from === source.end || rows.at(-1)?.end === source.end) return rows;
-    const later = await readRowsFrom(source, from, signal);
-    return [...rows.filter(({ offset }) => offset < from), ...later].slice(-MOST_ROWS);
+    const all = [...rows.filter(({ offset }) => offset < from), ...(await readRowsFrom(source, from, signal))];
+    return all.length > MOST_ROWS ? all.slice(-KEPT_ROWS) : all;
   }
 
   /** An unfinished last row is read again. */

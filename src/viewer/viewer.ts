@@ -10,8 +10,9 @@ import { joinRows, readRows, type Row } from "./rows";
 import type { Query } from "./search/pattern";
 import { Search } from "./search/search";
 
-/** A job is tried this often on one connection, since a channel may end or a file be rotated under it. */
+/** A job is tried this often on one connection, since its channel may end, or its open file be rotated or go stale. */
 const TRIES = 3;
+const PASSING_FAILURES = ["connectionLost", "closed", "sftpEnded", "sourceChanged", "remoteFailure"] as const;
 
 /** The rows from `from` up to `to` are selected. The user started at `anchor`. */
 export interface Selection {
@@ -217,15 +218,12 @@ export class Viewer {
   private async look(window: RowWindow): Promise<void> {
     if (!this.isInView() || this.state.getState().failure) return;
     await this.reading.add(async (signal) => {
-      // Lines that arrive after a pause must not replace those that the user has begun to read.
-      const paused = new AbortController();
-      const unsubscribe = this.state.subscribe(({ following }) => following || paused.abort());
       try {
         await window.source.refresh?.(signal);
-        if (this.state.getState().following) await window.catchUp(AbortSignal.any([signal, paused.signal]));
-      } finally {
-        unsubscribe();
-        paused.abort();
+        await window.catchUp(signal, () => this.state.getState().following);
+      } catch (error) {
+        // A rotated log may have no successor until its next line is written.
+        if (!hasCode(error, "notFound")) throw error;
       }
     });
     const { search, isSearching } = this.state.getState();
@@ -242,9 +240,9 @@ export class Viewer {
         await this.lease.whenOpen(signal, { throughFailure: true });
         return await job(signal);
       } catch (error) {
-        if (signal.aborted || hasCode(error, "cancelled")) return;
+        if (signal.aborted) return;
         if (connection.ssh !== ssh) tries = 0;
-        if (tries < TRIES && hasCode(error, "connectionLost", "closed", "sftpEnded", "sourceChanged")) continue;
+        if (tries < TRIES && hasCode(error, ...PASSING_FAILURES)) continue;
         const idle = queue === this.searching ? { isSearching: false } : { isJumping: false };
         return this.state.setState({ ...idle, failure: { error, retry: () => void queue.add(job) } });
       }

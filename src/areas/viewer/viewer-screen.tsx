@@ -9,8 +9,10 @@ import { ConnectionBanner } from "~/components/connection-banner";
 import { EmptyState } from "~/components/empty-state";
 import { Header } from "~/components/header";
 import { IconButton } from "~/components/icon-button";
+import { ProductionStrip } from "~/components/production";
 import { ProgressBar } from "~/components/progress-bar";
 import { SafeArea } from "~/components/screen";
+import { useScreenHost } from "~/components/sheets/registry";
 import { Spinner } from "~/components/spinner";
 import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
@@ -29,7 +31,9 @@ export function ViewerScreen({ viewer }: { viewer: Viewer }) {
   const { viewers } = useCore();
   const { retry, download } = useViewerActions(viewer);
   const { subject } = viewer;
+  const { host } = subject.access.connection;
 
+  useScreenHost(host.id);
   useEffect(() => () => viewers.close(viewer), [viewers, viewer]);
 
   return (
@@ -43,6 +47,7 @@ export function ViewerScreen({ viewer }: { viewer: Viewer }) {
           </>
         }
       />
+      <ProductionStrip hostIds={[host.id]} />
       {subject.access.isRoot ? <RootBanner /> : null}
       <ConnectionBanner connection={subject.access.connection} onReconnect={retry} />
       <Body viewer={viewer} />

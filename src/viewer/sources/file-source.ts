@@ -46,9 +46,11 @@ export class FileSource implements Source {
 
   async read(from: number, to: number, signal: AbortSignal): Promise<Uint8Array> {
     const sftp = await this.access.sftp();
-    const held = this.opened?.sftp === sftp && (await this.readWhole(this.opened.file, from, to, signal));
+    const held = this.opened?.sftp === sftp ? this.opened.file : undefined;
     // Some servers show an open file only as it was when they opened it.
-    const bytes = held || (await this.readWhole(await this.open(sftp, "rotated", signal), from, to, signal));
+    const bytes =
+      (held && (await this.readWhole(held, from, to, signal))) ??
+      (await this.readWhole(await this.open(sftp, held ? "truncated" : "rotated", signal), from, to, signal));
     if (!bytes) throw new AppError("sourceChanged");
     return bytes;
   }

@@ -2,12 +2,15 @@ import { strFromU8 } from "fflate";
 import { AppError } from "~/errors/app-error";
 import type { Variables } from "~/files/commands";
 import type { FileAccess } from "~/files/file-access";
+import { stoppable } from "~/ssh/commands";
 import type { RemotePath } from "~/ssh/sftp";
 import { TextBuffer } from "./text-buffer";
 
 /** A login script may print text of its own before this line. */
 const START_OF_OUTPUT = "whelk-output";
 const MOST_GREETING_BYTES = 64 * 1024;
+/** Dropbear ends the whole connection when it is sent a longer command. */
+const MOST_COMMAND_BYTES = 9000;
 
 /** This runs a one-line script in which `"$path"` is the file, and gives the bytes that it printed. */
 export type ServerShell = (script: string, signal: AbortSignal, variables?: Variables) => Promise<Uint8Array>;
@@ -20,11 +23,16 @@ export async function shellFor(access: FileAccess, path: RemotePath): Promise<Se
   return async (script, signal, variables) => {
     // Root's commands may run only while root is unlocked, which a reconnect undoes.
     await access.sftp();
-    const steps = `export LC_ALL=C; echo ${START_OF_OUTPUT}; ${script}`;
-    const { command, stdin } = commands.commandLine(steps, { ...variables, path });
+    const values = { ...variables, path };
+    const exports = `export LC_ALL=C ${Object.keys(values).join(" ")}`;
+    const { command, stdin } = commands.commandLine(
+      `${exports}; echo ${START_OF_OUTPUT}; ${stoppable(script)}`,
+      values,
+    );
+    if (command.length > MOST_COMMAND_BYTES) throw new AppError("remoteFailure");
     const running = await access.connection.withChannel((ssh) => ssh.run(command, signal));
     // A script may exit without reading its input, and `read` reports any other failure.
-    Promise.all([running.write(stdin), running.endInput()]).catch(() => {});
+    running.write(stdin).catch(() => {});
 
     const buffer = new TextBuffer();
     try {
