@@ -104,13 +104,19 @@ test("a full-screen program gets arrows, until a key may have ended it", async (
   await shell.receives("q");
 });
 
-test("without the server, a search covers the screen, and the next drag asks again", async ({ terminal, tmux }) => {
+test("without the server, a search covers the screen, a drag asks again, and a key ends the warning", async ({
+  terminal,
+  tmux,
+}) => {
   terminal.search("live");
   (await tmux.nextRequest()).fail(new Error("down"));
   await tmux.hasStatus("failed");
   await expect.poll(() => terminal.state.getState().matches).toEqual({ index: 0, count: 1 });
   await tmux.drag(3);
-  await tmux.hasStatus("loading");
+  (await tmux.nextRequest()).fail(new Error("down"));
+  await tmux.hasStatus("failed");
+  terminal.type("x");
+  await tmux.hasStatus("closed");
 });
 
 test("a wheel scrolls the history too", async ({ view, screen, shell, tmux }) => {

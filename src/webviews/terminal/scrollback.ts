@@ -28,6 +28,8 @@ export class Scrollback {
   private requestId: number | undefined;
   /** This counts the lines that were scrolled while the answer was awaited. */
   private pendingLines = 0;
+  /** While this is true, the app says that the last request failed. */
+  private hasFailed = false;
   private query = "";
   private programUntil = 0;
   /** A drag that has been answered, or has left the history, does not ask again. */
@@ -99,6 +101,7 @@ export class Scrollback {
     }
     if (this.surface !== this.live) return;
     this.requestId = undefined;
+    this.hasFailed = true;
     if (this.query) this.live.search(this.query, "older");
   }
 
@@ -158,7 +161,8 @@ export class Scrollback {
   }
 
   private close(): void {
-    if (this.requestId === undefined) return;
+    if (this.requestId === undefined && !this.hasFailed) return;
+    this.hasFailed = false;
     this.requestId = undefined;
     this.setSurface(this.live);
     this.history?.search("", "older");
