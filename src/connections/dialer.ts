@@ -1,5 +1,6 @@
 import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
-import type { Destination } from "~/keychain/known-hosts";
+import { indexRulesFor } from "~/keychain/host-key-rules";
+import { type Destination, findKnownKeys } from "~/keychain/known-hosts";
 import type { SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import type { ConnectionContext } from "./context";
@@ -43,6 +44,8 @@ export class Dialer {
 
   /** Reads the host's secret first, so that one that is unavailable stops the connection before it starts. */
   static async prepare(context: ConnectionContext, destination: Destination): Promise<Dialer> {
+    const { store } = context;
+    if (findKnownKeys(store, destination).trusted.length === 0) await indexRulesFor(store, destination.host);
     return new Dialer(context, await Login.load(context, destination.host), destination);
   }
 
@@ -53,7 +56,7 @@ export class Dialer {
 
   /** Tells whether this dialer has signed in before, with the settings that `host` has now. */
   isProvenFor(host: Host): boolean {
-    const settings = ["credentialId", "authMethod", "keepAliveSec", "legacyAlgorithms"] as const;
+    const settings = ["credentialId", "authMethod", "keepAliveSec", "legacyAlgorithms", "hostKeyAlias"] as const;
     return this.hasSignedIn && settings.every((name) => host[name] === this.login.host[name]);
   }
 

@@ -4,6 +4,7 @@ import { fromUint8Array, toUint8Array } from "js-base64";
 import type { Store } from "~/store";
 import { DEFAULT_PORT, type Host } from "~/store/hosts";
 import type { HostKeyRule } from "~/store/known-hosts";
+import { takingTurns } from "~/utils/taking-turns";
 import { matchesPatternList } from "~/utils/wildcard";
 
 export type RuleDraft = Omit<HostKeyRule, "id" | "addedAt">;
@@ -31,6 +32,27 @@ export function ruleAppliesTo(rule: HostKeyRule, host: NamedHost): boolean {
   return names.some((name) => ruleCovers(rule, name)) && (rule.kind === "revoked" || !names.some(isExcluded));
 }
 
+/** For one state of the stored rules, this holds the rules that apply to each name that has been indexed. */
+const indexes = new WeakMap<readonly HostKeyRule[], Map<string, HostKeyRule[]>>();
+
+/**
+ * Does the work of `findRules` for one host in advance, and lets the screen draw meanwhile. Every hashed name has its own
+ * salt, so a look-up costs one HMAC for each of them.
+ */
+export async function indexRulesFor({ hostKeyRules }: Store, host: NamedHost): Promise<void> {
+  const rules = hostKeyRules.all();
+  const index = indexes.get(rules) ?? new Map<string, HostKeyRule[]>();
+  indexes.set(rules, index);
+  if (index.has(knownHostsName(host))) return;
+  const letScreenDraw = takingTurns();
+  const applying: HostKeyRule[] = [];
+  for (const rule of rules) {
+    if (ruleAppliesTo(rule, host)) applying.push(rule);
+    await letScreenDraw();
+  }
+  index.set(knownHostsName(host), applying);
+}
+
 /** Another port may lead to another server, so only the keys for the `samePort` can tell that a key has changed. */
 export function findRules(
   { hostKeyRules }: Store,
@@ -39,9 +61,8 @@ export function findRules(
   only?: "samePort",
 ): HostKeyRule[] {
   const name = knownHostsName(host);
-  return hostKeyRules
-    .all()
-    .filter((rule) => rule.kind === kind && (only ? ruleCovers(rule, name) : ruleAppliesTo(rule, host)));
+  const candidates = indexes.get(hostKeyRules.all())?.get(name) ?? hostKeyRules.all();
+  return candidates.filter((rule) => rule.kind === kind && (only ? ruleCovers(rule, name) : ruleAppliesTo(rule, host)));
 }
 
 /** The fingerprint is compared first, so that hardly any name is hashed. */

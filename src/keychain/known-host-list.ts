@@ -14,6 +14,13 @@ export interface KnownHostEntry extends Pick<KnownHost, "id" | "algo" | "fingerp
   labels: string;
 }
 
+const MOST_LABELS = 12;
+
+function labelsOf(hosts: readonly Host[]): string {
+  const labels = hosts.slice(0, MOST_LABELS).map(({ label }) => label);
+  return labels.join(", ") + (hosts.length > MOST_LABELS ? ` +${hosts.length - MOST_LABELS}` : "");
+}
+
 /** Lists authorities, revoked keys, trusted keys, and last the imported keys that no connection has used yet. */
 export function listKnownHosts(
   known: readonly KnownHost[],
@@ -21,7 +28,6 @@ export function listKnownHosts(
   hosts: readonly Host[],
 ): KnownHostEntry[] {
   const saved = groupByName(hosts);
-  const labelsOf = (some: readonly Host[]): string => some.map(({ label }) => label).join(", ");
   const trusted = known
     .filter(({ isAuthority }) => !isAuthority)
     .map((key): KnownHostEntry => {

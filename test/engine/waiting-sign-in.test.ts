@@ -30,6 +30,18 @@ test("a banner arrives while the server still waits, and the sign-in goes on onc
   expect(waiting()).toEqual([]);
 });
 
+test("the answer to a banner takes the place of the engine's time limit", async () => {
+  const { host, port } = await forTest(startScriptedServer({ banner: "Wait\r\n", onAttempt() {} }));
+  const connection = await engine.transport.connect({
+    host,
+    port,
+    username: "ana",
+    keepAliveSec: 0,
+    timeoutMs: 3_600_000,
+  });
+  await expect(connection.verifyHostKey(() => 1)).rejects.toThrow("unreachable");
+});
+
 test("a demand for a new password is told from a refusal, and each password is sent once", async () => {
   const sent = [];
   const { core, session } = await open({

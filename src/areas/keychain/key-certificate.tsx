@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "~/components/banner";
 import { DetailLine } from "~/components/detail-line";
 import { Fact } from "~/components/fact";
 import { Fields } from "~/components/fields";
@@ -9,6 +8,7 @@ import { showConfirm } from "~/components/sheets/confirm";
 import { Text } from "~/components/text";
 import { TextButton } from "~/components/text-button";
 import type { Tone } from "~/constants/theme";
+import { useAnnouncement } from "~/hooks/use-announcement";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
@@ -23,7 +23,10 @@ export function KeyCertificate({ credential }: { credential: KeyCredential }) {
   const { keychain } = useCore();
   const attempt = useAttempt();
   const [problem, setProblem] = useState<CertificateError["code"]>();
-  const { certificate } = credential;
+  const certificate = credential.certificate ? parseCertificate(credential.certificate) : undefined;
+
+  const problemText = problem && t(`signIn.certificate.problems.${problem}`);
+  useAnnouncement(problemText);
 
   const save = (text: string) => {
     try {
@@ -49,26 +52,37 @@ export function KeyCertificate({ credential }: { credential: KeyCredential }) {
     <>
       <SectionTitle>{t("signIn.certificate.title")}</SectionTitle>
       <Fields>
-        {certificate ? <CertificateFacts certificate={parseCertificate(certificate)} /> : null}
+        {certificate ? <ValidityFacts certificate={certificate} /> : null}
         <Text variant="detail">{t(certificate ? "signIn.certificate.renewHelp" : "signIn.certificate.addHelp")}</Text>
-        {problem ? <Banner text={t(`signIn.certificate.problems.${problem}`)} /> : null}
         <PasteOrFile onText={save} />
-        {certificate ? <TextButton label={t("signIn.certificate.remove")} onPress={() => attempt(remove)} /> : null}
+        {problem ? (
+          <Text role="alert" variant="detail" tone="danger">
+            {problemText}
+          </Text>
+        ) : null}
+        {certificate ? (
+          <>
+            {certificate.keyId ? <Fact name={t("signIn.certificate.keyId")} value={certificate.keyId} /> : null}
+            <Fact
+              name={t("signIn.hostCertificate.authority", { algo: certificate.authority.algo })}
+              value={certificate.authority.fingerprint}
+            />
+            <TextButton label={t("signIn.certificate.remove")} onPress={() => attempt(remove)} />
+          </>
+        ) : null}
       </Fields>
     </>
   );
 }
 
-function CertificateFacts({ certificate }: { certificate: Certificate }) {
+function ValidityFacts({ certificate }: { certificate: Certificate }) {
   const { t } = useTranslation();
   const { text, tone } = useValidity(certificate);
-  const { principals, keyId, authority } = certificate;
+  const { principals } = certificate;
   return (
     <>
       <Fact name={t("signIn.certificate.validity")} value={text} tone={tone} />
       <Fact name={t("signIn.certificate.principals")} value={principals.join(", ") || t("common.none")} />
-      {keyId ? <Fact name={t("signIn.certificate.keyId")} value={keyId} /> : null}
-      <Fact name={t("signIn.hostCertificate.authority", { algo: authority.algo })} value={authority.fingerprint} />
     </>
   );
 }
