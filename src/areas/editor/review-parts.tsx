@@ -24,7 +24,7 @@ export function ReviewBanner({ file, comparison }: ReviewProps) {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const errorText = useErrorText();
-  const { reload } = useEditorActions(file);
+  const { reload, retryReview } = useEditorActions(file);
   const { job, server, before } = comparison;
 
   if (isConflict(comparison)) {
@@ -44,7 +44,7 @@ export function ReviewBanner({ file, comparison }: ReviewProps) {
         text={errorText(server.error)}
         detail={before === undefined ? undefined : t("editor.review.lastSeen")}
       >
-        <TextButton label={t("common.retry")} onPress={() => attempt(() => file.openReview(job))} />
+        <TextButton label={t("common.retry")} onPress={() => attempt(() => retryReview(job))} />
       </Banner>
     );
   }

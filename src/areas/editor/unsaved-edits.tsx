@@ -16,6 +16,7 @@ import { useRecord } from "~/hooks/use-stored";
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { Host } from "~/store/hosts";
+import { EditorReturn } from "./editor-return";
 import { useOpenEditor, useShowEditor } from "./use-open-editor";
 
 /** Shows each unsaved edit that has no editor on screen: one that an earlier launch left, or whose screen was closed. */
@@ -98,7 +99,8 @@ function OpenFileBanner({ file }: { file: TextFile }) {
   const { t } = useTranslation();
   const showEditor = useShowEditor();
   const { access, dirty } = useStore(file.state);
-  if (!useIsFocused() || !dirty) return null;
+  if (!useIsFocused()) return null;
+  if (!dirty) return <EditorReturn />;
   return (
     <Banner
       tone="waiting"

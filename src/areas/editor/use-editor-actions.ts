@@ -28,6 +28,8 @@ interface EditorActions {
   retry(): Promise<void>;
   /** Does what has just failed again, as root. */
   continueWithSudo(): Promise<void>;
+  /** Opens the review again, after connecting and asking for sudo's password where those are needed. */
+  retryReview(job: WriteJob): Promise<void>;
   /** Runs the file's check command, if it has one. */
   check(): Promise<void>;
   download(): void;
@@ -134,6 +136,13 @@ export function useEditorActions(file: TextFile): EditorActions {
     await repeat(failure.of);
   }
 
+  async function retryReview(job: WriteJob) {
+    if (await connectFor("load")) await file.openReview(job);
+    const server = file.review.state.getState().comparison?.server;
+    const needsPassword = server?.is === "unknown" && hasCode(server.error, "secretNeeded");
+    if (needsPassword && (await offerSudo(current().access.connection))) await file.openReview(job);
+  }
+
   const download = () => transfers.download(current().access, [{ path: file.path, size: null }]);
-  return { write, reload, openAs, discard, retry, continueWithSudo, check, download };
+  return { write, reload, openAs, discard, retry, continueWithSudo, retryReview, check, download };
 }

@@ -129,3 +129,18 @@ test("the sample draft opens, beside one that cannot be read and is kept", async
   expect(drafts.state.getState().waiting).toMatchObject([{ path: "/etc/caf%E9.conf", text: "port = 81\n" }]);
   expect(store.drafts.ids()).toHaveLength(2);
 });
+
+test("a draft keeps its encoding, and also a character that the encoding lacks", async () => {
+  const { core, file: first, disk, reopen } = await leaveUnsaved();
+  disk.find(PATH).bytes = Buffer.from("café", "latin1");
+  await first.load("Windows-1252");
+  first.edit(2, [[0, 0, "łü"]]);
+  await core.editor.drafts.flush();
+
+  const { file } = await reopen();
+  expect([await file.save(neverAsk), file.state.getState().missing]).toEqual([false, { character: "ł", line: 1 }]);
+  file.edit(1, [[0, 1, ""]]);
+  const onServer = () => Buffer.from(disk.find(PATH).bytes).toString("latin1");
+  expect([await file.save(neverAsk), onServer()]).toEqual([true, "ücafé"]);
+  expect([await file.undoSave(neverAsk), onServer()]).toEqual([true, "café"]);
+});

@@ -132,3 +132,89 @@ test("after its host is edited, text is saved only to the server that it came fr
   await moveHost("renamed.test", sftp).then(reconnect);
   expect([await file.save(neverAsk), disk.text(PATH)]).toEqual([true, "1\r\ntwo"]);
 });
+
+test("undoing a save restores the server's bytes, and leaves the user's text unsaved", async () => {
+  const { file, state, disk } = await open();
+  expect(await file.undoSave(neverAsk)).toBe(false);
+  for (const letter of "ab") {
+    file.edit(1, [[0, 0, letter]]);
+    await file.save(neverAsk);
+  }
+  await file.load();
+  expect(await file.undoSave(neverAsk)).toBe(true);
+  expect([disk.text(PATH), file.text, state().dirty]).toEqual(["aone\r\ntwo", "baone\ntwo", true]);
+  expect(await file.undoSave(neverAsk)).toBe(false);
+  expect([await file.save(neverAsk), disk.text(PATH)]).toEqual([true, "baone\r\ntwo"]);
+});
+
+test("an undo never drops a later change by somebody else without a question", async () => {
+  const { file, disk } = await open();
+  file.edit(1, [[0, 0, "a"]]);
+  await file.save(neverAsk);
+  disk.file(PATH, "theirs");
+  expect(await file.undoSave(async (question) => question !== "changed")).toBe(false);
+  await file.openReview("undo");
+  expect(file.review.state.getState().comparison).toMatchObject({ before: "theirs", after: "one\ntwo" });
+  await file.load();
+  expect([await file.undoSave(neverAsk), disk.text(PATH)]).toEqual([false, "theirs"]);
+});
+
+test("a review shows the last seen text at once, and then what the server holds", async () => {
+  const { file, disk, session } = await open();
+  const shown = () => file.review.state.getState().comparison;
+  file.edit(1, [[0, 3, "1"]]);
+  disk.file(PATH, "theirs");
+  const opening = file.openReview("save");
+  expect(shown()).toMatchObject({ before: "one\ntwo", after: "1\ntwo", server: { is: "reading" } });
+  await opening;
+  expect(shown()).toMatchObject({ before: "theirs", server: { is: "changed" } });
+
+  disk.file(PATH, "\0");
+  await file.openReview("save");
+  expect(shown()).toMatchObject({ before: undefined, server: { is: "notText" } });
+
+  await Promise.all([file.openReview("save"), file.review.close()]);
+  expect(shown()).toBeUndefined();
+
+  session.connection.disconnect();
+  await file.openReview("save");
+  expect(shown()).toMatchObject({ before: "one\ntwo", server: { is: "unknown" } });
+});
+
+test("overwriting agrees only to the version that was reviewed, and undo brings that version back", async () => {
+  const { file, disk } = await open();
+  file.edit(1, [[0, 3, "1"]]);
+  disk.file(PATH, "theirs\n");
+  await file.openReview("save");
+  const { theirs } = file.review.state.getState().comparison.server;
+
+  disk.file(PATH, "theirs again\n");
+  expect(await file.save(async (question) => question !== "changed", theirs)).toBe(false);
+  disk.file(PATH, "theirs\n");
+  expect([await file.save(neverAsk, theirs), disk.text(PATH)]).toEqual([true, "1\r\ntwo"]);
+  expect([await file.undoSave(neverAsk), disk.text(PATH)]).toEqual([true, "theirs\n"]);
+});
+
+test("a file that would not come back exactly takes no edit and no save", async () => {
+  const { file, state } = await open((disk) => disk.file(PATH, "€"));
+  await file.load("GB18030");
+  const { text } = file;
+  file.edit(2, [[0, 0, "a"]]);
+  expect([state().readOnly, file.text, await file.save(neverAsk)]).toEqual([true, text, false]);
+});
+
+test("a file that is set aside stays open although it is saved", async () => {
+  const { core, file } = await open();
+  core.editor.setAside(true);
+  core.editor.closeIfSaved(file);
+  expect(core.editor.state.getState().file).toBe(file);
+});
+
+test("a check command belongs to one file, and goes with its host", async () => {
+  const { core, user, file } = await open();
+  file.check.set({ command: "nginx -t", asRoot: false });
+  expect(core.editor.open(user, "/other").check.saved).toBeUndefined();
+  expect(core.editor.open(user, PATH).check.saved.command).toBe("nginx -t");
+  core.hostBook.remove(user.connection.host.id);
+  expect(core.store.fileChecks.all()).toEqual([]);
+});
