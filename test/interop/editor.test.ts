@@ -66,23 +66,26 @@ test.each(
   expect([await file.undoSave(neverAsk), await readFile(path, "utf8")]).toEqual([true, "good\n"]);
 });
 
-test.each(["ALL", "NOPASSWD: ALL"])("sshd -t, run by sudo with %s, finds a mistake that is then undone", async (rule) => {
-  const starting = startPrivateMachine({ sudoers: [`admin ALL=(ALL) ${rule}`] });
-  const { server, core, browser } = await connectForSaving(engine, starting);
-  const path = "/srv/sshd_config";
-  await server.asRoot(`ssh-keygen -qt ed25519 -N '' -f /srv/key; echo HostKey /srv/key > ${path}`);
-  await browser.actAsRoot(server.password);
-  const file = core.editor.open(browser.root, path);
-  await file.whenIdle();
-  file.check.set({ command: 'id -un; cat; sshd -t -f "$FILE"', asRoot: true });
+test.each(["ALL", "NOPASSWD: ALL"])(
+  "sshd -t, run by sudo with %s, finds a mistake that is then undone",
+  async (rule) => {
+    const starting = startPrivateMachine({ sudoers: [`admin ALL=(ALL) ${rule}`] });
+    const { server, core, browser } = await connectForSaving(engine, starting);
+    const path = "/srv/sshd_config";
+    await server.asRoot(`ssh-keygen -qt ed25519 -N '' -f /srv/key; echo HostKey /srv/key > ${path}`);
+    await browser.actAsRoot(server.password);
+    const file = core.editor.open(browser.root, path);
+    await file.whenIdle();
+    file.check.set({ command: 'id -un; cat; sshd -t -f "$FILE"', asRoot: true });
 
-  file.edit(1, [[file.text.length, file.text.length, "Prot 22\n"]]);
-  await file.save(neverAsk);
-  const failed = { is: "failed", line: 2, output: expect.stringContaining("Bad configuration option: Prot") };
-  expect(await file.check.run(browser.root.connection)).toMatchObject(failed);
-  await file.undoSave(neverAsk);
-  expect(await file.check.run(browser.root.connection)).toMatchObject({ is: "passed", output: "root" });
-});
+    file.edit(1, [[file.text.length, file.text.length, "Prot 22\n"]]);
+    await file.save(neverAsk);
+    const failed = { is: "failed", line: 2, output: expect.stringContaining("Bad configuration option: Prot") };
+    expect(await file.check.run(browser.root.connection)).toMatchObject(failed);
+    await file.undoSave(neverAsk);
+    expect(await file.check.run(browser.root.connection)).toMatchObject({ is: "passed", output: "root" });
+  },
+);
 
 test("a save that locks the user out of sudo can still be undone", async () => {
   const { server, core, browser } = await connectForSaving(engine, startPrivateMachine());

@@ -60,7 +60,7 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
     />
   );
 
-  if (run.is === "running" || run.is === "passed" || run.is === "noCommands") {
+  if (run.is === "running" || run.is === "passed") {
     return (
       <>
         <Banner {...banner}>{dismiss}</Banner>
@@ -68,6 +68,7 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
       </>
     );
   }
+  // A skipped check offers Undo too, since the save may be what broke sudo or the shell.
   return (
     <>
       <Banner {...banner} />
@@ -75,7 +76,9 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
       <View className="flex-row flex-wrap justify-end gap-x-6 bg-wash px-4">
         {dismiss}
         {line ? <TextButton label={t("editor.line", { line })} onPress={() => onGoToLine(line)} /> : null}
-        {run.is === "failed" ? null : <TextButton label={t("editor.check.again")} onPress={() => attempt(check)} />}
+        {run.is === "failed" || run.is === "noCommands" ? null : (
+          <TextButton label={t("editor.check.again")} onPress={() => attempt(check)} />
+        )}
         {lastSave === "undoable" ? (
           <TextButton
             label={t("editor.undoSave.short")}

@@ -59,7 +59,10 @@ export class ServerCopy {
   }
 
   startFrom(revision: Revision, hostKey: string | undefined): void {
-    const isSame = hostKey === this.hostKey && this.lastSeen?.text === revision.text && sameBytes(this.lastSeen.bytes, revision.bytes);
+    const isSame =
+      hostKey === this.hostKey &&
+      this.lastSeen?.text === revision.text &&
+      sameBytes(this.lastSeen.bytes, revision.bytes);
     // Undoing a save that somebody else has since built on would drop their changes without a question.
     if (!isSame) this.replaced = undefined;
     this.hostKey = hostKey;
