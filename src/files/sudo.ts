@@ -27,10 +27,10 @@ const FIND = [
   `server=$(PATH=${SERVER_FOLDERS.join(":")}; command -v sftp-server) || exit ${EXIT_CODES.sudoNoSftpServer}`,
 ];
 
-const PROMPT = "whelk-password:";
-const READY = "whelk-ready";
+export const PROMPT = "whelk-password:";
+export const READY = "whelk-ready";
 /** In two parts, since sudo quotes a command that it refuses. */
-const SAY_READY = "printf whelk-%s ready >&2";
+export const SAY_READY = "printf whelk-%s ready >&2";
 
 /**
  * sudo is not left to prompt in vain, which some systems count as a failed sign-in. It is also asked for the server
