@@ -1,0 +1,30 @@
+import type { ListeningPort } from "../sample";
+import type { Parts } from "./parts";
+
+/** `ss` has a column for the state before the two queues, and `netstat` does not. */
+const ROW = /^(tcp|udp)6?\s+(?:[A-Z]+\s+)?\d+\s+\d+\s+(\S+):(\d+)\s(.*)$/;
+const PROGRAM = /users:\(\("(.*?)",(?:pid=)?\d|\s\d+\/([^\s:]+)/;
+
+export function parsePorts({ ports, portsUnknown }: Parts): ListeningPort[] | undefined {
+  if (!ports || portsUnknown) return undefined;
+  const distinct = new Map<string, ListeningPort>();
+  for (const line of ports) {
+    const [, protocol, host = "", port, rest = ""] = ROW.exec(line) ?? [];
+    if (protocol !== "tcp" && protocol !== "udp") continue;
+    const address = host.replace(/[[\]]|%[^\]]*/g, "");
+    const [, fromSs, fromNetstat] = PROGRAM.exec(rest) ?? [];
+    distinct.set(`${protocol} ${address} ${port}`, {
+      protocol,
+      address,
+      port: Number(port),
+      program: fromSs ?? fromNetstat,
+    });
+  }
+  // Most programs listen once for each version of IP, which is one row to a reader.
+  const hasIpv4Twin = ({ protocol, address, port }: ListeningPort): boolean =>
+    (address === "::" && distinct.has(`${protocol} 0.0.0.0 ${port}`)) ||
+    (address === "::1" && distinct.has(`${protocol} 127.0.0.1 ${port}`));
+  return [...distinct.values()]
+    .filter((each) => !hasIpv4Twin(each))
+    .sort((a, b) => Number(a.protocol === "udp") - Number(b.protocol === "udp") || a.port - b.port);
+}

@@ -1,0 +1,107 @@
+/** A sample always has the summary. Each of these is read only on request, since it costs the server and the link more. */
+export type Detail = "processes" | "units" | "containers" | "ports";
+
+/** These are a server's figures at one moment. Whatever the server cannot tell is undefined, and never zero. */
+export interface Sample {
+  /** This is the time on the device's clock, in milliseconds. */
+  takenAt: number;
+  /** This is a name such as "Debian GNU/Linux 12 (bookworm)" or "Darwin 23.1.0". */
+  system?: string;
+  isRoot: boolean;
+  uptimeSeconds?: number;
+  /** These are the load averages over 1, 5 and 15 minutes. */
+  load?: [number, number, number];
+  cores?: number;
+  /** This is the busy share of all cores, from 0 to 1, since the sample before. */
+  cpu?: number;
+  memory?: Usage;
+  swap?: Usage;
+  /** These are bytes a second. */
+  network?: { received: number; sent: number };
+  /** These are bytes a second. */
+  diskActivity?: { read: number; written: number };
+  /** Those that do not answer come first, and then the fullest. */
+  fileSystems?: FileSystem[];
+  /** These are the names of systemd's failed units. */
+  failedUnits?: string[];
+
+  processes?: Process[];
+  units?: Unit[];
+  containers?: Containers;
+  ports?: ListeningPort[];
+}
+
+/** This counts bytes or inodes. */
+export interface Usage {
+  total: number;
+  used: number;
+  available: number;
+  /** This runs from 0 to 1. As in `df`, space that is reserved for root does not count. */
+  share: number;
+}
+
+export interface FileSystem {
+  path: string;
+  device: string;
+  type?: string;
+  isReadOnly?: boolean;
+  /** A mount that did not answer in time has no figures. */
+  isHung: boolean;
+  space?: Usage;
+  inodes?: Usage;
+}
+
+export interface Process {
+  pid: number;
+  /** This is the clock tick at which the process started. A pid is given out again, but never with the same start. */
+  startTick: string;
+  /** This names the boot, since pids and ticks both begin again with each one. */
+  bootId: string;
+  name: string;
+  user?: string;
+  commandLine?: string;
+  /** This is the share of one core since the sample before, so it can pass 1. */
+  cpu?: number;
+  memoryBytes?: number;
+}
+
+export type Health = "failed" | "changing" | "running" | "stopped";
+
+export interface Unit {
+  name: string;
+  description: string;
+  /** This is systemd's own word, such as "running", "exited" or "auto-restart". */
+  state: string;
+  health: Health;
+}
+
+export type ContainerEngine = "docker" | "podman";
+
+export interface Container {
+  engine: ContainerEngine;
+  id: string;
+  name: string;
+  image: string;
+  /** These are the engine's own words, such as "Exited (1) 2 hours ago". */
+  state: string;
+  health: Health;
+  /** A failed container may still be up, if it is unhealthy or keeps restarting. */
+  isUp: boolean;
+}
+
+export interface Containers {
+  list: Container[];
+  /** This is true if an engine refuses this account, or keeps root's containers apart as Podman does. */
+  rootSeesMore: boolean;
+  /** This is what an engine said when it could not list its containers. It is empty if the engine did not answer. */
+  problem?: string;
+}
+
+export interface ListeningPort {
+  protocol: "tcp" | "udp";
+  /** This is an IP address without brackets, or `*` for every address. */
+  address: string;
+  port: number;
+  /** Only root is told the programs of other accounts. */
+  program?: string;
+}
