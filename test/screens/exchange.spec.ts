@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from "node:crypto";
 import { test } from "./support";
 import { readSample } from "./support/samples";
 
@@ -24,4 +25,44 @@ test("export and import", async ({ app, ui, scene }) => {
   await ui.press("hosts.new");
   await ui.press("hosts.fields.jumpHost");
   await scene("many-choices", ui.sheet.getByText("node-1", { exact: true }));
+});
+
+test("a computer's folder", async ({ app, ui, scene }) => {
+  const choose = (files) => ui.pick(() => ui.press("exchange.import.files"), files);
+  const newKey = (options = {}) =>
+    generateKeyPairSync("ed25519").privateKey.export({ format: "pem", type: "pkcs8", ...options });
+  const hostKey = `ssh-ed25519 AAAAC3NzaC1lZDI1NTE5AAAAI${"A".repeat(43)}`;
+  const hosts = `Host web
+  HostName web.example.com
+  ForwardAgent yes
+Host db
+  ProxyJump jump
+  IdentityFile ~/Downloads/aws.pem
+Host wiki
+  ProxyCommand cloudflared access ssh --hostname %h
+Host *
+  User deploy
+  ControlMaster auto
+  AddKeysToAgent yes`;
+  await app.open();
+  await ui.press("exchange.import.fromComputer");
+  await scene("from-computer", ui.text("exchange.import.openssh"));
+  await choose({
+    config: `Include ~/.orbstack/ssh/config\n${hosts}`,
+    id_ed25519: newKey({ cipher: "aes-256-cbc", passphrase: "phrase" }),
+    known_hosts: `web.example.com ${hostKey}\n@cert-authority *.example.com ${hostKey}`,
+  });
+  await scene("passphrase", ui.text("exchange.passphrase.message"));
+  await ui.field("keychain.passphrase.label").fill("phrase");
+  await ui.choose("common.continue");
+  await scene("missing-include", ui.text("exchange.include.missing"));
+  await ui.press("exchange.include.ignore");
+  await scene("problems", ui.text("exchange.include.ignored"));
+  await ui.press("exchange.preview.confirm");
+  await scene("keys-imported", ui.control("common.missing.action"));
+  await choose({
+    config: "Host web\n HostName www.example.com\n Port 2222\nHost cache\nHost *\n User deploy",
+    work: newKey(),
+  });
+  await scene("updates", ui.text("exchange.savedKeys.title"));
 });
