@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSudo } from "~/areas/sudo/use-sudo";
 import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
+import { hasCode } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
 import { sudoMayHelp } from "~/files/sudo";
 import { useAttempt } from "~/hooks/use-attempt";
@@ -29,6 +30,7 @@ export function useViewerActions(viewer: Viewer): ViewerActions {
   }
 
   const retry = (): void => continueAs(files.forRetry(subject.access));
+  const reopen = (): void => void viewers.open(subject);
   const sudo = (): void => attempt(async () => continueAs(await offerSudo(subject.access.connection)));
   const file = "path" in subject ? { path: subject.path, size: null } : undefined;
 
@@ -37,7 +39,7 @@ export function useViewerActions(viewer: Viewer): ViewerActions {
     remedyFor: (error) =>
       sudoMayHelp(subject.access, error)
         ? { label: t("files.sudo.continue"), onPress: sudo }
-        : { label: t("common.retry"), onPress: retry },
+        : { label: t("common.retry"), onPress: hasCode(error, "sourceChanged") ? reopen : retry },
     download: file && (() => transfers.download(subject.access, [file])),
   };
 }

@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import pLimit from "p-limit";
 import { AppError } from "~/errors/app-error";
 import { toRemotePath } from "~/ssh/remote-path";
-import type { ServerText, Source } from "../sources/source";
+import { COUNT_BYTES, type ServerText, type Source } from "../sources/source";
 import type { Pattern } from "./pattern";
 
 /** A line of this length or more is shown only around its first match. */
@@ -12,12 +12,15 @@ export const HITS_PER_SCAN = 500;
 const BYTES_BEFORE_MATCH = 80;
 const BYTES_FROM_MATCH = 320;
 const READS_AT_ONCE = 64;
+/** grep holds a whole line in memory, and a log that was truncated under its writer starts with gigabytes of NULs. */
+const LIMIT_MEMORY = "ulimit -v 300000 2>/dev/null";
 
 export interface Hit {
   /** This is where the line starts or, for an excerpt, where the match does. */
   offset: number;
   bytes: Uint8Array;
-  isExcerpt: boolean;
+  /** An excerpt comes with the start of its line, where a level would be named. */
+  lineStart?: Uint8Array;
 }
 
 /** A scan gives the last matching lines of a range, in their order. */
@@ -58,10 +61,10 @@ export async function scanWithGrep(server: ServerText, request: ScanRequest): Pr
   const { pipeline, offset: base } = server.print(from, to);
   const grep = `grep -a -b -E ${pattern.ignoreCase ? "-i" : ""} -e "$pattern"`;
   const run = (script: string): Promise<Uint8Array> =>
-    server.shell(script, signal, { pattern: toRemotePath(pattern.expression) });
+    server.shell(`${LIMIT_MEMORY}; ${script}`, signal, { pattern: toRemotePath(pattern.expression) });
 
-  // dd counts the bytes that grep was given, since a file that cannot be read must not pass for one without matches.
-  const search = `{ ${pipeline} | dd bs=65536 2>&3 | ${grep}; echo "status $?"; }`;
+  // The bytes that reach grep are counted, since a file that cannot be read must not pass for one without matches.
+  const search = `{ ${pipeline} | ${COUNT_BYTES} | ${grep}; echo "status $?"; }`;
   const output = await run(`{ ${search} | tail -n ${HITS_PER_SCAN + 1} | cut -b 1-${2 * LONG_LINE_BYTES}; } 3>&1`);
   const printed = strFromU8(output, true);
   const sawAll = new RegExp(`^${to - base} bytes? `, "m").test(printed);
@@ -85,13 +88,13 @@ export async function scanWithGrep(server: ServerText, request: ScanRequest): Pr
     const offset = base + parseInt(positions[cut.indexOf(line)] ?? "", 10);
     if (!(offset < to)) throw new AppError("remoteFailure");
     const bytes = await source.read(offset - BYTES_BEFORE_MATCH, Math.min(offset + BYTES_FROM_MATCH, to), signal);
-    return { offset, bytes, isExcerpt: true };
+    return { offset, bytes, lineStart: line.bytes.subarray(0, LONG_LINE_BYTES) };
   });
   return { hits, stoppedAt: lines.length === HITS_PER_SCAN ? lines[0]!.offset : undefined };
 }
 
 function toHit(line: Uint8Array, offset: number, match: number): Hit {
-  if (line.length < LONG_LINE_BYTES) return { offset, bytes: line, isExcerpt: false };
+  if (line.length < LONG_LINE_BYTES) return { offset, bytes: line };
   const bytes = line.subarray(Math.max(match - BYTES_BEFORE_MATCH, 0), match + BYTES_FROM_MATCH);
-  return { offset: offset + match, bytes, isExcerpt: true };
+  return { offset: offset + match, bytes, lineStart: line.subarray(0, LONG_LINE_BYTES) };
 }

@@ -12,7 +12,7 @@ import { type Hit, HITS_PER_SCAN, LONG_LINE_BYTES, type Scan, scanByReading, sca
 const SHORT_RANGE_BYTES = 64 * 1024;
 /** Steps start small, so that the newest matches show soon, and grow fourfold up to a size that still shows progress. */
 const READING_STEPS = { first: 128 * 1024, most: 2 * 1024 * 1024 };
-const GREP_STEPS = { first: 16 * 1024 * 1024, most: 256 * 1024 * 1024 };
+const GREP_STEPS = { first: 16 * 1024 * 1024, most: 512 * 1024 * 1024 };
 
 interface SearchState {
   /** These are in the order of the text. */
@@ -35,6 +35,7 @@ export class Search {
   private searched?: { cursor: Cursor; end: number };
   /** This is null once the server is known not to help. */
   private server?: ServerText | null;
+  private wasCutShort = false;
 
   constructor(
     private readonly source: Source,
@@ -45,7 +46,7 @@ export class Search {
 
   /** The source has dropped text that a search would otherwise cover. */
   get missesEarlierText(): boolean {
-    return this.source.gap === "dropped";
+    return this.wasCutShort || this.source.gap === "dropped";
   }
 
   /** Goes on towards the start, until it has a few hundred more matches. After a failure it takes up where it was. */
@@ -58,6 +59,8 @@ export class Search {
       const fraction = (searched.end - cursor.position) / (searched.end - source.start);
       state.setState(({ matches }) => ({ matches: [...found, ...matches], fraction }));
     });
+    // A rotation has taken away the rest of the file that was being searched.
+    if (searched.cursor.position < source.start) this.wasCutShort = true;
     if (searched.cursor.position <= source.start) state.setState({ fraction: 1 });
   }
 
@@ -142,10 +145,11 @@ export class Search {
   }
 }
 
-function toRow({ offset, bytes, isExcerpt }: Hit): Row {
+function toRow({ offset, bytes, lineStart }: Hit): Row {
   const newline = bytes.indexOf(NEWLINE);
   const line = toLineText(newline < 0 ? bytes : bytes.subarray(0, newline));
   // An excerpt may start and end in the middle of a character.
-  const text = isExcerpt ? `…${line.replace(/^\ufffd{1,3}|\ufffd$/g, "")}…` : line;
-  return { offset, end: offset + 1, text, level: levelOf(text), endsWith: "newline" };
+  const text = lineStart ? `…${line.replace(/^\ufffd{1,3}|\ufffd$/g, "")}…` : line;
+  const level = levelOf(lineStart ? `${toLineText(lineStart)} ${text}` : text);
+  return { offset, end: offset + 1, text, level, endsWith: "newline" };
 }

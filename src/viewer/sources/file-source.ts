@@ -128,7 +128,7 @@ export class FileSource implements Source {
 
   private async readRange(file: OpenFile, ...range: Parameters<OpenFile["read"]>): ReturnType<OpenFile["read"]> {
     try {
-      return await file.read(...range);
+      return await this.access.connection.prober.watch(file.read(...range));
     } catch (error) {
       if (file === this.opened?.file && !hasCode(error, "cancelled")) this.keep(undefined);
       throw error;

@@ -4,13 +4,14 @@ import type { FileAccess } from "~/files/file-access";
 import type { OpenFile, RemotePath } from "~/ssh/sftp";
 import { takingTurns } from "~/utils/taking-turns";
 import { type ServerShell, shellFor } from "./server-shell";
-import type { Ending, ServerText, Source } from "./source";
+import { COUNT_BYTES, type Ending, type ServerText, type Source } from "./source";
 import { TextBuffer } from "./text-buffer";
 
 /** A file of this size arrives sooner than a command would answer. */
 const SMALL_FILE_BYTES = 24 * 1024;
 /** The server unpacks from the start for each read, so it sends this much more on both sides. */
 const READ_AROUND_BYTES = 192 * 1024;
+const END_BYTES = 96 * 1024;
 const DOWNLOAD_STEP_BYTES = 1024 * 1024;
 /** Deflate can expand a thousandfold, so this bounds what one step unpacks. */
 const UNPACK_STEP_BYTES = 8 * 1024;
@@ -18,7 +19,7 @@ const UNPACK_STEP_BYTES = 8 * 1024;
 const UNPACK = 'gzip -dc <"$path"';
 /** The file's last bytes are the checksum of its text, and so tell whether a rotation has put another file at the path. */
 const PRINT_CHECKSUM = 'tail -c 8 "$path" | od -An -tx1 | tr -dc 0-9a-f';
-const MEASURE = `${PRINT_CHECKSUM}; { { ${UNPACK}; echo " $?" >&3; } | wc -c; } 3>&1`;
+const PRINT_END = `${PRINT_CHECKSUM}; { { ${UNPACK}; echo " $?" >&3; } | ${COUNT_BYTES} | tail -c ${END_BYTES}; } 3>&1`;
 
 /** Has the server unpack the file where it can. Otherwise the whole file is read, and the end of its text is kept. */
 export async function openGzip(
@@ -29,31 +30,38 @@ export async function openGzip(
   const file = await (await access.sftp()).openFile(path, { listed }, signal);
   try {
     const shell = file.stat.size > SMALL_FILE_BYTES ? await shellFor(access, path) : undefined;
-    return (shell && (await measureOnServer(shell, signal))) ?? (await unpackOnDevice(file, onProgress, signal));
+    return (shell && (await openOnServer(shell, signal))) ?? (await unpackOnDevice(file, onProgress, signal));
   } finally {
     file.close().catch(() => {});
   }
 }
 
-async function measureOnServer(shell: ServerShell, signal: AbortSignal): Promise<Source | undefined> {
+/** One pass over the file gives the length of its text and the end of it. */
+async function openOnServer(shell: ServerShell, signal: AbortSignal): Promise<Source | undefined> {
+  const output = await shell(PRINT_END, signal);
   // gzip exits with 1 for a damaged file, and with 2 for a mere warning.
-  const printed = /^([0-9a-f]*) ([012])\s+(\d+)/.exec(strFromU8(await shell(MEASURE, signal)));
+  const printed = /^([0-9a-f]*) ([012])\n(?:.*\n){2}(?:(\d+) bytes? .*\n)?/.exec(strFromU8(output, true));
   if (!printed) return undefined;
-  const [, checksum = "", status, size] = printed;
-  return new ServerGzip(shell, checksum, Number(size), status === "1" ? { kind: "damaged" } : undefined);
+
+  const [report, checksum = "", status, size] = printed;
+  const bytes = output.subarray(report.length);
+  // BusyBox's dd may not count bytes, and then a second pass has to.
+  const end = Number(size ?? strFromU8(await shell(`${UNPACK} | wc -c`, signal)));
+  if (bytes.length !== Math.min(end, END_BYTES)) return undefined;
+  const ending = status === "1" ? ({ kind: "damaged" } as const) : undefined;
+  return new ServerGzip(shell, checksum, end, ending, { offset: end - bytes.length, bytes });
 }
 
 class ServerGzip implements Source, ServerText {
   readonly start = 0;
   readonly isSequential = true;
 
-  private cached: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
-
   constructor(
     readonly shell: ServerShell,
     private readonly checksum: string,
     readonly end: number,
     readonly ending: Ending | undefined,
+    private cached: { offset: number; bytes: Uint8Array },
   ) {}
 
   async read(from: number, to: number, signal: AbortSignal): Promise<Uint8Array> {

@@ -34,3 +34,9 @@ export interface ServerText {
   /** Gives a pipeline that prints the text from `offset`, which is at or before `from`, up to `to`. */
   print(from: number, to: number): { pipeline: string; offset: number };
 }
+
+/**
+ * This stage of a pipeline passes its input on, and prints a line that starts with `N bytes` to descriptor 3. Its shell keeps
+ * the pipe open until then, so that line comes before anything that later stages print at the end of their input.
+ */
+export const COUNT_BYTES = "{ dd bs=65536 2>&3; true; }";
