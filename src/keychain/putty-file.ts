@@ -30,7 +30,7 @@ const MOST_MEMORY_KIB = 256 * 1024;
 const MOST_KIB_TIMES_PASSES = 16 * MOST_MEMORY_KIB;
 
 /** The MAC covers the comment, so this part is read with its spaces. A line may be indented or quoted with `>`. */
-const HEAD = /^(\d): *(\S+?)[\s>]*Encryption: *(\S+?)[\s>]*Comment: ?(.*?)(?:[\r\n][\s>]*)?Public-Lines: *\d+/;
+const HEAD = /^(\d): *([\w@.-]+?)[\s>]*Encryption: *([\w-]+?)[\s>]*Comment: ?(.*?)(?:[\r\n][\s>]*)?Public-Lines: *\d+/;
 /** The rest is read with one space for each line break, since a paste may have done the same. */
 const BODY = /^([\w+/= ]+) (?:Key-Derivation: (.+) )?Private-Lines: \d+ ([\w+/= ]+) Private-MAC: ([\da-f]{40,64})/i;
 const DERIVATION =

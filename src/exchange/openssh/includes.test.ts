@@ -61,6 +61,11 @@ test("the user can supply a missing Include, or say that there is none", async (
   await expect(wayToDb(main("/etc/more"), await answer({ photo: "\0" }))).rejects.toThrow("notAConfig");
 });
 
+test("included files are not imported without a main config that cannot be read", async () => {
+  const files = { config: Buffer.from(main("conf.d/*"), "utf16le"), "conf.d/work": "Host web" };
+  await expect(createImporter().plan(folderOf(files))).rejects.toThrow("notAConfig");
+});
+
 test("files that include each other are refused, as are those that multiply out", async () => {
   const { plan } = createImporter();
   await expect(plan(folderOf({ config: "Include a", a: "Include config" }))).rejects.toThrow("includeLoop");

@@ -71,7 +71,7 @@ function planConfig(
     for (const file of found ?? []) if (file.isLoose) includedByName.add(file);
     if (found) return found;
     missingIncludes.add(path);
-    if (answered.get(path)?.some((file) => !file.canBeIncluded)) throw new ImportError("notAConfig");
+    if (answered.get(path)?.some((file) => !file.isReadableConfig)) throw new ImportError("notAConfig");
     return answered.get(path);
   }
 

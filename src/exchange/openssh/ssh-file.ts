@@ -47,7 +47,7 @@ export class SshFile {
   }
 
   /** An included file needs no `Host` line. A file in UTF-16 fails this test, as does a zip's symbolic link. */
-  get canBeIncluded(): boolean {
+  get isReadableConfig(): boolean {
     if (this.kind !== "other") return this.kind === "config";
     return this.lines.every(({ keyword, words }) => /^[a-z\d]+$/.test(keyword) && words.length > 0);
   }

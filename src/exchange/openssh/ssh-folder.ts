@@ -1,5 +1,6 @@
 import { groupBy } from "~/utils/group-by";
 import { matchesWildcard } from "~/utils/wildcard";
+import { ImportError } from "../import-error";
 import type { SourceFile } from "../source-files";
 import { includedPaths } from "./blocks";
 import { Budget } from "./budget";
@@ -29,13 +30,16 @@ export class SshFolder {
     this.filesByName = groupBy(this.files, ({ name }) => name);
 
     const rank = ({ path, name }: SshFile): number => 2 * path.split("/").length + (name === "config" ? 0 : 1);
-    const topFirst = this.files.filter(({ kind }) => kind !== "other").sort((a, b) => rank(a) - rank(b));
-    this.mainConfig = topFirst.find(({ kind, name }) => kind === "config" && MAIN_CONFIG_NAME.test(name));
-    this.root = (this.mainConfig ?? topFirst[0])?.path.split("/").slice(0, -1) ?? [];
+    const topFirst = [...this.files].sort((a, b) => rank(a) - rank(b));
+    this.mainConfig = topFirst.find(({ name }) => MAIN_CONFIG_NAME.test(name));
+    const topFile = this.mainConfig ?? topFirst.find(({ kind }) => kind !== "other");
+    this.root = topFile?.path.split("/").slice(0, -1) ?? [];
   }
 
   /** Lists the files to start reading at: the one named `config`, or else each config that no other includes. */
   mainConfigs(): SshFile[] {
+    // Without the main file, the files that it includes would give their hosts other settings.
+    if (this.mainConfig?.isReadableConfig === false) throw new ImportError("notAConfig");
     if (this.mainConfig) return [this.mainConfig];
     const included = new Set(this.includedPaths().flatMap((path) => this.findIncluded(path) ?? []));
     const configs = this.current("config");
@@ -60,7 +64,7 @@ export class SshFolder {
     if (!this.included.has(path)) {
       // Whelk expands no character class, token or variable.
       const found = /[[%$]/.test(path.replace(HOME, "")) ? undefined : (this.glob(path) ?? this.findLoose(path));
-      this.included.set(path, found?.every((file) => file.canBeIncluded) ? found : undefined);
+      this.included.set(path, found?.every((file) => file.isReadableConfig) ? found : undefined);
     }
     return this.included.get(path);
   }
