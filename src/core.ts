@@ -8,6 +8,7 @@ import { Files } from "~/files/files";
 import { Saves } from "~/files/save/saves";
 import { Drafts } from "~/files/text/drafts";
 import { Editor } from "~/files/text/editor";
+import { CommandRuns } from "~/fleet/command-run";
 import { HostBook } from "~/hosts/host-book";
 import { Keychain } from "~/keychain/keychain";
 import { assignRoutes } from "~/keychain/known-hosts";
@@ -44,6 +45,7 @@ export interface Core {
   saves: Saves;
   editor: Editor;
   viewers: Viewers;
+  commandRuns: CommandRuns;
   transfers: Transfers;
   tunnels: Tunnels;
   background: BackgroundHold;
@@ -118,6 +120,7 @@ export function createCore(services: Services): Core {
     saves,
     editor,
     viewers: new Viewers(services.activity),
+    commandRuns: new CommandRuns(connections),
     transfers,
     tunnels,
     background,

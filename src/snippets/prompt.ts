@@ -1,5 +1,6 @@
 import { decode } from "js-base64";
 import type { Terminal } from "~/terminal/terminal";
+import { ESCAPE_SEQUENCE } from "~/terminal/text";
 
 const SETTLE_MS = 200;
 const GIVE_UP_MS = 10_000;
@@ -7,7 +8,6 @@ const TAIL_LENGTH = 8192;
 
 const PASTE_ON = "\x1b[?2004h";
 const PASTE_OFF = "\x1b[?2004l";
-const ESCAPE_SEQUENCE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*\x07?|[ -/]*[0-~])/g;
 /** A row of hashes or a percentage does not count as the end of a prompt. */
 const PROMPT_END = /(?:[$>❯»]|(?:^|[^#])#|(?:^|\D)%) ?$/;
 const QUESTION_END = /(?:[:?]|[[(]y(?:es)?\/no?[\])]) ?$/i;

@@ -39,15 +39,19 @@ export function runScript(connection: SshConnection, script: string, signal?: Ab
   return connection.run(throughSh(stoppable(script)), signal);
 }
 
-/** Wraps a script as `runScript` does. The script sees only exported variables, and is stopped when the input ends. */
-export function stoppable(script: string): string {
+/**
+ * Wraps a script as `runScript` does. The script sees only exported variables. A line of input stops it, and so does the
+ * end of the input unless the script `outlivesConnection`.
+ */
+export function stoppable(script: string, { outlivesConnection = false } = {}): string {
+  const awaitStop = outlivesConnection ? "read -r _ || while :; do kill -0 $$ || exit; sleep 1; done" : "read -r _";
   const steps = [
     // The script needs a process group of its own, because Dropbear runs commands in the same group as the connection.
     "exec 3<&0; detach=$(command -v setsid) || set -m 2>/dev/null",
     `$detach ${throughSh(script)} </dev/null 3<&- & job=$! `,
     'stop() { trap "" TERM HUP USR1; kill -TERM -$job || kill $job; sleep 1; kill -KILL -$job; exit; }',
-    // This watcher stops the script when the server signals or the input ends. SIGUSR1 dismisses it.
-    "{ trap stop TERM HUP; read -r _; stop; } <&3 >/dev/null 2>&1 & exec >/dev/null 2>&1",
+    // This watcher stops the script when the server signals or the input says so. SIGUSR1 dismisses it.
+    `{ trap stop TERM HUP; ${awaitStop}; stop; } <&3 >/dev/null 2>&1 & exec >/dev/null 2>&1`,
     "wait $job; code=$?; kill -USR1 $! ; exit $code",
   ];
   return steps.join("; ");

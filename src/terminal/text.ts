@@ -1,3 +1,5 @@
+export const ESCAPE_SEQUENCE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*\x07?|[ -/]*[0-~])/g;
+
 /** Removes every control character but tab, and joins the lines with `newline`. */
 export function inertText(text: string, newline: string): string {
   return text

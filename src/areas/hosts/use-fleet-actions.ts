@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useRunOnHosts } from "~/areas/fleet/use-run-on-hosts";
 import { useChangeKeyOnHosts } from "~/areas/keychain/use-install-key";
 import type { Action } from "~/components/sheets/choices";
 import type { Host } from "~/store/hosts";
@@ -7,7 +8,9 @@ import type { Host } from "~/store/hosts";
 export function useFleetActions(): (hosts: readonly Host[]) => Action[] {
   const { t } = useTranslation();
   const changeKey = useChangeKeyOnHosts();
+  const runOnHosts = useRunOnHosts();
   return (hosts) => [
+    { icon: "play", label: t("fleet.action"), run: () => runOnHosts(hosts) },
     { icon: "user-plus", label: t("authorizedKeys.install.action"), run: () => changeKey("install", hosts) },
     { icon: "user-x", label: t("authorizedKeys.remove.action"), run: () => changeKey("remove", hosts) },
   ];

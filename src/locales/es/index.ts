@@ -5,6 +5,7 @@ import editor from "./editor.json";
 import errors from "./errors.json";
 import exchange from "./exchange.json";
 import files from "./files.json";
+import fleet from "./fleet.json";
 import hosts from "./hosts.json";
 import keychain from "./keychain.json";
 import lock from "./lock.json";
@@ -32,6 +33,7 @@ export const es = {
   errors,
   exchange,
   files,
+  fleet,
   hosts,
   keychain,
   lock,

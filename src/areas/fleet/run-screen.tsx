@@ -1,0 +1,118 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "~/components/button";
+import { IconButton } from "~/components/icon-button";
+import { ProductionStrip } from "~/components/production";
+import { Screen } from "~/components/screen";
+import { showConfirm } from "~/components/sheets/confirm";
+import { useDiscardGuard } from "~/components/sheets/use-discard-guard";
+import { Text } from "~/components/text";
+import type { CommandRequest, CommandRun } from "~/fleet/command-run";
+import { hasFailed, hasSucceeded, type HostResult, isPending, type Outcome } from "~/fleet/result";
+import { useAttempt } from "~/hooks/use-attempt";
+import { groupBy } from "~/utils/group-by";
+import { ResultList } from "./result-list";
+import { showRunCommand } from "./run-command-sheet";
+import { useResultText } from "./use-result-text";
+import { useRunActions } from "./use-run-actions";
+
+interface RunScreenProps {
+  run: CommandRun;
+  onRunAnother: (request: CommandRequest) => void;
+}
+
+export function RunScreen({ run, onRunAnother }: RunScreenProps) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const text = useResultText();
+  const actions = useRunActions(run);
+  const { isRunning, results, groups } = useStore(run.state);
+  const { command, hosts, inTurn } = run.request;
+  const aboutHostIds = hosts.map(({ id }) => id);
+
+  async function confirmStop(): Promise<boolean> {
+    const agreed = await showConfirm({
+      aboutHostIds,
+      title: t("fleet.stop.title"),
+      message: t("fleet.stop.message"),
+      confirm: t("fleet.stop.action"),
+      cancel: t("fleet.stop.cancel"),
+      destructive: true,
+    });
+    if (agreed) run.stop();
+    return Boolean(agreed);
+  }
+  useDiscardGuard(isRunning, confirmStop);
+
+  async function edit() {
+    const request = await showRunCommand({ hosts, command });
+    if (request) onRunAnother(request);
+  }
+
+  /** Gives the one step that the run most needs. */
+  function nextStep(): { label: string; onPress: () => void } | undefined {
+    const having = (...kinds: Outcome["is"][]) => results.filter(({ outcome }) => kinds.includes(outcome.is));
+    if (isRunning) return { label: t("fleet.stop.action"), onPress: () => run.stop() };
+    if (having("needsPassword").length > 0) {
+      const waiting = inTurn ? having("needsPassword", "skipped") : having("needsPassword");
+      return { label: t("fleet.password.action"), onPress: () => actions.givePassword(waiting) };
+    }
+    const failed = results.filter(({ outcome }) => hasFailed(outcome));
+    if (failed.length === 0) return undefined;
+    const label = t(`fleet.again.${having("skipped").length > 0 ? "remaining" : "failed"}`, { number: failed.length });
+    return { label, onPress: () => actions.runAgain(failed) };
+  }
+
+  const step = nextStep();
+  return (
+    <Screen
+      title={t("fleet.title")}
+      subtitle={text.request(run.request)}
+      actions={
+        <>
+          <IconButton icon="edit-2" label={t("fleet.edit")} disabled={isRunning} onPress={edit} />
+          <IconButton icon="share-2" label={t("fleet.share")} onPress={() => attempt(actions.shareReport)} />
+        </>
+      }
+    >
+      <ProductionStrip hostIds={aboutHostIds} />
+      <ResultList
+        groups={groups}
+        header={<Summary command={command} results={results} />}
+        onPressHost={(result) => attempt(() => actions.pressHost(result))}
+      />
+      {step ? (
+        <View className="border-t border-line px-4 py-3">
+          <Button key={step.label} kind={isRunning ? "dangerSecondary" : "secondary"} {...step} />
+        </View>
+      ) : null}
+    </Screen>
+  );
+}
+
+const FILLS = ["bg-ok", "bg-danger", "bg-waiting", "bg-line"] as const;
+
+function fillOf({ outcome }: HostResult): (typeof FILLS)[number] {
+  if (hasSucceeded(outcome)) return "bg-ok";
+  if (outcome.is === "exited" || outcome.is === "notRun") return "bg-danger";
+  return isPending(outcome) || outcome.is === "skipped" || outcome.is === "stopped" ? "bg-line" : "bg-waiting";
+}
+
+function Summary({ command, results }: { command: string; results: readonly HostResult[] }) {
+  const { t } = useTranslation();
+  const shares = groupBy(results, fillOf);
+  return (
+    <View className="gap-2 px-4 py-3">
+      <Text numberOfLines={3}>{`$ ${command}`}</Text>
+      <View className="h-2 flex-row overflow-hidden rounded-full">
+        {FILLS.map((fill) => (
+          <View key={fill} className={fill} style={{ flexGrow: shares.get(fill)?.length ?? 0 }} />
+        ))}
+      </View>
+      <Text aria-live="polite" variant="detail">
+        {t("fleet.summary", { done: shares.get("bg-ok")?.length ?? 0, total: results.length })}
+      </Text>
+    </View>
+  );
+}

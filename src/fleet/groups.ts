@@ -1,0 +1,78 @@
+import { groupBy } from "~/utils/group-by";
+import type { Output } from "./output";
+import { hasSucceeded, type HostResult, type Outcome } from "./result";
+
+/** The hosts of a group have the same outcome and the same output. */
+export interface ResultGroup {
+  /** This is the id of its first host. */
+  id: string;
+  outcome: Outcome;
+  output: Output;
+  results: readonly HostResult[];
+  /** This is the most usual group, for one that ran to its end and differs from it. */
+  differsFrom?: ResultGroup;
+}
+
+/** The most usual result has a place of its own, after all else that has ended. */
+const ORDER: readonly (Outcome["is"] | "usual")[] = [
+  "needsAnswer",
+  "needsPassword",
+  "unknown",
+  "exited",
+  "notRun",
+  "stopped",
+  "stalled",
+  "running",
+  "usual",
+  "connecting",
+  "queued",
+  "skipped",
+];
+
+/** Folds equal results together, and puts the odd ones first. */
+export function groupResults(results: readonly HostResult[]): ResultGroup[] {
+  const groups = [...groupBy(results, ({ outcome }) => JSON.stringify(outcome)).values()]
+    .flatMap((alike) => [...groupBy(alike, ({ output }) => keyOf(output)).values()])
+    .map((same): ResultGroup => {
+      const { host, outcome, output } = same[0]!;
+      return { id: host.id, outcome, output, results: same };
+    });
+
+  const exited = groups.filter(({ outcome }) => outcome.is === "exited");
+  const oddness = measureOddness(exited);
+  const oddFirst = (a: ResultGroup, b: ResultGroup): number =>
+    a.results.length - b.results.length || failedFirst(a, b) || (oddness.get(b) ?? 0) - (oddness.get(a) ?? 0);
+  const [usual, ...odd] = exited.sort((a, b) => oddFirst(b, a));
+  for (const group of odd) group.differsFrom = usual;
+
+  const placeOf = (group: ResultGroup): number => ORDER.indexOf(group === usual ? "usual" : group.outcome.is);
+  return groups.sort((a, b) => placeOf(a) - placeOf(b) || failedFirst(a, b) || oddFirst(a, b));
+}
+
+function failedFirst(a: ResultGroup, b: ResultGroup): number {
+  return Number(hasSucceeded(a.outcome)) - Number(hasSucceeded(b.outcome));
+}
+
+const keys = new WeakMap<Output, string>();
+
+function keyOf(output: Output): string {
+  if (!keys.has(output)) keys.set(output, JSON.stringify(output));
+  return keys.get(output)!;
+}
+
+/** Counts for each group the lines that it has and most hosts lack, and those that it lacks and most hosts have. */
+function measureOddness(groups: readonly ResultGroup[]): Map<ResultGroup, number> {
+  const half = groups.reduce((sum, { results }) => sum + results.length, 0) / 2;
+  const distinct = groups.map((group) => ({ group, lines: [...new Set(group.output.lines)] }));
+  const hostsWith = new Map<string, number>();
+  for (const { group, lines } of distinct) {
+    for (const line of lines) hostsWith.set(line, (hostsWith.get(line) ?? 0) + group.results.length);
+  }
+  const commonCount = [...hostsWith.values()].filter((count) => count > half).length;
+  return new Map(
+    distinct.map(({ group, lines }) => {
+      const shared = lines.filter((line) => hostsWith.get(line)! > half).length;
+      return [group, lines.length - shared + (commonCount - shared)];
+    }),
+  );
+}

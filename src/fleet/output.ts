@@ -1,0 +1,67 @@
+import { ESCAPE_SEQUENCE, inertText } from "~/terminal/text";
+
+const HEAD = { bytes: 16 * 1024, lines: 200 };
+const TAIL = { bytes: 48 * 1024, lines: 800 };
+const NEWLINE = 0x0a;
+
+export interface Output {
+  lines: readonly string[];
+  /** This many `bytes` are left out before the line at `index`. The `checksum` covers the whole output. */
+  cut?: { index: number; bytes: number; checksum: number };
+}
+
+/** This buffer keeps the start and the end of a command's output, however long that is. */
+export class OutputBuffer {
+  private kept = new Uint8Array();
+  private total = 0;
+  private checksum = 0;
+  private decoded: Output | undefined;
+
+  add(bytes: Uint8Array): void {
+    if (bytes.length === 0) return;
+    const joined = new Uint8Array(this.kept.length + bytes.length);
+    joined.set(this.kept);
+    joined.set(bytes, this.kept.length);
+    const excess = joined.length - HEAD.bytes - TAIL.bytes;
+    this.kept = excess > 0 ? joined.copyWithin(HEAD.bytes, HEAD.bytes + excess).slice(0, -excess) : joined;
+    this.total += bytes.length;
+    // This is the step of FNV-1a.
+    this.checksum = bytes.reduce((sum, byte) => Math.imul(sum ^ byte, 0x01000193), this.checksum);
+    this.decoded = undefined;
+  }
+
+  /** Gives the same object until more is added. */
+  read(): Output {
+    return (this.decoded ??= this.decode());
+  }
+
+  private decode(): Output {
+    const { kept, total, checksum } = this;
+    const lineStarts: number[] = [];
+    for (let at = kept.indexOf(NEWLINE); at >= 0 && at + 1 < kept.length; at = kept.indexOf(NEWLINE, at + 1)) {
+      lineStarts.push(at + 1);
+    }
+    if (total === kept.length && lineStarts.length < HEAD.lines + TAIL.lines) return { lines: toLines(kept) };
+
+    // The cut falls between lines, unless one line fills the whole head or tail.
+    const headStarts = lineStarts.slice(0, HEAD.lines).filter((start) => start <= HEAD.bytes);
+    const headEnd = headStarts.at(-1) ?? HEAD.bytes;
+    const gap = total === kept.length ? headEnd : HEAD.bytes;
+    const tailStart = lineStarts.slice(-TAIL.lines).find((start) => start > gap) ?? gap;
+    const head = toLines(kept.subarray(0, headEnd));
+    return {
+      lines: head.concat(toLines(kept.subarray(tailStart))),
+      cut: { index: head.length, bytes: total - headEnd - (kept.length - tailStart), checksum },
+    };
+  }
+}
+
+/** Gives plain text. Of a line that a progress meter has redrawn, only the last state stays. */
+function toLines(bytes: Uint8Array): string[] {
+  if (bytes.length === 0) return [];
+  const text = new TextDecoder().decode(bytes).replace(/\n$/, "");
+  return text.split("\n").map((line) => {
+    const states = line.replace(ESCAPE_SEQUENCE, "").split("\r").filter(Boolean);
+    return inertText(states.at(-1) ?? "", "");
+  });
+}
