@@ -14,12 +14,12 @@ export type NamedHost = Pick<Host, "host" | "port" | "hostKeyAlias">;
 export const HASHED_NAME = /^\|1\|([A-Za-z\d+/]{27}=)\|([A-Za-z\d+/]{27}=)$/;
 
 /** Gives the name under which ssh looks a host up in `known_hosts`. */
-export function knownHostsName({ host, port, hostKeyAlias }: NamedHost): string {
+function knownHostsName({ host, port, hostKeyAlias }: NamedHost): string {
   return (hostKeyAlias ?? (port === DEFAULT_PORT ? host : `[${host}]:${port}`)).toLowerCase();
 }
 
 /** Tells whether a rule's hosts include `name`, which comes from `knownHostsName`. */
-export function ruleCovers({ hosts }: Pick<RuleDraft, "hosts">, name: string): boolean {
+function ruleCovers({ hosts }: Pick<RuleDraft, "hosts">, name: string): boolean {
   const [, salt, hash] = HASHED_NAME.exec(hosts) ?? [];
   if (!salt) return matchesPatternList(hosts.toLowerCase().split(","), name);
   return fromUint8Array(hmac(sha1, toUint8Array(salt), new TextEncoder().encode(name))) === hash;
