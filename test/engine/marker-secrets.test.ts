@@ -3,7 +3,7 @@ import { inspect } from "node:util";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { writeExport } from "~/exchange/json/write";
 import { hostFormSchema, hostFormValues } from "~/hosts/host-form";
-import { installKey } from "~/keychain/install-key";
+import { installKey } from "~/keychain/authorized-keys";
 import { createTestCore, reaches } from "../fakes/core";
 import { createFakeServices } from "../fakes/services";
 import { addServerHost, startEngine, startPracticeServer } from "../harness";

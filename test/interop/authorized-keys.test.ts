@@ -1,10 +1,12 @@
 import { chmod, lstat, mkdir, readdir, readFile, rename, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { quote } from "shlex";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { FleetRun } from "~/connections/fleet-run";
-import { installKey, removeKey } from "~/keychain/install-key";
+import { installKey, removeKey } from "~/keychain/authorized-keys";
 import { publicKeyLine } from "~/keychain/credential";
 import { readPastedPublicKey } from "~/keychain/pasted-public-key";
+import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore } from "../fakes/core";
 import { addServerHost, startDropbear, startEngine, startOpenSsh } from "../harness";
 import { forFile, forTest } from "../harness/lifetimes";
@@ -101,11 +103,44 @@ describe.each([
   });
 });
 
+test("a default MaxStartups turns none of thirty hosts away", async () => {
+  const server = await forTest(startOpenSsh({ daemon: true }));
+  const host = await addServerHost(core, server);
+  const hosts = Array.from({ length: 30 }, (_, at) => core.hostBook.duplicate(host, String(at)));
+  expect(await onHosts(hosts, removeKey)).toEqual(Array(30).fill("absent"));
+  expect(server.log()).not.toMatch(/MaxStartups/i);
+});
+
 test("a lock that was left behind does not stop an installation", async () => {
   const server = await forTest(startOpenSsh());
   await mkdir(path.join(server.home, ".ssh/whelk.lock"));
   expect(await onHosts([await addServerHost(core, server)], installKey)).toEqual(["added"]);
   expect(await readdir(path.join(server.home, ".ssh"))).toEqual(["authorized_keys"]);
+});
+
+test.each([
+  ["fish as the login shell", "", `${findProgram("fish", "fish")} --no-config`, "/root/.ssh"],
+  [
+    "BusyBox on OpenWrt",
+    "touch /etc/openwrt_release; mkdir /srv/bin; busybox --install -s /srv/bin; PATH=/srv/bin",
+    "sh",
+    "/etc/dropbear",
+  ],
+])("both changes work with %s", async (_, prepare, shell, folder) => {
+  const { asRoot } = await forTest(startPrivateMachine());
+  const file = `${folder}/authorized_keys`;
+  await asRoot(`mkdir -p ${folder}; printf other >${file}`);
+  const account = {
+    signsInWith: () => false,
+    async exec(command, input) {
+      const script = `rm -rf /srv/bin\n${prepare}\nprintf %s ${quote(input)} | HOME=/root ${shell} -c ${quote(command)}`;
+      return { stdout: await asRoot(script), stderr: "", exitCode: 0 };
+    },
+  };
+  expect(await installKey(account, key)).toEqual({ outcome: "added" });
+  expect(await asRoot(`cat ${file}`)).toContain(`other\n${publicKeyLine(key)}`);
+  expect(await removeKey(account, key)).toEqual({ outcome: "removed" });
+  expect((await asRoot(`cat ${file}`)).trim()).toBe("other");
 });
 
 describe("an account that is not root", () => {

@@ -3,7 +3,7 @@ import { chmod, readFile, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { authMethodOf, publicKeyLine } from "~/keychain/credential";
-import { installKey } from "~/keychain/install-key";
+import { installKey } from "~/keychain/authorized-keys";
 import { conversionCommand, keyProblem } from "~/keychain/key-problem";
 import { findProgram } from "../../scripts/lib/programs";
 import { capture } from "../../scripts/lib/run";

@@ -6,7 +6,8 @@ import { isPastedAddress } from "~/addresses/address";
 import { Chip } from "~/components/chip";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
-import { ProductionStrip } from "~/components/production";
+import { ProductionStrip, ProductionTag } from "~/components/production";
+import { Row } from "~/components/row";
 import { ScrollScreen } from "~/components/screen";
 import { SectionTitle } from "~/components/section-title";
 import { useScreenHost } from "~/components/sheets/registry";
@@ -123,13 +124,8 @@ function ProductionField({ form: { control } }: { form: HostForm }) {
   const { value, onChange } = useController({ control, name: "isProduction" }).field;
   const name = useWatch({ control, name: "groupName" }).trim();
   const byGroup = useRecord(useCore().store.groups, groupIdOf(name))?.isProduction ?? false;
-  return (
-    <SwitchRow
-      title={t("hosts.production.name")}
-      detail={byGroup ? t("hosts.production.byGroup", { name }) : t("hosts.production.help")}
-      value={value || byGroup}
-      disabled={byGroup}
-      onChange={onChange}
-    />
-  );
+  const title = t("hosts.production.name");
+  if (byGroup)
+    return <Row title={title} detail={t("hosts.production.byGroup", { name })} trailing={<ProductionTag />} />;
+  return <SwitchRow title={title} detail={t("hosts.production.help")} value={value} onChange={onChange} />;
 }

@@ -14,7 +14,7 @@ import { useCore } from "~/hooks/use-core";
 import { useErrorText } from "~/hooks/use-error-text";
 import { useRecord } from "~/hooks/use-stored";
 import { showToast } from "~/hooks/use-toast";
-import { installKey } from "~/keychain/install-key";
+import { installKey } from "~/keychain/authorized-keys";
 import type { Session } from "~/session/session";
 import type { KeyCredential } from "~/store/credentials";
 import { inertText } from "~/terminal/text";

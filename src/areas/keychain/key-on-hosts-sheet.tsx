@@ -17,7 +17,7 @@ import { FleetRun } from "~/connections/fleet-run";
 import { useCore } from "~/hooks/use-core";
 import { isProduction } from "~/hosts/groups";
 import { sortHosts } from "~/hosts/host-list";
-import { installKey, removeKey } from "~/keychain/install-key";
+import { installKey, removeKey } from "~/keychain/authorized-keys";
 import type { NamedPublicKey } from "~/keychain/credential";
 import type { Host } from "~/store/hosts";
 import { type KeyResult, KeyResults } from "./key-results";

@@ -10,7 +10,7 @@ import { showConfirm } from "~/components/sheets/confirm";
 import { guardTop } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
 import type { FleetRun, HostJob } from "~/connections/fleet-run";
-import type { Installation, Removal } from "~/keychain/install-key";
+import type { Installation, Removal } from "~/keychain/authorized-keys";
 import { inertText } from "~/terminal/text";
 
 export type KeyResult = Installation | Removal;

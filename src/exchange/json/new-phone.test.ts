@@ -125,3 +125,12 @@ test("an import that cannot be stored leaves no key or setting behind", async ()
   await expect(take(file())).rejects.toThrow("localDiskFull");
   expect([store.settings.get().theme, store.knownHosts.all(), store.groups.all()]).toEqual(["system", [], []]);
 });
+
+test("a saved host with an imported key gets no second one from the file's rules", async () => {
+  const { core, store, take } = createImporter();
+  const { host } = await core.addHost();
+  const rule = { ...sample.hostKeyRules[0], kind: "key" as const };
+  addRules(store, [{ ...rule, hosts: host, fingerprintSha256: "mine" }], randomUUID);
+  await take(file({ hostKeyRules: [{ ...rule, hosts: "*.test" }, rule] }));
+  expect(store.hostKeyRules.all().map(({ hosts }) => hosts)).toEqual([host, rule.hosts]);
+});

@@ -1,12 +1,13 @@
-import { findRules, unknownRules } from "~/keychain/host-key-rules";
+import { findRules, ruleAppliesTo, type RuleDraft, unknownRules } from "~/keychain/host-key-rules";
 import { trustedNameOf } from "~/keychain/known-hosts";
 import type { Store } from "~/store";
 import { groupIdOf } from "~/store/groups";
 import type { Host } from "~/store/hosts";
+import type { KnownHost } from "~/store/known-hosts";
 import type { Settings } from "~/store/settings";
 import { groupBy } from "~/utils/group-by";
 import { takingTurns } from "~/utils/taking-turns";
-import type { ImportContext, ImportPlan, Planner } from "../plan";
+import type { ImportContext, ImportPlan, Note, Planner } from "../plan";
 import type { ExportContents } from "./format";
 import { planJsonImport } from "./plan-import";
 
@@ -15,8 +16,9 @@ export async function planExport(file: ExportContents, context: ImportContext): 
   const { store } = context;
   const records = planJsonImport(file, store);
   const { hosts, groups } = planGroups(withMissingCredentials(records.hosts, file, context), file, store);
-  const { knownHosts, notes } = await planKnownHosts(file, context);
-  const hostKeyRules = unknownRules(store, file.hostKeyRules);
+  const notes = [...records.notes];
+  const knownHosts = await planKnownHosts(file, context, notes);
+  const hostKeyRules = await planRules(file, store, notes);
   const saved = store.settings.get();
   const settings = Object.entries(file.settings).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof Settings]),
@@ -29,7 +31,7 @@ export async function planExport(file: ExportContents, context: ImportContext): 
     hosts,
     groups,
     offered,
-    notes: [...records.notes, ...notes],
+    notes,
     ...(takeHostKeys && { knownHosts, hostKeyRules }),
     ...(takeSettings && { settings: Object.fromEntries(settings) }),
   });
@@ -64,8 +66,9 @@ function planGroups(hosts: Host[], file: ExportContents, store: Store): Pick<Imp
 async function planKnownHosts(
   file: ExportContents,
   { store, newId }: ImportContext,
-): Promise<Pick<ImportPlan, "knownHosts" | "notes">> {
-  const plan: Pick<ImportPlan, "knownHosts" | "notes"> = { knownHosts: [], notes: [] };
+  notes: Note[],
+): Promise<KnownHost[]> {
+  const taken: KnownHost[] = [];
   const saved = groupBy(store.knownHosts.all(), trustedNameOf);
   const giveWay = takingTurns();
   for (const [name, keys] of groupBy(file.knownHosts, trustedNameOf)) {
@@ -76,11 +79,25 @@ async function planKnownHosts(
     ];
     const fingerprints = new Set(trusted.map(({ fingerprintSha256 }) => fingerprintSha256));
     if (trusted.length === 0) {
-      for (const key of keys) plan.knownHosts.push({ ...key, id: newId() });
+      for (const key of keys) taken.push({ ...key, id: newId() });
     } else if (keys.some(({ fingerprintSha256 }) => !fingerprints.has(fingerprintSha256))) {
-      plan.notes.push({ reason: "keptHostKey", text: name });
+      notes.push({ reason: "keptHostKey", text: name });
     }
     await giveWay();
   }
-  return plan;
+  return taken;
+}
+
+/** Takes the new rules, except a key for a saved host that the device's own rules already give one. */
+async function planRules(file: ExportContents, store: Store, notes: Note[]): Promise<RuleDraft[]> {
+  const taken = new Set(unknownRules(store, file.hostKeyRules));
+  const keys = file.hostKeyRules.filter((rule) => rule.kind === "key" && taken.has(rule));
+  const giveWay = takingTurns();
+  for (const host of keys.length > 0 ? store.hosts.all() : []) {
+    const rivals = findRules(store, "key", host).length > 0 ? keys.filter((rule) => ruleAppliesTo(rule, host)) : [];
+    for (const rule of rivals) taken.delete(rule);
+    if (rivals.length > 0) notes.push({ reason: "keptHostKey", text: host.label });
+    await giveWay();
+  }
+  return [...taken];
 }
