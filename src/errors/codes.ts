@@ -68,6 +68,12 @@ type SftpErrorCode =
   | "directoryNotEmpty"
   | "notRegularFile"
   | "symlinkOverTarget"
+  /** A move or copy would put an entry inside itself, onto itself, or onto a folder that holds it. */
+  | "intoItself"
+  /** The path holds a control character or a byte that is not text, or belongs to Windows. */
+  | "pathNotTypable"
+  /** The account has no shell, or its shell sees other files than SFTP does. */
+  | "notInShell"
   | "tooLarge"
   | "remoteDiskFull"
   /** The server refused and gave no cause. */

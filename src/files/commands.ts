@@ -3,7 +3,8 @@ import { quote } from "shlex";
 import { hasCode } from "~/errors/app-error";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import { throughSh } from "~/ssh/through-sh";
-import type { ExecResult, SshConnection } from "~/ssh/transport";
+import type { ExecResult, SshCommand, SshConnection } from "~/ssh/transport";
+import { type Variables, withVariables } from "~/ssh/variables";
 
 /** Each command takes a channel, and OpenSSH has ten for the terminals, the transfers and these. */
 const COMMANDS_AT_ONCE = 3;
@@ -17,9 +18,6 @@ const PRINTED_STAT = /whelk-stat(?: (\d+) (\d+) (\d+) (\d+))?$/m;
 
 /** Root's shell reads up to this line, so that a password which sudo did not ask for never reaches the script. */
 const START_OF_INPUT = "whelk-input";
-
-/** Values for a script's shell variables. Like a path, each may hold any bytes: pass text through `toRemotePath`. */
-export type Variables = Record<string, RemotePath>;
 
 /**
  * Runs shell scripts as the account that a `FileAccess` stands for. Get it from `FileAccess.commandsFor`, which first
@@ -42,9 +40,18 @@ export class FileCommands {
     return this.inTurn(() => this.connection.exec(command, stdin));
   }
 
+  /** Starts a one-line script of any length. It goes through stdin, since Dropbear limits a command to 9,000 bytes. */
+  async startLong(script: string): Promise<SshCommand> {
+    const { command, stdin } = this.commandLine('read -r script && eval "$script"');
+    const started = await this.connection.run(command);
+    // `read` reports any failure.
+    started.write(`${stdin}${script}\n`).catch(() => {});
+    return started;
+  }
+
   /** Gives what `run` sends, for a caller that streams. The script's own input goes after `stdin`. */
   commandLine(script: string, variables: Variables = {}): { command: string; stdin: string } {
-    const steps = [...Object.entries(variables).map(assignment), script].join("; ");
+    const steps = withVariables(script, variables);
     if (!this.sudo) return { command: throughSh(steps), stdin: "" };
 
     const { password } = this.sudo;
@@ -83,16 +90,6 @@ export class FileCommands {
       return printed?.[1] ? printed.slice(1).map(Number) : undefined;
     });
   }
-}
-
-/** Octal escapes pass through any login shell. The `x` keeps a final newline, which `$( )` would drop. */
-function assignment([name, value]: [string, RemotePath]): string {
-  if (/^[\w./-]*$/.test(value)) return `${name}=${value}`;
-  const escaped = value.replace(/%([0-9A-F]{2})|[^\w./]/gu, (character, hex?: string) => {
-    const bytes = hex ? [parseInt(hex, 16)] : new TextEncoder().encode(character);
-    return Array.from(bytes, (byte) => `\\${byte.toString(8).padStart(3, "0")}`).join("");
-  });
-  return `${name}=$(printf "${escaped}x"); ${name}=\${${name}%x}`;
 }
 
 function liesBetween(printed: number[], before: RemoteStat, after: RemoteStat): boolean {

@@ -122,8 +122,8 @@ test("a cancelled deletion leaves the screen at once, and its folder is listed a
 
   const removal = browser.remove(entries);
   await pass(1500);
-  browser.state.getState().deletions[0].cancel();
-  expect(browser.state.getState().deletions).toEqual([]);
+  browser.batches.state.getState().running[0].cancel();
+  expect(browser.batches.state.getState().running).toEqual([]);
   await removal;
   expect(changed.mock.calls).toEqual([["/srv"]]);
   expect(disk.text("/srv/old/file")).toBe("");

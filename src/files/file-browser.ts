@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Lease } from "~/connections/lease";
-import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import type { Emitter } from "~/utils/emitter";
+import { Batches, type RelocationKind } from "./batches";
 import type { FileAccess, HostFiles } from "./file-access";
 import { isHidden } from "./filter";
 import type { ListedEntry, SortOrder } from "./listing";
-import { removeAll, type RemovalProgress } from "./remove";
+import { type AskAboutExisting, planSteps } from "./relocate/plan";
 import { sudoMayHelp } from "./sudo";
 
-/** The folder in which the server starts. Only its listing tells its name. */
+/** This is the folder in which the server starts. Only its listing tells its name. */
 export const HOME = ".";
 
-/** An operation that failed, and the way to try it again. */
+/** A problem is an operation that failed, with the way to try it again. */
 interface Problem {
   operation: "open" | "create" | "rename" | "chmod" | "delete";
   path: RemotePath;
@@ -20,38 +20,37 @@ interface Problem {
   retry: () => Promise<unknown>;
 }
 
-export interface Deletion {
-  id: number;
+/** These entries wait for the user to browse to their destination. */
+export interface PendingRelocation {
+  kind: RelocationKind;
   entries: readonly ListedEntry[];
-  progress: StoreApi<RemovalProgress>;
-  cancel: () => void;
 }
 
 interface BrowserState {
   folder: RemotePath;
-  /** Who the browser acts as. */
+  /** The browser acts as this account. */
   access: FileAccess;
   order: SortOrder;
   showHidden: boolean;
-  /** Undefined while the filter is closed. */
+  /** This is undefined while the filter is closed. */
   filter?: string;
-  /** The paths that are ticked. Undefined outside multi-select. */
+  /** These paths are ticked. This is undefined outside multi-select. */
   selection?: ReadonlySet<RemotePath>;
   problem?: Problem;
-  deletions: readonly Deletion[];
+  pending?: PendingRelocation;
 }
 
 /** A browser is one tab's place in its host's files. It outlives the pane that shows it. */
 export class FileBrowser {
-  /** Fires with a folder whose contents Whelk has changed. */
+  /** This fires with a folder whose contents Whelk has changed. */
   readonly changed: Emitter<RemotePath>;
-  /** The first row in view when each folder was last shown. */
+  /** This holds the first row that was in view when each folder was last shown. */
   readonly topRows = new Map<RemotePath, number>();
   readonly user: FileAccess;
   readonly root: FileAccess;
   readonly state: StoreApi<BrowserState>;
+  readonly batches = new Batches();
 
-  private lastDeletionId = 0;
   private rootLease: Lease | undefined;
 
   constructor({ changed, user, root }: HostFiles) {
@@ -63,7 +62,6 @@ export class FileBrowser {
       access: this.user,
       order: "name",
       showHidden: false,
-      deletions: [],
     }));
   }
 
@@ -75,7 +73,7 @@ export class FileBrowser {
     this.state.setState({ folder, filter, selection: undefined, problem: undefined });
   }
 
-  set(view: Partial<Pick<BrowserState, "order" | "showHidden" | "filter" | "selection" | "problem">>): void {
+  set(view: Partial<Omit<BrowserState, "folder" | "access">>): void {
     this.state.setState(view);
   }
 
@@ -122,29 +120,22 @@ export class FileBrowser {
     this.rootLease = undefined;
   }
 
-  /** Deletes entries with all that is inside them. Resolves when done or cancelled, and rejects as `removeAll` does. */
-  async remove(entries: readonly ListedEntry[]): Promise<void> {
-    const { access } = this;
-    const id = ++this.lastDeletionId;
-    const progress = createStore<RemovalProgress>(() => ({ removed: 0, found: entries.length }));
-    const stop = new AbortController();
-    const cancel = () => {
-      stop.abort();
-      this.state.setState(({ deletions }) => ({ deletions: deletions.filter((other) => other.id !== id) }));
-    };
-    this.state.setState(({ deletions }) => ({
-      deletions: [...deletions, { id, entries, progress, cancel }],
-      selection: undefined,
-      problem: undefined,
-    }));
+  /** Deletes entries as `Batches.remove` does. */
+  remove(entries: readonly ListedEntry[]): Promise<void> {
+    this.set({ selection: undefined, problem: undefined });
+    return this.batches.remove(this.access, entries);
+  }
 
-    const lease = access.hold({ purpose: "job", connect: "never" });
-    try {
-      await removeAll(await access.sftp(), entries, progress.setState, stop.signal);
-    } finally {
-      lease.release();
-      cancel();
-      for (const folder of new Set(entries.map(({ path }) => parentPath(path)))) access.folderChanged(folder);
-    }
+  /**
+   * Moves or copies entries into `destination`. It rejects if it cannot begin, and later failures go to `batches`.
+   * It resolves with the new paths if all went well, and otherwise with none.
+   */
+  async relocate(request: PendingRelocation, destination: RemotePath, ask: AskAboutExisting): Promise<RemotePath[]> {
+    const { access } = this;
+    const { kind, entries } = request;
+    const steps = await planSteps(await access.sftp(), { entries, destination, isMove: kind === "move" }, ask);
+    if (!steps) return [];
+    if (this.state.getState().pending === request) this.set({ pending: undefined });
+    return (await this.batches.relocate(access, kind, steps)) ? steps.map(({ to }) => to) : [];
   }
 }

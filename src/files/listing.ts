@@ -100,3 +100,10 @@ export async function readFolder(
   await listed;
   return { ...listing, complete: true };
 }
+
+/** Gives all of a folder's entries, in the server's order. */
+export async function listEntries(sftp: Sftp, folder: RemotePath, signal?: AbortSignal): Promise<RemoteEntry[]> {
+  const pages: RemoteEntry[][] = [];
+  await sftp.list(folder, (page) => pages.push(page), signal);
+  return pages.flat();
+}

@@ -26,3 +26,8 @@ export function nameFault(name: RemotePath): "empty" | "slash" | "reserved" | "t
   const bytes = utf8Length(name.replace(/%[0-9A-F]{2}/g, "%"));
   return bytes > MAX_NAME_BYTES ? "tooLong" : undefined;
 }
+
+/** Gives an ending such as `.txt` or `.tar.gz`, or else the empty string. */
+export function extensionOf(name: string): string {
+  return /(\.\w{1,8}){1,2}$/.exec(name)?.[0] ?? "";
+}

@@ -8,13 +8,13 @@ import { keepSpecialBits } from "./mode";
 import { ifRefused } from "./refusals";
 import { followSymlinks } from "./symlinks";
 
-/** About a screenful. */
+/** This is about a screenful. */
 export const LINKS_AT_ONCE = 32;
 
 export interface LinkTarget {
-  /** As it is written in the link. */
+  /** This is the path as it is written in the symlink. */
   path: RemotePath;
-  /** Undefined when the target is missing or out of the user's reach. */
+  /** This is undefined when the target is missing or out of the user's reach. */
   stat?: RemoteStat;
   broken: boolean;
 }
@@ -103,8 +103,8 @@ export async function renameEntry(
   access.folderChanged(parentPath(from));
 }
 
-/** Case is ignored, as the server's file system may ignore it. */
-async function leadsTo(sftp: Sftp, symlink: RemotePath, path: RemotePath): Promise<boolean> {
+/** Tells whether following `symlink` passes `path`. Case is ignored, as the file system may ignore it. */
+export async function leadsTo(sftp: Sftp, symlink: RemotePath, path: RemotePath): Promise<boolean> {
   const resolve = async (name: RemotePath): Promise<RemotePath | undefined> => {
     const folder = await sftp.realPath(parentPath(name)).catch(ifRefused);
     return folder && joinPath(folder, baseName(name)).toLowerCase();

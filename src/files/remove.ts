@@ -8,14 +8,14 @@ const REMOVALS_IN_FLIGHT = 128;
 const FOLDERS_AT_ONCE = 32;
 const REPORT_EVERY_MS = 100;
 
-interface Doomed {
+interface EntryToRemove {
   path: RemotePath;
   kind: RemoteStat["kind"];
 }
 
 export interface RemovalProgress {
   removed: number;
-  /** Grows as folders are read. */
+  /** This grows as folders are read. */
   found: number;
 }
 
@@ -37,7 +37,7 @@ export class RemovalError extends Error {
  */
 export async function removeAll(
   sftp: Sftp,
-  entries: readonly Doomed[],
+  entries: readonly EntryToRemove[],
   onProgress: (progress: RemovalProgress) => void,
   signal: AbortSignal,
 ): Promise<void> {
@@ -68,7 +68,7 @@ export async function removeAll(
   }
 
   /** Removes all but the folders, which it returns. */
-  async function removeFiles(among: readonly Doomed[]): Promise<Doomed[]> {
+  async function removeFiles(among: readonly EntryToRemove[]): Promise<EntryToRemove[]> {
     const files = among.filter(({ kind }) => kind !== "directory");
     const lane = async () => {
       for (let file; !stopped() && (file = files.pop());) await removeOne(file.path, "removeFile");
@@ -78,10 +78,10 @@ export async function removeAll(
   }
 
   /** Resolves with the subfolders that are left, or with undefined if `path` is no folder after all. */
-  async function clearFolder(path: RemotePath): Promise<Doomed[] | undefined> {
+  async function clearFolder(path: RemotePath): Promise<EntryToRemove[] | undefined> {
     // A listing may be old, and some servers list a symlink as what it points to.
     if ((await sftp.lstat(path)).kind !== "directory") return undefined;
-    const inside: Doomed[] = [];
+    const inside: EntryToRemove[] = [];
     await sftp.list(
       path,
       (found) => found.forEach(({ name, kind }) => inside.push({ path: joinPath(path, name), kind })),
@@ -91,7 +91,7 @@ export async function removeAll(
     return removeFiles(inside);
   }
 
-  async function removeFolder({ path }: Doomed): Promise<void> {
+  async function removeFolder({ path }: EntryToRemove): Promise<void> {
     const subfolders = await folders(() => step(path, () => clearFolder(path)));
     if (subfolders) await Promise.all(subfolders.map(removeFolder));
     await removeOne(path, subfolders ? "removeDirectory" : "removeFile");

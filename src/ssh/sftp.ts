@@ -45,6 +45,8 @@ export interface Sftp {
 
   /** `mode`, less the server's umask, is in force from the moment that the folder exists. */
   makeDirectory(path: RemotePath, mode?: number): Promise<void>;
+  /** `target` is written into the symlink as it is. */
+  makeSymlink(path: RemotePath, target: RemotePath): Promise<void>;
   removeDirectory(path: RemotePath): Promise<void>;
   removeFile(path: RemotePath): Promise<void>;
   /** Fails with `alreadyExists` rather than replace anything. */
@@ -60,6 +62,7 @@ export interface Sftp {
   flush(path: RemotePath, signal?: AbortSignal): Promise<void>;
   chmod(path: RemotePath, mode: number): Promise<void>;
   chown(path: RemotePath, uid: number, gid: number): Promise<void>;
+  setModifiedAt(path: RemotePath, seconds: number): Promise<void>;
 
   /**
    * Whether an existing regular file opens for writing, which mode bits cannot tell with ACLs and read-only mounts.
@@ -128,6 +131,8 @@ export interface RemoteStat {
 export interface RemoteEntry extends RemoteStat {
   /** Never empty, and never holds `/`. */
   name: RemotePath;
+  /** This is `user:group` by name, if the server tells. */
+  owner?: string;
 }
 
 export interface CopyRequest {

@@ -1,3 +1,4 @@
+import { extensionOf } from "~/files/names";
 import { baseName, displayPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import { utf8Length } from "~/utils/plain-text";
@@ -18,9 +19,4 @@ export function localName(path: RemotePath): string {
   const stem = Array.from(name.slice(0, name.length - extension.length)).slice(0, MOST_BYTES);
   while (utf8Length(stem.join("") + extension) > MOST_BYTES) stem.pop();
   return stem.join("") + extension;
-}
-
-/** Gives an ending such as `.txt` or `.tar.gz`, or else the empty string. */
-export function extensionOf(name: string): string {
-  return /(\.\w{1,8}){1,2}$/.exec(name)?.[0] ?? "";
 }

@@ -1,8 +1,7 @@
 import pLimit from "p-limit";
+import type { ExistingChoice } from "~/files/free-names";
 import type { SaveQuestion } from "~/files/save/request";
 import type { RemotePath } from "~/ssh/sftp";
-
-export type ExistingChoice = "replace" | "skip" | "keepBoth";
 
 type AskAboutFile = (question: SaveQuestion, path: RemotePath, signal: AbortSignal) => Promise<boolean>;
 

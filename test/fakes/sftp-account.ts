@@ -52,7 +52,7 @@ export class FakeAccount {
     return [...this.folderAt(this.realPath(path), READ).children].map(([name, node]) => ({ name, ...statOf(node) }));
   }
 
-  create(path: RemotePath, kind: "file" | "directory", mode: number): DiskNode {
+  create(path: RemotePath, kind: "file" | "directory" | "symlink", mode: number): DiskNode {
     const { existing, folder, name } = this.place(path);
     check(!existing, "alreadyExists");
     this.allow(folder, WRITE);
@@ -105,6 +105,12 @@ export class FakeAccount {
     const node = this.node(path);
     check(this.owns(node), "permissionDenied");
     node.mode = mode & 0o7777;
+  }
+
+  setModifiedAt(path: RemotePath, seconds: number): void {
+    const node = this.node(path);
+    check(this.owns(node), "permissionDenied");
+    node.modifiedAt = seconds;
   }
 
   chown(path: RemotePath, uid: number, gid: number): void {

@@ -63,6 +63,9 @@ export function createFakeClient(
       "makeDirectory",
       (path, mode?: number) => void account.create(path, "directory", mode ?? 0o777),
     ),
+    makeSymlink: once("makeSymlink", (path, target: RemotePath) => {
+      account.create(path, "symlink", 0o777).target = target;
+    }),
     removeDirectory: once("removeDirectory", (path) => account.remove(path, true)),
     removeFile: once("removeFile", (path) => account.remove(path, false)),
     rename: once("rename", (from, to: RemotePath) => account.move(from, to, false)),
@@ -73,6 +76,7 @@ export function createFakeClient(
     flush: (path, signal) => step({ method: "flush", path }, () => void account.open(path, "write"), signal),
     chmod: once("chmod", (path, mode: number) => account.chmod(path, mode)),
     chown: once("chown", (path, uid: number, gid: number) => account.chown(path, uid, gid)),
+    setModifiedAt: once("setModifiedAt", (path, seconds: number) => account.setModifiedAt(path, seconds)),
     canWrite: once("canWrite", (path) => account.canWrite(path)),
 
     async list(path, onEntries, signal) {

@@ -54,7 +54,9 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
     const path = `${folder}/${toRemotePath(name)}`;
     await createEntry(access, path, "file");
     await expect(createEntry(access, path, "file")).rejects.toThrow("alreadyExists");
-    expect(await list()).toMatchObject([{ label: name, kind: "file", size: 0 }]);
+    expect(await list()).toMatchObject([
+      { label: name, kind: "file", size: 0, owner: expect.stringMatching(/^\S+:\S+$/) },
+    ]);
 
     const modeOf = () => statSync(`${folder}/${name}`).mode & 0o777;
     await attempt("chmod", () => changeMode(access, path, newFileMode, 0o600), modeOf, 0o600);
@@ -67,6 +69,26 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
     mkdirSync(`${folder}/sub/deeper`);
     writeFileSync(`${folder}/sub/deeper/file`, "");
     await attempt("remove", async () => browser.remove(await list()), names, []);
+  });
+
+  test("copies and moves to another folder, and leaves nothing else", async () => {
+    const { browser, folder, list } = await connect();
+    for (const name of ["tree/deep", "copies", "moved"]) mkdirSync(`${folder}/${name}`, { recursive: true });
+    const files = ["it's 100%", "tree/deep/f"];
+    for (const name of files) writeFileSync(`${folder}/${name}`, name);
+    const entries = (await list()).filter(({ name }) => name !== "copies" && name !== "moved");
+    const inside = (name) => readdirSync(`${folder}/${name}`, { recursive: true }).sort();
+    const whole = ["it's 100%", "tree", "tree/deep", "tree/deep/f"];
+
+    await browser.relocate({ kind: "copy", entries }, `${folder}/copies`, expect.unreachable);
+    const makesFolders = !refuses.includes("makeFolder") || (await browser.access.commandsFor(folder));
+    expect(inside("copies")).toEqual(makesFolders ? whole : ["it's 100%"]);
+    expect(browser.batches.state.getState().failed).toHaveLength(makesFolders ? 0 : 1);
+    expect(readFileSync(`${folder}/copies/${files[0]}`, "utf8")).toBe(files[0]);
+
+    await browser.relocate({ kind: "move", entries }, `${folder}/moved`, expect.unreachable);
+    expect(inside("moved")).toEqual(refuses.includes("rename") ? [] : whole);
+    expect(await list()).toHaveLength(refuses.includes("rename") ? 4 : 2);
   });
 
   test("saves and uploads arrive, and leave nothing else", async () => {

@@ -10,7 +10,9 @@ import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
 import { useSearch } from "~/hooks/use-search";
 import type { Session } from "~/session/session";
-import { DeletionRow } from "./deletion-row";
+import { BatchRow } from "./batch-row";
+import { DestinationBar } from "./destination-bar";
+import { FailedBatchBanner } from "./failed-batch-banner";
 import { FilterField } from "./filter-field";
 import { FolderBody } from "./folder-body";
 import { PathBar } from "./path-bar";
@@ -18,7 +20,7 @@ import { ProblemBanner } from "./problem-banner";
 import { SelectionBar } from "./selection-bar";
 import { useListing } from "./use-listing";
 
-/** A session's file browser. All that it must remember while it is out of sight is in its `FileBrowser`. */
+/** This pane shows a session's files. All that it must remember while it is out of sight is in its `FileBrowser`. */
 export function FilesPane({ session }: { session: Session }) {
   const { files } = useCore();
   const browser = useStore(session.status, () => files.of(session));
@@ -29,7 +31,8 @@ export function FilesPane({ session }: { session: Session }) {
 function Folder({ browser }: { browser: FileBrowser }) {
   const access = useStore(browser.state, (state) => state.access);
   const selection = useStore(browser.state, (state) => state.selection);
-  const deletions = useStore(browser.state, (state) => state.deletions);
+  const pending = useStore(browser.state, (state) => state.pending);
+  const { running, failed } = useStore(browser.batches.state);
   const filtering = useStore(browser.state, (state) => state.filter !== undefined);
   const typed = useStore(
     browser.state,
@@ -56,10 +59,14 @@ function Folder({ browser }: { browser: FileBrowser }) {
       <InterruptedSaves connection={browser.user.connection} />
       <UnsavedEdits />
       <ProblemBanner browser={browser} />
-      {deletions.map((deletion) => (
-        <DeletionRow key={deletion.id} deletion={deletion} />
+      {failed.map((batch) => (
+        <FailedBatchBanner key={batch.id} browser={browser} batch={batch} />
+      ))}
+      {running.map((batch) => (
+        <BatchRow key={batch.id} batch={batch} />
       ))}
       <FolderBody browser={browser} listing={listing} rows={rows} query={filter.query} />
+      {pending ? <DestinationBar browser={browser} pending={pending} location={listing.location} /> : null}
     </View>
   );
 }

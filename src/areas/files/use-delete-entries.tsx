@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { CodeBlock } from "~/components/code-block";
 import { showConfirm } from "~/components/sheets/confirm";
@@ -6,13 +5,9 @@ import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
 import { RemovalError } from "~/files/remove";
 import { displayPath } from "~/ssh/remote-path";
+import { pathsText } from "./batch-looks";
 
 const PATHS_SHOWN = 6;
-
-/** One entry's name, or the number of several. */
-export function entriesText(t: TFunction, entries: readonly ListedEntry[]): string {
-  return entries.length === 1 ? entries[0]!.label : t("files.count.all", { count: entries.length });
-}
 
 /** Asks, then deletes at least one entry. A retry asks again, since it may run as root. */
 export function useDeleteEntries(browser: FileBrowser): (entries: readonly ListedEntry[]) => Promise<void> {
@@ -25,13 +20,14 @@ export function useDeleteEntries(browser: FileBrowser): (entries: readonly Liste
       has("symlink") && t("files.delete.links"),
       t("files.delete.final"),
     ];
-    const paths = entries.slice(0, PATHS_SHOWN).map(({ path }) => displayPath(path));
-    if (entries.length > PATHS_SHOWN) paths.push("…");
+    const paths = entries.map(({ path }) => path);
+    const shown = paths.slice(0, PATHS_SHOWN).map(displayPath);
+    if (entries.length > PATHS_SHOWN) shown.push("…");
     const confirmed = await showConfirm({
       aboutHostIds: [browser.access.connection.host.id],
-      title: t("files.delete.title", { what: entriesText(t, entries) }),
+      title: t("files.delete.title", { what: pathsText(t, paths) }),
       message: warnings.filter(Boolean).join(" "),
-      detail: <CodeBlock>{paths.join("\n")}</CodeBlock>,
+      detail: <CodeBlock>{shown.join("\n")}</CodeBlock>,
       confirm: t(browser.access.isRoot ? "files.delete.asRoot" : "common.delete"),
       destructive: true,
     });

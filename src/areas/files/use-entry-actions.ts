@@ -10,6 +10,7 @@ import { changeMode, renameEntry } from "~/files/operations";
 import { useCopy } from "~/hooks/use-copy";
 import { displayPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat } from "~/ssh/sftp";
+import { relocationActions } from "./batch-looks";
 import { showPermissions } from "./file-permissions-sheet";
 import { useDeleteEntries } from "./use-delete-entries";
 import { useNamePrompt } from "./use-name-prompt";
@@ -67,10 +68,13 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
       const folder = { path, size: null, isFolder: true };
       actions.push({ icon: "download", label: t("files.download"), run: () => download(browser.access, [folder]) });
     }
-    actions.push({ icon: "edit-2", label: t("common.rename"), run: () => rename(entry) });
+    actions.push(
+      { icon: "edit-2", label: t("common.rename"), run: () => rename(entry) },
+      ...relocationActions(t, browser, [entry]),
+    );
     if (content) actions.push({ icon: "lock", label: t("files.permissions.title"), run: () => chmod(entry, content) });
     actions.push(
-      { icon: "copy", label: t("files.copyPath"), run: () => copy(displayPath(path)) },
+      { icon: "clipboard", label: t("files.copyPath"), run: () => copy(displayPath(path)) },
       { icon: "trash-2", label: t("common.delete"), destructive: true, run: () => deleteEntries([entry]) },
     );
     return actions;

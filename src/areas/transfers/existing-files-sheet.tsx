@@ -5,9 +5,9 @@ import { Fields } from "~/components/fields";
 import { Sheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
+import type { ExistingChoice } from "~/files/free-names";
 import { displayPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
-import type { ExistingChoice } from "~/transfers/questions";
 
 const MOST_NAMED = 4;
 
@@ -15,9 +15,11 @@ interface ExistingFilesProps {
   folder: RemotePath;
   /** These paths are relative to `folder`. */
   taken: readonly RemotePath[];
+  /** This explains the choices. The default speaks of an upload. */
+  help?: string;
 }
 
-function ExistingFilesSheet({ folder, taken, close }: ExistingFilesProps & SheetProps<ExistingChoice>) {
+function ExistingFilesSheet({ folder, taken, help, close }: ExistingFilesProps & SheetProps<ExistingChoice>) {
   const { t } = useTranslation();
   return (
     <Sheet title={t("transfers.existing.title", { count: taken.length })}>
@@ -33,7 +35,7 @@ function ExistingFilesSheet({ folder, taken, close }: ExistingFilesProps & Sheet
             <Text variant="detail">{t("transfers.existing.more", { number: taken.length - MOST_NAMED })}</Text>
           ) : null}
         </View>
-        <Text tone="muted">{t("transfers.existing.help")}</Text>
+        <Text tone="muted">{help ?? t("transfers.existing.help")}</Text>
         <Button kind="danger" label={t("editor.ask.exists.confirm")} onPress={() => close("replace")} />
         <Button kind="secondary" label={t("transfers.existing.keepBoth")} onPress={() => close("keepBoth")} />
         <Button kind="secondary" label={t("editor.ask.skip")} onPress={() => close("skip")} />

@@ -7,21 +7,23 @@ import { Row } from "~/components/row";
 import { ListSheet } from "~/components/sheet";
 import { defineSheet, type SheetProps } from "~/components/sheets/registry";
 import { Text } from "~/components/text";
-import { baseName, displayPath, parentPath } from "~/ssh/remote-path";
+import { baseName, displayPath, joinPath, parentPath } from "~/ssh/remote-path";
 import type { FailedEntry } from "~/transfers/folder/plan";
 
+type ShownEntry = FailedEntry & { serverText?: string };
+
 interface FailedEntriesProps {
-  name: string;
-  entries: readonly FailedEntry[];
+  title: string;
+  entries: readonly ShownEntry[];
   offersSudo: boolean;
 }
 
 type Answer = "retry" | "sudo";
 
-function FailedEntriesSheet({ name, entries, offersSudo, close }: FailedEntriesProps & SheetProps<Answer>) {
+function FailedEntriesSheet({ title, entries, offersSudo, close }: FailedEntriesProps & SheetProps<Answer>) {
   const { t } = useTranslation();
   return (
-    <ListSheet title={t("transfers.failures.title", { name })}>
+    <ListSheet title={title}>
       <LongList items={entries} keyOf={({ path }) => path} renderItem={({ item }) => <FailedEntryRow {...item} />} />
       <Divider />
       <View className="gap-3 p-4">
@@ -32,14 +34,15 @@ function FailedEntriesSheet({ name, entries, offersSudo, close }: FailedEntriesP
   );
 }
 
-function FailedEntryRow({ path, isFolder, error }: FailedEntry) {
+function FailedEntryRow({ path, isFolder, error, serverText }: ShownEntry) {
   const { t } = useTranslation();
-  const folder = path.includes("/") ? `${displayPath(parentPath(path))}/` : undefined;
+  const folder = path.includes("/") ? displayPath(joinPath(parentPath(path), "")) : undefined;
   return (
     <Row icon={isFolder ? "folder" : "file"} title={displayPath(baseName(path))} detail={folder}>
       <Text variant="detail" tone="danger">
         {t(`errors.${error}`)}
       </Text>
+      {serverText ? <Text variant="detail">{serverText}</Text> : null}
     </Row>
   );
 }

@@ -99,7 +99,7 @@ function FailedEntriesButton({ transfer, name }: StatusProps) {
   async function show(): Promise<void> {
     const entries = transfers.failuresOf(id);
     const offersSudo = entries.some(({ error }) => sudoMayHelp(access, new AppError(error)));
-    const answer = await showFailedEntries({ name, entries, offersSudo });
+    const answer = await showFailedEntries({ title: t("transfers.failures.title", { name }), entries, offersSudo });
     if (answer === "retry") transfers.retry(id);
     if (answer === "sudo") retryAsRoot(transfer);
   }

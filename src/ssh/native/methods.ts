@@ -90,6 +90,7 @@ export interface Methods {
   "sftp.expectUpload": (params: { size: number }) => void;
   "sftp.flush": (params: AtPath) => void;
   "sftp.makeDirectory": (params: AtPath<{ mode: number }>) => void;
+  "sftp.makeSymlink": (params: AtPath<{ to: RemotePath }>) => void;
   "sftp.removeDirectory": (params: AtPath) => void;
   "sftp.removeFile": (params: AtPath) => void;
   "sftp.rename": (params: AtPath<{ to: RemotePath }>) => void;
@@ -97,6 +98,7 @@ export interface Methods {
   "sftp.copyOnServer": (params: AtPath<{ to: RemotePath; how: WriteMode }>) => void;
   "sftp.chmod": (params: AtPath<{ mode: number }>) => void;
   "sftp.chown": (params: AtPath<{ uid: number; gid: number }>) => void;
+  "sftp.setModifiedAt": (params: AtPath<{ modifiedAt: number }>) => void;
   "sftp.openFile": (params: AtPath<OpenFileOptions>) => Opened & { stat: RemoteStat };
   "file.read": (params: { offset: number; length: number }) => { bytes: Base64; stat: RemoteStat };
   "file.write": (params: { offset: number; bytes: Base64 }) => void;

@@ -26,6 +26,7 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     readLink: (path) => sftp.call("sftp.readLink", { path }),
     list: (path, onEntries, signal) => runJob(sftp.call("sftp.list", { path }, signal), onEntries, signal),
     makeDirectory: (path, mode = 0o777) => sftp.call("sftp.makeDirectory", { path, mode }),
+    makeSymlink: (path, to) => sftp.call("sftp.makeSymlink", { path, to }),
     removeDirectory: (path) => sftp.call("sftp.removeDirectory", { path }),
     removeFile: (path) => sftp.call("sftp.removeFile", { path }),
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
@@ -34,6 +35,7 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     copyOnServer: (path, to, how, signal) => sftp.call("sftp.copyOnServer", { path, to, how }, signal),
     chmod: (path, mode) => sftp.call("sftp.chmod", { path, mode }),
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
+    setModifiedAt: (path, modifiedAt) => sftp.call("sftp.setModifiedAt", { path, modifiedAt }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
     readFile: async (path, limit, signal) => toUint8Array(await sftp.call("sftp.readFile", { path, limit }, signal)),
     writeFile: (path, bytes, how, signal) =>

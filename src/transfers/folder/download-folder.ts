@@ -11,7 +11,7 @@ import { localName } from "../local-name";
 import { onDevice } from "../on-device";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
-import { FreeNames } from "./free-names";
+import { FreeNames } from "~/files/free-names";
 import { beginPlan, carryOutPlan, codeOfEntry, folderMaker, LISTINGS_AT_ONCE, MOST_ENTRIES } from "./plan";
 
 /** A server that shows a symlink as the folder that it leads to can show a tree without end. */

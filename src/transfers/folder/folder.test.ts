@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { HOME, openTransferWorld } from "../../../test/fakes/transfer-world";
-import { FreeNames } from "./free-names";
+import { FreeNames } from "~/files/free-names";
 import { MOST_ENTRIES } from "./plan";
 
 const SITE = `${HOME}/site`;

@@ -8,11 +8,11 @@ import type { CachedFile } from "~/services/device-files";
 import { baseName, joinPath, parentPath, toRemotePath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
 import type { PlannedEntry } from "~/store/transfers";
-import type { ExistingChoice, UploadQuestions } from "../questions";
+import type { UploadQuestions } from "../questions";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
 import { uploadFile, versionOf } from "../upload-file";
-import { FreeNames } from "./free-names";
+import { type ExistingChoice, FreeNames } from "~/files/free-names";
 import { beginPlan, carryOutPlan, folderMaker, LISTINGS_AT_ONCE } from "./plan";
 
 /** The one question about a folder's existing files stands for these. */

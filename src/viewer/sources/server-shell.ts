@@ -1,6 +1,6 @@
 import { strFromU8 } from "fflate";
 import { AppError } from "~/errors/app-error";
-import type { Variables } from "~/files/commands";
+import type { Variables } from "~/ssh/variables";
 import type { FileAccess } from "~/files/file-access";
 import { stoppable } from "~/ssh/commands";
 import type { RemotePath } from "~/ssh/sftp";

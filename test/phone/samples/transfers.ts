@@ -8,5 +8,5 @@ const entries = [
 
 export const sheets = {
   "existing-files": [() => [showExistingFiles, { folder: "/srv/site", taken: ["a", "b", "c", "d", "css/e"] }]],
-  "failed-entries": [() => [showFailedEntries, { name: "etc", entries, offersSudo: true }]],
+  "failed-entries": [() => [showFailedEntries, { title: "Not copied from etc", entries, offersSudo: true }]],
 };

@@ -1,5 +1,8 @@
 import { baseName } from "~/ssh/remote-path";
-import { extensionOf } from "../local-name";
+import { extensionOf } from "./names";
+
+/** The user answers this when names are already taken. */
+export type ExistingChoice = "replace" | "skip" | "keepBoth";
 
 /** This class hands out names, or paths, that are not taken. Those that any common file system takes for one are kept apart. */
 export class FreeNames {
