@@ -57,6 +57,7 @@ test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
   await page.goto(new URL("/", page.url()).href);
   await scene("draft-offer", ui.control("editor.draft.later"));
   await ui.press("editor.draft.later");
+  await ui.tool("session.views.files");
   await scene("draft", ui.control("common.discard.confirm"));
 });
 

@@ -28,7 +28,7 @@ interface CheckBannerProps {
   onGoToLine: (line: number) => void;
 }
 
-/** Shows how the file's check command went. While the keyboard is up, only a failure's output stays. */
+/** Shows how the file's check command went. While the user types a fix, only the failure's output stays. */
 export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
   const { t } = useTranslation();
   const attempt = useAttempt();
@@ -40,7 +40,8 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
   if (!run) return null;
 
   const { output = "", line = undefined } = run.is === "passed" || run.is === "failed" ? run : {};
-  if (isTyping && run.is === "failed" && output) return <Output text={output} share={OUTPUT_SHARE.whileTyping} />;
+  if (isTyping && run.is === "failed" && output && dirty)
+    return <Output text={output} share={OUTPUT_SHARE.whileTyping} />;
 
   const details = [`${run.asRoot ? "#" : "$"} ${run.command}`];
   if (run.is === "failed" && run.exitCode !== null) details.push(t("editor.check.exitCode", { code: run.exitCode }));

@@ -64,6 +64,8 @@ function CheckCommandSheet({ file, close }: CheckCommandProps & SheetProps<true>
         <TextField
           autoFocus={!saved && !suggestion}
           label={t("editor.check.command")}
+          // This keyboard keeps iOS from curling quotes and joining two hyphens.
+          keyboardType="ascii-capable"
           value={command}
           error={error}
           submitBehavior="submit"

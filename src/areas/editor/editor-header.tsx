@@ -55,7 +55,8 @@ export function EditorHeader({ file }: { file: TextFile }) {
       {
         icon: "check-circle",
         label: t("editor.check.title"),
-        detail: file.check.saved?.command ?? t(connection.allowsShell ? "common.none" : "editor.check.noCommands"),
+        detail:
+          file.check.saved?.command ?? t(connection.allowsShell ? "editor.check.hint" : "editor.check.noCommands"),
         disabled: !connection.allowsShell && !file.check.saved,
         run: editCheck,
       },
