@@ -15,6 +15,7 @@ export function editorOf(page: Page) {
     close: () => button("Back").click(),
 
     async choose(action: string) {
+      await expect(button("Save")).toBeVisible();
       await page.getByRole("button", { name: /^Actions for / }).click();
       await page.getByRole("dialog").getByRole("button", { name: action }).click();
       await expect(page.getByRole("dialog").getByRole("button", { name: action })).toBeHidden();

@@ -52,3 +52,9 @@ jest.mock("expo-constants", () => ({
   __esModule: true,
   default: { executionEnvironment: "bare", expoConfig: { scheme: "whelk", version: "1.0.0" } },
 }));
+
+// A phone has no Buffer. Where @exodus/bytes finds one as it loads, it takes Expo's UTF-8 TextDecoder for Node's.
+const NodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require("~/files/text/encodings");
+globalThis.Buffer = NodeBuffer;
