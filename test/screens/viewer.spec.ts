@@ -41,10 +41,10 @@ test("viewing a log", async ({ openSamples, page, practice, stage, ui, scene }) 
   await scene("searching", ui.heading("viewer.search.running"));
   stage.mend();
   await scene("matches", ui.control("viewer.search.earlier"));
-  await line("02:29:53").click();
+  await line("02:29:04").click();
   await scene("context", ui.control("viewer.search.all"));
-  await line("02:29:53").click();
-  await line("02:29:55").click();
+  await line("02:29:04").click();
+  await line("02:29:06").click();
   await scene("selection", ui.control("common.copy"));
   await ui.press("files.select.end");
   await ui.press("editor.search.close");

@@ -13,7 +13,8 @@ const MOST_HIGHLIGHTS = 20;
 const LOOKS = {
   error: { tone: "danger", bar: "border-danger" },
   warning: { tone: "waiting", bar: "border-waiting" },
-  plain: { tone: "ink", bar: "border-transparent" },
+  plain: { tone: "ink", bar: "border-ground" },
+  selected: { tone: "ink", bar: "border-accent" },
 } as const;
 
 interface LineRowProps {
@@ -34,7 +35,8 @@ export function columnsOf({ text }: Row): number {
 
 export const LineRow = memo(function LineRow(props: LineRowProps) {
   const { row, wrap, isSelected, isMarked, highlight, onPress, onLongPress } = props;
-  const { tone, bar } = LOOKS[row.level ?? "plain"];
+  const { tone, bar } = LOOKS[isSelected ? "selected" : (row.level ?? "plain")];
+  const ground = isSelected ? "bg-line" : isMarked ? "bg-wash" : "bg-ground";
   const text = row.text || " ";
   const matches = highlight ? Array.from(text.matchAll(highlight)).slice(0, MOST_HIGHLIGHTS) : [];
 
@@ -67,7 +69,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
       <Pressable
         testID="line"
         accessibilityState={{ selected: isSelected }}
-        className={`flex-row border-l-4 px-3 ${wrap ? "py-1" : "py-0.5"} ${isSelected ? "border-accent" : bar} ${isSelected || isMarked ? "bg-wash" : "bg-ground"} active:bg-wash`}
+        className={`flex-row border-l-4 px-3 ${wrap ? "py-1" : "py-0.5"} ${isMarked ? "border-accent" : bar} ${ground} active:bg-wash`}
         onPress={() => onPress(row)}
         onLongPress={() => onLongPress(row)}
       >

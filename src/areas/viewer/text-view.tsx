@@ -18,7 +18,7 @@ import { SearchBar } from "./search-bar";
 import { SelectionBar } from "./selection-bar";
 import { ViewerToolbar } from "./viewer-toolbar";
 
-/** A match is shown below about this much of the text that leads up to it. */
+/** A match is shown below at most this much of the text that leads up to it. */
 const LEAD_IN_BYTES = 240;
 
 /** Shows a source's lines or a search's matches, above the bar that suits what the user is doing. */
@@ -32,7 +32,9 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
   const [scrolled, setScrolled] = useState<{ jumpId: number; offset: number }>();
   const select = useCallback((row: Row) => viewer.select(row), [viewer]);
 
-  const jumpedTo = openMatch && jump.offset !== undefined ? jump.offset - LEAD_IN_BYTES : jump.offset;
+  const jumpedTo = openMatch
+    ? rows.find((row) => row.offset >= openMatch.offset - LEAD_IN_BYTES || row.end > openMatch.offset)?.offset
+    : jump.offset;
   const topOffset = following ? undefined : scrolled?.jumpId === jump.id ? scrolled.offset : jumpedTo;
   const showsLines = !search || openMatch !== undefined;
 
