@@ -12,13 +12,15 @@ export interface KnownHostEntry extends Pick<KnownHost, "id" | "algo" | "fingerp
   routes?: TrustedRoute[];
   /** The labels name the saved hosts that the entry is used for. */
   labels: string;
+  hostIds: string[];
 }
 
 const MOST_LABELS = 12;
 
-function labelsOf(hosts: readonly Host[]): string {
+function usedFor(hosts: readonly Host[]): Pick<KnownHostEntry, "labels" | "hostIds"> {
   const labels = hosts.slice(0, MOST_LABELS).map(({ label }) => label);
-  return labels.join(", ") + (hosts.length > MOST_LABELS ? ` +${hosts.length - MOST_LABELS}` : "");
+  const more = hosts.length > MOST_LABELS ? ` +${hosts.length - MOST_LABELS}` : "";
+  return { labels: labels.join(", ") + more, hostIds: hosts.map(({ id }) => id) };
 }
 
 /** Lists authorities, revoked keys, trusted keys, and last the imported keys that no connection has used yet. */
@@ -33,7 +35,7 @@ export function listKnownHosts(
     .map((key): KnownHostEntry => {
       const name = trustedNameOf(key);
       const users = saved.get(name)?.flatMap(({ host, route }) => (isTrustedOn(key, route) ? host : []));
-      return { ...key, kind: "trusted", name, labels: labelsOf(users ?? []) };
+      return { ...key, kind: "trusted", name, ...usedFor(users ?? []) };
     });
   const used = new Set(trusted.map(({ fingerprintSha256 }) => fingerprintSha256));
   const ofKind = (kind: HostKeyRule["kind"]): KnownHostEntry[] =>
@@ -42,7 +44,7 @@ export function listKnownHosts(
       .map((rule) => ({
         ...rule,
         name: HASHED_NAME.test(rule.hosts) ? "" : rule.hosts.replaceAll(",", ", "),
-        labels: kind === "authority" ? labelsOf(hosts.filter((host) => ruleAppliesTo(rule, host))) : "",
+        ...usedFor(kind === "authority" ? hosts.filter((host) => ruleAppliesTo(rule, host)) : []),
       }));
   const unused = ofKind("key").filter(({ fingerprintSha256 }) => !used.has(fingerprintSha256));
   return [ofKind("authority"), ofKind("revoked"), trusted, unused].flatMap((group) => [

@@ -19,6 +19,7 @@ export function KnownHostRow({
   name,
   routes = [],
   labels,
+  hostIds,
   algo,
   fingerprintSha256,
   addedAt,
@@ -32,6 +33,7 @@ export function KnownHostRow({
   const forget = async () => {
     const texts = kind === "trusted" ? "keychain.knownHosts" : (`signIn.rules.${kind}` as const);
     const confirmed = await showConfirm({
+      aboutHostIds: hostIds,
       title: t(`${texts}.forgetTitle`),
       message: t(`${texts}.forgetHelp`, { endpoint }),
       confirm: t("keychain.knownHosts.forget"),
