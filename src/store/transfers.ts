@@ -42,7 +42,14 @@ export const transferRecordSchema = z.object({
   }),
   file: fileProgressSchema.optional(),
   /** The first `begun` entries of a folder's plan are whole, except for those whose indexes are in `unfinished`. */
-  folder: z.object({ begun: z.int(), unfinished: z.record(z.string(), fileProgressSchema) }).optional(),
+  folder: z
+    .object({
+      begun: z.int(),
+      unfinished: z.record(z.string(), fileProgressSchema),
+      /** The next attempt plans the entries that failed afresh. */
+      retriesFailed: z.boolean().optional(),
+    })
+    .optional(),
   /** A transfer that has ended without an error is done. `at` is in milliseconds since the epoch. */
   ended: z.object({ at: z.number(), error: errorCodeSchema.optional() }).optional(),
 });

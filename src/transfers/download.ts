@@ -51,6 +51,8 @@ export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
     release,
 
     async run(attempt) {
+      // An earlier zip lacks what this attempt adds. Another app may still be reading it, so a later launch sweeps it away.
+      zip = undefined;
       // The system may have cleared the cache since the last attempt.
       const partial = cached();
       if (partial && !(await onDevice(partial.at("").exists()))) await discard();
@@ -60,11 +62,11 @@ export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
       await downloadFile(source, target.at(""), { ...attempt, stored, progress: (record.file ??= {}) });
     },
 
-    async share(onZipped) {
+    async share(onZipped, signal) {
       const download = cached();
       if (!download) return;
       if (record.isFolder) {
-        zip ??= await zipFolder(device, stored, download, onZipped).finally(() => onZipped(undefined));
+        zip ??= await zipFolder(device, stored, download, onZipped, signal).finally(() => onZipped(undefined));
       }
       const file = zip ?? download;
       await onDevice(file.share());

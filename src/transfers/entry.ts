@@ -27,6 +27,7 @@ interface Run {
 export class Entry {
   transfer: Transfer;
   private run: Run | undefined;
+  private zipping: AbortController | undefined;
   private speedometer = new Speedometer();
 
   constructor(
@@ -53,17 +54,21 @@ export class Entry {
     );
   }
 
-  /** Sets the transfer back to zero, for `access` to carry out. */
+  /** Prepares a retry that `access` carries out. A folder that is done keeps what is whole, and any other starts from zero. */
   reset(access: FileAccess): void {
     const { stored } = this.job;
-    const shown = { bytesDone: 0, bytesTotal: stored.record.size ?? 0, files: undefined };
-    void this.job.discard(this.transfer.access);
+    const { folder, size } = stored.record;
+    const shown = { bytesDone: 0, bytesTotal: size ?? 0, files: undefined };
+    this.zipping?.abort();
+    if (folder && this.transfer.state === "done") folder.retriesFailed = true;
+    else void this.job.discard(this.transfer.access);
     stored.keep({ ...accountOf(access), shown, ended: undefined });
     this.change(shown);
   }
 
-  /** A running transfer that is past the point of no return still ends as done. */
+  /** Stops the transfer, or the making of its zip. One that is past the point of no return still ends as done. */
   cancel(): void {
+    this.zipping?.abort();
     if (!isActive(this.transfer)) return;
     // The app may be ended during the clean-up, and the next launch must not take the transfer up again.
     this.job.stored.forget();
@@ -74,7 +79,12 @@ export class Entry {
   }
 
   async share(): Promise<void> {
-    await this.job.share?.((bytesZipped) => this.change({ bytesZipped }));
+    const { signal } = (this.zipping = new AbortController());
+    try {
+      await this.job.share?.((bytesZipped) => this.change({ bytesZipped }), signal);
+    } catch (error) {
+      if (!hasCode(error, "cancelled")) throw error;
+    }
   }
 
   /** Gives the transfer, with its speed brought up to date. */

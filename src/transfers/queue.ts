@@ -1,10 +1,13 @@
 import { createStore } from "zustand/vanilla";
+import type { Lease } from "~/connections/lease";
+import { AppError } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
+import { sudoMayHelp } from "~/files/sudo";
 import { Emitter } from "~/utils/emitter";
 import { Entry } from "./entry";
 import { type FailedEntry, failuresOf } from "./folder/plan";
 import { Lanes } from "./lanes";
-import { canRetry, isActive, type Job, type Transfer, type TransferState } from "./transfer";
+import { canRetry, hasFailures, isActive, type Job, type Transfer, type TransferState } from "./transfer";
 
 const PUBLISH_EVERY_MS = 100;
 /** With no news, running transfers are published this often, so that a stall shows in their speed. */
@@ -24,6 +27,8 @@ export class TransferQueue {
 
   private readonly entries = new Map<string, Entry>();
   private readonly lanes = new Lanes();
+  /** The user has given sudo for these requests, by number. It holds until none of their transfers goes on. */
+  private readonly sudoByRequest = new Map<number, { root: FileAccess; lease: Lease; entries: Entry[] }>();
   private ordered: Entry[] | undefined;
   private publishing: ReturnType<typeof setTimeout> | undefined;
   private refreshing: ReturnType<typeof setTimeout> | undefined;
@@ -46,13 +51,37 @@ export class TransferQueue {
     this.entries.get(id)?.cancel();
   }
 
-  /** Starts a failed or cancelled transfer from zero, as another account if `access` is given. */
+  /**
+   * Starts a failed or cancelled transfer from zero, as another account if `access` is given. Of a folder that is done,
+   * it tries only the entries that failed.
+   */
   retry(id: string, access?: FileAccess): void {
     const entry = this.entries.get(id);
     if (!entry || !canRetry(entry.transfer)) return;
     const current = this.accessForRetry(access ?? entry.transfer.access);
     entry.reset(current);
     this.enqueue(entry, current, { isResumed: false });
+  }
+
+  /** Retries a transfer as root, and so each other one of its request that has been refused or is yet to be. */
+  retryAsRoot(id: string, root: FileAccess): void {
+    const request = this.entries.get(id)?.job.stored.record.request;
+    if (request === undefined) return;
+    const entries = this.inOrder().filter(({ job }) => job.stored.record.request === request);
+    const lease = this.sudoByRequest.get(request)?.lease ?? root.hold({ purpose: "transfer", connect: "never" });
+    this.sudoByRequest.set(request, { root, lease, entries });
+    this.carrySudo(request, entries);
+  }
+
+  /** Resolves when an active transfer becomes done, failed or cancelled. */
+  whenEnded(id: string): Promise<Transfer> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.ended.subscribe((transfer) => {
+        if (transfer.id !== id) return;
+        unsubscribe();
+        resolve(transfer);
+      });
+    });
   }
 
   /** Goes on with every transfer that was waiting for the user to unlock `root`. */
@@ -118,8 +147,25 @@ export class TransferQueue {
 
   private readonly onChange = (now: Transfer, before: Transfer): void => {
     this.publishSoon();
-    if (isActive(before) && !isActive(now)) this.ended.emit(now);
+    const entry = this.entries.get(now.id);
+    if (!entry || !isActive(before) || goesOnByItself(now)) return;
+    this.carrySudo(entry.job.stored.record.request, [entry]);
+    if (!isActive(entry.transfer)) this.ended.emit(now);
   };
+
+  /** Only what the user was refused runs as root, so that the other files keep the user as their owner. */
+  private carrySudo(request: number, candidates: readonly Entry[]): void {
+    const sudo = this.sudoByRequest.get(request);
+    if (!sudo) return;
+    for (const { transfer } of candidates) {
+      const errors = [transfer.error, ...this.failuresOf(transfer.id).map(({ error }) => new AppError(error))];
+      const wasRefused = hasFailures(transfer) && errors.some((error) => sudoMayHelp(transfer.access, error));
+      if (wasRefused) this.retry(transfer.id, sudo.root);
+    }
+    if (sudo.entries.some(({ transfer }) => goesOnByItself(transfer))) return;
+    this.sudoByRequest.delete(request);
+    sudo.lease.release();
+  }
 
   private publishSoon(): void {
     this.publishing ??= setTimeout(() => {
@@ -131,6 +177,10 @@ export class TransferQueue {
       this.state.setState(next);
     }, PUBLISH_EVERY_MS);
   }
+}
+
+function goesOnByItself(transfer: Transfer): boolean {
+  return isActive(transfer) && transfer.waitingFor !== "sudo";
 }
 
 function summarise(all: readonly Transfer[]): QueueState {

@@ -41,7 +41,7 @@ export interface Job {
   run(attempt: Attempt): Promise<void>;
   /** Sets the record back to zero at once, and removes the partial copy or arranges for that. It never rejects. */
   discard(access: FileAccess): Promise<void>;
-  share?(onZipped: (bytes: number | undefined) => void): Promise<void>;
+  share?(onZipped: (bytes: number | undefined) => void, signal: AbortSignal): Promise<void>;
   /** Saves a finished download where the user chooses, and resolves with whether it did. */
   save?(): Promise<boolean>;
   /** Deletes whatever it keeps on the device. */

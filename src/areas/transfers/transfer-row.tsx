@@ -88,11 +88,12 @@ function Controls({ transfer, name }: PartProps) {
     onPress: () => attempt(() => transfers[verb](id)),
   });
 
-  if (isActive(transfer)) return <IconButton icon="x" disabled={cancelling} {...action("cancel")} />;
+  if (isActive(transfer) || bytesZipped !== undefined)
+    return <IconButton icon="x" disabled={cancelling} {...action("cancel")} />;
   return (
     <>
       {state === "done" ? null : <IconButton icon="rotate-cw" {...action("retry")} />}
-      <IconButton icon="trash-2" tone="muted" disabled={bytesZipped !== undefined} {...action("remove")} />
+      <IconButton icon="trash-2" tone="muted" {...action("remove")} />
     </>
   );
 }

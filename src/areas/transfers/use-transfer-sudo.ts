@@ -3,7 +3,7 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import type { Transfer } from "~/transfers/transfer";
 
-/** Asks for sudo, connecting first if need be. Then a failed transfer is retried, and all that waited for sudo go on. */
+/** Asks for sudo, connecting first if need be. Then a refused request is retried, and all that waited for sudo go on. */
 export function useTransferSudo(): (transfer: Transfer) => void {
   const { transfers } = useCore();
   const attempt = useAttempt();
@@ -16,7 +16,7 @@ export function useTransferSudo(): (transfer: Transfer) => void {
         await lease.whenOpen();
         const root = await offerSudo(connection);
         if (!root) return;
-        if (!waitingFor) transfers.retry(id, root);
+        if (!waitingFor) transfers.retryAsRoot(id, root);
         transfers.resumeAsRoot(root);
       } finally {
         lease.release();

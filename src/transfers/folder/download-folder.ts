@@ -1,9 +1,10 @@
 import pLimit from "p-limit";
 import { AppError } from "~/errors/app-error";
+import { FreeNames } from "~/files/free-names";
 import { both } from "~/files/refusals";
 import type { CachedFile } from "~/services/device-files";
 import { joinPath, pathNames } from "~/ssh/remote-path";
-import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
+import type { RemoteEntry, RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { PlannedEntry } from "~/store/transfers";
 import { takingTurns } from "~/utils/taking-turns";
 import { downloadFile } from "../download-file";
@@ -11,8 +12,15 @@ import { localName } from "../local-name";
 import { onDevice } from "../on-device";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
-import { FreeNames } from "~/files/free-names";
-import { beginPlan, carryOutPlan, codeOfEntry, folderMaker, LISTINGS_AT_ONCE, MOST_ENTRIES } from "./plan";
+import {
+  beginPlan,
+  carryOutPlan,
+  codeOfEntry,
+  folderMaker,
+  LISTINGS_AT_ONCE,
+  MOST_ENTRIES,
+  splitForRetry,
+} from "./plan";
 
 /** A server that shows a symlink as the folder that it leads to can show a tree without end. */
 const MOST_DEPTH = 64;
@@ -22,6 +30,8 @@ export async function downloadFolder(stored: StoredTransfer, target: CachedFile,
   const { access, signal } = attempt;
   const sftp = await access.sftp();
   const [root] = await both(sftp.realPath(stored.record.remotePath), onDevice(target.at("").makeFolder()));
+  const retry = splitForRetry(stored);
+  if (retry) beginPlan(stored, await listTree(sftp, root, signal, retry.failed), retry.settled);
   if (stored.record.folder && stored.plan) await markMissingFiles(stored, target);
   else beginPlan(stored, await listTree(sftp, root, signal));
 
@@ -58,8 +68,13 @@ async function markMissingFiles({ plan = [], record }: StoredTransfer, target: C
   }
 }
 
-/** Lists all that lies under `root`, and gives each entry a harmless path of its own on the device. */
-async function listTree(sftp: Sftp, root: RemotePath, cancelled: AbortSignal): Promise<PlannedEntry[]> {
+/** Lists all that lies under `root`, or `only` some of its entries, and gives each a harmless path on the device. */
+async function listTree(
+  sftp: Sftp,
+  root: RemotePath,
+  cancelled: AbortSignal,
+  only?: readonly PlannedEntry[],
+): Promise<PlannedEntry[]> {
   const inTurn = pLimit(LISTINGS_AT_ONCE);
   const over = new AbortController();
   const signal = AbortSignal.any([cancelled, over.signal]);
@@ -86,7 +101,7 @@ async function listTree(sftp: Sftp, root: RemotePath, cancelled: AbortSignal): P
     return size;
   }
 
-  async function examine(entry: PlannedEntry, { kind, size }: RemoteEntry): Promise<void> {
+  async function examine(entry: PlannedEntry, { kind, size }: RemoteStat): Promise<void> {
     if (kind === "file") entry.size = size;
     else if (kind === "symlink") entry.size = await sizeOfLinked(joinPath(root, entry.from));
     else if (kind === "special") throw new AppError("notRegularFile");
@@ -106,7 +121,19 @@ async function listTree(sftp: Sftp, root: RemotePath, cancelled: AbortSignal): P
     await Promise.all(examining);
   }
 
-  await visit({ from: "", to: "" }).catch((error: unknown) => {
+  async function examineAgain({ from, to, isFolder }: PlannedEntry): Promise<void> {
+    const entry: PlannedEntry = { from, to, isFolder, size: 0 };
+    plan.push(entry);
+    try {
+      const found = await inTurn(() => sftp.lstat(joinPath(root, from)));
+      entry.isFolder = found.kind === "directory";
+      await examine(entry, found);
+    } catch (error) {
+      entry.error = codeOfEntry(error, signal);
+    }
+  }
+
+  await Promise.all(only ? only.map(examineAgain) : [visit({ from: "", to: "" })]).catch((error: unknown) => {
     over.abort();
     if (count <= MOST_ENTRIES) throw error;
   });

@@ -208,6 +208,58 @@ describe("an uploaded folder", () => {
   });
 });
 
+test("a retry copies only what failed, in both directions", async () => {
+  const world = await setUp({ whole: "1", "locked/f": "2", secret: "3" });
+  const { core, disk, sftp, root, starts, asked, download, upload, pass, failures, onDevice, onServer } = world;
+  sftp.sudo = {};
+  Object.assign(disk.find(`${SITE}/locked`), { uid: 0, gid: 0, mode: 0o700 });
+  Object.assign(disk.find(`${SITE}/secret`), { uid: 0, gid: 0, mode: 0o600 });
+  async function copiesOfRetry(row) {
+    starts.length = 0;
+    core.transfers.retryAsRoot(row.id, root);
+    expect(failures(await pass())).toEqual({});
+    return starts.length;
+  }
+
+  expect(await copiesOfRetry(await download())).toBe(2);
+  expect(onDevice()).toEqual({ "site/whole": "1", "site/locked/f": "2", "site/secret": "3" });
+  expect((await pass()).files).toMatchObject({ done: 3, failed: 0, total: 3 });
+  expect(await copiesOfRetry(await upload({ new: "4", locked: null, "locked/g": "5" }))).toBe(1);
+  expect([onServer(), asked]).toMatchObject([{ new: "4", "locked/g": "5" }, []]);
+});
+
+test("sudo carries to all that is refused in a request, even later, and to no other request", async () => {
+  const { core, disk, sftp, user, root, pass } = await setUp({ a: "", b: "", mine: "", late: "", other: "" });
+  for (const name of ["a", "b", "late", "other"]) Object.assign(disk.find(`${SITE}/${name}`), { uid: 0, mode: 0o600 });
+  sftp.sudo = {};
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  sftp.beforeStep = ({ path }) => (path.endsWith("late") ? held : undefined);
+  for (const names of [["other"], ["a", "b", "mine", "late"]]) {
+    core.transfers.download(
+      user,
+      names.map((name) => ({ path: `${SITE}/${name}`, size: 0 })),
+    );
+  }
+  core.transfers.retryAsRoot((await pass()).id, root);
+  await pass(5000);
+  release();
+  await pass();
+  const rows = core.transfers.state.getState().all.map(({ state, access }) => `${state} ${access.isRoot}`);
+  expect(rows).toEqual(["done true", "done true", "done false", "done true", "failed false"]);
+  expect(user.connection.purposes).not.toContain("transfer");
+});
+
+test("cancelling a zip shares nothing, and keeps the download", async () => {
+  const { core, device, download, pass, onDevice } = await setUp({ a: "1" });
+  const { id } = await download();
+  const sharing = core.transfers.share(id);
+  core.transfers.cancel(id);
+  await sharing;
+  expect([device.shared, onDevice()]).toEqual([[], { "site/a": "1" }]);
+  expect(await pass()).toMatchObject({ state: "done", bytesZipped: undefined });
+});
+
 test("no two names that are handed out are one name to a file system", () => {
   const name = fc.string({
     unit: fc.constantFrom("a", "A", "\u00e9", "e\u0301", ".", " (2)", ".txt"),

@@ -38,11 +38,25 @@ export function codeOfEntry(error: unknown, signal: AbortSignal): ErrorCode {
   return codeOf(error);
 }
 
-/** Stores a plan of which nothing has been copied yet. */
-export function beginPlan(stored: StoredTransfer, entries: readonly PlannedEntry[]): void {
+/** Stores a plan in which `entries` are still to be copied, and the `settled` ones are whole or skipped. */
+export function beginPlan(
+  stored: StoredTransfer,
+  entries: readonly PlannedEntry[],
+  settled: readonly PlannedEntry[] = [],
+): void {
   // The entries begin in the order of the plan, and one lane follows another.
-  stored.setPlan(LANES.flatMap((_, lane) => entries.filter(({ size }) => laneOf(size) === lane)));
-  stored.save({ folder: { begun: 0, unfinished: {} } });
+  stored.setPlan([...settled, ...LANES.flatMap((_, lane) => entries.filter(({ size }) => laneOf(size) === lane))]);
+  stored.save({ folder: { begun: settled.length, unfinished: {} } });
+}
+
+/** Splits the plan of a folder whose failed entries are to be tried again. It gives undefined for any other. */
+export function splitForRetry(stored: StoredTransfer): { settled: PlannedEntry[]; failed: PlannedEntry[] } | undefined {
+  if (!stored.record.folder?.retriesFailed || !stored.plan) return undefined;
+  const outcomes = outcomesOf(stored);
+  return {
+    settled: outcomes.filter(({ error }) => !error),
+    failed: outcomes.flatMap(({ error, ...entry }) => (error ? entry : [])),
+  };
 }
 
 /** Gives the plan's entries, each with the error that it has met, if any. */

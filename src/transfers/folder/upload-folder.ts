@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { AppError, hasCode } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
+import { type ExistingChoice, FreeNames } from "~/files/free-names";
 import { ifRefused } from "~/files/refusals";
 import type { SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
@@ -12,8 +13,7 @@ import type { UploadQuestions } from "../questions";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
 import { uploadFile, versionOf } from "../upload-file";
-import { type ExistingChoice, FreeNames } from "~/files/free-names";
-import { beginPlan, carryOutPlan, folderMaker, LISTINGS_AT_ONCE } from "./plan";
+import { beginPlan, carryOutPlan, folderMaker, LISTINGS_AT_ONCE, splitForRetry } from "./plan";
 
 /** The one question about a folder's existing files stands for these. */
 const ANSWERED_FOR_ALL: SaveQuestion[] = ["exists", "readOnly"];
@@ -38,13 +38,16 @@ export async function uploadFolder(
   if (!stored.plan) throw new AppError("pickAgain");
   await makeFolder(access, root);
 
-  if (!stored.record.folder) {
-    const entries = stored.plan.map(({ from, isFolder, size }) => ({ from, to: toRemotePath(from), isFolder, size }));
-    const existing = await listExisting(await access.sftp(), root, entries, signal);
+  const retry = splitForRetry(stored);
+  if (retry || !stored.record.folder) {
+    const entries =
+      retry?.failed ??
+      stored.plan.map(({ from, isFolder, size }) => ({ from, to: toRemotePath(from), isFolder, size }));
+    const existing = await listExisting(await access.sftp(), root, retry ? stored.plan : entries, signal);
     const taken = entries.filter((entry) => isTaken(entry, existing)).map(({ to }) => to);
     const choice = taken.length > 0 ? await questions.aboutExisting(root, taken, signal) : "skip";
     if (!choice) throw new AppError("cancelled");
-    beginPlan(stored, applyChoice(entries, existing, choice));
+    beginPlan(stored, applyChoice(entries, existing, choice), retry?.settled);
   }
 
   const makeFolderOf = folderMaker((path) => makeFolder(access, joinPath(root, path)));
@@ -106,10 +109,10 @@ async function listExisting(
   return existing;
 }
 
-/** A folder is merged into a folder of its name. Anything else under an entry's name is in its way. */
-function isTaken({ to, isFolder }: PlannedEntry, existing: Existing): boolean {
+/** A folder is merged into a folder of its name. Anything else is in the way, unless the user has agreed to replace it. */
+function isTaken({ to, isFolder, replaces }: PlannedEntry, existing: Existing): boolean {
   const found = existing.get(to);
-  return found !== undefined && !(isFolder && found.kind === "directory");
+  return found !== undefined && !(isFolder && found.kind === "directory") && versionOf(found) !== replaces;
 }
 
 /** Decides what becomes of each entry. Each folder must come before what it holds, which shares its fate. */
@@ -120,8 +123,8 @@ function applyChoice(entries: readonly PlannedEntry[], existing: Existing, choic
 
   function decide(entry: PlannedEntry): Partial<PlannedEntry> {
     if (!isTaken(entry, existing)) {
-      const { to = "", skipped, error } = folders.get(parentPath(entry.from)) ?? {};
-      return { to: joinPath(to, baseName(entry.to)), skipped, error };
+      const { to, skipped, error } = folders.get(parentPath(entry.from)) ?? {};
+      return { to: to ? joinPath(to, baseName(entry.to)) : entry.to, skipped, error };
     }
     const found = existing.get(entry.to)!;
     if (choice === "skip") return { skipped: true };

@@ -1,5 +1,5 @@
 import { Deflate, deflateSync, Zip, ZipPassThrough } from "fflate";
-import { AppError } from "~/errors/app-error";
+import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { CachedFile, DeviceFiles } from "~/services/device-files";
 import { takingTurns } from "~/utils/taking-turns";
 import { localName } from "../local-name";
@@ -45,6 +45,7 @@ export async function zipFolder(
   stored: StoredTransfer,
   folder: CachedFile,
   onProgress: (bytesDone: number) => void,
+  signal: AbortSignal,
 ): Promise<CachedFile> {
   const { remotePath, shown } = stored.record;
   if (shown.bytesTotal > MOST_ZIP_BYTES) throw new AppError("zipTooLarge");
@@ -79,6 +80,7 @@ export async function zipFolder(
       member.push(bytes, isLast);
       if (unwrittenBytes >= CHUNK_BYTES) await flush();
       await giveWay();
+      throwIfAborted(signal);
     }
   }
 
