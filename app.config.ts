@@ -13,24 +13,28 @@ const USAGE = {
   en: {
     NSLocalNetworkUsageDescription: "Whelk connects to the SSH servers that you choose on your local network.",
     NSFaceIDUsageDescription: "Whelk uses Face ID to unlock the app and your saved keys and passwords.",
+    NSPhotoLibraryUsageDescription: "Whelk sends the photos that you choose to your server.",
     NSPhotoLibraryAddUsageDescription:
       "Whelk adds a downloaded image or video to your photos when you choose to save it there.",
   },
   de: {
     NSLocalNetworkUsageDescription: "Whelk verbindet sich mit den ausgewählten SSH-Servern im lokalen Netzwerk.",
     NSFaceIDUsageDescription: "Whelk entsperrt mit Face ID die App und die gespeicherten Schlüssel und Passwörter.",
+    NSPhotoLibraryUsageDescription: "Whelk sendet die Fotos, die du auswählst, an deinen Server.",
     NSPhotoLibraryAddUsageDescription:
       "Whelk fügt ein heruntergeladenes Bild oder Video zu deinen Fotos hinzu, wenn du es dort sicherst.",
   },
   es: {
     NSLocalNetworkUsageDescription: "Whelk se conecta a los servidores SSH que elijas en tu red local.",
     NSFaceIDUsageDescription: "Whelk usa Face ID para desbloquear la app y tus claves y contraseñas guardadas.",
+    NSPhotoLibraryUsageDescription: "Whelk envía a tu servidor las fotos que elijas.",
     NSPhotoLibraryAddUsageDescription:
       "Whelk añade una imagen o un vídeo descargado a tus fotos cuando eliges guardarlo allí.",
   },
   "zh-Hans": {
     NSLocalNetworkUsageDescription: "Whelk 需要连接你在本地网络中选择的 SSH 服务器。",
     NSFaceIDUsageDescription: "Whelk 使用面容 ID 解锁应用以及已保存的密钥和密码。",
+    NSPhotoLibraryUsageDescription: "Whelk 会将你选择的照片发送到你的服务器。",
     NSPhotoLibraryAddUsageDescription: "当你选择存储已下载的图像或视频时，Whelk 会将其添加到你的照片图库。",
   },
 };
@@ -93,6 +97,7 @@ export default {
     // Its site map is drawn outside the root layout, and so outside App lock.
     ["expo-router", { sitemap: false }],
     "expo-secure-store",
+    ["expo-image-picker", { cameraPermission: false, microphonePermission: false }],
     "./plugins/with-hardware-keyboard.js",
     ["expo-localization", { supportedLocales: Object.keys(USAGE) }],
     [

@@ -71,7 +71,7 @@ export function createCore(services: Services): Core {
   const workspace = new Workspace(sessions);
   const lock = new AppLock(services, store, vault, sessions);
   const crashes = new CrashReports(services.crashReporter, store.settings, sessions, workspace);
-  const files = new Files(connections);
+  const files = new Files(connections, store);
   const saves = new Saves(store, files, newId);
   const editor = new Editor({ store, files, saves, cipher }, new Drafts(store.drafts, vault));
   const transfers = new Transfers({ store, connections, files, saves, device: services.files, newId });

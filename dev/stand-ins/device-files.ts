@@ -12,6 +12,10 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
       return (await chooseFiles({ multiple })).map((file) => toPickedFile(file, scratch));
     },
 
+    async pickPhotos() {
+      return (await chooseFiles({ multiple: true, accept: "image/*" })).map((file) => toPickedFile(file, scratch));
+    },
+
     async pickFolder({ mostEntries, mostBytes = Infinity, onChosen }) {
       const files = await chooseFiles({ webkitdirectory: true });
       const name = files[0]?.webkitRelativePath.split("/")[0];
@@ -39,7 +43,9 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
   };
 }
 
-function chooseFiles(options: Partial<Pick<HTMLInputElement, "multiple" | "webkitdirectory">>): Promise<File[]> {
+function chooseFiles(
+  options: Partial<Pick<HTMLInputElement, "accept" | "multiple" | "webkitdirectory">>,
+): Promise<File[]> {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true }, options);
   document.body.append(input);
   return new Promise<File[]>((resolve) => {

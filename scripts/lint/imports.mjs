@@ -11,6 +11,7 @@ export const phoneLibraries = {
     "@react-native-firebase",
     "expo-document-picker",
     "expo-file-system",
+    "expo-image-picker",
     "expo-local-authentication",
     "expo-modules-core",
     "expo-screen-capture",

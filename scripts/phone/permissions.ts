@@ -16,7 +16,12 @@ const ANDROID = [
   "WAKE_LOCK",
 ].map((name) => `android.permission.${name}`);
 
-const IOS = ["NSFaceIDUsageDescription", "NSLocalNetworkUsageDescription", "NSPhotoLibraryAddUsageDescription"];
+const IOS = [
+  "NSFaceIDUsageDescription",
+  "NSLocalNetworkUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
+  "NSPhotoLibraryUsageDescription",
+];
 
 const MANIFEST = "src/main/AndroidManifest.xml";
 

@@ -6,6 +6,7 @@ import { Batches, type RelocationKind } from "./batches";
 import type { FileAccess, HostFiles } from "./file-access";
 import { isHidden } from "./filter";
 import type { ListedEntry, SortOrder } from "./listing";
+import type { Places } from "./places";
 import { type AskAboutExisting, planSteps } from "./relocate/plan";
 import { sudoMayHelp } from "./sudo";
 
@@ -50,15 +51,20 @@ export class FileBrowser {
   readonly root: FileAccess;
   readonly state: StoreApi<BrowserState>;
   readonly batches = new Batches();
+  /** The tab's shell was in this folder when Files was last opened. */
+  lastShellFolder: RemotePath | undefined;
 
   private rootLease: Lease | undefined;
 
-  constructor({ changed, user, root }: HostFiles) {
+  constructor(
+    { changed, user, root }: HostFiles,
+    readonly places: Places,
+  ) {
     this.changed = changed;
     this.user = user;
     this.root = root;
     this.state = createStore<BrowserState>(() => ({
-      folder: HOME,
+      folder: places.folders.start ?? HOME,
       access: this.user,
       order: "name",
       showHidden: false,
@@ -135,6 +141,7 @@ export class FileBrowser {
     const { kind, entries } = request;
     const steps = await planSteps(await access.sftp(), { entries, destination, isMove: kind === "move" }, ask);
     if (!steps) return [];
+    this.places.noteVisit(destination);
     if (this.state.getState().pending === request) this.set({ pending: undefined });
     return (await this.batches.relocate(access, kind, steps)) ? steps.map(({ to }) => to) : [];
   }

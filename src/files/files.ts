@@ -1,8 +1,10 @@
 import type { Connections } from "~/connections/connections";
 import type { HostConnection } from "~/connections/host-connection";
+import type { Store } from "~/store";
 import { Emitter } from "~/utils/emitter";
 import { type FileAccess, HostFiles } from "./file-access";
 import { FileBrowser } from "./file-browser";
+import { Places } from "./places";
 
 /** This is all that a file browser needs of the tab that shows it. */
 interface Tab {
@@ -18,7 +20,10 @@ export class Files {
   private readonly hosts = new WeakMap<HostConnection, HostFiles>();
   private readonly browsers = new WeakMap<Tab, FileBrowser>();
 
-  constructor(private readonly connections: Connections) {
+  constructor(
+    private readonly connections: Connections,
+    private readonly store: Store,
+  ) {
     connections.changed.subscribe((connection) => this.on(connection));
   }
 
@@ -35,7 +40,7 @@ export class Files {
   of(tab: Tab): FileBrowser {
     const known = this.browsers.get(tab);
     if (known?.user.connection === tab.connection) return known;
-    const browser = new FileBrowser(this.on(tab.connection));
+    const browser = new FileBrowser(this.on(tab.connection), new Places(this.store, tab.connection.host.id));
     // Root lasts through a reconnect, but not through a failure or into a session that the user starts afresh.
     tab.ended.subscribe(() => browser.leaveRoot());
     this.browsers.set(tab, browser);

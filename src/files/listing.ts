@@ -1,18 +1,18 @@
-import { displayPath, joinPath } from "~/ssh/remote-path";
+import { displayPath, joinPath, toRemotePath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
 import { compareText, naturalKey } from "~/utils/sort";
 
 export interface ListedEntry extends RemoteEntry {
-  /** Through no symlink, so that it still means this entry if a link above it is pointed elsewhere. */
+  /** This leads through no symlink, so that it still means this entry if a symlink above it is pointed elsewhere. */
   path: RemotePath;
-  /** The name, for people. */
+  /** This is the name as people see it. */
   label: string;
   sortKey: string;
 }
 
 export interface Listing {
   realPath: RemotePath;
-  /** Folders first, then in `order`. */
+  /** Folders come first, and each kind is in `order`. */
   entries: readonly ListedEntry[];
   order: SortOrder;
   complete: boolean;
@@ -74,7 +74,7 @@ function describe(folder: RemotePath, entry: RemoteEntry): ListedEntry {
 }
 
 interface ReadOptions {
-  /** Asked as entries arrive, since the user may change it meanwhile. */
+  /** This is asked as entries arrive, since the user may change it meanwhile. */
   order: () => SortOrder;
   onPartial?: (listing: Listing) => void;
   signal?: AbortSignal;
@@ -106,4 +106,9 @@ export async function listEntries(sftp: Sftp, folder: RemotePath, signal?: Abort
   const pages: RemoteEntry[][] = [];
   await sftp.list(folder, (page) => pages.push(page), signal);
   return pages.flat();
+}
+
+/** Gives `user:group`, by number where the server tells no names. */
+export function ownerText({ owner, uid, gid }: RemoteEntry): string {
+  return owner ? displayPath(toRemotePath(owner)) : `${uid}:${gid}`;
 }

@@ -168,6 +168,7 @@ export class HostBook {
     if (this.dependents([...ids]).length > 0) throw new Error("Other hosts connect through this host");
     this.store.transaction(() => {
       this.store.tunnels.removeWhere((tunnel) => ids.has(tunnel.hostId));
+      this.store.hostFolders.removeWhere(({ id }) => ids.has(id));
       this.store.fileChecks.removeWhere((check) => ids.has(check.hostId));
       this.store.hosts.removeWhere((host) => ids.has(host.id));
     });

@@ -1,6 +1,8 @@
 export interface DeviceFiles {
   /** Opens the system's file picker. Cancelling gives an empty list. */
   pick(options?: { multiple: boolean }): Promise<PickedFile[]>;
+  /** Opens the system's photo picker, which needs no permission. Cancelling gives an empty list. */
+  pickPhotos(): Promise<PickedFile[]>;
   /**
    * Opens the system's folder picker, and copies the chosen folder into the cache. Cancelling gives undefined. A folder
    * that is past a limit is refused with `folderTooLarge` before anything is copied.

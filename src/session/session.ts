@@ -8,6 +8,7 @@ import { Pause, RETRY_DELAYS_MS } from "~/connections/retry";
 import { hasEnded } from "~/connections/status";
 import { throwIfAborted } from "~/errors/app-error";
 import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
+import type { RemotePath } from "~/ssh/sftp";
 import type { ShellExit, SshConnection } from "~/ssh/transport";
 import type { Host } from "~/store/hosts";
 import { Terminal } from "~/terminal/terminal";
@@ -38,6 +39,8 @@ export class Session {
   isInTmux = false;
   /** This is the shell that is running. Each reconnect brings a new one. */
   shell: OpenedShell | undefined;
+  /** Each shell starts in this folder, in place of the home folder. */
+  startFolder: RemotePath | undefined;
 
   private lease: Lease | undefined;
   /** This is the connection on which the account turned out to have no shell. */
@@ -159,7 +162,8 @@ export class Session {
   private async runShell(lease: Lease, withTmux: boolean, onOpen: () => void): Promise<ShellExit | undefined> {
     const { connection, signal } = lease;
     throwIfAborted(signal);
-    const opened = await openShell(connection, this.moshServers, this.terminal, withTmux ? this.tmux : undefined);
+    const tmux = withTmux ? this.tmux : undefined;
+    const opened = await openShell(connection, this.moshServers, this.terminal, tmux, this.startFolder);
     const close = () => void opened?.shell.close();
     signal.addEventListener("abort", close);
     try {

@@ -25,6 +25,7 @@ interface OpenOptions {
   tmuxSession?: string;
   /** The terminal has this size until a page has been fitted. */
   size?: TerminalSize;
+  startFolder?: Session["startFolder"];
 }
 
 /** This class holds the open tabs. */
@@ -59,10 +60,14 @@ export class Sessions {
   }
 
   /** Adds a tab and starts connecting. */
-  open(host: Host, { number = this.freeNumber(host), connect, tmuxSession, size }: OpenOptions = {}): Session {
+  open(
+    host: Host,
+    { number = this.freeNumber(host), connect, tmuxSession, size, startFolder }: OpenOptions = {},
+  ): Session {
     const session = new Session(this.connections, this.moshServers, host, this.newId(), number);
     session.tmux.otherSession.setState(tmuxSession);
     session.tmux.otherSession.subscribe(() => this.list(this.all()));
+    session.startFolder = startFolder;
     if (size) session.terminal.size = size;
     session.freshShell.subscribe(() => this.freshShell.emit(session));
     session.status.subscribe((status) => {

@@ -2,7 +2,10 @@ import type { HostConnection } from "~/connections/host-connection";
 import { AppError, hasCode } from "~/errors/app-error";
 import type { MoshFallback, MoshServers } from "~/mosh/mosh-servers";
 import type { MoshShell } from "~/mosh/mosh-shell";
+import type { RemotePath } from "~/ssh/sftp";
+import { throughSh } from "~/ssh/through-sh";
 import type { SshShell } from "~/ssh/transport";
+import { withVariables } from "~/ssh/variables";
 import type { Terminal } from "~/terminal/terminal";
 import type { TmuxStart, TmuxTab } from "~/tmux/tmux-tab";
 import { inLineMode } from "./line-mode";
@@ -11,6 +14,7 @@ import { utf8Variables } from "./locale";
 /** A page that has not loaded by then is not waited for. */
 const FIT_TIMEOUT_MS = 5000;
 const FALSE_START_MS = 10_000;
+const LOGIN_SHELL = '"${SHELL:-sh}" -l';
 
 export interface OpenedShell {
   shell: SshShell;
@@ -43,17 +47,21 @@ function whenFitted({ isFitted, visible }: Terminal): Promise<void> {
 
 /**
  * This is the one place where a tab gets its source of bytes. It opens the login shell, or a session of `tmux`,
- * and resolves with undefined when the server allows neither.
+ * in `folder` if that is given. It resolves with undefined when the server allows neither.
  */
 export async function openShell(
   connection: HostConnection,
   moshServers: MoshServers,
   terminal: Terminal,
   tmux: TmuxTab | undefined,
+  folder: RemotePath | undefined,
 ): Promise<OpenedShell | undefined> {
   try {
-    const { state: found, command } = (await tmux?.prepare()) ?? {};
-    if (command) await whenFitted(terminal);
+    const { state: found, command: attach } = (await tmux?.prepare()) ?? {};
+    if (attach) await whenFitted(terminal);
+    const command = folder
+      ? throughSh(withVariables(`cd "$folder"; exec ${attach ?? LOGIN_SHELL}`, { folder }))
+      : attach;
     const { size } = terminal;
     const mosh = connection.host.useMosh ? await moshServers.openShell(connection, { ...size, command }) : undefined;
     if (typeof mosh === "object") return { ...observe(mosh), tmux: found, mosh };

@@ -53,7 +53,7 @@ export function findMisplaced(template: Template): MisplacedVariable | undefined
  * and history expansion can miss them, so \ and ! go outside. A plain word is quoted too, or it could be a keyword, an
  * alias, an assignment or the end of a variable's name.
  */
-function quoteWord(value: string): string {
+export function quoteWord(value: string): string {
   return value.replace(/(['\\!])|[^'\\!]+/g, (text, special) => (special ? `\\${text}` : `'${text}'`)) || "''";
 }
 

@@ -3,6 +3,7 @@ import { Collection, type Identified, type Layout } from "./collection";
 import { credentialSchema } from "./credentials";
 import { fileCheckSchema } from "./file-checks";
 import { groupSchema } from "./groups";
+import { hostFoldersSchema } from "./host-folders";
 import { hostSchema } from "./hosts";
 import type { JournaledStorage } from "./journal";
 import { hostKeyRuleSchema, knownHostSchema } from "./known-hosts";
@@ -42,6 +43,7 @@ export const registry = {
   pluginLog: valuePerId("plugin/<id>/log", pluginLogSchema),
   /** Each draft is the unsaved text of one file, sealed with the vault key. */
   drafts: valuePerId("draft/<id>", z.string()),
+  hostFolders: collection(hostFoldersSchema, "keyPerRecord"),
   fileChecks: collection(fileCheckSchema),
   moshServers: collection(moshServerSchema),
   stagingFolders: collection(stagingRecordSchema, "keyPerRecord"),

@@ -17,12 +17,14 @@ const COMMAND_END = /[\x07\x18\x1a\x1b]/g;
 /** ConEmu and Windows Terminal use OSC 9 with a number for progress bars, the current folder and the like. */
 const NUMBERED_EXTENSION = /^(?:\d|1[0-2])(?:;|$)/;
 
-/** These are the last title, alert and copy in one piece of output. */
+/** These are the last title, alert, copy and folder in one piece of output. */
 export interface Signals {
   title?: string;
   /** This is the text of a notification. It is empty for the bell. */
   alert?: string;
   copy?: string;
+  /** This is the URL by which a shell tells its folder (OSC 7). Each character stands for one byte. */
+  folderUrl?: string;
 }
 
 /** This class finds what a shell's output says to the app, rather than to the screen. It needs no page, and answers nothing. */
@@ -45,8 +47,13 @@ export class SignalReader {
     }
     this.unfinished = UNFINISHED_SIGNAL.exec(bytes.slice(-LONGEST_SIGNAL))?.[0] ?? "";
     // Only the last of each kind is decoded, so that a flood of them costs little.
-    const { title, alert, copy } = this.found;
-    return { title: title && shortText(title), alert: alert && shortText(alert), copy: copy && decode(copy) };
+    const { title, alert, copy, folderUrl } = this.found;
+    return {
+      title: title && shortText(title),
+      alert: alert && shortText(alert),
+      copy: copy && decode(copy),
+      folderUrl,
+    };
   }
 
   private readToSignal(bytes: string, from: number): number {
@@ -73,6 +80,8 @@ export class SignalReader {
     const [code, argument] = splitOnce(command);
     if (code === "0" || code === "2") {
       this.found.title = this.title = argument;
+    } else if (code === "7") {
+      this.found.folderUrl = argument;
     } else if (code === "9" && !NUMBERED_EXTENSION.test(argument)) {
       this.found.alert = argument;
     } else if (code === "777") {

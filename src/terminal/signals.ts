@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { RemotePath } from "~/ssh/sftp";
 import { Emitter } from "~/utils/emitter";
+import { parseFolderUrl } from "./folder-url";
 import { SignalReader } from "./signal-reader";
 
 export interface CopyRequest {
@@ -23,14 +25,23 @@ export class ProgramSignals {
   readonly alerted = new Emitter<string>();
 
   private reader = new SignalReader();
+  private folderUrls: { first: string; last: string } | undefined;
 
   constructor(private readonly visible: StoreApi<boolean>) {
     visible.subscribe((inView) => inView && this.wantsAttention.setState(false));
   }
 
+  /** This is the folder that the shell last told. Another host's, as after a further `ssh`, does not count. */
+  get folder(): RemotePath | undefined {
+    if (!this.folderUrls) return undefined;
+    const [first, last] = [this.folderUrls.first, this.folderUrls.last].map(parseFolderUrl);
+    return first?.host === last?.host ? last?.path : undefined;
+  }
+
   noteOutput(base64: string): void {
-    const { title, alert, copy } = this.reader.read(base64);
+    const { title, alert, copy, folderUrl } = this.reader.read(base64);
     const wasInView = this.visible.getState();
+    if (folderUrl) this.folderUrls = { first: this.folderUrls?.first ?? folderUrl, last: folderUrl };
     if (title !== undefined) this.title.setState(title);
     if (copy !== undefined) this.copyRequest.setState({ text: copy, wasInView }, true);
     if (alert === undefined) return;
@@ -40,6 +51,7 @@ export class ProgramSignals {
 
   noteShellEnd(): void {
     this.reader = new SignalReader();
+    this.folderUrls = undefined;
     this.title.setState("");
   }
 }

@@ -1,7 +1,9 @@
 // These are all the commands that Whelk gives tmux. They pass through the login shell, so they hold no backslash and no
 // exclamation mark that fish or csh would change, and no name that the server chose.
 import { quote } from "shlex";
+import type { RemotePath } from "~/ssh/sftp";
 import { throughSh } from "~/ssh/through-sh";
+import { withVariables } from "~/ssh/variables";
 import type { HistoryRequest } from "~/terminal/protocol";
 import { SEPARATE_EMOJI_MODE } from "~/terminal/widths";
 
@@ -80,6 +82,18 @@ export function selectScript(tab: string | undefined, sessionId: string, windowI
   if (tab === undefined) return script(select);
   const switchClient = `exec tmux switch-client -E -c "$client" -t ${quote(sessionId)}`;
   return script(findClient(tab), '[ -n "$client" ] || exit 1', select, switchClient);
+}
+
+/** Prints `marker`, and then the folder of the pane that the tab shows. */
+export function folderScript(tab: string, marker: string): string {
+  const print = `exec tmux -u display-message -p -t "$session:" '${marker}#{pane_current_path}'`;
+  return script(findClient(tab), '[ -n "$client" ] || exit 1', print);
+}
+
+/** The window takes its folder from this script, since tmux would run a `#(command)` in the argument of `-c`. */
+export function newWindowScript(tab: string, folder: RemotePath): string {
+  const open = withVariables('cd "$folder" && exec tmux new-window -t "$session:"', { folder });
+  return script(findClient(tab), '[ -n "$client" ] || exit 1', open);
 }
 
 /** A session that has already gone is no failure. */

@@ -1,13 +1,17 @@
 import { createStore } from "zustand/vanilla";
 import type { HostConnection } from "~/connections/host-connection";
 import { AppError } from "~/errors/app-error";
+import { toRemotePath } from "~/ssh/remote-path";
+import type { RemotePath } from "~/ssh/sftp";
 import type { HistorySource } from "~/terminal/remote-history";
 import { parseListing, type TmuxSession, type TmuxWindow } from "./listing";
 import {
   attachScript,
   endScript,
+  folderScript,
   historyScript,
   listScript,
+  newWindowScript,
   NOT_INSTALLED,
   PROGRAM_HAS_SCREEN,
   selectScript,
@@ -81,6 +85,19 @@ export class TmuxTab {
   async switchTo(session: TmuxSession, window: TmuxWindow): Promise<void> {
     await this.run(selectScript(this.name, session.id, window.id));
     this.remember(session);
+  }
+
+  /** Gives the folder of the pane that the tab shows, if tmux knows it. */
+  async currentFolder(): Promise<RemotePath | undefined> {
+    const marker = "whelk-folder:";
+    const { stdout } = await this.connection().exec(folderScript(this.name, marker));
+    const folder = stdout.split(marker)[1]?.slice(0, -1);
+    return folder ? toRemotePath(folder) : undefined;
+  }
+
+  /** Adds a window in `folder` to the session that the tab shows. */
+  openWindow(folder: RemotePath): Promise<void> {
+    return this.run(newWindowScript(this.name, folder));
   }
 
   /** Ends the tab's own session, with all that runs in it. */

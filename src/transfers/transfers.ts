@@ -51,12 +51,13 @@ export class Transfers extends TransferQueue {
     this.add(access, jobs);
   }
 
+  /** Queues the files, and gives the id of each one's transfer. */
   upload(
     access: FileAccess,
     folder: RemotePath,
     files: readonly PickedFile[],
     ask: UploadQuestions["aboutFile"],
-  ): void {
+  ): string[] {
     const requests = files.map(({ name, size }): Request => {
       return { direction: "up", remotePath: uploadPath(folder, name), isFolder: false, size };
     });
@@ -65,6 +66,7 @@ export class Transfers extends TransferQueue {
     const jobs = records.map((stored, index) => uploadJob(this.context, stored, questions, files[index]));
     this.add(access, jobs);
     void this.copyAhead(records, files);
+    return records.map(({ record }) => record.id);
   }
 
   uploadFolder(access: FileAccess, parent: RemotePath, folder: PickedFolder, questions: UploadQuestions): void {

@@ -113,3 +113,35 @@ test.describe("a server with no SFTP", () => {
     await expect(page.getByRole("heading", { name: "This server does not offer SFTP" })).toBeVisible();
   });
 });
+
+test("a bookmark leads a move to its folder, and paths go to the terminal", async ({
+  app,
+  page,
+  practice: { home },
+}) => {
+  const files = filesOf(page);
+  await mkdir(`${home}/old logs`);
+  await Promise.all([writeFile(`${home}/a.log`, "new"), writeFile(`${home}/old logs/a.log`, "old")]);
+  await app.openSession();
+  await files.show();
+  await files.row("old logs").click();
+  await app.button("Places").click();
+  await page.getByRole("checkbox", { name: "Bookmark this folder" }).click();
+  await files.choose("Home folder");
+
+  await files.act("a.log", "Move to");
+  await expect(app.button("Move here")).toBeDisabled();
+  await app.button("Places").click();
+  await app.button(`${home}/old logs`).click();
+  await app.button("Move here").click();
+  await files.choose("Keep both");
+  await expect.poll(files.names).toEqual(["a (2).log", "a.log"]);
+  expect(await readdir(home)).not.toContain("a.log");
+
+  await files.menu("Insert path");
+  await app.tool("Send file");
+  const choosing = page.waitForEvent("filechooser");
+  await files.choose("Choose photos");
+  await (await choosing).setFiles({ name: "graph.png", mimeType: "image/png", buffer: Buffer.from("picture") });
+  await expect.poll(() => readFile(`${home}/whelk-uploads/graph.png`, "utf8").catch(String)).toBe("picture");
+});

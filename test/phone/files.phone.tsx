@@ -1,12 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { createDeviceFiles } from "~/native/files/device-files";
 import { localModules } from "./support/local-modules";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const files = createDeviceFiles();
@@ -27,6 +32,15 @@ test("a cancelled picker gives no files", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await files.pick()).toEqual([]);
   expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: false, copyToCacheDirectory: false });
+});
+
+test("a picked photo is named for its format, and the picker's copy is taken over", async () => {
+  const source = new File(Paths.cache, "1F3A.jpg");
+  source.write("photo");
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: source.uri, fileName: "IMG_1.HEIC", fileSize: 900 }] });
+  const [picked] = await files.pickPhotos();
+  expect(picked).toMatchObject({ name: "IMG_1.jpg", size: 5 });
+  expect([await (await copyOf(picked)).text(), source.exists]).toEqual(["photo", false]);
 });
 
 test("releasing a picked file deletes every copy, and never Android's original", async () => {

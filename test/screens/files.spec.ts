@@ -64,3 +64,29 @@ test("changing", async ({ page, stage, ui, scene }) => {
   stage.fail("sftp.removeDirectory", "permissionDenied");
   await scene("problem", ui.text("errors.permissionDenied"));
 });
+
+test("moving", async ({ page, stage, ui, scene }) => {
+  await ui.tool("files.send.tool");
+  await scene("send", ui.control("files.send.photos"));
+  await ui.dismiss();
+  await ui.tool("session.views.files");
+  await ui.press("files.menu");
+  await ui.choose("files.select.start");
+  for (const name of ["logs", "nginx.conf"]) await ui.press(name);
+  await ui.press("files.select.relocate");
+  await scene("move-or-copy", ui.control("files.move.start"));
+  await ui.choose("files.move.start");
+  await ui.press("backups");
+  await scene("destination", ui.heading("files.empty.title"));
+  await ui.press("files.places.title");
+  for (const box of [0, 1]) await page.getByRole("checkbox").nth(box).click();
+  await scene("places", ui.heading("files.places.start"));
+  await ui.dismiss();
+
+  stage.fail("sftp.rename", "permissionDenied");
+  await ui.press("files.move.here");
+  await ui.press("files.up");
+  await scene("not-moved", ui.control("files.failureDetails"));
+  await ui.press("files.failureDetails");
+  await scene("not-moved-details", ui.control("transfers.failures.retry"));
+});

@@ -6,8 +6,9 @@ import { DetailLine } from "~/components/detail-line";
 import type { IconName } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
+import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
-import type { ListedEntry } from "~/files/listing";
+import { type ListedEntry, ownerText } from "~/files/listing";
 import { formatMode } from "~/files/mode";
 import type { LinkTarget } from "~/files/operations";
 import { useFormat } from "~/hooks/use-format";
@@ -25,7 +26,7 @@ const ICONS: Record<ListedEntry["kind"], IconName> = {
 interface EntryRowProps {
   browser: FileBrowser;
   entry: ListedEntry;
-  /** A symlink's, once it has been read. */
+  /** A symlink has this once it has been read. */
   target?: LinkTarget;
   onPress: EntryPress;
 }
@@ -40,8 +41,9 @@ export const EntryRow = memo(function EntryRow({ browser, entry, target, onPress
   const { kind, label } = entry;
   const isFolder = (target?.stat ?? entry).kind === "directory";
   const size = kind === "file" ? format.bytes(entry.size) : undefined;
-  // As `ls -l --time-style=long-iso` writes them, which lines up and fits the narrowest phone.
+  // The form is that of `ls -l --time-style=long-iso`, which lines up and fits the narrowest phone.
   const facts = `${formatMode(entry)} ${dayjs(entry.modifiedAt * 1000).format("YYYY-MM-DD HH:mm")}`;
+  const owner = ownerText(entry);
   const targetText = target ? displayPath(target.path) : "…";
   const link = kind === "symlink" && `${target?.broken ? `${t("files.broken")} ` : ""}-> ${targetText}`;
 
@@ -49,10 +51,15 @@ export const EntryRow = memo(function EntryRow({ browser, entry, target, onPress
     <Row
       role={selecting ? "checkbox" : "button"}
       aria-checked={selected}
-      aria-label={[label, t(`files.kinds.${kind}`), link, size, facts].filter(Boolean).join(", ")}
+      aria-label={[label, t(`files.kinds.${kind}`), link, size, facts, owner].filter(Boolean).join(", ")}
       icon={selecting ? (selected ? "check-square" : "square") : ICONS[kind]}
       iconTone={(selected ?? isFolder) ? "accent" : "ink"}
       title={label}
+      tag={
+        <Text variant="detail" numberOfLines={1} className="flex-1 text-right">
+          {owner}
+        </Text>
+      }
       onPress={selecting ? toggle : () => onPress("row", entry, target)}
       onLongPress={toggle}
       control={

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -6,6 +7,7 @@ import { UnsavedEdits } from "~/areas/editor/unsaved-edits";
 import { RootBanner } from "~/areas/sudo/root-banner";
 import type { FileBrowser } from "~/files/file-browser";
 import { filterEntries } from "~/files/filter";
+import { followShell } from "~/files/terminal-paths";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useCore } from "~/hooks/use-core";
 import { useSearch } from "~/hooks/use-search";
@@ -19,13 +21,23 @@ import { PathBar } from "./path-bar";
 import { ProblemBanner } from "./problem-banner";
 import { SelectionBar } from "./selection-bar";
 import { useListing } from "./use-listing";
+import { PaneSession } from "./use-terminal-actions";
+
+/** A folder counts as recent once it has been in view this long, so that those on the way to it do not. */
+const VISIT_MS = 4000;
 
 /** This pane shows a session's files. All that it must remember while it is out of sight is in its `FileBrowser`. */
 export function FilesPane({ session }: { session: Session }) {
   const { files } = useCore();
   const browser = useStore(session.status, () => files.of(session));
   const folder = useStore(browser.state, (state) => state.folder);
-  return <Folder key={`${session.id}/${browser.user.connection.id}/${folder}`} browser={browser} />;
+  // If the shell's folder cannot be found out, the browser stays where it was.
+  useEffect(() => void followShell(session, browser).catch(() => {}), [session, browser]);
+  return (
+    <PaneSession value={session}>
+      <Folder key={`${session.id}/${browser.user.connection.id}/${folder}`} browser={browser} />
+    </PaneSession>
+  );
 }
 
 function Folder({ browser }: { browser: FileBrowser }) {
@@ -40,6 +52,12 @@ function Folder({ browser }: { browser: FileBrowser }) {
   );
   const listing = useListing(browser);
   const { found: rows, query: filter } = useSearch(listing.entries, typed, filterEntries);
+
+  const visited = listing.complete ? listing.location : undefined;
+  useEffect(() => {
+    const timer = setTimeout(() => visited && browser.places.noteVisit(visited), VISIT_MS);
+    return () => clearTimeout(timer);
+  }, [browser, visited]);
 
   useBackHandler(selection !== undefined || filtering, () =>
     browser.set(selection ? { selection: undefined } : { filter: undefined }),

@@ -4,8 +4,11 @@ import { IconButton } from "~/components/icon-button";
 import { showActions } from "~/components/sheets/choices";
 import type { FileBrowser } from "~/files/file-browser";
 import { useAttempt } from "~/hooks/use-attempt";
+import { useCore } from "~/hooks/use-core";
+import { useRecord } from "~/hooks/use-stored";
 import { baseName, displayPath, parentPath } from "~/ssh/remote-path";
 import { Breadcrumb } from "./breadcrumb";
+import { showPlaces } from "./places-sheet";
 import { useFolderActions } from "./use-folder-actions";
 import type { FolderListing } from "./use-listing";
 
@@ -20,6 +23,13 @@ export function PathBar({ browser, listing, filtering }: PathBarProps) {
   const attempt = useAttempt();
   const { goTo, menu } = useFolderActions(browser, listing);
   const { location } = listing;
+  const { hostId } = browser.places;
+  const bookmarks = useRecord(useCore().store.hostFolders, hostId)?.bookmarks;
+
+  async function choosePlace(): Promise<void> {
+    const folder = await showPlaces({ hostId, current: location });
+    if (folder) browser.open(folder);
+  }
 
   return (
     <>
@@ -37,6 +47,12 @@ export function PathBar({ browser, listing, filtering }: PathBarProps) {
           />
         ) : null}
       </View>
+      <IconButton
+        icon="bookmark"
+        tone={location && bookmarks?.includes(location) ? "accent" : "ink"}
+        label={t("files.places.title")}
+        onPress={() => attempt(choosePlace)}
+      />
       <IconButton
         icon="search"
         tone={filtering ? "accent" : "ink"}

@@ -5,7 +5,8 @@ import { useOpenViewer } from "~/areas/viewer/use-open-viewer";
 import type { Action } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
 import type { FileBrowser } from "~/files/file-browser";
-import type { ListedEntry } from "~/files/listing";
+import { type ListedEntry, ownerText } from "~/files/listing";
+import { formatMode } from "~/files/mode";
 import { changeMode, renameEntry } from "~/files/operations";
 import { useCopy } from "~/hooks/use-copy";
 import { displayPath } from "~/ssh/remote-path";
@@ -14,11 +15,13 @@ import { relocationActions } from "./batch-looks";
 import { showPermissions } from "./file-permissions-sheet";
 import { useDeleteEntries } from "./use-delete-entries";
 import { useNamePrompt } from "./use-name-prompt";
+import { useTerminalActions } from "./use-terminal-actions";
 
 /** `content` is the entry itself, or what a symlink leads to: undefined if that is nothing. */
 export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, content?: RemoteStat) => Action[] {
   const { t } = useTranslation();
   const copy = useCopy();
+  const terminalActions = useTerminalActions(browser);
   const askName = useNamePrompt();
   const deleteEntries = useDeleteEntries(browser);
   const openEditor = useOpenEditor();
@@ -72,9 +75,16 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
       { icon: "edit-2", label: t("common.rename"), run: () => rename(entry) },
       ...relocationActions(t, browser, [entry]),
     );
-    if (content) actions.push({ icon: "lock", label: t("files.permissions.title"), run: () => chmod(entry, content) });
+    if (content)
+      actions.push({
+        icon: "lock",
+        label: t("files.permissions.title"),
+        detail: content === entry ? `${formatMode(entry)} ${ownerText(entry)}` : undefined,
+        run: () => chmod(entry, content),
+      });
     actions.push(
       { icon: "clipboard", label: t("files.copyPath"), run: () => copy(displayPath(path)) },
+      ...terminalActions(path, content?.kind === "directory"),
       { icon: "trash-2", label: t("common.delete"), destructive: true, run: () => deleteEntries([entry]) },
     );
     return actions;

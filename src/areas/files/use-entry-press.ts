@@ -27,6 +27,7 @@ export function useEntryPress(browser: FileBrowser, location: RemotePath): Entry
         const content = target ? target.stat : entry;
         if (part === "row" && content?.kind === "directory") return browser.open(joinPath(location, entry.name));
         if (part === "row" && !content && !target?.broken) throw new AppError("permissionDenied");
+        browser.places.noteVisit(location);
         await showActions(entry.label, actionsFor(entry, content));
       }),
   });

@@ -11,6 +11,7 @@ import { createEntry, locate } from "~/files/operations";
 import { displayPath, joinPath } from "~/ssh/remote-path";
 import type { FolderListing } from "./use-listing";
 import { useNamePrompt } from "./use-name-prompt";
+import { useTerminalActions } from "./use-terminal-actions";
 
 interface FolderActions {
   goTo: () => Promise<unknown>;
@@ -20,6 +21,7 @@ interface FolderActions {
 export function useFolderActions(browser: FileBrowser, { location, refresh }: FolderListing): FolderActions {
   const { t } = useTranslation();
   const router = useRouter();
+  const terminalActions = useTerminalActions(browser);
   const askName = useNamePrompt();
   const sudo = useBrowseAsRoot();
   const { upload, uploadFolder } = useTransferActions();
@@ -72,6 +74,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
       { icon: "file-plus", label: t("files.create.file"), run: () => create("file") },
       { icon: "check-square", label: t("files.select.start"), run: () => browser.set({ selection: new Set() }) },
       { icon: "corner-down-right", label: t("files.goTo.title"), run: goTo },
+      ...(location ? terminalActions(location, true) : []),
       { icon: "list", label: t("files.sort.title"), detail: t(`files.sort.${order}`), run: sort },
       {
         icon: showHidden ? "eye-off" : "eye",

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { showSnippetDrawer } from "~/areas/snippets/snippet-drawer-sheet";
 import { KeyToolbar } from "~/areas/terminal/key-toolbar";
 import { type Tool, ToolTile } from "~/areas/terminal/tool-tile";
+import { useSendToTerminal } from "~/areas/transfers/use-send-to-terminal";
 import { viewIcons } from "~/components/session-looks";
 import { useCore } from "~/hooks/use-core";
 import { type Pane, type PaneView, paneViews } from "~/session/workspace";
@@ -15,6 +16,7 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
   const { t } = useTranslation();
   const { workspace } = useCore();
   const tabs = useTabActions();
+  const sendFile = useSendToTerminal(session);
   const showMenu = useSessionMenu(session);
 
   const viewTool = (target: PaneView): Tool => ({
@@ -29,6 +31,7 @@ export function SessionToolbar({ pane: { session, view } }: { pane: Pane }) {
     const tools: Tool[] = [
       snippets,
       ...paneViews.filter((other) => other !== view).map(viewTool),
+      { icon: "paperclip", label: t("files.send.tool"), run: sendFile },
       { icon: "layers", label: t("tabs.title"), run: () => void showTabSwitcher({}) },
       { icon: "more-horizontal", label: t("toolbar.menu"), run: showMenu },
       { icon: "power", label: t("session.disconnect"), tone: "danger", run: () => tabs.disconnect(session) },

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
@@ -31,7 +32,20 @@ export function createDeviceFiles(): DeviceFiles {
   return {
     async pick({ multiple } = { multiple: false }) {
       const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false });
-      return Promise.all((assets ?? []).map(adoptPickedFile));
+      return Promise.all((assets ?? []).map((asset) => adoptPickedFile(asset, Platform.OS === "ios")));
+    },
+    async pickPhotos() {
+      const { assets } = await launchImageLibraryAsync({
+        allowsMultipleSelection: true,
+        // This turns HEIC, which few programs on a server read, into JPEG.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      });
+      const adopting = (assets ?? []).map(({ uri, fileName }) => {
+        // The name and size in the library may be those of another format than the copy has.
+        const { name, extension, size } = new File(uri);
+        return adoptPickedFile({ uri, size, name: (fileName ?? name).replace(/(\.\w+)?$/, extension) }, true);
+      });
+      return Promise.all(adopting);
     },
     pickFolder: (options) => pickFolder(options, reopen),
     reserve: async (name) => reopen(ScratchFile.create("outgoing", name).id),

@@ -1,23 +1,25 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
-import { Platform } from "react-native";
 import { AppError } from "~/errors/app-error";
 import type { PickedFile } from "~/services/device-files";
 import { readRange, ScratchFile } from "./scratch";
 
 /**
- * iOS's picker gives a copy, which is moved at once to where a later launch would sweep it. Android's gives the
- * user's original as a `content://` URI, which is copied only when it has to be.
+ * The photo picker and iOS's file picker give a copy, which is moved at once to where a later launch would sweep it.
+ * Android's file picker gives the user's original as a `content://` URI, which is copied only when it has to be.
  */
-export async function adoptPickedFile({ uri, name, size }: DocumentPickerAsset): Promise<PickedFile> {
+export async function adoptPickedFile(
+  { uri, name, size }: Pick<DocumentPickerAsset, "uri" | "name" | "size">,
+  isCopy: boolean,
+): Promise<PickedFile> {
   let copy: Promise<ScratchFile> | undefined;
   const ownCopy = () =>
-    (copy ??= makeOwnCopy(uri).catch((error: unknown) => {
+    (copy ??= makeOwnCopy(uri, isCopy).catch((error: unknown) => {
       copy = undefined;
       throw error;
     }));
-  if (Platform.OS === "ios") await ownCopy();
+  if (isCopy) await ownCopy();
 
   return {
     name,
@@ -45,10 +47,10 @@ export async function adoptPickedFile({ uri, name, size }: DocumentPickerAsset):
   };
 }
 
-async function makeOwnCopy(uri: string): Promise<ScratchFile> {
+async function makeOwnCopy(uri: string, isCopy: boolean): Promise<ScratchFile> {
   const scratch = ScratchFile.create("picked", "file");
   try {
-    if (Platform.OS === "ios") {
+    if (isCopy) {
       await new File(uri).move(scratch.file);
     } else {
       await new File(uri).copy(scratch.file);
