@@ -46,6 +46,7 @@ test("a host that the user has renamed is not doubled", async () => {
 test.each([
   ["HostName other.test", false],
   ["ProxyJump gate.test", false],
+  ["HostKeyAlias other", false],
   ["ServerAliveInterval 5", true],
 ])("after an update with %j, the saved password is still linked: %s", async (line, isLinked) => {
   const { core, take, host } = createImporter({ username: "admin" });

@@ -142,10 +142,11 @@ export class HostPlanner {
     const credential = this.context.store.credentials.get(saved.credentialId);
     const { credentialId, candidateKeyIds = [credentialId] } = keys.fields;
     // A file must not be able to have a saved password sent to another machine.
-    const movesPassword = credential?.type === "password" && destinationKey(saved) !== destinationKey(destination);
+    const hasNewAlias = wanted.hostKeyAlias !== undefined && wanted.hostKeyAlias !== saved.hostKeyAlias;
+    const mayBeOtherMachine = hasNewAlias || destinationKey(saved) !== destinationKey(destination);
     if (credential ? keys.areNamed && !candidateKeyIds.includes(credential.id) : credentialId) {
       Object.assign(wanted, keys.fields);
-    } else if (movesPassword) {
+    } else if (credential?.type === "password" && mayBeOtherMachine) {
       wanted.credentialId = undefined;
     }
 
