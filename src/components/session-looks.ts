@@ -17,4 +17,9 @@ export const stateLooks: Record<ShownState, { icon: IconName; tone: Tone }> = {
   failed: { icon: "alert-circle", tone: "danger" },
 };
 
-export const viewIcons: Record<PaneView, IconName> = { terminal: "terminal", files: "folder", tunnels: "shuffle" };
+export const viewIcons: Record<PaneView, IconName> = {
+  terminal: "terminal",
+  files: "folder",
+  tunnels: "shuffle",
+  status: "activity",
+};

@@ -3,7 +3,7 @@ import { sortByText } from "~/utils/sort";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
 
-export const paneViews = ["terminal", "files", "tunnels"] as const;
+export const paneViews = ["terminal", "files", "tunnels", "status"] as const;
 
 export type PaneView = (typeof paneViews)[number];
 type PaneIndex = 0 | 1;

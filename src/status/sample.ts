@@ -8,6 +8,8 @@ export interface Sample {
   /** This is a name such as "Debian GNU/Linux 12 (bookworm)" or "Darwin 23.1.0". */
   system?: string;
   isRoot: boolean;
+  /** This is true if the account is in a group that may read systemd's whole journal. */
+  readsJournal?: boolean;
   uptimeSeconds?: number;
   /** These are the load averages over 1, 5 and 15 minutes. */
   load?: [number, number, number];
@@ -59,6 +61,8 @@ export interface Process {
   bootId: string;
   name: string;
   user?: string;
+  /** This is true if the process is known to belong to another account than the one that took the sample. */
+  isForeign: boolean;
   commandLine?: string;
   /** This is the share of one core since the sample before, so it can pass 1. */
   cpu?: number;

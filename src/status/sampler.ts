@@ -78,8 +78,8 @@ export class Sampler {
     const output = await this.readUntil(`\n${this.mark} end\n`);
     const readings = output.split(`\n${this.mark} baselineEnd`).map((text) => splitParts(text, this.mark));
     if (needsBaseline) {
-      const { kernel, release, uid, cores, pageSize, bootId } = (this.previous = readings[0]!);
-      this.facts = { kernel, release, uid, cores, pageSize, bootId };
+      const { kernel, release, uid, groups, pid, cores, pageSize, bootId } = (this.previous = readings[0]!);
+      this.facts = { kernel, release, uid, groups, pid, cores, pageSize, bootId };
     }
     const parts = { ...this.facts, ...readings.pop() };
     const sample = parseSample(parts, this.previous);

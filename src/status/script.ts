@@ -1,9 +1,14 @@
+/** This template tag keeps backslashes, and drops the comments and indentation that the server does not need. */
+export function shellScript(text: TemplateStringsArray, ...values: (string | number)[]): string {
+  return String.raw(text, ...values).replace(/^ *(#.*\n)?/gm, "");
+}
+
 /**
  * This script only defines functions. `sh` reads it from stdin, so no login shell parses it and no file is written. Each
  * later line of input calls some of the functions, and between those lines nothing runs. `$mark` starts each heading,
  * and is random so that no name on the server can pass for one.
  */
-export const SCRIPT = String.raw`
+export const SCRIPT = shellScript`
 exec 2>/dev/null
 LC_ALL=C; PATH=$PATH:/usr/sbin:/sbin; SYSTEMD_COLORS=0; export LC_ALL PATH SYSTEMD_COLORS
 unset COLUMNS LANGUAGE
@@ -24,6 +29,8 @@ facts() {
   part kernel; uname -sr
   part release; grep '^PRETTY_NAME=' /etc/os-release
   part uid; id -u
+  part groups; id -Gn
+  part pid; echo $$
   part cores; getconf _NPROCESSORS_ONLN || sysctl -n hw.ncpu
   part pageSize; getconf PAGESIZE || awk '/^KernelPageSize/ { print $2 * 1024; exit }' /proc/self/smaps
   part bootId; cat /proc/sys/kernel/random/boot_id
@@ -126,4 +133,4 @@ containers() {
 ports() {
   part ports; [ -d /proc/net ] && { within 4 ss -ltunp || within 4 netstat -ltunp || within 2 netstat -ltun; } || part portsUnknown
 }
-`.replace(/^ *(#.*\n)?/gm, "");
+`;

@@ -1,23 +1,17 @@
-import { quote } from "shlex";
 import { onTestFinished } from "vitest";
-import { signIn } from "../harness/client";
+import { createTestCore } from "../fakes/core";
+import { addServerHost } from "../harness";
 import { forTest } from "../harness/lifetimes";
-import { startPrivateMachine } from "../harness/private-machine";
+import { startStatusMachine } from "../harness/status-machine";
 
-const PATH = "/srv/bin:/usr/bin:/bin";
+/** A FUSE mount whose server never reads holds up every call, as NFS does when its server has gone. */
+export const HANG_A_MOUNT = `mkdir -p /srv/nas/hung; exec 3<>/dev/fuse
+    mount -i -t fuse -o fd=3,rootmode=40000,user_id=1000,group_id=1000 nas /srv/nas/hung; sleep 600 >/dev/null 2>&1 &`;
 
-/** Signs in to a private machine. `install` adds a script that is found before any real program of that name. */
-export async function connectToMachine(engine, { sudoers = ["admin ALL=(ALL) ALL"], config = {}, setUp = ":" } = {}) {
-  const machine = await forTest(
-    startPrivateMachine({
-      sudoers: [`Defaults secure_path="${PATH}"`, ...sudoers],
-      config: { SetEnv: `PATH=${PATH}`, ...config },
-    }),
-  );
-  await machine.asRoot(`mkdir /srv/bin\n${setUp}`);
-  const ssh = await signIn(engine.transport, machine);
-  onTestFinished(() => ssh.close());
-  const install = (name: string, script: string) =>
-    machine.asRoot(`printf '%s\\n' '#!/bin/sh' ${quote(script)} >/srv/bin/${name}; chmod 755 /srv/bin/${name}`);
-  return { machine, ssh, install };
+export async function connectToMachine({ transport }, options: Parameters<typeof startStatusMachine>[0] = {}) {
+  const machine = await forTest(startStatusMachine(options));
+  const core = createTestCore({ transport });
+  const connection = core.connections.of(await addServerHost(core, machine));
+  onTestFinished(() => connection.close());
+  return { machine, core, connection, ssh: await connection.lease({ purpose: "job" }).whenOpen() };
 }

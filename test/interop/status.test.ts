@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { Sampler } from "~/status/sampler";
 import { startEngine } from "../harness";
 import { forFile } from "../harness/lifetimes";
-import { connectToMachine } from "./status-support";
+import { connectToMachine, HANG_A_MOUNT } from "./status-support";
 
 const engine = await forFile(startEngine());
 const DISK = "/srv/it's 100% $(x) ü\\ 1";
@@ -11,11 +11,10 @@ const MOUNT_DISK = `disk="/srv/it's"' 100% $(x) ü\\ 1'; mkdir "$disk"
   mount -t tmpfs -o size=10m,nr_inodes=100 tmpfs "$disk"; head -c 9500000 /dev/zero >"$disk/big"`;
 const LINK_BUSYBOX = "for name in $(busybox --list); do ln -s $(command -v busybox) /srv/bin/$name; done";
 const ONLY_SRV_BIN = { SetEnv: "PATH=/srv/bin" };
-const hasBusyBox = existsSync("/usr/bin/busybox");
 
 const TOOLS = [
   { name: "GNU", setUp: ":" },
-  ...(hasBusyBox ? [{ name: "BusyBox", setUp: LINK_BUSYBOX, config: ONLY_SRV_BIN }] : []),
+  { name: "BusyBox", setUp: LINK_BUSYBOX, config: ONLY_SRV_BIN },
 ];
 
 const numbersIn = (text: string) => text.match(/\d+/g).map(Number);
@@ -78,23 +77,26 @@ test.each(["bash", "dash", "zsh", "fish", "tcsh"].filter((name) => existsSync(`/
   },
 );
 
-// A FUSE mount whose server never reads holds up every call, as NFS does when its server has gone.
 test.runIf(existsSync("/dev/fuse")).each(TOOLS)("with $name, a hung mount hides no other", async (tools) => {
-  const hang = `mkdir /srv/hung; exec 3<>/dev/fuse
-    mount -i -t fuse -o fd=3,rootmode=40000,user_id=1000,group_id=1000 nas /srv/hung; sleep 600 >/dev/null 2>&1 &`;
   const { machine, ssh } = await connectToMachine(engine, {
     ...tools,
-    setUp: `${tools.setUp}\n${hang}\n${MOUNT_DISK}`,
+    setUp: `${tools.setUp}\n${HANG_A_MOUNT}\n${MOUNT_DISK}`,
   });
   const sampler = await Sampler.start(ssh);
   for (const { fileSystems } of [await sampler.sample(), await sampler.sample()]) {
-    expect(fileSystems[0]).toEqual({ path: "/srv/hung", device: "nas", type: "fuse", isReadOnly: false, isHung: true });
+    expect(fileSystems[0]).toEqual({
+      path: "/srv/nas/hung",
+      device: "nas",
+      type: "fuse",
+      isReadOnly: false,
+      isHung: true,
+    });
     expect(fileSystems.find(({ path }) => path === DISK).space.share).toBeCloseTo(0.906);
   }
   expect(await machine.asRoot("ps -u admin -o stat=,comm= | grep -v ^Z")).not.toContain("stat");
 });
 
-test.runIf(hasBusyBox)("a router without stat still tells its space, and not its inodes", async () => {
+test("a router without stat still tells its space, and not its inodes", async () => {
   const setUp = `${LINK_BUSYBOX}; rm /srv/bin/stat\n${MOUNT_DISK}`;
   const { ssh } = await connectToMachine(engine, { setUp, config: ONLY_SRV_BIN });
   const { fileSystems } = await (await Sampler.start(ssh)).sample();

@@ -1,10 +1,10 @@
-import { useFocusEffect } from "expo-router";
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LongList } from "~/components/long-list";
 import { SearchField } from "~/components/search-field";
 import { SectionTitle } from "~/components/section-title";
 import { useCore } from "~/hooks/use-core";
+import { useNow } from "~/hooks/use-now";
 import { useSearch } from "~/hooks/use-search";
 import { useRecords } from "~/hooks/use-stored";
 import { findHosts, type HostListItem, sortHosts, withGroupHeadings, withPinnedAndRecent } from "~/hosts/host-list";
@@ -56,7 +56,7 @@ const keyOf = ({ key }: HostListItem) => key;
 
 const Results = memo(function Results({ found, query, ...selection }: HostSearch["results"] & Selection) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useNow(60_000);
   const groups = useRecords(useCore().store.groups);
   const isSearching = query.trim() !== "";
   const items = useMemo(() => {
@@ -87,17 +87,3 @@ const Results = memo(function Results({ found, query, ...selection }: HostSearch
     <LongList items={items} view={query} keyOf={keyOf} getItemType={(item) => item.kind} renderItem={renderItem} />
   );
 });
-
-/** Gives the time to the minute. It advances only while the screen is in front. */
-function useNow(): number {
-  const [now, setNow] = useState(Date.now);
-  useFocusEffect(
-    useCallback(() => {
-      const tick = () => setNow((before) => (Date.now() - before > 1000 ? Date.now() : before));
-      const timer = setInterval(tick, 60_000);
-      tick();
-      return () => clearInterval(timer);
-    }, []),
-  );
-  return now;
-}

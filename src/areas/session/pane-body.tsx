@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { FilesPane } from "~/areas/files/files-pane";
 import { TemporaryHostBanner } from "~/areas/hosts/temporary-host-banner";
+import { StatusPane } from "~/areas/status/status-pane";
 import { TerminalView } from "~/areas/terminal/terminal-view";
 import { TunnelsPane } from "~/areas/tunnels/tunnels-pane";
 import { useSessionStatus } from "~/hooks/use-sessions";
@@ -38,6 +39,9 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
         {visible && view === "terminal" ? <TmuxHistoryBadge session={session} /> : null}
         {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
         {view === "tunnels" ? <TunnelsPane session={session} /> : null}
+        {view === "status" && hasOpened ? (
+          <StatusPane key={session.connection.id} session={session} visible={visible} />
+        ) : null}
       </View>
       {!hasOpened && visible ? (
         <View className="absolute inset-0 bg-ground">

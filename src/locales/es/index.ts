@@ -16,6 +16,7 @@ import session from "./session.json";
 import settings from "./settings.json";
 import signIn from "./sign-in.json";
 import snippets from "./snippets.json";
+import status from "./status.json";
 import tabs from "./tabs.json";
 import terminal from "./terminal.json";
 import tmux from "./tmux.json";
@@ -44,6 +45,7 @@ export const es = {
   settings,
   signIn,
   snippets,
+  status,
   tabs,
   terminal,
   tmux,

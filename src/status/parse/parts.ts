@@ -1,3 +1,5 @@
+import { isPlainLine, toPlainLine } from "~/utils/plain-text";
+
 /** These are the lines that the script printed, by the heading that they came under. */
 export type Parts = Partial<Record<string, string[]>>;
 
@@ -9,6 +11,11 @@ export function splitParts(output: string, mark: string): Parts {
     parts[heading!] = lines.filter((line) => line.trim() !== "");
   }
   return parts;
+}
+
+/** Any account on the server can name a process, so what could hide or reorder text on the screen is dropped. */
+export function plainName(text: string): string {
+  return isPlainLine(text) ? text : toPlainLine(text, text.length);
 }
 
 export function wordsOf(line = ""): string[] {

@@ -1,5 +1,5 @@
 import type { ListeningPort } from "../sample";
-import type { Parts } from "./parts";
+import { type Parts, plainName } from "./parts";
 
 /** `ss` has a column for the state before the two queues, and `netstat` does not. */
 const ROW = /^(tcp|udp)6?\s+(?:[A-Z]+\s+)?\d+\s+\d+\s+(\S+):(\d+)\s(.*)$/;
@@ -13,11 +13,12 @@ export function parsePorts({ ports, portsUnknown }: Parts): ListeningPort[] | un
     if (protocol !== "tcp" && protocol !== "udp") continue;
     const address = host.replace(/[[\]]|%[^\]]*/g, "");
     const [, fromSs, fromNetstat] = PROGRAM.exec(rest) ?? [];
+    const program = plainName(fromSs ?? fromNetstat ?? "") || undefined;
     distinct.set(`${protocol} ${address} ${port}`, {
       protocol,
       address,
       port: Number(port),
-      program: fromSs ?? fromNetstat,
+      program,
     });
   }
   // Most programs listen once for each version of IP, which is one row to a reader.

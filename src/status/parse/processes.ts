@@ -1,5 +1,5 @@
 import type { Process } from "../sample";
-import { firstNumber, type Parts } from "./parts";
+import { firstNumber, plainName, type Parts } from "./parts";
 
 /** Linux shows programs this tick, whatever its own timer runs at. */
 const TICKS_PER_SECOND = 100;
@@ -24,9 +24,10 @@ export function parseProcesses(parts: Parts, before: Parts): Process[] | undefin
   const described = new Map(
     (parts.commandLines ?? []).slice(1).map((line) => {
       const [pid, user, ...words] = line.split(" ");
-      return [Number(pid), { user, commandLine: words.join(" ") }];
+      return [Number(pid), { user, commandLine: plainName(words.join(" ")) }];
     }),
   );
+  const account = described.get(firstNumber(parts.pid) ?? NaN)?.user;
   const now = (firstNumber(parts.processUptime) ?? NaN) * TICKS_PER_SECOND;
   // The script's own helpers have only just started, and are gone by the time that ps runs.
   const isHelper = (row: Row): boolean => !described.has(row.pid) && Number(row.startTick) >= now - 1;
@@ -36,7 +37,18 @@ export function parseProcesses(parts: Parts, before: Parts): Process[] | undefin
     .map(({ pid, name, startTick, ticks, pages }) => {
       const spent = ticks - (earlier.get(`${pid} ${startTick}`) ?? 0);
       const cpu = seconds > 0 && earlier.size > 0 ? spent / TICKS_PER_SECOND / seconds : undefined;
-      return { pid, startTick, bootId, name, cpu, memoryBytes: pageSize && pages * pageSize, ...described.get(pid) };
+      const description = described.get(pid);
+      const isForeign = description !== undefined && description.user !== account;
+      return {
+        pid,
+        startTick,
+        bootId,
+        name,
+        cpu,
+        memoryBytes: pageSize && pages * pageSize,
+        isForeign,
+        ...description,
+      };
     });
 }
 
@@ -44,6 +56,12 @@ function rowsOf({ processes = [] }: Parts): Row[] {
   return processes.flatMap((line) => {
     const [, user, system, startTick, pages, pid, name = ""] = ROW.exec(line) ?? [];
     if (!startTick) return [];
-    return { pid: Number(pid), name, startTick, ticks: Number(user) + Number(system), pages: Number(pages) };
+    return {
+      pid: Number(pid),
+      name: plainName(name),
+      startTick,
+      ticks: Number(user) + Number(system),
+      pages: Number(pages),
+    };
   });
 }

@@ -1,5 +1,5 @@
 import type { Container, ContainerEngine, Containers, Health, Unit } from "../sample";
-import { wordsOf, type Parts } from "./parts";
+import { plainName, wordsOf, type Parts } from "./parts";
 
 const HEALTH_ORDER: Health[] = ["failed", "changing", "running", "stopped"];
 const ENGINES: ContainerEngine[] = ["docker", "podman"];
@@ -26,7 +26,7 @@ export function parseUnits({ units, unitsUnknown, failedUnits = [], unitFiles = 
 function parseUnit(line: string): Unit[] {
   const [, name, load, active = "", state = "", description = ""] = UNIT_ROW.exec(line) ?? [];
   if (!name || (load !== "loaded" && active === "inactive")) return [];
-  return [{ name, description: description.trim(), state, health: unitHealth(active) }];
+  return [{ name, description: plainName(description.trim()), state, health: unitHealth(active) }];
 }
 
 function unitHealth(active: string): Health {
@@ -52,12 +52,12 @@ function parseContainer(engine: ContainerEngine, line: string): Container[] {
   // Docker also lists the aliases that links give a container, as `other/alias`.
   const name = names.split(",").find((each) => !each.includes("/")) || id.slice(0, 12);
   return [
-    { engine, id, name, image, state, health: containerHealth(state), isUp: /^(Up|Restarting|Paused)/.test(state) },
+    { engine, id, name, image, state, health: containerHealth(state), isUp: /^(Up|Restarting|Paused)/i.test(state) },
   ];
 }
 
 function containerHealth(state: string): Health {
-  if (CLEAN_EXIT.test(state) || /^(Created|Initialized)/.test(state)) return "stopped";
+  if (CLEAN_EXIT.test(state) || /^(Created|Initialized)/i.test(state)) return "stopped";
   if (/^(Exited|Restarting|Dead)|\(unhealthy\)/.test(state)) return "failed";
   return state.startsWith("Up") && !/starting\)|\(Paused\)/.test(state) ? "running" : "changing";
 }

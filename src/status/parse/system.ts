@@ -3,6 +3,7 @@ import { firstNumber, numberOf, wordsOf, type Parts } from "./parts";
 
 /** /proc/diskstats counts in these units, whatever the disk's own sectors are. */
 const SECTOR_BYTES = 512;
+const JOURNAL_GROUPS = ["systemd-journal", "adm", "wheel"];
 
 type Pair = [number, number];
 
@@ -14,6 +15,7 @@ export function parseSystem(parts: Parts, before: Parts): Omit<Sample, "takenAt"
   return {
     system: /=["']?([^"']+)/.exec(parts.release?.[0] ?? "")?.[1] ?? parts.kernel?.[0],
     isRoot: firstNumber(parts.uid) === 0,
+    readsJournal: parts.groups?.[0]?.split(" ").some((group) => JOURNAL_GROUPS.includes(group)),
     uptimeSeconds: firstNumber(parts.uptime) ?? secondsSinceBoot(parts.boot),
     load: parseLoad(parts.load?.[0]),
     cores: numberOf(wordsOf(parts.cpu?.[1])[1]) ?? firstNumber(parts.cores),

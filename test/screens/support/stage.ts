@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { ErrorCode } from "~/errors/codes";
 import { FakeMoshServer, MOSH_STARTED } from "../../fakes/mosh";
 import { freePort, type PracticeServer } from "../../harness";
+import { playCommands } from "./played-commands";
 
 export const HOME = "/home/deploy";
 const MOSH_HANDLE = -1;
@@ -28,6 +29,7 @@ export async function setStage(page: Page, practice: PracticeServer) {
   const mosh = new FakeMoshServer();
   page.once("close", () => void mosh.socket.close());
   let { port } = practice;
+  let playCommand: ReturnType<typeof playCommands> | undefined;
   let forwardingHandle: number | undefined;
   const answerRead = new Map<number, (value: unknown) => void>();
 
@@ -53,10 +55,12 @@ export async function setStage(page: Page, practice: PracticeServer) {
       const params = await redirect(request);
       const pass = () => engine.send(`${id} ${JSON.stringify({ ...request, params })}`);
 
-      if (outcome === "held") held.push(pass);
-      else if (outcome) app.send(`${id} ${JSON.stringify({ error: outcome })}`);
-      else if (request.method.startsWith("mosh.") || params?.handle === MOSH_HANDLE) {
-        const reply = await callMosh(mosh, request).then(
+      if (outcome === "held") return void held.push(pass);
+      if (outcome) return app.send(`${id} ${JSON.stringify({ error: outcome })}`);
+      const isMosh = request.method.startsWith("mosh.") || params?.handle === MOSH_HANDLE;
+      const played = isMosh ? callMosh(mosh, request) : playCommand?.(request);
+      if (played) {
+        const reply = await played.then(
           (result) => ({ result }),
           () => ({ error: "closed" }),
         );
@@ -71,6 +75,8 @@ export async function setStage(page: Page, practice: PracticeServer) {
     askAgent(message: Buffer) {
       answerRead.get(forwardingHandle)([{ kind: "agent", data: { channel: 1, message: message.toString("base64") } }]);
     },
+    /** From now on, `onCommand` plays every command that has no terminal. */
+    playCommands: (onCommand: Parameters<typeof playCommands>[0]) => void (playCommand = playCommands(onCommand)),
     connectThrough: (relayPort: number) => void (port = relayPort),
     fail: (method: string, code: ErrorCode) => void scripted.set(method, code),
     hold: (method: string) => void scripted.set(method, "held"),

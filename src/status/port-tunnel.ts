@@ -1,0 +1,42 @@
+import type { Tunnel } from "~/store/tunnels";
+import type { ListeningPort } from "./sample";
+
+const FIRST_UNPRIVILEGED_PORT = 1024;
+const LAST_PORT = 65535;
+/** This turns 80 into 8080 and 443 into 8443. */
+const PRIVILEGED_PORT_SHIFT = 8000;
+const WILDCARD_DESTINATIONS: Partial<Record<string, string>> = {
+  "*": "localhost",
+  "0.0.0.0": "127.0.0.1",
+  "::": "::1",
+};
+
+export function listensEverywhere({ address }: ListeningPort): boolean {
+  return address in WILDCARD_DESTINATIONS;
+}
+
+function destinationOf({ address }: ListeningPort): string {
+  return WILDCARD_DESTINATIONS[address] ?? address;
+}
+
+/** Finds a saved local tunnel of the host that already leads to the port. */
+export function findTunnel(saved: readonly Tunnel[], hostId: string, port: ListeningPort): Tunnel | undefined {
+  const destination = destinationOf(port);
+  const isLoopback = Object.values(WILDCARD_DESTINATIONS).includes(destination);
+  const names = [destination, isLoopback && "localhost", port.address === "*" && "127.0.0.1"];
+  return saved.find(
+    (tunnel) =>
+      tunnel.hostId === hostId &&
+      tunnel.type === "local" &&
+      tunnel.destPort === port.port &&
+      names.includes(tunnel.destHost),
+  );
+}
+
+/** Makes a local tunnel to the port. It listens on the same number, or on the next that no saved tunnel has. */
+export function newTunnel(saved: readonly Tunnel[], hostId: string, port: ListeningPort, id: string): Tunnel {
+  const taken = new Set(saved.filter(({ type }) => type !== "remote").map(({ bindPort }) => bindPort));
+  let bindPort = port.port < FIRST_UNPRIVILEGED_PORT ? port.port + PRIVILEGED_PORT_SHIFT : port.port;
+  while (taken.has(bindPort)) bindPort = bindPort === LAST_PORT ? FIRST_UNPRIVILEGED_PORT : bindPort + 1;
+  return { id, hostId, type: "local", bindPort, destHost: destinationOf(port), destPort: port.port, autoStart: false };
+}
