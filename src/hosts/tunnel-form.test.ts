@@ -11,6 +11,7 @@ test.each([
   [{ bindPort: "1023" }, ["bindPort"]],
   [{ bindPort: "1023", type: "remote" }, ["bindPort"]],
   [{ bindPort: "80", type: "dynamic" }, ["bindPort"]],
+  [{ name: "n".repeat(61) }, ["name"]],
   [{ bindPort: "65536" }, ["bindPort"]],
   [{ bindPort: "", destHost: "", destPort: "" }, ["bindPort", "host", "port"]],
   [{ destHost: "two words", destPort: "0" }, ["host", "port"]],
@@ -20,6 +21,11 @@ test.each([
 ])("%j has the errors %j", (fields, messages) => {
   const issues = tunnelFormSchema.safeParse(typed(fields)).error?.issues ?? [];
   expect(issues.map(({ message }) => message)).toEqual(messages);
+});
+
+test("a name is trimmed, and a blank one is not stored", () => {
+  expect(tunnelFormSchema.parse(typed({ name: " Grafana " })).name).toBe("Grafana");
+  expect(tunnelFormSchema.parse(typed({ name: "  " }))).not.toHaveProperty("name");
 });
 
 test.each([

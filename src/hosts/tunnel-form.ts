@@ -12,11 +12,15 @@ const rules = z.discriminatedUnion("type", [
 ]);
 
 export type TunnelFormValues = Pick<Tunnel, "id" | "type" | "autoStart"> &
-  Record<"bindPort" | "destHost" | "destPort", string>;
+  Record<"name" | "bindPort" | "destHost" | "destPort", string>;
 
 /** This reads a tunnel as it was typed, without its host. A dynamic tunnel ignores the destination fields. */
 export const tunnelFormSchema = z.preprocess(
-  (values: TunnelFormValues) => ({ ...values, ...parseTunnelDestination(values.destHost) }),
+  ({ name, ...values }: TunnelFormValues) => ({
+    ...values,
+    ...(name.trim() && { name }),
+    ...parseTunnelDestination(values.destHost),
+  }),
   rules,
 );
 
@@ -25,6 +29,7 @@ export function tunnelFormValues(id: string, tunnel?: Tunnel): TunnelFormValues 
   const destination = tunnel?.type === "dynamic" ? undefined : tunnel;
   return {
     id,
+    name: tunnel?.name ?? "",
     type: tunnel?.type ?? "local",
     bindPort: String(tunnel?.bindPort ?? ""),
     destHost: destination?.destHost ?? "localhost",

@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { hostField, idField, portField } from "./fields";
+import { hostField, idField, nameField, portField } from "./fields";
 
 const common = z.object({
   id: idField,
   hostId: idField,
+  name: nameField.optional(),
   bindPort: z.int("bindPort").min(1024, "bindPort").max(65535, "bindPort"),
   autoStart: z.boolean(),
 });

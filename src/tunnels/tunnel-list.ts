@@ -24,7 +24,8 @@ export function findTunnels(rows: readonly TunnelEntry[], query: string): readon
   return search(
     rows,
     query,
-    ({ host, tunnel }) => `${host.label} ${formatRoute(tunnel)} ${"destHost" in tunnel ? tunnel.destHost : ""}`,
+    ({ host, tunnel }) =>
+      `${host.label} ${tunnel.name ?? ""} ${formatRoute(tunnel)} ${"destHost" in tunnel ? tunnel.destHost : ""}`,
   );
 }
 

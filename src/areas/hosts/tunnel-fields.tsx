@@ -8,7 +8,7 @@ import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
 import { useCore } from "~/hooks/use-core";
 import { tunnelFormSchema, tunnelFormValues } from "~/hosts/tunnel-form";
-import { formatRoute } from "~/tunnels/route";
+import { tunnelTitle } from "~/tunnels/route";
 import type { HostForm } from "./use-host-form";
 
 /** The host editor's tunnel list is part of the host's draft, and is saved or discarded with it. */
@@ -34,7 +34,7 @@ function DraftTunnel({ form, index, onRemove }: { form: HostForm; index: number;
   const values = useWatch({ control: form.control, name });
   const tunnel = tunnelFormSchema.safeParse(values).data;
   const [unfolded, setUnfolded] = useState(!tunnel);
-  const title = tunnel ? formatRoute(tunnel) : t("tunnels.unfinished");
+  const title = tunnel ? tunnelTitle(tunnel) : t("tunnels.unfinished");
   const traits = [t(`tunnels.types.${values.type}.name`), values.autoStart && t("tunnels.fields.autoStart")];
 
   return (

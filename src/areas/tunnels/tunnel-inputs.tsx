@@ -63,6 +63,12 @@ export function TunnelInputs({ name }: { name: "tunnel" | `tunnels.${number}` })
             />
           </View>
         )}
+        <FormText
+          control={control}
+          name={`${name}.name`}
+          label={t("tunnels.fields.name")}
+          help={t("tunnels.fields.nameHelp")}
+        />
       </Fields>
       <SwitchRow
         title={t("tunnels.fields.autoStart")}

@@ -9,7 +9,7 @@ import { useOnline } from "~/hooks/use-online";
 import { useLiveState } from "~/hooks/use-sessions";
 import { useTunnelStatus } from "~/hooks/use-tunnel-status";
 import type { Tunnel } from "~/store/tunnels";
-import { formatRoute } from "~/tunnels/route";
+import { formatRoute, tunnelTitle } from "~/tunnels/route";
 import { isOn, type TunnelStatus } from "~/tunnels/status";
 import { stateTones, typeIcons } from "./looks";
 import { useTunnelMenu } from "./use-tunnel-menu";
@@ -21,7 +21,7 @@ export const TunnelRow = memo(function TunnelRow({ tunnel }: { tunnel: Tunnel })
   const showMenu = useTunnelMenu(tunnel);
   const online = useOnline();
   const connected = useLiveState(tunnel.hostId) !== undefined;
-  const name = formatRoute(tunnel);
+  const name = tunnelTitle(tunnel);
   const tone = stateTones[status.state];
   const on = isOn(status);
 
@@ -30,6 +30,7 @@ export const TunnelRow = memo(function TunnelRow({ tunnel }: { tunnel: Tunnel })
       icon={typeIcons[tunnel.type]}
       iconTone={tone}
       title={name}
+      detail={tunnel.name && formatRoute(tunnel)}
       onPress={showMenu}
       control={
         <Switch

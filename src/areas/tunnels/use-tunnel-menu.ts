@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
+import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { type Action, showActions } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
 import { useAttempt } from "~/hooks/use-attempt";
@@ -8,7 +8,7 @@ import { useCopy } from "~/hooks/use-copy";
 import { useCore } from "~/hooks/use-core";
 import { useShowSession } from "~/hooks/use-sessions";
 import type { Tunnel } from "~/store/tunnels";
-import { browserUrl, formatRoute, listenAddress } from "~/tunnels/route";
+import { browserUrl, listenAddress, tunnelTitle } from "~/tunnels/route";
 
 /** Returns the function that shows a tunnel's actions. */
 export function useTunnelMenu(tunnel: Tunnel): () => void {
@@ -18,7 +18,7 @@ export function useTunnelMenu(tunnel: Tunnel): () => void {
   const attempt = useAttempt();
   const copy = useCopy();
   const showSession = useShowSession();
-  const name = formatRoute(tunnel);
+  const name = tunnelTitle(tunnel);
 
   const remove = async () => {
     const confirmed = await showConfirm({
@@ -54,7 +54,8 @@ export function useTunnelMenu(tunnel: Tunnel): () => void {
         label: t("tunnels.open"),
         detail: state === "active" ? url : t("tunnels.startFirst"),
         disabled: state !== "active",
-        run: () => Linking.openURL(url),
+        // The page opens inside the app, since iOS would suspend the tunnel behind another browser.
+        run: () => openBrowserAsync(url, { createTask: false }),
       });
     }
     if (session) {
