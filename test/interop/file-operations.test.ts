@@ -74,11 +74,11 @@ describe.each(FILE_SERVERS.map((server) => [server.name, server] as const))("%s"
   test("copies and moves to another folder, and leaves nothing else", async () => {
     const { browser, folder, list } = await connect();
     for (const name of ["tree/deep", "copies", "moved"]) mkdirSync(`${folder}/${name}`, { recursive: true });
-    const files = ["it's 100%", "tree/deep/f"];
+    const files = ["it's 100%", ...Array.from({ length: 20 }, (_, index) => `tree/deep/${index}`)];
     for (const name of files) writeFileSync(`${folder}/${name}`, name);
     const entries = (await list()).filter(({ name }) => name !== "copies" && name !== "moved");
     const inside = (name) => readdirSync(`${folder}/${name}`, { recursive: true }).sort();
-    const whole = ["it's 100%", "tree", "tree/deep", "tree/deep/f"];
+    const whole = [...files, "tree", "tree/deep"].sort();
 
     await browser.relocate({ kind: "copy", entries }, `${folder}/copies`, expect.unreachable);
     const makesFolders = !refuses.includes("makeFolder") || (await browser.access.commandsFor(folder));

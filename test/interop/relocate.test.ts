@@ -145,10 +145,12 @@ test("one sudo finishes a delete that was refused", async () => {
 const afterCp = (script) =>
   `echo 1 >log; cp ${CP} /tmp/cp; printf '#!/bin/sh\\n/tmp/cp "$@"; ${script}' >/tmp/wrapper; chmod 755 /tmp/wrapper; mount --bind /tmp/wrapper ${CP}`;
 
-test("a log that grows while it is being moved stays where it is", async () => {
-  const { relocate, contents } = await connect(afterCp('echo 2 >>"$2"'));
+test("a log that grows while it or a later entry is being copied stays where it is", async () => {
+  const { relocate, contents } = await connect(
+    `echo 1 >next; ${afterCp("case $2 in *next) echo 2 >>/srv/a/log; esac")}`,
+  );
   expect(await relocate("move", "/srv/other")).toEqual(["/srv/a/log sourceChanged"]);
-  expect(await contents(".")).toEqual(["a/log:1", "a/log:2"]);
+  expect(await contents(".")).toEqual(["a/log:1", "a/log:2", "other/next:1"]);
 });
 
 test("SFTP takes over from a cp that fails for a reason of its own", async () => {

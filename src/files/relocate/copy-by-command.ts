@@ -13,8 +13,7 @@ const MOST_SERVER_TEXT = 300;
 const FUNCTIONS = [
   'kilobytes() { set -- $(du -skc "$@" | tail -n 1); echo ${1:-0}; }',
   'digest() { [ -z "$moving" ] || { ls -lnAR --full-time "$1" || ls -lnAR "$1"; } | grep -v ^total | cksum; }',
-  'copy() { before=$(digest "$2")',
-  'if said=$(cp -a "$2" "$3" 2>&1); then [ "$before" = "$(digest "$2")" ] && said=whole || said=changed; fi',
+  'tell() { said=$2; [ "$said" != whole ] || [ "$3" = "$(digest "$4")" ] || said=changed',
   'printf "whelk-copy %s %s\\n" $1 "$said" | head -n 1; }',
 ];
 
@@ -73,14 +72,17 @@ function scriptFor(copies: readonly Copy[], isMove: boolean): string {
   for (const [index, { from, to }] of copies.entries()) {
     Object.assign(variables, { [`from${index}`]: from, [`to${index}`]: to });
   }
-  const all = (side: keyof Copy): string => copies.map((_, index) => `"$${side}${index}"`).join(" ");
+  const each = (step: (index: number) => string): string[] => copies.map((_, index) => step(index));
+  const all = (side: keyof Copy): string => each((n) => `"$${side}${n}"`).join(" ");
   const report = `while echo whelk-progress $(kilobytes ${all("to")}) $total; do sleep 1 >/dev/null; done`;
   const work = [
     "exec 2>/dev/null",
     ...FUNCTIONS,
     `{ total=$(kilobytes ${all("from")}); ${report}; } & meter=$! `,
-    ...copies.map((_, index) => `copy ${index} "$from${index}" "$to${index}"`),
+    ...each((n) => `before${n}=$(digest "$from${n}"); said${n}=$(cp -a "$from${n}" "$to${n}" 2>&1) && said${n}=whole`),
     `[ -z "$moving" ] || sync -f ${all("to")} || sync`,
+    // The sources are compared last, since the first may change while the others are being copied.
+    ...each((n) => `tell ${n} "$said${n}" "$before${n}" "$from${n}"`),
     "kill $meter; exit 0",
   ];
   const discard = `find ${all("to")} -type d -exec chmod u+rwx {} +; rm -rf ${all("to")}; exit 1`;

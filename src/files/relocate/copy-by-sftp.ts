@@ -9,7 +9,9 @@ import { type Copy, type CopyOptions, ENTRIES_AT_ONCE, type EntryFailure } from 
 /** A server that shows a symlink as the folder that it leads to can show a tree without end. */
 const MOST_DEPTH = 128;
 /** Files of this size are copied one at a time, and their progress is asked for. */
-const LARGE_FILE_BYTES = 4 * 1024 * 1024;
+const LARGE_FILE_BYTES = 1024 * 1024;
+/** Each smaller file holds two handles on the server while it is copied. */
+const FILES_AT_ONCE = 64;
 const ASK_SIZE_EVERY_MS = 1000;
 
 type TreeEntry = Copy & RemoteStat;
@@ -45,8 +47,11 @@ class TreeCopy {
     return tree;
   }
 
-  async write({ isMove, signal }: CopyOptions, onBytes: (added: number) => void): Promise<void> {
+  async write(signal: AbortSignal, onBytes: (added: number) => void): Promise<void> {
     for (const level of this.tree) await this.forEach(level, (entry) => this.create(entry, onBytes, signal));
+  }
+
+  async finish({ isMove, signal }: CopyOptions): Promise<void> {
     if (isMove) await this.requireUnchanged(signal);
     // A folder gets its mode and time last, since filling it needs the one and changes the other.
     for (const level of [...this.tree].reverse()) {
@@ -122,7 +127,7 @@ export async function copyBySftp(
   copies: readonly Copy[],
   options: CopyOptions,
 ): Promise<Map<Copy, EntryFailure | undefined>> {
-  const [smallInTurn, largeInTurn] = [pLimit(ENTRIES_AT_ONCE), pLimit(1)];
+  const [smallInTurn, largeInTurn] = [pLimit(FILES_AT_ONCE), pLimit(1)];
   const inTurn = (entry: Partial<RemoteStat>, work: () => Promise<unknown>): Promise<unknown> =>
     (isLarge(entry) ? largeInTurn : smallInTurn)(() => {
       throwIfAborted(options.signal);
@@ -135,8 +140,10 @@ export async function copyBySftp(
   const bytesTotal = files.reduce((sum, { size }) => sum + size, 0);
   let bytesDone = 0;
   await Promise.all(
-    jobs.map((job) => job.write(options, (added) => options.onProgress((bytesDone += added), bytesTotal))),
+    jobs.map((job) => job.write(options.signal, (added) => options.onProgress((bytesDone += added), bytesTotal))),
   );
+  // The sources are compared last, since the first may change while the others are being copied.
+  await Promise.all(jobs.map((job) => job.finish(options)));
   return new Map(copies.map((copy, index) => [copy, jobs[index]!.failure]));
 }
 
