@@ -3,12 +3,14 @@ import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { describe, expect, test } from "vitest";
 import { suggestCheck } from "~/files/text/check-suggestions";
+import { findProgram } from "../../scripts/lib/programs";
 import { startDropbear, startEngine, startOpenSsh, startProFtpd, startRclone } from "../harness";
 import { forFile } from "../harness/lifetimes";
 import { startPrivateMachine } from "../harness/private-machine";
 import { connectForSaving } from "./save-support";
 
 const engine = await forFile(startEngine());
+const ICONV = findProgram("iconv", "iconv");
 const neverAsk = async (question) => expect.unreachable(question);
 
 async function openFile(starting, contents: string | Buffer = "good\n", name = "app.conf") {
@@ -87,6 +89,22 @@ test.each(["ALL", "NOPASSWD: ALL"])(
   },
 );
 
+test("the user's own file can be checked as root, once sudo has its password, and that check can be stopped", async () => {
+  const { server, core, browser } = await connectForSaving(engine, startPrivateMachine());
+  await server.asRoot("echo text > /srv/mine; chown admin /srv/mine");
+  const { connection } = browser.user;
+  const { check } = core.editor.open(browser.user, "/srv/mine");
+  check.set({ command: "sleep 600", asRoot: true });
+  expect(await check.run(connection)).toMatchObject({ is: "notRun", error: { code: "secretNeeded" } });
+
+  await browser.root.unlock(server.password);
+  const rootPrograms = () => server.asRoot("ps -u root -o args=");
+  void check.run(connection);
+  await expect.poll(rootPrograms).toMatch(/^sleep 600$/m);
+  check.dismiss();
+  await expect.poll(rootPrograms).not.toMatch(/^sleep 600$/m);
+});
+
 test("a save that locks the user out of sudo can still be undone", async () => {
   const { server, core, browser } = await connectForSaving(engine, startPrivateMachine());
   const before = await server.asRoot("cat /etc/sudoers");
@@ -107,7 +125,7 @@ test.each([
   ["UTF-16 LE", "UTF-16", "ünï 😀"],
   ["UTF-16 BE", "UTF-16BE", "ünï 😀"],
 ])("a file in %s is read and saved as iconv writes it", async (encoding, iconvName, line) => {
-  const encode = (input) => execFileSync("iconv", ["-f", "UTF-8", "-t", iconvName], { input });
+  const encode = (input) => execFileSync(ICONV, ["-f", "UTF-8", "-t", iconvName], { input });
   const { file, path } = await openFile(startOpenSsh(), encode(`${line}\r\n`));
   expect(file.state.getState().version).toBe(0);
   await file.load(encoding);
