@@ -5,6 +5,7 @@ import type { Output } from "./output";
 const MOST_LINE_EDITS = 300;
 const MOST_WORD_EDITS = 40;
 const PREVIEW_LINES = 10;
+const PREVIEW_WIDTH = 240;
 
 export type ShownLine =
   | { is: "same" | "missing"; text: string }
@@ -12,7 +13,7 @@ export type ShownLine =
   | { is: "different"; text: string; usual?: string }
   | { is: "cut"; bytes: number }
   /** A preview leaves lines out here. */
-  | { is: "gap"; text: "…" };
+  | { is: "gap"; text: string };
 
 /** Lists the lines of `output`, with those marked that differ from `usual`. */
 export function compareLines({ lines, cut }: Output, usual?: Output): ShownLine[] {
@@ -45,16 +46,31 @@ export function compareWords(text: string, usual: string | undefined): { text: s
   return changes.filter(({ removed }) => !removed).map(({ value, added }) => ({ text: value, differs: added }));
 }
 
-/** Picks the first differences with the line before each or, if nothing differs, the last lines. A cut always shows. */
+/** Shortens an output to what a glance can take in. It gives `lines` itself if that leaves nothing out. */
 export function previewLines(lines: readonly ShownLine[]): readonly ShownLine[] {
-  if (lines.length <= PREVIEW_LINES + 2) return lines;
+  const shown = (lines.length <= PREVIEW_LINES + 2 ? lines : pickLines(lines)).map((line) =>
+    line.is === "cut" || line.text.length <= PREVIEW_WIDTH ? line : shorten(line),
+  );
+  return shown.length === lines.length && shown.every((line, index) => line === lines[index]) ? lines : shown;
+}
+
+function shorten(line: Exclude<ShownLine, { is: "cut" }>): ShownLine {
+  const start = (text: string) => `${text.slice(0, PREVIEW_WIDTH)}…`;
+  const text = start(line.text);
+  return line.is === "different" ? { ...line, text, usual: line.usual && start(line.usual) } : { ...line, text };
+}
+
+/** Picks the first differences with the line before each or, if nothing differs, the last lines. A cut always shows. */
+function pickLines(lines: readonly ShownLine[]): ShownLine[] {
   const differs = (index: number): boolean => lines[index]?.is === "different" || lines[index]?.is === "missing";
   const indexes = [...lines.keys()];
   const near = indexes.filter((index) => differs(index) || differs(index + 1));
   const picked = new Set(near.length > 0 ? near.slice(0, PREVIEW_LINES) : indexes.slice(-PREVIEW_LINES));
   picked.add(lines.findIndex(({ is }) => is === "cut"));
-  return lines.flatMap((line, index): ShownLine[] => {
-    if (picked.has(index)) return [line];
-    return index === 0 || picked.has(index - 1) ? [{ is: "gap", text: "…" }] : [];
-  });
+  return lines
+    .flatMap((line, index): ShownLine[] => {
+      if (picked.has(index)) return [line];
+      return index === 0 || picked.has(index - 1) ? [{ is: "gap", text: "…" }] : [];
+    })
+    .filter(({ is }, index, all) => is !== "gap" || (all[index - 1]?.is !== "cut" && all[index + 1]?.is !== "cut"));
 }

@@ -13,6 +13,9 @@ export interface ResultGroup {
   differsFrom?: ResultGroup;
 }
 
+/** Groups are ranked by only this many last lines, since that is done anew as output arrives. */
+const RANKED_LINES = 100;
+
 /** The most usual result has a place of its own, after all else that has ended. */
 const ORDER: readonly (Outcome["is"] | "usual")[] = [
   "needsAnswer",
@@ -63,7 +66,7 @@ function keyOf(output: Output): string {
 /** Counts for each group the lines that it has and most hosts lack, and those that it lacks and most hosts have. */
 function measureOddness(groups: readonly ResultGroup[]): Map<ResultGroup, number> {
   const half = groups.reduce((sum, { results }) => sum + results.length, 0) / 2;
-  const distinct = groups.map((group) => ({ group, lines: [...new Set(group.output.lines)] }));
+  const distinct = groups.map((group) => ({ group, lines: [...new Set(group.output.lines.slice(-RANKED_LINES))] }));
   const hostsWith = new Map<string, number>();
   for (const { group, lines } of distinct) {
     for (const line of lines) hostsWith.set(line, (hostsWith.get(line) ?? 0) + group.results.length);

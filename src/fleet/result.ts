@@ -37,7 +37,7 @@ export function hasSucceeded(outcome: Outcome): boolean {
 
 /** An unknown result is no failure, since the command may have done its work. */
 export function hasFailed(outcome: Outcome): boolean {
-  return !isPending(outcome) && !hasSucceeded(outcome) && outcome.is !== "unknown";
+  return outcome.is === "notRun" || (outcome.is === "exited" && outcome.exitCode !== 0);
 }
 
 /** `execution` is the job's latest, if it has got as far as one. */

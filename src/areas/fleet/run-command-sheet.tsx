@@ -27,14 +27,17 @@ const LONGEST_COMMAND = 30_000;
 /** A command that matches may not be wholly in view in its field. */
 const LONG_COMMAND = /[^]{55}|\n/;
 
-type RunCommandProps = Pick<CommandRequest, "hosts"> & Partial<Pick<CommandRequest, "command">>;
+interface RunCommandProps extends Pick<CommandRequest, "hosts">, Partial<Pick<CommandRequest, "command" | "inTurn">> {
+  onShowLastRun?: () => void;
+}
 
-function RunCommand({ hosts, command: initial = "", close }: RunCommandProps & SheetProps<CommandRequest>) {
+function RunCommand(props: RunCommandProps & SheetProps<CommandRequest>) {
+  const { hosts, command: initial = "", onShowLastRun, close } = props;
   const { t } = useTranslation();
   const snippets = useRecords(useCore().store.snippets);
   const [typed, setTyped] = useState<{ text: string; problem?: string }>({ text: initial });
   const [leftOut, setLeftOut] = useState<readonly string[]>([]);
-  const [inTurn, setInTurn] = useState(false);
+  const [inTurn, setInTurn] = useState(props.inTurn ?? false);
   const [rootChoice, setRootChoice] = useState<boolean>();
   useSheetGuard(typed.text !== initial);
 
@@ -42,6 +45,11 @@ function RunCommand({ hosts, command: initial = "", close }: RunCommandProps & S
   const asRoot = rootChoice ?? isOneSudoCall(command);
   const chosen = hosts.filter(({ id }) => !leftOut.includes(id));
   const isTooLong = command.length > LONGEST_COMMAND;
+
+  function showLastRun() {
+    close();
+    onShowLastRun?.();
+  }
 
   async function chooseSnippet() {
     const choices = sortSnippets(snippets).map((value) => ({ value, label: value.name, detail: excerpt(value) }));
@@ -73,7 +81,10 @@ function RunCommand({ hosts, command: initial = "", close }: RunCommandProps & S
             error={isTooLong ? t("fleet.tooLong", { limit: LONGEST_COMMAND }) : typed.problem}
             onChangeText={(text) => setTyped({ text })}
           />
-          {snippets.length > 0 ? <TextButton label={t("fleet.chooseSnippet")} onPress={chooseSnippet} /> : null}
+          <View className="flex-row flex-wrap justify-between gap-x-4">
+            {snippets.length > 0 ? <TextButton label={t("fleet.chooseSnippet")} onPress={chooseSnippet} /> : null}
+            {onShowLastRun && !typed.text ? <TextButton label={t("fleet.lastRun")} onPress={showLastRun} /> : null}
+          </View>
           {LONG_COMMAND.test(command) && !isTooLong ? <CodeBlock>{command}</CodeBlock> : null}
           <Text variant="label" className="pt-2">
             {t("fleet.hosts")}

@@ -46,7 +46,7 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
   useDiscardGuard(isRunning, confirmStop);
 
   async function edit() {
-    const request = await showRunCommand({ hosts, command });
+    const request = await showRunCommand({ hosts, command, inTurn });
     if (request) onRunAnother(request);
   }
 
@@ -58,10 +58,10 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
       const waiting = inTurn ? having("needsPassword", "skipped") : having("needsPassword");
       return { label: t("fleet.password.action"), onPress: () => actions.givePassword(waiting) };
     }
-    const failed = results.filter(({ outcome }) => hasFailed(outcome));
-    if (failed.length === 0) return undefined;
-    const label = t(`fleet.again.${having("skipped").length > 0 ? "remaining" : "failed"}`, { number: failed.length });
-    return { label, onPress: () => actions.runAgain(failed) };
+    const kind = having("skipped").length > 0 ? "remaining" : "failed";
+    const next = kind === "remaining" ? having("skipped") : results.filter(({ outcome }) => hasFailed(outcome));
+    if (next.length === 0) return undefined;
+    return { label: t(`fleet.again.${kind}`, { number: next.length }), onPress: () => actions.runAgain(next) };
   }
 
   const step = nextStep();
@@ -95,7 +95,7 @@ const FILLS = ["bg-ok", "bg-danger", "bg-waiting", "bg-line"] as const;
 
 function fillOf({ outcome }: HostResult): (typeof FILLS)[number] {
   if (hasSucceeded(outcome)) return "bg-ok";
-  if (outcome.is === "exited" || outcome.is === "notRun") return "bg-danger";
+  if (hasFailed(outcome)) return "bg-danger";
   return isPending(outcome) || outcome.is === "skipped" || outcome.is === "stopped" ? "bg-line" : "bg-waiting";
 }
 

@@ -7,10 +7,11 @@ import { showRunCommand } from "./run-command-sheet";
 export function useRunOnHosts(): (hosts: readonly Host[]) => Promise<void> {
   const { commandRuns } = useCore();
   const router = useRouter();
+  const showResults = () => router.push("/run");
   return async (hosts) => {
-    const request = await showRunCommand({ hosts });
+    const request = await showRunCommand({ hosts, onShowLastRun: commandRuns.latest && showResults });
     if (!request) return;
     commandRuns.start(request);
-    router.push("/run");
+    showResults();
   };
 }
