@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Icon } from "./icon";
 import { Row } from "./row";
 import type { Choice } from "./sheets/choices";
+import { Text } from "./text";
 
 interface ChoiceRowProps<Value> {
   choice: Choice<Value>;
@@ -22,7 +23,10 @@ export function ChoiceRow<Value>({ choice, checked, onPress }: ChoiceRowProps<Va
       disabled={choice.disabled}
       trailing={
         checked === undefined ? null : (
-          <Icon name={checked ? "check-circle" : "circle"} tone={checked ? "accent" : "muted"} size={20} />
+          <>
+            {choice.count === undefined ? null : <Text tone="muted">{choice.count}</Text>}
+            <Icon name={checked ? "check-circle" : "circle"} tone={checked ? "accent" : "muted"} size={20} />
+          </>
         )
       }
       onPress={onPress}

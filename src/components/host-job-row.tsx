@@ -5,6 +5,7 @@ import type { HostJob } from "~/connections/fleet-run";
 import type { Tone } from "~/constants/theme";
 import { useErrorText } from "~/hooks/use-error-text";
 import { useIsProduction } from "~/hooks/use-production";
+import type { Host } from "~/store/hosts";
 import { Icon, type IconName } from "./icon";
 import { ProductionTag } from "./production";
 import { Row } from "./row";
@@ -24,10 +25,19 @@ interface HostJobRowProps<Result> {
   onAnswer: () => void;
 }
 
+/** Returns the function that puts a host's error into words. It names the jump host if the error arose there. */
+export function useHostErrorText(host: Host): (error: unknown) => string {
+  const errorText = useErrorText();
+  return (error) => {
+    const isAtJumpHost = error instanceof ConnectionFailure && error.host.id !== host.id;
+    return isAtJumpHost ? `${error.host.label}: ${errorText(error)}` : errorText(error);
+  };
+}
+
 /** This row shows how far a fleet run has got on one host. */
 export function HostJobRow<Result>({ job: { host, progress }, lookOf, onAnswer }: HostJobRowProps<Result>) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const errorText = useHostErrorText(host);
   const isProduction = useIsProduction(host.id);
   const now = useStore(progress);
   const canAnswer = "error" in now;
@@ -37,9 +47,7 @@ export function HostJobRow<Result>({ job: { host, progress }, lookOf, onAnswer }
     if (!("error" in now)) {
       return { icon: now.state === "queued" ? "clock" : "loader", tone: "muted", text: t(`hosts.job.${now.state}`) };
     }
-    const { error } = now;
-    const isAtJumpHost = error instanceof ConnectionFailure && error.host.id !== host.id;
-    const text = isAtJumpHost ? `${error.host.label}: ${errorText(error)}` : errorText(error);
+    const text = errorText(now.error);
     if (now.state === "needsAnswer") return { icon: "help-circle", tone: "waiting", text, detail: t("hosts.job.tap") };
     return {
       icon: "alert-triangle",

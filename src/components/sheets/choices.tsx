@@ -11,6 +11,8 @@ export interface Choice<Value> {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** A filter says with this how many items it lets through. */
+  count?: number;
   destructive?: boolean;
   disabled?: boolean;
 }

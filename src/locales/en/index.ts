@@ -10,6 +10,7 @@ import hosts from "./hosts.json";
 import keychain from "./keychain.json";
 import lock from "./lock.json";
 import mosh from "./mosh.json";
+import overview from "./overview.json";
 import plugins from "./plugins.json";
 import programs from "./programs.json";
 import session from "./session.json";
@@ -39,6 +40,7 @@ export const en = {
   keychain,
   lock,
   mosh,
+  overview,
   plugins,
   programs,
   session,

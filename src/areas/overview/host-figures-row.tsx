@@ -1,0 +1,164 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { UsageBar, usageTone } from "~/areas/status/usage-bar";
+import { useFigures } from "~/areas/status/use-figures";
+import { useHostErrorText } from "~/components/host-job-row";
+import { Icon, type IconName } from "~/components/icon";
+import { ProductionTag } from "~/components/production";
+import { Text } from "~/components/text";
+import { Touchable } from "~/components/touchable";
+import type { Tone } from "~/constants/theme";
+import { hasCode } from "~/errors/app-error";
+import { useCore } from "~/hooks/use-core";
+import { useFormat } from "~/hooks/use-format";
+import { useIsProduction } from "~/hooks/use-production";
+import { useShowSession } from "~/hooks/use-sessions";
+import type { Overview } from "~/overview/overview";
+import { fullestDisk, type Problem } from "~/overview/problems";
+import type { Condition, OverviewRow } from "~/overview/rows";
+
+const MOST_PROBLEMS = 4;
+
+const looks: Record<Condition, { icon: IconName; tone: Tone }> = {
+  critical: { icon: "alert-triangle", tone: "danger" },
+  unreachable: { icon: "cloud-off", tone: "danger" },
+  high: { icon: "alert-circle", tone: "waiting" },
+  needsAnswer: { icon: "help-circle", tone: "waiting" },
+  unknown: { icon: "minus-circle", tone: "muted" },
+  connecting: { icon: "loader", tone: "muted" },
+  healthy: { icon: "check", tone: "ok" },
+};
+
+interface HostFiguresRowProps {
+  row: OverviewRow;
+  overview: Overview;
+  /** This is the present time. It is given only if the figures are old, so that other rows need not follow the clock. */
+  oldAt?: number;
+}
+
+export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldAt }: HostFiguresRowProps) {
+  const { t } = useTranslation();
+  const { connections, sessions } = useCore();
+  const figures = useFigures();
+  const { ago } = useFormat();
+  const showSession = useShowSession();
+  const { host, progress, sample, condition, problems } = row;
+  const isProduction = useIsProduction(host.id);
+  const { icon, tone } = looks[condition];
+  const isOld = oldAt !== undefined;
+
+  function press() {
+    if ("error" in progress) return overview.answer(host.id);
+    const connection = connections.of(host);
+    const session = sessions.all().findLast((each) => each.connection === connection);
+    // A tab that opens silently runs no startup snippet, so that looking at a host changes nothing on it.
+    showSession(session ?? sessions.open(host, { connect: "silently" }), "status");
+  }
+
+  const meter = (name: "cpu" | "memory" | "disk", share: number | undefined) => {
+    const barTone = isOld ? "muted" : usageTone(share);
+    return (
+      <View className="flex-1 justify-end gap-1">
+        <View className="flex-row flex-wrap justify-between gap-x-1">
+          <Text variant="detail">{t(`overview.${name}`)}</Text>
+          <Text variant="detail" tone={barTone === "ink" ? "muted" : barTone}>
+            {sample ? figures.percent(share) : ""}
+          </Text>
+        </View>
+        <UsageBar share={share} tone={barTone} />
+      </View>
+    );
+  };
+
+  return (
+    <Touchable className="min-h-14 justify-center gap-1.5 px-4 py-3" onPress={press}>
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink flex-row items-center gap-2">
+          <Icon name={icon} tone={tone} size={16} />
+          <Text variant="label" numberOfLines={2} className="shrink">
+            {host.label}
+          </Text>
+          {isProduction ? <ProductionTag /> : null}
+        </View>
+        <Text variant="detail" className="grow text-right">
+          {sample
+            ? t("overview.loadAndUptime", {
+                load: figures.load(sample.load?.[0]),
+                uptime: figures.uptime(sample.uptimeSeconds),
+              })
+            : condition === "connecting" && t("hosts.job.connecting")}
+        </Text>
+      </View>
+      {"error" in progress || row.isSilent ? <ConnectionLines row={row} /> : null}
+      {problems.length > 0 ? <ProblemLines problems={problems} /> : null}
+      {sample || condition === "connecting" ? (
+        <View className="flex-row gap-3">
+          {meter("cpu", sample?.cpu)}
+          {meter("memory", sample?.memory?.share)}
+          {meter("disk", sample && fullestDisk(sample))}
+        </View>
+      ) : null}
+      {sample && isOld ? <Text variant="detail">{t("status.old", { ago: ago(sample.takenAt, oldAt) })}</Text> : null}
+    </Touchable>
+  );
+});
+
+/** Says why a host gives no figures, and what a tap does about it. */
+function ConnectionLines({ row: { host, progress, condition } }: { row: OverviewRow }) {
+  const { t } = useTranslation();
+  const errorText = useHostErrorText(host);
+  const { tone } = looks[condition];
+  if (!("error" in progress)) {
+    return (
+      <Text variant="detail" tone={tone}>
+        {t("overview.silent")}
+      </Text>
+    );
+  }
+  const hasNoShell = condition === "unknown" && hasCode(progress.error, "shellRefused");
+  return (
+    <View className="gap-0.5">
+      <Text variant="detail" tone={tone}>
+        {hasNoShell ? t("status.noShell") : errorText(progress.error)}
+      </Text>
+      {hasNoShell ? null : (
+        <Text variant="detail">{t(progress.state === "needsAnswer" ? "hosts.job.tap" : "overview.tapToRetry")}</Text>
+      )}
+    </View>
+  );
+}
+
+function ProblemLines({ problems }: { problems: readonly Problem[] }) {
+  const { t } = useTranslation();
+  const { percent, load } = useFigures();
+
+  function describe(problem: Problem): string {
+    switch (problem.kind) {
+      case "failedUnits":
+        return t("overview.problems.failedUnits", { count: problem.names.length, names: problem.names.join(", ") });
+      case "hungMount":
+        return t("overview.problems.hungMount", { path: problem.path });
+      case "load":
+        return t("overview.problems.load", { load: load(problem.perCore) });
+      case "space":
+      case "inodes":
+        return t(`overview.problems.${problem.kind}`, { path: problem.path, share: percent(problem.share) });
+      default:
+        return t(`overview.problems.${problem.kind}`, { share: percent(problem.share) });
+    }
+  }
+
+  return (
+    <View className="gap-0.5">
+      {problems.slice(0, MOST_PROBLEMS).map((problem, index) => (
+        <Text key={index} variant="detail" tone={problem.level === "critical" ? "danger" : "waiting"} numberOfLines={2}>
+          {describe(problem)}
+        </Text>
+      ))}
+      {problems.length > MOST_PROBLEMS ? (
+        <Text variant="detail">{t("overview.problems.more", { number: problems.length - MOST_PROBLEMS })}</Text>
+      ) : null}
+    </View>
+  );
+}
