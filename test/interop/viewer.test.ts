@@ -1,4 +1,4 @@
-import { appendFile, mkdir, rename, symlink, writeFile } from "node:fs/promises";
+import { appendFile, mkdir, rename, symlink, truncate, writeFile } from "node:fs/promises";
 import { gzipSync } from "node:zlib";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { runScript } from "~/ssh/commands";
@@ -139,6 +139,15 @@ test("a gzip file that a rotation replaces is not mixed with its successor", asy
   await writeFile(path, gzipSync(FILLER));
   await viewer.jumpTo(0);
   expect(state().failure.error.code).toBe("sourceChanged");
+});
+
+test("grep searches a log that starts with a hole larger than its memory", async () => {
+  const { view, moved } = await connect(startOpenSsh());
+  const { path, find } = await view("app.log", "needle 1\n");
+  await truncate(path, 500_000_000);
+  await appendFile(path, "\nneedle 2\n");
+  expect(await find("needle")).toEqual(["needle 1", "needle 2"]);
+  expect(moved()).toBeLessThan(500_000);
 });
 
 test.runIf(process.platform === "linux")("a file in /proc is shown, though its size is zero", async () => {

@@ -56,10 +56,11 @@ export async function scanByReading({ source, pattern, from, to, signal }: ScanR
 }
 
 /** Rejects with `remoteFailure` if the server's tools cannot do it. BusyBox's grep, for one, has no `-b`. */
-export async function scanWithGrep(server: ServerText, request: ScanRequest): Promise<Scan> {
+export async function scanWithGrep(server: ServerText, request: ScanRequest, splitAtNuls = false): Promise<Scan> {
   const { source, pattern, from, to, signal } = request;
   const { pipeline, offset: base } = server.print(from, to);
-  const grep = `grep -a -b -E ${pattern.ignoreCase ? "-i" : ""} -e "$pattern"`;
+  const split = splitAtNuls ? 'tr "\\000" "\\012" | ' : "";
+  const grep = `${split}grep -a -b -E ${pattern.ignoreCase ? "-i" : ""} -e "$pattern"`;
   const run = (script: string): Promise<Uint8Array> =>
     server.shell(`${LIMIT_MEMORY}; ${script}`, signal, { pattern: toRemotePath(pattern.expression) });
 
@@ -67,6 +68,8 @@ export async function scanWithGrep(server: ServerText, request: ScanRequest): Pr
   const search = `{ ${pipeline} | ${COUNT_BYTES} | ${grep}; echo "status $?"; }`;
   const output = await run(`{ ${search} | tail -n ${HITS_PER_SCAN + 1} | cut -b 1-${2 * LONG_LINE_BYTES}; } 3>&1`);
   const printed = strFromU8(output, true);
+  // grep may have run out of memory in a run of NULs. Splitting at them is slower, so it is not the first try.
+  if (!splitAtNuls && /^status 2$/m.test(printed)) return scanWithGrep(server, request, true);
   const sawAll = new RegExp(`^${to - base} bytes? `, "m").test(printed);
   if (!sawAll || !/\nstatus [01]\n/.test(printed)) throw new AppError("remoteFailure");
 
