@@ -7,6 +7,8 @@ import { PROMPT, READY, SAY_READY } from "./sudo";
 
 /** sudo has had its say within this much of the error output. */
 const SUDO_TEXT_LIMIT = 16 * 1024;
+/** A server that refuses a command may quote it, which must not pass for the prompt. */
+const PROMPT_IN_TWO_PARTS = PROMPT.replace("-", '-""');
 const MISSING = "whelk-no-sudo";
 
 export interface SudoOptions {
@@ -58,7 +60,7 @@ export async function execAsRoot(
 async function startSudo(connection: SshConnection, words: string, options: SudoOptions): Promise<SshCommand> {
   const { password, signal } = options;
   // sudo is not left to prompt in vain, which some systems count as a failed sign-in.
-  const flags = password === undefined ? "-n" : `-S -p ${PROMPT}`;
+  const flags = password === undefined ? "-n" : `-S -p ${PROMPT_IN_TWO_PARTS}`;
   const script = `command -v sudo >/dev/null || { printf whelk-no-%s sudo >&2; exit 1; }; LANGUAGE=C exec sudo ${flags} ${words}`;
   const command = await connection.run(throughSh(script), signal);
   let said = "";
@@ -76,14 +78,14 @@ async function startSudo(connection: SshConnection, words: string, options: Sudo
       if (output.exitCode !== 1) return output;
       if (said.includes(MISSING)) refuse("sudoMissing");
       if (/^sudo.*(password|authentication) is required/m.test(said)) refuse("secretNeeded");
-      if (/not in the sudoers|is not allowed to (execute|run sudo)|may not run sudo/.test(said))
+      if (/not in the sudoers|is not allowed to (execute|run sudo)|may not run sudo|afraid I can't do that/.test(said))
         refuse("sudoNotAllowed");
       return output;
     }
     said += asLatin1(output.stderr);
     const prompts = said.split(READY)[0]!.split(PROMPT).length - 1;
     if (prompts > 1) refuse("secretRefused");
-    if (prompts === 1 && said.endsWith(PROMPT) && !answered && password !== undefined) {
+    if (prompts === 1 && !answered && password !== undefined) {
       answered = true;
       await command.write(`${password}\n`);
     }

@@ -1,3 +1,4 @@
+import { NAME_LIMIT } from "~/store/fields";
 import type { Tunnel } from "~/store/tunnels";
 import type { ListeningPort } from "./sample";
 
@@ -38,5 +39,15 @@ export function newTunnel(saved: readonly Tunnel[], hostId: string, port: Listen
   const taken = new Set(saved.filter(({ type }) => type !== "remote").map(({ bindPort }) => bindPort));
   let bindPort = port.port < FIRST_UNPRIVILEGED_PORT ? port.port + PRIVILEGED_PORT_SHIFT : port.port;
   while (taken.has(bindPort)) bindPort = bindPort === LAST_PORT ? FIRST_UNPRIVILEGED_PORT : bindPort + 1;
-  return { id, hostId, type: "local", bindPort, destHost: destinationOf(port), destPort: port.port, autoStart: false };
+  const name = port.program?.slice(0, NAME_LIMIT).trim() || undefined;
+  return {
+    id,
+    hostId,
+    name,
+    type: "local",
+    bindPort,
+    destHost: destinationOf(port),
+    destPort: port.port,
+    autoStart: false,
+  };
 }

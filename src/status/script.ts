@@ -51,6 +51,11 @@ summary() {
   part failedUnits; list_units --state=failed || part failedUnitsUnknown
 }
 
+usage_of() {
+  within 2 stat -f -c "$format" "$(printf "$(printf '%s\n' "$1" | sed 's/%/%%/g')")"
+  [ $? != 124 ] || printf 'hung %s\n' "$1"
+}
+
 # $1 lists the mounts to leave alone, as /proc/mounts spells them. BusyBox's df looks at other mounts than the one that it
 # is asked for, and so would hang with them. stat does not.
 file_systems() {
@@ -70,18 +75,21 @@ file_systems() {
         tmpfs) case $spelled in /dev|/run/*|/var/lib/*/*) continue;; esac;;
       esac
       case $spelled in /proc/*|/sys/*|/var/lib/docker/*/*|/var/lib/kubelet/pods/*) continue;; esac
+      case $spelled in /etc/hosts|/etc/hostname|/etc/resolv.conf|/dev/termination-log) continue;; esac
       case $options in ro|ro,*) options=ro;; *) options=rw;; esac
       printf 'mount %s %s %s %s\n' "$device" "$spelled" "$type" $options
       case " $skipped " in *" $spelled "*) printf 'hung %s\n' "$spelled"; continue;; esac
-      path=$spelled
-      case $path in *\\*) path=$(printf "$(printf '%s\n' "$path" | sed 's/%/%%/g')");; esac
-      case $type in
-        ext[234]|xfs|btrfs|zfs|f2fs|vfat|tmpfs|overlay) [ -f "$path" ] || set -- "$@" "$path";;
-        *) { within 2 stat -f -c "$format" "$path"; [ $? != 124 ] || printf 'hung %s\n' "$spelled"; } & ;;
+      case $type:$spelled in
+        *\\*) usage_of "$spelled" & ;;
+        ext[234]:*|xfs:*|btrfs:*|zfs:*|f2fs:*|vfat:*|tmpfs:*|overlay:*) set -- "$@" "$spelled";;
+        *) usage_of "$spelled" & ;;
       esac
     done </proc/mounts
     wait
-    within 3 stat -f -c "$format" "$@"
+    # Local disks seldom hang, so one process asks them all unless that fails.
+    within 2 stat -f -c "$format" "$@"
+    [ $? != 124 ] || for spelled; do usage_of "$spelled" & done
+    wait
   )
 }
 

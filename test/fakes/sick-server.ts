@@ -105,7 +105,7 @@ export function sickServer() {
     if (has("whelk-%s status")) {
       command.print("whelk-status");
       command.onInput = () => answerRequest(command, has("sudo"));
-    } else if (has("whelk-errors")) {
+    } else if (has("around_hung")) {
       const rows = [
         "folder 72900000\t.",
         "folder 58200000\t./log",

@@ -96,6 +96,17 @@ test.runIf(existsSync("/dev/fuse")).each(TOOLS)("with $name, a hung mount hides 
   expect(await machine.asRoot("ps -u admin -o stat=,comm= | grep -v ^Z")).not.toContain("stat");
 });
 
+test.runIf(existsSync("/dev/fuse"))("a local disk whose path leads through a hung mount hides no other", async () => {
+  const setUp = `mkdir -p /srv/nas/hung/cache; mount -t tmpfs tmpfs /srv/nas/hung/cache\n${HANG_A_MOUNT}\n${MOUNT_DISK}`;
+  const { ssh } = await connectToMachine(engine, { setUp });
+  const { fileSystems } = await (await Sampler.start(ssh)).sample();
+  expect(fileSystems.filter(({ isHung }) => isHung).map(({ path }) => path)).toEqual([
+    "/srv/nas/hung/cache",
+    "/srv/nas/hung",
+  ]);
+  expect(fileSystems.find(({ path }) => path === DISK).space).toBeDefined();
+});
+
 test("a router without stat still tells its space, and not its inodes", async () => {
   const setUp = `${LINK_BUSYBOX}; rm /srv/bin/stat\n${MOUNT_DISK}`;
   const { ssh } = await connectToMachine(engine, { setUp, config: ONLY_SRV_BIN });

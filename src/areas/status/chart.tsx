@@ -73,7 +73,7 @@ function LatestRate({ name, values, icon, tone }: Series & { icon: "arrow-up" | 
       <Text variant="detail" tone={tone} className="grow">
         {name}
       </Text>
-      <Text variant="detail" tone={tone}>
+      <Text variant="detail" tone={tone} className="ml-auto">
         {rate(values.at(-1))}
       </Text>
     </View>
