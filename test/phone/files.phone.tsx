@@ -43,6 +43,20 @@ test("a picked photo is named for its format, and the picker's copy is taken ove
   expect([await (await copyOf(picked)).text(), source.exists]).toEqual(["photo", false]);
 });
 
+test("the accents that iOS takes apart are composed again, and Android's names stay as they are stored", async () => {
+  const reported = "Mu\u0308ller";
+  const expected = Platform.OS === "ios" ? "M\u00fcller" : reported;
+  const folder = new Directory(Paths.document, reported);
+  folder.create();
+  const file = new File(folder, reported);
+  file.write("text");
+  jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(folder);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: reported }] });
+
+  expect(await files.pickFolder({ mostEntries: 1 })).toMatchObject({ name: expected, entries: [{ path: expected }] });
+  expect(await files.pick()).toMatchObject([{ name: expected }]);
+});
+
 test("releasing a picked file deletes every copy, and never Android's original", async () => {
   const { source, picked } = await pick("abcdef");
   expect(String.fromCharCode(...(await picked.read(3)))).toBe("abc");

@@ -1,6 +1,7 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
+import { Platform } from "react-native";
 import { AppError } from "~/errors/app-error";
 import type { PickedFile } from "~/services/device-files";
 import { readRange, ScratchFile } from "./scratch";
@@ -22,7 +23,7 @@ export async function adoptPickedFile(
   if (isCopy) await ownCopy();
 
   return {
-    name,
+    name: composeAccents(name),
     size: size ?? null,
 
     async read(limit) {
@@ -45,6 +46,14 @@ export async function adoptPickedFile(
       (await made)?.remove();
     },
   };
+}
+
+/**
+ * iOS reports the "ü" in a path as "u" and a combining mark, and opens the file under either spelling. A server tells
+ * them apart, so an upload would otherwise make a second file whose name looks the same and cannot be typed.
+ */
+export function composeAccents(path: string): string {
+  return Platform.OS === "ios" ? path.normalize("NFC") : path;
 }
 
 async function makeOwnCopy(uri: string, isCopy: boolean): Promise<ScratchFile> {

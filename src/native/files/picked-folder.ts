@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { AppError } from "~/errors/app-error";
 import type { DeviceFiles, PickedEntry, PickedFolder, PickFolderOptions } from "~/services/device-files";
 import { takingTurns } from "~/utils/taking-turns";
+import { composeAccents } from "./picked-file";
 import { pathOf, ScratchFile } from "./scratch";
 
 /** Android and iOS each have a code of their own for this. */
@@ -33,11 +34,12 @@ export async function pickFolder(
   try {
     await source.copy(scratch.folder);
     const copy = scratch.folder.list()[0] as Directory;
-    const copyPath = pathOf(copy.uri);
+    const copyPath = composeAccents(pathOf(copy.uri));
     const entries: PickedEntry[] = [];
     await walk(copy, (entry) => {
       const isFolder = entry instanceof Directory;
-      entries.push({ path: pathOf(entry.uri).slice(copyPath.length + 1), isFolder, size: isFolder ? 0 : entry.size });
+      const path = composeAccents(pathOf(entry.uri)).slice(copyPath.length + 1);
+      entries.push({ path, isFolder, size: isFolder ? 0 : entry.size });
     });
     // On Android, `copy` takes the files of a provider that streams them for empty ones.
     const isEmpty = entries.every(({ size }) => size === 0);
