@@ -10,6 +10,11 @@ const missingStatics = {
   Promise: ["withResolvers"],
 };
 
+export const hermesGlobals = ["Atomics", "FinalizationRegistry", "SharedArrayBuffer", "WebAssembly"].map((name) => ({
+  name,
+  message: notInHermes,
+}));
+
 export const hermesProperties = [
   { property: "toSorted", message: notInHermes },
   ...Object.entries(missingStatics).flatMap(([object, properties]) =>
@@ -21,6 +26,10 @@ export const hermesProperties = [
 ];
 
 export const hermesSyntax = [
+  {
+    selector: "CallExpression[callee.property.name='addEventListener'] > ObjectExpression > Property[key.name='signal']",
+    message: "React Native's AbortSignal ignores this option, and so keeps the listener.",
+  },
   {
     selector:
       "MemberExpression[property.name='reason']:matches([object.name=/signal$/i], [object.property.name=/signal$/i])",

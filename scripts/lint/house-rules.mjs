@@ -1,4 +1,4 @@
-import { hermesProperties, hermesSyntax } from "./hermes.mjs";
+import { hermesGlobals, hermesProperties, hermesSyntax } from "./hermes.mjs";
 import { devAndTest, frameworks, phoneFolders, phoneLibraries } from "./imports.mjs";
 import { logicLayers, requireDownwardImports } from "./layers.mjs";
 
@@ -66,7 +66,8 @@ export const houseRules = [
   {
     files: app,
     ignores: [tests, "src/webviews/**"],
-    rules: { "no-restricted-properties": ["error", ...hermesProperties], ...banSyntax(...onPhones, contexts) },
+    rules: {
+"no-restricted-globals": ["error", ...hermesGlobals], "no-restricted-properties": ["error", ...hermesProperties], ...banSyntax(...onPhones, contexts) },
   },
   { files: ["src/hooks/**"], ignores: [tests], rules: banSyntax(...onPhones) },
   {

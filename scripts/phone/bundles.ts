@@ -1,11 +1,18 @@
 import path from "node:path";
 import { filesUnder, readText } from "../lib/files";
 import { ScriptError } from "../lib/main";
-import { LICENCES_FILE } from "../lib/paths";
-import { capture } from "../lib/run";
+import { LICENCES_FILE, ROOT } from "../lib/paths";
+import { capture, run } from "../lib/run";
 import { createVariants } from "./variants";
 
-/** Exports the Android and iOS bundles, and reads from their source maps what went into them. */
+/** React Native ships Hermes's compiler for these computers only. */
+const HERMES_COMPILERS: Record<string, string | undefined> = {
+  "darwin-arm64": "osx-bin/hermesc",
+  "darwin-x64": "osx-bin/hermesc",
+  "linux-x64": "linux64-bin/hermesc",
+};
+
+/** Exports the Android and iOS bundles, reads from their source maps what went into them, and has Hermes compile them. */
 export async function checkBundles(scratch: string): Promise<void> {
   for (const { firebase, name, folder, env } of createVariants(scratch)) {
     const output = path.join(folder, "export");
@@ -16,13 +23,23 @@ export async function checkBundles(scratch: string): Promise<void> {
     await capture("npx", ["expo", "export", ...options, ...platforms.flatMap((each) => ["--platform", each])], { env });
 
     for (const platform of platforms) {
-      const sources = filesUnder(path.join(output, "_expo/static/js", platform), /\.map$/).flatMap(
+      const scripts = path.join(output, "_expo/static/js", platform);
+      const sources = filesUnder(scripts, /\.map$/).flatMap(
         (map) => (JSON.parse(readText(map)) as { sources: string[] }).sources,
       );
       const fault = findFault(sources, firebase);
       if (fault) throw new ScriptError(`The ${platform} bundle ${name} ${fault}.`);
+      for (const bundle of filesUnder(scripts, /\.js$/)) await compileWithHermes(bundle);
     }
   }
+}
+
+/** Hermes refuses some syntax and regular expressions that Node and the browsers accept. */
+async function compileWithHermes(bundle: string): Promise<void> {
+  const compiler = HERMES_COMPILERS[`${process.platform}-${process.arch}`];
+  if (!compiler) return console.log("Hermes has no compiler for this computer, so a bundle was not compiled.");
+  const options = ["-emit-binary", "-O0", "-w", "-out", `${bundle}.hbc`];
+  await run(path.join(ROOT, "node_modules/hermes-compiler/hermesc", compiler), [...options, bundle]);
 }
 
 function findFault(sources: string[], firebase: boolean): string | undefined {
