@@ -71,7 +71,7 @@ test("on screen, a text is announced in the app, and a bell in view does nothing
 test("a tap opens the tab, and closing the tab withdraws all that it had to say", async () => {
   const { core, session, activity, notifications, print } = await openTab();
   const opened = [];
-  core.alerts.opened.subscribe(({ id }) => opened.push(id));
+  core.alerts.tapped.subscribe(({ session }) => session && opened.push(session.id));
   activity.emit("background");
   await print("first", "second");
   notifications.tapped.emit(session.id);

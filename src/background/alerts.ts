@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AppActivity, LocalNotifications } from "~/services/device";
 import type { Session } from "~/session/session";
 import type { Sessions } from "~/session/sessions";
@@ -26,8 +27,8 @@ interface TabAlerts {
 export class Alerts {
   /** This fires with a program's notification while the app is on screen. */
   readonly announced = new Emitter<{ session: Session; text: string }>();
-  /** This fires when the user taps the system's notification for a tab. */
-  readonly opened = new Emitter<Session>();
+  /** This holds the tab whose notification was tapped until a screen shows it. On Android, none may be mounted yet. */
+  readonly tapped: StoreApi<{ session?: Session }> = createStore(() => ({}));
   /** Set this again when the language changes. */
   words: AlertWords | undefined;
 
@@ -47,10 +48,7 @@ export class Alerts {
       clearTimeout(this.tabs.get(session)?.timer);
       this.tabs.delete(session);
     });
-    notifications.onOpen((id) => {
-      const session = sessions.get(id);
-      if (session) this.opened.emit(session);
-    });
+    notifications.onOpen((id) => this.tapped.setState({ session: sessions.get(id) }));
     activity.subscribe((state) => {
       this.isOffScreen = state === "background";
       if (state === "active") this.askIfNeeded();

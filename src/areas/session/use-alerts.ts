@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
+import { useStore } from "zustand";
 import { useCore } from "~/hooks/use-core";
 import { useLocked } from "~/hooks/use-lock";
 import { showToast } from "~/hooks/use-toast";
@@ -9,18 +10,17 @@ export function useAlerts(): void {
   const { alerts, workspace } = useCore();
   const router = useRouter();
   const locked = useLocked();
+  const tapped = useStore(alerts.tapped, ({ session }) => session);
 
   useEffect(() => {
     if (!locked)
       return alerts.announced.subscribe(({ session, text }) => showToast(`${session.title}: ${text}`, "accent"));
   }, [alerts, locked]);
 
-  useEffect(
-    () =>
-      alerts.opened.subscribe((session) => {
-        workspace.show(session, "terminal");
-        router.navigate("/session", { dangerouslySingular: true });
-      }),
-    [alerts, router, workspace],
-  );
+  useEffect(() => {
+    if (!tapped) return;
+    alerts.tapped.setState({ session: undefined });
+    workspace.show(tapped, "terminal");
+    router.navigate("/session", { dangerouslySingular: true });
+  }, [tapped, alerts, router, workspace]);
 }
