@@ -27,7 +27,8 @@ export const hermesProperties = [
 
 export const hermesSyntax = [
   {
-    selector: "CallExpression[callee.property.name='addEventListener'] > ObjectExpression > Property[key.name='signal']",
+    selector:
+      "CallExpression[callee.property.name='addEventListener'] > ObjectExpression > Property[key.name='signal']",
     message: "React Native's AbortSignal ignores this option, and so keeps the listener.",
   },
   {

@@ -37,10 +37,15 @@ const contexts = {
   message: "Read a context through its hook in src/hooks/.",
 };
 
+const bareFlashLists = {
+  selector: "JSXOpeningElement[name.name='FlashList']",
+  message: "FlashList can throw when its items become fewer. Use RecyclingList or LongList.",
+};
+
 const ownRules = { "return-types": { create: requireReturnTypes }, layers: { create: requireDownwardImports } };
 
 const everywhere = [moduleMocks, asyncEffects];
-const onPhones = [...everywhere, webBranches, ...hermesSyntax];
+const onPhones = [...everywhere, webBranches, bareFlashLists, ...hermesSyntax];
 
 /** The architecture's rules. A later block replaces an earlier one's options for the same rule, so each repeats them. */
 export const houseRules = [
@@ -67,7 +72,10 @@ export const houseRules = [
     files: app,
     ignores: [tests, "src/webviews/**"],
     rules: {
-"no-restricted-globals": ["error", ...hermesGlobals], "no-restricted-properties": ["error", ...hermesProperties], ...banSyntax(...onPhones, contexts) },
+      "no-restricted-globals": ["error", ...hermesGlobals],
+      "no-restricted-properties": ["error", ...hermesProperties],
+      ...banSyntax(...onPhones, contexts),
+    },
   },
   { files: ["src/hooks/**"], ignores: [tests], rules: banSyntax(...onPhones) },
   {

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Divider } from "./divider";
 import { NoMatches } from "./no-matches";
+import { RecyclingList } from "./recycling-list";
 
 /** Rows this near the top may each need a view, which costs as much as laying out a thousand rows beyond them. */
 const DRAWN_ROWS = 30;
@@ -31,7 +32,7 @@ export function LongList<Item>({ items, keyOf, view, firstIndex = 0, onScrolledT
   }, [view]);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={list}
       data={data}
       keyExtractor={keyOf}

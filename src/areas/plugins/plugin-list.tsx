@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/button";
 import { Divider } from "~/components/divider";
 import { EmptyState } from "~/components/empty-state";
+import { RecyclingList } from "~/components/recycling-list";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import { sortByText } from "~/utils/sort";
@@ -20,7 +20,7 @@ export function PluginList({ onInstall }: { onInstall: () => void }) {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={plugins}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,13 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { useStore } from "zustand";
 import { Divider } from "~/components/divider";
+import { RecyclingList } from "~/components/recycling-list";
 import { useCore } from "~/hooks/use-core";
 import { TransferRow } from "./transfer-row";
 
 export function TransferList() {
   const all = useStore(useCore().transfers.state, (state) => state.all);
   return (
-    <FlashList
+    <RecyclingList
       data={all}
       keyExtractor={(transfer) => transfer.id}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import { RecyclingList } from "~/components/recycling-list";
 import type { Row } from "~/viewer/rows";
 import type { Selection } from "~/viewer/viewer";
 import { columnsOf, LineRow } from "./line-row";
@@ -75,7 +76,7 @@ export function LineList({ rows, wrap, startAt, markAt = -1, pinned, selection, 
       }}
     >
       <View className="flex-1" onLayout={keepPinned}>
-        <FlashList
+        <RecyclingList
           ref={list}
           testID="lines"
           data={rows}
