@@ -1,3 +1,4 @@
+import type { HostKey } from "~/ssh/transport";
 import type { EngineAddress } from "./processes/engine-client";
 
 export interface PracticeLogin {
@@ -7,14 +8,31 @@ export interface PracticeLogin {
   password: string;
 }
 
-/** What one run tells its page, at /preview.json. None of it is in the bundle, which any site may include. */
+type ShopServer = PracticeLogin & { hostKey: HostKey };
+
+/** These servers stand behind the sample group Shop. They take the practice server's password. */
+export type Shop = Record<"healthy" | "sick", ShopServer>;
+
+/** This is what one run tells its page, at /preview.json. None of it is in the bundle, which any site may include. */
 export interface PreviewSettings {
   engine: EngineAddress;
   practice: PracticeLogin;
+  shop?: Shop;
 }
 
-export function previewSettingsJson(engine: EngineAddress, { host, port, username, password }: PracticeLogin): string {
-  return JSON.stringify({ engine, practice: { host, port, username, password } } satisfies PreviewSettings);
+export function previewSettingsJson(engine: EngineAddress, practice: PracticeLogin, shop?: Shop): string {
+  const loginOf = ({ host, port, username, password }: PracticeLogin): PracticeLogin => ({
+    host,
+    port,
+    username,
+    password,
+  });
+  const serverOf = (server: ShopServer): ShopServer => ({ ...loginOf(server), hostKey: server.hostKey });
+  return JSON.stringify({
+    engine,
+    practice: loginOf(practice),
+    shop: shop && { healthy: serverOf(shop.healthy), sick: serverOf(shop.sick) },
+  } satisfies PreviewSettings);
 }
 
 export async function fetchPreviewSettings(): Promise<PreviewSettings> {

@@ -4,7 +4,8 @@ import { choosePort, startAppServer, warmUp } from "./app-server";
 import { previewSettingsJson, type PracticeLogin } from "./preview-settings";
 import { buildBinaries } from "./processes/binaries";
 import { startEngineHost } from "./processes/engine-host";
-import { startCheckoutPracticeServer } from "./processes/practice-server";
+import { CHECKOUT_FOLDER, startCheckoutPracticeServer } from "./processes/practice-server";
+import { startShopServer } from "./processes/shop-servers";
 
 const running: { stop(): Promise<void> }[] = [];
 const stopAll = () => Promise.allSettled(running.map((part) => part.stop()));
@@ -27,7 +28,11 @@ async function serve() {
   running.push(engine);
   const practice = await startCheckoutPracticeServer();
   running.push(practice);
-  const app = startAppServer(port, previewSettingsJson(engine.address, practice));
+  const healthy = await startShopServer(CHECKOUT_FOLDER, "healthy", practice.password);
+  running.push(healthy);
+  const sick = await startShopServer(CHECKOUT_FOLDER, "sick", practice.password);
+  running.push(sick);
+  const app = startAppServer(port, previewSettingsJson(engine.address, practice, { healthy, sick }));
   running.push(app);
 
   await Promise.all([

@@ -11,7 +11,7 @@ import type { PracticeEvent, PracticeOptions } from "./practice-settings";
 import { writeSampleHome } from "./sample-home";
 import { authorizeKey, homeEnvironment } from "./scratch-home";
 
-const CHECKOUT_FOLDER = path.join(ROOT, "dev/.practice");
+export const CHECKOUT_FOLDER = path.join(ROOT, "dev/.practice");
 const FIRST_CHOICE_PORT = 2222;
 
 export interface PracticeProcess extends Child {

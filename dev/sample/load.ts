@@ -1,20 +1,25 @@
 import { createCore } from "~/core";
+import { updateGroup } from "~/hosts/groups";
 import type { Services } from "~/services";
-import type { PracticeLogin } from "../preview-settings";
-import { sampleCredential, sampleHosts, sampleSnippets, sampleTunnels } from "./records";
+import { groupIdOf } from "~/store/groups";
+import type { PracticeLogin, Shop } from "../preview-settings";
+import { sampleCredential, sampleHosts, sampleShop, sampleSnippets, sampleTunnels } from "./records";
 
 /** Adds the samples that are missing. The user's own records, and their changes to the samples, stay. */
-export async function loadSample(services: Services, practice: PracticeLogin): Promise<void> {
+export async function loadSample(services: Services, practice: PracticeLogin, shop?: Shop): Promise<void> {
   const { store, keychain, lock } = createCore(services);
   await lock.check();
   // No secret can be saved behind App lock.
   if (lock.state.getState().phase !== "off") return;
 
-  const hosts = sampleHosts(practice);
+  const shopRecords = shop && sampleShop(shop);
+  const hosts = [...sampleHosts(practice), ...(shopRecords?.hosts ?? [])];
 
   store.transaction(() => {
     store.credentials.addMissing([sampleCredential]);
     store.hosts.addMissing(hosts);
+    store.knownHosts.putAll(shopRecords?.knownHosts ?? []);
+    if (!store.groups.get(groupIdOf("Production"))) updateGroup(store, "Production", { isProduction: true });
     store.snippets.addMissing(sampleSnippets);
     store.tunnels.addMissing(sampleTunnels);
 

@@ -1,9 +1,10 @@
 import dayjs from "dayjs";
 import { DEFAULT_KEEP_ALIVE_SEC, type Host, hostSchema } from "~/store/hosts";
 import type { Credential } from "~/store/credentials";
+import type { KnownHost } from "~/store/known-hosts";
 import { type Snippet, snippetSchema } from "~/store/snippets";
 import type { Tunnel } from "~/store/tunnels";
-import type { PracticeLogin } from "../preview-settings";
+import type { PracticeLogin, Shop } from "../preview-settings";
 
 /** Ids are fixed, so that loading the samples again finds the ones already there. */
 const sampleId = (serial: number) => `00000000-0000-4000-8000-${String(serial).padStart(12, "0")}`;
@@ -26,11 +27,30 @@ const staging = { id: sampleId(104), label: "api-staging", groupName: "Staging",
 const runner = { id: sampleId(105), label: "ci-runner", groupName: "Staging" };
 const nas = { id: sampleId(106), label: "nas", groupName: "Home", lastConnectedAt: hoursAgo(24 * 12) };
 
-export function sampleHosts({ host, port, username }: PracticeLogin): Host[] {
+function hostAt({ host, port, username }: PracticeLogin, sample: Partial<Host>): Host {
   const login = { host, port, username, authMethod: "password", credentialId: sampleCredential.id };
-  return [web, database, bastion, staging, runner, nas].map((sample) =>
-    hostSchema.parse({ ...sample, ...login, keepAliveSec: DEFAULT_KEEP_ALIVE_SEC, createdAt }),
-  );
+  return hostSchema.parse({ ...sample, ...login, keepAliveSec: DEFAULT_KEEP_ALIVE_SEC, createdAt });
+}
+
+export function sampleHosts(practice: PracticeLogin): Host[] {
+  return [web, database, bastion, staging, runner, nas].map((sample) => hostAt(practice, sample));
+}
+
+/** Gives six trusted web servers, of which the fourth is sick. */
+export function sampleShop({ healthy, sick }: Shop): { hosts: Host[]; knownHosts: KnownHost[] } {
+  return {
+    hosts: [healthy, healthy, healthy, sick, healthy, healthy].map((server, index) =>
+      hostAt(server, { id: sampleId(401 + index), label: `shop-${index + 1}`, groupName: "Shop" }),
+    ),
+    knownHosts: [healthy, sick].map(({ host, port, hostKey }, index) => ({
+      id: sampleId(501 + index),
+      host,
+      port,
+      algo: hostKey.algo,
+      fingerprintSha256: hostKey.fingerprint,
+      addedAt: createdAt,
+    })),
+  };
 }
 
 export const sampleSnippets: Snippet[] = [
