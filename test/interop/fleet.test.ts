@@ -118,3 +118,14 @@ test.runIf(process.platform === "linux")("a sudo password goes only to the hosts
   expect(await outcomesOf(run)).toEqual(["exited", "exited", "secretNeeded", "secretNeeded"]);
   expect((await asking.asRoot("wc -l </root/log")).trim()).toBe("2");
 });
+
+test.runIf(process.platform === "linux")("Stop ends a command that runs as root", async () => {
+  const machine = await forTest(startPrivateMachine({ sudoers: ["admin ALL=(ALL) NOPASSWD: ALL"] }));
+  const run = startRun(core, [await addServerHost(core, machine)], "sleep 60 & echo $$,$!; wait", { asRoot: true });
+  const pids = await firstLine(run);
+  const countRunning = async () => Number(await machine.asRoot(`ps -o stat= -p ${pids} | grep -v Z | wc -l`));
+  expect(await countRunning()).toBe(2);
+  run.stop();
+  expect(await outcomesOf(run)).toEqual(["stopped"]);
+  await expect.poll(countRunning).toBe(0);
+});

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { LongList } from "~/components/long-list";
+import { FlatList, View } from "react-native";
 import { TextButton } from "~/components/text-button";
 import { compareLines, previewLines } from "~/fleet/difference";
 import type { ResultGroup } from "~/fleet/groups";
@@ -32,9 +31,6 @@ function unfold(group: ResultGroup): Item[] {
   });
   return [{ is: "header", key: group.id, group }, ...stretches, { is: "footer", key: `${group.id} end`, group }];
 }
-
-const keyOf = ({ key }: Item): string => key;
-const typeOf = ({ is }: Item): string => is;
 
 interface ResultListProps {
   groups: readonly ResultGroup[];
@@ -69,16 +65,8 @@ export function ResultList({ groups, header, onPressHost }: ResultListProps) {
     );
   }
 
-  return (
-    <LongList
-      items={items}
-      keyOf={keyOf}
-      getItemType={typeOf}
-      ListHeaderComponent={header}
-      ItemSeparatorComponent={null}
-      renderItem={renderItem}
-    />
-  );
+  // Groups merge and move as output arrives, so recycled rows would reach a screen reader out of order.
+  return <FlatList data={items} windowSize={5} ListHeaderComponent={header} renderItem={renderItem} />;
 }
 
 interface FoldedGroupProps extends Pick<ResultListProps, "onPressHost"> {

@@ -5,7 +5,7 @@ import { createTestCore } from "../fakes/core";
 import { addServerHost, startDropbear, startEngine, startOpenSsh, startRelay } from "../harness";
 import { startRun, whenEnded } from "../harness/command-runs";
 import { forTest } from "../harness/lifetimes";
-import { interrupt, playRounds } from "./mishaps";
+import { interrupt, playRounds } from "../faults/mishaps";
 
 /** The link is back at once after each mishap, so that nothing but Whelk keeps the command from going again. */
 const MISHAPS = {
