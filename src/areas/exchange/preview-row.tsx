@@ -129,13 +129,14 @@ function UpdateRow({
     ...factsOf(t, shown).map(({ text }) => text),
     t("exchange.preview.keepAlive", { seconds: shown.host.keepAliveSec }),
   ];
+  const hasCredential = ({ host }: ShownHost): boolean => Boolean(host.credentialId ?? host.missingCredential);
   const [old, fresh] = [describe(before), [...describe(after), ...update.tunnels.map(formatRoute)]];
   const lost = old.filter((text) => !fresh.includes(text)).join(" · ");
   const gained = fresh.filter((text) => !old.includes(text)).join(" · ");
   const lines = [
     lost && t("exchange.preview.before", { text: lost }),
     gained && t("exchange.preview.after", { text: gained }),
-    before.host.credentialId && !after.host.credentialId && t("exchange.preview.asksAgain"),
+    hasCredential(before) && !hasCredential(after) && t("exchange.preview.asksAgain"),
   ];
   return (
     <SwitchRow
@@ -181,6 +182,7 @@ function factsOf(
   const risky = [
     forwardedKeyNames[0] && t("exchange.preview.forwards", { names: listSome(t, forwardedKeyNames, FEW) }),
     host.legacyAlgorithms && t("exchange.preview.legacy"),
+    host.programsCopy === "always" && t("exchange.preview.copies"),
   ];
   return [
     ...plain.flatMap((text) => (text ? { text } : [])),

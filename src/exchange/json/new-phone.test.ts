@@ -134,3 +134,20 @@ test("a saved host with an imported key gets no second one from the file's rules
   await take(file({ hostKeyRules: [{ ...rule, hosts: "*.test" }, rule] }));
   expect(store.hostKeyRules.all().map(({ hosts }) => hosts)).toEqual([host, rule.hosts]);
 });
+
+test.each([
+  ["its key", (store, host) => store.knownHosts.put({ ...known, host, fingerprintSha256: "mine" })],
+  [
+    "an authority",
+    (store) => addRules(store, [{ ...known, kind: "authority", hosts: "*", fingerprintSha256: "mine" }], randomUUID),
+  ],
+])("a file's rules cannot have a password sent past %s that the device trusts", async (_, trust) => {
+  const { core, store, take } = createImporter();
+  const host = await core.addHost({ password: "pw" });
+  const { hostKey } = core.services.transport.addServer("web.test:22", { signIn: [{ password: "pw" }] }).script;
+  trust(store, host.host);
+  const rule = { ...sample.hostKeyRules[0], kind: "key", hosts: host.host };
+  await take(file({ hostKeyRules: ["mine", hostKey.fingerprint].map((key) => ({ ...rule, fingerprintSha256: key })) }));
+  const lease = core.connections.of(host).lease({ purpose: "job", connect: "silently" });
+  await expect(lease.whenOpen().then(() => "open")).rejects.toThrow(/hostKeyChanged|needsAnswer/);
+});

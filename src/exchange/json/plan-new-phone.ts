@@ -62,25 +62,20 @@ function planGroups(hosts: Host[], file: ExportContents, store: Store): Pick<Imp
   };
 }
 
-/** Takes the keys of a name only if the device trusts nothing for it yet, on any route or by any rule. */
+/** Takes the keys of a name only if the device trusts nothing for it yet. */
 async function planKnownHosts(
   file: ExportContents,
   { store, newId }: ImportContext,
   notes: Note[],
 ): Promise<KnownHost[]> {
   const taken: KnownHost[] = [];
-  const saved = groupBy(store.knownHosts.all(), trustedNameOf);
+  const trustedFor = trustedFingerprints(store, "samePort");
   const giveWay = takingTurns();
   for (const [name, keys] of groupBy(file.knownHosts, trustedNameOf)) {
-    const host = keys[0]!;
-    const trusted = saved.get(name) ?? [
-      ...findRules(store, "key", host, "samePort"),
-      ...findRules(store, "authority", host),
-    ];
-    const fingerprints = new Set(trusted.map(({ fingerprintSha256 }) => fingerprintSha256));
-    if (trusted.length === 0) {
+    const trusted = trustedFor(keys[0]!);
+    if (trusted.size === 0) {
       for (const key of keys) taken.push({ ...key, id: newId() });
-    } else if (keys.some(({ fingerprintSha256 }) => !fingerprints.has(fingerprintSha256))) {
+    } else if (keys.some(({ fingerprintSha256 }) => !trusted.has(fingerprintSha256))) {
       notes.push({ reason: "keptHostKey", text: name });
     }
     await giveWay();
@@ -88,16 +83,31 @@ async function planKnownHosts(
   return taken;
 }
 
-/** Takes the new rules, except a key for a saved host that the device's own rules already give one. */
+/** Takes the new rules, except a key for a saved host for which the device already trusts something. */
 async function planRules(file: ExportContents, store: Store, notes: Note[]): Promise<RuleDraft[]> {
   const taken = new Set(unknownRules(store, file.hostKeyRules));
   const keys = file.hostKeyRules.filter((rule) => rule.kind === "key" && taken.has(rule));
+  const trustedFor = trustedFingerprints(store);
   const giveWay = takingTurns();
   for (const host of keys.length > 0 ? store.hosts.all() : []) {
-    const rivals = findRules(store, "key", host).length > 0 ? keys.filter((rule) => ruleAppliesTo(rule, host)) : [];
+    const trusted = trustedFor(host);
+    const others = trusted.size > 0 ? keys.filter(({ fingerprintSha256 }) => !trusted.has(fingerprintSha256)) : [];
+    const rivals = others.filter((rule) => ruleAppliesTo(rule, host));
     for (const rule of rivals) taken.delete(rule);
     if (rivals.length > 0) notes.push({ reason: "keptHostKey", text: host.label });
     await giveWay();
   }
   return [...taken];
+}
+
+/** Gives a function that lists the keys and authorities which the device trusts for a name, on any route or by any rule. */
+function trustedFingerprints(store: Store, only?: "samePort"): (host: Host | KnownHost) => Set<string> {
+  const known = groupBy(store.knownHosts.all(), trustedNameOf);
+  return (host) => {
+    const trusted = known.get(trustedNameOf(host)) ?? [
+      ...findRules(store, "key", host, only),
+      ...findRules(store, "authority", host),
+    ];
+    return new Set(trusted.map(({ fingerprintSha256 }) => fingerprintSha256));
+  };
 }

@@ -76,3 +76,29 @@ test("no update makes a loop through a saved jump host", async () => {
   await core.addHost({ label: "jump", jumpHostId: web.id });
   expect(await take("Host web\n ProxyJump jump")).toMatchObject({ updates: [], notes: [{ reason: "jumpLoop" }] });
 });
+
+test.each([
+  ["HostName other.test", false, false],
+  ["HostName other.test", true, true],
+  ["User other", false, true],
+])("after a jump host gets %j (declined: %s), the hosts behind it keep what they have: %s", async (line, no, keeps) => {
+  const { core, store, take } = createImporter({ username: "admin" });
+  const gate = await core.addHost({ label: "gate.test", host: "gate.test" });
+  const near = await core.addHost({ label: "web.test", password: "pw", jumpHostId: gate.id });
+  const far = await core.addHost({ label: "far", password: "pw", programsCopy: "always", jumpHostId: near.id });
+  await take(`Host web.test\n ProxyJump gate.test\nHost gate.test\n ${line}`, {
+    declinedUpdates: new Set(no ? [gate.id] : []),
+  });
+  const [{ credentialId }, behind] = [near, far].map(({ id }) => store.hosts.get(id));
+  expect([credentialId, behind.credentialId, behind.programsCopy].map(Boolean)).toEqual([keeps, keeps, keeps]);
+});
+
+test("a host that a config sends elsewhere does not get the password that it shared on the old phone", async () => {
+  const { core, take, host } = createImporter({ username: "admin" });
+  const missingCredential = { id: crypto.randomUUID(), name: "LDAP" };
+  await core.addHost({ label: "web.test", missingCredential });
+  const db = await core.addHost({ label: "db", host: "db.test", missingCredential });
+  await take("Host web.test\n HostName other.test");
+  await core.hostBook.savePassword(db.id, "pw");
+  expect(host("web.test").credentialId).toBeUndefined();
+});

@@ -59,6 +59,34 @@ export class HostPlanner {
         this.addTunnels(this.planned.get(hostId!)!, route.at(-1)!);
       }
     }
+    for (const host of this.findRedirectedHosts()) this.withdrawGrants(host);
+  }
+
+  /** Finds the saved hosts that may lead to another machine, by their own update or by an accepted one on their route. */
+  private findRedirectedHosts(): Set<Host> {
+    const byJumpHost = groupBy(this.context.store.hosts.all(), ({ jumpHostId }) => jumpHostId ?? "");
+    const updated: Host[] = [];
+    const behind = new Set<Host>();
+    const addHostsBehind = ({ id }: Host): void => byJumpHost.get(id)?.forEach((host) => behind.add(host));
+    for (const { saved, changes, isAccepted } of this.updates.values()) {
+      const hasMoved = ["host", "port", "jumpHostId"].some((field) => field in changes);
+      if (hasMoved || changes.username || changes.hostKeyAlias) updated.push(saved);
+      if (hasMoved && isAccepted) addHostsBehind(saved);
+    }
+    // This also visits the hosts that it adds.
+    behind.forEach(addHostsBehind);
+    return new Set([...updated, ...behind]);
+  }
+
+  /** A file must not be able to give another machine a password or the clipboard. */
+  private withdrawGrants(saved: Host): void {
+    const { credentialId, missingCredential, programsCopy } = { ...saved, ...this.updates.get(saved.id)?.changes };
+    const withdrawn: Partial<Host> = {
+      ...(this.context.store.credentials.get(credentialId)?.type === "password" && { credentialId: undefined }),
+      ...(missingCredential && saved.authMethod === "password" && { missingCredential: undefined }),
+      ...(programsCopy === "always" && { programsCopy: undefined }),
+    };
+    if (Object.keys(withdrawn).length > 0) Object.assign(this.updateOf(saved).changes, withdrawn);
   }
 
   /** A route that starts at a saved host goes by that host's own jump hosts, and one of them may be on the route too. */
@@ -141,13 +169,8 @@ export class HostPlanner {
 
     const credential = this.context.store.credentials.get(saved.credentialId);
     const { credentialId, candidateKeyIds = [credentialId] } = keys.fields;
-    // A file must not be able to have a saved password sent to another machine.
-    const hasNewAlias = wanted.hostKeyAlias !== undefined && wanted.hostKeyAlias !== saved.hostKeyAlias;
-    const mayBeOtherMachine = hasNewAlias || destinationKey(saved) !== destinationKey(destination);
     if (credential ? keys.areNamed && !candidateKeyIds.includes(credential.id) : credentialId) {
       Object.assign(wanted, keys.fields);
-    } else if (credential?.type === "password" && mayBeOtherMachine) {
-      wanted.credentialId = undefined;
     }
 
     const changes = Object.entries(wanted).filter(([field, value]) => saved[field as keyof Host] !== value);
@@ -163,6 +186,8 @@ export class HostPlanner {
   private updateOf(saved: Host): HostUpdate {
     let update = this.updates.get(saved.id);
     if (update) return update;
+    // A host that was planned with no change has been counted as a duplicate.
+    if (this.planned.has(saved.id)) this.plan.duplicates.hosts--;
     update = { saved, changes: {}, tunnels: [], isAccepted: !this.choices.declinedUpdates.has(saved.id) };
     this.updates.set(saved.id, update);
     this.plan.updates.push(update);
@@ -183,7 +208,6 @@ export class HostPlanner {
     for (const forward of wanted.values()) {
       const edited = outdated.get(listenerKey(forward))?.shift();
       if (edited) {
-        if (!this.updates.has(host.id)) this.plan.duplicates.hosts--;
         this.updateOf(host).tunnels.push({ ...edited, ...forward });
       } else {
         const autoStart = this.claimListener(forward, host);
