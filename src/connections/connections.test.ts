@@ -326,3 +326,18 @@ describe("a host that changes", () => {
     expect([core.sessions.all(), server.connections.size]).toEqual([[], 0]);
   });
 });
+
+test("a connection to where a host used to lead neither sends nor replaces the new server's password", async () => {
+  const { connection } = core.connections.of(host).lease({ purpose: "transfer", connect: "silently" });
+  await pass();
+  core.store.hosts.update(host.id, { host: "new.test" });
+  await core.keychain.setHostPassword(host, "new");
+  const asked = core.answerPrompts({ password: () => ({ password: "pw", save: true }) });
+  connection.reconnect();
+  await vi.waitUntil(() => connection.ssh);
+  await pass();
+
+  const { refused, canSave } = asked.find(({ kind }) => kind === "password").question;
+  expect([refused, canSave]).toEqual([undefined, false]);
+  expect(await core.keychain.readSecret(core.store.credentials.all()[0])).toEqual({ password: "new" });
+});

@@ -43,10 +43,14 @@ export class Dialer {
   ) {}
 
   /** Reads the host's secret first, so that one that is unavailable stops the connection before it starts. */
-  static async prepare(context: ConnectionContext, destination: Destination): Promise<Dialer> {
+  static async prepare(
+    context: ConnectionContext,
+    destination: Destination,
+    isOutdated: () => boolean,
+  ): Promise<Dialer> {
     const { store } = context;
     if (findKnownKeys(store, destination).trusted.length === 0) await indexRulesFor(store, destination.host);
-    return new Dialer(context, await Login.load(context, destination.host), destination);
+    return new Dialer(context, await Login.load(context, destination.host, isOutdated), destination);
   }
 
   /** This is the fingerprint of the key that it signs in with. */

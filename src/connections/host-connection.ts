@@ -159,8 +159,7 @@ export class HostConnection {
 
   /** Finds out whether the server takes `key`, by signing in with it alone over the same route. */
   async tryKey(key: KeyCredential, signal: AbortSignal): Promise<KeyTrial> {
-    const host = { ...this.host, credentialId: key.id };
-    const dialer = await Dialer.prepare(this.context, { host, jumpHosts: this.jumpHosts });
+    const dialer = await this.prepareDialer({ ...this.host, credentialId: key.id });
     if (!this.ssh) throw new AppError("connectionLost");
     return dialer.tryKey({ signal, via: await this.leaseJump(true)?.whenOpen(signal) });
   }
@@ -218,8 +217,7 @@ export class HostConnection {
     const byUser = () => options.mayAsk() === "anything";
     // The user may have edited the host or its credential since a dial that failed.
     const isStale = byUser() && !this.dialer?.isProvenFor(host);
-    const dialer =
-      this.dialer && !isStale ? this.dialer : await Dialer.prepare(context, { host, jumpHosts: this.jumpHosts });
+    const dialer = this.dialer && !isStale ? this.dialer : await this.prepareDialer(host);
     throwIfAborted(options.signal);
     this.dialer = dialer;
 
@@ -237,6 +235,10 @@ export class HostConnection {
         .catch(() => this.notSaved.emit());
     }
     return ssh;
+  }
+
+  private prepareDialer(host: Host): Promise<Dialer> {
+    return Dialer.prepare(this.context, { host, jumpHosts: this.jumpHosts }, () => this.isOutdated);
   }
 
   private leaseJump(byUser: boolean): Lease | undefined {

@@ -44,11 +44,15 @@ export class Login {
   private constructor(
     private readonly context: ConnectionContext,
     readonly host: Host,
+    private readonly isOutdated: () => boolean,
   ) {}
 
-  /** Rejects with `credentialUnavailable` when the host's saved secret cannot be read. */
-  static async load(context: ConnectionContext, host: Host): Promise<Login> {
-    const login = new Login(context, host);
+  /**
+   * Rejects with `credentialUnavailable` when the host's saved secret cannot be read. Once `host` is outdated, the saved
+   * password belongs to another server, so the login does not read it and saves nothing.
+   */
+  static async load(context: ConnectionContext, host: Host, isOutdated: () => boolean): Promise<Login> {
+    const login = new Login(context, host, isOutdated);
     const isKey = (id: string): boolean => context.store.credentials.get(id)?.type === "privateKey";
     login.untriedKeyIds = candidateKeyIdsOf(host).filter(isKey);
     await (login.hasUntriedKeys ? login.loadNextKey() : login.read(host.credentialId));
@@ -68,7 +72,7 @@ export class Login {
   async askPassword(ask: Ask, shown: SignInContext): Promise<string> {
     // A host has one credential, so a password that follows a key is not offered for saving.
     const hasKey = this.context.store.credentials.get(this.host.credentialId)?.type === "privateKey";
-    const canSave = !this.key && (!hasKey || candidateKeyIdsOf(this.host).length > 0);
+    const canSave = !this.isOutdated() && !this.key && (!hasKey || candidateKeyIdsOf(this.host).length > 0);
     const { password, save } = await ask("password", { ...shown, canSave });
     this.password = password;
     if (save && canSave) this.unsaved.set("password", false);
@@ -104,6 +108,7 @@ export class Login {
   }
 
   async saveAccepted(): Promise<void> {
+    if (this.isOutdated()) return;
     const { hostBook } = this.context;
     const { key, password, host } = this;
     const takeIfAccepted = (secret: SecretKind) => this.unsaved.get(secret) && this.unsaved.delete(secret);
@@ -114,7 +119,9 @@ export class Login {
   private async read(credentialId: string | undefined): Promise<void> {
     const credential = this.context.store.credentials.get(credentialId);
     const { keychain } = this.context;
-    if (credential?.type === "password") this.password = (await keychain.readSecret(credential)).password;
+    if (credential?.type === "password" && !this.isOutdated()) {
+      this.password = (await keychain.readSecret(credential)).password;
+    }
     if (credential?.type === "privateKey") this.key = { credential, ...(await keychain.readSecret(credential)) };
   }
 }
