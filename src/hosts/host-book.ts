@@ -72,7 +72,8 @@ export class HostBook {
     if (!hosts.all().some(({ isTemporary }) => isTemporary) || drafts.ids().length > 0) return;
     const records = [...(workspace.get()?.tabs ?? []), ...tunnels.all(), ...transfers.all(), ...stagingFolders.all()];
     const used = new Set([...records.map(({ hostId }) => hostId), ...hosts.all().map(({ jumpHostId }) => jumpHostId)]);
-    ifStorable(() => hosts.removeWhere(({ id, isTemporary = false }) => isTemporary && !used.has(id)));
+    const unused = hosts.all().filter(({ id, isTemporary }) => isTemporary && !used.has(id));
+    ifStorable(() => this.remove(unused.map(({ id }) => id)));
   }
 
   /** Lists the other hosts that shared a credential of this type with the host on the old phone, and still have none. */
@@ -162,7 +163,7 @@ export class HostBook {
     return this.store.hosts.all().filter((host) => ids.has(host.jumpHostId) && !ids.has(host.id));
   }
 
-  /** Deletes one host or several, with their tunnels and check commands. */
+  /** Deletes one host or several, with their tunnels, remembered folders and check commands. */
   remove(hostIds: string | readonly string[]): void {
     const ids = new Set([hostIds].flat());
     if (this.dependents([...ids]).length > 0) throw new Error("Other hosts connect through this host");

@@ -40,3 +40,12 @@ test("a temporary host is not exported, and outlasts a launch only if it was sav
   const { store } = createTestCore({ keyValue: core.services.keyValue });
   expect(labels(store.hosts.all())).toEqual(["root@saved", "root@password", "root@open"]);
 });
+
+test("a temporary host takes its folders and check commands with it", () => {
+  const { store, hostBook, services } = createTestCore();
+  const { id } = hostBook.addTemporary(parseTypedHost("root@idle", []));
+  store.hostFolders.put({ id, bookmarks: [], recent: ["/srv"] });
+  store.fileChecks.put({ id, hostId: id, path: "/etc/fstab", command: "mount -fa", asRoot: true });
+  createTestCore({ keyValue: services.keyValue });
+  expect(JSON.stringify([...services.keyValue.entries])).not.toContain(id);
+});

@@ -67,6 +67,19 @@ test("a credential is deleted, with its secret, only once no host uses it", asyn
   expect([core.store.credentials.all(), secretRefs(core)]).toEqual([[], []]);
 });
 
+test("a deleted key is no longer forwarded or tried", async () => {
+  const { keychain, store, addHost } = createTestCore();
+  const [kept, deleted] = [await keychain.addKey("A", await newKey()), await keychain.addKey("B", await newKey())];
+  const both = [kept.id, deleted.id];
+  await addHost({ forwardedKeyIds: [deleted.id] });
+  await addHost({ credentialId: kept.id, candidateKeyIds: both, forwardedKeyIds: both });
+  await keychain.remove(deleted);
+  expect(store.hosts.all().map((host) => [host.forwardedKeyIds, host.candidateKeyIds])).toEqual([
+    [undefined, undefined],
+    [[kept.id], [kept.id]],
+  ]);
+});
+
 describe("killed at each write", () => {
   /** Lets `count` more writes through to either store, and fails the rest. Returns a way to undo that. */
   function dieAfter({ keyValue, secrets }, count) {

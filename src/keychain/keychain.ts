@@ -160,6 +160,7 @@ export class Keychain {
       this.store.transaction(() => {
         this.markLoose(this.find(credential.id).secretRef, true);
         this.store.credentials.remove(credential.id);
+        this.removeFromKeyLists(credential.id);
       });
     });
   }
@@ -184,6 +185,18 @@ export class Keychain {
       secret: passphraseSaved ? { privateKey, passphrase } : { privateKey },
       fields: { type: "privateKey", keyAlgo: algo, publicKey, fingerprint, hasPassphrase: encrypted, passphraseSaved },
     };
+  }
+
+  private removeFromKeyLists(id: string): void {
+    const { hosts } = this.store;
+    for (const list of ["forwardedKeyIds", "candidateKeyIds"] as const) {
+      const withoutKey = (host: Host): Host => {
+        const others = host[list]?.filter((other) => other !== id);
+        return { ...host, [list]: others?.length ? others : undefined };
+      };
+      const naming = hosts.all().filter((host) => host[list]?.includes(id));
+      hosts.putAll(naming.map(withoutKey));
+    }
   }
 
   private newIdentity(wantedName: string): Identity {

@@ -53,6 +53,7 @@ export class FileCheck {
     const { saved, hostId, path, context } = this;
     if (check) context.stored.put({ ...check, id: saved?.id ?? context.newId(), hostId, path });
     else if (saved) context.stored.remove(saved.id);
+    if (!check?.asRoot) this.rootLease?.release();
     this.dismiss();
   }
 

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { connectToFakeFiles, idle } from "../../../test/fakes/remote-files";
 import { FakeSftpServer } from "../../../test/fakes/sftp";
 
@@ -217,4 +217,15 @@ test("a check command belongs to one file, and goes with its host", async () => 
   expect(core.editor.open(user, PATH).check.saved.command).toBe("nginx -t");
   core.hostBook.remove(user.connection.host.id);
   expect(core.store.fileChecks.all()).toEqual([]);
+});
+
+test("root is let go once the check no longer runs with sudo", async () => {
+  const { root, user, file } = await open();
+  const hold = vi.spyOn(root, "hold");
+  const isRootHeld = () => hold.mock.results.some(({ value }) => !value.signal.aborted);
+  file.check.set({ command: "nginx -t", asRoot: true });
+  await file.check.run(user.connection);
+  expect(isRootHeld()).toBe(true);
+  file.check.set({ command: "nginx -t", asRoot: false });
+  expect(isRootHeld()).toBe(false);
 });
