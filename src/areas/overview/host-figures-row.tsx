@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,6 +20,7 @@ import { fullestDisk, type Problem } from "~/overview/problems";
 import type { Condition, OverviewRow } from "~/overview/rows";
 
 const MOST_PROBLEMS = 4;
+const UNIT_SECONDS = { days: 86_400, hours: 3600, minutes: 60 };
 
 const looks: Record<Condition, { icon: IconName; tone: Tone }> = {
   critical: { icon: "alert-triangle", tone: "danger" },
@@ -85,7 +87,7 @@ export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldA
           {sample
             ? t("overview.loadAndUptime", {
                 load: figures.load(sample.load?.[0]),
-                uptime: figures.uptime(sample.uptimeSeconds),
+                uptime: shortUptime(t, sample.uptimeSeconds),
               })
             : condition === "connecting" && t("hosts.job.connecting")}
         </Text>
@@ -93,7 +95,7 @@ export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldA
       {"error" in progress || row.isSilent ? <ConnectionLines row={row} /> : null}
       {problems.length > 0 ? <ProblemLines problems={problems} /> : null}
       {sample || condition === "connecting" ? (
-        <View className="flex-row gap-3">
+        <View className="flex-row gap-5">
           {meter("cpu", sample?.cpu)}
           {meter("memory", sample?.memory?.share)}
           {meter("disk", sample && fullestDisk(sample))}
@@ -103,6 +105,13 @@ export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldA
     </Touchable>
   );
 });
+
+/** Gives an uptime in its largest unit alone, so that it fits beside the host's name. */
+function shortUptime(t: TFunction, seconds: number | undefined): string {
+  if (seconds === undefined) return t("status.unknown");
+  const unit = (["days", "hours"] as const).find((each) => seconds >= UNIT_SECONDS[each]) ?? "minutes";
+  return t(`overview.uptime.${unit}`, { number: Math.floor(seconds / UNIT_SECONDS[unit]) });
+}
 
 /** Says why a host gives no figures, and what a tap does about it. */
 function ConnectionLines({ row: { host, progress, condition } }: { row: OverviewRow }) {

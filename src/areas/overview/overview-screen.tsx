@@ -21,6 +21,7 @@ import type { Host } from "~/store/hosts";
 import { HostFiguresRow } from "./host-figures-row";
 
 const AGE_STEP_MS = 5000;
+const NO_BREAK_SPACE = "\u00a0";
 
 const filterIcons: Record<Filter, IconName> = {
   all: "list",
@@ -83,7 +84,7 @@ export function OverviewScreen({ hosts }: { hosts: readonly Host[] }) {
       }
     >
       <Text variant="detail" className="border-b border-line px-4 pb-3 pt-1">
-        {counts.map((count) => t("overview.count", count)).join(" · ")}
+        {counts.map((count) => t("overview.count", count).replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}
       </Text>
       {shown.length > 0 ? (
         <LongList
