@@ -21,8 +21,7 @@ interface Problem {
   retry: () => Promise<unknown>;
 }
 
-/** These entries wait for the user to browse to their destination. */
-export interface PendingRelocation {
+interface RelocationRequest {
   kind: RelocationKind;
   entries: readonly ListedEntry[];
 }
@@ -38,7 +37,8 @@ interface BrowserState {
   /** These paths are ticked. This is undefined outside multi-select. */
   selection?: ReadonlySet<RemotePath>;
   problem?: Problem;
-  pending?: PendingRelocation;
+  /** These entries wait to be moved or copied, while the user browses to their destination. */
+  pending?: readonly ListedEntry[];
 }
 
 /** A browser is one tab's place in its host's files. It outlives the pane that shows it. */
@@ -53,6 +53,8 @@ export class FileBrowser {
   readonly batches = new Batches();
   /** The tab's shell was in this folder when Files was last opened. */
   lastShellFolder: RemotePath | undefined;
+  /** A launch has brought Files back into view, so its next opening is not one that the user asked for. */
+  isRestoredInView = false;
 
   private rootLease: Lease | undefined;
 
@@ -126,6 +128,10 @@ export class FileBrowser {
     this.rootLease = undefined;
   }
 
+  chooseDestinationFor(entries: readonly ListedEntry[]): void {
+    this.set({ pending: entries, selection: undefined, filter: undefined });
+  }
+
   /** Deletes entries as `Batches.remove` does. */
   remove(entries: readonly ListedEntry[]): Promise<void> {
     this.set({ selection: undefined, problem: undefined });
@@ -136,13 +142,13 @@ export class FileBrowser {
    * Moves or copies entries into `destination`. It rejects if it cannot begin, and later failures go to `batches`.
    * It resolves with the new paths if all went well, and otherwise with none.
    */
-  async relocate(request: PendingRelocation, destination: RemotePath, ask: AskAboutExisting): Promise<RemotePath[]> {
+  async relocate(request: RelocationRequest, destination: RemotePath, ask: AskAboutExisting): Promise<RemotePath[]> {
     const { access } = this;
     const { kind, entries } = request;
     const steps = await planSteps(await access.sftp(), { entries, destination, isMove: kind === "move" }, ask);
     if (!steps) return [];
     this.places.noteVisit(destination);
-    if (this.state.getState().pending === request) this.set({ pending: undefined });
+    if (this.state.getState().pending === entries) this.set({ pending: undefined });
     return (await this.batches.relocate(access, kind, steps)) ? steps.map(({ to }) => to) : [];
   }
 }

@@ -50,10 +50,13 @@ export async function openTerminalIn(
  */
 export async function followShell(session: Session, browser: FileBrowser): Promise<void> {
   const before = browser.state.getState();
+  const { isRestoredInView } = browser;
+  browser.isRestoredInView = false;
   const folder = session.isInTmux ? await session.tmux.currentFolder() : session.terminal.signals.folder;
   const previous = browser.lastShellFolder;
   if (!folder || folder === previous || before.selection) return;
   browser.lastShellFolder = folder;
+  if (isRestoredInView) return;
 
   const sftp = await browser.access.sftp();
   const [{ kind }, realPath, home] = await Promise.all([sftp.stat(folder), sftp.realPath(folder), sftp.realPath(HOME)]);

@@ -58,13 +58,14 @@ export class Restoration {
   }
 
   private restore({ tabs, panes, focused, runningTunnelIds, screen }: StoredWorkspace): void {
-    const { connections, workspace, tunnels } = this.dependencies;
+    const { connections, workspace, files, tunnels } = this.dependencies;
     const opened = tabs.map((tab) => this.restoreTab(tab));
     const toPane = (pane: StoredPane): Pane | undefined => {
       const session = pane && opened[pane.tab];
       return session ? { session, view: paneViews.find((view) => view === pane.view) ?? "terminal" } : undefined;
     };
     workspace.restore([toPane(panes[0]), toPane(panes[1])], focused);
+    for (const pane of panes.map(toPane)) if (pane?.view === "files") files.of(pane.session).isRestoredInView = true;
     tunnels.restore(runningTunnelIds);
     for (const connection of connections.active()) this.restored.add(connection);
     this.screen = screen;

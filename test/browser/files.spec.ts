@@ -129,7 +129,7 @@ test("a bookmark leads a move to its folder, and paths go to the terminal", asyn
   await page.getByRole("checkbox", { name: "Bookmark this folder" }).click();
   await files.choose("Home folder");
 
-  await files.act("a.log", "Move to");
+  await files.act("a.log", "Move or copy");
   await expect(app.button("Move here")).toBeDisabled();
   await app.button("Places").click();
   await app.button(`${home}/old logs`).click();

@@ -73,9 +73,7 @@ test("moving", async ({ page, stage, ui, scene }) => {
   await ui.press("files.menu");
   await ui.choose("files.select.start");
   for (const name of ["logs", "nginx.conf"]) await ui.press(name);
-  await ui.press("files.select.relocate");
-  await scene("move-or-copy", ui.control("files.move.start"));
-  await ui.choose("files.move.start");
+  await ui.press("files.destination.start");
   await ui.press("backups");
   await scene("destination", ui.heading("files.empty.title"));
   await ui.press("files.places.title");

@@ -1,12 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import type { IconName } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
 import { ProgressBar } from "~/components/progress-bar";
 import { Row } from "~/components/row";
 import type { RunningBatch } from "~/files/batches";
 import { useFormat } from "~/hooks/use-format";
-import { batchIcons, pathsText } from "./batch-looks";
+import { pathsText } from "./paths-text";
+
+const ICONS: Record<RunningBatch["kind"], IconName> = {
+  delete: "trash-2",
+  move: "corner-up-right",
+  copy: "copy",
+};
 
 /** This row shows a delete, move or copy that is under way. */
 export function BatchRow({ batch: { kind, paths, progress, cancel } }: { batch: RunningBatch }) {
@@ -21,7 +28,7 @@ export function BatchRow({ batch: { kind, paths, progress, cancel } }: { batch: 
   return (
     <View className="border-b border-line">
       <Row
-        icon={batchIcons[kind]}
+        icon={ICONS[kind]}
         iconTone={kind === "delete" ? "danger" : "ink"}
         title={title}
         control={<IconButton icon="x" label={t(`files.${kind}.stop`)} onPress={cancel} />}

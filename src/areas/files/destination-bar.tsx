@@ -5,34 +5,35 @@ import { showExistingFiles } from "~/areas/transfers/existing-files-sheet";
 import { Button } from "~/components/button";
 import { IconButton } from "~/components/icon-button";
 import { Row } from "~/components/row";
-import type { FileBrowser, PendingRelocation } from "~/files/file-browser";
+import type { RelocationKind } from "~/files/batches";
+import type { FileBrowser } from "~/files/file-browser";
+import type { ListedEntry } from "~/files/listing";
 import { isWithin } from "~/files/relocate/plan";
 import { useErrorText } from "~/hooks/use-error-text";
 import { showToast } from "~/hooks/use-toast";
 import { parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
-import { batchIcons, pathsText } from "./batch-looks";
+import { pathsText } from "./paths-text";
 
 interface DestinationBarProps {
   browser: FileBrowser;
-  pending: PendingRelocation;
+  entries: readonly ListedEntry[];
   location: RemotePath | undefined;
 }
 
 /** This bar holds the entries that are to be moved or copied, while the user browses to their destination. */
-export function DestinationBar({ browser, pending, location }: DestinationBarProps) {
+export function DestinationBar({ browser, entries, location }: DestinationBarProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { kind } = pending;
-  const paths = pending.entries.map(({ path }) => path);
+  const paths = entries.map(({ path }) => path);
   const isInsideSource = location !== undefined && paths.some((path) => isWithin(path, location));
-  const isAlreadyHere = kind === "move" && parentPath(paths[0]!) === location;
+  const isAlreadyHere = parentPath(paths[0]!) === location;
 
   const sending = useMutation({
     onError: (error) => showToast(errorText(error), "danger"),
-    async mutationFn(destination: RemotePath) {
+    async mutationFn({ kind, destination }: { kind: RelocationKind; destination: RemotePath }) {
       const aboutHostIds = [browser.access.connection.host.id];
-      const arrived = await browser.relocate(pending, destination, (folder, taken) =>
+      const arrived = await browser.relocate({ kind, entries }, destination, (folder, taken) =>
         showExistingFiles({ folder, taken, help: t("files.destination.existingHelp"), aboutHostIds }),
       );
       if (arrived.length > 0) showToast(t(`files.${kind}.done`, { what: pathsText(t, arrived) }));
@@ -41,24 +42,30 @@ export function DestinationBar({ browser, pending, location }: DestinationBarPro
 
   return (
     <View className="flex-row flex-wrap items-center border-t-2 border-ink">
-      <View className="shrink grow-[9] basis-80">
+      <View className="shrink grow basis-80">
         <Row
-          icon={batchIcons[kind]}
+          icon="corner-up-right"
           iconTone="accent"
-          title={t(`files.${kind}.title`, { what: pathsText(t, paths) })}
+          title={pathsText(t, paths)}
           detail={t(isInsideSource ? "errors.intoItself" : "files.destination.help")}
           control={
             <IconButton icon="x" label={t("common.cancel")} onPress={() => browser.set({ pending: undefined })} />
           }
         />
       </View>
-      <Button
-        className="mx-4 my-2 shrink grow"
-        label={t(`files.${kind}.here`)}
-        disabled={!location || isInsideSource || isAlreadyHere}
-        busy={sending.isPending}
-        onPress={() => location && sending.mutate(location)}
-      />
+      <View className="shrink grow basis-80 flex-row gap-3 px-4 py-2">
+        {(["copy", "move"] as const).map((kind) => (
+          <Button
+            key={kind}
+            kind={kind === "move" ? "primary" : "secondary"}
+            className="shrink grow"
+            label={t(`files.${kind}.here`)}
+            disabled={!location || isInsideSource || sending.isPending || (kind === "move" && isAlreadyHere)}
+            busy={sending.isPending && sending.variables.kind === kind}
+            onPress={() => location && sending.mutate({ kind, destination: location })}
+          />
+        ))}
+      </View>
     </View>
   );
 }

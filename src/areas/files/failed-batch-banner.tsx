@@ -9,7 +9,7 @@ import type { FileBrowser } from "~/files/file-browser";
 import { sudoMayHelp } from "~/files/sudo";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useErrorText } from "~/hooks/use-error-text";
-import { pathsText } from "./batch-looks";
+import { pathsText } from "./paths-text";
 
 /** This banner tells what a move or copy left undone. One retry, or one sudo, covers all of it. */
 export function FailedBatchBanner({ browser, batch }: { browser: FileBrowser; batch: FailedBatch }) {

@@ -84,7 +84,7 @@ function Folder({ browser }: { browser: FileBrowser }) {
         <BatchRow key={batch.id} batch={batch} />
       ))}
       <FolderBody browser={browser} listing={listing} rows={rows} query={filter.query} />
-      {pending ? <DestinationBar browser={browser} pending={pending} location={listing.location} /> : null}
+      {pending ? <DestinationBar browser={browser} entries={pending} location={listing.location} /> : null}
     </View>
   );
 }

@@ -25,6 +25,7 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
   const { t } = useTranslation();
   const { upload } = useTransferActions();
   const connected = useStore(browser.user.connection.status).state === "open";
+  const isDestination = useStore(browser.state, ({ pending }) => pending !== undefined);
   const { location, entries, complete, loading, error, refresh, stop } = listing;
 
   // While the link is down the session's own banner says so, and the rows stay readable.
@@ -45,6 +46,7 @@ export function FolderBody({ browser, listing, rows, query }: FolderBodyProps) {
   }
 
   if (entries.length === 0) {
+    if (isDestination) return <EmptyState icon="folder" title={t("files.empty.title")} />;
     return (
       <EmptyState icon="folder" title={t("files.empty.title")} help={t("files.empty.help")}>
         <Button label={t("files.upload")} onPress={() => upload(browser.access, location)} />

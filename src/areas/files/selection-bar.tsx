@@ -2,7 +2,6 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useTransferActions } from "~/areas/transfers/use-transfer-actions";
 import { IconButton } from "~/components/icon-button";
-import { showActions } from "~/components/sheets/choices";
 import { Text } from "~/components/text";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
@@ -10,7 +9,6 @@ import { filesAndFolders } from "~/files/operations";
 import { useAttempt } from "~/hooks/use-attempt";
 import { showToast } from "~/hooks/use-toast";
 import type { RemotePath } from "~/ssh/sftp";
-import { batchIcons, relocationActions } from "./batch-looks";
 import { useDeleteEntries } from "./use-delete-entries";
 
 interface SelectionBarProps {
@@ -28,7 +26,6 @@ export function SelectionBar({ browser, selection, entries, rows }: SelectionBar
   const { download } = useTransferActions();
   const chosen = useMemo(() => entries.filter(({ path }) => selection.has(path)), [entries, selection]);
   const all = useMemo(() => rows.length > 0 && rows.every(({ path }) => selection.has(path)), [rows, selection]);
-  const countText = t("files.select.count", { count: chosen.length });
   const end = () => browser.set({ selection: undefined });
 
   const downloadChosen = async () => {
@@ -44,7 +41,7 @@ export function SelectionBar({ browser, selection, entries, rows }: SelectionBar
     <>
       <IconButton icon="x" label={t("files.select.end")} onPress={end} />
       <Text aria-live="polite" variant="label" numberOfLines={2} className="flex-1 px-1">
-        {countText}
+        {t("files.select.count", { count: chosen.length })}
       </Text>
       <IconButton
         icon={all ? "minus-square" : "check-square"}
@@ -58,10 +55,10 @@ export function SelectionBar({ browser, selection, entries, rows }: SelectionBar
         onPress={() => attempt(downloadChosen)}
       />
       <IconButton
-        icon={batchIcons.move}
-        label={t("files.select.relocate")}
+        icon="corner-up-right"
+        label={t("files.destination.start")}
         disabled={chosen.length === 0}
-        onPress={() => attempt(() => showActions(countText, relocationActions(t, browser, chosen)))}
+        onPress={() => browser.chooseDestinationFor(chosen)}
       />
       <IconButton
         icon="trash-2"

@@ -5,7 +5,7 @@ import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
 import { RemovalError } from "~/files/remove";
 import { displayPath } from "~/ssh/remote-path";
-import { pathsText } from "./batch-looks";
+import { pathsText } from "./paths-text";
 
 const PATHS_SHOWN = 6;
 

@@ -11,7 +11,6 @@ import { changeMode, renameEntry } from "~/files/operations";
 import { useCopy } from "~/hooks/use-copy";
 import { displayPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat } from "~/ssh/sftp";
-import { relocationActions } from "./batch-looks";
 import { showPermissions } from "./file-permissions-sheet";
 import { useDeleteEntries } from "./use-delete-entries";
 import { useNamePrompt } from "./use-name-prompt";
@@ -73,7 +72,11 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
     }
     actions.push(
       { icon: "edit-2", label: t("common.rename"), run: () => rename(entry) },
-      ...relocationActions(t, browser, [entry]),
+      {
+        icon: "corner-up-right",
+        label: t("files.destination.start"),
+        run: () => browser.chooseDestinationFor([entry]),
+      },
     );
     if (content)
       actions.push({
