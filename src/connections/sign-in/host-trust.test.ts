@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { addRules } from "~/keychain/host-key-rules";
 import { listKnownHosts } from "~/keychain/known-host-list";
 import { assignRoutes, forgetKey } from "~/keychain/known-hosts";
@@ -130,6 +130,18 @@ describe("imported keys", () => {
     await offer(direct, "D");
     importKeys("10.0.0.5", "A");
     expect([await offer(direct, "D"), await offer(direct, "A")]).toEqual(["trusted", "changed from D"]);
+  });
+
+  test.each([
+    ["accepted", () => offer(direct, "D"), "changed from D"],
+    ["accepted on another route", () => offer(berlin, "D"), "new on this route"],
+    ["imported", () => importKeys("10.0.0.5", "D"), "changed from D"],
+  ])("add no rival to a key that was %s earlier, even by listing both", async (_, trust, outcome) => {
+    onTestFinished(() => void vi.useRealTimers());
+    await trust();
+    vi.setSystemTime(Date.now() + 1000);
+    importKeys("10.0.0.5", "DA");
+    expect(await offer(direct, "A")).toBe(outcome);
   });
 
   test("keep to the routes on which they were first seen", async () => {

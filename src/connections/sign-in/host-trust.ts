@@ -42,11 +42,12 @@ export async function trustHostKey(
   const { trusted, elsewhere } = findKnownKeys(store, destination);
   const isShown = (known: KnownHost): boolean => [offered, authority].some((key) => key && isSameKey(known, key));
   const isImported = (fingerprint: string): boolean => hasRuleFor(store, "key", host, fingerprint);
+  const wasImportedFirst = (): boolean => isFirstImported(store, host, offered, [...trusted, ...elsewhere]);
   // A new route that shows a key which is trusted for the same name and port leads to the same server.
-  const isVouchedFor = (): boolean => !!authority || elsewhere.some(isShown) || isImported(offered.fingerprint);
+  const isVouchedFor = (): boolean => !!authority || elsewhere.some(isShown) || wasImportedFirst();
   // An imported file may add to a route's keys only if it lists those too, and never with the key of another route.
   const isListedBeside = (): boolean =>
-    isImported(offered.fingerprint) &&
+    wasImportedFirst() &&
     trusted.every(({ fingerprintSha256 }) => isImported(fingerprintSha256)) &&
     !elsewhere.some(isShown);
   if (trusted.length === 0 ? isVouchedFor() : trusted.some(isShown) || isListedBeside()) {
@@ -62,6 +63,14 @@ export async function trustHostKey(
     return trustHostKey(context, destination, offered, ask);
   }
   replaceKeys(store, destination, offered, newId);
+}
+
+/** Tells whether `key` was imported before any other was trusted for the host. A later file could otherwise add a rival. */
+function isFirstImported(store: Store, host: Host, key: HostKey, known: readonly KnownHost[]): boolean {
+  if (!hasRuleFor(store, "key", host, key.fingerprint)) return false;
+  const rule = findRules(store, "key", host).find(({ fingerprintSha256 }) => fingerprintSha256 === key.fingerprint)!;
+  const others = [...known, ...findRules(store, "key", host, "samePort")];
+  return others.every(({ addedAt }) => Date.parse(addedAt) >= Date.parse(rule.addedAt));
 }
 
 /** A certificate that cannot be read, such as one from an authority of an unknown type, counts as none. */
