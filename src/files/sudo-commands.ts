@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { join, quote } from "shlex";
 import { AppError } from "~/errors/app-error";
 import { collectOutput } from "~/ssh/commands";
@@ -36,7 +37,7 @@ export async function runAsRoot(connection: SshConnection, script: string, optio
       void command.close();
       throw new AppError("sudoNotAllowed");
     }
-    early = { stdout: concat(early.stdout, output.stdout), stderr: concat(early.stderr, output.stderr) };
+    early = { stdout: concatBytes(early.stdout, output.stdout), stderr: concatBytes(early.stderr, output.stderr) };
     readyAt = asLatin1(early.stderr).indexOf(READY);
   }
   const unread = [{ stdout: early.stdout, stderr: early.stderr.subarray(readyAt + READY.length) }];
@@ -102,11 +103,4 @@ async function startSudo(connection: SshConnection, words: string, options: Sudo
 /** Gives one character for each byte, so that a place in the text is the same place in the bytes. */
 function asLatin1(bytes: Uint8Array): string {
   return String.fromCharCode(...bytes.subarray(0, SUDO_TEXT_LIMIT));
-}
-
-function concat(first: Uint8Array, second: Uint8Array): Uint8Array {
-  const joined = new Uint8Array(first.length + second.length);
-  joined.set(first);
-  joined.set(second, first.length);
-  return joined;
 }

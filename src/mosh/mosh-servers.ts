@@ -2,7 +2,7 @@ import { toUint8Array } from "js-base64";
 import { quote } from "shlex";
 import type { HostConnection } from "~/connections/host-connection";
 import { AppError, hasCode } from "~/errors/app-error";
-import { throughSh } from "~/ssh/through-sh";
+import { ADD_LOGIN_PATH, throughSh } from "~/ssh/through-sh";
 import type { ShellOptions, SshTransport } from "~/ssh/transport";
 import { ifStorable, type Store } from "~/store";
 import type { MoshServerRecord } from "~/store/mosh-servers";
@@ -112,7 +112,7 @@ export class MoshServers {
 function startScript(id: string, command: string | undefined): string {
   const start = `mosh-server new -s -c 256 -l ${quote(`WHELK=${id}`)}${command ? ` -- sh -c ${quote(command)}` : ""}`;
   return [
-    'PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"',
+    ADD_LOGIN_PATH,
     `command -v mosh-server >/dev/null || { echo ${NOT_INSTALLED}; exit; }`,
     `export MOSH_SERVER_NETWORK_TMOUT="\${MOSH_SERVER_NETWORK_TMOUT:-${ABANDONED_SECONDS}}"`,
     `start() { ${start} && exit; }; start`,

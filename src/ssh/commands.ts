@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { throughSh } from "./through-sh";
 import type { ExecResult, SshCommand, SshConnection } from "./transport";
 
@@ -17,11 +18,7 @@ export async function collectOutput(command: SshCommand, stdin?: string): Promis
       }
       for (const name of ["stdout", "stderr"] as const) {
         const added = output[name].subarray(0, MAX_COLLECTED_BYTES - collected[name].length);
-        if (added.length === 0) continue;
-        const joined = new Uint8Array(collected[name].length + added.length);
-        joined.set(collected[name]);
-        joined.set(added, collected[name].length);
-        collected[name] = joined;
+        if (added.length > 0) collected[name] = concatBytes(collected[name], added);
       }
     }
   } finally {

@@ -40,3 +40,8 @@ export function parentPath(path: RemotePath): RemotePath {
 export function baseName(path: RemotePath): RemotePath {
   return pathNames(path).at(-1) ?? path.slice(0, 1);
 }
+
+/** Tells whether `path` is `folder` or lies inside it. */
+export function isWithin(folder: RemotePath, path: RemotePath): boolean {
+  return joinPath(path, "").startsWith(joinPath(folder, ""));
+}

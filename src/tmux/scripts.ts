@@ -2,7 +2,7 @@
 // exclamation mark that fish or csh would change, and no name that the server chose.
 import { quote } from "shlex";
 import type { RemotePath } from "~/ssh/sftp";
-import { throughSh } from "~/ssh/through-sh";
+import { ADD_LOGIN_PATH, throughSh } from "~/ssh/through-sh";
 import { withVariables } from "~/ssh/variables";
 import type { HistoryRequest } from "~/terminal/protocol";
 import { SEPARATE_EMOJI_MODE } from "~/terminal/widths";
@@ -17,10 +17,8 @@ const TITLE = "#{?#{==:#{pane_title},#{host}},#{window_name},#{pane_title}}";
 /** A tab attaches to its own session by name, and creates it if need be. It attaches to any other by id. */
 export type Attachment = "own" | { sessionId: string };
 
-/** The script also looks for tmux in the folders that only a login would add to PATH. */
 function script(...steps: string[]): string {
-  const path = 'PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin"';
-  return throughSh([path, `command -v tmux >/dev/null || exit ${NOT_INSTALLED}`, ...steps].join("; "));
+  return throughSh([ADD_LOGIN_PATH, `command -v tmux >/dev/null || exit ${NOT_INSTALLED}`, ...steps].join("; "));
 }
 
 /**

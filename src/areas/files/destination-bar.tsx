@@ -8,10 +8,9 @@ import { Row } from "~/components/row";
 import type { RelocationKind } from "~/files/batches";
 import type { FileBrowser } from "~/files/file-browser";
 import type { ListedEntry } from "~/files/listing";
-import { isWithin } from "~/files/relocate/plan";
 import { useErrorText } from "~/hooks/use-error-text";
 import { showToast } from "~/hooks/use-toast";
-import { parentPath } from "~/ssh/remote-path";
+import { isWithin, parentPath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import { pathsText } from "./paths-text";
 

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { AppError } from "~/errors/app-error";
-import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
+import { baseName, isWithin, joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import { type ExistingChoice, FreeNames } from "../free-names";
 import { listEntries } from "../listing";
@@ -20,10 +20,6 @@ export interface Step {
 
 /** This is asked at most once. Undefined cancels the whole request. */
 export type AskAboutExisting = (folder: RemotePath, taken: RemotePath[]) => Promise<ExistingChoice | undefined>;
-
-export function isWithin(folder: RemotePath, path: RemotePath): boolean {
-  return joinPath(path, "").startsWith(joinPath(folder, ""));
-}
 
 /**
  * Decides where each entry goes. Their paths must lead through no symlink. An entry that is copied into its own folder

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
-import { joinPath, parentPath } from "~/ssh/remote-path";
+import { isWithin, joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, Sftp } from "~/ssh/sftp";
 import type { FileCommands } from "../commands";
 import type { FileAccess } from "../file-access";
@@ -10,7 +10,7 @@ import { RemovalError } from "../remove";
 import { type Copy, type CopyOptions, ENTRIES_AT_ONCE, type EntryFailure } from "./copies";
 import { copyByCommand } from "./copy-by-command";
 import { copyBySftp } from "./copy-by-sftp";
-import { isWithin, type Step } from "./plan";
+import type { Step } from "./plan";
 import { removeTree, renameOver, requireReplaceable, temporaryPathBeside } from "./replace";
 
 /** One command copies this many entries. */

@@ -1,10 +1,10 @@
 import { AppError } from "~/errors/app-error";
-import { baseName, joinPath, parentPath } from "~/ssh/remote-path";
+import { baseName, isWithin, joinPath, parentPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import { leadsTo } from "../operations";
 import { ifMissing, ifRefused } from "../refusals";
 import { removeAll } from "../remove";
-import { isWithin, type Step } from "./plan";
+import type { Step } from "./plan";
 
 /** The name is not hidden: some servers refuse a leading dot, and anything that is left over should be noticed. */
 export function temporaryPathBeside(path: RemotePath, ending = "part"): RemotePath {

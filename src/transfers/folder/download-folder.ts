@@ -3,7 +3,7 @@ import { AppError } from "~/errors/app-error";
 import { FreeNames } from "~/files/free-names";
 import { both } from "~/files/refusals";
 import type { CachedFile } from "~/services/device-files";
-import { joinPath, pathNames } from "~/ssh/remote-path";
+import { isWithin, joinPath, pathNames } from "~/ssh/remote-path";
 import type { RemoteEntry, RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 import type { PlannedEntry } from "~/store/transfers";
 import { takingTurns } from "~/utils/taking-turns";
@@ -55,7 +55,7 @@ export async function downloadFolder(stored: StoredTransfer, target: CachedFile,
 }
 
 function requireInside(root: RemotePath, realPath: RemotePath): void {
-  if (!realPath.startsWith(joinPath(root, ""))) throw new AppError("symlinkNotFollowed");
+  if (!isWithin(root, realPath)) throw new AppError("symlinkNotFollowed");
 }
 
 /** The system may have cleared some of the cache since the last attempt. Those entries are copied again. */
