@@ -1,0 +1,41 @@
+import path from "node:path";
+import { startShopServer } from "../../dev/processes/shop-servers";
+import { sampleCredential, sampleShop } from "../../dev/sample/records";
+import { expect, test } from "./support";
+
+test("two taps find the sick host of the sample shop, and a third leads to its Status", async ({
+  app,
+  page,
+  practice,
+}) => {
+  const { password } = practice;
+  const start = (health) => startShopServer(path.dirname(practice.home), health, password);
+  const [healthy, sick] = await Promise.all([start("healthy"), start("sick")]);
+  page.once("close", () => void Promise.all([healthy.stop(), sick.stop()]));
+  await app.open({
+    async prepare({ store, keychain }) {
+      const { hosts, knownHosts } = sampleShop({ healthy, sick });
+      store.credentials.put(sampleCredential);
+      await keychain.writeSecret(sampleCredential, { password });
+      store.hosts.putAll(hosts);
+      store.knownHosts.putAll(knownHosts);
+    },
+  });
+
+  await app.button("Actions for Shop").click();
+  await app.button("Overview").click();
+  const fullDisks = page.getByRole("button", { name: "/var is 98% full" });
+  await expect(page.getByRole("button", { name: "Disk 44%" })).toHaveCount(5);
+  await expect(fullDisks).toContainText(/shop-4.*1 failed service: shop-worker\.service/);
+
+  await fullDisks.click();
+  await page.getByRole("radio", { name: "Services" }).click();
+  await page.getByRole("button", { name: /^shop-worker\.service.*Shop queue worker/ }).click();
+  await app.button("Restart").click();
+  await expect(page.getByText("systemctl restart shop-worker.service", { exact: true })).toBeVisible();
+  await app.button("Restart").last().click();
+  await expect(page.getByText(/^Done: systemctl/)).toBeVisible();
+
+  await page.goBack();
+  await expect(fullDisks).not.toContainText("failed service");
+});
