@@ -26,7 +26,8 @@ export function Panes() {
 
   const frame = (index: number | undefined): ViewStyle => {
     const whole = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 } as const;
-    if (index === undefined) return { ...whole, transform: [{ translateX: size.width }] };
+    // A hidden terminal waits on the left, because a browser can be scrolled towards what overflows on the right.
+    if (index === undefined) return { ...whole, transform: [{ translateX: -size.width }] };
     if (!split) return whole;
     if (index === 0) return { ...whole, [sideBySide ? "right" : "bottom"]: `${100 - percent}%` };
     return { ...whole, [sideBySide ? "left" : "top"]: `${percent}%` };
