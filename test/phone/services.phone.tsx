@@ -3,8 +3,10 @@ import { render, screen } from "@testing-library/react-native";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
 import { createRef } from "react";
 import { Platform, Text, View } from "react-native";
-import { browserOnlyContent, phoneServices, settle } from "./support/app";
+import { browserOnlyContent, install, phoneServices, settle } from "./support/app";
 import { localModules } from "./support/local-modules";
+import { findButton } from "./support/queries";
+import { addSession } from "./support/records";
 
 const { background, cipher, crashReporter, keyValue, network, notifications, PageView, secrets, transport } =
   phoneServices();
@@ -24,6 +26,15 @@ test("notifications go to the native module, and a tap comes back", () => {
   addListener.mock.lastCall[1]({ id: "tab" });
   expect(show).toHaveBeenCalledWith("tab", "Alerts", "web", "done");
   expect(onOpen).toHaveBeenCalledWith("tab");
+});
+
+test("a tap that comes before the screens are mounted still opens its tab", async () => {
+  const { core, mount } = install();
+  const session = await addSession(core);
+  localModules.LocalNotifications.addListener.mock.lastCall[1]({ id: session.id });
+  await mount();
+  await findButton("Paste");
+  expect(core.workspace.active.session).toBe(session);
 });
 
 test("a build without Firebase has no crash reporter", () => {
