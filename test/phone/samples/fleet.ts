@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { showRunCommand } from "~/areas/fleet/run-command-sheet";
 import { playFleetScript } from "../../fakes/fleet-script";
-import { addSession } from "../support/records";
+import { addHost, addSession } from "../support/records";
 
 export const routes = {
   "/run": async (core) => {
@@ -16,5 +16,5 @@ export const routes = {
 };
 
 export const sheets = {
-  "run-command": async (core) => [showRunCommand, { hosts: [await core.addHost()], command: "df -h\nuptime" }],
+  "run-command": async (core) => [showRunCommand, { hosts: [addHost(core)], command: "df -h\nuptime" }],
 };
