@@ -227,7 +227,7 @@ test("the same folder again changes nothing, and later brings only a renewed cer
   const nothing = { hosts: 0, snippets: 0, tunnels: 0, keys: 0, certificates: 0, hostKeyRules: 0 };
   const importAgain = async () => countChanges(await phone.take(pickFolder(phone)));
   phone.asked.length = 0;
-  expect(await importAgain()).toEqual({ added: nothing, updated: { hosts: 0 } });
+  expect(await importAgain()).toEqual({ added: nothing, updated: { hosts: 0, settings: 0 } });
   expect(phone.asked).toEqual([expect.stringContaining("username")]);
 
   await certify("work-admin-cert.pub", "admin", "+1h");
