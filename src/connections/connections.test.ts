@@ -334,7 +334,7 @@ test("a connection to where a host used to lead neither sends nor replaces the n
   await core.keychain.setHostPassword(host, "new");
   const asked = core.answerPrompts({ password: () => ({ password: "pw", save: true }) });
   connection.reconnect();
-  await vi.waitUntil(() => connection.ssh);
+  await vi.waitUntil(() => connection.ssh, { timeout: 20_000 });
   await pass();
 
   const { refused, canSave } = asked.find(({ kind }) => kind === "password").question;

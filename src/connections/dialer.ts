@@ -7,7 +7,7 @@ import type { ConnectionContext } from "./context";
 import type { Ask, PromptKind, Question } from "./prompts";
 import { StartAgain } from "./sign-in/banners";
 import { preferredHostKeyTypes, trustHostKey } from "./sign-in/host-trust";
-import { Login } from "./sign-in/login";
+import { Login, type UnlockedKeys } from "./sign-in/login";
 import { RefusalError } from "./sign-in/refusal";
 import { SignIn } from "./sign-in/sign-in";
 import type { DialStep } from "./status";
@@ -28,6 +28,7 @@ export interface DialOptions {
   mayAsk: () => MayAsk;
   /** This is the jump host's connection, which stays the caller's. */
   via?: SshConnection;
+  unlockedKeys?: UnlockedKeys;
   onStep?: (step: DialStep) => void;
   onBanner?: (text: string) => void;
 }
@@ -68,6 +69,7 @@ export class Dialer {
   async dial(options: DialOptions): Promise<SshConnection> {
     const { context, login } = this;
     const { signal, mayAsk, onStep, onBanner = () => {} } = options;
+    login.unlockedKeys = options.unlockedKeys;
     let asked = false;
     const ask: Ask = async (kind, question, until = signal) => {
       const allowed =

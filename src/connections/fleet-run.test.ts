@@ -54,6 +54,23 @@ test("one answer to a jump host lets all the hosts behind it go on", async () =>
   expect(core.connections.active()).toEqual([]);
 });
 
+test("a passphrase that is not saved is typed once for a run, and again for the next", async () => {
+  const prompts = core.answerPrompts({ passphrase: () => "phrase" });
+  const key = await core.keychain.generateKey("Key", { algo: "ed25519", passphrase: "phrase", savePassphrase: false });
+  const signIn = [{ publicKey: key.publicKey }];
+  const fields = { credentialId: key.id, authMethod: "keyPassphrase" };
+  const hosts = await Promise.all(["a", "b", "c"].map((name) => addServer(name, { signIn }, fields)));
+  const settled = async (run) => {
+    await vi.waitUntil(() => run.state.getState().pending === 0, { timeout: 20_000 });
+    return states(run);
+  };
+  const run = new FleetRun(core.connections, hosts, uptime, 1);
+  await settled(run);
+  run.answer(run.jobs[1]);
+  expect([await settled(run), prompts.length]).toEqual([Array(3).fill("done"), 1]);
+  expect(await settled(new FleetRun(core.connections, hosts, uptime))).toEqual(Array(3).fill("needsAnswer"));
+});
+
 test("a server gets five sign-ins at a time, without holding up another, and Cancel ends the rest", async () => {
   const slow = await Promise.all(Array.from({ length: 20 }, () => addServer("slow", { silent: true })));
   const run = new FleetRun(core.connections, [...slow, await addServer("quick")], uptime);
@@ -88,6 +105,15 @@ test("work that a dropped link cut short is not started again", async () => {
 test("hosts that take turns can be stopped at a result", async () => {
   const run = new FleetRun(core.connections, [await addServer("a"), await addServer("b")], uptime, 1);
   run.state.subscribe(() => states(run).includes("done") && run.cancel());
+  await pass();
+  expect([states(run), dialsTo("b")]).toEqual([["done", "failed"], 0]);
+});
+
+test("a host that is deleted before its turn is not connected to, then or on a retry", async () => {
+  const run = new FleetRun(core.connections, [await addServer("a"), await addServer("b")], uptime, 1);
+  core.hostBook.remove(run.jobs[1].host.id);
+  await pass();
+  run.retry(run.jobs);
   await pass();
   expect([states(run), dialsTo("b")]).toEqual([["done", "failed"], 0]);
 });

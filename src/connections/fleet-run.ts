@@ -6,7 +6,8 @@ import type { Connections } from "./connections";
 import { ConnectionFailure } from "./failure";
 import type { HostConnection } from "./host-connection";
 import type { Lease, LeaseOptions } from "./lease";
-import { retryDelay } from "./retry";
+import { Pause, retryDelay } from "./retry";
+import type { UnlockedKeys } from "./sign-in/login";
 
 const MOST_AT_ONCE = 64;
 /**
@@ -33,7 +34,7 @@ export type HostWork<Result> = (connection: HostConnection, signal: AbortSignal)
 
 /**
  * A fleet run does the same work on many hosts. It never prompts by itself, never starts the work twice by itself, and
- * keeps a host connected only until its work has ended. A jump host is signed in to once.
+ * keeps a host connected only until its work has ended. A jump host is signed in to once, and a passphrase typed once.
  */
 export class FleetRun<Result> {
   readonly jobs: readonly HostJob<Result>[];
@@ -42,6 +43,7 @@ export class FleetRun<Result> {
 
   private readonly attempts = new Map<HostJob<Result>, AbortController>();
   private readonly signIns = new Map<string, LimitFunction>();
+  private readonly unlockedKeys: UnlockedKeys = new Map();
   private readonly inTurn: LimitFunction;
 
   /** @param mostAtOnce With 1, the hosts take turns, and a `cancel` on hearing of a result stops the next from starting. */
@@ -81,15 +83,17 @@ export class FleetRun<Result> {
     let wasStarted = false;
     this.attempts.set(job, attempt);
     // A jump host stays connected for as long as a host behind it is in the queue.
-    for (const hop of connection.jumpHosts) leaseUntil(signal, this.connections.of(hop), "jump", "never");
+    for (const hop of connection.jumpHosts) this.leaseUntil(signal, this.connections.of(hop), "jump", "never");
     this.report(job, { state: "queued" });
 
     const connectAndWork = async (): Promise<HostProgress<Result>> => {
       try {
         throwIfAborted(signal);
+        // The host has been deleted, or edited to lead elsewhere while it waited for its turn.
+        if (this.connections.of(job.host) !== connection || connection.isOutdated) throw new AppError("cancelled");
         this.report(job, { state: "connecting" });
         const lease = await (connect === "asking"
-          ? open(connection, connect, signal)
+          ? this.open(connection, connect, signal)
           : this.openInTurn(connection, signal));
         if (connect === "asking") this.retry(this.jobsHeldUpBy(connection));
         wasStarted = true;
@@ -114,7 +118,7 @@ export class FleetRun<Result> {
     const openIn = (queue: string): Promise<Lease> => {
       const limit = this.signIns.get(queue) ?? pLimit(MOST_SIGN_INS_PER_SERVER);
       this.signIns.set(queue, limit);
-      return limit(() => open(connection, "silently", signal));
+      return limit(() => this.open(connection, "silently", signal));
     };
     try {
       return await openIn(`${host.toLowerCase()} ${port} ${jumpHostId}`);
@@ -122,50 +126,57 @@ export class FleetRun<Result> {
       // Many names may lead to one server, which then hangs up on some. Those share one queue for a second try.
       const isOwn = error instanceof ConnectionFailure && error.host.id === id;
       if (!isOwn || !hasCode(error, "notSsh", "connectionLost")) throw error;
-      await new Promise((resolve) => setTimeout(resolve, retryDelay(0)));
+      await new Pause().wait(signal, retryDelay(0));
       return openIn("turned away");
     }
   }
 
-  /** Lists the jobs that wait for an answer to a host on this connection's route. */
+  private leaseUntil(
+    signal: AbortSignal,
+    connection: HostConnection,
+    purpose: "job" | "jump",
+    connect: LeaseOptions["connect"],
+  ): Lease {
+    const lease = connection.lease({ purpose, connect, unlockedKeys: this.unlockedKeys });
+    signal.addEventListener("abort", () => lease.release());
+    return lease;
+  }
+
+  private async open(
+    connection: HostConnection,
+    connect: LeaseOptions["connect"],
+    signal: AbortSignal,
+  ): Promise<Lease> {
+    throwIfAborted(signal);
+    const lease = this.leaseUntil(signal, connection, "job", connect);
+    try {
+      await lease.whenOpen(signal);
+      return lease;
+    } catch (error) {
+      // A lease that stayed would have the host dialled again and again.
+      lease.release();
+      throw error;
+    }
+  }
+
+  /** Lists the jobs that wait for an answer to a host on this connection's route, or for a key that is now open. */
   private jobsHeldUpBy({ host, jumpHosts }: HostConnection): HostJob<Result>[] {
     const ids = new Set([...jumpHosts, host].map(({ id }) => id));
     return this.jobs.filter(({ progress }) => {
       const now = progress.getState();
-      return now.state === "needsAnswer" && ids.has(now.error.host.id);
+      if (now.state !== "needsAnswer") return false;
+      const { id, credentialId = "" } = now.error.host;
+      return ids.has(id) || (hasCode(now.error, "needsAnswer") && this.unlockedKeys.has(credentialId));
     });
   }
 
   private report(job: HostJob<Result>, progress: HostProgress<Result>): void {
     job.progress.setState(progress, true);
+    if (this.attempts.size === 0) this.unlockedKeys.clear();
     this.state.setState({ pending: this.attempts.size, jobs: [...this.jobs] });
   }
 }
 
 function isQuestion(error: unknown): error is ConnectionFailure {
   return error instanceof ConnectionFailure && hasCode(error, "needsAnswer", "authFailed", "hostKeyChanged");
-}
-
-function leaseUntil(
-  signal: AbortSignal,
-  connection: HostConnection,
-  purpose: "job" | "jump",
-  connect: LeaseOptions["connect"],
-): Lease {
-  const lease = connection.lease({ purpose, connect });
-  signal.addEventListener("abort", () => lease.release());
-  return lease;
-}
-
-async function open(connection: HostConnection, connect: LeaseOptions["connect"], signal: AbortSignal): Promise<Lease> {
-  throwIfAborted(signal);
-  const lease = leaseUntil(signal, connection, "job", connect);
-  try {
-    await lease.whenOpen(signal);
-    return lease;
-  } catch (error) {
-    // A lease that stayed would have the host dialled again and again.
-    lease.release();
-    throw error;
-  }
 }

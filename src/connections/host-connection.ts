@@ -224,7 +224,8 @@ export class HostConnection {
     const jump = this.leaseJump(byUser());
     const via = await jump?.whenOpen(options.signal);
     const onBanner = options.onStep && ((text: string) => this.banner.emit(text));
-    const dialling = dialer.dial({ ...options, via, onBanner });
+    const [unlockedKeys] = this.allLeases().flatMap((lease) => lease.options.unlockedKeys ?? []);
+    const dialling = dialer.dial({ ...options, via, onBanner, unlockedKeys });
     // A server may accept a password and then refuse the code that follows it.
     dialling.catch(() => dialer.saveAccepted()).catch(() => this.notSaved.emit());
     const ssh = await (jump?.connection.prober.watch(dialling) ?? dialling);

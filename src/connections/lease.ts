@@ -1,6 +1,7 @@
 import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { SshConnection } from "~/ssh/transport";
 import type { HostConnection } from "./host-connection";
+import type { UnlockedKeys } from "./sign-in/login";
 
 /** `files` is an open editor or a browser that acts as root. `job` is short work: a save, a deletion or a command. */
 export type Purpose = "tab" | "files" | "job" | "transfer" | "tunnel" | "jump";
@@ -19,6 +20,8 @@ export interface LeaseOptions {
   hasWorkAtRisk?: () => boolean;
   /** Tells whether the holder carries on while the connection is down, as a Mosh shell does. */
   worksWithoutSsh?: () => boolean;
+  /** A sign-in that is made while the lease is held takes passphrases from here, and adds those that it is given. */
+  unlockedKeys?: UnlockedKeys;
 }
 
 /** A lease keeps a host connected. The connection closes when its last lease is released. */

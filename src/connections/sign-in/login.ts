@@ -14,6 +14,9 @@ export interface LoadedKey {
   passphrase?: string;
 }
 
+/** Sign-ins that share this ask for each passphrase once between them. It holds the opened keys by credential id. */
+export type UnlockedKeys = Map<string, LoadedKey>;
+
 /** Asks until the passphrase opens the key. The server sees none of the tries. */
 export async function unlockKey(keys: KeyTools, key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
   for (let wrong = false; key.credential.hasPassphrase && key.passphrase === undefined; wrong = true) {
@@ -34,6 +37,7 @@ export async function unlockKey(keys: KeyTools, key: LoadedKey, ask: Ask, shown:
 export class Login {
   password: string | undefined;
   key: LoadedKey | undefined;
+  unlockedKeys: UnlockedKeys | undefined;
   /** This counts the refusals since the last sign-in that worked, so that a redial does not start afresh. */
   failures = 0;
   /** The user asked to save these secrets. Each maps to whether the server has accepted it yet. */
@@ -88,8 +92,12 @@ export class Login {
     if (answer.save) this.unsaved.set("key", false);
   }
 
-  unlock(key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
-    return unlockKey(this.context.transport.keys, key, ask, shown);
+  async unlock(key: LoadedKey, ask: Ask, shown: SignInContext): Promise<void> {
+    if (!key.credential.hasPassphrase || key.passphrase !== undefined) return;
+    const shared = this.unlockedKeys?.get(key.credential.id);
+    if (shared?.privateKey === key.privateKey) key.passphrase = shared.passphrase;
+    await unlockKey(this.context.transport.keys, key, ask, shown);
+    this.unlockedKeys?.set(key.credential.id, key);
   }
 
   /** Gives the key's record as it is now stored, since its certificate may have been renewed after it was loaded. */
