@@ -1,7 +1,11 @@
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
 import { palettes } from "~/constants/theme";
+import { updateGroup } from "~/hosts/groups";
 import { ROOT } from "../../scripts/lib/paths";
+import { healthyServer } from "../fakes/healthy-server";
+import { sickServer } from "../fakes/sick-server";
 import { test } from "./support";
 import { showHealth } from "./support/health";
 import { settle } from "./support/settle";
@@ -9,6 +13,29 @@ import { setTheme, type Theme } from "./support/theme";
 
 const PHONE = { width: 360, height: 720 };
 const TABLET = { width: 1080, height: 720 };
+
+const EVENTS = [
+  "INFO  GET /api/orders 200 41 ms",
+  "INFO  GET /healthz 200 2 ms",
+  "INFO  POST /api/cart 201 63 ms",
+  "INFO  GET /api/stock 200 18 ms",
+  "INFO  backup started",
+  "INFO  GET /api/orders 200 38 ms",
+  "WARN  /var is 97% full",
+  "INFO  POST /api/pay 201 230 ms",
+  "INFO  GET /healthz 200 3 ms",
+  "ERROR cannot write /var/backups/shop.sql: No space left on device",
+  "INFO  worker 3 restarted",
+  "INFO  GET /api/cart 200 12 ms",
+  "WARN  slow query took 2.4 s",
+  "INFO  GET /api/stock 200 22 ms",
+  "INFO  sent 14 invoices",
+  "INFO  GET /healthz 200 2 ms",
+];
+const LOG = Array.from({ length: 11_536 }, (_, second) => {
+  const time = new Date(second * 1000).toISOString().slice(11, 19);
+  return `${time} ${EVENTS[second % EVENTS.length]}\n`;
+}).join("");
 
 async function snap(page: Page, colorScheme: Theme) {
   await setTheme(page, colorScheme);
@@ -28,34 +55,48 @@ async function publish(page: Page, name: string, screens: string[]) {
   await sheet.locator("main").screenshot({ path: path.join(ROOT, "docs/images", name), omitBackground: true });
 }
 
-test("phone.png", async ({ openSamples, page, practice, ui }) => {
+test("phone.png", async ({ openSamples, page, practice, stage, ui }) => {
+  await writeFile(`${practice.home}/app.log`, LOG);
   await page.setViewportSize(PHONE);
-  await openSamples();
+  await openSamples({
+    changes: { "ci-runner": { label: "web-02", host: "web-02.example", groupName: "Production" } },
+    prepare: ({ store }) => updateGroup(store, "Production", { isProduction: true }),
+  });
   await ui.connect();
   await showHealth(ui.terminal(), practice.home);
   const terminal = await snap(page, "dark");
 
   await ui.tool("session.views.files");
+  await ui.press("app.log");
+  await ui.choose("viewer.view");
+  await ui.text("03:12:15").waitFor();
+  const viewer = await snap(page, "dark");
+
+  await ui.press("common.back");
   await ui.text("logs/access.log").waitFor();
-  const files = await snap(page, "light");
-
   await ui.press("common.back");
-  await ui.press("tunnels.title");
-  for (const name of ["8080 → localhost:80", "15432 → 127.0.0.1:5432"]) {
-    await ui.press("tunnels.run", { name });
-    await ui.control(name).getByText(ui.t("tunnels.states.active")).waitFor();
-  }
-  const tunnels = await snap(page, "dark");
+  await ui.heading("hosts.title").waitFor();
+  const hosts = await snap(page, "light");
 
-  await ui.press("common.back");
-  await publish(page, "phone.png", [await snap(page, "light"), terminal, files, tunnels]);
+  // Each host plays the part that is next when it is ready, so web-01, which is already connected, is the sick one.
+  const parts = [sickServer(), ...[0.84, 0.37, 0.58].map((diskShare) => healthyServer({ diskShare }))];
+  stage.playCommands((command) => parts.shift()(command));
+  await ui.press("common.moreFor", { name: "Production" });
+  await ui.choose("overview.title");
+  for (const figure of ["84%", "37%", "58%"]) await ui.text(figure).waitFor();
+  await publish(page, "phone.png", [hosts, terminal, await snap(page, "light"), viewer]);
 });
 
-test("tablet.png", async ({ openSamples, page, practice, ui }) => {
+test("tablet.png", async ({ openSamples, page, practice, stage, ui }) => {
   await page.setViewportSize(TABLET);
   await openSamples({ settings: { layout: "splitH", fontSize: 14 } });
   await ui.connect();
   await showHealth(ui.terminal(), practice.home);
   await ui.text("logs/access.log").waitFor();
+  stage.playCommands(sickServer());
+  await ui.press(`web-01 · ${ui.t("session.views.files")}`);
+  await ui.choose(`web-01 · ${ui.t("session.views.status")}`);
+  // Each press takes a sample at once, which fills the charts.
+  for (let count = 0; count < 30; count++) await ui.press("status.sections.system");
   await publish(page, "tablet.png", [await snap(page, "dark")]);
 });
