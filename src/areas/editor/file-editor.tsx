@@ -34,6 +34,7 @@ export function FileEditor({ file }: { file: TextFile }) {
   const draftFailed = useStore(editor.drafts.state, (drafts) => drafts.failed);
   const { access, dirty, version } = useStore(file.state);
   const { comparison } = useStore(file.review.state);
+  const checkHoldsRoot = useStore(file.check.holdsRoot);
   const { discard } = useEditorActions(file);
   const { view, page, history, matches, diffSummary, takeSnapshot } = useEditorPage(file);
   const [searching, setSearching] = useState(false);
@@ -88,7 +89,7 @@ export function FileEditor({ file }: { file: TextFile }) {
     <SafeArea>
       <EditorHeader file={file} />
       <ProductionStrip hostIds={[connection.host.id]} />
-      {access.isRoot ? <RootBanner /> : null}
+      {access.isRoot || checkHoldsRoot ? <RootBanner /> : null}
       <LinkBanner file={file} />
       <InterruptedSaves connection={connection} />
       {comparison ? <ReviewBanner file={file} comparison={comparison} /> : null}

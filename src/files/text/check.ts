@@ -32,6 +32,8 @@ export type CheckRun = CheckCommand & Outcome;
 /** This class keeps and runs the command with which the user checks one file. */
 export class FileCheck {
   readonly state = createStore<{ run?: CheckRun }>(() => ({}));
+  /** The editor shows the red bar while this is true. */
+  readonly holdsRoot = createStore(() => false);
 
   private running: AbortController | undefined;
   /** This keeps root unlocked while the file is open, so that sudo asks once and not after every save. */
@@ -70,7 +72,7 @@ export class FileCheck {
     const timer = setTimeout(() => running.abort(), CHECK_TIMEOUT_MINUTES * 60_000);
     const lease = access.hold({ purpose: "job", connect: "never" });
     this.rootLease?.release();
-    if (asRoot && !this.isClosed) this.rootLease = access.hold({ purpose: "files", connect: "never" });
+    if (asRoot && !this.isClosed) this.holdRoot(access);
 
     const outcome = await this.execute(access, command, running.signal).catch((error: unknown): Outcome =>
       running.signal.aborted ? { is: "timedOut" } : { is: "notRun", error },
@@ -94,6 +96,12 @@ export class FileCheck {
   close(): void {
     this.isClosed = true;
     this.rootLease?.release();
+  }
+
+  private holdRoot(root: FileAccess): void {
+    const { signal } = (this.rootLease = root.hold({ purpose: "files", connect: "never" }));
+    this.holdsRoot.setState(!signal.aborted);
+    signal.addEventListener("abort", () => this.holdsRoot.setState(false));
   }
 
   private async execute(access: FileAccess, check: string, signal: AbortSignal): Promise<Outcome> {

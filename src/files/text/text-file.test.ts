@@ -225,7 +225,7 @@ test("root is let go once the check no longer runs with sudo", async () => {
   const isRootHeld = () => hold.mock.results.some(({ value }) => !value.signal.aborted);
   file.check.set({ command: "nginx -t", asRoot: true });
   await file.check.run(user.connection);
-  expect(isRootHeld()).toBe(true);
+  expect([isRootHeld(), file.check.holdsRoot.getState()]).toEqual([true, true]);
   file.check.set({ command: "nginx -t", asRoot: false });
-  expect(isRootHeld()).toBe(false);
+  expect([isRootHeld(), file.check.holdsRoot.getState()]).toEqual([false, false]);
 });
