@@ -2,7 +2,6 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
 import { palettes } from "~/constants/theme";
-import { updateGroup } from "~/hosts/groups";
 import { ROOT } from "../../scripts/lib/paths";
 import { healthyServer } from "../fakes/healthy-server";
 import { sickServer } from "../fakes/sick-server";
@@ -32,7 +31,7 @@ const EVENTS = [
   "INFO  sent 14 invoices",
   "INFO  GET /healthz 200 2 ms",
 ];
-const LOG = Array.from({ length: 11_536 }, (_, second) => {
+const LOG = Array.from({ length: 11_535 }, (_, second) => {
   const time = new Date(second * 1000).toISOString().slice(11, 19);
   return `${time} ${EVENTS[second % EVENTS.length]}\n`;
 }).join("");
@@ -58,9 +57,13 @@ async function publish(page: Page, name: string, screens: string[]) {
 test("phone.png", async ({ openSamples, page, practice, stage, ui }) => {
   await writeFile(`${practice.home}/app.log`, LOG);
   await page.setViewportSize(PHONE);
+  const inProduction = (label) => ({ label, host: `${label}.example`, groupName: "Production" });
   await openSamples({
-    changes: { "ci-runner": { label: "web-02", host: "web-02.example", groupName: "Production" } },
-    prepare: ({ store }) => updateGroup(store, "Production", { isProduction: true }),
+    changes: {
+      "db-primary": { isProduction: true },
+      "api-staging": inProduction("web-02"),
+      "ci-runner": inProduction("web-03"),
+    },
   });
   await ui.connect();
   await showHealth(ui.terminal(), practice.home);
@@ -69,7 +72,7 @@ test("phone.png", async ({ openSamples, page, practice, stage, ui }) => {
   await ui.tool("session.views.files");
   await ui.press("app.log");
   await ui.choose("viewer.view");
-  await ui.text("03:12:15").waitFor();
+  await ui.text("03:12:14").waitFor();
   const viewer = await snap(page, "dark");
 
   await ui.press("common.back");
@@ -79,11 +82,17 @@ test("phone.png", async ({ openSamples, page, practice, stage, ui }) => {
   const hosts = await snap(page, "light");
 
   // Each host plays the part that is next when it is ready, so web-01, which is already connected, is the sick one.
-  const parts = [sickServer(), ...[0.84, 0.37, 0.58].map((diskShare) => healthyServer({ diskShare }))];
+  const parts = [
+    sickServer(),
+    healthyServer({ diskShare: 0.84, scale: 0.2 }),
+    healthyServer({ diskShare: 0.61, scale: 0.75 }),
+    healthyServer({ diskShare: 0.37, scale: 0.4 }),
+    healthyServer({ diskShare: 0.48, scale: 0.55 }),
+  ];
   stage.playCommands((command) => parts.shift()(command));
   await ui.press("common.moreFor", { name: "Production" });
   await ui.choose("overview.title");
-  for (const figure of ["84%", "37%", "58%"]) await ui.text(figure).waitFor();
+  for (const figure of ["84%", "61%", "37%", "48%"]) await ui.text(figure).waitFor();
   await publish(page, "phone.png", [hosts, terminal, await snap(page, "light"), viewer]);
 });
 
