@@ -146,8 +146,9 @@ const afterCp = (script) =>
   `echo 1 >log; cp ${CP} /tmp/cp; printf '#!/bin/sh\\n/tmp/cp "$@"; ${script}' >/tmp/wrapper; chmod 755 /tmp/wrapper; mount --bind /tmp/wrapper ${CP}`;
 
 test("a log that grows while it or a later entry is being copied stays where it is", async () => {
+  // The two entries are copied in either order, and the log grows after the second.
   const { relocate, contents } = await connect(
-    `echo 1 >next; ${afterCp("case $2 in *next) echo 2 >>/srv/a/log; esac")}`,
+    `echo 1 >next; ${afterCp("mkdir /tmp/first-copy || echo 2 >>/srv/a/log")}`,
   );
   expect(await relocate("move", "/srv/other")).toEqual(["/srv/a/log sourceChanged"]);
   expect(await contents(".")).toEqual(["a/log:1", "a/log:2", "other/next:1"]);

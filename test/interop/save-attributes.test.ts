@@ -120,7 +120,7 @@ test.each([
 ])("a file that is created again is open to nobody new: %s, %j", async (script, options, expected) => {
   const { prepare, edit, asked } = await connect(options);
   const { run, path } = await prepare(script);
-  await edit(path, "new", (file) => file.readingPermissions.then(() => run("mv f moved")));
+  await edit(path, "new", (file) => file.server.readingPermissions.then(() => run("mv f moved")));
   expect([await run("cat f; stat -c ' %a %g' f"), asked]).toEqual([`new ${expected}\n`, ["deleted"]]);
 });
 
