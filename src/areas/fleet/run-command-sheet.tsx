@@ -16,6 +16,7 @@ import { TextButton } from "~/components/text-button";
 import { TextField } from "~/components/text-field";
 import type { CommandRequest } from "~/fleet/command-run";
 import { isOneSudoCall } from "~/fleet/sudo-hints";
+import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import { excerpt, sortSnippets } from "~/snippets/snippet-list";
@@ -34,6 +35,7 @@ interface RunCommandProps extends Pick<CommandRequest, "hosts">, Partial<Pick<Co
 function RunCommand(props: RunCommandProps & SheetProps<CommandRequest>) {
   const { hosts, command: initial = "", onShowLastRun, close } = props;
   const { t } = useTranslation();
+  const attempt = useAttempt();
   const snippets = useRecords(useCore().store.snippets);
   const [typed, setTyped] = useState<{ text: string; problem?: string }>({ text: initial });
   const [leftOut, setLeftOut] = useState<readonly string[]>([]);
@@ -82,7 +84,9 @@ function RunCommand(props: RunCommandProps & SheetProps<CommandRequest>) {
             onChangeText={(text) => setTyped({ text })}
           />
           <View className="flex-row flex-wrap justify-between gap-x-4">
-            {snippets.length > 0 ? <TextButton label={t("fleet.chooseSnippet")} onPress={chooseSnippet} /> : null}
+            {snippets.length > 0 ? (
+              <TextButton label={t("fleet.chooseSnippet")} onPress={() => attempt(chooseSnippet)} />
+            ) : null}
             {onShowLastRun && !typed.text ? <TextButton label={t("fleet.lastRun")} onPress={showLastRun} /> : null}
           </View>
           {LONG_COMMAND.test(command) && !isTooLong ? <CodeBlock>{command}</CodeBlock> : null}

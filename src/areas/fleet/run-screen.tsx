@@ -56,12 +56,15 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
     if (isRunning) return { label: t("fleet.stop.action"), onPress: () => run.stop() };
     if (having("needsPassword").length > 0) {
       const waiting = inTurn ? having("needsPassword", "skipped") : having("needsPassword");
-      return { label: t("fleet.password.action"), onPress: () => actions.givePassword(waiting) };
+      return { label: t("fleet.password.action"), onPress: () => attempt(() => actions.givePassword(waiting)) };
     }
     const kind = having("skipped").length > 0 ? "remaining" : "failed";
     const next = kind === "remaining" ? having("skipped") : results.filter(({ outcome }) => hasFailed(outcome));
     if (next.length === 0) return undefined;
-    return { label: t(`fleet.again.${kind}`, { number: next.length }), onPress: () => actions.runAgain(next) };
+    return {
+      label: t(`fleet.again.${kind}`, { number: next.length }),
+      onPress: () => attempt(() => actions.runAgain(next)),
+    };
   }
 
   const step = nextStep();
@@ -71,7 +74,7 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
       subtitle={text.request(run.request)}
       actions={
         <>
-          <IconButton icon="edit-2" label={t("fleet.edit")} disabled={isRunning} onPress={edit} />
+          <IconButton icon="edit-2" label={t("fleet.edit")} disabled={isRunning} onPress={() => attempt(edit)} />
           <IconButton icon="share-2" label={t("fleet.share")} onPress={() => attempt(actions.shareReport)} />
         </>
       }
