@@ -30,7 +30,12 @@ test("two taps find the sick host of the sample shop, and a third leads to its S
 
   await fullDisks.click();
   await page.getByRole("radio", { name: "Services" }).click();
-  await page.getByRole("button", { name: /^shop-worker\.service.*Shop queue worker/ }).click();
+  const service = page.getByRole("button", { name: /^shop-worker\.service.*Shop queue worker/ });
+  await service.click();
+  await page.getByRole("button", { name: "Show logs" }).click();
+  await expect(page.getByText("No space left on device")).toBeVisible();
+  await app.button("Back").click();
+  await service.click();
   await app.button("Restart").click();
   await expect(page.getByText("systemctl restart shop-worker.service", { exact: true })).toBeVisible();
   await app.button("Restart").last().click();

@@ -1,10 +1,11 @@
-import { mkdir, symlink, truncate, writeFile } from "node:fs/promises";
+import { randomBytes } from "node:crypto";
+import { mkdir, symlink, writeFile } from "node:fs/promises";
 import { startRelay } from "../harness";
 import { test } from "./support";
 
 test("the queue", async ({ openSamples, page, practice, stage, ui, scene }) => {
-  await writeFile(`${practice.home}/db-dump.sql.gz`, "");
-  await truncate(`${practice.home}/db-dump.sql.gz`, 48e6);
+  // Random bytes do not compress, so the download lasts through the scenes.
+  await writeFile(`${practice.home}/db-dump.sql.gz`, randomBytes(48e6));
   const relay = await startRelay({ port: practice.port, bitsPerSecond: 4e6 });
   try {
     stage.connectThrough(relay.port);
@@ -69,7 +70,7 @@ test("folders", async ({ openSamples, page, practice, stage, ui, scene }, { outp
     await ui.text("transfers.uploaded", { name: "storefront" }).waitFor();
     await download();
     await ui.text("transfers.failures.toast", { name: "storefront", count: 2 }).waitFor();
-    await truncate(`${theirs}/assets/app.js`, 90e6);
+    await writeFile(`${theirs}/assets/app.js`, randomBytes(90e6));
     await download();
     await ui.press("transfers.title");
     await scene("folder-list", page.getByText(/B\/s$/));
