@@ -38,7 +38,9 @@ test("several downloads show progress, can be cancelled, and are shared one by o
   page,
   practice,
 }) => {
-  await Promise.all(["a.img", "b.txt"].map((name) => writeFile(`${practice.home}/${name}`, name)));
+  await writeFile(`${practice.home}/b.txt`, "b.txt");
+  // The image starts with random bytes, or compression could finish it before it is cancelled.
+  await writeFile(`${practice.home}/a.img`, randomBytes(60e6));
   await truncate(`${practice.home}/a.img`, 5e9);
   const relay = await startRelay({ port: practice.port, bitsPerSecond: 8e6 });
   const shared = [];
