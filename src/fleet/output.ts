@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { ESCAPE_SEQUENCE, inertText } from "~/terminal/text";
 
 const HEAD = { bytes: 16 * 1024, lines: 200 };
@@ -19,9 +20,7 @@ export class OutputBuffer {
 
   add(bytes: Uint8Array): void {
     if (bytes.length === 0) return;
-    const joined = new Uint8Array(this.kept.length + bytes.length);
-    joined.set(this.kept);
-    joined.set(bytes, this.kept.length);
+    const joined = concatBytes(this.kept, bytes);
     const excess = joined.length - HEAD.bytes - TAIL.bytes;
     this.kept = excess > 0 ? joined.copyWithin(HEAD.bytes, HEAD.bytes + excess).slice(0, -excess) : joined;
     this.total += bytes.length;

@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { Deflate, deflateSync, Zip, ZipPassThrough } from "fflate";
 import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { CachedFile, DeviceFiles } from "~/services/device-files";
@@ -64,9 +65,8 @@ export async function zipFolder(
   const giveWay = takingTurns();
 
   async function flush(): Promise<void> {
-    const joined = new Uint8Array(unwrittenBytes);
-    for (const bytes of unwritten.splice(0).reverse()) joined.set(bytes, (unwrittenBytes -= bytes.length));
-    await target.append(joined);
+    unwrittenBytes = 0;
+    await target.append(concatBytes(...unwritten.splice(0)));
     onProgress(bytesRead);
   }
 
