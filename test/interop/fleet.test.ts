@@ -107,7 +107,8 @@ test.runIf(process.platform === "linux")("a sudo password goes only to the hosts
   const run = startRun(core, [open, a, b, c], "sudo id -un | tee -a /root/log; cat", { asRoot: true });
   expect(await outcomesOf(run)).toEqual(["exited", "secretNeeded", "secretNeeded", "secretNeeded"]);
 
-  run.runAgain([a, b, c], "mistyped");
+  // Either host may be the one that tries the password.
+  run.runAgain([a, b], "mistyped");
   expect((await outcomesOf(run)).sort()).toEqual(["exited", "secretNeeded", "secretNeeded", "secretRefused"]);
 
   run.runAgain([a, b], asking.password);
