@@ -52,6 +52,7 @@ test("the tabs, panes and folders come back, each tab with its own tmux session"
   const [first, second, third] = [await openTab(), await openTab(), await openTab()];
   core.sessions.close(first);
   core.workspace.focus(1);
+  core.workspace.setSplitPercent(67);
   core.workspace.show(second, "files");
   core.files.of(second).open("/var/log");
   core.files.of(third).set({ order: "largest", showHidden: true });
@@ -59,10 +60,10 @@ test("the tabs, panes and folders come back, each tab with its own tmux session"
 
   for (let launches = 0; launches < 2; launches++) {
     await relaunch();
-    const { panes, focused } = core.workspace.state.getState();
+    const { panes, focused, splitPercent } = core.workspace.state.getState();
     expect(tabs()).toEqual(["Web (2) open", "Web (3) open"]);
     expect(panes.map(({ session, view }) => `${session.number} ${view}`)).toEqual(["3 terminal", "2 files"]);
-    expect([focused, core.restoration.screen, server.connections.size]).toEqual([1, "session", 1]);
+    expect([focused, splitPercent, core.restoration.screen, server.connections.size]).toEqual([1, 67, "session", 1]);
     expect(core.sessions.all().map((tab) => core.files.of(tab).state.getState())).toMatchObject([
       { folder: "/var/log", order: "name", showHidden: false },
       { folder: ".", order: "largest", showHidden: true },

@@ -57,14 +57,14 @@ export class Restoration {
     this.save();
   }
 
-  private restore({ tabs, panes, focused, runningTunnelIds, screen }: StoredWorkspace): void {
+  private restore({ tabs, panes, focused, splitPercent, runningTunnelIds, screen }: StoredWorkspace): void {
     const { connections, workspace, files, tunnels } = this.dependencies;
     const opened = tabs.map((tab) => this.restoreTab(tab));
     const toPane = (pane: StoredPane): Pane | undefined => {
       const session = pane && opened[pane.tab];
       return session ? { session, view: paneViews.find((view) => view === pane.view) ?? "terminal" } : undefined;
     };
-    workspace.restore([toPane(panes[0]), toPane(panes[1])], focused);
+    workspace.restore([toPane(panes[0]), toPane(panes[1])], focused, splitPercent);
     for (const pane of panes.map(toPane)) if (pane?.view === "files") files.of(pane.session).isRestoredInView = true;
     tunnels.restore(runningTunnelIds);
     for (const connection of connections.active()) this.restored.add(connection);
@@ -109,7 +109,7 @@ export class Restoration {
 
   private describe(): StoredWorkspace {
     const { sessions, workspace, tunnels } = this.dependencies;
-    const { panes, focused } = workspace.state.getState();
+    const { panes, focused, splitPercent } = workspace.state.getState();
     // A tab whose host has been edited to lead elsewhere would come back on another server.
     const tabs = sessions.all().filter(({ connection }) => !connection.isOutdated);
     const fromPane = (pane: Pane | undefined): StoredPane =>
@@ -120,6 +120,7 @@ export class Restoration {
       tabs: tabs.map((session) => this.describeTab(session)),
       panes: [fromPane(panes[0]), fromPane(panes[1])],
       focused,
+      splitPercent,
       runningTunnelIds: running.map(([id]) => id),
       screen: this.screen,
     };

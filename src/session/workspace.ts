@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { SPLIT_PERCENT } from "~/store/workspace";
 import { sortByText } from "~/utils/sort";
 import type { Session } from "./session";
 import type { Sessions } from "./sessions";
@@ -17,11 +18,13 @@ interface Arrangement {
   /** Without a split, only the focused pane is drawn. */
   panes: readonly [Pane | undefined, Pane | undefined];
   focused: PaneIndex;
-  /** Sessions by when they were last shown, latest first. */
+  /** The first pane of a split takes this share of the screen. */
+  splitPercent: number;
+  /** These are the sessions by when they were last shown, latest first. */
   recent: readonly Session[];
 }
 
-/** What a session opens in, and what the back button returns to. */
+/** Gives the view that a session opens in, and that the back button returns to. */
 export function mainView(session: Session): PaneView {
   const status = session.status.getState();
   return status.state === "open" && !status.hasShell ? "files" : "terminal";
@@ -37,11 +40,11 @@ const TERMINALS_KEPT = 4;
 interface MountedPane {
   key: string;
   pane: Pane;
-  /** Undefined for a terminal that is kept loaded out of sight. */
+  /** This is undefined for a terminal that is kept loaded out of sight. */
   index?: PaneIndex;
 }
 
-/** The panes to mount, in an order that never changes, since moving a web view reloads it. */
+/** Gives the panes to mount, in an order that never changes, since moving a web view reloads it. */
 export function mountedPanes({ panes, focused, recent }: Arrangement, split: boolean): MountedPane[] {
   const mounted = new Map<string, MountedPane>();
   const mount = (pane: Pane | undefined, index?: PaneIndex) => {
@@ -53,9 +56,14 @@ export function mountedPanes({ panes, focused, recent }: Arrangement, split: boo
   return sortByText([...mounted.values()], ({ key }) => key);
 }
 
-/** Which session, and which view of it, each pane shows. No view is ever in both panes. */
+/** This class knows which session, and which view of it, each pane shows. No view is ever in both panes. */
 export class Workspace {
-  readonly state = createStore<Arrangement>(() => ({ panes: [undefined, undefined], focused: 0, recent: [] }));
+  readonly state = createStore<Arrangement>(() => ({
+    panes: [undefined, undefined],
+    focused: 0,
+    splitPercent: SPLIT_PERCENT.even,
+    recent: [],
+  }));
 
   constructor(private readonly sessions: Sessions) {
     sessions.changed.subscribe((session) => {
@@ -83,14 +91,18 @@ export class Workspace {
   }
 
   /** Sets both panes as an earlier launch left them. */
-  restore(panes: Arrangement["panes"], focused: PaneIndex): void {
+  restore(panes: Arrangement["panes"], focused: PaneIndex, splitPercent = SPLIT_PERCENT.even): void {
     const recent = new Set([panes[focused], ...panes].flatMap((pane) => pane?.session ?? []));
-    this.state.setState({ panes, focused, recent: [...recent] });
+    this.state.setState({ panes, focused, splitPercent, recent: [...recent] });
     this.fill(focused);
   }
 
   focus(focused: PaneIndex): void {
     if (focused !== this.state.getState().focused) this.state.setState({ focused });
+  }
+
+  setSplitPercent(splitPercent: number): void {
+    this.state.setState({ splitPercent });
   }
 
   /** Gives an empty pane the most useful view that is not on screen: another terminal, else the files. */

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { idField } from "./fields";
 
+export const SPLIT_PERCENT = { least: 25, even: 50, most: 75 };
+
 const tabSchema = z.object({
   hostId: idField,
   /** The number tells apart the tabs of one host, and names the tab's tmux session. */
@@ -24,6 +26,8 @@ export const workspaceSchema = z.object({
   tabs: z.array(tabSchema),
   panes: z.tuple([paneSchema, paneSchema]),
   focused: z.literal([0, 1]),
+  /** The first pane of a split takes this share of the screen. */
+  splitPercent: z.int().min(SPLIT_PERCENT.least).max(SPLIT_PERCENT.most).optional(),
   runningTunnelIds: z.array(idField),
   screen: z.enum(["hosts", "session"]),
 });

@@ -17,7 +17,7 @@ export function Panes() {
   const layout = useLayout();
   const split = layout !== "single";
   const sideBySide = layout === "splitH";
-  const [percent, setPercent] = useState(50);
+  const percent = arrangement.splitPercent;
   const [size, setSize] = useState({ width: 1, height: 1 });
 
   useEffect(() => {
@@ -61,7 +61,7 @@ export function Panes() {
           sideBySide={sideBySide}
           length={sideBySide ? size.width : size.height}
           percent={percent}
-          onChange={setPercent}
+          onChange={(next) => workspace.setSplitPercent(next)}
         />
       ) : null}
     </View>

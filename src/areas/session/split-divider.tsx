@@ -2,16 +2,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { SPLIT_PERCENT } from "~/store/workspace";
 
-const LEAST = 25;
-const MOST = 75;
+const { least: LEAST, most: MOST } = SPLIT_PERCENT;
 const STEP = 5;
 
 interface SplitDividerProps {
   sideBySide: boolean;
-  /** Of both panes together, in points. */
+  /** This is the length of both panes together, in points. */
   length: number;
-  /** The first pane's share. */
+  /** This is the first pane's share. */
   percent: number;
   onChange: (percent: number) => void;
 }
