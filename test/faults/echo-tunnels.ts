@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { connect, createServer } from "node:net";
 import { expect, onTestFinished } from "vitest";
-import { listen } from "../harness";
-import { lastingPort } from "./world";
+import { freePort, listen } from "../harness";
 
 const SOCKS_REPLY_BYTES = 12;
 
@@ -20,7 +19,7 @@ export async function startEchoTunnels(world) {
 
   const tunnels = [];
   for (const type of ["local", "remote", "dynamic"]) {
-    const [id, bindPort] = [randomUUID(), await lastingPort()];
+    const [id, bindPort] = [randomUUID(), await freePort()];
     const route = type === "dynamic" ? {} : { destHost: "127.0.0.1", destPort };
     core.store.tunnels.put({ id, hostId: host.id, type, bindPort, autoStart: true, ...route });
     core.tunnels.start(id);

@@ -3,8 +3,8 @@ import { readFile, writeFile } from "node:fs/promises";
 import { expect, test, vi } from "vitest";
 import { reaches } from "../fakes/core";
 import { FakeTerminalPage } from "../fakes/terminal-page";
-import { startPracticeServer } from "../harness";
-import { lastingPort, messageOf, openWorld } from "./world";
+import { freePort, startPracticeServer } from "../harness";
+import { messageOf, openWorld } from "./world";
 
 const MIB = 1024 * 1024;
 const LARGE = randomBytes(9 * MIB);
@@ -13,7 +13,7 @@ const ENDED = "The server's SFTP process ended or stopped answering";
 
 /** A world with `app.conf` open in the editor, changed from "old" to `text`. `save` gives the message of its failure. */
 async function editing(text, serverOptions, engineOptions = {}) {
-  const world = await openWorld(startPracticeServer({ port: await lastingPort(), ...serverOptions }), engineOptions);
+  const world = await openWorld(startPracticeServer({ port: await freePort(), ...serverOptions }), engineOptions);
   const path = `${world.folder}/app.conf`;
   await writeFile(path, "old");
   const file = await world.edit("app.conf");

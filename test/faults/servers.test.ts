@@ -4,9 +4,9 @@ import { readFile } from "node:fs/promises";
 import { createServer } from "node:net";
 import { expect, onTestFinished, test } from "vitest";
 import { createTestCore, reaches } from "../fakes/core";
-import { listen, startPracticeServer } from "../harness";
+import { freePort, listen, startPracticeServer } from "../harness";
 import { startEchoTunnels } from "./echo-tunnels";
-import { lastingPort, messageOf, openWorld } from "./world";
+import { messageOf, openWorld } from "./world";
 
 const VERSION = "SSH-2.0-Odd\r\n";
 
@@ -39,7 +39,7 @@ test.each([
 });
 
 test("a server that dies in mid-upload and restarts gets its session and tunnels back, and the rest of the file", async () => {
-  const world = await openWorld(startPracticeServer({ port: await lastingPort() }));
+  const world = await openWorld(startPracticeServer({ port: await freePort() }));
   const { server, session, relay } = world;
   const { tunnels } = await startEchoTunnels(world);
   const bytes = randomBytes(9 * 1024 * 1024);
@@ -70,7 +70,7 @@ test("a server that dies in mid-upload and restarts gets its session and tunnels
 });
 
 test("a server that restarts with another key is sent nothing, and the session says why", async () => {
-  const world = await openWorld(startPracticeServer({ port: await lastingPort() }));
+  const world = await openWorld(startPracticeServer({ port: await freePort() }));
   const { server, session, relay } = world;
   relay.stall();
   process.kill(server.pid, "SIGKILL");

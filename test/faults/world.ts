@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { mkdtemp, readdir, writeFile } from "node:fs/promises";
 import { expect, onTestFinished } from "vitest";
 import english from "~/locales/en/errors.json";
@@ -7,13 +6,10 @@ import { createTestCore, reaches } from "../fakes/core";
 import { FakeDeviceFiles } from "../fakes/device-files";
 import { FakeSecureDevice } from "../fakes/secure-device";
 import { MemoryKeyValue } from "../fakes/services";
-import { addServerHost, freePort, startEngine, startPracticeServer, startRelay } from "../harness";
+import { addServerHost, startEngine, startPracticeServer, startRelay } from "../harness";
 
 /** What the user reads for an error or a session's failure. */
 export const messageOf = (error) => error && (english[error.code] ?? `Uncoded: ${error.stack}`);
-
-/** A free port below those that the system hands out, so that it stays free while its listener is down. */
-export const lastingPort = () => freePort(randomInt(10_000, 32_000));
 
 /** Resolves with the store's state once `holds` is true of it. */
 export function until(store, holds) {

@@ -1,13 +1,14 @@
 // Real engines, servers and links on loopback, for vitest, Playwright and plain scripts alike.
 export { buildBinaries } from "../../dev/processes/binaries";
 export { startEngineHost } from "../../dev/processes/engine-host";
-export { freePort, listen } from "../../dev/processes/ports";
+export { listen } from "../../dev/processes/ports";
 export type { PracticeOptions } from "../../dev/processes/practice-settings";
 export { readUntil, signIn } from "./client";
 export { addServerHost } from "./core-host";
 export { startDropbear } from "./dropbear";
 export { startEngine, type Engine } from "./engine";
 export { startOpenSsh } from "./openssh";
+export { freePort } from "./ports";
 export { startPracticeServer, type PracticeServer } from "./practice-server";
 export { startProFtpd } from "./proftpd";
 export { startRclone } from "./rclone";

@@ -3,11 +3,12 @@ import { once } from "node:events";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { quote } from "shlex";
-import { freePort, LOOPBACK } from "../../dev/processes/ports";
+import { LOOPBACK } from "../../dev/processes/ports";
 import { findProgram } from "../../scripts/lib/programs";
 import { run } from "../../scripts/lib/run";
 import { serveProgram } from "./inetd";
 import { privateAccounts } from "./nss-wrapper";
+import { freePort } from "./ports";
 import { startRealServer, type RealServerOptions } from "./real-server";
 import { generateKeyFile } from "./ssh-keygen";
 

@@ -1,8 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { freePort, LOOPBACK } from "../../../dev/processes/ports";
+import { LOOPBACK } from "../../../dev/processes/ports";
 import { findProgram } from "../../../scripts/lib/programs";
+import { freePort } from "../../harness/ports";
 import { tempFolder } from "../../harness/temp-folder";
 import { type Browser, type TouchStep, WINDOW } from "./browser";
 
