@@ -59,7 +59,7 @@ test("an OpenSSH config asks about a missing Include and for a username, and add
   const review = async () => {
     await choose(page, "config", config);
     await expect(page.getByText("1 host is left out.")).toBeVisible();
-    await app.button("Do without it").click();
+    await app.button("Continue without it").click();
     await page.getByRole("textbox", { name: "Username" }).fill("ada");
     await app.button("Continue").click();
     await expect(page.getByText("Read as if there were no such file.")).toBeVisible();

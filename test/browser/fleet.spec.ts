@@ -28,14 +28,14 @@ test("a snippet runs on a group, the odd host comes first and is run again, and 
   await expect(statuses).toHaveText(["Exit status 3", "Exit status 0"]);
   await expect(page.getByRole("group", { name: "Differs: my app failed" })).toBeVisible();
 
-  await app.button("Share the report").click();
+  await app.button("Share report").click();
   const [download] = await Promise.all([page.waitForEvent("download"), app.button("Save to device").click()]);
   expect(await readFile(await download.path(), "utf8")).toMatch(
     /== Exit status 3 · 1 host\n== web-\d .* s\nmy app failed\n\n== Exit status 0 · 2 hosts\n(== web.*\n){2}my app active\n$/,
   );
 
   await page.getByRole("button", { name: /^web-2, [\d.]+ s/ }).click();
-  await sheet.getByRole("button", { name: "Open a terminal" }).click();
+  await sheet.getByRole("button", { name: "Open terminal" }).click();
   await expect(page.getByRole("tab", { name: "web-2, Connected" })).toBeVisible();
   await app.button("Back").click();
   await expect(statuses).toHaveCount(2);

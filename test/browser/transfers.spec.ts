@@ -54,7 +54,7 @@ test("several downloads show progress, can be cancelled, and are shared one by o
     for (const name of ["a.img", "b.txt"]) await files.row(name).click();
     await app.button("Download").click();
 
-    await app.button("Transfers, 1 under way").first().click();
+    await app.button("Transfers, 1 in progress").first().click();
     await expect(page.getByRole("progressbar", { name: "a.img" })).toBeVisible();
     for (const figure of [/\/ 5 GB$/, /[kM]B\/s$/, /\d+[ms] left$/]) await expect(page.getByText(figure)).toBeVisible();
     await app.button("Cancel a.img").click();
@@ -82,7 +82,7 @@ test("a download and an upload go on after the app is ended", async ({ app, page
     await files.act("down.bin", "Download");
     const [picker] = await Promise.all([page.waitForEvent("filechooser"), files.menu("Upload files")]);
     await picker.setFiles({ name: "up.bin", mimeType: "application/octet-stream", buffer });
-    await app.button("Transfers, 2 under way").first().click();
+    await app.button("Transfers, 2 in progress").first().click();
     await expect(page.getByText(/^[1-9]\d%$/)).toHaveCount(2, { timeout: 30_000 });
 
     await page.reload();

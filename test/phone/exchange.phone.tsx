@@ -26,6 +26,6 @@ test("an import is refused, previewed and reported with a phone's views", async 
   expect(core.store.hosts.all()).toMatchObject(sample.hosts);
 
   await choose("Include more\nHost Bastion\n User ada\n Compression yes", "Hosts left out");
-  await press("Do without it", "Saved hosts to update");
+  await press("Continue without it", "Saved hosts to update");
   await press("Import", "Updated 1 host");
 });

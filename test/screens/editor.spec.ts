@@ -31,7 +31,7 @@ test("editing", async ({ openSamples, page, practice, stage, ui, scene }) => {
   await scene("review", ui.editor.locator(".diff-added"));
   await ui.press("common.discard.cancel");
   await ui.press("editor.aside.toTerminal");
-  await scene("set-aside", ui.control("editor.aside.close", { name: "nginx.conf" }));
+  await scene("set-aside", ui.control("common.closeNamed", { name: "nginx.conf" }));
   await page.getByRole("link", { name: "nginx.conf" }).click();
   await ui.press("common.search");
   await page.getByRole("searchbox").fill("proxy_pass");

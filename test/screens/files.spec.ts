@@ -19,7 +19,7 @@ test("browsing", async ({ page, stage, ui, scene }) => {
   await ui.press("deploy");
   await scene("go-to", ui.heading("files.goTo.title"));
   await ui.dismiss();
-  await ui.press("files.filter");
+  await ui.press("common.filter");
   await page.getByRole("searchbox").fill("s");
   await scene("filter", ui.text("files.count.some", { shown: 4, total: 7 }));
   await ui.press("backups");
@@ -56,7 +56,7 @@ test("changing", async ({ page, stage, ui, scene }) => {
   for (const name of ["logs", "latest.log"]) await ui.press(name);
   await scene("selection", ui.text("files.select.count", { count: 2 }));
   await ui.press("common.delete");
-  await scene("delete", ui.text("files.delete.final"));
+  await scene("delete", ui.text("common.cannotUndo"));
   stage.hold("sftp.removeFile");
   await ui.choose("common.delete");
   await scene("deleting", page.getByRole("progressbar"));

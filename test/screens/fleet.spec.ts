@@ -36,7 +36,7 @@ test("a command on many hosts", async ({ openSamples, practice, ui, scene }) => 
   await ui.choose("fleet.confirm", { count: 5 });
   await scene("running", ui.text("Copied file 9000"));
   await ui.press("common.back");
-  await ui.choose("fleet.stop.action");
+  await ui.choose("common.stop");
 
   await ui.press("common.moreFor", { name: "Production" });
   await ui.choose("fleet.action");

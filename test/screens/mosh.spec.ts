@@ -21,7 +21,7 @@ test("a Mosh tab through a silence", async ({ openSamples, page, practice, stage
   await page.clock.runFor(42_000);
   await scene("silent", ui.text("mosh.typingPaused"));
   await ui.text("mosh.typingPaused").click();
-  await scene("new-shell", ui.heading("mosh.newShell.title"));
+  await scene("new-shell", ui.heading("errors.stalled"));
   await ui.dismiss();
 
   mosh.drops = () => false;

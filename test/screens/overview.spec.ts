@@ -22,8 +22,8 @@ test("the overview of a group", async ({ openSamples, stage, ui, scene }) => {
   };
   await openOverview();
   await scene("list", ui.text("overview.problems.hungMount", { path: "/mnt/backup" }));
-  await ui.press("overview.filter");
-  await scene("filter", ui.heading("overview.filter"));
+  await ui.press("common.filter");
+  await scene("filter", ui.heading("common.filter"));
   await ui.choose("overview.filters.unreachable");
   await scene("no-matches", ui.heading("overview.empty.title"));
 

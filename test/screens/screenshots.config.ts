@@ -11,7 +11,7 @@ export default defineConfig({
   tsconfig: path.join(ROOT, tests.tsconfig),
   timeout: 180_000,
   projects: [
-    ...["en", "de", "zh"].map((locale) => ({ name: locale, use: { locale, photographing: true } })),
+    ...["en", "de", "es", "zh"].map((locale) => ({ name: locale, use: { locale, photographing: true } })),
     { name: "readme", testMatch: "readme.ts" },
   ],
 });

@@ -19,7 +19,7 @@ test("saved tunnels", async ({ openSamples, page, stage, ui, scene }) => {
   await ui.press("tunnels.run", { name: "3000 → grafana:3000" });
   await scene("list", ui.text("errors.portInUse"));
   await ui.press(name);
-  await scene("menu", ui.control("tunnels.copy"));
+  await scene("menu", ui.control("common.copyAddress"));
   await ui.choose("common.edit");
   await scene("edit", ui.text("tunnels.editStops"));
   await ui.press("common.back");

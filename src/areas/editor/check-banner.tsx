@@ -56,7 +56,7 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
   };
   const dismiss = (
     <TextButton
-      label={t(run.is === "running" ? "editor.check.stop" : "common.dismiss")}
+      label={t(run.is === "running" ? "common.stop" : "common.dismiss")}
       onPress={() => file.check.dismiss()}
     />
   );

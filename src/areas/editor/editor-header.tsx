@@ -71,7 +71,7 @@ export function EditorHeader({ file }: { file: TextFile }) {
       { icon: "copy", label: t("editor.copyAll"), run: () => copy(file.text) },
       {
         icon: "download",
-        label: t("editor.download"),
+        label: t("files.download"),
         detail: t(dirty ? "editor.downloadHelp.unsaved" : "editor.downloadHelp.saved"),
         run: download,
       },

@@ -55,7 +55,7 @@ function ReturnRow({ file }: { file: TextFile }) {
       <IconButton
         compact
         icon="x"
-        label={t("editor.aside.close", { name })}
+        label={t("common.closeNamed", { name })}
         onPress={() => attempt(() => (dirty ? discard() : editor.close(file)))}
       />
     </View>

@@ -27,7 +27,7 @@ export function EditorToolbar({ page, history, onSearch }: EditorToolbarProps) {
     const line = await showTextPrompt({
       title: t("editor.goToLine.title"),
       label: t("editor.goToLine.label"),
-      confirm: t("editor.goToLine.confirm"),
+      confirm: t("common.go"),
       inputMode: "numeric",
       submit: (text) => (/^0*[1-9]\d*$/.test(text.trim()) ? undefined : t("editor.goToLine.invalid")),
     });

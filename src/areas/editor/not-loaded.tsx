@@ -39,7 +39,7 @@ export function NotLoaded({ file }: { file: TextFile }) {
               label={t("viewer.view")}
               onPress={() => openViewer({ access, path: file.path }, "replace")}
             />
-            <Button kind="secondary" label={t("editor.download")} onPress={downloadInstead} />
+            <Button kind="secondary" label={t("files.download")} onPress={downloadInstead} />
             {/* UTF-16 without a byte order mark looks binary. */}
             {refusal === "binary" ? <Button kind="secondary" {...chooseEncoding} /> : null}
           </>

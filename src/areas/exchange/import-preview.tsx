@@ -139,7 +139,7 @@ function MissingInclude({ path, review, importer }: ImportPreviewProps & { path:
   }
   return (
     <Banner text={text} detail={t("exchange.include.missing")}>
-      <TextButton label={t("exchange.include.choose")} onPress={() => importer.chooseIncluded(review, path)} />
+      <TextButton label={t("common.chooseFiles")} onPress={() => importer.chooseIncluded(review, path)} />
       <TextButton
         label={t("exchange.include.ignore")}
         onPress={() => importer.revise(review, { includes: new Map(others).set(path, []) })}

@@ -156,7 +156,7 @@ function useImportContext(): SshImportContext {
       }),
     askPassphrase: (name, open) =>
       showTextPrompt({
-        title: t("exchange.passphrase.title", { name }),
+        title: t("session.signIn.passphraseFor", { name }),
         message: t("exchange.passphrase.message"),
         label: t("keychain.passphrase.label"),
         secret: true,

@@ -56,7 +56,7 @@ export function PathBar({ browser, listing, filtering }: PathBarProps) {
       <IconButton
         icon="search"
         tone={filtering ? "accent" : "ink"}
-        label={t(filtering ? "files.closeFilter" : "files.filter")}
+        label={t(filtering ? "files.closeFilter" : "common.filter")}
         onPress={() => browser.set({ filter: filtering ? undefined : "" })}
       />
       <IconButton

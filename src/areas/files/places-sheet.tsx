@@ -64,7 +64,7 @@ function PlacesSheet({ hostId, current, close }: PlacesProps & SheetProps<Remote
       {otherRecent.length > 0 ? (
         <View className="flex-row flex-wrap items-baseline justify-between pr-4">
           <SectionTitle>{t("files.places.recent")}</SectionTitle>
-          <TextButton label={t("files.places.clear")} onPress={() => attempt(() => places.clearRecent())} />
+          <TextButton label={t("common.clear")} onPress={() => attempt(() => places.clearRecent())} />
         </View>
       ) : null}
       {otherRecent.map((folder) => folderRow(folder, "clock"))}

@@ -18,7 +18,7 @@ export function useDeleteEntries(browser: FileBrowser): (entries: readonly Liste
     const warnings = [
       has("directory") && t("files.delete.folders"),
       has("symlink") && t("files.delete.links"),
-      t("files.delete.final"),
+      t("common.cannotUndo"),
     ];
     const paths = entries.map(({ path }) => path);
     const shown = paths.slice(0, PATHS_SHOWN).map(displayPath);

@@ -31,7 +31,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
     showConfirm({
       title: t("files.replace.title", { name: displayPath(name) }),
       message: t("files.replace.message"),
-      confirm: t("files.replace.confirm"),
+      confirm: t("common.replace"),
       destructive: true,
     });
 

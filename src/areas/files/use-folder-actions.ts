@@ -33,7 +33,7 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
       message: t("files.goTo.help"),
       label: t("files.path"),
       initial: location && displayPath(location),
-      confirm: t("files.goTo.confirm"),
+      confirm: t("common.go"),
       submit: (text) => {
         const path = typedPath(text, location) || "~";
         return browser.perform("open", path, async (access) => {

@@ -91,7 +91,7 @@ function RunCommand(props: RunCommandProps & SheetProps<CommandRequest>) {
           </View>
           {LONG_COMMAND.test(command) && !isTooLong ? <CodeBlock>{command}</CodeBlock> : null}
           <Text variant="label" className="pt-2">
-            {t("fleet.hosts")}
+            {t("hosts.title")}
           </Text>
           <View className="flex-row flex-wrap gap-x-5">
             {hosts.map(({ id, label }) => (

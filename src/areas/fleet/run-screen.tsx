@@ -36,7 +36,7 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
       aboutHostIds,
       title: t("fleet.stop.title"),
       message: t("fleet.stop.message"),
-      confirm: t("fleet.stop.action"),
+      confirm: t("common.stop"),
       cancel: t("fleet.stop.cancel"),
       destructive: true,
     });
@@ -53,7 +53,7 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
   /** Gives the one step that the run most needs. */
   function nextStep(): { label: string; onPress: () => void } | undefined {
     const having = (...kinds: Outcome["is"][]) => results.filter(({ outcome }) => kinds.includes(outcome.is));
-    if (isRunning) return { label: t("fleet.stop.action"), onPress: () => run.stop() };
+    if (isRunning) return { label: t("common.stop"), onPress: () => run.stop() };
     if (having("needsPassword").length > 0) {
       const waiting = inTurn ? having("needsPassword", "skipped") : having("needsPassword");
       return { label: t("fleet.password.action"), onPress: () => attempt(() => actions.givePassword(waiting)) };

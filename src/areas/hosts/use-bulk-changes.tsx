@@ -60,7 +60,7 @@ export function useBulkChanges(): (hosts: readonly Host[]) => Action[] {
     async function setCredential() {
       const saved = sortByText(store.credentials.all(), ({ name }) => name);
       const choice = await choose("credentialId", t("hosts.fields.credential"), [
-        { value: undefined, label: t("hosts.bulk.askOnConnect") },
+        { value: undefined, label: t("keychain.askForKey") },
         ...saved.map((credential) => ({ value: credential.id, label: credential.name, detail: typeOf(credential) })),
       ]);
       if (!choice) return;
@@ -79,8 +79,8 @@ export function useBulkChanges(): (hosts: readonly Host[]) => Action[] {
 
     async function setTmux() {
       const choice = await choose("resumeWithTmux", t("hosts.fields.resumeWithTmux"), [
-        { value: true, label: t("hosts.bulk.on"), detail: t("hosts.fields.resumeWithTmuxHelp") },
-        { value: false, label: t("hosts.bulk.off") },
+        { value: true, label: t("common.on"), detail: t("hosts.fields.resumeWithTmuxHelp") },
+        { value: false, label: t("common.off") },
       ]);
       if (choice) update({ resumeWithTmux: choice.value });
     }

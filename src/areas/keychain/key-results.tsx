@@ -36,7 +36,7 @@ export function KeyResults({ run, onDone }: { run: FleetRun<KeyResult>; onDone: 
     const question = {
       title: t("authorizedKeys.stop.title"),
       message: t("authorizedKeys.stop.message"),
-      confirm: t("authorizedKeys.stop.action"),
+      confirm: t("common.stop"),
       cancel: t("common.continue"),
     };
     return guardTop(async () => run.state.getState().pending === 0 || showConfirm(question));
@@ -70,12 +70,7 @@ export function KeyResults({ run, onDone }: { run: FleetRun<KeyResult>; onDone: 
           <Button kind="secondary" className="grow" label={t("common.retry")} onPress={() => run.retry(failed)} />
         ) : null}
         {pending > 0 ? (
-          <Button
-            kind="secondary"
-            className="grow"
-            label={t("authorizedKeys.stop.action")}
-            onPress={() => run.cancel()}
-          />
+          <Button kind="secondary" className="grow" label={t("common.stop")} onPress={() => run.cancel()} />
         ) : (
           <Button className="grow" label={t("common.done")} onPress={onDone} />
         )}

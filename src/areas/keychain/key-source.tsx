@@ -78,7 +78,7 @@ export function KeySource() {
       )}
       {command ? <CodeBlock>{command}</CodeBlock> : null}
       <View className="flex-row flex-wrap gap-3">
-        <Button kind="secondary" className="grow" label={t("keychain.import.paste")} onPress={() => take(paste)} />
+        <Button kind="secondary" className="grow" label={t("common.paste")} onPress={() => take(paste)} />
         <Button kind="secondary" className="grow" label={t("keychain.import.file")} onPress={() => take(chooseFile)} />
       </View>
     </>

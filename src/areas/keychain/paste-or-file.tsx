@@ -30,7 +30,7 @@ export function PasteOrFile({ onText }: { onText: (text: string) => void }) {
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <Button kind="secondary" className="grow" label={t("keychain.import.paste")} onPress={() => attempt(paste)} />
+      <Button kind="secondary" className="grow" label={t("common.paste")} onPress={() => attempt(paste)} />
       <Button kind="secondary" className="grow" label={t("keychain.import.file")} onPress={() => attempt(chooseFile)} />
     </View>
   );

@@ -42,7 +42,7 @@ export function useCredentialActions(
       });
     }
     const confirmed = await showConfirm({
-      title: t("keychain.delete.title", { name }),
+      title: t("common.deleteNamed", { name }),
       message: t(`keychain.delete.${type}`),
       confirm: t("common.delete"),
       destructive: true,

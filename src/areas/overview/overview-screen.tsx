@@ -52,7 +52,7 @@ export function OverviewScreen({ hosts }: { hosts: readonly Host[] }) {
       label: t(`overview.filters.${value}`),
       count: filterRows(rows, value).length,
     }));
-    const choice = await showChoices({ title: t("overview.filter"), choices, selected: { value: filter } });
+    const choice = await showChoices({ title: t("common.filter"), choices, selected: { value: filter } });
     if (choice) setFilter(choice.value);
   }
 
@@ -77,7 +77,7 @@ export function OverviewScreen({ hosts }: { hosts: readonly Host[] }) {
           <IconButton
             icon="filter"
             tone={filter === "all" ? "ink" : "accent"}
-            label={t("overview.filter")}
+            label={t("common.filter")}
             onPress={() => attempt(chooseFilter)}
           />
         </>

@@ -33,7 +33,7 @@ function PluginReview({ file, installed, close }: ReviewProps & SheetProps<true>
         />
       ) : null}
       <Fields>
-        <Text variant="detail">{`${t("plugins.versionOf", { version })} · ${id}`}</Text>
+        <Text variant="detail">{`${t("common.version", { version })} · ${id}`}</Text>
         {description ? <Fact name={t("plugins.facts.description")} value={description} /> : null}
       </Fields>
       <SectionTitle>{t("plugins.permissions.title")}</SectionTitle>

@@ -19,7 +19,7 @@ export function PluginRow({ plugin }: { plugin: Plugin }) {
       icon="package"
       iconTone={enabled ? "ink" : "muted"}
       title={name}
-      detail={t("plugins.versionOf", { version })}
+      detail={t("common.version", { version })}
       trailing={null}
       control={<Switch label={t("plugins.enable", { name })} value={enabled} onChange={setEnabled} />}
     >

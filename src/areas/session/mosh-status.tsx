@@ -31,7 +31,7 @@ export function MoshSilence({ session, mosh }: { session: Session; mosh: MoshShe
 
   async function offerNewShell() {
     const confirmed = await showConfirm({
-      title: t("mosh.newShell.title"),
+      title: t("errors.stalled"),
       message: t(session.isInTmux ? "mosh.newShell.helpInTmux" : "mosh.newShell.help"),
       confirm: t("mosh.newShell.confirm"),
       destructive: !session.isInTmux,

@@ -42,7 +42,7 @@ export function NetworkBanner({ inView }: NetworkBannerProps) {
   return (
     <Banner
       {...kinds[kind].look}
-      text={`${t(kinds[kind].title)} · ${only?.title ?? t("session.hostCount", { count: connections.length })}`}
+      text={`${t(kinds[kind].title)} · ${only?.title ?? t("hosts.count", { count: connections.length })}`}
       detail={withWork(kind === "lost" ? t("session.outage.keepsTrying") : attempt)}
     >
       <TextButton label={t("session.reconnectAll")} onPress={() => connections.forEach((each) => each.reconnect())} />

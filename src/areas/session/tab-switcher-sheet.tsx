@@ -121,7 +121,7 @@ function TabRow({ session, isCurrent, onSelect, onClose }: TabRowProps) {
           ))}
         </View>
       </Touchable>
-      <IconButton icon="x" tone="muted" label={t("tabs.close", { name: session.title })} onPress={onClose} />
+      <IconButton icon="x" tone="muted" label={t("common.closeNamed", { name: session.title })} onPress={onClose} />
     </View>
   );
 }

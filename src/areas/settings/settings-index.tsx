@@ -19,7 +19,7 @@ export function SettingsIndex() {
   const font = `${terminalFont} · ${t("terminal.fontSize.points", { size: fontSize })}`;
   const themeName = theme === "system" ? t("settings.system") : t(`settings.theme.${theme}`);
   const languageName = language === "system" ? t("settings.system") : languageNames[language];
-  const state = (on: boolean) => t(on ? "settings.on" : "settings.off");
+  const state = (on: boolean) => t(on ? "common.on" : "common.off");
 
   return (
     <>

@@ -35,7 +35,7 @@ function HostKey({
         <Button label={t("session.hostKey.abort")} onPress={() => close()} />
         <Button
           kind="dangerSecondary"
-          label={t(known.isAuthority ? "session.hostKey.trust" : "session.hostKey.replace")}
+          label={t(known.isAuthority ? "session.hostKey.trust" : "common.replace")}
           onPress={() => close(true)}
         />
       </Fields>

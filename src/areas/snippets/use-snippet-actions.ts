@@ -46,8 +46,8 @@ export function useSnippetActions(drawer?: Drawer): SnippetActions {
     async function remove(snippet: Snippet) {
       const count = hostsStartingWith(store, snippet.id).length;
       const confirmed = await showConfirm({
-        title: t("snippets.delete.title", { name: snippet.name }),
-        message: count > 0 ? t("snippets.delete.inUse", { count }) : t("snippets.delete.message"),
+        title: t("common.deleteNamed", { name: snippet.name }),
+        message: count > 0 ? t("snippets.delete.inUse", { count }) : t("common.cannotUndo"),
         confirm: t("common.delete"),
         destructive: true,
       });

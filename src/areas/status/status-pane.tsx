@@ -135,7 +135,7 @@ function Section({ monitor, onMeasure }: { monitor: StatusMonitor; onMeasure: (m
     return isConnected ? (
       <EmptyState figure={<Spinner />} title={t("status.loading")} />
     ) : (
-      <EmptyState icon="activity" title={t("status.notConnected.title")} help={t("status.notConnected.help")} />
+      <EmptyState icon="activity" title={t("session.notConnected")} help={t("status.notConnected.help")} />
     );
   }
 

@@ -113,7 +113,7 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
             {hasSearchButton ? (
               <IconButton compact icon="search" label={t("terminal.search.open")} onPress={() => setMode("search")} />
             ) : null}
-            <IconButton compact icon="clipboard" label={t("terminal.paste.action")} onPress={() => paste()} />
+            <IconButton compact icon="clipboard" label={t("common.paste")} onPress={() => paste()} />
             <IconButton
               compact
               icon={isExpanded ? "x" : "grid"}

@@ -6,7 +6,7 @@ import type { SelectionBounds } from "~/terminal/protocol";
 
 const ACTIONS = [
   ["copy", "common.copy"],
-  ["paste", "terminal.paste.action"],
+  ["paste", "common.paste"],
   ["share", "common.share"],
   ["all", "terminal.selectAll"],
 ] as const;

@@ -42,7 +42,11 @@ export function useSendToTerminal(session: Session): () => void {
         t("files.send.title"),
         [
           { icon: "image", label: t("files.send.photos"), run: () => services.files.pickPhotos().then(send) },
-          { icon: "file", label: t("files.send.files"), run: () => services.files.pick({ multiple: true }).then(send) },
+          {
+            icon: "file",
+            label: t("common.chooseFiles"),
+            run: () => services.files.pick({ multiple: true }).then(send),
+          },
         ],
         [session.host.id],
       ),

@@ -66,7 +66,7 @@ export function TunnelInputs({ name }: { name: "tunnel" | `tunnels.${number}` })
         <FormText
           control={control}
           name={`${name}.name`}
-          label={t("tunnels.fields.name")}
+          label={t("common.name")}
           help={t("tunnels.fields.nameHelp")}
         />
       </Fields>

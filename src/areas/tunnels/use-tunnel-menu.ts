@@ -44,14 +44,14 @@ export function useTunnelMenu(tunnel: Tunnel): () => void {
     }
     actions.push({
       icon: "copy",
-      label: t("tunnels.copy"),
+      label: t("common.copyAddress"),
       detail: tunnel.type === "remote" ? t("tunnels.onServer", { address }) : address,
       run: () => copy(address),
     });
     if (url) {
       actions.push({
         icon: "external-link",
-        label: t("tunnels.open"),
+        label: t("common.openInBrowser"),
         detail: state === "active" ? url : t("tunnels.startFirst"),
         disabled: state !== "active",
         // The page opens inside the app, since iOS would suspend the tunnel behind another browser.

@@ -29,7 +29,7 @@ export function ViewerToolbar({ viewer, canGrow, fraction, onSearch }: ViewerToo
     const typed = await showTextPrompt({
       title: t("viewer.goTo.title"),
       label: t("viewer.goTo.label"),
-      confirm: t("editor.goToLine.confirm"),
+      confirm: t("common.go"),
       inputMode: "decimal",
       submit: (text) => (parsePercentage(text) <= 100 ? undefined : t("viewer.goTo.invalid")),
     });

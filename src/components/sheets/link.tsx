@@ -34,8 +34,8 @@ function Link({ url, host, close }: LinkProps & SheetProps) {
       <Fields>
         <Text>{t("terminal.link.leadsTo", { host })}</Text>
         <CodeBlock>{url}</CodeBlock>
-        <Button label={t("terminal.link.open")} onPress={open} />
-        <Button kind="secondary" label={t("terminal.link.copy")} onPress={copyAddress} />
+        <Button label={t("common.openInBrowser")} onPress={open} />
+        <Button kind="secondary" label={t("common.copyAddress")} onPress={copyAddress} />
         <Button kind="secondary" label={t("common.cancel")} onPress={() => close()} />
       </Fields>
     </Sheet>

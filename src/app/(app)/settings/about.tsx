@@ -16,7 +16,7 @@ export default function AboutRoute() {
       <View className="items-center gap-2 p-6">
         <Mark />
         <Text variant="title">Whelk</Text>
-        <Text selectable>{t("about.version", { version: Constants.expoConfig?.version })}</Text>
+        <Text selectable>{t("common.version", { version: Constants.expoConfig?.version })}</Text>
         <Text tone="muted" className="max-w-md text-center">
           {t("about.summary")}
         </Text>
