@@ -1,10 +1,12 @@
 import pLimit from "p-limit";
-import { quote } from "shlex";
-import { hasCode } from "~/errors/app-error";
+import { AppError, hasCode } from "~/errors/app-error";
+import { collectOutput } from "~/ssh/commands";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
+import { scriptAsRoot } from "~/ssh/sudo";
 import { throughSh } from "~/ssh/through-sh";
-import type { ExecResult, SshCommand, SshConnection } from "~/ssh/transport";
+import type { Launch, SshCommand, SshConnection } from "~/ssh/transport";
 import { type Variables, withVariables } from "~/ssh/variables";
+import { type ScriptResult, ScriptShell } from "./script-shell";
 
 /** Each command takes a channel, and OpenSSH has ten for the terminals, the transfers and these. */
 const COMMANDS_AT_ONCE = 3;
@@ -12,12 +14,12 @@ const COMMANDS_AT_ONCE = 3;
 const PROBE_TIMEOUT_MS = 10_000;
 
 /** GNU and BusyBox understand the first form of `stat`, and the BSDs and macOS the second. */
-const PRINT_STAT = `echo whelk-stat $(stat -L -c "%u %g %s %Y" "$path" || stat -L -f "%u %g %z %m" "$path")`;
+const PRINT_STAT = `echo whelk-stat $(stat -L -c "%u %g %s %Y" "$path" 2>/dev/null || stat -L -f "%u %g %z %m" "$path")`;
 /** A login script may print text of its own, and a server that refuses the command may quote it. */
 const PRINTED_STAT = /whelk-stat(?: (\d+) (\d+) (\d+) (\d+))?$/m;
 
-/** Root's shell reads up to this line, so that a password which sudo did not ask for never reaches the script. */
-const START_OF_INPUT = "whelk-input";
+/** The server, or its sudo, runs no shell for this account. */
+const REFUSALS = ["shellRefused", "sudoNotAllowed", "sudoNoCommands", "secretNeeded", "secretRefused"] as const;
 
 /**
  * Runs shell scripts as the account that a `FileAccess` stands for. Get it from `FileAccess.commandsFor`, which first
@@ -25,8 +27,11 @@ const START_OF_INPUT = "whelk-input";
  */
 export class FileCommands {
   private readonly inTurn = pLimit(COMMANDS_AT_ONCE);
-  /** The account is asked only once, since sudo logs each refusal. */
-  private refused = false;
+  /** An account that refuses is not asked again, since sudo logs each refusal. */
+  private account: "untried" | "runsScripts" | "refuses" = "untried";
+  private holders = 0;
+  private shell: ScriptShell | undefined;
+  private shellClosed: Promise<void> | undefined;
 
   /** With `sudo`, scripts run as root. */
   constructor(
@@ -35,60 +40,82 @@ export class FileCommands {
   ) {}
 
   /** Runs a one-line POSIX script. It reads each value as `"$name"`, so no value can become shell syntax. */
-  run(script: string, variables: Variables = {}): Promise<ExecResult> {
-    const { command, stdin } = this.commandLine(script, variables);
-    return this.inTurn(() => this.connection.exec(command, stdin));
+  async run(script: string, variables: Variables = {}, timeoutMs?: number): Promise<ScriptResult> {
+    const steps = withVariables(script, variables);
+    const alone = await this.inTurn(() => (this.mayShareShell ? undefined : this.runAlone(steps, timeoutMs)));
+    if (alone) return alone;
+    const release = this.hold();
+    if (!this.shell || this.shell.hasEnded) this.shell = new ScriptShell((loop) => this.start(loop));
+    return this.shell.run(steps).finally(release);
+  }
+
+  /** Until the result is called, scripts share one shell, which starts with the first of them. */
+  hold(): () => void {
+    this.holders++;
+    return () => {
+      if (--this.holders > 0 || !this.shell) return;
+      this.shellClosed = this.shell.close();
+      this.shell = undefined;
+    };
   }
 
   /** Starts a one-line script of any length. It goes through stdin, since Dropbear limits a command to 9,000 bytes. */
   async startLong(script: string): Promise<SshCommand> {
-    const { command, stdin } = this.commandLine('read -r script && eval "$script"');
-    const started = await this.connection.run(command);
+    const started = await this.start('read -r script && eval "$script"');
     // `read` reports any failure.
-    started.write(`${stdin}${script}\n`).catch(() => {});
+    started.write(`${script}\n`).catch(() => {});
     return started;
   }
 
-  /** Gives what `run` sends, for a caller that streams. The script's own input goes after `stdin`. */
-  commandLine(script: string, variables: Variables = {}): { command: string; stdin: string } {
+  /** Gives the command that runs a one-line script as this account, for a caller that streams. */
+  commandLine(script: string, variables: Variables = {}): Launch {
     const steps = withVariables(script, variables);
-    if (!this.sudo) return { command: throughSh(steps), stdin: "" };
-
-    const { password } = this.sudo;
-    if (password === undefined) return { command: `sudo -n /bin/sh -c ${quote(steps)}`, stdin: "" };
-    const skipPassword = `while read -r line || exit; do [ "$line" = ${START_OF_INPUT} ] && break; done`;
-    return {
-      command: `sudo -S -p '' /bin/sh -c ${quote(`${skipPassword}; ${steps}`)}`,
-      stdin: `${password}\n${START_OF_INPUT}\n`,
-    };
+    return this.sudo ? scriptAsRoot(steps, this.sudo.password) : { command: throughSh(steps) };
   }
 
   /** Tells whether commands run, and find at `path` the file or folder that `sftp` finds there. */
   async seeSameFile(sftp: Sftp, path: RemotePath): Promise<boolean> {
-    if (this.refused || !path.startsWith("/")) return false;
+    if (this.account === "refuses" || !path.startsWith("/")) return false;
     try {
       const [before, printed] = await Promise.all([sftp.stat(path), this.printStat(path)]);
       if (!printed) return false;
       // A log may grow between the two looks.
       return liesBetween(printed, before, before) || liesBetween(printed, before, await sftp.stat(path));
     } catch (error) {
-      if (hasCode(error, "shellRefused")) this.refused = true;
-      if (hasCode(error, "shellRefused", "noChannel", "cancelled", "notFound", "permissionDenied")) return false;
+      if (hasCode(error, ...REFUSALS)) this.account = "refuses";
+      if (hasCode(error, ...REFUSALS, "noChannel", "cancelled", "notFound", "permissionDenied")) return false;
       throw error;
     }
   }
 
   private async printStat(path: RemotePath): Promise<number[] | undefined> {
-    const { command, stdin } = this.commandLine(PRINT_STAT, { path });
-    return this.inTurn(async () => {
-      if (this.refused) return undefined;
-      const stop = new AbortController();
-      const timer = setTimeout(() => stop.abort(), PROBE_TIMEOUT_MS);
-      const { stdout } = await this.connection.exec(command, stdin, stop.signal).finally(() => clearTimeout(timer));
-      const printed = PRINTED_STAT.exec(stdout);
-      if (!printed) this.refused = true;
-      return printed?.[1] ? printed.slice(1).map(Number) : undefined;
-    });
+    const { output } = await this.run(PRINT_STAT, { path }, PROBE_TIMEOUT_MS);
+    const printed = PRINTED_STAT.exec(output);
+    if (this.account === "untried") this.account = printed ? "runsScripts" : "refuses";
+    return printed?.[1] ? printed.slice(1).map(Number) : undefined;
+  }
+
+  /** A shared shell takes scripts as its input, which a forced command must never be given. */
+  private get mayShareShell(): boolean {
+    return this.holders > 0 && this.account === "runsScripts";
+  }
+
+  private async runAlone(script: string, timeoutMs: number | undefined): Promise<ScriptResult> {
+    const stop = new AbortController();
+    const timer = timeoutMs === undefined ? undefined : setTimeout(() => stop.abort(), timeoutMs);
+    try {
+      const { exitCode, stdout, stderr } = await collectOutput(await this.start(script, stop.signal), "");
+      return { exitCode, output: stdout + stderr };
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  private async start(script: string, signal?: AbortSignal): Promise<SshCommand> {
+    if (this.account === "refuses") throw new AppError("shellRefused");
+    // The shell may have had the server's last channel.
+    await this.shellClosed;
+    return this.connection.run(this.commandLine(script), signal);
   }
 }
 

@@ -85,6 +85,11 @@ export class FileAccess {
     return (await commands?.seeSameFile(sftp, path)) ? commands : undefined;
   }
 
+  /** Until the result is called, this account's commands share one shell, in which each costs a single round trip. */
+  holdShell(): () => void {
+    return this.opening?.commands.hold() ?? (() => {});
+  }
+
   /** Throws `otherServer` unless the connection leads to the server whose key this is. */
   requireServer(hostKey: string | undefined): void {
     if (hostKey !== undefined && hostKey !== this.connection.hostKey) throw new AppError("otherServer");

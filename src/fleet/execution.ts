@@ -1,7 +1,7 @@
 import type { HostConnection } from "~/connections/host-connection";
 import { AppError, throwIfAborted } from "~/errors/app-error";
-import { runAsRoot } from "~/files/sudo-commands";
 import { stoppable } from "~/ssh/commands";
+import { scriptAsRoot } from "~/ssh/sudo";
 import { throughSh } from "~/ssh/through-sh";
 import type { SshCommand } from "~/ssh/transport";
 import { OutputBuffer } from "./output";
@@ -80,9 +80,7 @@ export class Execution {
     const { signal } = starting;
     const abort = () => starting.abort();
     const start = (secret?: string) =>
-      this.connection.withChannel((ssh) =>
-        asRoot ? runAsRoot(ssh, SCRIPT, { password: secret, signal }) : ssh.run(throughSh(SCRIPT), signal),
-      );
+      this.connection.withChannel((ssh) => ssh.run(asRoot ? scriptAsRoot(SCRIPT, secret) : throughSh(SCRIPT), signal));
     outer.addEventListener("abort", abort);
     try {
       const script = await (password ? password.use(start) : start());

@@ -26,6 +26,18 @@ export async function collectOutput(command: SshCommand, stdin?: string): Promis
   }
 }
 
+/** Hands over each line of a command's stdout, and resolves with its exit code. */
+export async function readLines(command: SshCommand, onLine: (line: string) => void): Promise<number | null> {
+  const decoder = new TextDecoder();
+  for (let unfinished = ""; ;) {
+    const output = await command.read();
+    if ("exitCode" in output) return output.exitCode;
+    const lines = (unfinished + decoder.decode(output.stdout, { stream: true })).split("\n");
+    unfinished = lines.pop()!;
+    lines.forEach(onLine);
+  }
+}
+
 /**
  * Runs a one-line `sh` script that takes no input. Where the server has `setsid` or job control, every process that the
  * script started ends with its channel: when that is closed, `signal` aborts or the connection ends. `run` alone relies on

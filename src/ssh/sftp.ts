@@ -1,3 +1,5 @@
+import type { Launch } from "./transport";
+
 /**
  * A remote path or name. Remote names are bytes, so this is UTF-8 text in which `%` and every byte that is
  * not valid UTF-8 are written `%XX`.
@@ -5,22 +7,11 @@
 export type RemotePath = string;
 
 export interface SftpOptions {
-  /** Starts the server by a command, as under sudo, in place of the `sftp` subsystem. */
-  launch?: SftpLaunch;
-}
-
-/** The command runs once, so this `Sftp` keeps to one channel. A command that starts no server is `sftpUnavailable`. */
-export interface SftpLaunch {
-  command: string;
-  /** When the command prints this on stderr it is sent `secret` and a newline, once. */
-  prompt: string;
-  secret?: string;
   /**
-   * The command prints this on stderr just before it becomes the server, and until then is sent nothing but the secret.
-   * sudo quotes a command that it refuses, so the command must not hold the text whole:
-   * `sudo -S -p PROMPT sh -c 'printf %s REA DY >&2; exec sftp-server'`.
+   * Starts the server by a command, as under sudo, in place of the `sftp` subsystem. The command runs once, so this
+   * `Sftp` keeps to one channel. A command that starts no server is `sftpUnavailable`.
    */
-  ready: string;
+  launch?: Launch;
 }
 
 /**
@@ -158,18 +149,12 @@ export interface CopyRequest {
   /**
    * The bytes from `resume.bytesDone` to `resume.bytesTotal` pass through this command, compressed. An upload has to be
    * `temporary`. A fault of the command or its data is `remoteFailure`, after which `resume` still holds.
+   *
+   * The command prints the line `whelk-stream zstd` or `whelk-stream gzip`. For a download it then reads numbers, one to
+   * a line, and for each prints that many 4 KiB blocks of the stream, until that ends. For an upload it reads the stream,
+   * and prints `whelk-stream done` once the checksum has matched and all is written.
    */
-  through?: StreamCommand;
-}
-
-/**
- * The command is sent `stdin`, and prints the line `whelk-stream zstd` or `whelk-stream gzip`. For a download it then
- * reads numbers, one to a line, and for each prints that many 4 KiB blocks of the stream, until that ends. For an upload it
- * reads the stream, and prints `whelk-stream done` once the checksum has matched and all is written.
- */
-export interface StreamCommand {
-  command: string;
-  stdin: string;
+  through?: Launch;
 }
 
 export interface CopyProgress {

@@ -1,4 +1,5 @@
 import type { AppError } from "~/errors/app-error";
+import type { ErrorCode } from "~/errors/codes";
 import type { Forward, ForwardRequest, ForwardStatus } from "./forward";
 import type { KeyTools } from "./keys";
 import type { MoshSocket } from "./mosh-socket";
@@ -55,9 +56,9 @@ export interface SshConnection {
   forwardAgent(agent: Agent): Promise<void>;
   openShell(options: ShellOptions): Promise<SshShell>;
   /** Starts a command with no terminal. Aborting `signal` closes it, and `read` then rejects with `cancelled`. */
-  run(command: string, signal?: AbortSignal): Promise<SshCommand>;
+  run(command: string | Launch, signal?: AbortSignal): Promise<SshCommand>;
   /** Runs a command to its end. Each output is cut at 64 KiB. */
-  exec(command: string, stdin?: string, signal?: AbortSignal): Promise<ExecResult>;
+  exec(command: string | Launch, stdin?: string, signal?: AbortSignal): Promise<ExecResult>;
   openSftp(options?: SftpOptions): Promise<Sftp>;
   /** Resolves once listening. `onStatus` fires on change, at most twice a second. */
   forward(request: ForwardRequest, onStatus: (status: ForwardStatus) => void): Promise<Forward>;
@@ -136,6 +137,29 @@ export interface SshShell {
   write(input: string | Uint8Array): Promise<void>;
   resize(size: TerminalSize): Promise<void>;
   close(): Promise<void>;
+}
+
+/** A launch is a command that counts as started only once its handshake, if it has one, is over. `sudo.ts` makes them. */
+export interface Launch {
+  command: string;
+  handshake?: Handshake;
+}
+
+/** A handshake is held on the command's stderr, and lasts until the command is ready or has ended. */
+interface Handshake {
+  /** When the command prints this it is sent `secret` and a newline. If it asks again, it is killed as `secretRefused`. */
+  prompt: string;
+  secret?: string;
+  /** Until the command prints this, it is sent nothing but the secret. What it said before is dropped. */
+  ready: string;
+  /** A command that ends before it is ready fails with the first of these that matches. If none does, it has simply run. */
+  refusals: LaunchRefusal[];
+}
+
+export interface LaunchRefusal {
+  /** This regular expression is in Go's syntax. */
+  pattern: string;
+  code: ErrorCode;
 }
 
 /** A command reads and writes as a shell does, but keeps its two outputs apart. */

@@ -1,8 +1,8 @@
 import { join, quote } from "shlex";
 import type { HostConnection } from "~/connections/host-connection";
 import { AppError, hasCode } from "~/errors/app-error";
-import { execAsRoot, runAsRoot } from "~/files/sudo-commands";
-import { collectOutput, runScript, stoppable } from "~/ssh/commands";
+import { runScript, stoppable } from "~/ssh/commands";
+import { programAsRoot, scriptAsRoot } from "~/ssh/sudo";
 import { throughSh } from "~/ssh/through-sh";
 import type { SshCommand } from "~/ssh/transport";
 import type { Container, Process, Unit } from "./sample";
@@ -57,7 +57,7 @@ export async function applyChange(connection: HostConnection, change: Change, su
   const words = process ? ["/bin/sh", "-c", `${requireProcess(process)}; ${join(change.words)}`] : change.words;
   try {
     const { exitCode, stdout, stderr } = await connection.withChannel((ssh) =>
-      sudo ? execAsRoot(ssh, words, sudo) : ssh.exec(throughSh(join(words)), ""),
+      ssh.exec(sudo ? programAsRoot(words, sudo.password) : throughSh(join(words))),
     );
     if (exitCode === null) return { kind: "unknown" };
     if (process && exitCode === PROCESS_GONE) return { kind: "processGone" };
@@ -92,12 +92,12 @@ export function startScript(
   signal?: AbortSignal,
 ): Promise<SshCommand> {
   return connection.withChannel((ssh) =>
-    sudo ? runAsRoot(ssh, stoppable(script), { ...sudo, signal }) : runScript(ssh, script, signal),
+    sudo ? ssh.run(scriptAsRoot(stoppable(script), sudo.password), signal) : runScript(ssh, script, signal),
   );
 }
 
-/** Resolves if sudo lets the account run scripts as root, and otherwise rejects as `runAsRoot` does. */
+/** Resolves if sudo lets the account run scripts as root, and otherwise is refused as `scriptAsRoot` is. */
 export async function requireSudo(connection: HostConnection, sudo: Sudo): Promise<Sudo> {
-  await collectOutput(await connection.withChannel((ssh) => runAsRoot(ssh, "true", sudo)));
+  await connection.withChannel((ssh) => ssh.exec(scriptAsRoot("true", sudo.password)));
   return sudo;
 }

@@ -1,6 +1,6 @@
 import { quote } from "shlex";
 import { AppError } from "~/errors/app-error";
-import { runAsRoot } from "~/files/sudo-commands";
+import { scriptAsRoot } from "~/ssh/sudo";
 import { throughSh } from "~/ssh/through-sh";
 import type { SshCommand, SshConnection } from "~/ssh/transport";
 import { hungMounts } from "./parse/file-systems";
@@ -21,7 +21,7 @@ const HUNG_RETRY_MS = 120_000;
 interface SamplerOptions {
   /** Aborting closes the channel. */
   signal?: AbortSignal;
-  /** With this, the script runs as root, and `start` rejects as `runAsRoot` does. */
+  /** With this, the script runs as root, and `start` is refused as `scriptAsRoot` is. */
   sudo?: { password?: string };
 }
 
@@ -37,7 +37,7 @@ export class Sampler {
 
   /** Rejects with `shellRefused` if the account cannot run `sh`, as on Windows, a switch or an SFTP-only server. */
   static async start(ssh: SshConnection, { signal, sudo }: SamplerOptions = {}): Promise<Sampler> {
-    const starting = sudo ? runAsRoot(ssh, START_SHELL, { ...sudo, signal }) : ssh.run(throughSh(START_SHELL), signal);
+    const starting = ssh.run(sudo ? scriptAsRoot(START_SHELL, sudo.password) : throughSh(START_SHELL), signal);
     const sampler = new Sampler(await starting);
     let timer: ReturnType<typeof setTimeout> | undefined;
     const tooLate = new Promise<never>((_, reject) => {

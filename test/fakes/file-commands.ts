@@ -17,7 +17,7 @@ export function runFileCommand(disk: FakeDisk, command: string) {
   const [target, temporary] = [fileIn("target"), fileIn("temporary")];
   if (!command.includes("--attributes-only") || !target || !temporary) return { exitCode: 1 };
   const { mode, uid, gid } = target;
-  if (!command.startsWith("sudo") && (uid !== FAKE_USER.uid || gid !== FAKE_USER.gid)) return { exitCode: 90 };
+  if (!command.includes("$sudo") && (uid !== FAKE_USER.uid || gid !== FAKE_USER.gid)) return { exitCode: 90 };
   Object.assign(temporary, { mode, uid, gid });
   return { exitCode: 0 };
 }

@@ -11,7 +11,7 @@ it("keeps a user out of root's files until sudo has its password", async () => {
   const server = new FakeSftpServer();
   server.disk.folder("/etc", ROOT_USER).file("/etc/motd", "old", ROOT_USER);
   server.sudo = { password: "right" };
-  const sudo = (secret?: string) => server.open({ launch: { command: "sudo", prompt: "?", ready: "!", secret } });
+  const sudo = (secret?: string) => server.open({ launch: { command: "sudo", handshake: { secret } } });
 
   await expect(server.open().writeFile("/etc/motd", bytes, "overwrite")).rejects.toThrow("permissionDenied");
   await expect(server.open().removeFile("/etc/motd")).rejects.toThrow("permissionDenied");

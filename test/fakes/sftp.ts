@@ -39,7 +39,7 @@ export class FakeSftpServer {
   }
 
   readonly open = ({ launch }: SftpOptions = {}, ended?: Promise<AppError>): Sftp => {
-    if (launch) this.authorize(launch.secret);
+    if (launch) this.authorize(launch.handshake?.secret);
     const waiting = new Set<(error: AppError) => void>();
     let reason: AppError | undefined;
     const end = (code: ErrorCode) => {
@@ -79,7 +79,7 @@ export class FakeSftpServer {
   };
 
   private authorize(secret?: string): void {
-    if (!this.sudo) throw new AppError("sftpUnavailable");
+    if (!this.sudo) throw new AppError("sudoNotAllowed");
     if (this.sudo.password === undefined || this.sudo.password === secret) return;
     throw new AppError(secret === undefined ? "secretNeeded" : "secretRefused");
   }

@@ -99,8 +99,7 @@ export function sickServer() {
       command.print(stderr, "stderr");
       command.exit(exitCode);
     };
-    if (has("sudo -n")) return finish(1, "sudo: a password is required\n");
-    if (has("whelk-%s ready")) command.print("whelk-ready", "stderr");
+    if (has("sudo -n")) return command.cut("secretNeeded");
 
     if (has("whelk-%s status")) {
       command.print("whelk-status");

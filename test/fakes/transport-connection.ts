@@ -111,7 +111,9 @@ export class FakeConnection implements Ssh.SshConnection {
     return shell;
   }
 
-  async run(text: string, signal?: AbortSignal): Promise<Ssh.SshCommand> {
+  /** A handshake is not played. A command refuses by cutting itself off, which its first `read` reports. */
+  async run(launch: string | Ssh.Launch, signal?: AbortSignal): Promise<Ssh.SshCommand> {
+    const text = typeof launch === "string" ? launch : launch.command;
     await this.request(signal);
     this.requireFreeChannel();
     const { exec, onCommand } = this.server.script;
@@ -139,7 +141,7 @@ export class FakeConnection implements Ssh.SshConnection {
     return command;
   }
 
-  async exec(command: string, stdin = "", signal?: AbortSignal): Promise<Ssh.ExecResult> {
+  async exec(command: string | Ssh.Launch, stdin = "", signal?: AbortSignal): Promise<Ssh.ExecResult> {
     return collectOutput(await this.run(command, signal), stdin);
   }
 

@@ -10,8 +10,8 @@ test("any bytes reach a script as they are, and none of them runs", async () => 
   const commands = await user.commandsFor(folder);
   const text = '-n "it\'s" $(echo x) `id` \\ 100%41 ! 🐚\n\n';
   const value = `%${ODD_BYTE}${toRemotePath(text)}`;
-  const { stdout } = await commands.run('printf %s "$value" | od -An -v -tx1', { value });
-  expect(stdout.replace(/\s/g, "")).toBe(ODD_BYTE.toLowerCase() + Buffer.from(text).toString("hex"));
+  const { output } = await commands.run('printf %s "$value" | od -An -v -tx1', { value });
+  expect(output.replace(/\s/g, "")).toBe(ODD_BYTE.toLowerCase() + Buffer.from(text).toString("hex"));
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from "vitest";
 import { createEntry } from "~/files/operations";
 import { SERVER_FOLDERS } from "~/files/sudo";
+import { scriptAsRoot } from "~/ssh/sudo";
 import { findProgram } from "../../scripts/lib/programs";
 import { createTestCore, reaches } from "../fakes/core";
 import { entriesOf } from "../fakes/file-browser";
@@ -63,7 +64,7 @@ test.each([
 
 test("only a wrong password counts toward locking the account, and only once", async () => {
   const sudo = ["auth sufficient pam_unix.so nodelay", "auth [default=die] pam_faillock.so authfail nodelay"];
-  const { machine, browser } = await connect({ pam: { sudo } });
+  const { machine, session, browser } = await connect({ pam: { sudo } });
   await machine.asRoot("mkdir /run/faillock");
   async function failures() {
     await expect.poll(() => machine.asRoot("ps -e -o comm=")).not.toContain("sudo");
@@ -74,6 +75,8 @@ test("only a wrong password counts toward locking the account, and only once", a
   expect(await failures()).toHaveLength(0);
   await expect(browser.actAsRoot("wrong")).rejects.toThrow("secretRefused");
   expect(await failures()).toHaveLength(1);
+  await expect(session.connection.ssh.exec(scriptAsRoot("id", "wrong"))).rejects.toThrow("secretRefused");
+  expect(await failures()).toHaveLength(2);
 });
 
 test.each([
@@ -101,10 +104,11 @@ test.each([
   ["is asked for each time", ["Defaults timestamp_timeout=0", ANYTHING], true],
   ["is remembered by sudo", ["Defaults timestamp_type=global", ANYTHING], true],
 ])("root's script never reads a password that %s", async (_, sudoers, given) => {
-  const { machine, browser } = await connect({ sudoers });
+  const { machine, session, browser } = await connect({ sudoers });
   await browser.actAsRoot(given ? machine.password : undefined);
   const commands = await browser.access.commandsFor("/root");
-  expect(await commands.run("cat; id -un")).toMatchObject({ stdout: "root\n", exitCode: 0 });
+  const result = await session.connection.ssh.exec(commands.commandLine("cat; id -un"));
+  expect(result).toMatchObject({ stdout: "root\n", exitCode: 0 });
   expect(await machine.asRoot("cat /var/log/sudo.log")).not.toContain(machine.password.slice(-36));
 });
 

@@ -1,7 +1,6 @@
 import { AppError, hasCode } from "~/errors/app-error";
 import type { ErrorCode } from "~/errors/codes";
-import { stoppable } from "~/ssh/commands";
-import type { SshCommand } from "~/ssh/transport";
+import { readLines, stoppable } from "~/ssh/commands";
 import { type Variables, withVariables } from "~/ssh/variables";
 import { toPlainLine } from "~/utils/plain-text";
 import type { FileCommands } from "../commands";
@@ -91,16 +90,4 @@ function scriptFor(copies: readonly Copy[], isMove: boolean): string {
     `(${stoppable(work.join("; "))}) || { ${discard}; } 2>/dev/null`,
   ];
   return withVariables(steps.join("; "), variables);
-}
-
-/** Hands over each line of output, and resolves with the exit code. */
-async function readLines(command: SshCommand, onLine: (line: string) => void): Promise<number | null> {
-  const decoder = new TextDecoder();
-  for (let unfinished = ""; ;) {
-    const output = await command.read();
-    if ("exitCode" in output) return output.exitCode;
-    const lines = (unfinished + decoder.decode(output.stdout, { stream: true })).split("\n");
-    unfinished = lines.pop()!;
-    lines.forEach(onLine);
-  }
 }

@@ -1,9 +1,9 @@
 import { AppError } from "~/errors/app-error";
 import type { CreateMode, RemotePath, Sftp } from "~/ssh/sftp";
-import type { ExecResult } from "~/ssh/transport";
 import type { FileAtRisk } from "~/store/staging-records";
 import type { FileCommands } from "../commands";
 import { both, ifMissing, ifRefused, isAllowed, wentUnanswered } from "../refusals";
+import type { ScriptResult } from "../script-shell";
 import { OWNER_WRITE } from "./attributes";
 import type { SaveRequest } from "./request";
 
@@ -72,8 +72,8 @@ export async function backUp(
   };
 }
 
-function succeeded({ exitCode, stderr }: ExecResult): boolean {
-  if (exitCode !== 0 && /No space left|quota exceeded/i.test(stderr)) throw new AppError("remoteDiskFull");
+function succeeded({ exitCode, output }: ScriptResult): boolean {
+  if (exitCode !== 0 && /No space left|quota exceeded/i.test(output)) throw new AppError("remoteDiskFull");
   return exitCode === 0;
 }
 

@@ -110,10 +110,9 @@ export class FileCheck {
     if (!commands) return { is: "noCommands" };
 
     const variables = { FILE: path, folder: parentPath(path), whelk_check: toRemotePath(check) };
-    const { command, stdin } = commands.commandLine(SCRIPT, variables);
+    const command = commands.commandLine(SCRIPT, variables);
     const started = await access.connection.withChannel((ssh) => ssh.run(command, signal));
-    // The input stays open, because its end stops the script. `collectOutput` reports any failure.
-    if (stdin) started.write(stdin).catch(() => {});
+    // The input stays open, because its end stops the script.
     const { stdout, stderr, exitCode } = await access.connection.prober.watch(collectOutput(started));
     const output = readableOutput(stdout + stderr);
     const line = findLineNumber(output, displayPath(baseName(path)));

@@ -8,7 +8,6 @@ import type {
   RemotePath,
   RemoteStat,
   SftpExtensions,
-  SftpLaunch,
   WriteMode,
 } from "../sftp";
 import type * as Ssh from "../transport";
@@ -55,6 +54,7 @@ export interface Methods {
 
   "program.start": (params: {
     command?: string;
+    handshake?: Ssh.Launch["handshake"];
     env?: Record<string, string>;
     terminal?: Ssh.TerminalSize;
   }) => Opened<ProgramOutput> & {
@@ -76,7 +76,7 @@ export interface Methods {
   "keys.encrypt": (params: { privateKey: string; passphrase: string }) => KeyInfo & { privateKey: string };
   "keys.derive": (params: { passphrase: string; salt: Base64 } & Argon2Settings) => Base64;
 
-  "sftp.open": (params: { launch?: SftpLaunch }) => Opened & SftpExtensions;
+  "sftp.open": (params: { launch?: Ssh.Launch }) => Opened & SftpExtensions;
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
   "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint>;
   "sftp.realPath": (params: AtPath) => RemotePath;

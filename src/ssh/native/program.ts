@@ -1,7 +1,7 @@
 import { encode, fromUint8Array, toUint8Array } from "js-base64";
 
 import { AppError, throwIfAborted } from "~/errors/app-error";
-import type { ShellExit, ShellOptions, SshCommand, SshShell, TerminalSize } from "../transport";
+import type { Launch, ShellExit, ShellOptions, SshCommand, SshShell, TerminalSize } from "../transport";
 import type { EngineObject } from "./engine-object";
 import type { ProgramOutput } from "./methods";
 
@@ -23,10 +23,11 @@ export async function openShell(
 
 export async function startCommand(
   connection: EngineObject,
-  command: string,
+  command: string | Launch,
   signal?: AbortSignal,
 ): Promise<SshCommand> {
-  const program = connection.at(await connection.call("program.start", { command }, signal));
+  const launch = typeof command === "string" ? { command } : command;
+  const program = connection.at(await connection.call("program.start", launch, signal));
   const write = inputWriter(program);
   const read = outputReader(
     program,

@@ -1,4 +1,4 @@
-// These scripts are the server's end of a `StreamCommand`. They use only what POSIX and BusyBox have, and `head -c`.
+// These scripts are the server's end of a copy `through` a command. They use only what POSIX and BusyBox have, and `head -c`.
 import type { CopyProgress } from "~/ssh/sftp";
 
 /** The first line break ends whatever a login script has printed. */

@@ -25,14 +25,9 @@ export async function shellFor(access: FileAccess, path: RemotePath): Promise<Se
     await access.sftp();
     const values = { ...variables, path };
     const exports = `export LC_ALL=C ${Object.keys(values).join(" ")}`;
-    const { command, stdin } = commands.commandLine(
-      `${exports}; echo ${START_OF_OUTPUT}; ${stoppable(script)}`,
-      values,
-    );
-    if (command.length > MOST_COMMAND_BYTES) throw new AppError("remoteFailure");
-    const running = await access.connection.withChannel((ssh) => ssh.run(command, signal));
-    // A script may exit without reading its input, and `read` reports any other failure.
-    running.write(stdin).catch(() => {});
+    const launch = commands.commandLine(`${exports}; echo ${START_OF_OUTPUT}; ${stoppable(script)}`, values);
+    if (launch.command.length > MOST_COMMAND_BYTES) throw new AppError("remoteFailure");
+    const running = await access.connection.withChannel((ssh) => ssh.run(launch, signal));
 
     const buffer = new TextBuffer();
     try {

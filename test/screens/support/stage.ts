@@ -50,7 +50,7 @@ export async function setStage(page: Page, practice: PracticeServer) {
       if (request.method === "read") {
         answerRead.set(request.params.handle, (value) => app.send(`${id} ${JSON.stringify({ result: { value } })}`));
       }
-      const sudo = request.params?.launch;
+      const sudo = (request.params?.launch ?? request.params)?.handshake;
       const outcome = sudo && !sudo.secret ? "secretNeeded" : scripted.get(request.method);
       const params = await redirect(request);
       const pass = () => engine.send(`${id} ${JSON.stringify({ ...request, params })}`);
