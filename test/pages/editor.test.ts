@@ -58,6 +58,24 @@ test("a soft keyboard's spaces, quotes and composed text arrive as typed", async
   await saved().toBe(`a  = "x 你\nend\n`);
 });
 
+test("a wrapped line continues under its first word, whether spaces or tabs indent it", async ({ view }) => {
+  const indentations = ["", "  ", "\t", "\t\t", "  \t", " ".repeat(20), "\t".repeat(5)];
+  const lines = indentations.map((indentation) => indentation + "word ".repeat(12));
+  await openFile(view, lines.join("\n"), { path: "/notes.txt" });
+  const startColumns = () => {
+    const rowsOfLines = Array.from(document.querySelectorAll(".cm-line"), ({ firstChild }) => {
+      const words = new Range();
+      words.selectNodeContents(firstChild);
+      words.setStart(firstChild, firstChild.textContent.indexOf("word"));
+      return [...new Map([...words.getClientRects()].reverse().map(({ x, y }) => [y, x])).values()].reverse();
+    });
+    const [[margin], [afterTwoSpaces]] = rowsOfLines;
+    const columnAt = (x) => Math.round((2 * (x - margin)) / (afterTwoSpaces - margin));
+    return rowsOfLines.map((rows) => rows.slice(0, 2).map(columnAt));
+  };
+  await expect.poll(async () => (await view.evaluate(startColumns)).join(" ")).toBe("0,0 2,2 4,4 8,8 4,4 20,12 20,12");
+});
+
 test("a search finds a word with or without its accents", async ({ view }) => {
   const { matches } = await openFile(view, "München\nMu\u0308nchen\nmunchen\n");
   view.post({ type: "search", query: "munchen" });

@@ -4,6 +4,7 @@ import type { DiffRequest, DiffSummary } from "~/files/text/protocol";
 import { foldUnchanged } from "./diff-folds";
 import { diffLines } from "./diff-lines";
 import { markChanges } from "./diff-marks";
+import { wrapping } from "./wrapping";
 
 /** A step leaves this many lines in view above its change. */
 const LINES_ABOVE = 3;
@@ -30,7 +31,7 @@ export class DiffView {
       extensions: [
         EditorState.readOnly.of(true),
         EditorView.editable.of(false),
-        EditorView.lineWrapping,
+        wrapping,
         EditorView.editorAttributes.of({ class: "diff" }),
         EditorView.contentAttributes.of({ "aria-label": words.label, tabindex: "0" }),
         lineNumbers({ formatNumber: (line) => String(diff.numbers[line - 1] ?? line) }),

@@ -3,6 +3,7 @@ import type { Extension } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 import { tags } from "@lezer/highlight";
 import type { EditorLook } from "~/files/text/protocol";
+import { wrapping } from "./wrapping";
 
 export const highlighting = syntaxHighlighting(
   HighlightStyle.define([
@@ -33,6 +34,6 @@ export function applyLook({ palette, dark, fontSize, wrap, label }: EditorLook):
   return [
     EditorView.darkTheme.of(dark),
     EditorView.contentAttributes.of({ "aria-label": label, tabindex: "0" }),
-    wrap ? EditorView.lineWrapping : [],
+    wrap ? wrapping : [],
   ];
 }

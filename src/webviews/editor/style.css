@@ -32,6 +32,12 @@ body {
     caret-color: var(--accent);
   }
 
+  /* The first row of a line is pulled back by the indentation that its further rows keep. */
+  .cm-line {
+    padding-left: calc(var(--margin, 6px) + var(--indent, 0ch));
+    text-indent: calc(-1 * var(--indent, 0ch));
+  }
+
   ::selection {
     background: color-mix(in srgb, var(--accent) 30%, transparent);
   }
@@ -76,8 +82,8 @@ body {
   background: var(--ground);
 
   .cm-line {
+    --margin: 2.5ch;
     position: relative;
-    padding-left: 2.5ch;
   }
 
   .diff-removed {
@@ -98,6 +104,7 @@ body {
       content: var(--sign);
       position: absolute;
       left: 0.75ch;
+      text-indent: 0;
     }
   }
 
