@@ -19,8 +19,13 @@ export function Checkbox({ label, name, value, onChange }: CheckboxProps) {
       onPress={() => onChange(!value)}
       className="min-h-11 min-w-11 flex-row items-center gap-2"
     >
-      <Icon name={value ? "check-square" : "square"} tone={value ? "accent" : "ink"} />
+      <CheckMark checked={value} />
       <Text className="shrink">{label}</Text>
     </Touchable>
   );
+}
+
+export function CheckMark({ checked }: { checked: boolean | "mixed" }) {
+  const name = checked === "mixed" ? "minus-square" : checked ? "check-square" : "square";
+  return <Icon name={name} tone={checked ? "accent" : "muted"} />;
 }

@@ -7,7 +7,7 @@ export function Chip({ label, selected, onPress }: { label: string; selected: bo
   return (
     <Touchable role="checkbox" aria-checked={selected} onPress={onPress} className="min-h-11 min-w-11 justify-center">
       <View
-        className={`items-center rounded-full border px-3 py-1.5 ${selected ? "border-ink bg-ink" : "border-muted bg-ground"}`}
+        className={`items-center rounded-full border px-3 py-1.5 ${selected ? "border-accent bg-accent" : "border-muted bg-ground"}`}
       >
         <Text variant="detail" tone={selected ? "ground" : "ink"} numberOfLines={1}>
           {label}

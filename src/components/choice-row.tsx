@@ -14,6 +14,7 @@ interface ChoiceRowProps<Value> {
 export function ChoiceRow<Value>({ choice, checked, onPress }: ChoiceRowProps<Value>) {
   return (
     <Row
+      compact
       role={checked === undefined ? "button" : "radio"}
       aria-checked={checked}
       title={choice.label}

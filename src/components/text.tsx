@@ -3,6 +3,7 @@ import type { Tone } from "~/constants/theme";
 
 const variants = {
   title: "font-regular text-2xl",
+  longTitle: "font-regular text-xl",
   header: "font-strong text-xl",
   strong: "font-strong text-base",
   input: "font-regular text-base",

@@ -49,22 +49,20 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
   if (run.is === "notRun") details.push(errorText(run.error));
   if (run.is === "noCommands") details.push(t("editor.check.noCommands"));
 
+  const dismiss = () => file.check.dismiss();
   const banner = {
     ...LOOKS[run.is],
     text: t(run.is === "passed" && dirty ? "editor.check.serverPassed" : `editor.check.states.${run.is}`),
     detail: details.join("\n"),
+    onDismiss: run.is === "running" ? undefined : dismiss,
   };
-  const dismiss = (
-    <TextButton
-      label={t(run.is === "running" ? "common.stop" : "common.dismiss")}
-      onPress={() => file.check.dismiss()}
-    />
-  );
 
   if (run.is === "running" || run.is === "passed") {
     return (
       <>
-        <Banner {...banner}>{dismiss}</Banner>
+        <Banner {...banner}>
+          {run.is === "running" ? <TextButton label={t("common.stop")} onPress={dismiss} /> : null}
+        </Banner>
         {output && !isTyping ? <Output text={output} share={OUTPUT_SHARE.whileTyping} /> : null}
       </>
     );
@@ -75,7 +73,6 @@ export function CheckBanner({ file, onGoToLine }: CheckBannerProps) {
       <Banner {...banner} />
       {output ? <Output text={output} share={OUTPUT_SHARE.usual} /> : null}
       <View className="flex-row flex-wrap justify-end gap-x-6 bg-wash px-4">
-        {dismiss}
         {line ? <TextButton label={t("editor.line", { line })} onPress={() => onGoToLine(line)} /> : null}
         {run.is === "failed" || run.is === "noCommands" ? null : (
           <TextButton label={t("editor.check.again")} onPress={() => attempt(check)} />

@@ -63,6 +63,7 @@ export function EditorHeader({ file }: { file: TextFile }) {
       {
         icon: "refresh-cw",
         label: t("editor.reload"),
+        startsGroup: true,
         detail: `${connection.title}:${displayPath(file.path)}`,
         disabled: isBusy,
         run: reload,

@@ -36,9 +36,11 @@ export function FileBanner({ file, onGoToLine }: FileBannerProps) {
   }
   if (refusal) {
     return (
-      <Banner text={t(`editor.refused.${refusal}.title`)} detail={t("editor.failed.load")}>
-        <TextButton label={t("common.dismiss")} onPress={() => file.state.setState({ refusal: undefined })} />
-      </Banner>
+      <Banner
+        text={t(`editor.refused.${refusal}.title`)}
+        detail={t("editor.failed.load")}
+        onDismiss={() => file.state.setState({ refusal: undefined })}
+      />
     );
   }
   if (missing) {

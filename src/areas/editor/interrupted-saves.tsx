@@ -73,8 +73,8 @@ function InterruptedSave({ record: { id, backup, atRisk }, address, children }: 
       tone="waiting"
       text={t("editor.interrupted.title", { path: address ? `${path} (${address})` : path })}
       detail={t(`editor.interrupted.${outcome}`, { path: displayPath(backup) })}
+      onDismiss={() => attempt(() => log.forget(id))}
     >
-      <TextButton label={t("common.dismiss")} onPress={() => attempt(() => log.forget(id))} />
       {children}
     </Banner>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "~/components/banner";
 import { Button } from "~/components/button";
-import { Fields } from "~/components/fields";
+import { ButtonBar } from "~/components/button-bar";
 import { LongList } from "~/components/long-list";
 import { Screen } from "~/components/screen";
 import { SwitchRow } from "~/components/switch";
@@ -101,15 +101,13 @@ export function ImportPreview({ review, importer }: ImportPreviewProps) {
         ListHeaderComponent={summary}
         renderItem={({ item }) => <PreviewRow item={item} onChangeUpdate={changeUpdate} />}
       />
-      <View className="border-t border-line py-1">
-        <Fields>
-          {added || updated ? (
-            <Button label={t("exchange.preview.confirm")} busy={isStoring} onPress={() => importer.confirm(review)} />
-          ) : (
-            <Button kind="secondary" label={t("common.close")} onPress={importer.dismiss} />
-          )}
-        </Fields>
-      </View>
+      <ButtonBar>
+        {added || updated ? (
+          <Button label={t("exchange.preview.confirm")} busy={isStoring} onPress={() => importer.confirm(review)} />
+        ) : (
+          <Button kind="secondary" label={t("common.close")} onPress={importer.dismiss} />
+        )}
+      </ButtonBar>
     </Screen>
   );
 }

@@ -90,9 +90,5 @@ export function RefusalBanner({ fileName, error: { code, fault }, onDismiss }: R
     message,
     place: fault && placeOf(fault),
   });
-  return (
-    <Banner text={t("exchange.refused", { name: fileName })} detail={cause}>
-      <TextButton label={t("common.dismiss")} onPress={onDismiss} />
-    </Banner>
-  );
+  return <Banner text={t("exchange.refused", { name: fileName })} detail={cause} onDismiss={onDismiss} />;
 }

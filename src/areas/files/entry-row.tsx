@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { DetailLine } from "~/components/detail-line";
 import type { IconName } from "~/components/icon";
@@ -43,27 +44,42 @@ export const EntryRow = memo(function EntryRow({ browser, entry, target, onPress
   const size = kind === "file" ? format.bytes(entry.size) : undefined;
   // The form is that of `ls -l --time-style=long-iso`, which lines up and fits the narrowest phone.
   const facts = `${formatMode(entry)} ${dayjs(entry.modifiedAt * 1000).format("YYYY-MM-DD HH:mm")}`;
+  const hasMenu = !selecting && (kind === "directory" || kind === "symlink");
   const owner = ownerText(entry);
   const targetText = target ? displayPath(target.path) : "…";
   const link = kind === "symlink" && `${target?.broken ? `${t("files.broken")} ` : ""}-> ${targetText}`;
 
   return (
     <Row
-      role={selecting ? "checkbox" : "button"}
-      aria-checked={selected}
+      checked={selected}
       aria-label={[label, t(`files.kinds.${kind}`), link, size, facts, owner].filter(Boolean).join(", ")}
-      icon={selecting ? (selected ? "check-square" : "square") : ICONS[kind]}
-      iconTone={(selected ?? isFolder) ? "accent" : "ink"}
+      icon={ICONS[kind]}
+      iconTone={isFolder ? "accent" : "ink"}
       title={label}
       tag={
         <Text variant="detail" numberOfLines={1} className="flex-1 text-right">
           {owner}
         </Text>
       }
+      aside={
+        <Text variant="detail" className="shrink">
+          {facts}
+        </Text>
+      }
+      // The size and the menu button take the same room, so that the owners line up.
+      trailing={
+        hasMenu ? (
+          <View />
+        ) : (
+          <Text variant="detail" className="-ml-4 min-w-14 text-right">
+            {size}
+          </Text>
+        )
+      }
       onPress={selecting ? toggle : () => onPress("row", entry, target)}
       onLongPress={toggle}
       control={
-        !selecting && (kind === "directory" || kind === "symlink") ? (
+        hasMenu ? (
           <IconButton
             icon="more-vertical"
             tone="muted"
@@ -74,7 +90,6 @@ export const EntryRow = memo(function EntryRow({ browser, entry, target, onPress
       }
     >
       {link ? <DetailLine text={link} tone={target?.broken ? "danger" : undefined} /> : null}
-      <DetailLine text={facts} figure={size} />
     </Row>
   );
 });

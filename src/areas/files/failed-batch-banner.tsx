@@ -34,8 +34,7 @@ export function FailedBatchBanner({ browser, batch }: { browser: FileBrowser; ba
   }
 
   return (
-    <Banner text={title} detail={errorText(failures[0]!.error)}>
-      <TextButton label={t("common.dismiss")} onPress={() => browser.batches.dismiss(batch)} />
+    <Banner text={title} detail={errorText(failures[0]!.error)} onDismiss={() => browser.batches.dismiss(batch)}>
       <TextButton label={t("files.failureDetails")} onPress={() => attempt(showDetails)} />
       <TextButton
         label={t(offersSudo ? "files.sudo.continue" : "common.retry")}

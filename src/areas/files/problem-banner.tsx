@@ -27,8 +27,8 @@ export function ProblemBanner({ browser }: { browser: FileBrowser }) {
     <Banner
       text={errorText(problem.error)}
       detail={t(`files.failed.${problem.operation}`, { name: displayPath(problem.path) })}
+      onDismiss={dismiss}
     >
-      <TextButton label={t("common.dismiss")} onPress={dismiss} />
       {sudoMayHelp(browser.access, problem.error) ? (
         <TextButton
           label={t("files.sudo.continue")}

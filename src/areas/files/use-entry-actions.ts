@@ -71,7 +71,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
       actions.push({ icon: "download", label: t("files.download"), run: () => download(browser.access, [folder]) });
     }
     actions.push(
-      { icon: "edit-2", label: t("common.rename"), run: () => rename(entry) },
+      { icon: "edit-2", label: t("common.rename"), startsGroup: true, run: () => rename(entry) },
       {
         icon: "corner-up-right",
         label: t("files.destination.start"),
@@ -86,7 +86,7 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
         run: () => chmod(entry, content),
       });
     actions.push(
-      { icon: "clipboard", label: t("files.copyPath"), run: () => copy(displayPath(path)) },
+      { icon: "clipboard", label: t("files.copyPath"), startsGroup: true, run: () => copy(displayPath(path)) },
       ...terminalActions(path, content?.kind === "directory"),
       { icon: "trash-2", label: t("common.delete"), destructive: true, run: () => deleteEntries([entry]) },
     );

@@ -72,9 +72,12 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
       { icon: "upload-cloud", label: t("transfers.uploadFolder"), run: () => uploadFolder(access, folder) },
       { icon: "folder-plus", label: t("files.create.directory"), run: () => create("directory") },
       { icon: "file-plus", label: t("files.create.file"), run: () => create("file") },
-      { icon: "check-square", label: t("files.select.start"), run: () => browser.set({ selection: new Set() }) },
-      { icon: "corner-down-right", label: t("files.goTo.title"), run: goTo },
-      ...(location ? terminalActions(location, true) : []),
+      {
+        icon: "check-square",
+        label: t("files.select.start"),
+        startsGroup: true,
+        run: () => browser.set({ selection: new Set() }),
+      },
       { icon: "list", label: t("files.sort.title"), detail: t(`files.sort.${order}`), run: sort },
       {
         icon: showHidden ? "eye-off" : "eye",
@@ -82,7 +85,9 @@ export function useFolderActions(browser: FileBrowser, { location, refresh }: Fo
         run: () => browser.set({ showHidden: !showHidden }),
       },
       { icon: "refresh-cw", label: t("files.refresh"), run: refresh },
-      { icon: "repeat", label: t("transfers.title"), run: () => router.navigate("/transfers") },
+      { icon: "corner-down-right", label: t("files.goTo.title"), startsGroup: true, run: goTo },
+      ...(location ? terminalActions(location, true) : []),
+      { icon: "repeat", label: t("transfers.title"), startsGroup: true, run: () => router.navigate("/transfers") },
     ];
     if (!access.isRoot && access.connection.allowsShell) {
       actions.push({ icon: "hash", label: t("files.sudo.start"), run: () => sudo(browser) });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CheckMark } from "~/components/checkbox";
 import { Icon } from "~/components/icon";
 import { IconButton } from "~/components/icon-button";
 import { ProductionTag } from "~/components/production";
@@ -34,6 +35,7 @@ export function GroupHeading({ name, found, isFolded, canFold, selectedIds, sele
   const isProduction = useRecord(store.groups, groupIdOf(name))?.isProduction ?? false;
   const selectedCount = selectedIds ? found.filter(({ id }) => selectedIds.has(id)).length : 0;
   const hasAll = selectedCount === found.length;
+  const checked = hasAll || (selectedCount > 0 && "mixed");
 
   async function rename() {
     const newName = await askGroupName(t, t("common.rename"), name);
@@ -44,7 +46,12 @@ export function GroupHeading({ name, found, isFolded, canFold, selectedIds, sele
     const hosts = sortHosts(hostsInGroup(store.hosts.all(), name));
     const actions: Action[] = [
       ...fleetActions(hosts),
-      { icon: "check-square", label: t("hosts.groups.select"), run: () => selector.set(hosts, true) },
+      {
+        icon: "check-square",
+        label: t("hosts.groups.select"),
+        startsGroup: true,
+        run: () => selector.set(hosts, true),
+      },
       { icon: "edit-2", label: t("common.rename"), run: rename },
       {
         icon: "alert-octagon",
@@ -83,14 +90,11 @@ export function GroupHeading({ name, found, isFolded, canFold, selectedIds, sele
           <Touchable
             role="checkbox"
             aria-label={t("hosts.groups.all", { name })}
-            aria-checked={hasAll || (selectedCount > 0 && "mixed")}
+            aria-checked={checked}
             className="h-12 w-12 items-center justify-center"
             onPress={() => selector.set(found, !hasAll)}
           >
-            <Icon
-              name={hasAll ? "check-square" : selectedCount > 0 ? "minus-square" : "square"}
-              tone={selectedCount > 0 ? "accent" : "muted"}
-            />
+            <CheckMark checked={checked} />
           </Touchable>
         ) : (
           <IconButton

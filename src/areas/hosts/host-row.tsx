@@ -8,6 +8,7 @@ import { Row } from "~/components/row";
 import { stateLooks } from "~/components/session-looks";
 import type { Action } from "~/components/sheets/choices";
 import { SwipeRow } from "~/components/swipe-row";
+import { Text } from "~/components/text";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
@@ -47,11 +48,11 @@ export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected
   const content = {
     title: host.label,
     tag: isProduction ? <ProductionTag /> : null,
-    children: (
-      <>
-        <DetailLine text={address} />
-        <DetailLine text={namesGroup && host.groupName ? `${host.groupName} · ${when}` : when} tone={look?.tone} />
-      </>
+    children: <DetailLine text={address} />,
+    aside: (
+      <Text variant="detail" tone={look?.tone} numberOfLines={2} className="shrink">
+        {namesGroup && host.groupName ? `${host.groupName} · ${when}` : when}
+      </Text>
     ),
   };
 
@@ -68,16 +69,7 @@ export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected
       onLongPress={toggle}
     />
   ) : (
-    <Row
-      {...content}
-      role="checkbox"
-      aria-label={`${host.label}, ${facts}`}
-      aria-checked={isSelected}
-      icon={isSelected ? "check-square" : "square"}
-      tone={isSelected ? "accent" : "ink"}
-      iconTone={isSelected ? "accent" : "muted"}
-      onPress={toggle}
-    />
+    <Row {...content} aria-label={`${host.label}, ${facts}`} checked={isSelected} onPress={toggle} />
   );
 });
 

@@ -24,8 +24,12 @@ export function TemporaryHostBanner({ hostId }: { hostId: string }) {
     showToast(t("signIn.temporary.saved", { label: host.label }));
   };
   return (
-    <Banner tone="ink" icon="info" text={t("signIn.temporary.notSaved")}>
-      <TextButton label={t("common.dismiss")} onPress={() => useDismissed.setState({ [hostId]: true })} />
+    <Banner
+      tone="ink"
+      icon="info"
+      text={t("signIn.temporary.notSaved")}
+      onDismiss={() => useDismissed.setState({ [hostId]: true })}
+    >
       <TextButton label={t("signIn.temporary.save")} onPress={() => attempt(save)} />
     </Banner>
   );

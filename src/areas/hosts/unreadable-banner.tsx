@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "~/components/banner";
-import { TextButton } from "~/components/text-button";
 import { useCore } from "~/hooks/use-core";
 
 export function UnreadableBanner() {
@@ -11,8 +10,11 @@ export function UnreadableBanner() {
   if (count === 0) return null;
 
   return (
-    <Banner tone="waiting" text={t("hosts.unreadable.title", { count })} detail={t("hosts.unreadable.help")}>
-      <TextButton label={t("common.dismiss")} onPress={() => setCount(0)} />
-    </Banner>
+    <Banner
+      tone="waiting"
+      text={t("hosts.unreadable.title", { count })}
+      detail={t("hosts.unreadable.help")}
+      onDismiss={() => setCount(0)}
+    />
   );
 }

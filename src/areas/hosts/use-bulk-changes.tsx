@@ -88,7 +88,7 @@ export function useBulkChanges(): (hosts: readonly Host[]) => Action[] {
     const arePinned = hosts.every((host) => host.isPinned);
     const areMarked = hosts.every((host) => host.isProduction);
     return [
-      { icon: "folder", label: t("hosts.bulk.group"), run: setGroup },
+      { icon: "folder", label: t("hosts.bulk.group"), startsGroup: true, run: setGroup },
       { icon: "key", label: t("hosts.bulk.credential"), run: setCredential },
       { icon: "git-commit", label: t("hosts.bulk.jumpHost"), run: setJumpHost },
       { icon: "layers", label: t("hosts.fields.resumeWithTmux"), run: setTmux },

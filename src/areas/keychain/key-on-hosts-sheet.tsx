@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatAddress } from "~/addresses/address";
 import { Button } from "~/components/button";
+import { ButtonBar } from "~/components/button-bar";
 import { Checkbox } from "~/components/checkbox";
 import { EmptyState } from "~/components/empty-state";
-import { Fields } from "~/components/fields";
-import { IconButton } from "~/components/icon-button";
 import { LongList } from "~/components/long-list";
 import { ProductionTag } from "~/components/production";
 import { Row } from "~/components/row";
@@ -68,10 +67,7 @@ function KeyOnHosts({ change, publicKey, hosts, close }: KeyOnHostsProps & Sheet
     const isChecked = checked.has(host.id);
     return (
       <Row
-        role="checkbox"
-        aria-checked={isChecked}
-        icon={isChecked ? "check-square" : "square"}
-        iconTone={isChecked ? "accent" : "muted"}
+        checked={isChecked}
         title={host.label}
         tag={isProduction(store, host) ? <ProductionTag /> : null}
         detail={formatAddress(host)}
@@ -82,10 +78,7 @@ function KeyOnHosts({ change, publicKey, hosts, close }: KeyOnHostsProps & Sheet
 
   return (
     <SheetHostIds value={checkedIds}>
-      <ListSheet
-        title={t(`authorizedKeys.${change}.title`)}
-        actions={run ? null : <IconButton icon="x" label={t("common.cancel")} onPress={() => close()} />}
-      >
+      <ListSheet title={t(`authorizedKeys.${change}.title`)}>
         {run ? (
           <KeyResults run={run} onDone={() => close()} />
         ) : (
@@ -99,16 +92,14 @@ function KeyOnHosts({ change, publicKey, hosts, close }: KeyOnHostsProps & Sheet
               }
               renderItem={renderHost}
             />
-            <View className="border-t border-line py-1">
-              <Fields>
-                <Button
-                  kind={change === "remove" ? "danger" : "primary"}
-                  label={t(`authorizedKeys.${change}.confirm`, { count: checked.size })}
-                  disabled={checked.size === 0}
-                  onPress={start}
-                />
-              </Fields>
-            </View>
+            <ButtonBar>
+              <Button
+                kind={change === "remove" ? "danger" : "primary"}
+                label={t(`authorizedKeys.${change}.confirm`, { count: checked.size })}
+                disabled={checked.size === 0}
+                onPress={start}
+              />
+            </ButtonBar>
           </>
         )}
       </ListSheet>

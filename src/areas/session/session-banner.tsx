@@ -31,9 +31,12 @@ export function SessionBanner({ session }: { session: Session }) {
       return <Banner tone="waiting" icon="info" text={t("session.outdated", { label: session.host.label })} />;
     }
     return notice ? (
-      <Banner tone="waiting" icon="info" text={t(`session.notices.${notice}`)}>
-        <TextButton label={t("common.dismiss")} onPress={() => session.notice.setState(null)} />
-      </Banner>
+      <Banner
+        tone="waiting"
+        icon="info"
+        text={t(`session.notices.${notice}`)}
+        onDismiss={() => session.notice.setState(null)}
+      />
     ) : null;
   }
 

@@ -36,15 +36,7 @@ function SnippetDrawer({ session, close }: { session: Session } & SheetProps) {
   }
 
   return (
-    <ListSheet
-      title={t("snippets.title")}
-      actions={
-        <>
-          <IconButton icon="plus" label={t("snippets.new")} onPress={add} />
-          <IconButton icon="x" label={t("common.close")} onPress={() => close()} />
-        </>
-      }
-    >
+    <ListSheet title={t("snippets.title")} actions={<IconButton icon="plus" label={t("snippets.new")} onPress={add} />}>
       <Text variant="detail" className="px-4">
         {t("snippets.hint")}
       </Text>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "~/components/button";
-import { Divider } from "~/components/divider";
+import { ButtonBar } from "~/components/button-bar";
 import { LongList } from "~/components/long-list";
 import { Row } from "~/components/row";
 import { ListSheet } from "~/components/sheet";
@@ -25,11 +24,10 @@ function FailedEntriesSheet({ title, entries, offersSudo, close }: FailedEntries
   return (
     <ListSheet title={title}>
       <LongList items={entries} keyOf={({ path }) => path} renderItem={({ item }) => <FailedEntryRow {...item} />} />
-      <Divider />
-      <View className="gap-3 p-4">
+      <ButtonBar>
         {offersSudo ? <Button label={t("transfers.failures.sudo")} onPress={() => close("sudo")} /> : null}
         <Button kind="secondary" label={t("transfers.failures.retry")} onPress={() => close("retry")} />
-      </View>
+      </ButtonBar>
     </ListSheet>
   );
 }

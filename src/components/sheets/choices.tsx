@@ -1,6 +1,8 @@
-import { useMemo } from "react";
+import { Fragment, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ChoiceRow } from "../choice-row";
+import { Divider } from "../divider";
 import type { IconName } from "../icon";
 import { SearchableList } from "../searchable-list";
 import { ListSheet, Sheet } from "../sheet";
@@ -13,6 +15,8 @@ export interface Choice<Value> {
   icon?: IconName;
   /** A filter says with this how many items it lets through. */
   count?: number;
+  /** A line above this choice sets it and those that follow apart. */
+  startsGroup?: boolean;
   destructive?: boolean;
   disabled?: boolean;
 }
@@ -29,13 +33,26 @@ type Props = ChoicesProps<unknown> & SheetProps<Choice<unknown>>;
 
 const MOST_WITHOUT_SEARCH = 16;
 
-function renderChoice(choice: Choice<unknown>, { selected, close }: Props, key?: number) {
+function renderChoice(choice: Choice<unknown>, { selected, close }: Props) {
   const checked = selected && selected.value === choice.value;
-  return <ChoiceRow key={key} choice={choice} checked={checked} onPress={() => close(choice)} />;
+  return <ChoiceRow choice={choice} checked={checked} onPress={() => close(choice)} />;
 }
 
 function FewChoices(props: Props) {
-  return <Sheet title={props.title}>{props.choices.map((choice, index) => renderChoice(choice, props, index))}</Sheet>;
+  return (
+    <Sheet title={props.title}>
+      {props.choices.map((choice, index) => (
+        <Fragment key={index}>
+          {index > 0 && (choice.startsGroup ?? choice.destructive) ? (
+            <View className="py-1">
+              <Divider />
+            </View>
+          ) : null}
+          {renderChoice(choice, props)}
+        </Fragment>
+      ))}
+    </Sheet>
+  );
 }
 
 function ManyChoices(props: Props) {
