@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -40,6 +41,7 @@ export function SessionHeader({ pane: { session, view } }: { pane: Pane }) {
   const isTablet = useCanSplit();
   const { width, height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const select = useCallback((tab: Session) => workspace.show(tab), [workspace]);
 
   useShortcuts((shortcut) => {
     const target = tabFor(shortcut, all, session);
@@ -57,7 +59,7 @@ export function SessionHeader({ pane: { session, view } }: { pane: Pane }) {
   return (
     <View className="flex-row items-center border-b border-line">
       <IconButton compact icon="arrow-left" label={t("common.back")} onPress={goBack} />
-      <SessionTabs selected={session} onSelect={(next) => workspace.show(next)} />
+      <SessionTabs selected={session} onSelect={select} />
       <TransfersButton />
       {all.length < 2 || width >= WIDE ? (
         <IconButton compact icon="plus" label={t("session.newTab")} disabled={!online} onPress={newTab} />

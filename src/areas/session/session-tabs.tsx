@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { Icon } from "~/components/icon";
@@ -18,6 +18,7 @@ const KEPT_ENDING = 3;
 
 interface SessionTabsProps {
   selected?: Session;
+  /** While this function stays the same, a change in one tab does not draw the others again. */
   onSelect: (session: Session) => void;
 }
 
@@ -30,6 +31,11 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
   const middle = selected && middles[selected.id];
   const share = width / Math.min(all.length, TABS_IN_VIEW);
   const isCompact = width > 0 && share < ROOMY_WIDTH;
+
+  const place = useCallback(
+    ({ id }: Session, box: LayoutRectangle) => setMiddles((known) => ({ ...known, [id]: box.x + box.width / 2 })),
+    [],
+  );
 
   useEffect(() => {
     if (middle !== undefined) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
@@ -51,10 +57,11 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
         <Tab
           key={session.id}
           session={session}
+          title={session.title}
           selected={session === selected}
           isCompact={isCompact}
-          onPress={() => onSelect(session)}
-          onPlaced={(box) => setMiddles((known) => ({ ...known, [session.id]: box.x + box.width / 2 }))}
+          onSelect={onSelect}
+          onPlaced={place}
         />
       ))}
     </ScrollView>
@@ -63,15 +70,17 @@ export function SessionTabs({ selected, onSelect }: SessionTabsProps) {
 
 interface TabProps {
   session: Session;
+  /** The title is a prop of its own, since it can change within one session. */
+  title: string;
   selected: boolean;
   isCompact: boolean;
-  onPress: () => void;
-  onPlaced: (box: LayoutRectangle) => void;
+  onSelect: (session: Session) => void;
+  onPlaced: (session: Session, box: LayoutRectangle) => void;
 }
 
-function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
+const Tab = memo(function Tab({ session, title, selected, isCompact, onSelect, onPlaced }: TabProps) {
   const { icon, tone, needsIcon, isUnread, isProduction, windowTitle, accessibleName } = useTabLook(session);
-  const name = Array.from(session.title.replaceAll(" ", "\u00a0"));
+  const name = Array.from(title.replaceAll(" ", "\u00a0"));
   const type = {
     variant: isCompact ? "detail" : "label",
     tone: selected ? "ink" : "muted",
@@ -84,8 +93,8 @@ function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
       role="tab"
       aria-selected={selected}
       aria-label={accessibleName}
-      onPress={onPress}
-      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout)}
+      onPress={() => onSelect(session)}
+      onLayout={({ nativeEvent }) => onPlaced(session, nativeEvent.layout)}
       className={`min-h-11 min-w-11 flex-row items-center border-b-2 ${selected ? "border-ink" : "border-ground"} ${
         isCompact ? "justify-center gap-1 px-1" : "max-w-56 gap-2 px-3"
       }`}
@@ -115,4 +124,4 @@ function Tab({ session, selected, isCompact, onPress, onPlaced }: TabProps) {
       {isCompact ? <View className="absolute inset-y-3.5 right-0 w-px bg-line" /> : null}
     </Touchable>
   );
-}
+});
