@@ -17,10 +17,12 @@ done | /bin/sh`,
     systemctl: `state='active running'; [ -e ~/.worker-failed ] && state='failed failed'
 worker="shop-worker.service loaded $state Shop queue worker"
 case $* in
-  list-units*--state=failed) [ ! -e ~/.worker-failed ] || echo "$worker";;
+  list-units*--state=failed*) [ ! -e ~/.worker-failed ] || echo "$worker";;
   list-units*) echo "nginx.service loaded active running Web server"; echo "$worker";;
   *start*shop-worker*) rm -f ~/.worker-failed;;
 esac`,
+    docker: `case $1 in ps) echo 'd33b7a47219a|redis|redis:7-alpine|Up 6 days';; logs) echo 'Ready.'; exec sleep 600;; esac`,
+    podman: "",
     journalctl: `echo 'Started.'; [ ! -e ~/.worker-failed ] || echo '/var/spool/shop: No space left on device'; exec sleep 600`,
   };
 }

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createTestCore } from "../../test/fakes/core";
 import { healthyServer } from "../../test/fakes/healthy-server";
-import { sickServer } from "../../test/fakes/sick-server";
+import { CONTAINERS, sickServer } from "../../test/fakes/sick-server";
 import type { FakeServer } from "../../test/fakes/transport-server";
 import { addServerHost } from "../../test/harness/core-host";
 import { LINGER_MS, Overview } from "./overview";
@@ -88,7 +88,7 @@ test("it samples only while it is on screen, and disconnects after a while out o
   expect(core.connections.active()).toEqual([]);
   overview.watch();
   await pass();
-  expect([age(), conditions()]).toEqual([1000, ["web healthy"]]);
+  expect([age(), conditions()]).toEqual([800, ["web healthy"]]);
 });
 
 test("a host that falls silent comes first with its last figures, stays there, and recovers by itself", async () => {
@@ -125,4 +125,16 @@ test("a dropped connection does not ask for a typed password again", async () =>
   for (const connection of servers.web.connections) connection.end("connectionLost");
   await pass(60_000);
   expect([conditions(), prompts.length, transport.dials.length]).toEqual([["web healthy"], 1, 3]);
+});
+
+test("a failed container counts, until the host is edited to lead elsewhere", async () => {
+  const { overview, hosts, rows } = await setUp({ web: { onCommand: healthyServer({ containers: CONTAINERS }) } });
+  overview.watch();
+  await pass();
+  expect(rows()).toMatchObject([{ condition: "critical", problems: [{ container: { name: "shop-api" } }] }]);
+
+  core.store.hosts.update(hosts[0].id, { host: "elsewhere" });
+  await pass(overview.intervalMs);
+  expect(rows()).toMatchObject([{ condition: "needsAnswer", sample: undefined }]);
+  expect(core.connections.active()).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { isNetworkFailure } from "~/connections/failure";
 import { FleetRun, type HostJob } from "~/connections/fleet-run";
 import type { HostConnection } from "~/connections/host-connection";
 import { Pause } from "~/connections/retry";
-import { hasCode } from "~/errors/app-error";
+import { AppError, hasCode } from "~/errors/app-error";
 import type { AppActivity } from "~/services/device";
 import type { Sample } from "~/status/sample";
 import { Sampler } from "~/status/sampler";
@@ -15,10 +15,11 @@ import { type OverviewRow, rowOf, sortRows } from "./rows";
 const SHORTEST_INTERVAL_MS = 5000;
 /** A long list is sampled less often, so that it costs the phone and its link at most ten samples a second. */
 const INTERVAL_PER_HOST_MS = 100;
-/** A sample may take this long, since the script waits for hung mounts and for systemd. */
-const SLOWEST_SAMPLE_MS = 10_000;
-/** The screen hears of changes in batches, however many hosts there are. */
-const PUBLISH_EVERY_MS = 500;
+/** A sample may take this long, since the script waits for hung mounts and for stuck daemons. */
+const SLOWEST_SAMPLE_MS = 12_000;
+const AFTER_DROP_MS = 500;
+/** The screen hears of changes in batches, and less often for a long list. */
+const PUBLISH_EVERY_MS = { least: 100, perHost: 5, most: 500 };
 const RETRY_EVERY_MS = 30_000;
 /** The hosts stay signed in for this long out of sight, so that a look at one of them does not cost a sign-in to all. */
 export const LINGER_MS = 5 * 60_000;
@@ -80,8 +81,9 @@ export class Overview {
     this.run ??= new FleetRun(this.connections, this.hosts, (...work) => this.keepSampling(...work), Infinity);
     this.retry((error) => isNetworkFailure(error) || hasCode(error, "cancelled"));
     for (const pause of this.pauses) pause.end();
+    const { least, perHost, most } = PUBLISH_EVERY_MS;
     this.timers = [
-      setInterval(() => this.publish(), PUBLISH_EVERY_MS),
+      setInterval(() => this.publish(), Math.min(most, Math.max(least, this.hosts.length * perHost))),
       setInterval(() => this.retry(isNetworkFailure), RETRY_EVERY_MS),
     ];
     this.publish();
@@ -106,31 +108,30 @@ export class Overview {
   /** Samples a host through any number of reconnects. */
   private async keepSampling(connection: HostConnection, signal: AbortSignal): Promise<never> {
     const lease = connection.lease({ purpose: "job", connect: "never" });
+    const sampler = new Sampler(connection, signal);
     const pause = new Pause();
+    const { id } = connection.host;
     this.pauses.add(pause);
     try {
-      for (;;) {
-        const ssh = await lease.whenOpen(signal);
-        await this.sampleOverOneChannel(connection, pause, signal).catch(async (error: unknown) => {
-          if ((await lease.whenOpen(signal)) === ssh) throw error;
-        });
+      for (let watchedSince = this.watchedSince; ;) {
+        await lease.whenOpen(signal);
+        while (this.watchedSince === undefined) await pause.wait(signal);
+        // The host has been edited to lead elsewhere, so these figures are no longer its own.
+        if (connection.isOutdated) {
+          this.samples.delete(id);
+          throw new AppError("cancelled");
+        }
+        // The user may have mended the host while the overview was out of sight.
+        if (watchedSince !== this.watchedSince) sampler.expire();
+        watchedSince = this.watchedSince;
+
+        const sample = await sampler.sample();
+        if (sample && (sample.isComplete || !this.samples.has(id))) this.samples.set(id, sample);
+        if (sample?.isComplete !== false) await pause.wait(signal, sample ? this.intervalMs : AFTER_DROP_MS);
       }
     } finally {
       this.pauses.delete(pause);
       lease.release();
-    }
-  }
-
-  private async sampleOverOneChannel(connection: HostConnection, pause: Pause, signal: AbortSignal): Promise<never> {
-    const sampler = await connection.withChannel((ssh) => Sampler.start(ssh, { signal }));
-    try {
-      for (;;) {
-        while (this.watchedSince === undefined) await pause.wait(signal);
-        this.samples.set(connection.host.id, await sampler.sample());
-        await pause.wait(signal, this.intervalMs);
-      }
-    } finally {
-      sampler.close();
     }
   }
 

@@ -46,7 +46,8 @@ function conditionOf({ progress, sample, isSilent }: Observation, [worst]: reado
   if (progress.state === "needsAnswer") return "needsAnswer";
   if (progress.state === "failed") {
     if (hasCode(progress.error, "cancelled", "closed")) return "needsAnswer";
-    return progress.wasStarted && !(progress.error instanceof ConnectionFailure) && !sample ? "unknown" : "unreachable";
+    const isDown = progress.error instanceof ConnectionFailure || hasCode(progress.error, "stalled");
+    return progress.wasStarted && !isDown && !sample ? "unknown" : "unreachable";
   }
   if (!sample) return "connecting";
   if (isSilent) return "unreachable";

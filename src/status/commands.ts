@@ -5,7 +5,7 @@ import { runScript, stoppable } from "~/ssh/commands";
 import { programAsRoot, scriptAsRoot } from "~/ssh/sudo";
 import { throughSh } from "~/ssh/through-sh";
 import type { SshCommand } from "~/ssh/transport";
-import type { Container, Process, Unit } from "./sample";
+import type { Process, Service } from "./sample";
 
 export const SIGNALS = ["TERM", "HUP", "KILL"] as const;
 const PROCESS_GONE = 93;
@@ -13,7 +13,6 @@ const LOG_LINES = "2000";
 
 export type Signal = (typeof SIGNALS)[number];
 export type Verb = "start" | "stop" | "restart";
-export type Service = Unit | Container;
 
 /** A command that is given this runs as root. */
 export interface Sudo {
@@ -30,16 +29,16 @@ export interface Change {
 export type Outcome =
   { kind: "done" | "processGone" | "unknown" } | { kind: "failed"; exitCode: number; output: string };
 
-export function verbsFor(service: Service): Verb[] {
-  if (service.health === "stopped") return ["start"];
-  const isUp = "engine" in service ? service.isUp : service.health !== "failed";
-  return isUp ? ["restart", "stop"] : ["restart"];
+export function verbsFor({ health, fault }: Service): Verb[] {
+  if (health === "stopped") return ["start"];
+  return !fault || fault === "restarting" || fault === "unhealthy" ? ["restart", "stop"] : ["restart"];
 }
 
 export function serviceChange(service: Service, verb: Verb): Change {
+  // A container's name can pass to another. And once one named `db` has gone, the engine takes that for the start of an id.
+  if ("engine" in service) return { words: [service.engine, verb, service.id] };
   // The unit of the root file system, for one, is named `-.mount`.
-  const name = service.name.startsWith("-") ? ["--", service.name] : [service.name];
-  return { words: ["engine" in service ? service.engine : "systemctl", verb, ...name] };
+  return { words: ["systemctl", verb, ...(service.name.startsWith("-") ? ["--"] : []), service.name] };
 }
 
 export function signalChange(process: Process, signal: Signal): Change {
@@ -53,8 +52,12 @@ export function describeChange({ words }: Change, withSudo: boolean): string {
 /** Sends a change once. It rejects only if the command has not run, as when sudo refuses or the host is down. */
 export async function applyChange(connection: HostConnection, change: Change, sudo?: Sudo): Promise<Outcome> {
   if (!connection.ssh) throw new AppError("connectionLost");
+  // The command would wait for the server to answer again, and then run when nobody expects it.
+  if (connection.ssh.stalled) throw new AppError("stalled");
   const { process } = change;
   const words = process ? ["/bin/sh", "-c", `${requireProcess(process)}; ${join(change.words)}`] : change.words;
+  // Closing the tab must not cut a restart off between its stop and its start.
+  const lease = connection.lease({ purpose: "job", connect: "never" });
   try {
     const { exitCode, stdout, stderr } = await connection.withChannel((ssh) =>
       ssh.exec(sudo ? programAsRoot(words, sudo.password) : throughSh(join(words))),
@@ -65,6 +68,8 @@ export async function applyChange(connection: HostConnection, change: Change, su
   } catch (error) {
     if (hasCode(error, "connectionLost", "closed")) return { kind: "unknown" };
     throw error;
+  } finally {
+    lease.release();
   }
 }
 

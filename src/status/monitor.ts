@@ -1,11 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import type { HostConnection } from "~/connections/host-connection";
 import type { AppActivity } from "~/services/device";
-import type { Detail, Process, Sample } from "./sample";
-import { Sampler } from "./sampler";
-import type { Service, Sudo } from "./commands";
+import type { Sudo } from "./commands";
+import type { Detail, Process, Sample, Service } from "./sample";
+import { recentSummary, Sampler } from "./sampler";
 
 export const SAMPLE_INTERVAL_MS = 2000;
+/** Reading thousands of processes is work for the server and for the phone, so it is done less often. */
+const INTERVAL_PER_PROCESS_MS = 2;
+const LONGEST_INTERVAL_MS = 6000;
 export const HISTORY_LENGTH = 30;
 /** The figures count as old, and the charts show a gap, once a sample is this late. */
 export const OLD_AFTER_MS = 10_000;
@@ -28,17 +31,19 @@ interface MonitorState {
 /** This class keeps one host's figures up to date for as long as somebody watches them. */
 export class StatusMonitor {
   readonly state = createStore<MonitorState>(() => ({ history: [], usesSudo: false }));
-  /** These mounts did not answer for the latest sample. */
-  hungMounts: readonly string[] = [];
   private password: string | undefined;
   private isWatched = false;
   private sampling: AbortController | undefined;
+  private sampler: Sampler | undefined;
   private endPause = (): void => {};
 
   constructor(
     readonly connection: HostConnection,
     private readonly activity: AppActivity,
-  ) {}
+  ) {
+    const summary = recentSummary(connection);
+    if (summary) this.record(summary);
+  }
 
   /** This holds the password that sudo last accepted. */
   get sudo(): Sudo {
@@ -70,11 +75,12 @@ export class StatusMonitor {
 
   show(detail: Detail | undefined): void {
     this.state.setState({ detail });
-    this.refresh();
+    this.endPause();
   }
 
-  /** Has the next sample taken without the usual pause. */
+  /** Has everything read again, without the usual pause. */
   refresh(): void {
+    this.sampler?.expire();
     this.endPause();
   }
 
@@ -112,31 +118,37 @@ export class StatusMonitor {
 
   private async sampleUntil(signal: AbortSignal): Promise<void> {
     const sudo = this.state.getState().usesSudo ? this.sudo : undefined;
-    const sampler = await this.connection.withChannel((ssh) => Sampler.start(ssh, { signal, sudo }));
-    try {
-      while (!signal.aborted) {
-        // The pause is made first, so that a refresh during the sample also ends it.
-        const pause = new Promise<void>((resolve) => (this.endPause = resolve));
-        const { detail } = this.state.getState();
-        const sample = await sampler.sample(detail ? [detail] : []);
-        if (signal.aborted) return;
-        this.record({ ...sample, detail });
-        const timer = setTimeout(this.endPause, SAMPLE_INTERVAL_MS);
-        await pause;
-        clearTimeout(timer);
+    const sampler = (this.sampler = new Sampler(this.connection, signal, sudo));
+    while (!signal.aborted) {
+      // The pause is made first, so that a refresh during the sample also ends it.
+      const pause = new Promise<void>((resolve) => (this.endPause = resolve));
+      const { detail } = this.state.getState();
+      const sample = await sampler.sample(detail ? [detail] : []);
+      if (signal.aborted) return;
+      if (sample && !sample.isComplete) {
+        if (!this.state.getState().sample) this.record(sample);
+        continue;
       }
-    } finally {
-      sampler.close();
+      if (sample) this.record({ ...sample, detail });
+      const timer = setTimeout(this.endPause, intervalAfter(sample));
+      await pause;
+      clearTimeout(timer);
     }
   }
 
+  /** A sample that took several intervals fills as many columns of the charts, since its rates cover all that time. */
   private record(sample: Sample & { detail?: Detail }): void {
     const { sample: last = sample, history } = this.state.getState();
-    const late = sample.takenAt - last.takenAt;
-    const missed = late > OLD_AFTER_MS ? Math.min(HISTORY_LENGTH, Math.floor(late / SAMPLE_INTERVAL_MS)) : 0;
-    const { cpu, memory, network, diskActivity, fileSystems = [] } = sample;
-    this.hungMounts = fileSystems.filter(({ isHung }) => isHung).map(({ path }) => path);
-    const readings = [...history, ...Array<Reading>(missed).fill({}), { cpu, memory, network, diskActivity }];
-    this.state.setState({ sample, history: readings.slice(-HISTORY_LENGTH) });
+    const { cpu, memory, network, diskActivity, takenAt } = sample;
+    const reading = { cpu, memory, network, diskActivity };
+    const elapsed = takenAt - last.takenAt;
+    const missed = Math.min(HISTORY_LENGTH, Math.max(0, Math.floor(elapsed / SAMPLE_INTERVAL_MS) - 1));
+    const filler = Array<Reading>(missed).fill(elapsed > OLD_AFTER_MS ? {} : reading);
+    this.state.setState({ sample, history: [...history, ...filler, reading].slice(-HISTORY_LENGTH) });
   }
+}
+
+function intervalAfter(sample: Sample | undefined): number {
+  const forProcesses = (sample?.processes?.length ?? 0) * INTERVAL_PER_PROCESS_MS;
+  return Math.min(LONGEST_INTERVAL_MS, Math.max(SAMPLE_INTERVAL_MS, forProcesses));
 }

@@ -1,10 +1,12 @@
-/** A sample always has the summary. Each of these is read only on request, since it costs the server and the link more. */
+/** Each of these costs the server more than the summary. Containers are read now and then, and the rest only on request. */
 export type Detail = "processes" | "units" | "containers" | "ports";
 
 /** These are a server's figures at one moment. Whatever the server cannot tell is undefined, and never zero. */
 export interface Sample {
   /** This is the time on the device's clock, in milliseconds. */
   takenAt: number;
+  /** An incomplete sample is a first reading. The rates, and the containers, come with the next one. */
+  isComplete: boolean;
   /** This is a name such as "Debian GNU/Linux 12 (bookworm)" or "Darwin 23.1.0". */
   system?: string;
   isRoot: boolean;
@@ -24,12 +26,13 @@ export interface Sample {
   diskActivity?: { read: number; written: number };
   /** Those that do not answer come first, and then the fullest. */
   fileSystems?: FileSystem[];
-  /** These are the names of systemd's failed units. */
-  failedUnits?: string[];
+  failedUnits?: Unit[];
+  containers?: Containers;
+  /** These did not answer in time, so what they run is unknown. */
+  stuckDaemons: Daemon[];
 
   processes?: Process[];
   units?: Unit[];
-  containers?: Containers;
   ports?: ListeningPort[];
 }
 
@@ -71,34 +74,43 @@ export interface Process {
 
 export type Health = "failed" | "changing" | "running" | "stopped";
 
-export interface Unit {
-  name: string;
-  description: string;
-  /** This is systemd's own word, such as "running", "exited" or "auto-restart". */
+export type Daemon = "systemd" | "Docker" | "Podman";
+
+export type Fault = "failed" | "restarting" | "unhealthy" | "exited" | "outOfMemory" | "notStarted";
+
+interface ServiceState {
+  /** These are the daemon's own words, such as "auto-restart" or "Exited (1) 2 hours ago". */
   state: string;
   health: Health;
+  /** This says what is wrong if the health is `failed`. */
+  fault?: Fault;
+}
+
+export interface Unit extends ServiceState {
+  name: string;
+  description: string;
 }
 
 export type ContainerEngine = "docker" | "podman";
 
-export interface Container {
+export interface Container extends ServiceState {
   engine: ContainerEngine;
   id: string;
   name: string;
   image: string;
-  /** These are the engine's own words, such as "Exited (1) 2 hours ago". */
-  state: string;
-  health: Health;
-  /** A failed container may still be up, if it is unhealthy or keeps restarting. */
-  isUp: boolean;
+  exitCode?: number;
+  /** This is true if it exited two days ago or more. */
+  exitedLongAgo: boolean;
 }
+
+export type Service = Unit | Container;
 
 export interface Containers {
   list: Container[];
   /** This is true if an engine refuses this account, or keeps root's containers apart as Podman does. */
   rootSeesMore: boolean;
-  /** This is what an engine said when it could not list its containers. It is empty if the engine did not answer. */
-  problem?: string;
+  /** This says why an engine did not list its containers. */
+  problem?: { kind: "noAnswer" | "stopped" } | { kind: "error"; text: string };
 }
 
 export interface ListeningPort {

@@ -7,10 +7,10 @@ postgresql@15-main.service loaded active running PostgreSQL Cluster 15-main
 shop-worker.service loaded activating auto-restart Shop queue worker
 systemd-fsck@dev-disk-by\\x2duuid-7c1e40d2\\x2d93b5.service loaded inactive dead File System Check`;
 
-const CONTAINERS = `${"a".repeat(64)}|shop-api|ghcr.io/example/shop-api:4.12.0|Restarting (1) 12 seconds ago
-${"b".repeat(64)}|grafana|grafana/grafana:11.3.0|Up 6 days (healthy)
-${"c".repeat(64)}|redis|redis:7-alpine|Up 6 days
-${"d".repeat(64)}|migrate|ghcr.io/example/shop-api:4.12.0|Exited (0) 2 hours ago`;
+export const CONTAINERS = `3f9c1b7d4e20|shop-api|ghcr.io/example/shop-api:4.12.0|Restarting (1) 12 seconds ago
+b842ad1fe5c7|grafana|grafana/grafana:11.3.0|Up 6 days (healthy)
+d33b7a47219a|redis|redis:7-alpine|Up 6 days
+a40ff36fb851|migrate|ghcr.io/example/shop-api:4.12.0|Exited (0) 2 hours ago`;
 
 const PROCESSES = [
   [1, "systemd", "root", 0, 3100, "/sbin/init"],
@@ -21,7 +21,7 @@ const PROCESSES = [
   [50_002, "sh", "deploy", 0, 400, "sh"],
 ] as const;
 
-/** Gives what the status script prints on the server's `tick`th reading, by heading. */
+/** Gives what the status script prints on the server's `tick`th reading, by check and heading. */
 function readings(tick: number, isRoot: boolean) {
   const sum = (each: (step: number) => number) =>
     Array.from({ length: tick }, (_, step) => Math.round(each(step))).reduce((total, one) => total + one, 0);
@@ -46,19 +46,15 @@ function readings(tick: number, isRoot: boolean) {
     summary: {
       load: "2.41 1.87 1.12 3/412 50100",
       memory: "MemTotal: 7812500 kB\nMemAvailable: 3203125 kB\nSwapTotal: 976563 kB\nSwapFree: 900000 kB",
-      failedUnits: UNITS.split("\n")[0],
-    },
-    file_systems: {
       mounts: `mount /dev/vda1 / ext4 rw\nmount /dev/vdb /var ext4 rw\nmount nas:/backup /mnt/backup nfs4 rw
 hung /mnt/backup\nusage 4096 9765625 5800000 5400000 2600000 2300000 /\nusage 4096 19531250 1300000 560000 5200000 4900000 /var`,
     },
+    failed_units: { failedUnits: UNITS.split("\n")[0] },
     processes: {
       processUptime: `${3_570_000 + 2 * tick}.00 1.00`,
-      processes: PROCESSES.map(([pid, name, , ticks, pages]) => `${ticks * tick} 0 77 ${pages} ${pid} (${name})`).join(
-        "\n",
-      ),
-    },
-    command_lines: {
+      processes: PROCESSES.map(
+        ([pid, name, , ticks, pages]) => `1 ${ticks * tick} 0 77 ${pages} ${pid} (${name})`,
+      ).join("\n"),
       commandLines: ["PID USER COMMAND", ...PROCESSES.map(([pid, , user, , , line]) => `${pid} ${user} ${line}`)].join(
         "\n",
       ),
@@ -77,22 +73,21 @@ udp UNCONN 0 0 127.0.0.53%lo:53 0.0.0.0:* ${program("systemd-resolve")}`,
 
 /**
  * Plays the commands of a web server with a full disk, a hung mount and a failed service that will not restart. Its sudo
- * takes any password. Pass the result as a fake server's `onCommand`.
+ * takes any password. Pass the result as a fake server's `onCommand`. `alter` may change each answer of the status script.
  */
-export function sickServer() {
+export function sickServer(alter = (parts: Record<string, string>) => parts) {
   let tick = 0;
 
   function answerRequest(command: FakeCommand, isRoot: boolean) {
     const mark = /^mark=(.*)/m.exec(command.input)[1];
-    const calls = command.input.trim().split("\n").at(-1).slice(2).split("; ");
-    for (const [name, argument] of calls.map((call) => call.split(" "))) {
-      if (name === "counters") tick++;
-      const parts = name === "part" ? { [argument]: "" } : (readings(tick, isRoot)[name] ?? {});
-      for (const [heading, text] of Object.entries(parts)) command.print(`\n${mark} ${heading}\n${text}\n`);
-    }
+    const checks = /send "\$(.*)"\n$/.exec(command.input)[1].split("$");
+    const all = readings(++tick, isRoot);
+    const parts = Object.entries(alter(Object.assign({}, ...checks.map((check) => all[check]))));
+    const lines = parts.flatMap(([heading, text]) => (text === undefined ? [] : [`${mark} ${heading}`, text]));
+    command.print(`${mark} start\n${lines.join("\n")}\n${mark} end\n`);
   }
 
-  return (command: FakeCommand) => {
+  const play = (command: FakeCommand) => {
     const has = (text: string) => command.command.includes(text);
     const finish = (exitCode: number, stderr: string, stdout = "") => {
       command.print(stdout);
@@ -118,4 +113,5 @@ export function sickServer() {
       finish(1, "Job for backup.service failed because the control process exited with error code.\n");
     } else finish(0, "");
   };
+  return Object.assign(play, { sampleCount: () => tick });
 }

@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs";
 import { expect, test } from "vitest";
-import { Sampler } from "~/status/sampler";
 import { startEngine } from "../harness";
-import { forFile } from "../harness/lifetimes";
-import { connectToMachine, HANG_A_MOUNT } from "./status-support";
+import { forFile, forTest } from "../harness/lifetimes";
+import { startRelay } from "../harness/relay";
+import { startStatusMachine } from "../harness/status-machine";
+import { connectTo, connectToMachine, HANG_A_MOUNT } from "./status-support";
 
 const engine = await forFile(startEngine());
 const DISK = "/srv/it's 100% $(x) ü\\ 1";
@@ -20,13 +21,15 @@ const TOOLS = [
 const numbersIn = (text: string) => text.match(/\d+/g).map(Number);
 
 test.each(TOOLS)("with $name, the figures agree with df, free, ps and ss", async ({ setUp, config }) => {
-  const { machine, ssh } = await connectToMachine(engine, { setUp: `${setUp}\n${MOUNT_DISK}`, config });
+  const { machine, sampler } = await connectToMachine(engine, { setUp: `${setUp}\n${MOUNT_DISK}`, config });
   const pid = Number(
     await machine.asRoot(
       `name=$(printf '/srv/a) b\\n(c'); cp /bin/sleep "$name"; "$name" 600 >/dev/null 2>&1 & echo $!`,
     ),
   );
-  const sample = await (await Sampler.start(ssh)).sample(["processes", "ports"]);
+  // The second answer holds only what has changed since the first.
+  await sampler.sample(["processes"]);
+  const sample = await sampler.sample(["processes", "ports"]);
 
   const df = numbersIn(await machine.asRoot("df -B1 --output=size,used,avail,pcent,itotal,iused /srv/it* | tail -1"));
   const { space, inodes } = sample.fileSystems.find(({ path }) => path === DISK);
@@ -57,12 +60,11 @@ test.each(["bash", "dash", "zsh", "fish"])(
   "a noisy German login to %s is sampled, and leaves no file or process behind",
   async (shell) => {
     const noise = `echo "cpu  1 2 3 4"; printf "MemTotal: 1 kB"; echo Achtung >&2`;
-    const { machine, ssh } = await connectToMachine(engine, {
+    const { machine, sampler, stopSampling } = await connectToMachine(engine, {
       config: { SetEnv: "PATH=/usr/bin:/bin LC_ALL=de_DE.UTF-8 LANGUAGE=de BLOCK_SIZE=human-readable" },
       setUp: `printf '#!/bin/sh\\n%s\\nexec ${shell} "$@"\\n' '${noise}' >/srv/login; chmod 755 /srv/login
         sed -i '/^admin/s,/bin/bash,/srv/login,' /etc/passwd`,
     });
-    const sampler = await Sampler.start(ssh);
     const listFiles = () => machine.asRoot("find /home /tmp /var /run -user admin -type f ! -path '*fish*'");
     const before = await listFiles();
     await sampler.sample();
@@ -71,18 +73,17 @@ test.each(["bash", "dash", "zsh", "fish"])(
     expect(sample.processes.map(({ name }) => name)).toContain("sh");
     expect(await listFiles()).toBe(before);
 
-    sampler.close();
+    stopSampling();
     const running = () => machine.asRoot("ps -u admin -o stat=,comm= | grep -v -e sshd -e ^Z || :");
-    await expect.poll(running, { timeout: 10_000 }).toBe("");
+    await expect.poll(running).toBe("");
   },
 );
 
 test.runIf(existsSync("/dev/fuse")).each(TOOLS)("with $name, a hung mount hides no other", async (tools) => {
-  const { machine, ssh } = await connectToMachine(engine, {
+  const { machine, sampler } = await connectToMachine(engine, {
     ...tools,
     setUp: `${tools.setUp}\n${HANG_A_MOUNT}\n${MOUNT_DISK}`,
   });
-  const sampler = await Sampler.start(ssh);
   for (const { fileSystems } of [await sampler.sample(), await sampler.sample()]) {
     expect(fileSystems[0]).toEqual({
       path: "/srv/nas/hung",
@@ -98,8 +99,8 @@ test.runIf(existsSync("/dev/fuse")).each(TOOLS)("with $name, a hung mount hides 
 
 test.runIf(existsSync("/dev/fuse"))("a local disk whose path leads through a hung mount hides no other", async () => {
   const setUp = `mkdir -p /srv/nas/hung/cache; mount -t tmpfs tmpfs /srv/nas/hung/cache\n${HANG_A_MOUNT}\n${MOUNT_DISK}`;
-  const { ssh } = await connectToMachine(engine, { setUp });
-  const { fileSystems } = await (await Sampler.start(ssh)).sample();
+  const { sampler } = await connectToMachine(engine, { setUp });
+  const { fileSystems } = await sampler.sample();
   expect(fileSystems.filter(({ isHung }) => isHung).map(({ path }) => path)).toEqual([
     "/srv/nas/hung/cache",
     "/srv/nas/hung",
@@ -107,25 +108,62 @@ test.runIf(existsSync("/dev/fuse"))("a local disk whose path leads through a hun
   expect(fileSystems.find(({ path }) => path === DISK).space).toBeDefined();
 });
 
+test.runIf(existsSync("/dev/fuse"))(
+  "a mount whose server has died is shown, and no name passes for figures",
+  async () => {
+    const setUp = `mkdir /srv/dead; mount -i -t fuse -o fd=3,rootmode=40000,user_id=1000,group_id=1000 nas /srv/dead 3<>/dev/fuse
+    mkdir /srv/disk; mount -t tmpfs -o size=1m tmpfs /srv/disk
+    forged=$(printf '/srv/a\\nhung /srv/disk'); mkdir -p "$forged"; mount -t tmpfs tmpfs "$forged"`;
+    const { fileSystems } = await (await connectToMachine(engine, { setUp })).sampler.sample();
+    expect(fileSystems.filter(({ isHung }) => isHung).map(({ path }) => path)).toEqual(["/srv/dead"]);
+    expect(fileSystems.map(({ path }) => path)).toContain("/srv/a\nhung /srv/disk");
+  },
+);
+
+test.each(TOOLS)("with $name, a process that keeps the output open holds up no sample", async (tools) => {
+  const setUp = `${tools.setUp}\nrm -f /srv/bin/ss
+    printf '#!/bin/sh\\nsleep 600 &\\necho tcp LISTEN 0 0 *:80 *:*' >/srv/bin/ss; chmod 755 /srv/bin/ss`;
+  const { sampler } = await connectToMachine(engine, { ...tools, setUp });
+  expect((await sampler.sample(["ports"])).ports).toMatchObject([{ port: 80 }]);
+});
+
+test.each(TOOLS)("with $name, the lines that have not changed are not sent again", async (tools) => {
+  const setUp = `${tools.setUp}\nfor number in $(seq 200); do sleep 600.\${number}${"0".repeat(200)} >/dev/null 2>&1 & done`;
+  const machine = await forTest(startStatusMachine({ ...tools, setUp }));
+  const relay = await forTest(startRelay({ port: machine.port }));
+  const { sampler } = await connectTo(engine, { ...machine, port: relay.port });
+  const sleepers = async () =>
+    (await sampler.sample(["processes"])).processes.flatMap(
+      ({ commandLine }) => commandLine?.match(/^sleep 600.*/) ?? [],
+    );
+  await expect.poll(sleepers).toHaveLength(200);
+
+  let bytes = 0;
+  relay.traffic.subscribe((piece) => (bytes += piece.bytes));
+  expect(new Set(await sleepers()).size).toBe(200);
+  expect(bytes).toBeLessThan(200 * 100);
+});
+
 test("a router without stat still tells its space, and not its inodes", async () => {
   const setUp = `${LINK_BUSYBOX}; rm /srv/bin/stat\n${MOUNT_DISK}`;
-  const { ssh } = await connectToMachine(engine, { setUp, config: ONLY_SRV_BIN });
-  const { fileSystems } = await (await Sampler.start(ssh)).sample();
+  const { sampler } = await connectToMachine(engine, { setUp, config: ONLY_SRV_BIN });
+  const { fileSystems } = await sampler.sample();
   const disk = fileSystems.find(({ path }) => path === DISK);
   expect(disk.space.total).toBe(10 * 1024 * 1024);
   expect(disk.inodes).toBeUndefined();
 });
 
 test("a server with nothing but a shell has unknown figures, and none of them is zero", async () => {
-  const { ssh } = await connectToMachine(engine, { setUp: "ln -s /bin/sh /srv/bin", config: ONLY_SRV_BIN });
-  const sample = await (await Sampler.start(ssh)).sample(["processes", "units", "containers", "ports"]);
-  expect(sample).toEqual({ takenAt: expect.any(Number), isRoot: false });
+  const { sampler } = await connectToMachine(engine, { setUp: "ln -s /bin/sh /srv/bin", config: ONLY_SRV_BIN });
+  await sampler.sample(["processes"]);
+  const sample = await sampler.sample(["processes", "units", "containers", "ports"]);
+  expect(sample).toEqual({ takenAt: expect.any(Number), isRoot: false, isComplete: true, stuckDaemons: [] });
 });
 
 test("a forced command is refused, and is sent no script", async () => {
-  const { machine, ssh } = await connectToMachine(engine, {
+  const { machine, sampler } = await connectToMachine(engine, {
     config: { ForceCommand: 'echo "no: $SSH_ORIGINAL_COMMAND"; timeout 0.3 cat >/tmp/input' },
   });
-  await expect(Sampler.start(ssh)).rejects.toThrow("shellRefused");
+  await expect(sampler.sample()).rejects.toThrow("shellRefused");
   expect(await machine.asRoot("cat /tmp/input")).toBe("");
 });

@@ -1,6 +1,6 @@
 import { updateGroup } from "~/hosts/groups";
 import { healthyServer } from "../fakes/healthy-server";
-import { sickServer } from "../fakes/sick-server";
+import { CONTAINERS, sickServer } from "../fakes/sick-server";
 import { test } from "./support";
 
 test("the overview of a group", async ({ openSamples, stage, ui, scene }) => {
@@ -14,14 +14,19 @@ test("the overview of a group", async ({ openSamples, stage, ui, scene }) => {
     prepare: ({ store }) => updateGroup(store, "Production", { isProduction: true }),
   });
   // Every sample host is the same server, so each plays the part that is next when it connects.
-  const parts = [...[0.41, 0.84, 0.37, 0.58].map((diskShare) => healthyServer({ diskShare })), sickServer()];
+  const parts = [
+    ...[0.41, 0.84, 0.37].map((diskShare) => healthyServer({ diskShare })),
+    healthyServer({ containers: CONTAINERS }),
+    sickServer(),
+  ];
   stage.playCommands((command) => parts.shift()(command));
   const openOverview = async () => {
     await ui.press("common.moreFor", { name: "Production" });
     await ui.choose("overview.title");
   };
   await openOverview();
-  await scene("list", ui.text("overview.problems.hungMount", { path: "/mnt/backup" }));
+  await ui.text("overview.problems.container", { name: "shop-api", fault: ui.t("status.faults.restarting") }).waitFor();
+  await scene("list", ui.text("overview.problems.noAnswer", { name: "/mnt/backup" }));
   await ui.press("common.filter");
   await scene("filter", ui.heading("common.filter"));
   await ui.choose("overview.filters.unreachable");

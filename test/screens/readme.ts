@@ -102,10 +102,11 @@ test("tablet.png", async ({ openSamples, page, practice, stage, ui }) => {
   await ui.connect();
   await showHealth(ui.terminal(), practice.home);
   await ui.text("logs/access.log").waitFor();
-  stage.playCommands(sickServer());
+  const server = sickServer();
+  stage.playCommands(server);
   await ui.press(`web-01 · ${ui.t("session.views.files")}`);
   await ui.choose(`web-01 · ${ui.t("session.views.status")}`);
-  // Each press takes a sample at once, which fills the charts.
-  for (let count = 0; count < 30; count++) await ui.press("status.sections.system");
+  // Each press cuts the pause between samples short, which fills the charts.
+  while (server.sampleCount() <= 30) await ui.press("status.sections.system");
   await publish(page, "tablet.png", [await snap(page, "dark")]);
 });

@@ -4,10 +4,11 @@ import { test } from "./support";
 test("the status of a host in trouble", async ({ openSamples, page, photographing, stage, ui, scene }) => {
   await openSamples();
   await ui.connect();
-  stage.playCommands(sickServer());
+  const server = sickServer();
+  stage.playCommands(server);
   await ui.tool("session.views.status");
-  // Each press takes a sample at once, which fills the charts.
-  for (let count = photographing ? 30 : 1; count > 0; count--) await ui.press("status.sections.system");
+  // Each press cuts the pause between samples short, which fills the charts.
+  while (server.sampleCount() <= (photographing ? 30 : 1)) await ui.press("status.sections.system");
   await scene("system", ui.heading("status.fileSystems.title"));
   await ui.text("status.operatingSystem").scrollIntoViewIfNeeded();
   await scene("file-systems", ui.text("status.fileSystems.hung"));

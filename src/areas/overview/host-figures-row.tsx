@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { faultText } from "~/areas/status/fault-text";
 import { UsageBar, usageTone } from "~/areas/status/usage-bar";
 import { useFigures } from "~/areas/status/use-figures";
 import { useHostErrorText } from "~/components/host-job-row";
@@ -65,7 +66,7 @@ export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldA
         <View className="flex-row flex-wrap justify-between gap-x-1">
           <Text variant="detail">{t(`overview.${name}`)}</Text>
           <Text variant="detail" tone={barTone === "ink" ? "muted" : barTone}>
-            {sample ? figures.percent(share) : ""}
+            {sample?.isComplete || share !== undefined ? figures.percent(share) : ""}
           </Text>
         </View>
         <UsageBar share={share} tone={barTone} />
@@ -146,8 +147,13 @@ function ProblemLines({ problems }: { problems: readonly Problem[] }) {
     switch (problem.kind) {
       case "failedUnits":
         return t("overview.problems.failedUnits", { count: problem.names.length, names: problem.names.join(", ") });
-      case "hungMount":
-        return t("overview.problems.hungMount", { path: problem.path });
+      case "noAnswer":
+        return t("overview.problems.noAnswer", { name: problem.name });
+      case "container":
+        return t("overview.problems.container", {
+          name: problem.container.name,
+          fault: faultText(t, problem.container),
+        });
       case "load":
         return t("overview.problems.load", { load: load(problem.perCore) });
       case "space":

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon } from "~/components/icon";
+import { Icon, type IconName } from "~/components/icon";
 import { Text } from "~/components/text";
 import type { Tone } from "~/constants/theme";
 import { usePalette } from "~/hooks/use-theme";
@@ -9,6 +9,7 @@ import { usageTone } from "./usage-bar";
 import { useFigures } from "./use-figures";
 
 const HEIGHT = 56;
+const MEASURING = "…";
 /** A rate is drawn against at least this many bytes a second, so that an idle server looks idle. */
 const SMALLEST_SCALE = 100_000;
 
@@ -20,12 +21,22 @@ interface Series {
   values: Values;
 }
 
+interface ChartProps {
+  name: string;
+  /** This is true until there is a second reading, without which no rate is known. */
+  isMeasuring?: boolean;
+}
+
 /** Charts a share from 0 to 1. */
-export function ShareChart({ name, values, detail }: Series & { detail?: string }) {
+export function ShareChart({ name, values, detail, isMeasuring }: ChartProps & { values: Values; detail?: string }) {
   const { percent } = useFigures();
   const latest = values.at(-1);
   return (
-    <Frame name={name} figure={percent(latest)} tone={latest === undefined ? "muted" : usageTone(latest)}>
+    <Frame
+      name={name}
+      figure={isMeasuring ? MEASURING : percent(latest)}
+      tone={latest === undefined ? "muted" : usageTone(latest)}
+    >
       <Columns values={values} scale={1} height={HEIGHT} toneOf={usageTone} />
       {detail ? <Text variant="detail">{detail}</Text> : null}
     </Frame>
@@ -33,7 +44,9 @@ export function ShareChart({ name, values, detail }: Series & { detail?: string 
 }
 
 /** Charts two rates on one scale, one upwards and one downwards. */
-export function RateChart({ name, above, below }: { name: string; above: Series; below: Series }) {
+export function RateChart({ name, above, below, isMeasuring }: ChartProps & { above: Series; below: Series }) {
+  const { rate } = useFigures();
+  const latest = ({ values }: Series) => (isMeasuring ? MEASURING : rate(values.at(-1)));
   const scale = Math.max(SMALLEST_SCALE, ...[...above.values, ...below.values].map((value) => value ?? 0));
   return (
     <Frame name={name}>
@@ -42,8 +55,8 @@ export function RateChart({ name, above, below }: { name: string; above: Series;
         <Columns values={below.values} scale={scale} height={HEIGHT / 2} toneOf={() => "muted"} hanging />
       </View>
       <View>
-        <LatestRate {...above} icon="arrow-up" tone="ink" />
-        <LatestRate {...below} icon="arrow-down" tone="muted" />
+        <LatestRate name={above.name} figure={latest(above)} icon="arrow-up" tone="ink" />
+        <LatestRate name={below.name} figure={latest(below)} icon="arrow-down" tone="muted" />
       </View>
     </Frame>
   );
@@ -65,8 +78,7 @@ function Frame({ name, figure, tone, children }: { name: string; figure?: string
   );
 }
 
-function LatestRate({ name, values, icon, tone }: Series & { icon: "arrow-up" | "arrow-down"; tone: Tone }) {
-  const { rate } = useFigures();
+function LatestRate({ name, figure, icon, tone }: { name: string; figure: string; icon: IconName; tone: Tone }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
       <Icon name={icon} tone={tone} size={12} />
@@ -74,7 +86,7 @@ function LatestRate({ name, values, icon, tone }: Series & { icon: "arrow-up" | 
         {name}
       </Text>
       <Text variant="detail" tone={tone} className="ml-auto">
-        {rate(values.at(-1))}
+        {figure}
       </Text>
     </View>
   );

@@ -19,6 +19,7 @@ import type { Session } from "~/session/session";
 import { baseName, displayPath, parentPath, toRemotePath } from "~/ssh/remote-path";
 import { measureFolder, type SizedEntry } from "~/status/largest";
 import type { StatusMonitor } from "~/status/monitor";
+import { hungMountPaths } from "~/status/sampler";
 import { SudoBanner } from "./sudo";
 import { UsageBar } from "./usage-bar";
 
@@ -47,7 +48,8 @@ export function LargestEntries({ session, monitor, mount, onClose }: LargestEntr
     staleTime: Infinity,
     queryFn: ({ signal }) => {
       const sudo = usesSudo ? monitor.sudo : undefined;
-      return measureFolder(monitor.connection, folder, { hungMounts: monitor.hungMounts, sudo, signal });
+      const { connection } = monitor;
+      return measureFolder(connection, folder, { hungMounts: hungMountPaths(connection), sudo, signal });
     },
   });
 

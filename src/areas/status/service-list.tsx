@@ -7,9 +7,9 @@ import type { IconName } from "~/components/icon";
 import { Row } from "~/components/row";
 import { SearchableList } from "~/components/searchable-list";
 import type { Tone } from "~/constants/theme";
-import type { Service } from "~/status/commands";
 import type { StatusMonitor } from "~/status/monitor";
-import type { Containers, Health } from "~/status/sample";
+import type { Containers, Health, Service } from "~/status/sample";
+import { faultText } from "./fault-text";
 import { SudoBanner } from "./sudo";
 import { useServiceMenu } from "./use-service-menu";
 
@@ -21,7 +21,7 @@ const healthLooks: Record<Health, { icon: IconName; tone: Tone }> = {
   stopped: { icon: "minus-circle", tone: "muted" },
 };
 
-const keyOf = (service: Service): string => ("engine" in service ? service.id : service.name);
+export const serviceKey = (service: Service): string => ("engine" in service ? service.id : service.name);
 const detailOf = (service: Service): string => ("engine" in service ? service.image : service.description);
 const textOf = (service: Service): string => `${service.name} ${service.state} ${detailOf(service)}`;
 
@@ -30,14 +30,20 @@ export function ServiceList({ monitor, services }: { monitor: StatusMonitor; ser
   const { t } = useTranslation();
   const renderRow = useCallback((service: Service) => <ServiceRow monitor={monitor} service={service} />, [monitor]);
   return (
-    <SearchableList label={t("common.search")} items={services} keyOf={keyOf} textOf={textOf} renderRow={renderRow} />
+    <SearchableList
+      label={t("common.search")}
+      items={services}
+      keyOf={serviceKey}
+      textOf={textOf}
+      renderRow={renderRow}
+    />
   );
 }
 
 export function ContainerList({ monitor, containers }: { monitor: StatusMonitor; containers: Containers }) {
   const { t } = useTranslation();
-  const { list, rootSeesMore } = containers;
-  const problem = containers.problem === "" ? t("status.containers.noAnswer") : containers.problem;
+  const { list, rootSeesMore, problem: cause } = containers;
+  const problem = cause && (cause.kind === "error" ? cause.text : t(`status.containers.${cause.kind}`));
   const empty = problem ? (
     <EmptyState icon="help-circle" title={t("status.unknown")} help={problem} />
   ) : (
@@ -53,12 +59,15 @@ export function ContainerList({ monitor, containers }: { monitor: StatusMonitor;
 }
 
 export function ServiceRow({ monitor, service }: { monitor: StatusMonitor; service: Service }) {
+  const { t } = useTranslation();
   const showMenu = useServiceMenu(monitor, service);
   const { icon, tone } = healthLooks[service.health];
-  const detail = detailOf(service);
+  const fault = faultText(t, service);
+  // A container's state also says for how long it has been so.
+  const detail = fault && "engine" in service ? `${service.state} · ${service.image}` : detailOf(service);
   return (
     <Row icon={icon} iconTone={tone} title={service.name} onPress={showMenu}>
-      <DetailLine text={service.state} tone={tone} />
+      <DetailLine text={fault ?? service.state} tone={tone} />
       {detail ? <DetailLine text={detail} /> : null}
     </Row>
   );

@@ -49,7 +49,6 @@ export function StatusPane({ session, visible }: { session: Session; visible: bo
       {usesSudo ? <RootBanner onLeave={() => monitor.setUsesSudo(false)} /> : null}
       <View className="w-full max-w-readable flex-1 self-center">
         <SectionTabs selected={detail} onSelect={showSection} />
-        <Notices monitor={monitor} />
         {measuredMount ? (
           <LargestEntries
             session={session}
@@ -60,6 +59,7 @@ export function StatusPane({ session, visible }: { session: Session; visible: bo
         ) : (
           <Section monitor={monitor} onMeasure={setMeasuredMount} />
         )}
+        <Notices monitor={monitor} />
       </View>
     </View>
   );
@@ -95,7 +95,10 @@ function SectionTabs({ selected, onSelect }: { selected?: Detail; onSelect: (sec
   );
 }
 
-/** Says which commands are under way, and how old the figures are once they have stopped coming. */
+/**
+ * Says which commands are under way, and how old the figures are once they have stopped coming. Notices come and go by
+ * themselves, so they stand at the foot, where they move no row from under a finger.
+ */
 function Notices({ monitor }: { monitor: StatusMonitor }) {
   const { t } = useTranslation();
   const { ago } = useFormat();
@@ -131,7 +134,8 @@ function Section({ monitor, onMeasure }: { monitor: StatusMonitor; onMeasure: (m
       </EmptyState>
     );
   }
-  if (!sample || (detail && sample.detail !== detail)) {
+  const hasSection = !detail || sample?.detail === detail || (detail === "containers" && sample?.isComplete);
+  if (!sample || !hasSection) {
     return isConnected ? (
       <EmptyState figure={<Spinner />} title={t("status.loading")} />
     ) : (
@@ -141,9 +145,9 @@ function Section({ monitor, onMeasure }: { monitor: StatusMonitor; onMeasure: (m
 
   const { processes, units, containers, ports, isRoot } = sample;
   if (!detail) return <SystemSummary monitor={monitor} sample={sample} history={history} onMeasure={onMeasure} />;
-  if (processes) return <ProcessList monitor={monitor} processes={processes} />;
-  if (units) return <ServiceList monitor={monitor} services={units} />;
-  if (containers) return <ContainerList monitor={monitor} containers={containers} />;
-  if (ports) return <PortList monitor={monitor} ports={ports} isRoot={isRoot} />;
+  if (detail === "containers" && containers) return <ContainerList monitor={monitor} containers={containers} />;
+  if (detail === "processes" && processes) return <ProcessList monitor={monitor} processes={processes} />;
+  if (detail === "units" && units) return <ServiceList monitor={monitor} services={units} />;
+  if (detail === "ports" && ports) return <PortList monitor={monitor} ports={ports} isRoot={isRoot} />;
   return <EmptyState icon="help-circle" title={t("status.unknown")} help={t(`status.${detail}.unknown`)} />;
 }

@@ -1,6 +1,7 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { Banner } from "~/components/banner";
 import { DetailLine } from "~/components/detail-line";
 import { Divider } from "~/components/divider";
 import { Fact } from "~/components/fact";
@@ -11,13 +12,13 @@ import { TextButton } from "~/components/text-button";
 import { displayPath, toRemotePath } from "~/ssh/remote-path";
 import { levelOf } from "~/status/levels";
 import type { Reading, StatusMonitor } from "~/status/monitor";
-import type { FileSystem, Sample, Usage } from "~/status/sample";
+import type { FileSystem, Sample, Service, Usage } from "~/status/sample";
 import { RateChart, ShareChart } from "./chart";
-import { ServiceRow } from "./service-list";
+import { serviceKey, ServiceRow } from "./service-list";
 import { UsageBar, usageTone } from "./usage-bar";
 import { useFigures } from "./use-figures";
 
-/** More failed units than this would push the charts off a phone's screen. */
+/** More failed units or containers than this would push the charts off a phone's screen. */
 const MOST_FAILED_ROWS = 3;
 
 interface SystemSummaryProps {
@@ -31,31 +32,22 @@ export function SystemSummary({ monitor, sample, history, onMeasure }: SystemSum
   const { t } = useTranslation();
   const figures = useFigures();
   const usedOf = useUsedOf();
-  const { cores, memory, swap, fileSystems, failedUnits = [] } = sample;
+  const { cores, memory, swap, fileSystems } = sample;
+  const isMeasuring = !sample.isComplete;
 
   return (
     <ScrollView>
-      {failedUnits.slice(0, MOST_FAILED_ROWS).map((name) => (
-        <Fragment key={name}>
-          <ServiceRow
-            monitor={monitor}
-            service={{ name, description: "", state: t("status.units.failed"), health: "failed" }}
-          />
-          <Divider />
-        </Fragment>
+      <FailedServices monitor={monitor} services={sample.failedUnits} section="units" />
+      <FailedServices monitor={monitor} services={sample.containers?.list} section="containers" />
+      {sample.stuckDaemons.map((name) => (
+        <Banner key={name} icon="clock" tone="waiting" text={t("overview.problems.noAnswer", { name })} />
       ))}
-      {failedUnits.length > MOST_FAILED_ROWS ? (
-        <TextButton
-          className="px-4"
-          label={t("status.units.allFailed", { total: failedUnits.length })}
-          onPress={() => monitor.show("units")}
-        />
-      ) : null}
 
       <View className="flex-row flex-wrap px-2">
         <ShareChart
           name={t("status.cpu")}
           values={history.map(({ cpu }) => cpu)}
+          isMeasuring={isMeasuring}
           detail={cores ? t("status.cores", { count: cores }) : undefined}
         />
         <ShareChart
@@ -64,11 +56,13 @@ export function SystemSummary({ monitor, sample, history, onMeasure }: SystemSum
           detail={memory && usedOf(memory)}
         />
         <RateChart
+          isMeasuring={isMeasuring}
           name={t("status.network")}
           above={{ name: t("status.sent"), values: history.map(({ network }) => network?.sent) }}
           below={{ name: t("status.received"), values: history.map(({ network }) => network?.received) }}
         />
         <RateChart
+          isMeasuring={isMeasuring}
           name={t("status.disk")}
           above={{ name: t("status.read"), values: history.map(({ diskActivity }) => diskActivity?.read) }}
           below={{ name: t("status.written"), values: history.map(({ diskActivity }) => diskActivity?.written) }}
@@ -94,6 +88,34 @@ export function SystemSummary({ monitor, sample, history, onMeasure }: SystemSum
         <Fact name={t("status.operatingSystem")} value={sample.system ?? t("status.unknown")} />
       </View>
     </ScrollView>
+  );
+}
+
+interface FailedServicesProps {
+  monitor: StatusMonitor;
+  services?: readonly Service[];
+  section: "units" | "containers";
+}
+
+function FailedServices({ monitor, services = [], section }: FailedServicesProps) {
+  const { t } = useTranslation();
+  const failed = services.filter(({ fault }) => fault);
+  return (
+    <>
+      {failed.slice(0, MOST_FAILED_ROWS).map((service) => (
+        <Fragment key={serviceKey(service)}>
+          <ServiceRow monitor={monitor} service={service} />
+          <Divider />
+        </Fragment>
+      ))}
+      {failed.length > MOST_FAILED_ROWS ? (
+        <TextButton
+          className="px-4"
+          label={t("status.units.allFailed", { total: failed.length })}
+          onPress={() => monitor.show(section)}
+        />
+      ) : null}
+    </>
   );
 }
 

@@ -5,17 +5,9 @@ import { type Action, showActions } from "~/components/sheets/choices";
 import { hasCode } from "~/errors/app-error";
 import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
-import {
-  logScript,
-  requireSudo,
-  type Service,
-  serviceChange,
-  startScript,
-  type Sudo,
-  type Verb,
-  verbsFor,
-} from "~/status/commands";
+import { logScript, requireSudo, serviceChange, startScript, type Sudo, type Verb, verbsFor } from "~/status/commands";
 import type { StatusMonitor } from "~/status/monitor";
+import type { Service } from "~/status/sample";
 import { useWithSudo } from "./sudo";
 import { useChange } from "./use-change";
 

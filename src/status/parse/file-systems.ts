@@ -24,14 +24,14 @@ export function hungMounts({ mounts = [] }: Parts): string[] {
 function fromMounts(parts: Parts): FileSystem[] {
   const { mounts = [] } = parts;
   const hung = new Set(hungMounts(parts));
-  const figures = new Map(rowsOf(mounts, "usage").map((words) => [words.slice(6).join(" "), parseUsage(words)]));
+  const figures = new Map(rowsOf(mounts, "usage").map((words) => [words[6], parseUsage(words)]));
   // A later mount hides an earlier one at the same path.
   const visible = new Map(rowsOf(mounts, "mount").map((words) => [words[1], words]));
 
   const distinct = new Map<string, FileSystem>();
   for (const [device = "", spelled = "", type, access] of visible.values()) {
     const path = unescapeOctal(spelled);
-    const usage = figures.get(path);
+    const usage = figures.get(spelled);
     const isHung = hung.has(spelled);
     if (!isHung && !usage?.space) continue;
     // As in df, a disk that is mounted in several places is shown at the shortest path.
@@ -70,6 +70,6 @@ function rowsOf(lines: string[], kind: string): string[][] {
   return lines.filter((line) => line.startsWith(`${kind} `)).map((line) => line.split(" ").slice(1));
 }
 
-function unescapeOctal(spelled: string): string {
+export function unescapeOctal(spelled: string): string {
   return spelled.replace(/\\([0-7]{3})/g, (_, octal: string) => String.fromCharCode(parseInt(octal, 8)));
 }

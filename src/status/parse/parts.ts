@@ -3,12 +3,13 @@ import { isPlainLine, toPlainLine } from "~/utils/plain-text";
 /** These are the lines that the script printed, by the heading that they came under. */
 export type Parts = Partial<Record<string, string[]>>;
 
-/** Splits the script's output at its headings. What a login script printed before the first one is left out. */
-export function splitParts(output: string, mark: string): Parts {
+export function splitParts(lines: readonly string[], mark: string): Parts {
   const parts: Parts = {};
-  for (const part of output.split(`\n${mark} `).slice(1)) {
-    const [heading, ...lines] = part.split("\n");
-    parts[heading!] = lines.filter((line) => line.trim() !== "");
+  const prefix = `${mark} `;
+  let part: string[] = [];
+  for (const line of lines) {
+    if (line.startsWith(prefix)) part = parts[line.slice(prefix.length)] = [];
+    else if (line.trim() !== "") part.push(line);
   }
   return parts;
 }

@@ -4,9 +4,7 @@ import { parseSample } from "./sample";
 
 const partsOf = (texts) =>
   splitParts(
-    `noise${Object.entries(texts)
-      .map(([heading, text]) => `\nMARK ${heading}\n${text}\n`)
-      .join("")}`,
+    Object.entries(texts).flatMap(([heading, text]) => `MARK ${heading}\n${text}`.split("\n")),
     "MARK",
   );
 const parse = (texts, before = {}) => parseSample(partsOf(texts), partsOf(before));
@@ -23,8 +21,6 @@ test("macOS tells its load, uptime and disks, and everything else is unknown", (
     hardware: "/sys/class/net/*/device /sys/block/*/device",
     load: "{ 1.52 1.71 1.80 }",
     boot: "1700086400\n{ sec = 1700000000, usec = 5 } Tue Nov 14 22:13:20 2023",
-    failedUnits: "",
-    failedUnitsUnknown: "",
     processes: "",
     df: `Filesystem 1024-blocks Used Available Capacity Mounted on
 /dev/disk3s1s1 1000 100 300 25% /
@@ -36,6 +32,8 @@ map auto_home 0 0 0 100% /System/Volumes/Data/home
   expect(rest).toEqual({
     system: "Darwin 23.1.0",
     isRoot: false,
+    isComplete: false,
+    stuckDaemons: [],
     cores: 8,
     load: [1.52, 1.71, 1.8],
     uptimeSeconds: 86_400,
@@ -101,34 +99,70 @@ gone.service not-found inactive dead gone.service\nqueue.service loaded activati
   ]);
 });
 
+test("a job is not part of a description, and a service that crashes in a loop has failed", () => {
+  const restarting = `loop.service  loaded activating auto-restart       Crash loop
+poll.service  loaded activating auto-restart       Clean loop`;
+  const { units, failedUnits } = parse({
+    failedUnits: restarting,
+    restarts: "Result=exit-code\nId=loop.service\n\nResult=success\nId=poll.service",
+    units: `${restarting}
+ok.service    loaded active     running            start of day
+slow.service  loaded activating start        start Slow start
+waits.service loaded inactive   dead         start Waits`,
+  });
+  expect(failedUnits).toMatchObject([{ name: "loop.service", fault: "restarting" }]);
+  expect(units.map(({ description, health }) => `${description}: ${health}`)).toEqual([
+    "Crash loop: failed",
+    "Clean loop: changing",
+    "Slow start: changing",
+    "Waits: changing",
+    "start of day: running",
+  ]);
+});
+
 test.each([
-  ["Up 3 hours (healthy)", "running", true],
-  ["Up 3 hours ago", "running", true],
-  ["Up 3 hours (unhealthy)", "failed", true],
-  ["Up 2 seconds (health: starting)", "changing", true],
-  ["Up 3 hours (Paused)", "changing", true],
-  ["paused", "changing", true],
-  ["Restarting (1) 4 seconds ago", "failed", true],
-  ["Exited (137) 1 day ago", "failed", false],
-  ["Exited (143) 1 day ago", "stopped", false],
-  ["Exited (0) 1 day ago (unhealthy)", "stopped", false],
-  ["Created", "stopped", false],
-])("a container that is %s counts as %s", (state, health, isUp) => {
-  const podman = `WARN[0000] a warning\n${"f".repeat(64)}|web/db,db|postgres:16|${state}`;
-  expect(parse({ podman }).containers.list).toMatchObject([{ name: "db", health, isUp }]);
+  ["Up 3 hours (healthy)", "", "running"],
+  ["Up 3 hours ago", "", "running"],
+  ["Up 3 hours (unhealthy)", "", "unhealthy"],
+  ["Up 2 seconds (health: starting)", "", "changing"],
+  ["Up 2 seconds ago (starting)", "", "changing"],
+  ["Up 3 hours (Paused)", "", "changing"],
+  ["Paused (unhealthy)", "", "changing"],
+  ["Restarting (1) 4 seconds ago", "", "restarting"],
+  ["Restarting (0) 4 seconds ago", "", "changing"],
+  ["Exited (1) 5 hours ago", "restart=on-failure interactive=false", "exited"],
+  ["Exited (1) 5 hours ago", "restart=no interactive=true", "stopped"],
+  ["Exited (1) 5 hours ago", "restart=no stoppedByUser", "stopped"],
+  ["Exited (2) 5 hours ago", "restart=unless-stopped", "stopped"],
+  ["Exited (128) 5 hours ago", "restart=always error", "notStarted"],
+  ["Exited (137) 5 hours ago", "restart=no", "stopped"],
+  ["Exited (137) 5 hours ago", "restart=no outOfMemory", "outOfMemory"],
+  ["Exited (143) 5 hours ago", "restart=no outOfMemory", "stopped"],
+  ["Exited (0) 5 hours ago (unhealthy)", "", "stopped"],
+  ["Created", "restart=no", "stopped"],
+  ["Created", "restart=no error", "notStarted"],
+  ["Dead", "", "failed"],
+])("a container that is %s [%s] counts as %s", (state, ending, expected) => {
+  const id = "f".repeat(12);
+  const podman = `WARN[0000] a warning\n${id}|db|postgres:16|${state}`;
+  const { list } = parse({ podman, podmanEndings: `${id} ${ending}` }).containers;
+  expect(list.map(({ name, fault, health }) => [name, fault ?? health])).toEqual([["db", expected]]);
 });
 
 test("ports are read from ss and from netstat, once for both versions of IP", () => {
   const ss = `Netid State Recv-Q Send-Q Local Address:Port Peer Address:PortProcess
 udp UNCONN 0 0 127.0.0.53%lo:53 0.0.0.0:*
+tcp LISTEN 0 511 *:3000 *:*
 tcp LISTEN 0 511 [::1]:9090 [::]:*
 tcp LISTEN 0 511 0.0.0.0:80 0.0.0.0:* users:(("nginx",pid=9,fd=6),("nginx",pid=8,fd=6))
 tcp LISTEN 0 511 [::]:80 [::]:* users:(("nginx",pid=9,fd=7))`;
   const netstat = `tcp 0 0 0.0.0.0:80 0.0.0.0:* LISTEN 8/nginx: master p
+tcp6 0 0 :::3000 :::* LISTEN -
 tcp6 0 0 :::80 :::* LISTEN 8/nginx: master p\ntcp6 0 0 ::1:9090 :::* LISTEN -\nudp 0 0 127.0.0.53:53 0.0.0.0:* -`;
   for (const ports of [ss, netstat]) {
     expect(parse({ ports }).ports).toEqual([
       { protocol: "tcp", address: "0.0.0.0", port: 80, program: "nginx" },
+      { protocol: "tcp", address: "*", port: 3000 },
       { protocol: "tcp", address: "::1", port: 9090 },
       { protocol: "udp", address: "127.0.0.53", port: 53 },
     ]);
@@ -136,6 +170,21 @@ tcp6 0 0 :::80 :::* LISTEN 8/nginx: master p\ntcp6 0 0 ::1:9090 :::* LISTEN -\nu
 });
 
 test("a process cannot reorder the text around its name", () => {
-  const { processes } = parse({ processes: "1 1 5 10 7 (a\u202eb\x1b)", commandLines: "PID\n7 eve x\u202ey" });
+  const { processes } = parse({ processes: "1 1 1 5 10 7 (a\u202eb\x1b)", commandLines: "PID\n7 eve x\u202ey" });
   expect(processes).toMatchObject([{ name: "a b", commandLine: "x y", cpu: undefined, memoryBytes: undefined }]);
+});
+
+test("a process that the last reading missed has an unknown CPU, and the script's helpers are not listed", () => {
+  const rows = ["0 60 0 1 9 1 (init)", "1 9000 0 2 9 2 (missed)", "1 20 0 990 9 3 (new)", "1 0 0 900 9 7 (sh)"];
+  const helpers = ["8 0 0 999 9 10 (cat)", "7 0 0 999 9 8 (sh)"];
+  const { processes } = parse(
+    { pid: "7", processUptime: "11.00", processes: [...rows, ...helpers].join("\n") },
+    { processUptime: "9.00", processes: "0 10 0 1 9 1 (init)\n1 0 0 900 9 7 (sh)" },
+  );
+  expect(processes.map(({ name, cpu }) => `${name} ${cpu}`)).toEqual([
+    "init 0.25",
+    "missed undefined",
+    "new 0.1",
+    "sh 0",
+  ]);
 });

@@ -8,7 +8,7 @@ const JOURNAL_GROUPS = ["systemd-journal", "adm", "wheel"];
 type Pair = [number, number];
 
 /** Reads the figures of the whole machine. Rates are measured from `before`, by the server's own clock. */
-export function parseSystem(parts: Parts, before: Parts): Omit<Sample, "takenAt"> {
+export function parseSystem(parts: Parts, before: Parts): Omit<Sample, "takenAt" | "isComplete" | "stuckDaemons"> {
   const seconds = (firstNumber(parts.uptime) ?? NaN) - (firstNumber(before.uptime) ?? NaN);
   const network = ratesOf(networkBytes(parts), networkBytes(before), seconds);
   const disks = ratesOf(diskBytes(parts), diskBytes(before), seconds);
