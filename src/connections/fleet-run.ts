@@ -5,7 +5,7 @@ import type { Host } from "~/store/hosts";
 import type { Connections } from "./connections";
 import { ConnectionFailure } from "./failure";
 import type { HostConnection } from "./host-connection";
-import type { Lease, LeaseOptions } from "./lease";
+import type { Lease, LeaseOptions, Purpose } from "./lease";
 import { Pause, retryDelay } from "./retry";
 import type { UnlockedKeys } from "./sign-in/login";
 
@@ -52,6 +52,7 @@ export class FleetRun<Result> {
     hosts: readonly Host[],
     private readonly work: HostWork<Result>,
     mostAtOnce = MOST_AT_ONCE,
+    private readonly purpose: Purpose = "job",
   ) {
     this.inTurn = pLimit(mostAtOnce);
     this.jobs = hosts.map((host) => ({
@@ -134,7 +135,7 @@ export class FleetRun<Result> {
   private leaseUntil(
     signal: AbortSignal,
     connection: HostConnection,
-    purpose: "job" | "jump",
+    purpose: Purpose,
     connect: LeaseOptions["connect"],
   ): Lease {
     const lease = connection.lease({ purpose, connect, unlockedKeys: this.unlockedKeys });
@@ -148,7 +149,7 @@ export class FleetRun<Result> {
     signal: AbortSignal,
   ): Promise<Lease> {
     throwIfAborted(signal);
-    const lease = this.leaseUntil(signal, connection, "job", connect);
+    const lease = this.leaseUntil(signal, connection, this.purpose, connect);
     try {
       await lease.whenOpen(signal);
       return lease;

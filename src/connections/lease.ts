@@ -4,7 +4,7 @@ import type { HostConnection } from "./host-connection";
 import type { UnlockedKeys } from "./sign-in/login";
 
 /** `files` is an open editor or a browser that acts as root. `job` is short work: a save, a deletion or a command. */
-export type Purpose = "tab" | "files" | "job" | "transfer" | "tunnel" | "jump";
+export type Purpose = "tab" | "files" | "job" | "overview" | "transfer" | "tunnel" | "jump";
 
 export interface LeaseOptions {
   purpose: Purpose;

@@ -77,6 +77,7 @@ test("it samples only while it is on screen, and disconnects after a while out o
 
   core.services.activity.emit("background");
   await pass(60_000);
+  expect([core.services.background.awake, core.connections.active()[0].hasWorkAtRisk]).toEqual([false, false]);
   core.services.activity.emit("active");
   expect(age()).toBeGreaterThan(60_000);
   expect(conditions()).toEqual(["web healthy"]);

@@ -78,7 +78,13 @@ export class Overview {
     if (this.watchedSince !== undefined) return;
     this.watchedSince = Date.now();
     clearTimeout(this.lingering);
-    this.run ??= new FleetRun(this.connections, this.hosts, (...work) => this.keepSampling(...work), Infinity);
+    this.run ??= new FleetRun(
+      this.connections,
+      this.hosts,
+      (...work) => this.keepSampling(...work),
+      Infinity,
+      "overview",
+    );
     this.retry((error) => isNetworkFailure(error) || hasCode(error, "cancelled"));
     for (const pause of this.pauses) pause.end();
     const { least, perHost, most } = PUBLISH_EVERY_MS;
@@ -107,7 +113,7 @@ export class Overview {
 
   /** Samples a host through any number of reconnects. */
   private async keepSampling(connection: HostConnection, signal: AbortSignal): Promise<never> {
-    const lease = connection.lease({ purpose: "job", connect: "never" });
+    const lease = connection.lease({ purpose: "overview", connect: "never" });
     const sampler = new Sampler(connection, signal);
     const pause = new Pause();
     const { id } = connection.host;

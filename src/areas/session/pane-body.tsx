@@ -20,8 +20,10 @@ interface PaneBodyProps {
 }
 
 export function PaneBody({ pane: { session, view }, visible, focused, onFocus }: PaneBodyProps) {
-  useSessionStatus(session);
+  const { state } = useSessionStatus(session);
   const { hasOpened, terminal } = session;
+  // Status does not wait for a new tab's shell when the host is already connected, as it is from the overview.
+  const isReady = hasOpened || (view === "status" && state === "connecting" && session.connection.ssh !== undefined);
   const mosh = visible ? session.shell?.mosh : undefined;
 
   return (
@@ -31,7 +33,7 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
       {mosh && view !== "terminal" ? <SshDownBanner session={session} /> : null}
       {visible && view === "terminal" ? <CopyRequestBanner session={session} /> : null}
       {/* The page loads beneath the cover, so that it has its size by the time the shell opens. */}
-      <View collapsable={false} aria-hidden={!hasOpened} className="flex-1">
+      <View collapsable={false} aria-hidden={!isReady} className="flex-1">
         {view === "terminal" ? (
           <TerminalView terminal={terminal} visible={visible} focused={focused && hasOpened} onFocus={onFocus} />
         ) : null}
@@ -39,11 +41,11 @@ export function PaneBody({ pane: { session, view }, visible, focused, onFocus }:
         {visible && view === "terminal" ? <TmuxHistoryBadge session={session} /> : null}
         {view === "files" && hasOpened ? <FilesPane session={session} /> : null}
         {view === "tunnels" ? <TunnelsPane session={session} /> : null}
-        {view === "status" && hasOpened ? (
+        {view === "status" && isReady ? (
           <StatusPane key={session.connection.id} session={session} visible={visible} />
         ) : null}
       </View>
-      {!hasOpened && visible ? (
+      {!isReady && visible ? (
         <View className="absolute inset-0 bg-ground">
           <SessionCover session={session} />
         </View>
