@@ -26,6 +26,8 @@ export interface Sftp {
   readonly canReplace: boolean;
   /** The server has copy-data. Without it, the bytes of `copyOnServer` come down to the engine and go up again. */
   readonly canCopyOnServer: boolean;
+  /** The server says how many files it can hold open, so any number of copies may be started at once. */
+  readonly statesLimits: boolean;
 
   realPath(path: RemotePath): Promise<RemotePath>;
   stat(path: RemotePath): Promise<RemoteStat>;
@@ -64,14 +66,19 @@ export interface Sftp {
   readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
   /** Where the server can flush a file to its disk, it has done so by the time this resolves. */
   writeFile(path: RemotePath, bytes: Uint8Array, how: WriteMode, signal?: AbortSignal): Promise<void>;
-  /** Opens an existing regular file for ranged reads and writes, in two round trips. The caller must close it. */
+  /** Opens an existing regular file for ranged reads, in two round trips. The caller must close it. */
   openFile(path: RemotePath, options?: OpenFileOptions, signal?: AbortSignal): Promise<OpenFile>;
   /**
-   * Copies a regular file between the server and the device, as it stood at the start. The source may grow meanwhile.
-   * One that shrinks or is rewritten is `sourceChanged`. `onProgress` fires at most ten times a second, and once more
-   * at the end. After a failure the caller resumes or removes the partial file, at once if it likes.
+   * Copies a regular file between the server and the device, up to the length that it had at the start. A download
+   * gets its source's time. That source may grow meanwhile, but any other change of size or time is `sourceChanged`.
+   * `onProgress` fires at most ten times a second, and once more at the end. After a failure the caller resumes or
+   * removes the partial file, at once if it likes.
    */
   copy(request: CopyRequest, onProgress: (checkpoint: CopyCheckpoint) => void, signal?: AbortSignal): Promise<void>;
+  /** Reads a file's first `length` bytes, and fails with `sourceChanged` unless the device's file starts with them. */
+  compare(path: RemotePath, localPath: string, length: number, signal?: AbortSignal): Promise<void>;
+  /** Gives the SHA-256, in hexadecimal, of the first `length` bytes of a device's file. A shorter one is `sourceChanged`. */
+  hashLocal(localPath: string, length: number, signal?: AbortSignal): Promise<string>;
   /** Gives the share of its size that a sample from the first `length` bytes of a device's file keeps when compressed. */
   sampleRatio(localPath: string, length: number): Promise<number>;
   /** Hints that `size` bytes will soon be copied up, so that the channels for them can open meanwhile. */
@@ -81,14 +88,12 @@ export interface Sftp {
 }
 
 export interface OpenFileOptions {
-  /** A gateway to object storage refuses this with `remoteFailure`. */
-  writable?: boolean;
   /** A listing has just shown that the path is a regular file. Knowing that saves a round trip. */
   listed?: boolean;
 }
 
 /**
- * An open file stays the same file when its path is renamed or replaced. A read or write moves at most 4 MiB, and takes
+ * An open file stays the same file when its path is renamed or replaced. A read moves at most 4 MiB, and takes
  * one round trip if the link holds that much. After `sftpEnded` the file has to be opened again.
  */
 export interface OpenFile {
@@ -96,7 +101,6 @@ export interface OpenFile {
   readonly stat: RemoteStat;
   /** Gives fewer than `length` bytes only at the end of the file. `stat` describes the file just after the read. */
   read(offset: number, length: number, signal?: AbortSignal): Promise<{ bytes: Uint8Array; stat: RemoteStat }>;
-  write(offset: number, bytes: Uint8Array, signal?: AbortSignal): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -106,7 +110,7 @@ export type CreateMode = "create" | "createPrivate";
 /** `overwrite` writes into the existing file and cuts it to length. */
 export type WriteMode = CreateMode | "overwrite";
 
-export type SftpExtensions = Pick<Sftp, "canReplace" | "canCopyOnServer">;
+export type SftpExtensions = Pick<Sftp, "canReplace" | "canCopyOnServer" | "statesLimits">;
 
 export interface RemoteStat {
   kind: "file" | "directory" | "symlink" | "special";
@@ -140,10 +144,16 @@ export interface CopyRequest {
   temporary?: boolean;
   /** A listing has just shown that a download's source is a regular file of this size. It saves a round trip. */
   listedSize?: number;
+  /** A download ends with `symlinkNotFollowed` if its source's real path is outside this folder. It costs no round trip. */
+  within?: RemotePath;
+  /** A download whose source has this `modifiedAt` or a later one `mayBeMixed`. */
+  recentFrom?: number;
+  /** Nothing is reported for this long. A copy that ends meanwhile costs one call of the engine, in place of four. */
+  quietMs?: number;
   /**
    * Continues the partial file of the copy that reported this, on any connection and after any delay. It fails with
-   * `sourceChanged` if the source has changed, the partial file is missing or differs from it, or the server cannot
-   * write into a file. The caller then removes the partial file and starts from zero.
+   * `sourceChanged` if the source's size or time forbids that, the partial file's last block is missing or differs, or
+   * the server cannot write into a file. The caller then removes the partial file and starts from zero.
    */
   resume?: CopyCheckpoint;
   /**
@@ -171,4 +181,9 @@ export interface CopyCheckpoint extends CopyProgress {
   sourceModifiedAt: number;
   /** A copy `through` a command has moved this many compressed bytes. */
   streamedBytes?: number;
+  /**
+   * The download's source has grown or has a recent time, so it may also have been written where it had already been
+   * read. The caller must compare the finished copy with it.
+   */
+  mayBeMixed?: boolean;
 }

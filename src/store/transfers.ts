@@ -6,7 +6,14 @@ const errorCodeSchema = z.custom<ErrorCode>((code) => typeof code === "string");
 
 const fileProgressSchema = z.object({
   /** This is the last `CopyCheckpoint` that the engine reported. */
-  checkpoint: z.object({ bytesDone: z.number(), bytesTotal: z.number(), sourceModifiedAt: z.number() }).optional(),
+  checkpoint: z
+    .object({
+      bytesDone: z.number(),
+      bytesTotal: z.number(),
+      sourceModifiedAt: z.number(),
+      mayBeMixed: z.boolean().optional(),
+    })
+    .optional(),
   /** The user has said yes to these questions about this version of the file that an upload replaces. */
   agreed: z.object({ version: z.string(), questions: z.array(z.string()) }).optional(),
   /** This says why a file of a folder was given up. */

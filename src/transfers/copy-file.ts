@@ -1,9 +1,16 @@
 import { hasCode } from "~/errors/app-error";
 import type { CopyCheckpoint, CopyRequest, Sftp } from "~/ssh/sftp";
 import type { FileProgress } from "~/store/transfers";
+import { checkCopy } from "./check-copy";
 import { copyCompressing, type Prospect } from "./compression/copy";
 import type { StoredTransfer } from "./stored-transfer";
 import type { Attempt } from "./transfer";
+
+/**
+ * A file that has changed this lately can change again with no new time. Times are in whole seconds, a write to mapped
+ * memory or over NFS shows late, and the two clocks may differ.
+ */
+const RECENT_SECONDS = 60;
 
 /** This is an attempt at one file, which may be one of a folder. */
 export interface FileAttempt extends Attempt {
@@ -15,7 +22,7 @@ export interface FileAttempt extends Attempt {
 }
 
 /** Copies a file from zero or from `request.resume`, and notes each checkpoint. Every transfer's bytes pass here. */
-export function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt): Promise<void> {
+export async function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt): Promise<void> {
   const { stored, progress } = attempt;
   if (progress.checkpoint && !request.resume) {
     // A later launch must not apply the old checkpoint to the new partial file.
@@ -24,12 +31,14 @@ export function copyFile(sftp: Sftp, request: CopyRequest, attempt: FileAttempt)
   }
   const onProgress = (checkpoint: CopyCheckpoint): void => {
     progress.checkpoint = checkpoint;
-    attempt.report({ bytesDone: checkpoint.bytesDone, bytesTotal: checkpoint.bytesTotal });
+    attempt.report({ bytesDone: checkpoint.bytesDone, bytesTotal: checkpoint.bytesTotal, isChecking: false });
   };
-  return copyCompressing(sftp, request, { ...attempt, onProgress });
+  const recentFrom = Math.floor(Date.now() / 1000) - RECENT_SECONDS;
+  await copyCompressing(sftp, { ...request, recentFrom }, { ...attempt, onProgress });
+  await checkCopy(sftp, request, progress.checkpoint!, attempt);
 }
 
-/** Goes on from the checkpoint if the engine finds both sides unchanged, and otherwise starts from zero. */
+/** Goes on from the checkpoint if both sides prove unchanged, and otherwise starts from zero. */
 export async function resumeFile(
   sftp: Sftp,
   request: CopyRequest,

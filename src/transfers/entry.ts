@@ -112,7 +112,7 @@ export class Entry {
       throwIfAborted(signal);
       access.requireServer((stored.record.hostKey ??= access.connection.hostKey));
       this.speedometer = new Speedometer();
-      this.change({ state: "running", waitingFor: undefined });
+      this.change({ state: "running", waitingFor: undefined, isChecking: false });
       const bytesBefore = this.transfer.bytesDone;
       try {
         return await this.job.run({ access, signal, isResumed, report });

@@ -5,8 +5,8 @@ import type { StoredTransfer } from "./stored-transfer";
 
 export type TransferState = "queued" | "running" | "done" | "failed" | "cancelled";
 
-/** A folder has `files` once it has been listed. */
-export type TransferProgress = TransferRecord["shown"];
+/** A folder has `files` once it has been listed. A file `isChecking` while its copy is compared with its source. */
+export type TransferProgress = TransferRecord["shown"] & { isChecking?: boolean };
 
 /** This is one row of the queue, as it stood at one moment. */
 export interface Transfer extends TransferProgress, Pick<TransferRecord, "id" | "direction" | "isFolder" | "alone"> {

@@ -159,7 +159,7 @@ describeSftpContract("SFTP", (open) => {
       for (const direction of ["up", "down"] as const) {
         const reports: CopyProgress[] = [];
         const request = { direction, remotePath: `${remote}/${size}`, localPath: `${local}/${direction}-${size}` };
-        await sftp.copy(request, (progress) => reports.push(progress));
+        await sftp.copy({ ...request, quietMs: size < 5000 ? 60_000 : 1 }, (progress) => reports.push(progress));
         expect(reports.at(-1)).toMatchObject({ bytesDone: size, bytesTotal: size });
       }
       expect(bytes.equals(device.get(`${local}/down-${size}`)!)).toBe(true);
@@ -167,14 +167,12 @@ describeSftpContract("SFTP", (open) => {
     await Promise.all([0, 1, 4096, 32_769, 9_000_001].map(roundTrip));
   });
 
-  it("reads and writes ranges of an open file, which keeps to it through a rename", async () => {
+  it("reads ranges of an open file, which keeps to it through a rename", async () => {
     const { sftp, remote } = await open();
     await write(sftp, `${remote}/log`, "0123456789");
-    const [reader, writer] = await Promise.all(
-      [{ listed: true }, { writable: true }].map((options) => sftp.openFile(`${remote}/log`, options)),
-    );
+    const reader = await sftp.openFile(`${remote}/log`, { listed: true });
     await sftp.rename(`${remote}/log`, `${remote}/log.1`);
-    await writer.write(8, Buffer.from("-more"));
+    await sftp.writeFile(`${remote}/log.1`, Buffer.from("01234567-more"), "overwrite");
 
     const ranges = await Promise.all([reader.read(2, 3), reader.read(6, 100), reader.read(99, 1), reader.read(0, 0)]);
     expect(ranges.map(({ bytes }) => Buffer.from(bytes).toString())).toEqual(["234", "67-more", "", ""]);
@@ -219,6 +217,16 @@ describeSftpContract("SFTP", (open) => {
     await fails(sftp.copy({ ...request, ...elsewhere, resume: last }, ignore), "sourceChanged");
   });
 
+  it("compares and hashes the start of a device's file", async () => {
+    const { sftp, remote, local, device } = await open();
+    await write(sftp, `${remote}/file`, "abcdef");
+    device.set(`${local}/file`, Buffer.from("abc-"));
+    await sftp.compare(`${remote}/file`, `${local}/file`, 3);
+    for (const length of [4, 7]) await fails(sftp.compare(`${remote}/file`, `${local}/file`, length), "sourceChanged");
+    expect(await sftp.hashLocal(`${local}/file`, 3)).toMatch(/^ba7816bf8f01cfea.{48}$/);
+    await fails(sftp.hashLocal(`${local}/file`, 5), "sourceChanged");
+  });
+
   it("never copies over a file on either side", async () => {
     const { sftp, remote, local, device } = await open();
     const paths = { remotePath: `${remote}/file`, localPath: `${local}/file` };
@@ -251,6 +259,7 @@ describeSftpContract("SFTP", (open) => {
       sftp.list(remote, ignore, controller.signal),
       sftp.readFile(request.remotePath, 10, controller.signal),
       sftp.copy(request, ignore, controller.signal),
+      sftp.copy({ ...request, localPath: `${local}/quiet`, quietMs: 600_000 }, ignore, controller.signal),
     ];
     const end = { cancelled: () => controller.abort(), closed: () => sftp.close(), connectionLost: drop }[code];
     await Promise.all([...calls.map((call) => fails(call, code)), end()]);

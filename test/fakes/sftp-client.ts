@@ -1,6 +1,8 @@
+import { createHash } from "node:crypto";
 import { crc32 } from "node:zlib";
 
 import { AppError } from "~/errors/app-error";
+import { isWithin } from "~/ssh/remote-path";
 import type { CopyRequest, RemotePath, Sftp, SftpExtensions } from "~/ssh/sftp";
 
 import { type FakeAccount, statOf } from "./sftp-account";
@@ -29,11 +31,12 @@ export function createFakeClient(
       step({ method, path }, () => effect(path, ...rest));
 
   /** Opens both ends of a copy. The device's files have no times, so a checksum stands in for one. */
-  function startCopy({ direction, remotePath, localPath, how = "create", resume }: CopyRequest) {
+  function startCopy({ direction, remotePath, localPath, how = "create", resume, within }: CopyRequest) {
     if (direction === "down") {
       if (device.has(localPath) !== Boolean(resume)) throw new AppError(resume ? "sourceChanged" : "localFileFailed");
       if (!resume) device.set(localPath, new Uint8Array());
       const node = account.open(remotePath, "read");
+      if (within && !isWithin(within, account.realPath(remotePath))) throw new AppError("symlinkNotFollowed");
       const write = (bytes: Uint8Array) => void device.set(localPath, bytes.slice());
       return { source: () => node.bytes, sourceModifiedAt: node.modifiedAt, partial: device.get(localPath)!, write };
     }
@@ -42,6 +45,12 @@ export function createFakeClient(
     const node = resume ? openPartial(remotePath) : account.create(remotePath, "file", NEW_FILE_MODES[how]);
     const write = (bytes: Uint8Array) => account.write(node, bytes);
     return { source, sourceModifiedAt: crc32(source()), partial: node.bytes, write };
+  }
+
+  function startOf(localPath: string, length: number) {
+    const bytes = device.get(localPath);
+    if (!bytes || bytes.length < length) throw new AppError(bytes ? "sourceChanged" : "localFileFailed");
+    return bytes.subarray(0, length);
   }
 
   function openPartial(path: RemotePath) {
@@ -55,6 +64,7 @@ export function createFakeClient(
   return {
     canReplace,
     canCopyOnServer,
+    statesLimits: false,
     realPath: once("realPath", (path) => account.realPath(path)),
     stat: once("stat", (path) => account.stat(path, true)),
     lstat: once("lstat", (path) => account.stat(path, false)),
@@ -114,30 +124,29 @@ export function createFakeClient(
 
     async expectUpload() {},
 
+    async compare(path, localPath, length, signal) {
+      const { bytes } = await step({ method: "compare", path }, () => account.open(path, "read"), signal);
+      if (!startsWith(bytes, startOf(localPath, length))) throw new AppError("sourceChanged");
+    },
+
+    hashLocal: async (localPath, length) => createHash("sha256").update(startOf(localPath, length)).digest("hex"),
+
     /** Nothing shrinks here, since the fake has no compressor to run. */
     sampleRatio: async () => 1,
 
-    async openFile(path, { writable } = {}, signal) {
+    async openFile(path, _options, signal) {
       let closed = false;
       const next = async <Result>(effect: () => Result, signal?: AbortSignal) => {
         if (closed) throw new AppError("closed");
         return step({ method: "openFile", path }, effect, signal);
       };
-      const node = await next(() => account.open(path, writable ? "write" : "read"), signal);
+      const node = await next(() => account.open(path, "read"), signal);
       return {
         stat: statOf(node),
         read: (offset, length, signal) =>
           next(() => {
             if (offset < 0 || length > MAX_RANGE) throw new AppError("badRequest");
             return { bytes: node.bytes.slice(offset, offset + length), stat: statOf(node) };
-          }, signal),
-        write: (offset, bytes, signal) =>
-          next(() => {
-            if (!writable) throw new AppError("remoteFailure");
-            const start = new Uint8Array(offset + bytes.length);
-            start.set(node.bytes.subarray(0, offset));
-            start.set(bytes, offset);
-            account.write(node, start);
           }, signal),
         close: async () => void (closed = true),
       };

@@ -48,6 +48,8 @@ async function connect(starting, link = LINK) {
   }
 
   async function download(remote) {
+    // A file that has only just changed would be checked once it has arrived.
+    await (await world.browser.access.sftp()).setModifiedAt(remote, 1e9);
     const row = await run((access) => transfers.download(access, [{ path: remote, size: LOG.length }]));
     await transfers.share(row.id);
     return { ...row, bytes: row.state === "done" ? fs.readFileSync(services.files.shared.pop()) : undefined };

@@ -7,7 +7,7 @@ import { secondsLeft, type Transfer } from "~/transfers/transfer";
 export function TransferProgress({ transfer, name }: { transfer: Transfer; name: string }) {
   const { t } = useTranslation();
   const { bytes } = useFormat();
-  const { bytesDone, bytesTotal, bytesPerSecond, cancelling, isFolder, files } = transfer;
+  const { bytesDone, bytesTotal, bytesPerSecond, cancelling, isChecking, isFolder, files } = transfer;
   const left = secondsLeft(transfer);
 
   function timeLeft(total: number) {
@@ -16,6 +16,7 @@ export function TransferProgress({ transfer, name }: { transfer: Transfer; name:
   }
 
   if (isFolder && !files && !cancelling) return <DetailLine text={t("transfers.listing")} />;
+  if (isChecking && !cancelling) return <ProgressBar label={name} fraction={1} figure={t("transfers.checking")} />;
   return (
     <>
       <DetailLine

@@ -7,7 +7,6 @@ import type {
   RemoteEntry,
   RemotePath,
   RemoteStat,
-  SftpExtensions,
   WriteMode,
 } from "../sftp";
 import type * as Ssh from "../transport";
@@ -76,9 +75,9 @@ export interface Methods {
   "keys.encrypt": (params: { privateKey: string; passphrase: string }) => KeyInfo & { privateKey: string };
   "keys.derive": (params: { passphrase: string; salt: Base64 } & Argon2Settings) => Base64;
 
-  "sftp.open": (params: { launch?: Ssh.Launch }) => Opened & SftpExtensions;
+  "sftp.open": (params: { launch?: Ssh.Launch }) => Opened & { extensions: Record<string, string> };
   "sftp.list": (params: AtPath) => Opened<RemoteEntry[]>;
-  "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint>;
+  "sftp.copy": (params: CopyRequest) => Opened<CopyCheckpoint> | { last: CopyCheckpoint };
   "sftp.realPath": (params: AtPath) => RemotePath;
   "sftp.stat": (params: AtPath) => RemoteStat;
   "sftp.lstat": (params: AtPath) => RemoteStat;
@@ -87,6 +86,8 @@ export interface Methods {
   "sftp.readFile": (params: AtPath<{ limit: number }>) => Base64;
   "sftp.writeFile": (params: AtPath<{ bytes: Base64; how: WriteMode }>) => void;
   "sftp.sampleRatio": (params: { localPath: string; length: number }) => number;
+  "sftp.hashLocal": (params: { localPath: string; length: number }) => string;
+  "sftp.compare": (params: AtPath<{ localPath: string; length: number }>) => void;
   "sftp.expectUpload": (params: { size: number }) => void;
   "sftp.flush": (params: AtPath) => void;
   "sftp.makeDirectory": (params: AtPath<{ mode: number }>) => void;
@@ -101,5 +102,4 @@ export interface Methods {
   "sftp.setModifiedAt": (params: AtPath<{ modifiedAt: number }>) => void;
   "sftp.openFile": (params: AtPath<OpenFileOptions>) => Opened & { stat: RemoteStat };
   "file.read": (params: { offset: number; length: number }) => { bytes: Base64; stat: RemoteStat };
-  "file.write": (params: { offset: number; bytes: Base64 }) => void;
 }

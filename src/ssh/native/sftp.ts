@@ -5,26 +5,28 @@ import type { EngineObject } from "./engine-object";
 import type { Opened } from "./methods";
 
 export async function openSftp(connection: EngineObject, { launch }: SftpOptions): Promise<Sftp> {
-  const { handle, ...abilities } = await connection.call("sftp.open", { launch });
+  const { handle, extensions } = await connection.call("sftp.open", { launch });
   const sftp = connection.at({ handle });
 
   /** Reads a long job's results until it is over. Closing it waits for it to stop. */
   async function runJob<Result>(
-    starting: Promise<Opened<Result>>,
+    started: Opened<Result>,
     onResult: (result: Result) => void,
     signal?: AbortSignal,
   ): Promise<void> {
-    const job = sftp.at(await starting);
+    const job = sftp.at(started);
     await job.readEach(onResult, signal).finally(() => job.close());
   }
 
   return {
-    ...abilities,
+    canReplace: extensions["posix-rename@openssh.com"] === "1",
+    canCopyOnServer: extensions["copy-data"] === "1",
+    statesLimits: extensions["limits@openssh.com"] === "1",
     realPath: (path) => sftp.call("sftp.realPath", { path }),
     stat: (path) => sftp.call("sftp.stat", { path }),
     lstat: (path) => sftp.call("sftp.lstat", { path }),
     readLink: (path) => sftp.call("sftp.readLink", { path }),
-    list: (path, onEntries, signal) => runJob(sftp.call("sftp.list", { path }, signal), onEntries, signal),
+    list: async (path, onEntries, signal) => runJob(await sftp.call("sftp.list", { path }, signal), onEntries, signal),
     makeDirectory: (path, mode = 0o777) => sftp.call("sftp.makeDirectory", { path, mode }),
     makeSymlink: (path, to) => sftp.call("sftp.makeSymlink", { path, to }),
     removeDirectory: (path) => sftp.call("sftp.removeDirectory", { path }),
@@ -49,11 +51,16 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
           const { bytes, stat } = await file.call("file.read", { offset, length }, signal);
           return { bytes: toUint8Array(bytes), stat };
         },
-        write: (offset, bytes, signal) => file.call("file.write", { offset, bytes: fromUint8Array(bytes) }, signal),
         close: () => file.close(),
       };
     },
-    copy: (request, onProgress, signal) => runJob(sftp.call("sftp.copy", request, signal), onProgress, signal),
+    async copy(request, onProgress, signal) {
+      const started = await sftp.call("sftp.copy", request, signal);
+      if ("last" in started) onProgress(started.last);
+      else await runJob(started, onProgress, signal);
+    },
+    compare: (path, localPath, length, signal) => sftp.call("sftp.compare", { path, localPath, length }, signal),
+    hashLocal: (localPath, length, signal) => sftp.call("sftp.hashLocal", { localPath, length }, signal),
     sampleRatio: (localPath, length) => sftp.call("sftp.sampleRatio", { localPath, length }),
     expectUpload: (size) => sftp.call("sftp.expectUpload", { size }),
     close: () => sftp.close(),
