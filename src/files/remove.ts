@@ -3,9 +3,9 @@ import { hasCode } from "~/errors/app-error";
 import { joinPath } from "~/ssh/remote-path";
 import type { RemotePath, RemoteStat, Sftp } from "~/ssh/sftp";
 
-const REMOVALS_IN_FLIGHT = 128;
+const REMOVALS_IN_FLIGHT = 512;
 /** Each holds a handle on the server, and its names in memory. */
-const FOLDERS_AT_ONCE = 32;
+const FOLDERS_AT_ONCE = 128;
 const REPORT_EVERY_MS = 100;
 
 interface EntryToRemove {

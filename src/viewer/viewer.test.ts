@@ -8,7 +8,7 @@ afterEach(() => vi.useRealTimers());
 
 async function view(content, path = "/logs/app.log") {
   const world = await connectToFakeFiles();
-  world.server.script.exec = async () => ({ exitCode: 1 });
+  world.server.script.onCommand = (command) => command.exit(1);
   world.disk.file(path, content);
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] });
   const file = world.disk.find(path);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
 import { AppError } from "~/errors/app-error";
 import { createTestCore, reaches } from "./core";
-import { runFileCommand } from "./file-commands";
+import { playFileCommand } from "./file-commands";
 import { FakeSftpServer } from "./sftp";
 
 export const bytesOf = (text) => new TextEncoder().encode(text);
@@ -75,7 +75,7 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
   const host = await core.addHost();
   const server = addServer("web.test", {
     sftp: oncePerConnection(sftp),
-    exec: async (command) => runFileCommand(sftp.disk, command),
+    onCommand: (command) => playFileCommand(sftp.disk, command),
   });
 
   function addServer(name, script) {

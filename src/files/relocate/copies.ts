@@ -1,7 +1,7 @@
 import type { RemotePath } from "~/ssh/sftp";
 
 /** This many entries are worked on at once, so that they share round trips. */
-export const ENTRIES_AT_ONCE = 128;
+export const ENTRIES_AT_ONCE = 512;
 
 /** `from` is copied, with all that it holds, to `to`. Nothing has that name yet. */
 export interface Copy {

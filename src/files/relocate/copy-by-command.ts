@@ -11,9 +11,9 @@ const MOST_SERVER_TEXT = 300;
 /** The source of a move counts as changed if its listing does. Only GNU and BusyBox have `--full-time`. */
 const FUNCTIONS = [
   'kilobytes() { set -- $(du -skc "$@" | tail -n 1); echo ${1:-0}; }',
-  'digest() { [ -z "$moving" ] || { ls -lnAR --full-time "$1" || ls -lnAR "$1"; } | grep -v ^total | cksum; }',
-  'tell() { said=$2; [ "$said" != whole ] || [ "$3" = "$(digest "$4")" ] || said=changed',
-  'printf "whelk-copy %s %s\\n" $1 "$said" | head -n 1; }',
+  'digest() { { ls -lnAR --full-time "$1" || ls -lnAR "$1"; } | grep -v ^total | cksum; }',
+  'is_stale() { [ "$1" = whole ] && [ "$2" != "$(digest "$3")" ]; }',
+  'tell() { if [ "$2" = whole ]; then echo whelk-copy $1 whole; else printf "whelk-copy %s %s\\n" $1 "$2" | head -n 1; fi; }',
 ];
 
 /** These are the ends of `cp`'s messages in the C locale. */
@@ -67,21 +67,24 @@ export async function copyByCommand(
 
 /** The script removes its copies when it is stopped, so a lost connection leaves nothing behind. */
 function scriptFor(copies: readonly Copy[], isMove: boolean): string {
-  const variables: Variables = { moving: isMove ? "yes" : "" };
+  const variables: Variables = {};
   for (const [index, { from, to }] of copies.entries()) {
     Object.assign(variables, { [`from${index}`]: from, [`to${index}`]: to });
   }
   const each = (step: (index: number) => string): string[] => copies.map((_, index) => step(index));
   const all = (side: keyof Copy): string => each((n) => `"$${side}${n}"`).join(" ");
+  const ifMove = (steps: string[]): string[] => (isMove ? steps : []);
   const report = `while echo whelk-progress $(kilobytes ${all("to")}) $total; do sleep 1 >/dev/null; done`;
   const work = [
     "exec 2>/dev/null",
     ...FUNCTIONS,
     `{ total=$(kilobytes ${all("from")}); ${report}; } & meter=$! `,
-    ...each((n) => `before${n}=$(digest "$from${n}"); said${n}=$(cp -a "$from${n}" "$to${n}" 2>&1) && said${n}=whole`),
-    `[ -z "$moving" ] || sync -f ${all("to")} || sync`,
+    ...ifMove(each((n) => `before${n}=$(digest "$from${n}")`)),
+    ...each((n) => `said${n}=$(cp -a "$from${n}" "$to${n}" 2>&1) && said${n}=whole`),
+    ...ifMove([`sync -f ${all("to")} || sync`]),
     // The sources are compared last, since the first may change while the others are being copied.
-    ...each((n) => `tell ${n} "$said${n}" "$before${n}" "$from${n}"`),
+    ...ifMove(each((n) => `is_stale "$said${n}" "$before${n}" "$from${n}" && said${n}=changed`)),
+    ...each((n) => `tell ${n} "$said${n}"`),
     "kill $meter; exit 0",
   ];
   const discard = `find ${all("to")} -type d -exec chmod u+rwx {} +; rm -rf ${all("to")}; exit 1`;

@@ -1,4 +1,4 @@
-import pLimit from "p-limit";
+import pLimit, { type LimitFunction } from "p-limit";
 import { AppError, throwIfAborted } from "~/errors/app-error";
 import { joinPath, pathNames } from "~/ssh/remote-path";
 import type { RemoteStat, Sftp } from "~/ssh/sftp";
@@ -10,13 +10,16 @@ import { type Copy, type CopyOptions, ENTRIES_AT_ONCE, type EntryFailure } from 
 const MOST_DEPTH = 128;
 /** Files of this size are copied one at a time, and their progress is asked for. */
 const LARGE_FILE_BYTES = 1024 * 1024;
-/** Each smaller file holds two handles on the server while it is copied. */
-const FILES_AT_ONCE = 64;
+/** Each smaller file holds two handles while it is copied, and macOS gives a server 256. */
+const FILES_AT_ONCE = 120;
 const ASK_SIZE_EVERY_MS = 1000;
 
 type TreeEntry = Copy & RemoteStat;
 /** A tree lists its entries by depth. */
 type Tree = TreeEntry[][];
+
+/** All the copies of a batch share these limits. */
+type Turns = Record<"any" | "withHandles" | "large", LimitFunction>;
 
 /** This class copies one entry with SFTP alone. It keeps modes, times and symlinks, and owners where it may. */
 class TreeCopy {
@@ -26,10 +29,11 @@ class TreeCopy {
   constructor(
     private readonly sftp: Sftp,
     private readonly copy: Copy,
-    private readonly inTurn: (entry: Partial<RemoteStat>, work: () => Promise<unknown>) => Promise<unknown>,
+    private readonly turns: Turns,
+    private readonly signal: AbortSignal,
   ) {}
 
-  async list(signal: AbortSignal): Promise<Tree> {
+  async list(): Promise<Tree> {
     const tree: Tree = [];
     let level: TreeEntry[] = [];
     await this.forEach([this.copy], async (top) => level.push({ ...top, ...(await this.sftp.lstat(top.from)) }));
@@ -38,7 +42,7 @@ class TreeCopy {
       const below: TreeEntry[] = [];
       await this.forEach(level.filter(isFolder), async ({ from, to }) => {
         if (pathNames(from).length > MOST_DEPTH) throw new AppError("folderTooLarge");
-        for (const child of await listEntries(this.sftp, from, signal)) {
+        for (const child of await this.turns.withHandles(() => listEntries(this.sftp, from, this.signal))) {
           below.push({ ...child, from: joinPath(from, child.name), to: joinPath(to, child.name) });
         }
       });
@@ -47,21 +51,22 @@ class TreeCopy {
     return tree;
   }
 
-  async write(signal: AbortSignal, onBytes: (added: number) => void): Promise<void> {
-    for (const level of this.tree) await this.forEach(level, (entry) => this.create(entry, onBytes, signal));
+  async write(onBytes: (added: number) => void): Promise<void> {
+    for (const level of this.tree) await this.forEach(level, (entry) => this.create(entry, onBytes));
   }
 
-  async finish({ isMove, signal }: CopyOptions): Promise<void> {
-    if (isMove) await this.requireUnchanged(signal);
+  async finish(isMove: boolean): Promise<void> {
+    if (isMove) await this.requireUnchanged();
+    await this.forEach(this.tree.flat().filter(isFile), (entry) => this.copyAttributes(entry));
     // A folder gets its mode and time last, since filling it needs the one and changes the other.
     for (const level of [...this.tree].reverse()) {
       await this.forEach(level.filter(isFolder), (entry) => this.copyAttributes(entry));
     }
   }
 
-  private async create(entry: TreeEntry, onBytes: (added: number) => void, signal: AbortSignal): Promise<void> {
+  private async create(entry: TreeEntry, onBytes: (added: number) => void): Promise<void> {
     const { sftp } = this;
-    const { kind, from, to, size, mode } = entry;
+    const { kind, from, to } = entry;
     if (kind === "special") throw new AppError("notRegularFile");
     if (kind === "symlink") return sftp.makeSymlink(to, await sftp.readLink(from));
     if (kind === "directory") {
@@ -69,7 +74,14 @@ class TreeCopy {
       // The server's umask may have taken the owner's rights too.
       return sftp.chmod(to, 0o700).catch(ifRefused);
     }
+    await this.turns[isLarge(entry) ? "large" : "withHandles"](
+      async () => this.failure ?? this.copyFile(entry, onBytes),
+    );
+  }
 
+  private async copyFile(entry: TreeEntry, onBytes: (added: number) => void): Promise<void> {
+    const { sftp, signal } = this;
+    const { from, to, size, mode } = entry;
     let counted = 0;
     function count(bytes: number): void {
       const added = Math.max(Math.min(bytes, size) - counted, 0);
@@ -87,7 +99,6 @@ class TreeCopy {
       .copyOnServer(from, to, mode & 0o004 ? "create" : "createPrivate", signal)
       .finally(() => clearInterval(timer));
     count(size);
-    await this.copyAttributes(entry);
   }
 
   private async copyAttributes({ to, uid, gid, mode, modifiedAt }: TreeEntry): Promise<void> {
@@ -98,23 +109,26 @@ class TreeCopy {
     await sftp.chmod(to, made?.uid === uid && made.gid === gid ? mode : mode & ~0o6000).catch(ifRefused);
   }
 
-  private async requireUnchanged(signal: AbortSignal): Promise<void> {
+  private async requireUnchanged(): Promise<void> {
     const version = ({ from, size, modifiedAt }: TreeEntry): string => `${size} ${modifiedAt} ${from}`;
     const copied = new Set(this.tree.flat().map(version));
-    const changed = (await this.list(signal)).flat().findLast((entry) => !copied.has(version(entry)));
+    const changed = (await this.list()).flat().findLast((entry) => !copied.has(version(entry)));
     if (changed) this.failure ??= { path: changed.from, error: new AppError("sourceChanged") };
   }
 
   /** Starts nothing after the first failure, and waits for all that is in flight. */
-  private async forEach<Entry extends Copy & Partial<RemoteStat>>(
+  private async forEach<Entry extends Copy>(
     entries: readonly Entry[],
     work: (entry: Entry) => Promise<unknown>,
   ): Promise<void> {
-    await pLimit(ENTRIES_AT_ONCE).map(entries, (entry) =>
-      this.inTurn(entry, async () => this.failure ?? work(entry)).catch((error: unknown) => {
+    await this.turns.any.map(entries, async (entry) => {
+      try {
+        throwIfAborted(this.signal);
+        if (!this.failure) await work(entry);
+      } catch (error) {
         this.failure ??= { path: entry.from, error };
-      }),
-    );
+      }
+    });
   }
 }
 
@@ -127,23 +141,16 @@ export async function copyBySftp(
   copies: readonly Copy[],
   options: CopyOptions,
 ): Promise<Map<Copy, EntryFailure | undefined>> {
-  const [smallInTurn, largeInTurn] = [pLimit(FILES_AT_ONCE), pLimit(1)];
-  const inTurn = (entry: Partial<RemoteStat>, work: () => Promise<unknown>): Promise<unknown> =>
-    (isLarge(entry) ? largeInTurn : smallInTurn)(() => {
-      throwIfAborted(options.signal);
-      return work();
-    });
-  const jobs = copies.map((copy) => new TreeCopy(sftp, copy, inTurn));
-  await Promise.all(jobs.map(async (job) => (job.tree = await job.list(options.signal))));
+  const turns = { any: pLimit(ENTRIES_AT_ONCE), withHandles: pLimit(FILES_AT_ONCE), large: pLimit(1) };
+  const jobs = copies.map((copy) => new TreeCopy(sftp, copy, turns, options.signal));
+  await Promise.all(jobs.map(async (job) => (job.tree = await job.list())));
 
-  const files = jobs.flatMap(({ tree }) => tree.flat()).filter(({ kind }) => kind === "file");
+  const files = jobs.flatMap(({ tree }) => tree.flat()).filter(isFile);
   const bytesTotal = files.reduce((sum, { size }) => sum + size, 0);
   let bytesDone = 0;
-  await Promise.all(
-    jobs.map((job) => job.write(options.signal, (added) => options.onProgress((bytesDone += added), bytesTotal))),
-  );
+  await Promise.all(jobs.map((job) => job.write((added) => options.onProgress((bytesDone += added), bytesTotal))));
   // The sources are compared last, since the first may change while the others are being copied.
-  await Promise.all(jobs.map((job) => job.finish(options)));
+  await Promise.all(jobs.map((job) => job.finish(options.isMove)));
   return new Map(copies.map((copy, index) => [copy, jobs[index]!.failure]));
 }
 
@@ -151,6 +158,10 @@ function isFolder({ kind }: RemoteStat): boolean {
   return kind === "directory";
 }
 
-function isLarge({ kind, size = 0 }: Partial<RemoteStat>): boolean {
-  return kind === "file" && size >= LARGE_FILE_BYTES;
+function isFile({ kind }: RemoteStat): boolean {
+  return kind === "file";
+}
+
+function isLarge({ size }: RemoteStat): boolean {
+  return size >= LARGE_FILE_BYTES;
 }

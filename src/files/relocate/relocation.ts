@@ -13,8 +13,8 @@ import { copyBySftp } from "./copy-by-sftp";
 import type { Step } from "./plan";
 import { removeTree, renameOver, requireReplaceable, temporaryPathBeside } from "./replace";
 
-/** One command copies this many entries. */
-const COPIES_PER_ROUND = 100;
+/** One command copies this many entries. Their paths have to fit into its environment. */
+const COPIES_PER_ROUND = 250;
 
 export interface RelocationProgress {
   /** These count entries. The total grows when a folder is merged into another. */

@@ -11,20 +11,22 @@ const OTHER_BITS = 0o007;
 /** This much of who may use a file is known to SFTP. */
 export type Permissions = Pick<RemoteStat, "mode" | "uid" | "gid">;
 
-const FOREIGN_OWNER_EXIT_CODE = 90;
+const EXIT_CODES = { copied: 0, foreignOwner: 90, writable: 91 } as const;
 
 const COPY_ATTRIBUTES = [
   "export LC_ALL=C",
   'same() { [ "$(stat -c "$1" "$target")" = "$(stat -c "$1" "$temporary")" ]; }',
   'marks() { ls -ld "$1" | head -c 11; }',
+  `give_up() { [ -w "$target" ] && exit ${EXIT_CODES.writable}; exit 1; }`,
+  '[ -O "$temporary" ] || exit 1',
   // A rename would leave the file's other hard links with the old contents.
-  '[ -O "$temporary" ] && [ "$(stat -c %h "$target")" = 1 ] || exit 1',
+  '[ "$(stat -c %h "$target")" = 1 ] || give_up',
   // Before 8.17, --attributes-only emptied its destination.
-  'cp --version | grep -Eq "GNU coreutils. (8[.](1[7-9]|[2-9][0-9])|9|[1-9][0-9])" || exit 1',
+  'cp --version | grep -Eq "GNU coreutils. (8[.](1[7-9]|[2-9][0-9])|9|[1-9][0-9])" || give_up',
   'same %u:%g || chown --reference="$target" "$temporary"',
-  `same %u:%g || exit ${FOREIGN_OWNER_EXIT_CODE}`,
+  `same %u:%g || exit ${EXIT_CODES.foreignOwner}`,
   // Naming xattr as well as all makes an attribute that cannot be copied an error.
-  'cp --attributes-only --preserve=all --preserve=xattr --no-preserve=timestamps "$target" "$temporary" || exit 1',
+  'cp --attributes-only --preserve=all --preserve=xattr --no-preserve=timestamps "$target" "$temporary" || give_up',
   // cp says nothing of an SELinux label that it could not set, or of an ACL that the folder handed down.
   'same "%a %C" && [ "$(marks "$target")" = "$(marks "$temporary")" ]',
 ].join("; ");
@@ -34,18 +36,18 @@ const LACKS_ACL = 'ls --version | grep -q coreutils && ls -ldL "$path" | head -c
 
 /**
  * Has the server give `temporary` the owner, mode, ACL, extended attributes and SELinux label of `target`. Only after
- * `copied` does a rename change nothing but the contents.
+ * `copied` does a rename change nothing but the contents. `writable` is `notCopied` for a file that can be written in place.
  */
 export async function copyAttributes(
   commands: FileCommands | undefined,
   target: RemotePath,
   temporary: RemotePath,
-): Promise<"copied" | "foreignOwner" | "notCopied"> {
+): Promise<keyof typeof EXIT_CODES | "notCopied"> {
   const result = await commands?.run(COPY_ATTRIBUTES, { target, temporary }).catch((error: unknown) => {
     if (!hasCode(error, "noChannel")) throw error;
   });
-  if (result?.exitCode === 0) return "copied";
-  return result?.exitCode === FOREIGN_OWNER_EXIT_CODE ? "foreignOwner" : "notCopied";
+  const outcomes = Object.keys(EXIT_CODES) as (keyof typeof EXIT_CODES)[];
+  return outcomes.find((outcome) => EXIT_CODES[outcome] === result?.exitCode) ?? "notCopied";
 }
 
 /** Resolves with false when the server refuses. Call it before `setMode`, since it clears setuid. */

@@ -21,6 +21,12 @@ const OVERWRITE = 'LC_ALL=C cat <"$temporary" >"$target" || { cat <"$backup" >"$
 /** `temporary` holds the new contents, by which a rollback tells its own half-written file from somebody's later work. */
 export type SavePaths = Record<"target" | "temporary" | "backup", RemotePath>;
 
+export interface Overwrite {
+  /** This step writes the new contents over the target. */
+  overwrite: () => Promise<void>;
+  throughDevice?: boolean;
+}
+
 export async function canWriteInPlace(sftp: Sftp, path: RemotePath, mode: number): Promise<boolean> {
   // This is undefined on a server that can only write whole files, such as ProFTPD with HiddenStores.
   const writable = await sftp.canWrite(path).catch(ifRefused);
@@ -35,7 +41,7 @@ export async function backUp(
   paths: SavePaths,
   how: CreateMode,
   { contents, signal }: SaveRequest,
-): Promise<{ overwrite: () => Promise<void>; throughDevice?: boolean }> {
+): Promise<Overwrite> {
   const { target, temporary, backup } = paths;
   const run = async (script: string): Promise<boolean> => !!commands && succeeded(await commands.run(script, paths));
   async function byCommand(): Promise<void> {

@@ -12,9 +12,9 @@ const ways = {
   "moving aside": ({ sftp }) => void (sftp.canReplace = false),
   "a read-only folder": ({ disk }) => void disk.folder("/srv/app", { uid: 0, gid: 0 }),
   "another owner": ({ disk }) => void (disk.find(PATH).uid = 33),
-  "no commands": ({ server }) => void (server.script.exec = undefined),
+  "no commands": ({ server }) => void (server.script.onCommand = undefined),
   "no commands and a read-only file": ({ server, disk }) => {
-    server.script.exec = undefined;
+    server.script.onCommand = undefined;
     disk.find(PATH).mode = 0o440;
   },
   "a bind mount": ({ disk }) => void (disk.find(PATH).mounted = true),

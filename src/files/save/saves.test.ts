@@ -111,7 +111,7 @@ test.each([ROOT, {}])("root's file is denied without a question, in a folder of 
 
 test.each([true, false])("asks about a read-only file, and leaves it read-only (commands: %s)", async (commands) => {
   const { server, disk, save, asked, leftovers } = await setUp({ mode: 0o444 });
-  if (!commands) server.script.exec = undefined;
+  if (!commands) server.script.onCommand = undefined;
   await expect(save({ answer: () => false })).rejects.toThrow("cancelled");
   expect([disk.text(PATH), leftovers()]).toEqual(["old text", []]);
   await save();

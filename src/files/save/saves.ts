@@ -3,8 +3,9 @@ import { parentPath } from "~/ssh/remote-path";
 import type { Store } from "~/store";
 import type { FileAccess } from "../file-access";
 import type { Files } from "../files";
+import { SaveContext } from "./context";
 import type { SaveRequest } from "./request";
-import { Save } from "./save";
+import { save } from "./save";
 import { StagingLog } from "./staging-log";
 
 /** A cancelled save waits this long for its clean-up, which a hung server or a silent link can hold up. */
@@ -34,20 +35,22 @@ export class Saves {
         request.onCommit?.();
       };
       request.signal?.addEventListener("abort", stopWaitingSoon);
-      this.save(access, { ...request, onCommit })
+      this.saveHolding(access, { ...request, onCommit })
         .finally(ignoreCancel)
         .then(resolve, reject);
     });
   }
 
-  private async save(access: FileAccess, request: SaveRequest): Promise<void> {
+  private async saveHolding(access: FileAccess, request: SaveRequest): Promise<void> {
     const lease = access.hold({ purpose: "job", connect: "never" });
     try {
       const sftp = await access.sftp();
       await this.log.recover(access);
-      await new Save(this.log, access, sftp, request)
-        .run()
-        .finally(() => access.folderChanged(parentPath(request.path)));
+      const releaseShell = access.holdShell();
+      await save(new SaveContext(this.log, access, sftp, request)).finally(() => {
+        releaseShell();
+        access.folderChanged(parentPath(request.path));
+      });
     } finally {
       lease.release();
     }

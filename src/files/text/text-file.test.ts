@@ -73,7 +73,7 @@ test("a save whose last reply was lost is not taken for somebody else's change",
 test.each([true, false])("text discarded during a stalled save is not written (commands: %s)", async (commands) => {
   for (let step = 1, sent = false; !sent; step++) {
     const { core, server, file, sftp, disk } = await open();
-    if (!commands) server.script.exec = undefined;
+    if (!commands) server.script.onCommand = undefined;
     const stallAt = sftp.steps.length + step;
     let recover;
     const stall = new Promise((resolve) => (recover = resolve));
