@@ -79,7 +79,8 @@ export function createCore(services: Services): Core {
   const background = new BackgroundHold(services.background, { connections, tunnels, prompts, network });
   const alerts = new Alerts(services.notifications, services.activity, store, sessions);
   const plugins = new Plugins({ store, cipher, workspace, lock });
-  const restoration = new Restoration({ store, connections, sessions, workspace, files, tunnels });
+  const viewers = new Viewers(services.activity);
+  const restoration = new Restoration({ store, connections, sessions, workspace, files, viewers, tunnels });
 
   assignRoutes(store);
   hostBook.removeUnusedTemporary();
@@ -119,7 +120,7 @@ export function createCore(services: Services): Core {
     files,
     saves,
     editor,
-    viewers: new Viewers(services.activity),
+    viewers,
     commandRuns: new CommandRuns(connections),
     transfers,
     tunnels,

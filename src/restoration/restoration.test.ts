@@ -210,3 +210,25 @@ test("a tab that has reconnected to where its edited host leads comes back there
   expect(core.services.transport.dials).toMatchObject([{ username: "deploy" }]);
   expect([tabs(), core.files.of(core.sessions.all()[0]).state.getState().folder]).toEqual([["Web open"], "."]);
 });
+
+test("a viewed file comes back as the user, and signs in no further than its tab does", async () => {
+  const tab = await openTab();
+  core.viewers.open({ access: core.files.of(tab).root, path: "/var/log/syslog" });
+  await relaunch({ signIn: [{ password: "another" }] });
+  expect([core.restoration.reopenViewer(), core.restoration.reopenViewer()]).toEqual([true, false]);
+  const attempts = server.authAttempts.length;
+  await pass(60_000);
+  const { subject } = core.viewers.state.getState().viewer;
+  expect([subject.path, subject.access.isRoot]).toEqual(["/var/log/syslog", false]);
+  expect([prompts, server.authAttempts.length]).toEqual([[], attempts]);
+});
+
+test.each([
+  ["that was closed", { path: "/var/log/syslog" }, true],
+  ["of a command", { title: "nginx", startCommand: () => new Promise(() => {}) }, false],
+])("a viewer %s does not come back", async (_, subject, closes) => {
+  const viewer = core.viewers.open({ access: core.files.of(await openTab()).user, ...subject });
+  if (closes) core.viewers.close(viewer);
+  await relaunch();
+  expect(core.restoration.reopenViewer()).toBe(false);
+});

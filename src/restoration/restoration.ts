@@ -2,7 +2,6 @@ import type { Connections } from "~/connections/connections";
 import type { HostConnection } from "~/connections/host-connection";
 import type { ConnectionStatus } from "~/connections/status";
 import { hasCode } from "~/errors/app-error";
-import type { FileBrowser } from "~/files/file-browser";
 import type { Files } from "~/files/files";
 import { sortOrders } from "~/files/listing";
 import type { Session } from "~/session/session";
@@ -13,6 +12,8 @@ import { ifStorable, type Store } from "~/store";
 import type { StoredWorkspace } from "~/store/workspace";
 import { isOn } from "~/tunnels/status";
 import type { Tunnels } from "~/tunnels/tunnels";
+import type { Subject } from "~/viewer/content";
+import type { Viewers } from "~/viewer/viewers";
 
 type StoredTab = StoredWorkspace["tabs"][number];
 type StoredPane = StoredWorkspace["panes"][number];
@@ -23,12 +24,13 @@ interface Dependencies {
   sessions: Sessions;
   workspace: Workspace;
   files: Files;
+  viewers: Viewers;
   tunnels: Tunnels;
 }
 
 /**
- * This class stores the tabs, panes, folders and running tunnels as they change, and opens them again after the app has
- * been ended. What it opens asks no question, runs no startup snippet and does not act as root.
+ * This class stores the tabs, panes, folders, viewed file and running tunnels as they change, and opens them again after
+ * the app has been ended. What it opens asks no question, runs no startup snippet and does not act as root.
  */
 export class Restoration {
   /** The user was last on this screen, or on one above it. */
@@ -36,7 +38,9 @@ export class Restoration {
 
   /** These connections were open in an earlier launch, even if they have not opened in this one. */
   private readonly restored = new Set<HostConnection>();
-  private readonly watched = new WeakSet<FileBrowser>();
+  private readonly watched = new WeakSet<object>();
+  /** The viewer showed this in the last launch, and has not been opened again yet. */
+  private lastViewed: Subject | undefined;
   /** This is undefined until `start`, before which nothing is stored. */
   private storedJson: string | undefined;
 
@@ -44,11 +48,11 @@ export class Restoration {
 
   /** Opens what is stored, and stores each later change. Call it once, when App lock has been passed. */
   start(): void {
-    const { store, connections, sessions, workspace, tunnels } = this.dependencies;
+    const { store, connections, sessions, workspace, viewers, tunnels } = this.dependencies;
     const stored = store.workspace.get();
     if (stored) this.restore(stored);
     this.storedJson = JSON.stringify(stored ?? this.describe());
-    for (const { state } of [connections, sessions, workspace, tunnels]) state.subscribe(() => this.save());
+    for (const { state } of [connections, sessions, workspace, viewers, tunnels]) state.subscribe(() => this.save());
     this.save();
   }
 
@@ -57,7 +61,15 @@ export class Restoration {
     this.save();
   }
 
-  private restore({ tabs, panes, focused, splitPercent, runningTunnelIds, screen }: StoredWorkspace): void {
+  /** Opens the viewer on the file that it showed in the last launch, and tells whether there was one. */
+  reopenViewer(): boolean {
+    const subject = this.lastViewed;
+    this.lastViewed = undefined;
+    if (subject) this.dependencies.viewers.open(subject, "never");
+    return subject !== undefined;
+  }
+
+  private restore({ tabs, panes, focused, splitPercent, viewed, runningTunnelIds, screen }: StoredWorkspace): void {
     const { connections, workspace, files, tunnels } = this.dependencies;
     const opened = tabs.map((tab) => this.restoreTab(tab));
     const toPane = (pane: StoredPane): Pane | undefined => {
@@ -66,6 +78,8 @@ export class Restoration {
     };
     workspace.restore([toPane(panes[0]), toPane(panes[1])], focused, splitPercent);
     for (const pane of panes.map(toPane)) if (pane?.view === "files") files.of(pane.session).isRestoredInView = true;
+    const viewedTab = viewed && opened[viewed.tab];
+    if (viewedTab) this.lastViewed = { access: files.of(viewedTab).user, path: viewed.path };
     tunnels.restore(runningTunnelIds);
     for (const connection of connections.active()) this.restored.add(connection);
     this.screen = screen;
@@ -121,6 +135,7 @@ export class Restoration {
       panes: [fromPane(panes[0]), fromPane(panes[1])],
       focused,
       splitPercent,
+      viewed: this.describeViewed(tabs),
       runningTunnelIds: running.map(([id]) => id),
       screen: this.screen,
     };
@@ -128,13 +143,28 @@ export class Restoration {
 
   private describeTab(session: Session): StoredTab {
     const browser = this.dependencies.files.of(session);
-    if (!this.watched.has(browser)) browser.state.subscribe(() => this.save());
-    this.watched.add(browser);
+    this.watch(browser.state);
     const { folder, order, showHidden } = browser.state.getState();
     const connects = this.mayReconnect(session.connection) && isStillWanted(session.status.getState());
     const tmuxSession = session.tmux.otherSession.getState();
     const size = session.host.resumeWithTmux || tmuxSession !== undefined ? session.terminal.size : undefined;
     return { hostId: session.host.id, number: session.number, connects, tmuxSession, size, folder, order, showHidden };
+  }
+
+  /** A command's output is left out, since it would have to be run again. So is a picture, which may have ended the app. */
+  private describeViewed(tabs: readonly Session[]): StoredWorkspace["viewed"] {
+    const { viewer } = this.dependencies.viewers.state.getState();
+    if (!viewer) return undefined;
+    this.watch(viewer.state);
+    const { subject } = viewer;
+    const tab = tabs.findIndex(({ connection }) => connection === subject.access.connection);
+    const isPicture = viewer.state.getState().shown?.kind === "picture";
+    return tab >= 0 && "path" in subject && !isPicture ? { tab, path: subject.path } : undefined;
+  }
+
+  private watch(state: { subscribe(listener: () => void): unknown }): void {
+    if (!this.watched.has(state)) state.subscribe(() => this.save());
+    this.watched.add(state);
   }
 
   /** Only a connection whose sign-in has worked is made again unasked. */

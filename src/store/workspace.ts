@@ -28,6 +28,8 @@ export const workspaceSchema = z.object({
   focused: z.literal([0, 1]),
   /** The first pane of a split takes this share of the screen. */
   splitPercent: z.int().min(SPLIT_PERCENT.least).max(SPLIT_PERCENT.most).optional(),
+  /** The viewer showed this file of that tab's host. */
+  viewed: z.object({ tab: z.int(), path: z.string() }).optional(),
   runningTunnelIds: z.array(idField),
   screen: z.enum(["hosts", "session"]),
 });

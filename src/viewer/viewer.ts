@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import type { Lease } from "~/connections/lease";
+import type { Lease, LeaseOptions } from "~/connections/lease";
 import { AppError, hasCode, throwIfAborted } from "~/errors/app-error";
 import { type Content, openContent, type Subject } from "./content";
 import { type Job, JobQueue } from "./job-queue";
@@ -51,8 +51,9 @@ export class Viewer {
   constructor(
     readonly subject: Subject,
     private readonly isInView: () => boolean,
+    connect?: LeaseOptions["connect"],
   ) {
-    this.lease = subject.access.hold({ purpose: "files" });
+    this.lease = subject.access.hold({ purpose: "files", connect });
     void this.reading.add((signal) => this.open(signal));
   }
 

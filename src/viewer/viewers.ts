@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import type { LeaseOptions } from "~/connections/lease";
 import type { AppActivity } from "~/services/device";
 import type { Subject } from "./content";
 import { Viewer } from "./viewer";
@@ -14,8 +15,8 @@ export class Viewers {
   }
 
   /** Starts reading at once, so that the text is on its way while the screen slides in. */
-  open(subject: Subject): Viewer {
-    const viewer = new Viewer(subject, () => this.isInFront);
+  open(subject: Subject, connect?: LeaseOptions["connect"]): Viewer {
+    const viewer = new Viewer(subject, () => this.isInFront, connect);
     this.state.getState().viewer?.close();
     this.state.setState({ viewer });
     return viewer;
