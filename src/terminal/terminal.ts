@@ -283,7 +283,7 @@ export class Terminal {
     this.write(keys ?? text);
     if (source === "keyboard" && keys === text) return;
     // The line has changed in a way that the page's keyboard knows nothing of.
-    this.page?.post({ type: "predict", keys });
+    this.page?.post({ type: "predict", keys: keys ?? (text.includes("\r") ? "\r" : null) });
     this.page?.post({ type: "endWord" });
     this.page?.post({ type: "scrollToEnd" });
   }

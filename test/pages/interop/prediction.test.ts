@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import { describe, vi } from "vitest";
 import { findProgram } from "../../../scripts/lib/programs";
 import { createTestCore } from "../../fakes/core";
@@ -53,9 +52,12 @@ const test = base.extend({
     let printed = 0;
     terminal.printed.subscribe(() => printed++);
 
+    // The page runs its timers in order, so after this one it has judged all the output that it has drawn.
+    const pause = () => view.evaluate(() => new Promise((resolve) => setTimeout(resolve, 40)));
     async function settle() {
-      for (let seen; seen !== printed || !screen.hasDrawnAll(); await sleep(40)) seen = printed;
+      for (let seen; seen !== printed; await pause()) seen = screen.hasDrawnAll() ? printed : undefined;
     }
+    await settle();
 
     /** Sends one character or named key, and says whether it was guessed before the server answered it. */
     async function press(key) {
@@ -118,8 +120,8 @@ describe.for(["SSH", "Mosh"])("over %s", (source) => {
     ["zsh with suggestions", "zsh -d", /^zsh% +right$/m],
     [
       "fish",
-      `mkdir -p .local/share/fish/generated_completions; fish -C 'function fish_prompt; printf "fish> "; end'`,
-      /^fish>$/m,
+      `mkdir -p .local/share/fish/generated_completions; fish -C 'function fish_prompt; printf "fish ~> "; end'`,
+      /^fish ~>$/m,
     ],
     ["bash in tmux", `tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m],
   ])(
@@ -186,20 +188,26 @@ describe.for(["SSH", "Mosh"])("over %s", (source) => {
       await screen.shows("PIN> *********");
     });
 
-    test("when it is typed ahead of its prompt", async ({ user, terminal, screen }) => {
-      // The first `read` stands for a slow start, during which the system still echoes.
-      await enter(user, terminal, "read -n3; stty -echo; printf Password:; read");
-      expect(await user.type(..."hu")).toBe(0);
-      expect(await user.typeBlind("nter2")).toEqual([]);
-      await screen.shows(/^hun.*Password:/m);
+    // Each first `read` leaves the echo on for five keys, as a slow start or a question for a name does.
+    test.for([
+      ["when it is typed ahead of its prompt", "read -n5; stty -echo; printf Password:; read"],
+      ["at a prompt that appears in mid-line", "read -n5 -p '> '; read -s -p Password:"],
+      ["when echo stops in mid-line after a copy of the shell's prompt", 'read -n5 -p "${PS1@P}"; read -s'],
+    ])("%s", async ([, command], { user, terminal, screen }) => {
+      await enter(user, terminal, `echo ready; ${command}; echo; echo "\${#REPLY} long"`);
+      await screen.shows(/^ready$/m);
+      expect(await user.type(..."a# b")).toBe(0);
+      expect(await user.typeBlind("chunter2")).toEqual([]);
+      terminal.type("\r");
+      await screen.shows("7 long");
       expect(await user.guesses.take()).toEqual([]);
     });
 
-    test("at a prompt that appears in mid-line", async ({ user, terminal, screen }) => {
-      await enter(user, terminal, "read -n5 -p '> '; read -s -p ' Password: '");
-      await screen.shows(/^>$/m);
+    test("once the prompt that follows a line editor in mid-line has come", async ({ user, terminal, screen }) => {
+      await enter(user, terminal, "read -e -n5 -p '$ '; read -s -p ' Password: '");
+      await screen.shows(/^\$$/m);
       expect(await user.type(..."admin")).toBeGreaterThan(0);
-      await screen.shows(/^> admin Password:$/m);
+      await screen.shows(/^\$ admin\s+Password:$/m);
       expect(await user.typeBlind("hunter2")).toEqual([]);
     });
   });

@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { applyWidths } from "~/terminal/widths";
 import { HeadlessScreen } from "../../../../test/harness/headless-screen";
-import { editsOf, predictLines, readScreen } from "./line";
+import { editsOf, predictLines } from "./line";
+import { readScreen } from "./screen";
 
 async function screenWith(output) {
   const screen = new HeadlessScreen({ cols: 20, rows: 2 }, { joinsEmoji: true });
@@ -15,7 +16,7 @@ test("each character that is predicted gets the width that the terminal gives it
   const screen = await screenWith("");
   const disagreements = Array.from({ length: 0x20000 }, (_, code) => code).filter((code) => {
     const [edit] = editsOf(String.fromCodePoint(code));
-    return edit?.insert && predictLines(screen, [edit])[1].before.length !== widths.wcwidth(code);
+    return edit.insert && predictLines(screen, [edit])[1].before.length !== widths.wcwidth(code);
   });
   expect(disagreements).toEqual([]);
 });

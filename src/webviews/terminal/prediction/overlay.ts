@@ -1,7 +1,8 @@
 import type { Terminal } from "@xterm/xterm";
 import type { Grid } from "../grid";
-import { cursorRow, type Guess, readScreen } from "./line";
+import type { Guess } from "./line";
 import { Predictor } from "./predictor";
+import { cursorRow, readScreen } from "./screen";
 
 /** Draws predicted keys over the screen. They never enter xterm.js, so no copy, search, snapshot or plugin sees them. */
 export class PredictionOverlay {

@@ -1,15 +1,6 @@
-import {
-  type Edit,
-  editsOf,
-  type Guess,
-  guessFor,
-  type Line,
-  predictLines,
-  type Screen,
-  showsLine,
-  showsPrompt,
-  textBeforeCursor,
-} from "./line";
+import { EditorDetector } from "./editor-detector";
+import { type Edit, editsOf, type Guess, guessFor, isControl, type Line, predictLines, showsLine } from "./line";
+import { hasNewWords, type Screen } from "./screen";
 
 /** An echo that usually comes sooner than this needs no prediction. */
 const SLOW_ECHO_MS = 50;
@@ -20,19 +11,24 @@ const REDRAW_MS = 30;
 const DECORATION_MS = 300;
 const ECHOES_AFTER_WRONG_GUESS = 3;
 const MOST_PENDING_KEYS = 128;
-/** The characters whose echo proves something. Any other could be a password prompt's mask, which is sometimes an x. */
+/** Linux keeps this much input for a program that is not reading. */
+const MOST_TYPED_AHEAD = 4096;
+/** Only the echo of these characters proves anything. Any other could be a password prompt's mask, which is sometimes an x. */
 const NEVER_A_MASK = /^(?!x)[\p{L}\p{N}]$/iu;
 
 type Timer = ReturnType<typeof setTimeout>;
 
 interface PendingKey {
-  /** Null stands for a control key, a paste or a report. */
-  edit: Edit | null;
+  edit: Edit;
   sentAt: number;
 }
 
-function characterOf({ edit }: PendingKey): string | undefined {
-  return typeof edit === "object" ? edit?.insert : undefined;
+function characterOf({ edit }: PendingKey): string {
+  return typeof edit === "object" ? edit.insert : "";
+}
+
+function textOf(keys: PendingKey[]): string {
+  return keys.map(characterOf).join("");
 }
 
 /**
@@ -40,18 +36,22 @@ function characterOf({ edit }: PendingKey): string | undefined {
  * by the screen, so it serves any source of output.
  *
  * Keys are typed in runs. A control key ends a run, and so does output that no key explains. Nothing of a run is shown
- * until the server has echoed one of its keys as itself, at a place where a program is reading a line.
+ * until a line editor has echoed one of its keys as itself.
  */
 export class Predictor {
   private pending: PendingKey[] = [];
-  /** Characters that left `pending` with no echo seen. Their late echo must not pass for that of a newer key. */
-  private unaccounted = new Set<string | undefined>();
+  /** These characters have left `pending` since the last Enter did. */
+  private typedOnLine = "";
+  /** These characters left `pending` before a line editor echoed them. That echo must not pass for a newer key's. */
+  private unaccounted = "";
+  private echoedInRun = "";
+  private readonly detector = new EditorDetector();
   private echoTimes: number[] = [];
   private lastEchoAt = -Infinity;
   private echoesNeeded = 1;
-  private inLineEditor = false;
+  private inLineEditor: boolean;
   private showing = false;
-  /** The latest screen and when it came, while it fits none of the pending keys. */
+  /** This is the latest screen and when it came, while it fits none of the pending keys. */
   private redraw: { screen: Screen; at: number; timer: Timer } | null = null;
   private expiry: Timer | undefined;
 
@@ -59,16 +59,18 @@ export class Predictor {
   constructor(
     private screen: Screen,
     private readonly show: (guess: Guess | null) => void,
-  ) {}
+  ) {
+    this.inLineEditor = this.detector.detect(screen, "");
+  }
 
   /** Takes each write to the shell. `keys` is null for one that was not typed. */
   noteInput(keys: string | null): void {
     const sentAt = performance.now();
-    const edits = keys === null || keys.length > MOST_PENDING_KEYS ? [null] : editsOf(keys);
+    const edits: Edit[] = keys === null || keys.length > MOST_PENDING_KEYS ? ["unknown"] : editsOf(keys);
     this.pending.push(...edits.map((edit) => ({ edit, sentAt })));
     if (this.pending.length > MOST_PENDING_KEYS) {
       this.giveUpOn(this.pending.length);
-      this.pending.push({ edit: null, sentAt });
+      this.pending.push({ edit: "unknown", sentAt });
     }
     this.update();
   }
@@ -82,13 +84,15 @@ export class Predictor {
     if (!fits.includes(true)) {
       this.awaitRedraw(screen, now);
     } else {
-      if (fits[0]) {
+      const echoed = this.take(fits.indexOf(true));
+      if (echoed.length > 0) {
+        this.noteEcho(echoed, now);
+      } else {
         // Keys that undo each other leave the line as it was.
         this.giveUpOn(fits.lastIndexOf(true, this.answerableAt(now)));
         if (now - this.lastEchoAt > DECORATION_MS) this.requireEchoes(1);
-      } else {
-        this.confirm(fits.indexOf(true), screen, now);
       }
+      if (hasNewWords(this.screen, screen, textOf(echoed))) this.requireEchoes(1);
       clearTimeout(this.redraw?.timer);
       this.redraw = null;
       this.screen = screen;
@@ -101,24 +105,21 @@ export class Predictor {
     return predictLines(this.screen, edits);
   }
 
-  /** Records that `screen` shows the echo of the first `count` pending keys. */
-  private confirm(count: number, screen: Screen, now: number): void {
-    const key = this.pending.splice(0, count).at(-1)!;
+  private noteEcho(keys: PendingKey[], now: number): void {
+    const key = keys.at(-1)!;
     this.echoTimes = [...this.echoTimes, now - key.sentAt].slice(-TIMED_ECHOES);
     this.lastEchoAt = now;
 
-    // While a command runs, the system echoes whatever is typed, up to the moment that the command asks for a password.
-    // That echo has no prompt before it, and no bracketed paste. Newer tmux leaves bracketed paste on, hence the space.
-    this.inLineEditor ||= screen.bracketedPaste && textBeforeCursor(screen).includes(" ");
-
-    const character = characterOf(key);
-    if (!character || !NEVER_A_MASK.test(character) || this.unaccounted.has(character)) return;
-    this.unaccounted.clear();
+    // What the system echoes while a command runs, the shell echoes again at its next prompt.
+    if (!this.inLineEditor) return this.expectLateEcho(keys);
+    this.echoedInRun += textOf(keys);
+    if (!NEVER_A_MASK.test(characterOf(key)) || this.unaccounted.includes(this.echoedInRun)) return;
+    this.unaccounted = "";
     this.echoesNeeded = Math.max(this.echoesNeeded - 1, 0);
   }
 
   private awaitRedraw(screen: Screen, now: number): void {
-    const guessedWrong = this.showing && this.pending.every(({ edit }) => edit !== null);
+    const guessedWrong = this.showing && !this.pending.some(({ edit }) => isControl(edit));
     const timer = this.redraw?.timer ?? setTimeout(() => this.startRun(guessedWrong), REDRAW_MS);
     this.redraw = { screen, at: now, timer };
   }
@@ -127,28 +128,43 @@ export class Predictor {
   private startRun(guessedWrong: boolean): void {
     const { screen, at } = this.redraw!;
     const answerable = this.pending.slice(0, this.answerableAt(at));
-    const runStart = answerable.map(({ edit }) => edit).lastIndexOf(null) + 1;
+    const runStart = answerable.map(({ edit }) => isControl(edit)).lastIndexOf(true) + 1;
     // The character before the cursor says how far the server has come. A key that is kept too long goes at the next echo.
-    const lastDrawn = [...textBeforeCursor(screen)].at(-1) ?? "";
-    this.giveUpOn(Math.max(runStart, answerable.map(characterOf).lastIndexOf(lastDrawn) + 1));
+    const lastDrawn = screen.row.slice(screen.pane.start, screen.column).filter(Boolean).at(-1);
+    this.giveUpOn(Math.max(runStart, lastDrawn ? answerable.map(characterOf).lastIndexOf(lastDrawn) + 1 : 0));
 
     this.screen = screen;
     this.redraw = null;
-    this.inLineEditor = showsPrompt(screen);
+    this.echoedInRun = "";
+    this.inLineEditor = this.detector.detect(screen, this.typedOnLine + textOf(this.pending));
     // A pause that was earned before a control key does not outlast it.
     if (runStart > 0) this.echoesNeeded = 1;
     else this.requireEchoes(guessedWrong ? ECHOES_AFTER_WRONG_GUESS : 1);
     this.update();
   }
 
-  /** How many of the pending keys were sent early enough for their answer to have come by `time`. */
+  /** Counts the pending keys that were sent early enough for their answer to have come by `time`. */
   private answerableAt(time: number): number {
     const quickest = this.echoTimes.length > 0 ? Math.min(...this.echoTimes) : 0;
     return this.pending.filter(({ sentAt }) => time - sentAt >= 0.8 * quickest).length;
   }
 
   private giveUpOn(count: number): void {
-    for (const key of this.pending.splice(0, count)) this.unaccounted.add(characterOf(key));
+    this.expectLateEcho(this.take(count));
+  }
+
+  private expectLateEcho(keys: PendingKey[]): void {
+    this.unaccounted = (this.unaccounted + textOf(keys)).slice(-MOST_TYPED_AHEAD);
+  }
+
+  /** Removes the oldest pending keys, and gives them. */
+  private take(count: number): PendingKey[] {
+    const keys = this.pending.splice(0, count);
+    for (const key of keys) {
+      if (key.edit === "enter") this.detector.endLine();
+      this.typedOnLine = key.edit === "enter" ? "" : this.typedOnLine + characterOf(key);
+    }
+    return keys;
   }
 
   private requireEchoes(count: number): void {
