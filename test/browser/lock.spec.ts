@@ -1,6 +1,8 @@
 import { expect, test } from "./support";
 import { terminalOf } from "./terminal-driver";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 const PASSPHRASE = "four quite unrelated words";
 
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });

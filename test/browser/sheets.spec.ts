@@ -1,5 +1,7 @@
 import { expect, test } from "./support";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("a sheet follows a rotation, and a tap beside it asks before typed text is lost", async ({ app, page }) => {
   const name = page.getByRole("textbox", { name: "Name" });
   const tapBackdrop = () => app.button("Dismiss").click({ position: { x: 10, y: 150 } });

@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import tests from "../../playwright.config";
 import { ROOT } from "../../scripts/lib/paths";
 
-/** `npm run screenshots`: the scenes that `npm test` audits, photographed in each language. */
+/** `npm run screenshots` photographs the scenes that `npm run test:screens` audits, in each language. */
 export default defineConfig({
   ...tests,
   outputDir: path.join(ROOT, tests.outputDir),

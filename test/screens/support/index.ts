@@ -22,8 +22,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   photographing: [false, { option: true }],
-  // Sheets are then in place at once.
-  contextOptions: { reducedMotion: "reduce" },
   practiceOptions: {
     username: "deploy",
     env: { PS1: String.raw`\[\e[32m\]deploy@web-01\[\e[0m\]:\[\e[34m\]\w\[\e[0m\]$ ` },
