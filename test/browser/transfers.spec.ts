@@ -56,7 +56,8 @@ test("several downloads show progress, can be cancelled, and are shared one by o
 
     await app.button("Transfers, 1 in progress").first().click();
     await expect(page.getByRole("progressbar", { name: "a.img" })).toBeVisible();
-    for (const figure of [/\/ 5 GB$/, /[kM]B\/s$/, /\d+[ms] left$/]) await expect(page.getByText(figure)).toBeVisible();
+    for (const figure of [/\/ 5 GB$/, /[kM]B\/s$/, /\d+ (min|s) left$/])
+      await expect(page.getByText(figure)).toBeVisible();
     await app.button("Cancel a.img").click();
     await expect(app.button("Retry a.img")).toBeVisible();
 
