@@ -20,11 +20,23 @@ afterEach(() => vi.useRealTimers());
 test("the app is held while any host is connected, with or without a tab", async () => {
   const [tab, tunnel] = [await world.web.open(), world.db.addTunnel()];
   await world.start(tunnel);
+  await pass(1000);
   expect(system).toEqual({ held: 2, awake: false });
   world.sessions.close(tab);
+  await pass(1000);
   expect(system.held).toBe(1);
   world.tunnels.stop(tunnel);
+  await pass(1000);
   expect(system.held).toBeUndefined();
+});
+
+test("the hold lasts from one host to the next, since Android allows no new one from the background", async () => {
+  const first = await world.web.open();
+  const calls = ["hold", "release"].map((name) => vi.spyOn(world.services.background, name));
+  world.sessions.close(first);
+  await world.db.open();
+  await pass(1000);
+  expect([system.held, calls.flatMap(({ mock }) => mock.calls)]).toEqual([1, []]);
 });
 
 test("the processor stays awake for a transfer or a tunnel's client, and for no longer", async () => {

@@ -6,6 +6,11 @@ import type { Tunnels } from "~/tunnels/tunnels";
 
 /** Work on a connection that has been silent for this long no longer keeps the processor awake. */
 const AWAKE_WHILE_STALLED_MS = 5 * 60_000;
+/**
+ * Once the app is held, a change in the number of hosts is reported after this long. A run on many hosts would otherwise
+ * redraw the notice for each, and one whose hosts take turns would lose the hold between two of them.
+ */
+const RECOUNT_MS = 500;
 
 interface HoldContext extends Pick<ConnectionContext, "network" | "prompts"> {
   connections: Connections;
@@ -16,6 +21,7 @@ interface HoldContext extends Pick<ConnectionContext, "network" | "prompts"> {
 export class BackgroundHold {
   private describe: ((hostCount: number) => BackgroundNotice) | undefined;
   private hostCount = 0;
+  private recount: ReturnType<typeof setTimeout> | undefined;
   private awake = false;
   private readonly stalls = new Map<HostConnection, { timer: ReturnType<typeof setTimeout>; isLong: boolean }>();
 
@@ -39,13 +45,20 @@ export class BackgroundHold {
 
   private update(): void {
     const connections = this.context.connections.active().filter(goesOnByItself);
-    if (connections.length !== this.hostCount) {
-      this.hostCount = connections.length;
-      if (this.hostCount === 0) this.background.release();
-      else if (this.describe) this.background.hold(this.describe(this.hostCount));
-    }
+    if (this.hostCount === 0) this.reportHostCount();
+    else if (connections.length !== this.hostCount)
+      this.recount ??= setTimeout(() => this.reportHostCount(), RECOUNT_MS);
     const awake = connections.some((connection) => this.isWorking(connection));
     if (awake !== this.awake) this.background.keepAwake((this.awake = awake));
+  }
+
+  private reportHostCount(): void {
+    this.recount = undefined;
+    const count = this.context.connections.active().filter(goesOnByItself).length;
+    if (count === this.hostCount) return;
+    this.hostCount = count;
+    if (count === 0) this.background.release();
+    else if (this.describe) this.background.hold(this.describe(count));
   }
 
   private timeStall(connection: HostConnection): void {
