@@ -6,6 +6,7 @@ import { SectionTitle } from "~/components/section-title";
 import { useCore } from "~/hooks/use-core";
 import { useNow } from "~/hooks/use-now";
 import { useSearch } from "~/hooks/use-search";
+import { useStoreInView } from "~/hooks/use-store-in-view";
 import { useRecords } from "~/hooks/use-stored";
 import { findHosts, type HostListItem, sortHosts, withGroupHeadings, withPinnedAndRecent } from "~/hosts/host-list";
 import { parseTypedHost } from "~/hosts/typed-host";
@@ -24,7 +25,8 @@ interface HostSearch {
 }
 
 export function useHostSearch(): HostSearch {
-  const saved = useRecords(useCore().store.hosts);
+  const { store } = useCore();
+  const saved = useStoreInView(store.hosts.state, () => store.hosts.all());
   const [query, setQuery] = useState("");
   const hosts = useMemo(() => sortHosts(saved), [saved]);
   // The search field goes with the last host, and its text must not hide the next one.

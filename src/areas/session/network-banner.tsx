@@ -5,7 +5,7 @@ import { TextButton } from "~/components/text-button";
 import { RETRY_DELAYS_MS } from "~/connections/retry";
 import { useOnline } from "~/hooks/use-online";
 import { useConnections, useSessions } from "~/hooks/use-sessions";
-import { findOutage } from "~/session/outage";
+import { findOutage, outageKind } from "~/session/outage";
 import type { Session } from "~/session/session";
 
 const kinds = {
@@ -24,7 +24,7 @@ interface NetworkBannerProps {
 export function NetworkBanner({ inView }: NetworkBannerProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const outage = findOutage(useConnections(), useSessions().all);
+  const outage = findOutage(useConnections(outageKind), useSessions().all);
   const withWork = (next: string | false) =>
     [outage?.work && t(`session.outage.work.${outage.work}`), next].filter(Boolean).join(" ");
 

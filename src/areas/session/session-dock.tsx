@@ -9,7 +9,9 @@ import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import type { HostConnection } from "~/connections/host-connection";
 import { useAttempt } from "~/hooks/use-attempt";
-import { useConnections, useSessions, useShowSession } from "~/hooks/use-sessions";
+import { useCore } from "~/hooks/use-core";
+import { useSessions, useShowSession } from "~/hooks/use-sessions";
+import { useStoreInView } from "~/hooks/use-store-in-view";
 import { shownState } from "~/session/status";
 import { SessionTabs } from "./session-tabs";
 
@@ -32,8 +34,14 @@ export function SessionDock() {
 function HostsWithoutTab() {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const connections = useConnections().filter(({ purposes }) => !purposes.includes("tab"));
-  if (connections.length === 0) return null;
+  const { connections } = useCore();
+  const withoutTab = () => connections.active().filter(({ purposes }) => !purposes.includes("tab"));
+  const titles = useStoreInView(connections.state, () =>
+    withoutTab()
+      .map(({ title }) => title)
+      .join(", "),
+  );
+  if (!titles) return null;
 
   const describe = ({ status, purposes }: HostConnection) => {
     const uses = purposes.flatMap((purpose) => (purpose === "tab" ? [] : t(`session.withoutTab.purposes.${purpose}`)));
@@ -43,7 +51,7 @@ function HostsWithoutTab() {
   const disconnectOne = async () => {
     const choice = await showChoices({
       title: t("session.withoutTab.choose"),
-      choices: connections.map((value) => ({ value, icon: "power", label: value.title, detail: describe(value) })),
+      choices: withoutTab().map((value) => ({ value, icon: "power", label: value.title, detail: describe(value) })),
     });
     if (!choice) return;
     const isJumpHost = choice.value.purposes.includes("jump");
@@ -65,7 +73,7 @@ function HostsWithoutTab() {
       <Icon name="link" size={16} />
       <View className="flex-1">
         <Text variant="label">{t("session.withoutTab.title")}</Text>
-        <DetailLine text={connections.map(({ title }) => title).join(", ")} />
+        <DetailLine text={titles} />
       </View>
       <Icon name="power" tone="muted" size={20} />
     </Touchable>
