@@ -44,6 +44,25 @@ test("each host has its own status and time, and running again reaches only the 
   expect([sent, run.state.getState().results[1].output.lines]).toEqual([["a", "b", "c", "b"], []]);
 });
 
+test("output from many hosts is published in few batches, and is not decoded until it is read", async () => {
+  const names = Array.from({ length: 50 }, (_, index) => `web-${index}`);
+  const run = startRun(core, await addHosts(names), "upgrade");
+  await vi.advanceTimersByTimeAsync(2000);
+  const [silent] = run.state.getState().results;
+  const published = vi.fn();
+  run.state.subscribe(published);
+  using decode = vi.spyOn(TextDecoder.prototype, "decode");
+
+  for (let line = 0; line < 20; line++) {
+    for (const name of names.slice(1)) commands[name].print(`${name}\n`);
+    await vi.advanceTimersByTimeAsync(100);
+  }
+  const { results, groups } = run.state.getState();
+  expect([published.mock.calls.length, decode.mock.calls.length, groups.length]).toEqual([2, 0, 50]);
+  expect(results[0]).toBe(silent);
+  expect(results[1].output.lines).toContain("web-1");
+});
+
 test("in turn, the first failure stops the rest until the user goes on", async () => {
   const hosts = await addHosts("abcd");
   const run = startRun(core, hosts, "deploy", { inTurn: true });

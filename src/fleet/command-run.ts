@@ -5,11 +5,11 @@ import type { HostConnection } from "~/connections/host-connection";
 import type { Host } from "~/store/hosts";
 import { Execution, type Exit } from "./execution";
 import { groupResults, type ResultGroup } from "./groups";
-import { hasSucceeded, type HostResult, isPending, resultOf } from "./result";
+import { hasSucceeded, type HostResult, isPending, isSameResult, resultOf } from "./result";
 import { SudoPassword } from "./sudo-password";
 
-/** Output from many hosts reaches the screen in batches this far apart. */
-const PUBLISH_MS = 150;
+/** Output reaches the screen in batches. More hosts at work make more to draw, so their batches are further apart. */
+const PUBLISH_MS = { least: 150, perHost: 15, most: 900 };
 const MOST_AT_ONCE = 200;
 
 export interface CommandRequest {
@@ -93,19 +93,25 @@ export class CommandRun {
     return resultOf(job, this.executions.get(job.host.id));
   }
 
-  private snapshot(): RunState {
-    const results = this.fleet.jobs.map((job) => this.resultOf(job));
+  /** A result that is as it was `before` stays the same object, so that it is not drawn again. */
+  private snapshot(before: readonly HostResult[] = []): RunState {
+    const results = this.fleet.jobs.map((job, index) => {
+      const [old, result] = [before[index], this.resultOf(job)];
+      return old && isSameResult(old, result) ? old : result;
+    });
     return { isRunning: results.some(({ outcome }) => isPending(outcome)), results, groups: groupResults(results) };
   }
 
   private publishSoon(): void {
-    this.publishing ??= setTimeout(() => this.publish(), PUBLISH_MS);
+    const { least, perHost, most } = PUBLISH_MS;
+    const delay = Math.min(least + perHost * this.fleet.state.getState().pending, most);
+    this.publishing ??= setTimeout(() => this.publish(), this.request.inTurn ? least : delay);
   }
 
   private publish(): void {
     clearTimeout(this.publishing);
     this.publishing = undefined;
-    this.state.setState(this.snapshot());
+    this.state.setState(({ results }) => this.snapshot(results));
   }
 }
 

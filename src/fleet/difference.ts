@@ -25,11 +25,10 @@ export function compareLines({ lines, cut }: Output, usual?: Output): ShownLine[
 }
 
 function markLines(lines: readonly string[], usual: readonly string[]): ShownLine[] {
-  const changes = diffArrays([...usual], [...lines], { maxEditLength: MOST_LINE_EDITS });
-  if (!changes) {
-    const known = new Set(usual);
-    return lines.map((text) => ({ is: known.has(text) ? "same" : "different", text }));
-  }
+  const known = new Set(usual);
+  const mayBeClose = lines.filter((text) => !known.has(text)).length <= MOST_LINE_EDITS;
+  const changes = mayBeClose && diffArrays([...usual], [...lines], { maxEditLength: MOST_LINE_EDITS });
+  if (!changes) return lines.map((text) => ({ is: known.has(text) ? "same" : "different", text }));
   return changes.flatMap(({ added, removed, value }, index): ShownLine[] => {
     // Lines that are replaced one for one are shown once, with their words marked.
     const other = changes[removed ? index + 1 : index - 1];

@@ -1,10 +1,10 @@
 import { groupBy } from "~/utils/group-by";
 import type { Output } from "./output";
-import { hasSucceeded, type HostResult, type Outcome } from "./result";
+import { hasSucceeded, type HostResult, isPending, NO_OUTPUT, type Outcome } from "./result";
 
 /** The hosts of a group have the same outcome and the same output. */
 export interface ResultGroup {
-  /** This is the id of its first host. */
+  /** This is the id of its first host or, for hosts that are under way and have printed nothing, their stage. */
   id: string;
   outcome: Outcome;
   output: Output;
@@ -35,10 +35,11 @@ const ORDER: readonly (Outcome["is"] | "usual")[] = [
 /** Folds equal results together, and puts the odd ones first. */
 export function groupResults(results: readonly HostResult[]): ResultGroup[] {
   const groups = [...groupBy(results, ({ outcome }) => JSON.stringify(outcome)).values()]
-    .flatMap((alike) => [...groupBy(alike, ({ output }) => keyOf(output)).values()])
+    .flatMap((alike) => [...groupBy(alike, outputKeyOf).values()])
     .map((same): ResultGroup => {
       const { host, outcome, output } = same[0]!;
-      return { id: host.id, outcome, output, results: same };
+      const id = isPending(outcome) && output.digest === NO_OUTPUT.digest ? outcome.is : host.id;
+      return { id, outcome, output, results: same };
     });
 
   const exited = groups.filter(({ outcome }) => outcome.is === "exited");
@@ -58,8 +59,10 @@ function failedFirst(a: ResultGroup, b: ResultGroup): number {
 
 const keys = new WeakMap<Output, string>();
 
-function keyOf(output: Output): string {
-  if (!keys.has(output)) keys.set(output, JSON.stringify(output));
+/** Output that is still arriving is compared by its digest, so that only what is on screen has to be decoded. */
+function outputKeyOf({ outcome, output }: HostResult): string {
+  if (isPending(outcome)) return output.digest;
+  if (!keys.has(output)) keys.set(output, [output.cut ? output.digest : "", ...output.lines].join("\n"));
   return keys.get(output)!;
 }
 

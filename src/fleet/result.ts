@@ -1,10 +1,11 @@
+import { shallow } from "zustand/vanilla/shallow";
 import { ConnectionFailure } from "~/connections/failure";
 import type { HostJob } from "~/connections/fleet-run";
 import { codeOf, hasCode } from "~/errors/app-error";
 import type { ErrorCode } from "~/errors/codes";
 import type { Host } from "~/store/hosts";
 import type { Execution, Exit } from "./execution";
-import type { Output } from "./output";
+import { type Output, OutputBuffer } from "./output";
 
 export type Outcome =
   | { is: "queued" | "connecting" | "running" | "stalled" }
@@ -25,7 +26,7 @@ export interface HostResult {
   durationMs?: number;
 }
 
-const NO_OUTPUT: Output = { lines: [] };
+export const NO_OUTPUT = new OutputBuffer().read();
 
 export function isPending({ is }: Outcome): boolean {
   return is === "queued" || is === "connecting" || is === "running" || is === "stalled";
@@ -38,6 +39,10 @@ export function hasSucceeded(outcome: Outcome): boolean {
 /** An unknown result is no failure, since the command may have done its work. */
 export function hasFailed(outcome: Outcome): boolean {
   return outcome.is === "notRun" || (outcome.is === "exited" && outcome.exitCode !== 0);
+}
+
+export function isSameResult(a: HostResult, b: HostResult): boolean {
+  return a.output === b.output && a.durationMs === b.durationMs && shallow(a.outcome, b.outcome);
 }
 
 /** `execution` is the job's latest, if it has got as far as one. */

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, type IconName } from "~/components/icon";
@@ -69,22 +70,34 @@ export function GroupHeader({ group, isUnfolded, onPressHost }: GroupHeaderProps
       ) : null}
       <View className="flex-row flex-wrap items-center gap-x-2 py-1">
         {named.map((result) => (
-          <Touchable
-            key={result.host.id}
-            aria-label={[result.host.label, text.duration(result)].filter(Boolean).join(", ")}
-            className="min-h-11 min-w-11 max-w-full justify-center"
-            onPress={() => onPressHost(result)}
-          >
-            <View className="flex-row gap-2 rounded-full border border-muted px-3 py-1.5">
-              <Text variant="detail" tone="ink" numberOfLines={1} className="shrink">
-                {result.host.label}
-              </Text>
-              {result.durationMs === undefined ? null : <Text variant="detail">{text.duration(result)}</Text>}
-            </View>
-          </Touchable>
+          <HostChip key={result.host.id} result={result} onPress={onPressHost} />
         ))}
         {named.length < results.length ? <Text variant="detail">{`+${results.length - named.length}`}</Text> : null}
       </View>
     </View>
   );
 }
+
+const HostChip = memo(function HostChip({
+  result,
+  onPress,
+}: {
+  result: HostResult;
+  onPress: GroupHeaderProps["onPressHost"];
+}) {
+  const duration = useResultText().duration(result);
+  return (
+    <Touchable
+      aria-label={[result.host.label, duration].filter(Boolean).join(", ")}
+      className="min-h-11 min-w-11 max-w-full justify-center"
+      onPress={() => onPress(result)}
+    >
+      <View className="flex-row gap-2 rounded-full border border-muted px-3 py-1.5">
+        <Text variant="detail" tone="ink" numberOfLines={1} className="shrink">
+          {result.host.label}
+        </Text>
+        {duration ? <Text variant="detail">{duration}</Text> : null}
+      </View>
+    </Touchable>
+  );
+});

@@ -1,7 +1,9 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
+import { useStore } from "zustand";
 import { TextButton } from "~/components/text-button";
+import type { CommandRun } from "~/fleet/command-run";
 import { compareLines, previewLines } from "~/fleet/difference";
 import type { ResultGroup } from "~/fleet/groups";
 import type { HostResult } from "~/fleet/result";
@@ -33,14 +35,16 @@ function unfold(group: ResultGroup): Item[] {
 }
 
 interface ResultListProps {
-  groups: readonly ResultGroup[];
+  run: CommandRun;
   header: ReactElement;
   onPressHost: (result: HostResult) => void;
 }
 
-export function ResultList({ groups, header, onPressHost }: ResultListProps) {
+export function ResultList({ run, header, onPressHost }: ResultListProps) {
   const { t } = useTranslation();
+  const { groups } = useStore(run.state);
   const [unfolded, setUnfolded] = useState<readonly string[]>([]);
+  const showAll = useCallback((id: string) => setUnfolded((ids) => [...ids, id]), []);
   const items = useMemo(
     () =>
       groups.flatMap((group): Item[] =>
@@ -60,35 +64,42 @@ export function ResultList({ groups, header, onPressHost }: ResultListProps) {
       const fold = () => setUnfolded(unfolded.filter((id) => id !== group.id));
       return <TextButton className="mx-4" label={t("fleet.showLess")} onPress={fold} />;
     }
-    return (
-      <FoldedGroup group={group} onPressHost={onPressHost} onUnfold={() => setUnfolded([...unfolded, group.id])} />
-    );
+    return <FoldedGroup group={group} onPressHost={onPressHost} onUnfold={showAll} />;
   }
 
   // Groups merge and move as output arrives, so recycled rows would reach a screen reader out of order.
-  return <FlatList data={items} windowSize={5} ListHeaderComponent={header} renderItem={renderItem} />;
+  return (
+    <FlatList
+      data={items}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+      ListHeaderComponent={header}
+      renderItem={renderItem}
+    />
+  );
 }
 
 interface FoldedGroupProps extends Pick<ResultListProps, "onPressHost"> {
   group: ResultGroup;
-  onUnfold: () => void;
+  onUnfold: (groupId: string) => void;
 }
 
-function FoldedGroup({ group, onPressHost, onUnfold }: FoldedGroupProps) {
+const FoldedGroup = memo(function FoldedGroup({ group, onPressHost, onUnfold }: FoldedGroupProps) {
   const { t } = useTranslation();
   const { output, results } = group;
   const usual = group.differsFrom?.output;
   const all = useMemo(() => compareLines(output, usual), [output, usual]);
-  const lines = previewLines(all);
+  const lines = useMemo(() => previewLines(all), [all]);
   return (
     <View>
       <GroupHeader group={group} isUnfolded={false} onPressHost={onPressHost} />
       {lines.length > 0 ? <OutputLines isFirst isLast lines={lines} isCompared={Boolean(usual)} /> : null}
       {lines !== all || results.length > FOLDED_HOSTS ? (
-        <TextButton className="mx-4" label={t("fleet.showAll")} onPress={onUnfold} />
+        <TextButton className="mx-4" label={t("fleet.showAll")} onPress={() => onUnfold(group.id)} />
       ) : (
         <View className={lines.length > 0 ? "h-4" : "h-1"} />
       )}
     </View>
   );
-}
+});

@@ -27,7 +27,7 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
   const attempt = useAttempt();
   const text = useResultText();
   const actions = useRunActions(run);
-  const { isRunning, results, groups } = useStore(run.state);
+  const isRunning = useStore(run.state, (state) => state.isRunning);
   const { command, hosts, inTurn } = run.request;
   const aboutHostIds = hosts.map(({ id }) => id);
 
@@ -50,7 +50,36 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
     if (request) onRunAnother(request);
   }
 
-  /** Gives the one step that the run most needs. */
+  return (
+    <Screen
+      title={t("fleet.title")}
+      subtitle={text.request(run.request)}
+      actions={
+        <>
+          <IconButton icon="edit-2" label={t("fleet.edit")} disabled={isRunning} onPress={() => attempt(edit)} />
+          <IconButton icon="share-2" label={t("fleet.share")} onPress={() => attempt(actions.shareReport)} />
+        </>
+      }
+    >
+      <ProductionStrip hostIds={aboutHostIds} />
+      <ResultList
+        run={run}
+        header={<Summary run={run} />}
+        onPressHost={(result) => attempt(() => actions.pressHost(result))}
+      />
+      <NextStep run={run} />
+    </Screen>
+  );
+}
+
+/** This button offers the one step that the run most needs. */
+function NextStep({ run }: { run: CommandRun }) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const actions = useRunActions(run);
+  const { isRunning, results } = useStore(run.state);
+  const { inTurn } = run.request;
+
   function nextStep(): { label: string; onPress: () => void } | undefined {
     const having = (...kinds: Outcome["is"][]) => results.filter(({ outcome }) => kinds.includes(outcome.is));
     if (isRunning) return { label: t("common.stop"), onPress: () => run.stop() };
@@ -68,29 +97,11 @@ export function RunScreen({ run, onRunAnother }: RunScreenProps) {
   }
 
   const step = nextStep();
+  if (!step) return null;
   return (
-    <Screen
-      title={t("fleet.title")}
-      subtitle={text.request(run.request)}
-      actions={
-        <>
-          <IconButton icon="edit-2" label={t("fleet.edit")} disabled={isRunning} onPress={() => attempt(edit)} />
-          <IconButton icon="share-2" label={t("fleet.share")} onPress={() => attempt(actions.shareReport)} />
-        </>
-      }
-    >
-      <ProductionStrip hostIds={aboutHostIds} />
-      <ResultList
-        groups={groups}
-        header={<Summary command={command} results={results} />}
-        onPressHost={(result) => attempt(() => actions.pressHost(result))}
-      />
-      {step ? (
-        <View className="border-t border-line px-4 py-3">
-          <Button key={step.label} kind={isRunning ? "dangerSecondary" : "secondary"} {...step} />
-        </View>
-      ) : null}
-    </Screen>
+    <View className="border-t border-line px-4 py-3">
+      <Button key={step.label} kind={isRunning ? "dangerSecondary" : "secondary"} {...step} />
+    </View>
   );
 }
 
@@ -102,12 +113,13 @@ function fillOf({ outcome }: HostResult): (typeof FILLS)[number] {
   return isPending(outcome) || outcome.is === "skipped" || outcome.is === "stopped" ? "bg-line" : "bg-waiting";
 }
 
-function Summary({ command, results }: { command: string; results: readonly HostResult[] }) {
+function Summary({ run }: { run: CommandRun }) {
   const { t } = useTranslation();
+  const { results } = useStore(run.state);
   const shares = groupBy(results, fillOf);
   return (
     <View className="gap-2 px-4 py-3">
-      <Text numberOfLines={3}>{`$ ${command}`}</Text>
+      <Text numberOfLines={3}>{`$ ${run.request.command}`}</Text>
       <View className="h-2 flex-row overflow-hidden rounded-full">
         {FILLS.map((fill) => (
           <View key={fill} className={fill} style={{ flexGrow: shares.get(fill)?.length ?? 0 }} />
