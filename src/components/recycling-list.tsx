@@ -4,6 +4,9 @@ import { View, type ViewProps } from "react-native";
 
 type ListRef<Item> = RefObject<FlashListRef<Item> | null>;
 
+/** FlashList fills its first screen within one task, and lays out after each batch of rows. Its own batches are of two. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const EnclosingList = createContext<RefObject<Pick<FlashListRef<unknown>, "getLayout"> | null>>({ current: null });
 
 /**
@@ -16,7 +19,7 @@ export function RecyclingList<Item>({ ref, ...props }: FlashListProps<Item> & { 
   return (
     <EnclosingList value={list}>
       {/* eslint-disable-next-line no-restricted-syntax */}
-      <FlashList ref={list} {...props} CellRendererComponent={Cell} />
+      <FlashList ref={list} overrideProps={FIRST_DRAW} {...props} CellRendererComponent={Cell} />
     </EnclosingList>
   );
 }

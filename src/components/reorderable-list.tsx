@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { FlatListProps } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
@@ -60,6 +60,17 @@ function Handle({ name, index, last, onMove }: HandleProps) {
   );
 }
 
+/** A list that scrolls may ask for all its rows again whenever it adds one. */
+const MemoizedRow = memo(function MemoizedRow({
+  index,
+  render,
+}: {
+  index: number;
+  render: (index: number) => ReactElement;
+}) {
+  return render(index);
+});
+
 type Passed = "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent";
 
 interface ReorderableListProps<Item> extends Pick<FlatListProps<Item>, Passed> {
@@ -87,14 +98,17 @@ export function ReorderableList<Item>({
   const last = items.length - 1;
   const move = (from: number, to: number) => onReorder?.(reorderItems(data, from, to));
 
+  function renderAt(index: number): ReactElement {
+    const item = data[index]!;
+    return renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null);
+  }
+
   return (
     <List
       data={data}
       panGesture={pan}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) =>
-        renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null)
-      }
+      renderItem={({ index }) => <MemoizedRow index={index} render={renderAt} />}
       onReorder={({ from, to }) => move(from, to)}
       initialNumToRender={8}
       maxToRenderPerBatch={4}

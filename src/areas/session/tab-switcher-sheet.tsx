@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,6 +20,8 @@ import { useTabActions } from "./use-tab-actions";
 import { useTabLook } from "./use-tab-look";
 
 const REFRESH_MS = 1000;
+/** Each preview needs a terminal emulator, and starting them all at once would hold up the sheet as it opens. */
+const inTurn = pLimit(2);
 
 function TabSwitcher({ close }: SheetProps) {
   const { t } = useTranslation();
@@ -64,7 +67,8 @@ function TabSwitcher({ close }: SheetProps) {
 function useLastLines({ id, terminal: { recent }, isInTmux }: Session): string[] | undefined {
   const { data, refetch } = useQuery({
     queryKey: ["last-lines", id, isInTmux],
-    queryFn: async () => ({ through: recent.pieces.at(-1)?.base64, lines: await readLastLines(recent, isInTmux) }),
+    queryFn: () =>
+      inTurn(async () => ({ through: recent.pieces.at(-1)?.base64, lines: await readLastLines(recent, isInTmux) })),
     networkMode: "always",
     gcTime: 0,
   });
