@@ -67,7 +67,7 @@ export function connectEngine(address: EngineAddress, Socket: typeof WebSocket =
   };
 }
 
-/** The engine's scratch folder. `reserve` makes a new folder there for a file that does not exist yet. */
+/** The engine's scratch folder. `reserve` names a new folder there, which the engine host makes along with its file. */
 export function scratchFiles(address: EngineAddress): {
   reserve(name: string): Promise<ScratchFile>;
   at(id: string): ScratchFile;
@@ -96,11 +96,7 @@ export function scratchFiles(address: EngineAddress): {
 
   return {
     at,
-    async reserve(name) {
-      const folder = crypto.randomUUID();
-      await at(folder).makeFolder();
-      return at(`${folder}/${name}`);
-    },
+    reserve: async (name) => at(`${crypto.randomUUID()}/${name}`),
     removeAll: () => send("DELETE", engineUrl(address, "files", cache)),
   };
 }

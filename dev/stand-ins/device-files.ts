@@ -1,5 +1,6 @@
 import { AppError } from "~/errors/app-error";
 import type { CachedEntry, CachedFile, DeviceFiles, PickedEntry, PickedFile } from "~/services/device-files";
+import { takingTurns } from "~/utils/taking-turns";
 import { type EngineAddress, type ScratchFile, scratchFiles } from "../processes/engine-client";
 
 type Scratch = ReturnType<typeof scratchFiles>;
@@ -43,16 +44,20 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
   };
 }
 
-function chooseFiles(
+async function chooseFiles(
   options: Partial<Pick<HTMLInputElement, "accept" | "multiple" | "webkitdirectory">>,
 ): Promise<File[]> {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true }, options);
   document.body.append(input);
-  return new Promise<File[]>((resolve) => {
+  const files = await new Promise<File[]>((resolve) => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
     input.click();
   }).finally(() => input.remove());
+  // The browser looks at the disk when a file's size is first read, and blocks the page meanwhile.
+  const giveWay = takingTurns();
+  for (const file of files) if (file.size >= 0) await giveWay();
+  return files;
 }
 
 /** A browser lists only files, so the folders are taken from their paths. */

@@ -39,6 +39,8 @@ export const transferRecordSchema = z.object({
   isFolder: z.boolean(),
   /** The size is null when it is not known beforehand. */
   size: z.number().nullable(),
+  /** A downloaded folder has this mode on the server. */
+  mode: z.number().optional(),
   /** This is the id of the `CachedFile` at the device's end. */
   cachedId: z.string().optional(),
   /** The row shows these figures. */
@@ -67,6 +69,9 @@ const plannedEntrySchema = z.object({
   to: z.string(),
   isFolder: z.boolean(),
   size: z.number(),
+  /** A download's entry has this mode and time on the server. */
+  mode: z.number().optional(),
+  modifiedAt: z.number().optional(),
   /** The user chose to replace this version of the file at the destination. */
   replaces: z.string().optional(),
   /** The user chose to leave the file at the destination alone. */

@@ -3,6 +3,7 @@ import type { CopyCheckpoint, CopyRequest, Sftp } from "~/ssh/sftp";
 import type { FileProgress } from "~/store/transfers";
 import { checkCopy } from "./check-copy";
 import { copyCompressing, type Prospect } from "./compression/copy";
+import { isSmall } from "./lanes";
 import type { StoredTransfer } from "./stored-transfer";
 import type { Attempt } from "./transfer";
 
@@ -19,6 +20,11 @@ export interface FileAttempt extends Attempt {
   progress: FileProgress;
   /** An upload without this is never compressed. */
   prospect?: Prospect;
+}
+
+/** A small file's progress is worth its calls of the engine only if the link turns out to be slow. */
+export function quietMsFor(size: number | null): number {
+  return isSmall(size) ? 1000 : 0;
 }
 
 /** Copies a file from zero or from `request.resume`, and notes each checkpoint. Every transfer's bytes pass here. */

@@ -27,7 +27,8 @@ export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
 
   async function reserve(): Promise<CachedFile> {
     const file = await onDevice(device.reserve(name));
-    stored.save({ cachedId: file.id });
+    // If the app is ended before this is saved, a later launch sweeps the file away.
+    stored.saveNowAndThen({ cachedId: file.id });
     return file;
   }
 

@@ -1,6 +1,6 @@
 import type { LimitFunction } from "p-limit";
 import { formatAddress } from "~/addresses/address";
-import type { Lease } from "~/connections/lease";
+import type { Lease, LeaseOptions } from "~/connections/lease";
 import type { ConnectionStatus } from "~/connections/status";
 import { AppError, codeOf, hasCode, throwIfAborted } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
@@ -26,6 +26,8 @@ interface Run {
  */
 export class Entry {
   transfer: Transfer;
+  /** A new entry has been listed, and since then neither enqueued nor cancelled. */
+  isNew = true;
   private run: Run | undefined;
   private zipping: AbortController | undefined;
   private speedometer = new Speedometer();
@@ -42,12 +44,13 @@ export class Entry {
     else this.transfer = { ...row, state: "queued", waitingFor: asRoot ? "sudo" : undefined };
   }
 
-  /** A transfer that `isResumed` goes on from its record, and connects without prompting. */
-  enqueue(access: FileAccess, lane: LimitFunction, isResumed: boolean): void {
+  /** A transfer that connects `silently` is not one that the user has just asked for, and goes on from its record. */
+  enqueue(access: FileAccess, lane: LimitFunction, connect: LeaseOptions["connect"]): void {
+    this.isNew = false;
     this.change({ access, state: "queued", waitingFor: undefined, error: undefined });
-    const run = (this.run = startRun(access, isResumed));
+    const run = (this.run = startRun(access, connect));
     void lane(() =>
-      this.copyThroughCuts(run, isResumed).then(
+      this.copyThroughCuts(run, connect === "silently").then(
         () => this.succeed(),
         (error: unknown) => (this.run === run ? this.fail(run, error) : undefined),
       ),
@@ -68,6 +71,7 @@ export class Entry {
 
   /** Stops the transfer, or the making of its zip. One that is past the point of no return still ends as done. */
   cancel(): void {
+    this.isNew = false;
     this.zipping?.abort();
     if (!isActive(this.transfer)) return;
     // The app may be ended during the clean-up, and the next launch must not take the transfer up again.
@@ -108,7 +112,9 @@ export class Entry {
     throwIfAborted(signal);
     if (!access.connection.ssh) this.change({ waitingFor: "connection" });
     for (let fruitless = 0; ; isResumed = true) {
-      await lease.whenOpen(signal, { throughFailure: true });
+      // Waiting costs a call of the engine, which each file of a large request would pay.
+      const isOpen = !isResumed && access.connection.ssh?.stalled === false;
+      if (!isOpen) await lease.whenOpen(signal, { throughFailure: true });
       throwIfAborted(signal);
       access.requireServer((stored.record.hostKey ??= access.connection.hostKey));
       this.speedometer = new Speedometer();
@@ -176,9 +182,9 @@ export function accountOf({ connection, isRoot }: FileAccess): Pick<TransferReco
 }
 
 /** Leases the connection. The run is stopped when the user disconnects, or on a failure that waiting will not mend. */
-function startRun(access: FileAccess, silently: boolean): Run {
+function startRun(access: FileAccess, connect: LeaseOptions["connect"]): Run {
   const { status } = access.connection;
-  const lease = access.hold({ purpose: "transfer", connect: silently ? "silently" : "asking" });
+  const lease = access.hold({ purpose: "transfer", connect });
   const run = { access, lease, stop: new AbortController() };
 
   function follow(now: ConnectionStatus): void {

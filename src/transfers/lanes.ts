@@ -1,5 +1,6 @@
 import pLimit, { type LimitFunction } from "p-limit";
 import type { HostConnection } from "~/connections/host-connection";
+import type { Sftp } from "~/ssh/sftp";
 import type { TransferRecord } from "~/store/transfers";
 
 const MIB = 1024 * 1024;
@@ -11,10 +12,23 @@ export const LANES = [
   { mostBytes: Infinity, atOnce: 2, atOnceInFolder: 2 },
 ];
 const FOLDERS_AT_ONCE = 2;
+/** The copies of one folder share this many places, so that a lane starts while the one before it runs out. */
+export const PLACES_IN_FOLDER = 384;
+const BYTES_PER_PLACE = 4096;
 
 /** Gives the index into `LANES` for a file of this size. */
 export function laneOf(size: number): number {
   return LANES.findIndex(({ mostBytes }) => size <= mostBytes);
+}
+
+export function isSmall(size: number | null): boolean {
+  return size !== null && laneOf(size) === 0;
+}
+
+/** The smallest files run in greater numbers than their lane's, where the server cannot run out of handles for them. */
+export function placesInFolder(size: number, { statesLimits }: Sftp): number {
+  const places = PLACES_IN_FOLDER / LANES[laneOf(size)]!.atOnceInFolder;
+  return statesLimits ? Math.min(Math.ceil(size / BYTES_PER_PLACE) || 1, places) : places;
 }
 
 /** Each connection has lanes of its own, so neither a huge file nor a dead connection holds up the rest. */

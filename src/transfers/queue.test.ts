@@ -147,3 +147,16 @@ test("whatever happens in whatever order, each state shown is true", async () =>
   });
   await fc.assert(property, { seed: 5, numRuns: 150 });
 });
+
+test("a large request is listed at once and queued in turns, which neither connect nor undo a cancel", async () => {
+  const [queue, access, jobs] = [newQueue(), newAccess(), newJobs(60, 1)];
+  for (const job of jobs) job.stored.save = () => vi.setSystemTime(Date.now() + 5);
+  const hold = vi.spyOn(access, "hold");
+  queue.add(access, jobs);
+  expect([queue.idsIn("queued").length, hold.mock.calls.length < 60]).toEqual([60, true]);
+
+  queue.cancel(jobs.at(-1).stored.record.id);
+  await publish();
+  expect([countRunning(jobs), queue.idsIn("cancelled").length]).toEqual([59, 1]);
+  expect(hold.mock.calls.filter(([{ connect }]) => connect !== "never")).toHaveLength(1);
+});

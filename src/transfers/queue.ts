@@ -1,14 +1,17 @@
 import { createStore } from "zustand/vanilla";
-import type { Lease } from "~/connections/lease";
+import type { Lease, LeaseOptions } from "~/connections/lease";
 import { AppError } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
 import { sudoMayHelp } from "~/files/sudo";
 import { Emitter } from "~/utils/emitter";
+import { takingTurns } from "~/utils/taking-turns";
 import { Entry } from "./entry";
 import { type FailedEntry, failuresOf } from "./folder/plan";
 import { Lanes } from "./lanes";
 import { canRetry, hasFailures, isActive, type Job, type Transfer, type TransferState } from "./transfer";
 
+/** A request of up to this many transfers is stored whole before anything else can happen. */
+const QUEUED_AT_ONCE = 20;
 const PUBLISH_EVERY_MS = 100;
 /** With no news, running transfers are published this often, so that a stall shows in their speed. */
 const REFRESH_EVERY_MS = 1000;
@@ -35,16 +38,29 @@ export class TransferQueue {
 
   constructor(private readonly accessForRetry: (access: FileAccess) => FileAccess) {}
 
-  /** Queues the jobs that the user has just asked for. */
-  add(access: FileAccess, jobs: readonly Job[]): void {
-    for (const job of jobs) this.enqueue(this.list(access, job), access, { isResumed: false });
+  /** Lists the jobs that the user has just asked for. Storing and queuing very many takes several turns. */
+  async add(access: FileAccess, jobs: readonly Job[]): Promise<void> {
+    const entries = jobs.map((job) => this.list(access, job));
+    // Only the request itself connects, so that a later turn cannot undo a disconnect or ask for a password again.
+    const lease = access.hold({ purpose: "transfer", connect: entries.length > 0 ? "asking" : "never" });
+    const giveWay = takingTurns();
+    try {
+      for (const [index, entry] of entries.entries()) {
+        if (index >= QUEUED_AT_ONCE) await giveWay();
+        if (!entry.isNew) continue;
+        entry.job.stored.save();
+        this.enqueue(entry, access, "never");
+      }
+    } finally {
+      lease.release();
+    }
   }
 
   /** Lists the job of an earlier launch, and queues it unless it has ended or needs sudo. */
   protected addRestored(access: FileAccess, job: Job): void {
     if (this.entries.has(job.stored.record.id)) return;
     const entry = this.list(access, job);
-    if (isActive(entry.transfer) && !access.isRoot) this.enqueue(entry, access, { isResumed: true });
+    if (isActive(entry.transfer) && !access.isRoot) this.enqueue(entry, access, "silently");
   }
 
   cancel(id: string): void {
@@ -60,7 +76,7 @@ export class TransferQueue {
     if (!entry || !canRetry(entry.transfer)) return;
     const current = this.accessForRetry(access ?? entry.transfer.access);
     entry.reset(current);
-    this.enqueue(entry, current, { isResumed: false });
+    this.enqueue(entry, current, "asking");
   }
 
   /** Retries a transfer as root, and so each other one of its request that has been refused or is yet to be. */
@@ -88,7 +104,7 @@ export class TransferQueue {
   resumeAsRoot(root: FileAccess): void {
     for (const entry of this.entries.values()) {
       const { waitingFor, access } = entry.transfer;
-      if (waitingFor === "sudo" && access === root) this.enqueue(entry, root, { isResumed: true });
+      if (waitingFor === "sudo" && access === root) this.enqueue(entry, root, "silently");
     }
   }
 
@@ -141,8 +157,8 @@ export class TransferQueue {
     return entry;
   }
 
-  private enqueue(entry: Entry, access: FileAccess, { isResumed }: { isResumed: boolean }): void {
-    entry.enqueue(access, this.lanes.for(access.connection, entry.job.stored.record), isResumed);
+  private enqueue(entry: Entry, access: FileAccess, connect: LeaseOptions["connect"]): void {
+    entry.enqueue(access, this.lanes.for(access.connection, entry.job.stored.record), connect);
   }
 
   private readonly onChange = (now: Transfer, before: Transfer): void => {

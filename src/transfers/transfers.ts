@@ -7,6 +7,7 @@ import { joinPath, toRemotePath } from "~/ssh/remote-path";
 import type { RemotePath } from "~/ssh/sftp";
 import { ifStorable } from "~/store";
 import { type TransferRecord, transferRecordSchema } from "~/store/transfers";
+import { takingTurns } from "~/utils/taking-turns";
 import { downloadJob, type RemoteFile } from "./download";
 import { accountOf } from "./entry";
 import type { UploadQuestions } from "./questions";
@@ -48,7 +49,7 @@ export class Transfers extends TransferQueue {
       return { direction: "down", remotePath: path, isFolder, size: isFolder ? null : size };
     });
     const jobs = this.record(access, requests).map((stored) => downloadJob(this.context.device, stored));
-    this.add(access, jobs);
+    void this.add(access, jobs);
   }
 
   /** Queues the files, and gives the id of each one's transfer. */
@@ -64,8 +65,7 @@ export class Transfers extends TransferQueue {
     const records = this.record(access, requests);
     const questions = { aboutFile: ask, aboutExisting: nobodyToAsk };
     const jobs = records.map((stored, index) => uploadJob(this.context, stored, questions, files[index]));
-    this.add(access, jobs);
-    void this.copyAhead(records, files);
+    void this.add(access, jobs).then(() => this.copyAhead(records, files));
     return records.map(({ record }) => record.id);
   }
 
@@ -75,7 +75,7 @@ export class Transfers extends TransferQueue {
     const remotePath = uploadPath(parent, name);
     const stored = this.record(access, [{ direction: "up", remotePath, isFolder: true, size, cachedId: copy.id }])[0]!;
     stored.setPlan(entries.map(({ path, ...entry }) => ({ ...entry, from: path, to: toRemotePath(path) })));
-    this.add(access, [uploadJob(this.context, stored, questions)]);
+    void this.add(access, [uploadJob(this.context, stored, questions)]);
   }
 
   /** Brings back the transfers of earlier launches, and goes on with them. Call it once App lock has been passed. */
@@ -121,15 +121,15 @@ export class Transfers extends TransferQueue {
     const common = { ...accountOf(access), hostKey, request: ++this.lastRequest, alone: requests.length === 1 };
     return requests.map((request, index) => {
       const shown = { bytesDone: 0, bytesTotal: request.size ?? 0 };
-      const stored = new StoredTransfer(store, { ...common, ...request, id: newId(), index, shown });
-      stored.save();
-      return stored;
+      return new StoredTransfer(store, { ...common, ...request, id: newId(), index, shown });
     });
   }
 
   /** Android lends a picked file only until the app ends, so those that wait their turn are copied meanwhile. */
   private async copyAhead(records: readonly StoredTransfer[], files: readonly PickedFile[]): Promise<void> {
+    const giveWay = takingTurns();
     for (const [index, stored] of records.entries()) {
+      await giveWay();
       if (this.stateOf(stored.record.id) !== "queued") continue;
       // The file's own turn tries again, and reports the failure.
       const cachedId = await files[index]!.keep(SPARE_BYTES).catch(() => undefined);

@@ -1,18 +1,19 @@
 import { AppError, hasCode } from "~/errors/app-error";
 import { ifRefused } from "~/files/refusals";
 import { sameBytes } from "~/files/save/in-place";
-import type { Contents, SaveQuestion } from "~/files/save/request";
+import type { Contents, SaveQuestion, SaveRequest } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { CachedEntry } from "~/services/device-files";
 import type { CopyRequest, CreateMode, RemotePath, RemoteStat } from "~/ssh/sftp";
 import { assessUpload } from "./compression/copy";
-import { copyFile, type FileAttempt, resumeFile } from "./copy-file";
+import { copyFile, type FileAttempt, quietMsFor, resumeFile } from "./copy-file";
+import { isSmall } from "./lanes";
 import { onDevice } from "./on-device";
 
 /** A resumed upload compares this much of a file that it finds under its name. */
 const COMPARED_BYTES = 1024 * 1024;
 
-export interface FileUpload {
+export interface FileUpload extends Pick<SaveRequest, "nameWasFree"> {
   source: CachedEntry;
   /** This is the size that the picker promised, if it did. */
   size: number | null;
@@ -29,7 +30,7 @@ export function versionOf(stat: RemoteStat | undefined): string {
 
 /** Saves one file to the server. A resumed upload repeats no question unless the file in its way has changed. */
 export async function uploadFile(saves: Saves, upload: FileUpload, attempt: FileAttempt): Promise<void> {
-  const { path, size, resumeKey } = upload;
+  const { path, size, resumeKey, nameWasFree } = upload;
   const { access, signal, stored, progress } = attempt;
   const sftp = await access.sftp();
   let hasArrived = false;
@@ -56,11 +57,13 @@ export async function uploadFile(saves: Saves, upload: FileUpload, attempt: File
   }
 
   const prospect = await assessUpload(access, sftp, upload.source.enginePath, size ?? 0);
-  if (!prospect) await sftp.expectUpload((size ?? 0) - (progress.checkpoint?.bytesDone ?? 0));
+  if (size && !isSmall(size) && !prospect) await sftp.expectUpload(size - (progress.checkpoint?.bytesDone ?? 0));
   const contents = contentsOf(upload, { ...attempt, prospect });
-  await saves.write(access, { path, contents, signal, resumeKey, ask, onCommit }).catch((error: unknown) => {
-    if (!(hasArrived && hasCode(error, "cancelled"))) throw error;
-  });
+  await saves
+    .write(access, { path, contents, signal, resumeKey, nameWasFree, ask, onCommit })
+    .catch((error: unknown) => {
+      if (!(hasArrived && hasCode(error, "cancelled"))) throw error;
+    });
 }
 
 /** The last step of an earlier attempt may have taken effect without its reply arriving. */
@@ -85,7 +88,14 @@ function contentsOf({ source, size }: FileUpload, attempt: FileAttempt): Content
   }
 
   function requestFor(remotePath: RemotePath, how: CreateMode, ownName = false): CopyRequest {
-    return { direction: "up", remotePath, localPath: source.enginePath, how, temporary: !ownName };
+    return {
+      direction: "up",
+      remotePath,
+      localPath: source.enginePath,
+      how,
+      temporary: !ownName,
+      quietMs: quietMsFor(size),
+    };
   }
 
   return {

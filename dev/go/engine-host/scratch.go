@@ -30,7 +30,15 @@ func (s scratch) openFile(name string, flags int, mode os.FileMode) (*os.File, e
 	if err != nil {
 		return nil, err
 	}
-	return s.root.OpenFile(inside, flags, mode)
+	return s.open(inside, flags, mode)
+}
+
+// open makes the folder of a reserved file. A phone does that at once, and a browser would need a request for it.
+func (s scratch) open(name string, flags int, mode os.FileMode) (*os.File, error) {
+	if reserved, _ := path.Match("cache/*/*", name); reserved && flags&os.O_CREATE != 0 {
+		s.root.MkdirAll(path.Dir(name), 0o700) // If this fails so does opening.
+	}
+	return s.root.OpenFile(name, flags, mode)
 }
 
 type fileHandler func(w http.ResponseWriter, r *http.Request, name string) error
@@ -72,7 +80,7 @@ func (s scratch) getFolder(w http.ResponseWriter, name string) error {
 
 func (s scratch) write(flag int) fileHandler {
 	return func(_ http.ResponseWriter, r *http.Request, name string) error {
-		file, err := s.root.OpenFile(name, os.O_WRONLY|os.O_CREATE|flag, 0o666)
+		file, err := s.open(name, os.O_WRONLY|os.O_CREATE|flag, 0o666)
 		if err != nil {
 			return err
 		}

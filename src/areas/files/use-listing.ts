@@ -8,6 +8,8 @@ import type { RemotePath } from "~/ssh/sftp";
 
 /** A folder that was just left shows at once on the way back. A large one is megabytes, so none is kept for long. */
 const KEEP_MS = 2 * 60_000;
+/** A batch of uploads changes its folder with every file. */
+const REFRESH_EVERY_MS = 1000;
 
 export interface FolderListing {
   /** Undefined until the server has named the home folder. */
@@ -54,10 +56,24 @@ export function useListing(browser: FileBrowser): FolderListing {
     void client.invalidateQueries({ queryKey: filesKey(access, "link") });
     return refetch({ cancelRefetch: false });
   }, [client, queryKey, access, refetch]);
-  const onChange = useEffectEvent((changed: RemotePath = folder) => {
-    if (changed === folder || changed === data?.realPath) void refresh();
-  });
-  useEffect(() => browser.changed.subscribe((changed) => onChange(changed)), [browser]);
+  const isShown = useEffectEvent((changed: RemotePath) => changed === folder || changed === data?.realPath);
+  const onChange = useEffectEvent(() => void refresh());
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let refreshedAt = -Infinity;
+    function refreshNow(): void {
+      [timer, refreshedAt] = [undefined, performance.now()];
+      onChange();
+    }
+    const unsubscribe = browser.changed.subscribe((changed) => {
+      if (isShown(changed))
+        timer ??= setTimeout(refreshNow, Math.max(refreshedAt + REFRESH_EVERY_MS - performance.now(), 0));
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [browser]);
   useEffect(() => access.opened.subscribe(() => onChange()), [access]);
 
   return {

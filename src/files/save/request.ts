@@ -15,6 +15,8 @@ export interface SaveRequest {
   contents: Contents;
   /** An edit lists what the file may hold without a question. An upload asks about any file in its way. */
   expected?: readonly Uint8Array[];
+  /** A listing has shown nothing at `path`. A file that has appeared since is found only once the contents are sent. */
+  nameWasFree?: boolean;
   /** The file is given these if it has to be created again. */
   permissions?: Permissions;
   /** The answer no ends the save as `cancelled`. */

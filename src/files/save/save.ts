@@ -13,13 +13,18 @@ const MOST_PLANS = 5;
 
 /** These folders have refused a temporary file or a rename. A batch of new files would otherwise be sent twice. */
 const foldersWithoutRename = new WeakMap<Sftp, Set<RemotePath>>();
+/** A batch asks only once whether files can be removed from its folder. A no is not kept, since its cause may pass. */
+const removalAnswers = new WeakMap<Sftp, Map<RemotePath, Promise<boolean>>>();
 
 /** Saves one file: it sends the contents to a temporary file, makes a plan, looks at the file once more, and commits. */
 export async function save(context: SaveContext): Promise<void> {
   const { sftp, request } = context;
   // An edited file is all but sure to exist, so the server's shell can start at once.
   if (request.expected) context.commandsFor(request.path).catch(() => {});
-  const [first, mayStageNewFile] = await both(findTarget(sftp, request.path), isWorthStaging(context));
+  const finding = request.nameWasFree
+    ? Promise.resolve<Target>({ path: request.path, stat: undefined, nameTaken: false })
+    : findTarget(sftp, request.path);
+  const [first, mayStageNewFile] = await both(finding, isWorthStaging(context));
 
   const staging = new Staging(context, first.stat);
   let failure: unknown;
@@ -37,14 +42,21 @@ export async function save(context: SaveContext): Promise<void> {
 /** A new file goes straight to its own name where a temporary one could not be renamed, or could never be removed. */
 async function isWorthStaging({ sftp, request, log }: SaveContext): Promise<boolean> {
   const folder = parentPath(request.path);
-  try {
-    // A server that forbids removing says so even of a name that does not exist.
-    await sftp.removeFile(joinPath(folder, `whelk-${log.newId()}`));
-  } catch (error) {
-    if (hasCode(error, "permissionDenied")) return false;
-    ifRefused(error);
+  const answers = removalAnswers.get(sftp) ?? new Map<RemotePath, Promise<boolean>>();
+  async function allowsRemoval(): Promise<boolean> {
+    try {
+      // A server that forbids removing says so even of a name that does not exist.
+      await sftp.removeFile(joinPath(folder, `whelk-${log.newId()}`));
+    } catch (error) {
+      if (!hasCode(error, "notFound")) answers.delete(folder);
+      if (hasCode(error, "permissionDenied")) return false;
+      ifRefused(error);
+    }
+    return true;
   }
-  return !foldersWithoutRename.get(sftp)?.has(folder);
+  const answer = answers.get(folder) ?? allowsRemoval();
+  removalAnswers.set(sftp, answers.set(folder, answer));
+  return (await answer) && !foldersWithoutRename.get(sftp)?.has(folder);
 }
 
 /** Runs `send`, and resolves with the target once that may be written over. */

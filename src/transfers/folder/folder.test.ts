@@ -128,6 +128,27 @@ describe("a downloaded folder", () => {
     ]);
   });
 
+  test.each(["goes on", "is cut", "is cancelled"])(
+    "copies small files during its listing, which then %s",
+    async (what) => {
+      const { core, sftp, server, download, pass, starts, onDevice } = await setUp({ a: "a", "sub/b": "b" });
+      let release;
+      const held = new Promise((resolve) => (release = resolve));
+      sftp.beforeStep = ({ path }) => (path === `${SITE}/sub` ? held : undefined);
+      const { id, files } = await download();
+      expect([files, onDevice()]).toEqual([undefined, { "site/a": "a" }]);
+
+      if (what === "is cut") server.dropLinks();
+      if (what === "is cancelled") core.transfers.cancel(id);
+      release();
+      expect([(await pass(5000)).state, starts.length, onDevice()]).toEqual(
+        what === "is cancelled"
+          ? ["cancelled", 1, {}]
+          : ["done", what === "is cut" ? 3 : 2, { "site/a": "a", "site/sub/b": "b" }],
+      );
+    },
+  );
+
   test("leaves nothing when it is cancelled", async () => {
     const { core, download, cutHalfWay, pass, onDevice } = await setUp({ a: "a", b: "b" });
     cutHalfWay(/b$/);
@@ -166,15 +187,25 @@ describe("an uploaded folder", () => {
     expect([(await world.upload(MINE)).state, world.onServer()]).toEqual(["cancelled", THEIRS]);
   });
 
-  test("writes through no symlink, and over no file that changed after the question", async () => {
+  test("writes through no symlink, and over no file that changed or appeared after the question", async () => {
     const world = await setUp({ edited: "theirs" });
     const { disk } = world;
     disk
       .file(`${HOME}/other/file`, "outside")
       .symlink(`${SITE}/file`, "../other/file")
       .symlink(`${SITE}/dir`, "../other");
-    world.questions.aboutExisting = async () => (disk.file(`${SITE}/edited`, "theirs, edited"), "replace");
-    const row = await world.upload({ file: "mine", dir: null, "dir/file": "mine", edited: "mine", free: "mine" });
+    world.questions.aboutExisting = async () => (
+      disk.file(`${SITE}/edited`, "theirs, edited").file(`${SITE}/late`, "theirs"),
+      "replace"
+    );
+    const row = await world.upload({
+      file: "mine",
+      dir: null,
+      "dir/file": "mine",
+      edited: "mine",
+      late: "mine",
+      free: "mine",
+    });
 
     const notFollowed = "symlinkNotFollowed";
     expect(world.failures(row)).toEqual({
@@ -182,9 +213,10 @@ describe("an uploaded folder", () => {
       dir: notFollowed,
       "dir/file": notFollowed,
       edited: "alreadyExists",
+      late: "alreadyExists",
     });
     expect([world.onServer(), disk.text(`${HOME}/other/file`)]).toEqual([
-      { edited: "theirs, edited", free: "mine" },
+      { edited: "theirs, edited", late: "theirs", free: "mine" },
       "outside",
     ]);
   });

@@ -1,17 +1,16 @@
-import pLimit from "p-limit";
 import { codeOf, hasCode, throwIfAborted } from "~/errors/app-error";
 import type { ErrorCode } from "~/errors/codes";
 import { parentPath } from "~/ssh/remote-path";
-import type { RemotePath } from "~/ssh/sftp";
+import type { RemotePath, Sftp } from "~/ssh/sftp";
 import type { PlannedEntry } from "~/store/transfers";
+import { takingTurns } from "~/utils/taking-turns";
 import type { FileAttempt } from "../copy-file";
-import { laneOf, LANES } from "../lanes";
+import { laneOf, LANES, PLACES_IN_FOLDER, placesInFolder } from "../lanes";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
 
 /** A folder may hold this many files and folders, at all depths together. */
 export const MOST_ENTRIES = 20_000;
-export const LISTINGS_AT_ONCE = 32;
 
 /** These failures are not one file's own, so the other files would only meet them too. */
 const FAILURES_OF_ALL: ErrorCode[] = [
@@ -30,6 +29,10 @@ export interface FailedEntry {
   path: RemotePath;
   isFolder: boolean;
   error: ErrorCode;
+}
+
+export function listingsAtOnce({ statesLimits }: Sftp): number {
+  return statesLimits ? 96 : 32;
 }
 
 /** Gives the code of a failure that concerns one entry. Any other is thrown. */
@@ -75,6 +78,8 @@ export async function carryOutPlan(
   attempt: Attempt,
   copy: (entry: PlannedEntry, attempt: FileAttempt, index: number) => Promise<void>,
 ): Promise<void> {
+  const giveWay = takingTurns();
+  const sftp = await attempt.access.sftp();
   const entries = outcomesOf(stored);
   const folder = stored.record.folder!;
   const { unfinished } = folder;
@@ -89,7 +94,6 @@ export async function carryOutPlan(
   for (const index of due) tally.advance(entries[index]!, unfinished[index]?.checkpoint?.bytesDone ?? 0);
   tally.report();
 
-  let stop: { error: unknown } | undefined;
   async function copyEntry(index: number): Promise<void> {
     throwIfAborted(attempt.signal);
     const entry = entries[index]!;
@@ -109,13 +113,28 @@ export async function carryOutPlan(
     tally.report();
   }
 
-  for (const [lane, { atOnceInFolder }] of LANES.entries()) {
-    const indexes = due.filter((index) => laneOf(entries[index]!.size) === lane);
-    // The copies that are under way are waited for, so that none of them meets the next attempt or the clean-up.
-    await pLimit(atOnceInFolder).map(indexes, async (index) => {
-      if (!stop) await copyEntry(index).catch((error: unknown) => (stop ??= { error }));
-    });
+  let stop: { error: unknown } | undefined;
+  let freePlaces = PLACES_IN_FOLDER;
+  let onFreed: (() => void) | undefined;
+  async function waitForPlaces(places: number): Promise<void> {
+    while (freePlaces < places) await new Promise<void>((resolve) => (onFreed = resolve));
   }
+
+  for (const index of due) {
+    const places = placesInFolder(entries[index]!.size, sftp);
+    await waitForPlaces(places);
+    await giveWay();
+    if (stop) break;
+    freePlaces -= places;
+    void copyEntry(index)
+      .catch((error: unknown) => (stop ??= { error }))
+      .then(() => {
+        freePlaces += places;
+        onFreed?.();
+      });
+  }
+  // The copies that are under way are waited for, so that none of them meets the next attempt or the clean-up.
+  await waitForPlaces(PLACES_IN_FOLDER);
   if (stop) throw stop.error;
 }
 

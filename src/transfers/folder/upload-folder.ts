@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { AppError, hasCode } from "~/errors/app-error";
 import type { FileAccess } from "~/files/file-access";
 import { type ExistingChoice, FreeNames } from "~/files/free-names";
-import { ifRefused } from "~/files/refusals";
+import { both, ifRefused } from "~/files/refusals";
 import type { SaveQuestion } from "~/files/save/request";
 import type { Saves } from "~/files/save/saves";
 import type { CachedFile } from "~/services/device-files";
@@ -13,7 +13,7 @@ import type { UploadQuestions } from "../questions";
 import type { StoredTransfer } from "../stored-transfer";
 import type { Attempt } from "../transfer";
 import { uploadFile, versionOf } from "../upload-file";
-import { beginPlan, carryOutPlan, folderMaker, LISTINGS_AT_ONCE, splitForRetry } from "./plan";
+import { beginPlan, carryOutPlan, folderMaker, listingsAtOnce, splitForRetry } from "./plan";
 
 /** The one question about a folder's existing files stands for these. */
 const ANSWERED_FOR_ALL: SaveQuestion[] = ["exists", "readOnly"];
@@ -36,18 +36,20 @@ export async function uploadFolder(
   const { access, signal } = attempt;
   const { id, remotePath: root } = stored.record;
   if (!stored.plan) throw new AppError("pickAgain");
-  await makeFolder(access, root);
 
   const retry = splitForRetry(stored);
   if (retry || !stored.record.folder) {
     const entries =
       retry?.failed ??
       stored.plan.map(({ from, isFolder, size }) => ({ from, to: toRemotePath(from), isFolder, size }));
-    const existing = await listExisting(await access.sftp(), root, retry ? stored.plan : entries, signal);
+    const listing = listExisting(await access.sftp(), root, retry ? stored.plan : entries, signal);
+    const [, existing] = await both(makeFolder(access, root), listing);
     const taken = entries.filter((entry) => isTaken(entry, existing)).map(({ to }) => to);
     const choice = taken.length > 0 ? await questions.aboutExisting(root, taken, signal) : "skip";
     if (!choice) throw new AppError("cancelled");
     beginPlan(stored, applyChoice(entries, existing, choice), retry?.settled);
+  } else {
+    await makeFolder(access, root);
   }
 
   const makeFolderOf = folderMaker((path) => makeFolder(access, joinPath(root, path)));
@@ -62,7 +64,7 @@ export async function uploadFolder(
     }
     if (entry.replaces) fileAttempt.progress.agreed ??= { version: entry.replaces, questions: ANSWERED_FOR_ALL };
     const upload = { source: source.at(entry.from), size: entry.size, path, resumeKey: `${id}/${index}`, ask };
-    await uploadFile(saves, upload, fileAttempt);
+    await uploadFile(saves, { ...upload, nameWasFree: !entry.replaces && !attempt.isResumed }, fileAttempt);
   });
 }
 
@@ -87,7 +89,7 @@ async function listExisting(
   entries: readonly PlannedEntry[],
   signal: AbortSignal,
 ): Promise<Existing> {
-  const inTurn = pLimit(LISTINGS_AT_ONCE);
+  const inTurn = pLimit(listingsAtOnce(sftp));
   const folders = new Set(entries.flatMap(({ to, isFolder }) => (isFolder ? to : [])));
   const existing = new Map<RemotePath, RemoteEntry>();
 

@@ -2,6 +2,7 @@ import { concatBytes } from "@noble/hashes/utils.js";
 import { Deflate, deflateSync, Zip, ZipPassThrough } from "fflate";
 import { AppError, throwIfAborted } from "~/errors/app-error";
 import type { CachedFile, DeviceFiles } from "~/services/device-files";
+import type { PlannedEntry } from "~/store/transfers";
 import { takingTurns } from "~/utils/taking-turns";
 import { localName } from "../local-name";
 import { onDevice } from "../on-device";
@@ -13,6 +14,10 @@ const CHUNK_BYTES = 64 * 1024;
 const MOST_ZIP_BYTES = 4e9;
 /** Deflating in JavaScript is slow, so a larger folder is packed as it is. */
 const MOST_DEFLATED_BYTES = 4 * 1024 * 1024;
+/** fflate refuses a local time outside the years 1980 to 2099. */
+const [EARLIEST_MS, LATEST_MS] = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)];
+
+type Attributes = Pick<PlannedEntry, "isFolder" | "mode" | "modifiedAt">;
 
 /** A `Zip` holds on to all its members, and fflate's own `ZipDeflate` would keep 100 KB of buffers for each. */
 class Member extends ZipPassThrough {
@@ -20,14 +25,16 @@ class Member extends ZipPassThrough {
 
   constructor(
     path: string,
-    isFolder: boolean,
+    { isFolder, mode = 0, modifiedAt }: Attributes,
     private readonly level: 0 | 1,
   ) {
     super(isFolder ? `${path}/` : path);
     this.compression = isFolder ? 0 : 8;
     // Info-ZIP reads a name as UTF-8 only if the zip says that it comes from Unix, and then it needs a mode.
     this.os = 3;
-    this.attrs = (isFolder ? 0o40755 : 0o100644) << 16;
+    // Whoever unpacks the zip becomes the owner, in another group. So nobody else may write, and nothing is setuid.
+    this.attrs = ((isFolder ? 0o40700 : 0o100600) | (mode & 0o755)) << 16;
+    if (modifiedAt) this.mtime = Math.min(Math.max(modifiedAt * 1000, EARLIEST_MS), LATEST_MS);
   }
 
   protected override process(chunk: Uint8Array<ArrayBuffer>, isLast: boolean): void {
@@ -70,11 +77,11 @@ export async function zipFolder(
     onProgress(bytesRead);
   }
 
-  async function add(path: string, isFolder: boolean): Promise<void> {
-    const member = new Member([name, path].filter(Boolean).join("/"), isFolder, level);
+  async function add(path: string, attributes: Attributes): Promise<void> {
+    const member = new Member([name, path].filter(Boolean).join("/"), attributes, level);
     zip.add(member);
     for (let offset = 0, isLast = false; !isLast; offset += CHUNK_BYTES) {
-      const bytes = isFolder ? new Uint8Array() : await folder.at(path).read(offset, CHUNK_BYTES);
+      const bytes = attributes.isFolder ? new Uint8Array() : await folder.at(path).read(offset, CHUNK_BYTES);
       isLast = bytes.length < CHUNK_BYTES;
       bytesRead += bytes.length;
       member.push(bytes, isLast);
@@ -85,8 +92,8 @@ export async function zipFolder(
   }
 
   async function addAll(): Promise<void> {
-    await add("", true);
-    for (const { to, isFolder, error } of outcomesOf(stored)) if (!error) await add(to, isFolder);
+    await add("", stored.record);
+    for (const entry of outcomesOf(stored)) if (!entry.error) await add(entry.to, entry);
     zip.end();
     await flush();
   }
