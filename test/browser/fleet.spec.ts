@@ -1,7 +1,8 @@
-import { readFile } from "node:fs/promises";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { SUDO } from "../fakes/service-programs";
 import { expect, test } from "./support";
 
-test("a snippet runs on a group, the odd host comes first and is run again, and the report has them all", async ({
+test("a snippet runs on a group, the odd host comes first and is run again, and sudo asks once for all", async ({
   app,
   page,
   practice,
@@ -9,6 +10,10 @@ test("a snippet runs on a group, the odd host comes first and is run again, and 
   const sheet = page.getByRole("dialog");
   // The hosts are one server, so the first to get there plays the sick one.
   const body = "echo ran >>log\nif mkdir sick 2>/dev/null; then echo {{unit}} failed; exit 3; fi\necho {{unit}} active";
+  const bin = `${practice.home}/stand-ins`;
+  await mkdir(bin);
+  await writeFile(`${bin}/sudo`, `#!/bin/sh${SUDO}`, { mode: 0o755 });
+  await practice.restart({ env: { PATH: `${bin}:${process.env.PATH}` } });
   await app.open({
     hosts: ["web-1", "web-2", "web-3"].map((label) => ({ label, groupName: "Shop" })),
     knownHosts: [{}],
@@ -48,4 +53,15 @@ test("a snippet runs on a group, the odd host comes first and is run again, and 
   await app.button("Run on 1 host").click();
   await expect(page.getByText("3 of 3 succeeded")).toBeVisible();
   expect(await readFile(`${practice.home}/log`, "utf8")).toBe("ran\n".repeat(4));
+
+  await app.button("Change command").click();
+  await sheet.getByRole("textbox", { name: "Command" }).fill("echo through sudo for $SUDO_USER");
+  await sheet.getByRole("switch", { name: "As root" }).click();
+  await app.button("Run on 3 hosts").click();
+  await app.button("Enter sudo password").click();
+  await expect(sheet).toContainText("web-1, web-2, web-3");
+  await sheet.locator("input[type=password]").fill("secret");
+  await app.button("Run on 3 hosts").click();
+  await expect(page.getByText("3 of 3 succeeded")).toBeVisible();
+  await expect(page.getByText("through sudo for demo")).toBeVisible();
 });

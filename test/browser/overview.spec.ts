@@ -1,15 +1,20 @@
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { startShopServer } from "../../dev/processes/shop-servers";
 import { sampleCredential, sampleShop } from "../../dev/sample/records";
+import { filesOf } from "./files-driver";
 import { expect, test } from "./support";
 
-test("two taps find the sick host of the sample shop, and a third leads to its Status", async ({
+test("two taps find the sick host of the sample shop, and its Status leads to the cause and the cure", async ({
   app,
   page,
   practice,
 }) => {
   const { password } = practice;
-  const start = (health) => startShopServer(path.dirname(practice.home), health, password);
+  const disk = path.join(path.dirname(practice.home), "disk");
+  await mkdir(`${disk}/spool`, { recursive: true });
+  await writeFile(`${disk}/spool/debug.log`, "retrying\n".repeat(100_000), { flush: true });
+  const start = (health) => startShopServer(path.dirname(practice.home), health, password, disk);
   const [healthy, sick] = await Promise.all([start("healthy"), start("sick")]);
   page.once("close", () => void Promise.all([healthy.stop(), sick.stop()]));
   await app.open({
@@ -24,12 +29,11 @@ test("two taps find the sick host of the sample shop, and a third leads to its S
 
   await app.button("Actions for Shop").click();
   await app.button("Overview").click();
-  const fullDisks = page.getByRole("button", { name: "/var is 98% full" });
+  const fullDisks = page.getByRole("button", { name: "/disk is 98% full" });
   await expect(page.getByRole("button", { name: "Disk 44%" })).toHaveCount(5);
   await expect(fullDisks).toContainText(/shop-4.*1 failed service: shop-worker\.service/);
 
   await fullDisks.click();
-  await page.getByRole("radio", { name: "Services" }).click();
   const service = page.getByRole("button", { name: /^shop-worker\.service.*Shop queue worker/ });
   await service.click();
   await page.getByRole("button", { name: "Show logs" }).click();
@@ -40,6 +44,12 @@ test("two taps find the sick host of the sample shop, and a third leads to its S
   await expect(page.getByText("systemctl restart shop-worker.service", { exact: true })).toBeVisible();
   await app.button("Restart").last().click();
   await expect(page.getByText(/^Done: systemctl/)).toBeVisible();
+  await expect(service).toBeHidden();
+
+  await page.getByRole("button", { name: /\/disk 98%/ }).click();
+  await page.getByRole("button", { name: /^spool/ }).click();
+  await page.getByRole("button", { name: /^debug\.log/ }).click();
+  await expect(filesOf(page).row("debug.log")).toBeVisible();
 
   await page.goBack();
   await expect(fullDisks).not.toContainText("failed service");

@@ -32,3 +32,9 @@ case $* in
 esac`;
 
 export const SERVICE_PROGRAMS = { systemctl: SYSTEMCTL, journalctl: JOURNALCTL, docker: DOCKER };
+
+/** This stands in for sudo outside a private machine. It takes the password `secret`, and runs the command as the same user. */
+export const SUDO = `
+[ "$1" != -n ] || { echo "sudo: a password is required" >&2; exit 1; }
+until [ "$typed" = secret ]; do printf %s "$3" >&2; read -r typed || exit 1; done
+shift 3; SUDO_USER=$USER exec "$@"`;

@@ -27,7 +27,9 @@ export default function SessionRoute() {
       if (empty) router.dismissTo("/");
     }, [empty, router]),
   );
-  useBackHandler(Boolean(pane && pane.view !== mainView(pane.session)), () => pane && workspace.show(pane.session));
+  const isFromOverview = pane?.view === "status" && pane.session.connection.purposes.includes("overview");
+  const returnsToMainView = pane !== undefined && pane.view !== mainView(pane.session) && !isFromOverview;
+  useBackHandler(returnsToMainView, () => pane && workspace.show(pane.session));
   if (!pane) return null;
 
   return (
