@@ -8,7 +8,8 @@ import type { Collection } from "~/store/collection";
 import type { FileAtRisk, StagingRecord } from "~/store/staging-records";
 import type { FileAccess } from "../file-access";
 import { ifRefused } from "../refusals";
-import { findStagedFiles, removeStagedFiles, rollBack } from "./roll-back";
+import { findStagedFiles } from "./find-staged";
+import { removeStagedFiles, rollBack } from "./roll-back";
 
 /** After this long, the file under an incomplete upload's name may be somebody else's, so the user has to decide. */
 const REMOVE_INCOMPLETE_WITHIN_MS = 5 * 60_000;
