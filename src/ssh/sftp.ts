@@ -62,8 +62,11 @@ export interface Sftp {
    * Always true on a server that may be a gateway to object storage, where trying would empty the file.
    */
   canWrite(path: RemotePath): Promise<boolean>;
-  /** Reads a regular file as `copy` does, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. */
-  readFile(path: RemotePath, limit: number, signal?: AbortSignal): Promise<Uint8Array>;
+  /**
+   * Reads a regular file as `copy` does, in /proc and /sys too. Past `limit` bytes it fails with `tooLarge`. `listed` saves
+   * a round trip, as it does for `openFile`.
+   */
+  readFile(path: RemotePath, limit: number, signal?: AbortSignal, options?: { listed?: boolean }): Promise<Uint8Array>;
   /** Where the server can flush a file to its disk, it has done so by the time this resolves. */
   writeFile(path: RemotePath, bytes: Uint8Array, how: WriteMode, signal?: AbortSignal): Promise<void>;
   /** Opens an existing regular file for ranged reads, in two round trips. The caller must close it. */

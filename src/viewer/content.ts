@@ -36,7 +36,7 @@ export async function openContent(
   const pictureType = PICTURE_NAME.exec(path)?.[1]?.toLowerCase().replace("jpg", "jpeg");
   if (pictureType) {
     try {
-      const bytes = await (await access.sftp()).readFile(path, MOST_PICTURE_BYTES, signal);
+      const bytes = await (await access.sftp()).readFile(path, MOST_PICTURE_BYTES, signal, { listed });
       return { kind: "picture", uri: `data:image/${pictureType};base64,${fromUint8Array(bytes)}` };
     } catch (error) {
       if (hasCode(error, "tooLarge")) return { kind: "largePicture" };

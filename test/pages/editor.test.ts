@@ -6,7 +6,7 @@ import type { WebView } from "./support/web-view";
 
 /** Opens `contents` with the cursor at its start. `saved` polls for what a save would write. */
 async function openFile(view: WebView, contents: string, options = {}) {
-  const file = decodeText(Buffer.from(contents));
+  const file = await decodeText(Buffer.from(contents));
   const events = {};
   view.messages.subscribe((event) => {
     events[event.type] = event;
@@ -20,7 +20,7 @@ async function openFile(view: WebView, contents: string, options = {}) {
   view.post({ type: "goToLine", line: 1 });
   await expect.poll(() => view.boxes(".cm-focused")).toHaveLength(1);
   return {
-    saved: () => expect.poll(() => Buffer.from(encodeText(file)).toString()),
+    saved: () => expect.poll(async () => Buffer.from(await encodeText(file)).toString()),
     matches: () => events.matches?.matches,
     events,
   };

@@ -12,12 +12,12 @@ export function useShowEditor(): () => void {
 }
 
 /** Shows a remote file in the editor, which says so itself if the file cannot be edited. */
-export function useOpenEditor(): (access: FileAccess, path: RemotePath) => void {
+export function useOpenEditor(): (access: FileAccess, path: RemotePath, options?: { listed: boolean }) => void {
   const { t } = useTranslation();
   const { editor } = useCore();
   const showEditor = useShowEditor();
-  return (access, path) => {
-    const file = editor.open(access, path);
+  return (access, path, options) => {
+    const file = editor.open(access, path, options);
     const isOtherFile =
       file.path !== path || file.state.getState().access.connection.host.id !== access.connection.host.id;
     if (isOtherFile) showToast(t("editor.stillOpen"), "danger");

@@ -62,7 +62,11 @@ export function useEntryActions(browser: FileBrowser): (entry: ListedEntry, cont
       const { size } = content;
       actions.push(
         { icon: "eye", label: t("viewer.view"), run: () => openViewer({ access: browser.access, path, listed: true }) },
-        { icon: "file-text", label: t("files.openInEditor"), run: () => openEditor(browser.access, path) },
+        {
+          icon: "file-text",
+          label: t("files.openInEditor"),
+          run: () => openEditor(browser.access, path, { listed: true }),
+        },
         { icon: "download", label: t("files.download"), run: () => download(browser.access, [{ path, size }]) },
       );
     }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
 import { RecyclingList } from "~/components/recycling-list";
 import type { Row } from "~/viewer/rows";
@@ -13,6 +13,10 @@ const ROW_MARGINS = 32;
 const END_SLACK = 24;
 /** More rows are asked for when the list's edge is within this many screens. */
 const SCREENS_AHEAD = 2;
+/** Rows are short, so even this distance beyond the screen holds a dozen of them. */
+const DRAW_DISTANCE = 200;
+/** FlashList would otherwise fill its first screen two rows at a time, and lay the list out after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 40 };
 
 interface LineListProps {
   rows: readonly Row[];
@@ -50,6 +54,22 @@ export function LineList({ rows, wrap, startAt, markAt = -1, pinned, selection, 
   };
   useEffect(keepPinned, [pinned, rows]);
 
+  const { onPress, onLongPress } = on;
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) => (
+      <LineRow
+        row={row}
+        wrap={wrap}
+        highlight={highlight}
+        isSelected={selection !== undefined && row.offset >= selection.from && row.offset < selection.to}
+        isMarked={row.offset <= markAt && markAt < row.end}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      />
+    ),
+    [wrap, highlight, selection, markAt, onPress, onLongPress],
+  );
+
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const [top, before] = [contentOffset.y, lastScroll.current];
     lastScroll.current = { top, height: contentSize.height };
@@ -84,17 +104,9 @@ export function LineList({ rows, wrap, startAt, markAt = -1, pinned, selection, 
           initialScrollIndex={firstIndex < 0 ? rows.length - 1 : firstIndex}
           maintainVisibleContentPosition={{ disabled: pinned }}
           keyboardShouldPersistTaps="handled"
-          renderItem={({ item: row }) => (
-            <LineRow
-              row={row}
-              wrap={wrap}
-              highlight={highlight}
-              isSelected={selection !== undefined && row.offset >= selection.from && row.offset < selection.to}
-              isMarked={row.offset <= markAt && markAt < row.end}
-              onPress={on.onPress}
-              onLongPress={on.onLongPress}
-            />
-          )}
+          renderItem={renderRow}
+          drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_DRAW}
           onContentSizeChange={keepPinned}
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         />

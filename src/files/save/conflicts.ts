@@ -70,7 +70,7 @@ export class Conflicts {
     this.comparedVersion = versionOf(target);
     try {
       const limit = Math.max(...expected.map((bytes) => bytes.length), PAGE_BYTES);
-      const found = await this.sftp.readFile(target.path, limit);
+      const found = await this.sftp.readFile(target.path, limit, undefined, { listed: true });
       return expected.some((bytes) => sameBytes(bytes, found)) ? undefined : "changed";
     } catch (error) {
       if (hasCode(error, "tooLarge", "sourceChanged")) return "changed";

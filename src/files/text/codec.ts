@@ -1,3 +1,4 @@
+import { AppError } from "~/errors/app-error";
 import { sameBytes } from "../save/in-place";
 import { converters, type Encoding } from "./encodings";
 
@@ -27,33 +28,43 @@ export interface MissingCharacter {
   line: number;
 }
 
-export function decodeText(bytes: Uint8Array, chosen: Encoding = "UTF-8"): DecodedText | "binary" | "notUtf8" {
+export async function decodeText(
+  bytes: Uint8Array,
+  chosen: Encoding = "UTF-8",
+): Promise<DecodedText | "binary" | "notUtf8"> {
   const marked = utf16ByMark(bytes);
   if (chosen === "UTF-8" && !marked && bytes.includes(0)) return "binary";
 
   const encoding = chosen.startsWith("UTF-16") ? (marked ?? chosen) : chosen;
   const { decode, encode } = converters[encoding];
-  const raw = unlessInvalid(() => decode(bytes));
+  const raw = await unlessInvalid(() => decode(bytes));
   if (raw === undefined) return "notUtf8";
   if (raw.includes("\0")) return "binary";
 
   const format = { encoding, bom: raw.startsWith(BOM), lineEnding: lineEndingOf(raw) };
-  const isExact = encoding === "UTF-8" || unlessInvalid(() => sameBytes(encode(raw), bytes)) === true;
+  const isExact =
+    encoding === "UTF-8" || (await unlessInvalid(async () => sameBytes(await encode(raw), bytes))) === true;
   return { text: swap(format.bom ? raw.slice(1) : raw, format.lineEnding, "\n"), format, isExact };
 }
 
-/** Call this only where `findMissingCharacter` finds none. */
-export function encodeText({ text, format }: FormattedText): Uint8Array {
-  return converters[format.encoding].encode((format.bom ? BOM : "") + swap(text, "\n", format.lineEnding));
-}
-
-/** Finds the first character that would not be read back as itself. Shift-JIS, for one, writes ¥ as a backslash. */
-export function findMissingCharacter({ text, format }: FormattedText): MissingCharacter | undefined {
-  if (format.encoding === "UTF-8") return undefined;
+/** Gives the bytes, or else the first character that would not be read back as itself. Shift-JIS writes ¥ as a backslash. */
+export async function encodeText({ text, format }: FormattedText): Promise<Uint8Array | MissingCharacter> {
   const { decode, encode } = converters[format.encoding];
-  const survives = (part: string): boolean => unlessInvalid(() => decode(encode(part))) === part;
-  const character = survives(text) ? undefined : [...new Set(text)].find((each) => !survives(each));
-  return character ? { character, line: text.slice(0, text.indexOf(character)).split("\n").length } : undefined;
+  const raw = (format.bom ? BOM : "") + swap(text, "\n", format.lineEnding);
+  if (format.encoding === "UTF-8") return encode(raw);
+
+  const encodeExactly = (part: string): Promise<Uint8Array | undefined> =>
+    unlessInvalid(async () => {
+      const bytes = await encode(part);
+      return (await decode(bytes)) === part ? bytes : undefined;
+    });
+  const bytes = await encodeExactly(raw);
+  if (bytes) return bytes;
+  for (const character of new Set(text)) {
+    if (await encodeExactly(character)) continue;
+    return { character, line: text.slice(0, text.indexOf(character)).split("\n").length };
+  }
+  throw new AppError("internal");
 }
 
 function utf16ByMark(bytes: Uint8Array): Encoding | undefined {
@@ -61,9 +72,9 @@ function utf16ByMark(bytes: Uint8Array): Encoding | undefined {
   return bytes[0] === 0xfe && bytes[1] === 0xff ? "UTF-16 BE" : undefined;
 }
 
-function unlessInvalid<Result>(convert: () => Result): Result | undefined {
+async function unlessInvalid<Result>(convert: () => Result | Promise<Result>): Promise<Result | undefined> {
   try {
-    return convert();
+    return await convert();
   } catch {
     return undefined;
   }

@@ -43,8 +43,11 @@ export class Editor {
     this.hold("asking");
   }
 
-  /** Opens a file, or its draft. An open file with unsaved changes stays, and is returned in its place. */
-  open(access: FileAccess, path: RemotePath): TextFile {
+  /**
+   * Opens a file, or its draft. An open file with unsaved changes stays, and is returned in its place. `listed` says that
+   * a listing has just shown a regular file, which saves a round trip.
+   */
+  open(access: FileAccess, path: RemotePath, { listed = false } = {}): TextFile {
     const { file: current } = this.state.getState();
     if (current?.state.getState().dirty) return current;
 
@@ -56,7 +59,7 @@ export class Editor {
     const file = new TextFile(draft?.id ?? newId(), new ServerCopy(saves, cipher, path, draft), check, access, draft);
     this.setFile(file);
     if (draft) this.drafts.keep(file);
-    else void file.load();
+    else void file.load(undefined, listed);
     return file;
   }
 

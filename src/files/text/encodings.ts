@@ -1,16 +1,21 @@
 import { createMultibyteDecoder, createMultibyteEncoder } from "@exodus/bytes/multi-byte.js";
 import { windows1252fromString, windows1252toString } from "@exodus/bytes/single-byte.js";
 import { utf16fromString, utf16toStringLoose } from "@exodus/bytes/utf16.js";
+import { concatBytes } from "@noble/hashes/utils.js";
+import { takingTurns } from "~/utils/taking-turns";
 
 export const ENCODINGS = ["UTF-8", "Windows-1252", "GB18030", "Shift-JIS", "UTF-16 LE", "UTF-16 BE"] as const;
 
 export type Encoding = (typeof ENCODINGS)[number];
 
+/** The multi-byte encodings are converted this many bytes or characters at a time, since 1 MB can take seconds. */
+const SLICE = 4096;
+
 interface Converter {
   /** Keeps a byte order mark. UTF-8 throws at an invalid byte, and the others put U+FFFD in its place. */
-  decode(bytes: Uint8Array): string;
+  decode(bytes: Uint8Array): string | Promise<string>;
   /** Throws at a character that the encoding lacks, or writes one that looks like it. */
-  encode(text: string): Uint8Array;
+  encode(text: string): Uint8Array | Promise<Uint8Array>;
 }
 
 /** Hermes has only UTF-8, so the others come from a library. It loads each table when that is first used. */
@@ -28,8 +33,26 @@ export const converters: Record<Encoding, Converter> = {
 
 function multibyte(name: string): Converter {
   return {
-    decode: (bytes) => createMultibyteDecoder(name, true)(bytes),
-    encode: (text) => createMultibyteEncoder(name)(text),
+    async decode(bytes) {
+      const [decode, takeTurn] = [createMultibyteDecoder(name, true), takingTurns()];
+      const parts: string[] = [];
+      for (let from = 0; from < bytes.length; from += SLICE) {
+        parts.push(decode(bytes.subarray(from, from + SLICE), from + SLICE < bytes.length));
+        await takeTurn();
+      }
+      return parts.join("");
+    },
+    async encode(text) {
+      const [encode, takeTurn] = [createMultibyteEncoder(name), takingTurns()];
+      const parts: Uint8Array[] = [];
+      for (let from = 0, to; from < text.length; from = to) {
+        // A slice must not end between the two halves of a character.
+        to = from + SLICE + ((text.codePointAt(from + SLICE - 1) ?? 0) > 0xffff ? 1 : 0);
+        parts.push(encode(text.slice(from, to)));
+        await takeTurn();
+      }
+      return concatBytes(...parts);
+    },
   };
 }
 

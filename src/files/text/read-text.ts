@@ -11,10 +11,15 @@ export type Refusal = "tooLarge" | "binary" | "notUtf8" | "wrongEncoding" | "spe
 /** A revision is what a file holds at one time, both as text and as bytes. */
 export type Revision = DecodedText & { bytes: Uint8Array };
 
-export async function readText(sftp: Sftp, path: RemotePath, encoding: Encoding): Promise<Revision | Refusal> {
+export async function readText(
+  sftp: Sftp,
+  path: RemotePath,
+  encoding: Encoding,
+  listed = false,
+): Promise<Revision | Refusal> {
   try {
-    const bytes = await sftp.readFile(path, MOST_EDITABLE_BYTES);
-    const decoded = decodeText(bytes, encoding);
+    const bytes = await sftp.readFile(path, MOST_EDITABLE_BYTES, undefined, { listed });
+    const decoded = await decodeText(bytes, encoding);
     if (typeof decoded === "object") return { ...decoded, bytes };
     return encoding === "UTF-8" ? decoded : "wrongEncoding";
   } catch (error) {

@@ -6,7 +6,7 @@ import { type Permissions, readPermissions } from "../save/attributes";
 import { sameBytes } from "../save/in-place";
 import { contentsOf, type SaveRequest } from "../save/request";
 import type { Saves } from "../save/saves";
-import { encodeText, findMissingCharacter } from "./codec";
+import { encodeText } from "./codec";
 import type { Draft, DraftContents } from "./drafts";
 import type { Encoding } from "./encodings";
 import { readText, type Refusal, type Revision } from "./read-text";
@@ -27,6 +27,7 @@ export class ServerCopy {
   /** The file is given these if it has to be created again. */
   private permissions: Permissions | undefined;
   private readingPermissions: Promise<unknown> | undefined;
+  private readonly encodingDraft: Promise<unknown> | undefined;
 
   constructor(
     private readonly saves: Saves,
@@ -35,27 +36,29 @@ export class ServerCopy {
     draft?: Draft,
   ) {
     if (!draft) return;
+    const { contents } = (this.expected = { contents: [] as Uint8Array[], sha256: draft.expectedSha256 });
     // A save may have arrived just before the app ended.
-    this.expected = { contents: findMissingCharacter(draft) ? [] : [encodeText(draft)], sha256: draft.expectedSha256 };
+    this.encodingDraft = encodeText(draft).then((bytes) => "character" in bytes || contents.push(bytes));
     this.hostKey = draft.hostKey;
     this.permissions = draft.permissions;
   }
 
   async toDraft(): Promise<Pick<DraftContents, "hostKey" | "permissions" | "expectedSha256">> {
+    await this.encodingDraft;
     const { hostKey, permissions, expected } = this;
     const hashed = await Promise.all(expected.contents.map((bytes) => this.cipher.sha256(bytes)));
     return { hostKey, permissions, expectedSha256: [...new Set([...expected.sha256, ...hashed])] };
   }
 
   /** Reads the file and its permissions from wherever `access` leads. Pass the result to `startFrom` to edit it. */
-  async open(access: FileAccess, encoding: Encoding): Promise<Revision | Refusal> {
+  async open(access: FileAccess, encoding: Encoding, listed: boolean): Promise<Revision | Refusal> {
     const sftp = await access.sftp();
     await this.saves.log.recover(access);
     this.readingPermissions = readPermissions(access, this.path).then(
       (permissions) => (this.permissions = permissions),
       () => {},
     );
-    return readText(sftp, this.path, encoding);
+    return readText(sftp, this.path, encoding, listed);
   }
 
   startFrom(revision: Revision, hostKey: string | undefined): void {
@@ -79,6 +82,7 @@ export class ServerCopy {
 
   /** Tells whether a write would replace `revision` without a question. */
   async expects({ bytes }: Revision): Promise<boolean> {
+    await this.encodingDraft;
     const { contents, sha256 } = this.expected;
     if (contents.some((each) => sameBytes(each, bytes))) return true;
     return sha256.length > 0 && sha256.includes(await this.cipher.sha256(bytes));
@@ -97,7 +101,11 @@ export class ServerCopy {
   ): Promise<void> {
     await access.sftp();
     access.requireServer(this.hostKey);
-    await Promise.all([this.readingPermissions, this.recogniseByHash(access, revision.format.encoding)]);
+    await Promise.all([
+      this.readingPermissions,
+      this.encodingDraft,
+      this.recogniseByHash(access, revision.format.encoding),
+    ]);
 
     let replaced = overwriting ?? this.lastSeen;
     let committed = false;

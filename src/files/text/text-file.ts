@@ -1,11 +1,11 @@
 import { createStore } from "zustand/vanilla";
-import { hasCode } from "~/errors/app-error";
+import { AppError, hasCode } from "~/errors/app-error";
 import type { RemotePath } from "~/ssh/sftp";
 import { Emitter } from "~/utils/emitter";
 import type { FileAccess } from "../file-access";
 import type { SaveRequest } from "../save/request";
 import type { FileCheck } from "./check";
-import { encodeText, findMissingCharacter, type MissingCharacter, type TextFormat } from "./codec";
+import { encodeText, type MissingCharacter, type TextFormat } from "./codec";
 import type { Draft, DraftContents } from "./drafts";
 import type { Encoding } from "./encodings";
 import type { Edit, PageSnapshot } from "./protocol";
@@ -80,11 +80,11 @@ export class TextFile {
   }
 
   /** Takes the server's text in place of the user's, which stays if that fails or they type meanwhile. */
-  load(encoding: Encoding = this.state.getState().format.encoding): Promise<boolean> {
+  load(encoding: Encoding = this.state.getState().format.encoding, listed = false): Promise<boolean> {
     return this.attempt("load", async (access) => {
       const abandoned = this.text;
       const { hostKey } = access.connection;
-      const read = await this.server.open(access, encoding);
+      const read = await this.server.open(access, encoding, listed);
       if (typeof read === "string") return this.state.setState({ refusal: read });
       if (this.text !== abandoned) return;
 
@@ -132,14 +132,13 @@ export class TextFile {
     const { text } = this;
     const { format, readOnly } = this.state.getState();
     if (readOnly) return false;
-    const missing = findMissingCharacter({ text, format });
-    if (missing) {
-      this.review.close();
-      this.state.setState({ missing, failure: undefined, refusal: undefined });
-      return false;
-    }
     return this.attempt("save", async (access, saving) => {
-      const revision = { text, format, bytes: encodeText({ text, format }), isExact: true };
+      const encoded = await encodeText({ text, format });
+      if ("character" in encoded) {
+        this.state.setState({ missing: encoded });
+        throw new AppError("cancelled");
+      }
+      const revision = { text, format, bytes: encoded, isExact: true };
       const onCommit = () => (saving.committed = true);
       await this.server.write(access, revision, { ask, overwriting, signal: saving.stop.signal, onCommit });
       this.state.setState({ lastSave: this.server.replaced && "undoable" });

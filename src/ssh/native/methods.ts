@@ -83,7 +83,7 @@ export interface Methods {
   "sftp.lstat": (params: AtPath) => RemoteStat;
   "sftp.readLink": (params: AtPath) => RemotePath;
   "sftp.canWrite": (params: AtPath) => boolean;
-  "sftp.readFile": (params: AtPath<{ limit: number }>) => Base64;
+  "sftp.readFile": (params: AtPath<{ limit: number; listed?: boolean }>) => Base64;
   "sftp.writeFile": (params: AtPath<{ bytes: Base64; how: WriteMode }>) => void;
   "sftp.sampleRatio": (params: { localPath: string; length: number }) => number;
   "sftp.hashLocal": (params: { localPath: string; length: number }) => string;

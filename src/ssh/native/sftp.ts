@@ -39,7 +39,8 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     chown: (path, uid, gid) => sftp.call("sftp.chown", { path, uid, gid }),
     setModifiedAt: (path, modifiedAt) => sftp.call("sftp.setModifiedAt", { path, modifiedAt }),
     canWrite: (path) => sftp.call("sftp.canWrite", { path }),
-    readFile: async (path, limit, signal) => toUint8Array(await sftp.call("sftp.readFile", { path, limit }, signal)),
+    readFile: async (path, limit, signal, options) =>
+      toUint8Array(await sftp.call("sftp.readFile", { path, limit, ...options }, signal)),
     writeFile: (path, bytes, how, signal) =>
       sftp.call("sftp.writeFile", { path, bytes: fromUint8Array(bytes), how }, signal),
     async openFile(path, options, signal) {
