@@ -18,7 +18,7 @@ import { Restoration } from "~/restoration/restoration";
 import { MoshServers } from "~/mosh/mosh-servers";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
-import { EchoPacing } from "~/session/echo-pacing";
+import { paceForEcho } from "~/session/echo-pacing";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { StartupSnippets } from "~/snippets/startup";
@@ -63,8 +63,7 @@ export function createCore(services: Services): Core {
   const keychain = new Keychain(store, vault, cipher, transport.keys);
   const hostBook = new HostBook(store, keychain, newId);
   const prompts = new Prompts();
-  const pacing = new EchoPacing(transport);
-  const connections = new Connections({ transport: pacing, store, keychain, hostBook, prompts, network, newId });
+  const connections = new Connections({ transport, store, keychain, hostBook, prompts, network, newId });
   const moshServers = new MoshServers(transport, store, newId);
   const sessions = new Sessions(store, connections, moshServers, newId);
   const startupSnippets = new StartupSnippets(store, sessions);
@@ -84,7 +83,7 @@ export function createCore(services: Services): Core {
 
   assignRoutes(store);
   hostBook.removeUnusedTemporary();
-  pacing.follow(sessions);
+  paceForEcho(connections, sessions);
   lock.onceUnlocked(() => restoration.start());
   lock.onceUnlocked(() => transfers.restore());
   lock.onceUnlocked(() => void editor.drafts.load());

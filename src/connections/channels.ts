@@ -13,6 +13,7 @@ export class Channels {
   /** This counts the requests on each connection that were not turned away for want of room. */
   private readonly accepted: Map<SshConnection, { count: number }>;
   private readonly closed = new AbortController();
+  private interactive = false;
   private dialling: Promise<void> | undefined;
 
   constructor(
@@ -46,6 +47,12 @@ export class Channels {
     throw new AppError("connectionLost");
   }
 
+  setInteractive(interactive: boolean): void {
+    if (interactive === this.interactive) return;
+    this.interactive = interactive;
+    for (const ssh of this.connections) ssh.setInteractive(interactive);
+  }
+
   close(): void {
     this.closed.abort();
     for (const ssh of this.connections) void ssh.close();
@@ -67,6 +74,7 @@ export class Channels {
       clearInterval(givingUp);
       if (stalled) givingUp = setInterval(() => this.first.stalled || void spare.close(), SILENT_SPARE_MS);
     });
+    if (this.interactive) spare.setInteractive(true);
     this.accepted.set(spare, { count: 0 });
     void spare.ended.then(() => {
       clearInterval(givingUp);

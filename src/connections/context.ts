@@ -7,7 +7,7 @@ import type { Prompts } from "./prompts";
 
 /** A connection needs these parts of the rest of the app. */
 export interface ConnectionContext {
-  transport: Pick<SshTransport, "connect" | "keys">;
+  transport: SshTransport;
   store: Store;
   keychain: Keychain;
   hostBook: HostBook;

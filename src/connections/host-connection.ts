@@ -86,6 +86,11 @@ export class HostConnection {
     return this.jump instanceof HostConnection ? [...this.jump.jumpHosts, this.jump.host] : [];
   }
 
+  /** This is the connection of the route that the device itself dials. */
+  get firstHop(): HostConnection {
+    return this.jump instanceof HostConnection ? this.jump.firstHop : this;
+  }
+
   /** A connection to where its host used to lead is named by that address, since the label now means another server. */
   get title(): string {
     return this.isOutdated ? formatAddress(this.host) : this.host.label;
@@ -191,6 +196,11 @@ export class HostConnection {
   /** Ends every lease, and so the connections that are reached through this one too. */
   close(): void {
     this.supervisor.close();
+  }
+
+  /** See `SshConnection.setInteractive`. It has to be said again after a reconnect. */
+  setInteractive(interactive: boolean): void {
+    this.channels?.setInteractive(interactive);
   }
 
   setOutdated(isOutdated: boolean): void {

@@ -91,4 +91,6 @@ export type ForwardErrorCode =
   /** The server will not listen, and does not say whether the port is taken or forwarding is off. */
   | "remoteBindRefused"
   | "forwardingForbidden"
-  | "destinationRefused";
+  | "destinationRefused"
+  /** A connection was reset, since too many had data waiting that their programs did not read. */
+  | "tooManyPaused";

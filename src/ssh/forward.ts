@@ -25,6 +25,6 @@ export interface ForwardStatus {
   /** Bytes from the device to the server. */
   bytesSent: number;
   bytesReceived: number;
-  /** Why the latest connection could not be passed on. The next one that succeeds clears it. */
+  /** This says why the latest connection could not be passed on, or was reset. The next one that opens clears it. */
   lastError?: ForwardErrorCode;
 }

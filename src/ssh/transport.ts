@@ -67,7 +67,7 @@ export interface SshConnection {
   probe(timeoutMs: number): Promise<number>;
   /**
    * Says whether somebody may be waiting for an echo. While that is so, copies and tunnels keep the link's queue short,
-   * at the cost of up to a tenth of their speed. It does nothing on a connection that has ended.
+   * at the cost of up to a tenth of their speed. It does nothing unless the connection is signed in.
    */
   setInteractive(interactive: boolean): void;
   details(): Promise<ConnectionDetails>;
@@ -197,4 +197,6 @@ export interface ConnectionDetails {
   hostKeyAlgorithm: string;
   /** This is the IP address that the host's name led to. It is unknown behind a jump host. */
   address?: string;
+  /** This is the device's own address on the way there. */
+  localAddress?: string;
 }

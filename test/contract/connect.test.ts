@@ -47,6 +47,7 @@ describeContract("connecting", (world) => {
       cipher: "aes128-gcm@openssh.com",
       hostKeyAlgorithm: "ssh-ed25519",
       address: "127.0.0.1",
+      localAddress: "127.0.0.1",
     });
   });
 

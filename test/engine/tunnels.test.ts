@@ -110,6 +110,18 @@ it("lets a client that stops reading stall nothing else", async () => {
   expect(await connection.exec("echo alive")).toMatchObject({ stdout: "alive\n" });
 });
 
+it("resets one of 17 clients that stop reading, says so, and keeps all the data of the others", async () => {
+  const flood = Buffer.alloc(16 << 20);
+  const { dial, status } = await openTunnel("local", (socket) => void socket.once("data", () => socket.end(flood)));
+  const clients = Array.from({ length: 17 }, () => dial().pause());
+  await expect.poll(() => status()?.connections).toBe(17);
+  for (const client of clients) client.write("go");
+  await expect.poll(status, { timeout: 60_000 }).toMatchObject({ connections: 16, lastError: "tooManyPaused" });
+
+  const sizes = clients.map((client) => client.reduce((size, chunk) => size + chunk.length, 0).catch(() => 0));
+  expect((await Promise.all(sizes)).filter((size) => size === flood.length)).toHaveLength(16);
+}, 120_000);
+
 it.each(["local", "remote"] as const)("holds 500 %s connections, and leaves nothing behind", async (type) => {
   const { dial, status, forward } = await openTunnel(type, (socket) => void socket.pipe(socket));
   const before = await engine.stats();

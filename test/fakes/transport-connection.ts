@@ -189,6 +189,7 @@ export class FakeConnection implements Ssh.SshConnection {
       cipher: "aes128-gcm@openssh.com",
       hostKeyAlgorithm: this.hostKey.algo,
       address: this.options.via ? undefined : this.options.host,
+      localAddress: this.options.via ? undefined : (this.server.script.deviceAddress ?? "127.0.0.1"),
     };
   }
 

@@ -34,6 +34,8 @@ export interface ServerScript {
   silent?: boolean;
   /** Past this many shells, commands and SFTP clients on one connection, the next is `noChannel`. */
   maxSessions?: number;
+  /** The device has this address in the network through which it reaches the server. */
+  deviceAddress?: string;
   refuseShell?: boolean;
   refuseTerminal?: boolean;
   onShell?: (shell: FakeShell) => void;
