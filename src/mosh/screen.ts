@@ -18,6 +18,8 @@ const CLEAR = "\x1b[r\x1b[0m\x1b[H\x1b[2J";
 const CURSOR_VISIBLE = "25";
 /** This matches what a diff does besides drawing: it switches a mode, sets the title or clipboard, or rings the bell. */
 const EFFECT = /\x1b\[\?(\d{1,4})([hl])|\x1b\](\d{1,3});[^\x07\x1b]*(?:\x07|\x1b\\)|\x07/g;
+/** mosh-server cuts a command at 16 KiB. This is as long as it then is with its two introducing bytes and its end. */
+const CUT_COMMAND_LENGTH = 16 * 1024 + 3;
 const SETTINGS: Record<string, string | undefined> = { 0: "title", 1: "icon", 2: "title", 52: "clipboard" };
 
 /**
@@ -56,6 +58,7 @@ export class Screen {
     next.settings = new Map(this.settings);
     next.bells = this.bells;
     const diff = output.replace(EFFECT, (effect, mode?: string, switched?: string, command?: string) => {
+      if (effect.length === CUT_COMMAND_LENGTH) return "";
       const setting = command && SETTINGS[command];
       if (setting) next.settings.set(setting, effect);
       else if (command) return effect;

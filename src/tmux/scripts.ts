@@ -51,7 +51,27 @@ function linkAgent(tab: string): string {
   return `[ -S "$SSH_AUTH_SOCK" ] && mkdir -p -m 700 "$HOME/.ssh" && ln -sf "$SSH_AUTH_SOCK" ${link} && export SSH_AUTH_SOCK=${link}`;
 }
 
-export function attachScript(tab: string, to: Attachment, forwardsAgent: boolean): string {
+/**
+ * mosh-server passes on a copy only if it names the clipboard `c`, and tmux names none for any terminal called `xterm*`.
+ * So this one client gets a terminal type of its own, whose description is in a variable and in no file. That needs Mosh
+ * 1.4 and tmux 3.2, which brought `-T`. The session starts first, so that a new tmux server inherits neither variable.
+ */
+function passCopiesThroughMosh(tab: string, to: Attachment): string {
+  const name = "whelk-256color";
+  const source = `{ echo '${name}|Whelk over Mosh,'; echo ' Tc,Ms=^[]52;c%p1%.0s;%p2%s^G,use=xterm-256color,'; }`;
+  const variables = `TERM=${name} TERMINFO="$compiled"`;
+  return [
+    // Whelk sets this variable for mosh-server, so it is missing if the tab has fallen back to SSH.
+    '[ -n "$MOSH_SERVER_NETWORK_TMOUT" ]',
+    "mosh-server --version 2>&1 | grep -qE 'mosh (1[.][4-9]|[2-9])'",
+    `compiled=$(${source} | tic -0 -I -T -q -r -x -Q2 - 2>/dev/null)`,
+    ...(to === "own" ? [`{ tmux -u new-session -d -s ${tab} -x - -y - 2>/dev/null; true; }`] : []),
+    `${variables} tmux -T RGB has-session 2>/dev/null`,
+    `export ${variables}`,
+  ].join(" && ");
+}
+
+export function attachScript(tab: string, to: Attachment, uses: { agent: boolean; mosh: boolean }): string {
   // -E keeps this connection's variables out of a session that is the user's.
   const commands =
     to === "own"
@@ -69,7 +89,8 @@ export function attachScript(tab: string, to: Attachment, forwardsAgent: boolean
     "locale charmap 2>/dev/null | grep -qi utf || " +
       "for each in $(locale -a 2>/dev/null | grep -iE '^(C|en_US).utf-?8$' | head -n 1); do export LC_CTYPE=$each; done",
     `tmux -V | grep -qE ' ([12][.]|3[.][0-3][a-z]?$)' && printf '\\033[?${SEPARATE_EMOJI_MODE}h'`,
-    ...(forwardsAgent ? [linkAgent(tab)] : []),
+    ...(uses.agent ? [linkAgent(tab)] : []),
+    ...(uses.mosh ? [passCopiesThroughMosh(tab, to)] : []),
     `export WHELK_TAB=${tab}.; exec tmux -u ${commands.join(" ';' ")}`,
   );
 }

@@ -45,11 +45,12 @@ export class TmuxTab {
   /** Says how the tab's next shell gets into tmux. It gives undefined if that shell should be a plain one. */
   async prepare(): Promise<TmuxStart | undefined> {
     const connection = this.connection();
+    const uses = { agent: connection.forwardsAgent, mosh: connection.host.useMosh === true };
     const hasChoice = this.hasAttached || this.otherSession.getState() !== undefined;
     // A further tab saves the listing's two round trips, unless a startup snippet depends on its answer.
     if (knownToHaveTmux.has(connection) && !hasChoice && !connection.host.startupSnippetId) {
       this.hasAttached = true;
-      return { state: "attached", command: attachScript(this.name, "own", connection.forwardsAgent) };
+      return { state: "attached", command: attachScript(this.name, "own", uses) };
     }
     const sessions = await this.list();
     if (!sessions) return { state: "missing" };
@@ -59,10 +60,7 @@ export class TmuxTab {
     this.hasAttached = other !== undefined || connection.host.resumeWithTmux;
     if (!this.hasAttached) return undefined;
     const state = other || sessions.some(({ name }) => name === this.name) ? "reattached" : "new";
-    return {
-      state,
-      command: attachScript(this.name, other ? { sessionId: other.id } : "own", connection.forwardsAgent),
-    };
+    return { state, command: attachScript(this.name, other ? { sessionId: other.id } : "own", uses) };
   }
 
   /** Lists the server's sessions, or gives undefined if it has no tmux. */

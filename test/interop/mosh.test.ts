@@ -198,6 +198,33 @@ describe.concurrent("with the real mosh-server", () => {
     await run("echo kept: $kept", "kept: yes");
   });
 
+  test("tmux's own copies arrive, and its options and variables stay as they were", async (context) => {
+    const { core, session, run } = await openTab(context, { host: { resumeWithTmux: true } });
+    const tmux = async (command) => (await session.connection.exec(`tmux ${command}`)).stdout;
+    context.onTestFinished(async () => void (await tmux("kill-server").catch(() => {})));
+    const copied = (tab) => context.expect.poll(() => tab.terminal.signals.copyRequest.getState()?.text, PATIENT);
+    await run("clear; echo fi''rst", "first");
+    await tmux("copy-mode ';' send -X top-line ';' send -X select-line");
+    await tmux("send -X copy-selection-and-cancel");
+    await copied(session).toMatch(/^first\s*$/);
+
+    await tmux("new-session -d -s work");
+    const other = core.sessions.open(session.host, { tmuxSession: "work" });
+    await context.expect.poll(() => tmux("list-clients -t work"), PATIENT).toContain("work");
+    await tmux(`set-buffer -w -t "$(tmux list-clients -t work -F '#{client_tty}')" second`);
+    await copied(other).toBe("second");
+    const settings = await tmux("show -s ';' show -g ';' showenv -g ';' showenv -t work ';' show -t work");
+    context.expect(settings).not.toMatch(/^TERM=whelk|^TERMINFO=b64|^terminal-.*(whelk|Ms)/m);
+  });
+
+  test("a copy that is too long for mosh-server does not arrive cut short", async (context) => {
+    const { terminal, run } = await openTab(context);
+    const copy = (bytes) => `printf '\\e]52;c;%s\\a' $(yes | head -c ${bytes} | base64 | tr -d '\\n')`;
+    await run(`${copy(12_000)}; echo fi''ts`, "fits");
+    await run(`${copy(20_000)}; echo too'' long`, "too long");
+    context.expect(terminal.signals.copyRequest.getState().text.length).toBe(12_000);
+  });
+
   async function startWithoutMosh() {
     const server = await startOpenSsh({ env: { PATH: "bin" } });
     await mkdir(`${server.home}/bin`);
