@@ -1,9 +1,8 @@
-import "./navigator-polyfill";
 import { SerializeAddon } from "@xterm/addon-serialize";
-import { Terminal } from "@xterm/headless";
+import type { Terminal } from "@xterm/headless";
 import { AppError } from "~/errors/app-error";
 import type { TerminalSize } from "~/ssh/transport";
-import { applyWidths } from "~/terminal/widths";
+import { createEmulator } from "~/terminal/emulator";
 import type { ScreenDiff } from "./instruction";
 
 /** Once a screen's diffs are this long, the emulator folds them into its snapshot. */
@@ -87,17 +86,16 @@ export class Screen {
 
 let emulator: { terminal: Terminal; serializer: SerializeAddon } | undefined;
 
-function createEmulator(): NonNullable<typeof emulator> {
-  const terminal = new Terminal({ allowProposedApi: true, scrollback: 0, logLevel: "off" });
+function createSerializingEmulator(): NonNullable<typeof emulator> {
+  const terminal = createEmulator({ joinsEmoji: false });
   const serializer = new SerializeAddon();
   terminal.loadAddon(serializer);
-  applyWidths(terminal.unicode, () => false);
   return { terminal, serializer };
 }
 
 /** Gives output that leaves the same cells, cursor and pen as `drawing` does, and is about as long as the screen. */
 function takeSnapshot(drawing: string, { cols, rows }: TerminalSize): string {
-  const { terminal, serializer } = (emulator ??= createEmulator());
+  const { terminal, serializer } = (emulator ??= createSerializingEmulator());
   terminal.resize(cols, rows);
   let parsed = false;
   // After input, xterm.js parses the next write at once. It would otherwise wait for a timer, which may not be running.

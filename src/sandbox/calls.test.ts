@@ -40,7 +40,7 @@ test("insertText types plain text, and nothing else", async () => {
     expect(await call(worker, "insertText", ...args)).toMatchObject({ refused: "badArguments" });
   }
   // With Ctrl latched, a typed "m" would be Enter.
-  session.terminal.latch("ctrl");
+  session.terminal.latches.step("ctrl");
   await call(worker, "insertText", "m");
   await call(worker, "insertText", "v é 日本 🐚");
   expect(shell.input).toBe("mv é 日本 🐚");

@@ -17,6 +17,7 @@ test.each([
   ["a wrapped line", ["x".repeat(30)], ["x".repeat(30)]],
   ["a character in two pieces", [[0xe6, 0xb5], [0xb7]], ["海"]],
   ["a full-screen program that has ended", ["$ vi\r\n\x1b[?1049h\x1b[30;1Hfile\x1b[?1049l$ "], ["$ vi", "$"]],
+  ["a column after an emoji", ["🐚 10%\x1b[4G99"], ["🐚 99%"]],
   ["a flood", ["y\r\n".repeat(300_000), "end"], ["y", "end"]],
 ])("the last lines of %s", async (_, pieces, lines) => {
   const { recent, print } = listen();

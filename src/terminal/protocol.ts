@@ -58,14 +58,15 @@ export type HistoryCommand =
 export type HistoryEvent =
   { type: "historyWanted"; id: number; request: HistoryRequest } | { type: "historyShown" } | { type: "historyClosed" };
 
-/** From a `Terminal` to its page. */
+/** A `Terminal` sends these to its page. */
 export type TerminalCommand =
   | HistoryCommand
   | { type: "draw"; entries: Entry[] }
   | { type: "visible"; visible: boolean }
   /**
    * Gives the page the input that did not come from its own keyboard. Null stands for anything whose effect cannot be
-   * guessed, such as a paste or a mouse report, and stops prediction until the next echo.
+   * guessed, such as a paste or a mouse report, and stops prediction until the next echo. A paste with a line break is
+   * given as Enter.
    */
   | { type: "predict"; keys: string | null }
   | { type: "scrollToEnd" }
@@ -75,20 +76,23 @@ export type TerminalCommand =
   | { type: "search"; query: string; toward: "older" | "newer" }
   | { type: "readScreen" };
 
-/** From a page to its `Terminal`. */
-export type TerminalEvent =
-  | HistoryEvent
+export type DisplayEvent =
   | { type: "drawn"; through: number; modes: Modes }
-  | { type: "fitted"; size: TerminalSize }
   | { type: "snapshot"; through: number; text: string; size: TerminalSize }
-  /** Typed by the user. */
-  | { type: "keys"; text: string }
-  /** Made by the emulator: a mouse or focus report, or the answer to a query. */
-  | { type: "report"; data: string | number[] }
-  | { type: "matches"; matches: SearchMatches }
   | { type: "screen"; text: string };
 
-/** From the view around a page to that page. */
+/** A page sends these to its `Terminal`. */
+export type TerminalEvent =
+  | HistoryEvent
+  | DisplayEvent
+  | { type: "fitted"; size: TerminalSize }
+  /** The user typed this. */
+  | { type: "keys"; text: string }
+  /** The emulator made this: a mouse or focus report, or the answer to a query. */
+  | { type: "report"; data: string | number[] }
+  | { type: "matches"; matches: SearchMatches };
+
+/** The view around a page sends these to that page. */
 export type ViewCommand =
   | { type: "look"; look: Look }
   | { type: "keyboard"; shown: boolean }
@@ -101,7 +105,7 @@ export interface SelectionBounds {
   pageHeight: number;
 }
 
-/** From a page to the view around it. Each follows from something that the user did. */
+/** A page sends these to the view around it. Each follows from something that the user did. */
 export type ViewEvent =
   | { type: "focused" }
   /** Android does not focus a web view for a tap that its page has claimed, so the app has to. */

@@ -124,17 +124,26 @@ describe("input", () => {
   it("holds a modifier for one key, or locks it, and never applies it to a report", () => {
     const { terminal, shell } = start();
     const type = (text: string) => terminal.receive({ type: "keys", text });
-    terminal.latch("ctrl");
+    terminal.latches.step("ctrl");
     terminal.receive({ type: "report", data: "\x1b[I" });
     type("c");
     type("c");
-    terminal.latch("alt");
-    terminal.latch("alt");
+    terminal.latches.step("alt");
+    terminal.latches.step("alt");
     type("b");
     terminal.press("left");
-    terminal.latch("alt");
+    terminal.latches.step("alt");
     type("b");
     expect(shell.input).toBe("\x1b[I\x03c\x1bb\x1b[1;3Db");
+  });
+
+  it("tells the page's prediction whether a paste ends the line, and nothing of its text", () => {
+    const { terminal } = start();
+    const told = [];
+    terminal.attach({ post: (command) => command.type === "predict" && told.push(command.keys), setKeyboard() {} });
+    terminal.paste("ls");
+    terminal.runText("ls");
+    expect(told).toEqual([null, "\r"]);
   });
 
   it("knows when a paste would run, and runs text with one Enter outside the bracket", async () => {

@@ -1,84 +1,61 @@
 import { createStore } from "zustand/vanilla";
 import type { ShellExit, SshShell, TerminalSize } from "~/ssh/transport";
 import { Emitter } from "~/utils/emitter";
-import { encodeKey, withModifiers, type KeyName } from "./keys";
-import { OutputLog } from "./output-log";
-import { PageFeed } from "./page-feed";
-import type { Content, Modes, SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
+import { Display, type TerminalPage } from "./display";
+import { encodeKey, type KeyName } from "./keys";
+import { Latches } from "./latches";
+import type { SearchMatches, TerminalCommand, TerminalEvent } from "./protocol";
 import { RecentOutput } from "./recent-output";
 import { RemoteHistory } from "./remote-history";
 import { ProgramSignals } from "./signals";
 import { encodePaste, inertText } from "./text";
 
-export type Modifier = "ctrl" | "alt";
-/** `once` holds for the next key only. */
-export type Latch = "off" | "once" | "locked";
-
-interface TerminalState extends Record<Modifier, Latch> {
+interface TerminalState {
   matches: SearchMatches | null;
-  /** What has been written in the compose line and not yet sent. */
+  /** This has been written in the compose line and not yet sent. */
   draft: string;
 }
 
-interface TerminalPage {
-  post(command: TerminalCommand): void;
-  setKeyboard(shown: boolean): void;
-}
-
-/** The page's own keyboard, keys from the app's toolbar or compose line, or text that was not typed at all. */
+/** Input comes from the page's own keyboard, from the app's toolbar or compose line, or is not typed at all. */
 type InputSource = "keyboard" | "toolbar" | "paste";
-
-const NEXT_LATCH = { off: "once", once: "locked", locked: "off" } as const;
-const PLAIN_MODES: Modes = {
-  applicationCursor: false,
-  bracketedPaste: false,
-  alternateScreen: false,
-  keyProtocol: "plain",
-  sequences: "",
-};
 
 let lastId = 0;
 
 /** A write or resize fails only when the shell is ending, which `run` reports. */
 function ignore(): void {}
 
-/** A session's screen and keyboard. It outlives the shells that write to it and the pages that show it. */
+/** A terminal passes a shell's output to its display, and the user's input to the shell. It outlives both shells and pages. */
 export class Terminal {
+  private readonly display = new Display(() => this.requestRepaint());
+  private shell: SshShell | null = null;
+
   readonly id = ++lastId;
-  /** The last size that a page fitted. */
+  /** This is the last size that a page fitted. */
   size: TerminalSize = { cols: 80, rows: 24 };
-  /** What the toolbar shows. */
-  readonly state = createStore<TerminalState>(() => ({ ctrl: "off", alt: "off", matches: null, draft: "" }));
-  /** Fires with each piece of a shell's output, in base64, whether or not a page shows it. */
+  /** This is true once `size` has come from a page. */
+  readonly isFitted = createStore(() => false);
+  /** The toolbar's search and compose lines show this. */
+  readonly state = createStore<TerminalState>(() => ({ matches: null, draft: "" }));
+  /** This fires with each piece of a shell's output, in base64, whether or not a page shows it. */
   readonly printed = new Emitter<string>();
   /** This fires with what the user types or pastes. */
   readonly typed = new Emitter<string>();
-  /** This says whether the user can see the attached page. */
-  readonly visible = createStore(() => false);
+  readonly visible = this.display.visible;
   readonly signals = new ProgramSignals(this.visible);
-  readonly history = new RemoteHistory((command) => this.page?.post(command));
-  /** This is true once `size` has come from a page. */
-  readonly isFitted = createStore(() => false);
   readonly recent = new RecentOutput(this.visible);
-
-  private readonly log = new OutputLog();
-  private shell: SshShell | null = null;
-  private page: TerminalPage | null = null;
-  private feed: PageFeed | null = null;
-  private modes = PLAIN_MODES;
-  /** The last entry of the previous shell. The modes that it left are not the running shell's. */
-  private deadThrough = 0;
-  private needsReset = false;
-  private wake = ignore;
-  private screenReaders: ((text: string) => void)[] = [];
+  readonly history = new RemoteHistory((command) => this.post(command));
+  readonly latches = new Latches(() => {
+    this.stopPredicting();
+    this.post({ type: "endWord" });
+  });
 
   /**
-   * Pumps `shell` until it exits, and rejects if its link ends first. A visible page sets the pace. With none, the
+   * Pumps `shell` until it exits, and rejects if its connection ends first. A visible page sets the pace. With none, the
    * shell is drained and the oldest output is dropped.
    */
   async run(shell: SshShell): Promise<ShellExit> {
     this.release(this.shell);
-    this.resetAfterShell();
+    this.display.resetAfterShell(this.size);
     this.shell = shell;
     // The page may have been fitted while the shell was opening. A server ignores a size that it already has.
     shell.resize(this.size).catch(ignore);
@@ -86,17 +63,15 @@ export class Terminal {
       for (;;) {
         const output = await shell.read();
         if ("exitCode" in output) return output;
-        if (this.shell === shell) this.append({ kind: "output", base64: output.base64 });
-        while (this.shell === shell && this.visible.getState() && this.feed?.behind) {
-          await new Promise<void>((resolve) => (this.wake = resolve));
-        }
+        if (this.shell === shell) this.takeOutput(output.base64);
+        while (this.shell === shell && this.display.isBehind) await this.display.nextChange();
       }
     } finally {
       this.release(shell);
     }
   }
 
-  /** True while a shell runs, and so input goes somewhere. */
+  /** This is true while a shell runs, and so input goes somewhere. */
   get live(): boolean {
     return this.shell !== null;
   }
@@ -109,13 +84,13 @@ export class Terminal {
 
   /** Shows `text` on lines of its own, without its control characters. */
   print(text: string): void {
-    this.resetAfterShell();
-    this.append({ kind: "line", text: inertText(text.trimEnd(), "\r\n") });
+    this.display.resetAfterShell(this.size);
+    this.display.append({ kind: "line", text: inertText(text.trimEnd(), "\r\n") }, this.size);
   }
 
   /** Sends a named key, with the latched modifiers. */
   press(key: KeyName): void {
-    this.type(encodeKey(key, this.modes));
+    this.type(encodeKey(key, this.display.modes));
   }
 
   /** Sends `keys` as if typed, with the latched modifiers. */
@@ -124,94 +99,58 @@ export class Terminal {
   }
 
   /**
-   * True when pasting `text` may press Enter, so ask first. Bracketed paste proves nothing on the alternate screen: newer
+   * Tells whether pasting `text` may press Enter, so ask first. Bracketed paste proves nothing on the alternate screen: newer
    * tmux always turns it on, and takes the brackets off for a program that does not want them.
    */
   pasteMayRun(text: string): boolean {
-    return (!this.modes.bracketedPaste || this.modes.alternateScreen) && /[\r\n]/.test(text);
+    const { bracketedPaste, alternateScreen } = this.display.modes;
+    return (!bracketedPaste || alternateScreen) && /[\r\n]/.test(text);
   }
 
   /** Inserts `text` as a paste, with no control character but tabs and line breaks. See `pasteMayRun`. */
   paste(text: string): void {
-    this.input("paste", encodePaste(text, this.modes.bracketedPaste));
+    this.input("paste", encodePaste(text, this.display.modes.bracketedPaste));
   }
 
   /** Pastes `text` and presses Enter once, which runs all of its lines whether or not the paste is bracketed. */
   runText(text: string): void {
-    this.input("paste", `${encodePaste(text.replace(/\r?\n$/, ""), this.modes.bracketedPaste)}\r`);
+    this.input("paste", `${encodePaste(text.replace(/\r?\n$/, ""), this.display.modes.bracketedPaste)}\r`);
   }
 
-  /** Steps a modifier from off, to the next key only, to locked, and back to off. */
-  latch(modifier: Modifier): void {
-    this.state.setState((state) => ({ [modifier]: NEXT_LATCH[state[modifier]] }));
-    this.stopPredicting();
-    this.page?.post({ type: "endWord" });
-  }
-
-  unlatch(modifier: Modifier): void {
-    this.state.setState({ [modifier]: "off" });
-  }
-
-  /** The text of the rows on screen, with wrapped lines joined. It is empty while no page is mounted. */
+  /** Gives the text of the rows on screen, with wrapped lines joined. It is empty while no page is mounted. */
   readScreen(): Promise<string> {
-    return new Promise((resolve) => {
-      if (!this.page) return resolve("");
-      this.screenReaders.push(resolve);
-      this.page.post({ type: "readScreen" });
-    });
+    return this.display.readScreen();
   }
 
   /** Moves to a match in the scrollback and updates `state.matches`. An empty query ends the search. */
   search(query: string, toward: "older" | "newer" = "older"): void {
     if (!query) this.state.setState({ matches: null });
-    this.page?.post({ type: "search", query, toward });
+    this.post({ type: "search", query, toward });
   }
 
   scrollPage(toward: "older" | "newer"): void {
-    this.page?.post({ type: "scrollPage", toward });
+    this.post({ type: "scrollPage", toward });
   }
 
   /** Gives the terminal the keyboard, or puts the keyboard away. */
   setKeyboard(shown: boolean): void {
-    this.page?.setKeyboard(shown);
+    this.display.page?.setKeyboard(shown);
   }
 
-  /** Rebuilds the screen on a page that has just loaded, in place of any other. Returns the function that detaches it. */
+  /** Shows the terminal on a page that has just loaded. Returns the function that detaches it. */
   attach(page: TerminalPage): () => void {
-    this.answerReaders("");
-    this.page = page;
-    this.feed = new PageFeed(
-      this.log,
-      (entries) => page.post({ type: "draw", entries }),
-      () => this.requestRepaint(),
-    );
-    page.post({ type: "visible", visible: this.visible.getState() });
+    const detach = this.display.attach(page);
     this.history.reset();
-    this.feed.flush();
-    this.wake();
-    return () => {
-      if (this.page !== page) return;
-      this.page = this.feed = null;
-      this.answerReaders("");
-      this.wake();
-    };
+    return detach;
   }
 
-  /** Says whether the user can see the attached page. */
   setVisible(visible: boolean): void {
-    this.visible.setState(visible);
-    this.page?.post({ type: "visible", visible });
-    this.wake();
+    this.display.setVisible(visible);
   }
 
   /** Takes a message from the attached page. */
   receive(event: TerminalEvent): void {
     switch (event.type) {
-      case "drawn":
-        if (event.through > this.deadThrough && !this.needsReset) this.modes = event.modes;
-        this.log.noteModes(event.through, event.modes.sequences);
-        this.feed?.acknowledge(event.through);
-        return this.wake();
       case "fitted":
         this.resize(event.size);
         return this.isFitted.setState(true);
@@ -219,51 +158,37 @@ export class Terminal {
       case "historyShown":
       case "historyClosed":
         return this.history.receive(event);
-      case "snapshot":
-        return this.log.compact(event.through, event.text, event.size);
       case "keys":
         return this.input("keyboard", event.text);
       case "report":
         return this.send(typeof event.data === "string" ? event.data : Uint8Array.from(event.data));
       case "matches":
         return this.state.setState({ matches: event.matches });
-      case "screen":
-        return this.answerReaders(event.text);
+      default:
+        return this.display.receive(event);
     }
   }
 
-  private append(content: Content): void {
-    this.log.append(content, this.size);
-    this.feed?.flush();
-    if (content.kind !== "output") return;
-    this.signals.noteOutput(content.base64);
-    this.recent.noteOutput(content.base64, this.size);
-    this.printed.emit(content.base64);
+  private takeOutput(base64: string): void {
+    this.display.append({ kind: "output", base64 }, this.size);
+    this.signals.noteOutput(base64);
+    this.recent.noteOutput(base64, this.size);
+    this.printed.emit(base64);
   }
 
   private release(shell: SshShell | null): void {
     if (!shell || this.shell !== shell) return;
     this.shell = null;
-    this.modes = PLAIN_MODES;
-    this.needsReset = true;
+    this.display.noteShellEnd();
     this.signals.noteShellEnd();
     this.stopPredicting();
-    this.wake();
-  }
-
-  /** Put off until there is something to draw, so that an editor stays readable while its link is down. */
-  private resetAfterShell(): void {
-    if (!this.needsReset) return;
-    this.needsReset = false;
-    this.deadThrough = this.log.lastId;
-    this.append({ kind: "reset" });
   }
 
   private resize(size: TerminalSize): void {
     if (size.cols === this.size.cols && size.rows === this.size.rows) return;
     this.size = size;
     this.recent.noteResize();
-    this.append({ kind: "resize" });
+    this.display.append({ kind: "resize" }, this.size);
     this.shell?.resize(size).catch(ignore);
   }
 
@@ -278,14 +203,14 @@ export class Terminal {
 
   /** All that the user types or pastes passes through here. */
   private input(source: InputSource, text: string): void {
-    const keys = source === "paste" ? null : this.applyLatches(text);
+    const keys = source === "paste" ? null : this.latches.applyTo(text);
     this.typed.emit(keys ?? text);
     this.write(keys ?? text);
     if (source === "keyboard" && keys === text) return;
     // The line has changed in a way that the page's keyboard knows nothing of.
-    this.page?.post({ type: "predict", keys: keys ?? (text.includes("\r") ? "\r" : null) });
-    this.page?.post({ type: "endWord" });
-    this.page?.post({ type: "scrollToEnd" });
+    this.post({ type: "predict", keys: keys ?? (text.includes("\r") ? "\r" : null) });
+    this.post({ type: "endWord" });
+    this.post({ type: "scrollToEnd" });
   }
 
   /** While no shell runs, input is dropped, never queued. */
@@ -294,17 +219,10 @@ export class Terminal {
   }
 
   private stopPredicting(): void {
-    this.page?.post({ type: "predict", keys: null });
+    this.post({ type: "predict", keys: null });
   }
 
-  private applyLatches(keys: string): string {
-    const { ctrl, alt } = this.state.getState();
-    if (ctrl === "once") this.unlatch("ctrl");
-    if (alt === "once") this.unlatch("alt");
-    return withModifiers(keys, { ctrl: ctrl !== "off", alt: alt !== "off" });
-  }
-
-  private answerReaders(text: string): void {
-    for (const resolve of this.screenReaders.splice(0)) resolve(text);
+  private post(command: TerminalCommand): void {
+    this.display.page?.post(command);
   }
 }

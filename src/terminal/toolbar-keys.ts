@@ -1,5 +1,5 @@
 import type { KeyName } from "./keys";
-import type { Modifier } from "./terminal";
+import type { Modifier } from "./latches";
 
 export type ToolbarKey = KeyName | Modifier | "tmuxPrefix";
 

@@ -36,6 +36,11 @@ function findClient(tab: string): string {
   ].join("; ");
 }
 
+/** Gives a script that fails unless the tab has a client, and in which `$client` and `$session` are set. */
+function scriptForClient(tab: string, ...steps: string[]): string {
+  return script(findClient(tab), '[ -n "$client" ] || exit 1', ...steps);
+}
+
 export function listScript(tab: string): string {
   return script(
     findClient(tab),
@@ -100,19 +105,19 @@ export function selectScript(tab: string | undefined, sessionId: string, windowI
   const select = `tmux select-window -t ${quote(`${sessionId}:${windowId}`)} || exit`;
   if (tab === undefined) return script(select);
   const switchClient = `exec tmux switch-client -E -c "$client" -t ${quote(sessionId)}`;
-  return script(findClient(tab), '[ -n "$client" ] || exit 1', select, switchClient);
+  return scriptForClient(tab, select, switchClient);
 }
 
 /** Prints `marker`, and then the folder of the pane that the tab shows. */
 export function folderScript(tab: string, marker: string): string {
   const print = `exec tmux -u display-message -p -t "$session:" '${marker}#{pane_current_path}'`;
-  return script(findClient(tab), '[ -n "$client" ] || exit 1', print);
+  return scriptForClient(tab, print);
 }
 
 /** The window takes its folder from this script, since tmux would run a `#(command)` in the argument of `-c`. */
 export function newWindowScript(tab: string, folder: RemotePath): string {
   const open = withVariables('cd "$folder" && exec tmux new-window -t "$session:"', { folder });
-  return script(findClient(tab), '[ -n "$client" ] || exit 1', open);
+  return scriptForClient(tab, open);
 }
 
 /** A session that has already gone is no failure. */
@@ -127,9 +132,8 @@ export function historyScript(tab: string, { lines, draggedAt }: HistoryRequest,
   const { column = -1, row = -1 } = draggedAt ?? {};
   const isUnderFinger = `[ $l -le ${column} ] && [ $r -ge ${column} ] && [ $t -le ${row} ] && [ $b -ge ${row} ]`;
   const capture = (count: number): string => `capture-pane -p -e -J -t "$2" -S -${count}`;
-  return script(
-    findClient(tab),
-    '[ -n "$client" ] || exit 1',
+  return scriptForClient(
+    tab,
     // The active pane sorts first. So it wins where it is zoomed over another, and where no pane is under the finger.
     `panes=$(tmux list-panes -t "$session:" -F '${format}' | sort -r)`,
     `set -- $(echo "$panes" | while read a id busy l r t b; do ${isUnderFinger} && echo $a $id $busy; done) $panes`,

@@ -1,7 +1,8 @@
-import { Terminal } from "@xterm/headless";
+import type { Terminal } from "@xterm/headless";
 import fc from "fast-check";
 import type { TerminalSize } from "~/ssh/transport";
-import { applyWidths } from "~/terminal/widths";
+import { createEmulator } from "~/terminal/emulator";
+import { textOfRows } from "~/terminal/text";
 
 /** Generates pieces of output on which terminals agree: text, colours, moves, erasing and scrolling. */
 export function drawings({ cols, rows }: TerminalSize) {
@@ -20,8 +21,8 @@ export class HeadlessScreen {
   readonly terminal: Terminal;
 
   constructor(size: TerminalSize, { joinsEmoji = false } = {}) {
-    this.terminal = new Terminal({ ...size, allowProposedApi: true, scrollback: 0 });
-    applyWidths(this.terminal.unicode, () => joinsEmoji);
+    this.terminal = createEmulator({ joinsEmoji });
+    this.terminal.resize(size.cols, size.rows);
   }
 
   write(output: string | Uint8Array) {
@@ -30,8 +31,7 @@ export class HeadlessScreen {
 
   /** Wrapped rows are joined. */
   text() {
-    const rows = this.rows().map((row) => (row.isWrapped ? "" : "\n") + row.translateToString(true));
-    return rows.join("").trim();
+    return textOfRows(this.terminal.buffer.active, this.terminal.rows).trim();
   }
 
   /** Describes the cursor, and all that can be seen of each cell. */

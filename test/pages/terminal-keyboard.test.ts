@@ -56,7 +56,7 @@ describe("a soft keyboard", () => {
     terminal,
     shell,
   }) => {
-    terminal.latch("ctrl");
+    terminal.latches.step("ctrl");
     await view.compose("b", "bd");
     await shell.receives("\x02d");
     terminal.press("tab");

@@ -67,7 +67,7 @@ test("a guess scrolls away with its line", async ({ view, terminal, guesses }) =
 
 test.for([
   ["a paste", ({ terminal }) => terminal.paste("secret")],
-  ["a latched Ctrl", ({ terminal }) => terminal.latch("ctrl")],
+  ["a latched Ctrl", ({ terminal }) => terminal.latches.step("ctrl")],
   ["Enter from the compose line", ({ terminal }) => terminal.type("\r")],
   [
     "a tap that tmux may take to another pane",

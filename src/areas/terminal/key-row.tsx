@@ -7,7 +7,8 @@ import { Icon } from "~/components/icon";
 import { Touchable } from "~/components/touchable";
 import { useSetting } from "~/hooks/use-stored";
 import { ArrowSlide } from "~/terminal/arrow-slide";
-import type { Modifier, Terminal } from "~/terminal/terminal";
+import type { Modifier } from "~/terminal/latches";
+import type { Terminal } from "~/terminal/terminal";
 import { KEY_CAPS, repeatsWhenHeld, TMUX_PREFIX_CODES, type ToolbarKey } from "~/terminal/toolbar-keys";
 import { KeyCap, useKeyName } from "./key-cap";
 
@@ -29,7 +30,7 @@ type KeyProps<Name> = Omit<KeysProps, "keys"> & { name: Name };
 
 function ModifierKey({ terminal, name, onLatched }: KeyProps<Modifier>) {
   const { t } = useTranslation();
-  const latch = useStore(terminal.state, (state) => state[name]);
+  const latch = useStore(terminal.latches.state, (state) => state[name]);
   return (
     <Touchable
       role="switch"
@@ -37,7 +38,7 @@ function ModifierKey({ terminal, name, onLatched }: KeyProps<Modifier>) {
       aria-label={latch === "locked" ? t("toolbar.locked", { key: KEY_CAPS[name] }) : KEY_CAPS[name]}
       className={`${KEY_BOX} ${LATCHES[latch].box}`}
       onPress={() => {
-        terminal.latch(name);
+        terminal.latches.step(name);
         onLatched?.();
         tick();
       }}

@@ -8,7 +8,8 @@ import { Text } from "~/components/text";
 import { Unfocusable } from "~/components/unfocusable";
 import { useBackHandler } from "~/hooks/use-back-handler";
 import { useSetting } from "~/hooks/use-stored";
-import type { Modifier, Terminal } from "~/terminal/terminal";
+import type { Modifier } from "~/terminal/latches";
+import type { Terminal } from "~/terminal/terminal";
 import { splitKeys } from "~/terminal/toolbar-layout";
 import { ComposeLine } from "./compose-line";
 import { FontSizeStepper } from "./font-size-stepper";
@@ -59,7 +60,7 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
   // Typing closes the panel. Enter also brings Ctrl-C back, unless that would let go of a locked modifier.
   const noteTyping = useEffectEvent((typed: string) => {
     const isLocked = keys.other.some(
-      (key) => (key === "ctrl" || key === "alt") && terminal.state.getState()[key] === "locked",
+      (key) => (key === "ctrl" || key === "alt") && terminal.latches.state.getState()[key] === "locked",
     );
     setMode(keys.other.length === 0 || (typed === "\r" && !isLocked) ? "mainKeys" : "otherKeys");
   });
@@ -134,7 +135,7 @@ export function KeyToolbar({ terminal, tools }: KeyToolbarProps) {
 
 /** Lets go of a latch once its key has left the toolbar, where nothing would show it or turn it off. */
 function useLatchRelease(terminal: Terminal, modifier: Modifier, isOffered: boolean): void {
-  useEffect(() => (isOffered ? () => terminal.unlatch(modifier) : undefined), [terminal, modifier, isOffered]);
+  useEffect(() => (isOffered ? () => terminal.latches.release(modifier) : undefined), [terminal, modifier, isOffered]);
 }
 
 function ToolPanel({ tools, width, onChosen }: { tools: Tool[]; width: number; onChosen: () => void }) {

@@ -56,16 +56,6 @@ export class Grid {
     return span;
   }
 
-  visibleText(): string {
-    const buffer = this.term.buffer.active;
-    let text = "";
-    for (let row = 0; row < this.term.rows; row++) {
-      const line = buffer.getLine(buffer.viewportY + row);
-      text += (row === 0 || line?.isWrapped ? "" : "\n") + (line?.translateToString(true) ?? "");
-    }
-    return text.trimEnd();
-  }
-
   private lineOf(cell: number) {
     return this.term.buffer.active.getLine(Math.floor(cell / this.term.cols));
   }

@@ -1,5 +1,6 @@
 import "./style.css";
 import type { PageCommand } from "~/terminal/protocol";
+import { textOfRows } from "~/terminal/text";
 import { listenToApp } from "../bridge";
 import { watchFit } from "./fit";
 import { attachKeyboard } from "./keyboard";
@@ -63,7 +64,7 @@ function start(): void {
       case "selection":
         return scrollback.surface.selection.act(command.action);
       case "readScreen":
-        return post({ type: "screen", text: scrollback.surface.grid.visibleText() });
+        return post({ type: "screen", text: textOfRows(scrollback.surface.term.buffer.active, term.rows) });
     }
   });
 }
