@@ -26,15 +26,16 @@ test("the app is held while any host is connected, with or without a tab", async
   await pass(1000);
   expect(system.held).toBe(1);
   world.tunnels.stop(tunnel);
-  await pass(1000);
   expect(system.held).toBeUndefined();
 });
 
-test("the hold lasts from one host to the next, since Android allows no new one from the background", async () => {
-  const first = await world.web.open();
+test("the hold lasts from one host's job to the next, since Android allows no new one from the background", async () => {
+  const startJob = ({ host }) => world.connections.of(host).lease({ purpose: "job" });
+  const first = startJob(world.web);
+  await pass(1000);
   const calls = ["hold", "release"].map((name) => vi.spyOn(world.services.background, name));
-  world.sessions.close(first);
-  await world.db.open();
+  first.release();
+  startJob(world.db);
   await pass(1000);
   expect([system.held, calls.flatMap(({ mock }) => mock.calls)]).toEqual([1, []]);
 });

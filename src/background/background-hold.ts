@@ -22,6 +22,8 @@ export class BackgroundHold {
   private describe: ((hostCount: number) => BackgroundNotice) | undefined;
   private hostCount = 0;
   private recount: ReturnType<typeof setTimeout> | undefined;
+  /** The latest connections included a job, which another may follow. */
+  private hadJob = false;
   private awake = false;
   private readonly stalls = new Map<HostConnection, { timer: ReturnType<typeof setTimeout>; isLong: boolean }>();
 
@@ -45,7 +47,9 @@ export class BackgroundHold {
 
   private update(): void {
     const connections = this.context.connections.active().filter(goesOnByItself);
-    if (this.hostCount === 0) this.reportHostCount();
+    const isOver = connections.length === 0 && !this.hadJob;
+    if (connections.length > 0) this.hadJob = connections.some(({ purposes }) => purposes.includes("job"));
+    if (this.hostCount === 0 || isOver) this.reportHostCount();
     else if (connections.length !== this.hostCount)
       this.recount ??= setTimeout(() => this.reportHostCount(), RECOUNT_MS);
     const awake = connections.some((connection) => this.isWorking(connection));
@@ -53,6 +57,7 @@ export class BackgroundHold {
   }
 
   private reportHostCount(): void {
+    clearTimeout(this.recount);
     this.recount = undefined;
     const count = this.context.connections.active().filter(goesOnByItself).length;
     if (count === this.hostCount) return;
