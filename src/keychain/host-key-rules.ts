@@ -1,6 +1,7 @@
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha1 } from "@noble/hashes/legacy.js";
 import { fromUint8Array, toUint8Array } from "js-base64";
+import pLimit from "p-limit";
 import type { Store } from "~/store";
 import { DEFAULT_PORT, type Host } from "~/store/hosts";
 import type { HostKeyRule } from "~/store/known-hosts";
@@ -34,6 +35,8 @@ export function ruleAppliesTo(rule: HostKeyRule, host: NamedHost): boolean {
 
 /** For one state of the stored rules, this holds the rules that apply to each name that has been indexed. */
 const indexes = new WeakMap<readonly HostKeyRule[], Map<string, HostKeyRule[]>>();
+/** Side by side, the look-ups of fifty hosts would each take a turn between two frames, and none would end early. */
+const oneAtATime = pLimit(1);
 
 /**
  * Does the work of `findRules` for one host in advance, and lets the screen draw meanwhile. Every hashed name has its own
@@ -44,13 +47,15 @@ export async function indexRulesFor({ hostKeyRules }: Store, host: NamedHost): P
   const index = indexes.get(rules) ?? new Map<string, HostKeyRule[]>();
   indexes.set(rules, index);
   if (index.has(knownHostsName(host))) return;
-  const letScreenDraw = takingTurns();
-  const applying: HostKeyRule[] = [];
-  for (const rule of rules) {
-    if (ruleAppliesTo(rule, host)) applying.push(rule);
-    await letScreenDraw();
-  }
-  index.set(knownHostsName(host), applying);
+  await oneAtATime(async () => {
+    const letScreenDraw = takingTurns();
+    const applying: HostKeyRule[] = [];
+    for (const rule of rules) {
+      if (ruleAppliesTo(rule, host)) applying.push(rule);
+      await letScreenDraw();
+    }
+    index.set(knownHostsName(host), applying);
+  });
 }
 
 /** Another port may lead to another server, so only the keys for the `samePort` can tell that a key has changed. */
