@@ -38,7 +38,11 @@ async function openLog({ app, page, practice }) {
   };
 }
 
-test("a log that is too large to edit is followed, through a rotation", async ({ app, page, practice }) => {
+test("a log that is too large to edit is followed, through a rotation and a new launch", async ({
+  app,
+  page,
+  practice,
+}) => {
   const { path, line, scroll } = await openLog({ app, page, practice });
   await filesOf(page).act("app.log", "Open in editor");
   await app.button("View").click();
@@ -57,6 +61,9 @@ test("a log that is too large to edit is followed, through a rotation", async ({
   await expect(follow).toBeChecked();
   await scroll(-300);
   await expect(follow).not.toBeChecked();
+
+  await page.goto("/");
+  await expect(line(50_002)).toBeInViewport();
   await app.button("Back").click();
   await expect(filesOf(page).row("app.log")).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { appendFile, writeFile } from "node:fs/promises";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { toRemotePath } from "~/ssh/remote-path";
 import { ODD_BYTE, sessionsOnOpenSsh, sftpServer } from "./files-support";
 
@@ -12,6 +12,26 @@ test("any bytes reach a script as they are, and none of them runs", async () => 
   const value = `%${ODD_BYTE}${toRemotePath(text)}`;
   const { output } = await commands.run('printf %s "$value" | od -An -v -tx1', { value });
   expect(output.replace(/\s/g, "")).toBe(ODD_BYTE.toLowerCase() + Buffer.from(text).toString("hex"));
+});
+
+test("scripts that share a shell get their own results, and wait for no other", async () => {
+  const { user, folder } = await connect();
+  const commands = await user.commandsFor(folder);
+  onTestFinished(user.holdShell());
+  const gate = `${folder}/gate`;
+  const waiting = commands.run('until [ -e "$gate" ]; do sleep 0.1; done; echo $$', { gate });
+  const values = Array.from({ length: 40 }, (_, n) => `it's "${n}" $(id) \\ *`);
+  const results = values.map((value, n) => commands.run(`cat; printf %s "$value" >&2; exit ${n}`, { value }));
+  expect(await Promise.all(results)).toEqual(values.map((output, exitCode) => ({ output, exitCode })));
+  expect(await commands.run('touch "$gate"; echo $$', { gate })).toEqual(await waiting);
+});
+
+test("a shared shell that has died is started again", async () => {
+  const { user, folder } = await connect();
+  const commands = await user.commandsFor(folder);
+  onTestFinished(user.holdShell());
+  await commands.run("kill -KILL $$");
+  await expect.poll(() => commands.run("echo again"), { timeout: 20_000 }).toEqual({ exitCode: 0, output: "again" });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { TransfersButton } from "~/areas/transfers/transfers-button";
@@ -13,7 +14,7 @@ import { baseName, displayPath } from "~/ssh/remote-path";
 import { showCheckCommand } from "./check-command-sheet";
 import { useEditorActions } from "./use-editor-actions";
 
-export function EditorHeader({ file }: { file: TextFile }) {
+export const EditorHeader = memo(function EditorHeader({ file }: { file: TextFile }) {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const copy = useCopy();
@@ -91,4 +92,4 @@ export function EditorHeader({ file }: { file: TextFile }) {
       }
     />
   );
-}
+});

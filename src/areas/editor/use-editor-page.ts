@@ -75,12 +75,15 @@ export function useEditorPage(file: TextFile): EditorPage {
   useEffect(() => {
     if (before === undefined || after === undefined) return;
     const words = { label: t("editor.review.label"), unchanged: t("editor.review.unchanged", { amount: "$" }) };
-    page?.post({ type: "showDiff", diff: { before, after, words } });
+    const diff = { before, after: after === file.text ? undefined : after, words };
+    // A large text takes long enough to send that it gets a task of its own.
+    const sending = setTimeout(() => page?.post({ type: "showDiff", diff }));
     return () => {
+      clearTimeout(sending);
       page?.post({ type: "hideDiff" });
       setDiffSummary(undefined);
     };
-  }, [page, before, after, t]);
+  }, [page, file, before, after, t]);
 
   useEffect(() => {
     if (covered) page?.post({ type: "blur" });

@@ -81,7 +81,7 @@ export function LineList({ rows, wrap, startAt, markAt = -1, pinned, selection, 
     if (!pinned && top < reach) on.onNearStart?.();
     if (!pinned && below < reach) on.onNearEnd?.();
     const topRow = rows[list.current?.getFirstVisibleIndex() ?? 0];
-    if (topRow) on.onScrolledTo?.(topRow);
+    if (topRow && !pinned) on.onScrolledTo?.(topRow);
   }
 
   return (

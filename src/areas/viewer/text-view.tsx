@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -31,6 +31,8 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
   const [hasSearchBar, setHasSearchBar] = useState(false);
   const [scrolled, setScrolled] = useState<{ jumpId: number; offset: number }>();
   const select = useCallback((row: Row) => viewer.select(row), [viewer]);
+  // The bars are drawn first, and the lines in a task of their own.
+  const hasBars = useDeferredValue(true, false);
 
   const jumpedTo = openMatch
     ? rows.find((row) => row.offset >= openMatch.offset - LEAD_IN_BYTES || row.end > openMatch.offset)?.offset
@@ -73,7 +75,7 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
             help={canGrow ? t("viewer.empty.help") : undefined}
           />
         ) : null}
-        {showsLines && rows.length > 0 ? (
+        {hasBars && showsLines && rows.length > 0 ? (
           <LineList
             key={`${jump.id} ${wrap}`}
             rows={rows}

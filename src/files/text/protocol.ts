@@ -35,7 +35,8 @@ export interface PageSnapshot {
 
 export interface DiffRequest {
   before: string;
-  after: string;
+  /** Without this, the page compares with the text that it is editing. */
+  after?: string;
   /** A screen reader names the diff by `label`. In `unchanged`, `$` stands for a number of lines. */
   words: { label: string; unchanged: string };
 }

@@ -1,5 +1,6 @@
 import { hasCode } from "~/errors/app-error";
 import type { RemotePath, Sftp } from "~/ssh/sftp";
+import { takingTurns } from "~/utils/taking-turns";
 import { type DecodedText, decodeText } from "./codec";
 import type { Encoding } from "./encodings";
 
@@ -18,8 +19,11 @@ export async function readText(
   listed = false,
 ): Promise<Revision | Refusal> {
   try {
+    const takeTurn = takingTurns();
     const bytes = await sftp.readFile(path, MOST_EDITABLE_BYTES, undefined, { listed });
     const decoded = await decodeText(bytes, encoding);
+    // Decoding a large file and drawing it would together hold up the screen.
+    if (bytes.length > MOST_EDITABLE_BYTES / 4) await takeTurn();
     if (typeof decoded === "object") return { ...decoded, bytes };
     return encoding === "UTF-8" ? decoded : "wrongEncoding";
   } catch (error) {

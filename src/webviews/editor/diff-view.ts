@@ -17,7 +17,7 @@ export class DiffView {
 
   constructor(private readonly editor: EditorView) {}
 
-  show({ before, after, words }: DiffRequest): DiffSummary {
+  show({ before, after = this.editor.state.doc.toString(), words }: DiffRequest): DiffSummary {
     const diff = diffLines(before, after);
     const doc = diff.rows.length > 0 ? Text.of(diff.rows) : Text.empty;
 
