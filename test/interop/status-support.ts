@@ -18,7 +18,13 @@ export async function connectTo({ transport }, server) {
   const core = createTestCore({ transport });
   const connection = core.connections.of(await addServerHost(core, server));
   onTestFinished(() => connection.close());
-  await connection.lease({ purpose: "job" }).whenOpen();
+  const ssh = await connection.lease({ purpose: "job" }).whenOpen();
   const sampling = new AbortController();
-  return { core, connection, sampler: new Sampler(connection, sampling.signal), stopSampling: () => sampling.abort() };
+  return {
+    core,
+    connection,
+    ssh,
+    sampler: new Sampler(connection, sampling.signal),
+    stopSampling: () => sampling.abort(),
+  };
 }
