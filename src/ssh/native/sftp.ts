@@ -1,6 +1,7 @@
 import { fromUint8Array, toUint8Array } from "js-base64";
 
-import type { Sftp, SftpOptions } from "../sftp";
+import { AppError, hasCode } from "~/errors/app-error";
+import type { RemotePath, Sftp, SftpOptions } from "../sftp";
 import type { EngineObject } from "./engine-object";
 import type { Opened } from "./methods";
 
@@ -18,6 +19,20 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     await job.readEach(onResult, signal).finally(() => job.close());
   }
 
+  const list: Sftp["list"] = async (path, onEntries, signal) =>
+    runJob(await sftp.call("sftp.list", { path }, signal), onEntries, signal);
+
+  /** Version 3 of the protocol gives no cause for a failure, so the folder is listed as far as its first entry. */
+  async function removeDirectory(path: RemotePath): Promise<void> {
+    try {
+      await sftp.call("sftp.removeDirectory", { path });
+    } catch (cause) {
+      const found = new AbortController();
+      if (hasCode(cause, "remoteFailure")) await list(path, () => found.abort(), found.signal).catch(() => {});
+      throw found.signal.aborted ? new AppError("directoryNotEmpty", { cause }) : cause;
+    }
+  }
+
   return {
     canReplace: extensions["posix-rename@openssh.com"] === "1",
     canCopyOnServer: extensions["copy-data"] === "1",
@@ -26,10 +41,10 @@ export async function openSftp(connection: EngineObject, { launch }: SftpOptions
     stat: (path) => sftp.call("sftp.stat", { path }),
     lstat: (path) => sftp.call("sftp.lstat", { path }),
     readLink: (path) => sftp.call("sftp.readLink", { path }),
-    list: async (path, onEntries, signal) => runJob(await sftp.call("sftp.list", { path }, signal), onEntries, signal),
+    list,
     makeDirectory: (path, mode = 0o777) => sftp.call("sftp.makeDirectory", { path, mode }),
     makeSymlink: (path, to) => sftp.call("sftp.makeSymlink", { path, to }),
-    removeDirectory: (path) => sftp.call("sftp.removeDirectory", { path }),
+    removeDirectory,
     removeFile: (path) => sftp.call("sftp.removeFile", { path }),
     rename: (path, to) => sftp.call("sftp.rename", { path, to }),
     replace: (path, to) => sftp.call("sftp.replace", { path, to }),
