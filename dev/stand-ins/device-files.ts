@@ -1,7 +1,9 @@
+import pLimit from "p-limit";
 import { AppError } from "~/errors/app-error";
 import type { CachedEntry, CachedFile, DeviceFiles, PickedEntry, PickedFile } from "~/services/device-files";
-import { takingTurns } from "~/utils/taking-turns";
 import { type EngineAddress, type ScratchFile, scratchFiles } from "../processes/engine-client";
+
+const REQUESTS_AT_ONCE = 12;
 
 type Scratch = ReturnType<typeof scratchFiles>;
 
@@ -29,10 +31,9 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
 
       const copy = await scratch.reserve(name);
       await copy.makeFolder();
-      for (const { path, isFolder } of entries) {
-        const entry = scratch.at(`${copy.id}/${path}`);
-        await (isFolder ? entry.makeFolder() : entry.put(byPath.get(path)!));
-      }
+      const inCopy = (path: string): ScratchFile => scratch.at(`${copy.id}/${path}`);
+      for (const { path, isFolder } of entries) if (isFolder) await inCopy(path).makeFolder();
+      await pLimit(REQUESTS_AT_ONCE).map(byPath, ([path, file]) => inCopy(path).put(file));
       return { name, entries, copy: toCachedFile(copy, scratch) };
     },
 
@@ -44,20 +45,16 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
   };
 }
 
-async function chooseFiles(
+function chooseFiles(
   options: Partial<Pick<HTMLInputElement, "accept" | "multiple" | "webkitdirectory">>,
 ): Promise<File[]> {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true }, options);
   document.body.append(input);
-  const files = await new Promise<File[]>((resolve) => {
+  return new Promise<File[]>((resolve) => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
     input.click();
   }).finally(() => input.remove());
-  // The browser looks at the disk when a file's size is first read, and blocks the page meanwhile.
-  const giveWay = takingTurns();
-  for (const file of files) if (file.size >= 0) await giveWay();
-  return files;
 }
 
 /** A browser lists only files, so the folders are taken from their paths. */

@@ -20,13 +20,12 @@ export interface RemoteFile {
 /** Makes the job that brings a file or folder into the device's cache, from where the user saves or shares it. */
 export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
   const { record } = stored;
-  const name = localName(record.remotePath);
   const cached = (): CachedFile | undefined => (record.cachedId ? device.reopen(record.cachedId) : undefined);
   let zip: CachedFile | undefined;
   let shared: { id: string; at: number } | undefined;
 
   async function reserve(): Promise<CachedFile> {
-    const file = await onDevice(device.reserve(name));
+    const file = await onDevice(device.reserve(localName(record.remotePath)));
     // If the app is ended before this is saved, a later launch sweeps the file away.
     stored.saveNowAndThen({ cachedId: file.id });
     return file;

@@ -20,6 +20,12 @@ interface ListingOptions {
   onFile?: (entry: PlannedEntry) => void;
 }
 
+interface NamedEntry {
+  child: RemoteEntry;
+  /** The device can take this name. */
+  name: string;
+}
+
 /** Lists all that lies under `root`, and gives each entry a harmless path on the device. */
 export async function listTree(sftp: Sftp, root: RemotePath, options: ListingOptions): Promise<PlannedEntry[]> {
   const { only, onFile } = options;
@@ -64,7 +70,7 @@ export async function listTree(sftp: Sftp, root: RemotePath, options: ListingOpt
     const found = await list(from ? joinPath(root, from) : root);
     const names = new FreeNames();
     const examining: Promise<unknown>[] = [];
-    for (const { child, name } of inNamingOrder(found)) {
+    for (const { child, name } of await inNamingOrder(found, giveWay)) {
       const paths = { from: joinPath(from, child.name), to: joinPath(to, names.take(name)) };
       const entry: PlannedEntry = { ...paths, isFolder: child.kind === "directory", size: 0 };
       plan.push(entry);
@@ -98,10 +104,12 @@ export async function listTree(sftp: Sftp, root: RemotePath, options: ListingOpt
 }
 
 /** A name that the device takes as it is comes first, so that one which had to be changed cannot displace it. */
-function inNamingOrder(children: RemoteEntry[]): { child: RemoteEntry; name: string }[] {
-  const named = children
-    .sort((a, b) => (a.name < b.name ? -1 : 1))
-    .map((child) => ({ child, name: localName(child.name) }));
+async function inNamingOrder(children: RemoteEntry[], giveWay: () => Promise<void>): Promise<NamedEntry[]> {
+  const named: NamedEntry[] = [];
+  for (const child of children.sort((a, b) => (a.name < b.name ? -1 : 1))) {
+    await giveWay();
+    named.push({ child, name: localName(child.name) });
+  }
   return [true, false].flatMap((isUnchanged) =>
     named.filter(({ child, name }) => (name === child.name) === isUnchanged),
   );
