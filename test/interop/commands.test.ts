@@ -49,11 +49,17 @@ test("Dropbear starts sessions while short commands are exiting", async () => {
   expect((await Promise.all(outputs)).join("")).toBe("a\nb\nc\nd\n");
 });
 
-test("OpenSSH with PermitTTY no runs the shell without a terminal", async () => {
-  const connection = await connect(startOpenSsh({ config: { PermitTTY: "no" } }));
-  const shell = await connection.openShell({ cols: 80, rows: 24 });
+test.each([
+  ["no", "a shell", undefined],
+  ["no", "a shell that prints first", "echo hello; exec sh"],
+  ["yes", "a shell", undefined],
+  ["yes", "a silent program", "read line; $line"],
+])("OpenSSH with PermitTTY %s runs %s, and Whelk knows whether it has a terminal", async (PermitTTY, _, command) => {
+  const connection = await connect(startOpenSsh({ config: { PermitTTY } }));
+  const shell = await connection.openShell({ cols: 80, rows: 24, command });
+  expect(shell.hasTerminal).toBe(PermitTTY === "yes");
   await shell.write("tty\n");
-  expect([shell.hasTerminal, await readUntil(shell, "\n")]).toEqual([false, "not a tty\n"]);
+  await readUntil(shell, shell.hasTerminal ? "/dev/" : "not a tty");
 });
 
 describe.each([
