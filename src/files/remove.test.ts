@@ -82,7 +82,7 @@ test("many removals are in flight at once, up to a bound", async () => {
   };
   await remove();
   expectOnlyKept();
-  expect(most).toBe(128);
+  expect(most).toBe(512);
 });
 
 test("after a cancel no further request is made", async () => {

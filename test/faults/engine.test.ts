@@ -12,7 +12,7 @@ async function engineMethods() {
   const folder = `${ROOT}/modules/ssh-engine/go/core`;
   const names = (await readdir(folder)).filter((name) => /(?<!_test)\.go$/.test(name));
   const source = (await Promise.all(names.map((name) => readFile(`${folder}/${name}`, "utf8")))).join("");
-  return [...source.matchAll(/"([\w.]+)": +(?:method|sftp\w+)\(/g)].map(([, method]) => method);
+  return [...source.matchAll(/"([\w.]+)": +(?:method|sftpQuery|readLocal)\(/g)].map(([, method]) => method);
 }
 
 test("the engine and TypeScript list the same methods", async () => {

@@ -53,11 +53,11 @@ class TreeCopy {
 
   async write(onBytes: (added: number) => void): Promise<void> {
     for (const level of this.tree) await this.forEach(level, (entry) => this.create(entry, onBytes));
+    await this.forEach(this.tree.flat().filter(isFile), (entry) => this.copyAttributes(entry));
   }
 
   async finish(isMove: boolean): Promise<void> {
     if (isMove) await this.requireUnchanged();
-    await this.forEach(this.tree.flat().filter(isFile), (entry) => this.copyAttributes(entry));
     // A folder gets its mode and time last, since filling it needs the one and changes the other.
     for (const level of [...this.tree].reverse()) {
       await this.forEach(level.filter(isFolder), (entry) => this.copyAttributes(entry));
