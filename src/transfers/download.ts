@@ -3,6 +3,7 @@ import type { RemotePath } from "~/ssh/sftp";
 import { downloadFile } from "./download-file";
 import { downloadFolder } from "./folder/download-folder";
 import { zipFolder } from "./folder/zip";
+import { isSmall } from "./lanes";
 import { localName } from "./local-name";
 import { onDevice } from "./on-device";
 import type { StoredTransfer } from "./stored-transfer";
@@ -26,8 +27,9 @@ export function downloadJob(device: DeviceFiles, stored: StoredTransfer): Job {
 
   async function reserve(): Promise<CachedFile> {
     const file = await onDevice(device.reserve(localName(record.remotePath)));
-    // If the app is ended before this is saved, a later launch sweeps the file away.
-    stored.saveNowAndThen({ cachedId: file.id });
+    record.cachedId = file.id;
+    // A small file is not worth a write of its own. If the app is ended first, a later launch sweeps it away.
+    if (!isSmall(record.size)) stored.save();
     return file;
   }
 
