@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Dimensions, Share } from "react-native";
+import { Dimensions, Keyboard, Share } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { install } from "./support/app";
 import { findButton } from "./support/queries";
@@ -25,6 +25,14 @@ test("a phone's keyboard folds the tabs away, and the toolbar still leads to the
   fireEvent.press(await findButton("More keys and tools"));
   fireEvent.press(await findButton("Tabs"));
   await findButton("Close all");
+});
+
+test("the folded tabs have a button that puts the keyboard away", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await openSession(PHONE, 336);
+  dismiss.mockClear();
+  fireEvent.press(await findButton("Hide keyboard"));
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test.each([

@@ -83,8 +83,8 @@ export function SessionHeader({ pane: { session, view } }: { pane: Pane }) {
 }
 
 /**
- * Says which server gets the keys, and which other tabs have news. A tap puts the keyboard away, as the toolbar's
- * full-sized Keyboard tool does.
+ * Says which server gets the keys, and which other tabs have news. The line is lower than a thumb needs, so its button
+ * reaches down over the corner of what follows it.
  */
 function TitleLine({ session, all }: { session: Session; all: readonly Session[] }) {
   const { t } = useTranslation();
@@ -96,21 +96,30 @@ function TitleLine({ session, all }: { session: Session; all: readonly Session[]
   }
 
   return (
-    <Touchable
-      aria-label={`${t("toolbar.hideKeyboard")}, ${accessibleName}`}
-      className="min-h-6 flex-row items-center gap-2 overflow-hidden bg-wash px-3"
-      onPress={hideKeyboard}
-    >
-      <Icon name={icon} tone={tone} size={12} />
-      <Text variant="detail" tone="ink" numberOfLines={1} className="max-w-[60%]">
-        {session.title}
-      </Text>
-      <Text variant="detail" numberOfLines={1} className="flex-1">
-        {windowTitle}
-      </Text>
-      {all.map((other) => (other === session ? null : <OtherTabMark key={other.id} session={other} />))}
-      <Icon name="chevron-down" size={16} />
-    </Touchable>
+    <View pointerEvents="box-none" className="z-10 -mb-5 pb-5">
+      <View
+        accessible
+        role="heading"
+        aria-label={accessibleName}
+        className="min-h-6 flex-row items-center gap-2 overflow-hidden bg-wash pl-11 pr-3"
+      >
+        <Icon name={icon} tone={tone} size={12} />
+        <Text variant="detail" tone="ink" numberOfLines={1} className="max-w-[60%]">
+          {session.title}
+        </Text>
+        <Text variant="detail" numberOfLines={1} className="flex-1">
+          {windowTitle}
+        </Text>
+        {all.map((other) => (other === session ? null : <OtherTabMark key={other.id} session={other} />))}
+      </View>
+      <Touchable
+        aria-label={t("toolbar.hideKeyboard")}
+        className="absolute inset-y-0 left-0 w-11 items-center justify-center pb-5"
+        onPress={hideKeyboard}
+      >
+        <Icon name="chevron-down" size={20} />
+      </Touchable>
+    </View>
   );
 }
 
