@@ -51,6 +51,15 @@ test("saved hosts", async ({ openSamples, page, context, ui, scene }) => {
   await scene("no-matches", ui.text("common.noMatches"));
 });
 
+test("a host's menu leads straight to its files", async ({ openSamples, ui, scene }) => {
+  await openSamples();
+  await ui.press("common.moreFor", { name: "web-01" });
+  await ui.choose("session.views.files");
+  await scene("files", ui.text("logs/access.log"));
+  await ui.tool("session.views.terminal");
+  await ui.terminal().expectText("deploy@web-01");
+});
+
 test("damage", async ({ openSamples, page, pageErrors, ui, scene }) => {
   await openSamples({ prepare: ({ services }) => services.keyValue.set("plugins", "{ cut off") });
   await scene("unreadable", ui.text("hosts.unreadable.help"));

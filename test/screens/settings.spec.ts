@@ -1,3 +1,4 @@
+import { terminalOf } from "../browser/terminal-driver";
 import { test } from "./support";
 
 const PAGES = {
@@ -10,12 +11,12 @@ const PAGES = {
   "crash-reports": "about.reports.title",
 };
 
-test("the pages", async ({ openSamples, ui, scene }) => {
+test("the pages", async ({ openSamples, page, ui, scene }) => {
   await openSamples({ route: "/settings" });
   await scene("index", ui.heading("settings.title"));
   for (const [name, title] of Object.entries(PAGES)) {
     await ui.press(title);
-    if (name === "terminal") await ui.terminal().expectText("run.sh");
+    if (name === "terminal") await terminalOf(page, 0, ui.t("terminal.settings.preview")).expectText("run.sh");
     await scene(name, ui.heading(title));
     await ui.press("common.back");
   }

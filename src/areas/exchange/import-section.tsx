@@ -29,7 +29,7 @@ export function ImportSection({ importer: { state, choose } }: { importer: Impor
         {(["files", "folder"] as const).map((source) => (
           <Button
             key={source}
-            kind="secondary"
+            kind={source === "files" ? "primary" : "secondary"}
             label={t(source)}
             busy={reading === source}
             disabled={reading !== undefined}

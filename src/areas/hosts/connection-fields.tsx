@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { Controller, useController, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { Fields } from "~/components/fields";
@@ -11,16 +11,29 @@ import { useRecords } from "~/hooks/use-stored";
 import { useValidationText } from "~/hooks/use-validation-text";
 import { excerpt, sortSnippets } from "~/snippets/snippet-list";
 import { sortByText } from "~/utils/sort";
+import { AgentFields } from "./agent-fields";
 import type { HostForm } from "./use-host-form";
 
 export function ConnectionFields({ form }: { form: HostForm }) {
+  return (
+    <>
+      <SwitchField form={form} name="resumeWithTmux" />
+      <SwitchField form={form} name="useMosh" />
+      <Fields>
+        <JumpHostField form={form} />
+        <StartupSnippetField form={form} />
+      </Fields>
+    </>
+  );
+}
+
+/** Few hosts need these fields. Only an import gives a host a key alias. */
+export function AdvancedFields({ form, hasAlias }: { form: HostForm; hasAlias: boolean }) {
   const { t } = useTranslation();
   const { control } = form;
   return (
     <>
       <Fields>
-        <StartupSnippetField form={form} />
-        <JumpHostField form={form} />
         <FormText
           control={control}
           name="keepAliveSec"
@@ -29,23 +42,26 @@ export function ConnectionFields({ form }: { form: HostForm }) {
           inputMode="numeric"
         />
         <ProgramsCopyField form={form} />
+        {hasAlias ? (
+          <FormText control={control} name="hostKeyAlias" label={t("signIn.alias")} help={t("signIn.aliasHelp")} />
+        ) : null}
       </Fields>
-      {(["resumeWithTmux", "useMosh", "legacyAlgorithms"] as const).map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow
-              title={t(`hosts.fields.${name}`)}
-              detail={t(`hosts.fields.${name}Help`)}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
-      ))}
+      <AgentFields form={form} />
+      <SwitchField form={form} name="legacyAlgorithms" />
     </>
+  );
+}
+
+function SwitchField({ form, name }: { form: HostForm; name: "resumeWithTmux" | "useMosh" | "legacyAlgorithms" }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control: form.control, name }).field;
+  return (
+    <SwitchRow
+      title={t(`hosts.fields.${name}`)}
+      detail={t(`hosts.fields.${name}Help`)}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 

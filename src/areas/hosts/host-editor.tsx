@@ -19,9 +19,8 @@ import { groupNames } from "~/hosts/groups";
 import { groupIdOf } from "~/store/groups";
 import type { Host } from "~/store/hosts";
 import { search } from "~/utils/search";
-import { AgentFields } from "./agent-fields";
 import { AuthFields } from "./auth-fields";
-import { ConnectionFields } from "./connection-fields";
+import { AdvancedFields, ConnectionFields } from "./connection-fields";
 import { TunnelFields } from "./tunnel-fields";
 import { type HostForm, setFields, useHostForm, useSpreadAddress } from "./use-host-form";
 
@@ -35,19 +34,18 @@ export function HostEditor({ host }: { host?: Host }) {
       {host ? <ProductionStrip hostIds={[host.id]} className="mb-2" /> : null}
       <Fields>
         <AddressFields form={form} />
-        {host?.hostKeyAlias ? (
-          <FormText control={form.control} name="hostKeyAlias" label={t("signIn.alias")} help={t("signIn.aliasHelp")} />
-        ) : null}
+      </Fields>
+      <AuthFields form={form} />
+      <Fields>
         <GroupField form={form} />
       </Fields>
       <ProductionField form={form} />
-      <SectionTitle>{t("hosts.sections.signIn")}</SectionTitle>
-      <AuthFields form={form} />
-      <AgentFields form={form} />
       <SectionTitle>{t("hosts.sections.connection")}</SectionTitle>
       <ConnectionFields form={form} />
       <SectionTitle>{t("tunnels.title")}</SectionTitle>
       <TunnelFields form={form} />
+      <SectionTitle>{t("hosts.sections.advanced")}</SectionTitle>
+      <AdvancedFields form={form} hasAlias={Boolean(host?.hostKeyAlias)} />
     </ScrollScreen>
   );
 }

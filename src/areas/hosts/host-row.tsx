@@ -5,7 +5,7 @@ import { formatAddress } from "~/addresses/address";
 import { DetailLine } from "~/components/detail-line";
 import { ProductionTag } from "~/components/production";
 import { Row } from "~/components/row";
-import { stateLooks } from "~/components/session-looks";
+import { stateLooks, viewIcons } from "~/components/session-looks";
 import type { Action } from "~/components/sheets/choices";
 import { SwipeRow } from "~/components/swipe-row";
 import { Text } from "~/components/text";
@@ -14,6 +14,7 @@ import { useFormat } from "~/hooks/use-format";
 import { useOnline } from "~/hooks/use-online";
 import { useIsProduction } from "~/hooks/use-production";
 import { useLiveState, useShowSession } from "~/hooks/use-sessions";
+import type { PaneView } from "~/session/workspace";
 import type { Host } from "~/store/hosts";
 import type { Selector } from "./selection";
 import { useDeleteHosts } from "./use-bulk-changes";
@@ -34,12 +35,13 @@ export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected
   const online = useOnline();
   const showSession = useShowSession();
   const toggle = () => selector.set([host], !isSelected);
-  const actions = useHostActions(host, toggle);
   const state = useLiveState(host.id);
   const isProduction = useIsProduction(host.id);
 
   const look = state && stateLooks[state];
   const reachable = online || state !== undefined;
+  const open = reachable ? (view?: PaneView) => showSession(sessions.reach(host), view) : undefined;
+  const actions = useHostActions(host, toggle, open);
   const address = formatAddress(host);
   const lastSeen = host.lastConnectedAt ? format.ago(host.lastConnectedAt, now) : t("hosts.neverConnected");
   const activity = state ? t(`session.states.${state}`) : lastSeen;
@@ -65,7 +67,7 @@ export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected
       icon={look?.icon ?? (online ? "server" : "cloud-off")}
       tone={reachable ? "ink" : "muted"}
       iconTone={look?.tone}
-      onPress={reachable ? () => showSession(sessions.reach(host)) : undefined}
+      onPress={open && (() => open())}
       onLongPress={toggle}
     />
   ) : (
@@ -73,7 +75,12 @@ export const HostRow = memo(function HostRow({ host, now, namesGroup, isSelected
   );
 });
 
-function useHostActions(host: Host, select: () => void): { actions: Action[]; menuActions: Action[] } {
+/** `open` is undefined while the host cannot be reached. */
+function useHostActions(
+  host: Host,
+  select: () => void,
+  open?: (view: PaneView) => void,
+): { actions: Action[]; menuActions: Action[] } {
   const { t } = useTranslation();
   const { hostBook } = useCore();
   const router = useRouter();
@@ -94,8 +101,21 @@ function useHostActions(host: Host, select: () => void): { actions: Action[]; me
     label: t(host.isPinned ? "hosts.unpin" : "hosts.pin"),
     run: () => hostBook.updateAll([host.id], { isPinned: !host.isPinned }),
   };
+  const views = (["files", "status"] as const).map((view) => ({
+    icon: viewIcons[view],
+    label: t(`session.views.${view}`),
+    disabled: !open,
+    run: () => open?.(view),
+  }));
   return {
     actions: [edit, saveOrCopy, remove],
-    menuActions: [edit, saveOrCopy, pin, { icon: "check-square", label: t("files.select.start"), run: select }, remove],
+    menuActions: [
+      ...views,
+      { ...edit, startsGroup: true },
+      saveOrCopy,
+      pin,
+      { icon: "check-square", label: t("files.select.start"), run: select },
+      remove,
+    ],
   };
 }

@@ -58,7 +58,7 @@ export function OverviewScreen({ hosts }: { hosts: readonly Host[] }) {
 
   const counts = (filter === "all" ? FILTERS.slice(1) : [filter])
     .map((each) => ({ name: t(`overview.filters.${each}`), number: filterRows(rows, each).length }))
-    .filter(({ number }) => number > 0);
+    .filter(({ number }) => number > 0 || filter !== "all");
 
   return (
     <Screen
