@@ -52,6 +52,8 @@ test("Dropbear starts sessions while short commands are exiting", async () => {
 test.each([
   ["no", "a shell", undefined],
   ["no", "a shell that prints first", "echo hello; exec sh"],
+  ["no", "a program with a bare prompt", "printf 'Code: '; read line; $line"],
+  ["yes", "a program with a bare prompt", "printf 'Code: '; read line; $line"],
   ["yes", "a shell", undefined],
   ["yes", "a silent program", "read line; $line"],
 ])("OpenSSH with PermitTTY %s runs %s, and Whelk knows whether it has a terminal", async (PermitTTY, _, command) => {
