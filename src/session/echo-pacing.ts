@@ -25,11 +25,12 @@ export function paceForEcho(connections: Connections, sessions: Sessions): void 
     const inView = sessions.state.getState().live.filter(({ terminal }) => terminal.visible.getState());
     const typedOn = new Set(inView.map(({ connection }) => links.get(connection.firstHop)));
     typedOn.delete(undefined);
-    for (const connection of connections.active())
+    for (const connection of connections.active()) {
       connection.setInteractive(typedOn.has(links.get(connection.firstHop)));
+    }
   }
 
-  connections.changed.subscribe(async (connection) => {
+  async function findLink(connection: HostConnection): Promise<void> {
     const { ssh } = connection;
     if (!ssh || asked.has(ssh)) return;
     asked.add(ssh);
@@ -37,7 +38,9 @@ export function paceForEcho(connections: Connections, sessions: Sessions): void 
     const details = await ssh.details().catch(() => undefined);
     if (details) links.set(connection, linkOf(details));
     update();
-  });
+  }
+
+  connections.changed.subscribe((connection) => void findLink(connection));
   sessions.state.subscribe(({ live }) => {
     // A store keeps a listener only once, however often it is given.
     for (const { terminal } of live) terminal.visible.subscribe(update);
