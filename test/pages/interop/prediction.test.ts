@@ -203,6 +203,16 @@ describe.for(["SSH", "Mosh"])("over %s", (source) => {
       expect(await user.guesses.take()).toEqual([]);
     });
 
+    test("at a prompt that appears in mid-line in tmux", async ({ user, terminal, screen }) => {
+      await user.run(`tmux -f /dev/null new "PS1='tmux$ ' bash --norc"`, /^tmux\$$/m);
+      await enter(user, terminal, "read -n5 -p 'Name> '; read -s -p Password:");
+      await screen.shows(/^Name>$/m);
+      expect(await user.type(..."a# b")).toBe(0);
+      expect(await user.typeBlind("chunter2")).toEqual([]);
+      await screen.shows(/^Name> a# bc.*Password:/m);
+      expect(await user.guesses.take()).toEqual([]);
+    });
+
     test("once the prompt that follows a line editor in mid-line has come", async ({ user, terminal, screen }) => {
       await enter(user, terminal, "read -e -n5 -p '$ '; read -s -p ' Password: '");
       await screen.shows(/^\$$/m);
