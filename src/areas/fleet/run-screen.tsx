@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "~/components/button";
+import { ButtonBar } from "~/components/button-bar";
 import { IconButton } from "~/components/icon-button";
 import { ProductionStrip } from "~/components/production";
 import { Screen } from "~/components/screen";
@@ -99,9 +100,9 @@ function NextStep({ run }: { run: CommandRun }) {
   const step = nextStep();
   if (!step) return null;
   return (
-    <View className="border-t border-line px-4 py-3">
+    <ButtonBar>
       <Button key={step.label} kind={isRunning ? "dangerSecondary" : "secondary"} {...step} />
-    </View>
+    </ButtonBar>
   );
 }
 

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/button";
+import { ButtonBar } from "~/components/button-bar";
 import { HostJobRow, type JobLook } from "~/components/host-job-row";
 import { LongList } from "~/components/long-list";
 import { ProgressBar } from "~/components/progress-bar";
@@ -94,16 +95,16 @@ export function KeyResults({ run, onDone }: { run: FleetRun<KeyResult>; onDone: 
         keyOf={keyOf}
         renderItem={renderItem}
       />
-      <View className="flex-row flex-wrap gap-3 border-t border-line px-4 py-3">
+      <ButtonBar>
         {pending === 0 && failed.length > 0 ? (
-          <Button kind="secondary" className="grow" label={t("common.retry")} onPress={() => run.retry(failed)} />
+          <Button kind="secondary" label={t("common.retry")} onPress={() => run.retry(failed)} />
         ) : null}
         {pending > 0 ? (
-          <Button kind="secondary" className="grow" label={t("common.stop")} onPress={() => run.cancel()} />
+          <Button kind="secondary" label={t("common.stop")} onPress={() => run.cancel()} />
         ) : (
-          <Button className="grow" label={t("common.done")} onPress={onDone} />
+          <Button label={t("common.done")} onPress={onDone} />
         )}
-      </View>
+      </ButtonBar>
     </>
   );
 }
