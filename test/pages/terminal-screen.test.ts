@@ -38,6 +38,20 @@ test("scrollback and modes outlive the output that made them", async ({ view, sc
   await screen.shows(/^2940$/m);
 });
 
+test("a flood fills the scrollback with its last lines, though a full-screen program follows it", async ({
+  screen,
+  shell,
+}) => {
+  await shell.draw(`${numberedLines(300_000)}\x1b[?1049h\x1b[Hediting`);
+  await screen.shows(/^editing$/);
+  await shell.draw(`\x1b[H${"\x1b[0m".repeat(250_000)}waiting`);
+  const snapshot = () => screen.eventsOf("snapshot").at(-1)?.text;
+  await expect.poll(snapshot).toContain("waiting");
+  expect(snapshot().match(/\d{6}/g).slice(-5000).map(Number)).toEqual(
+    Array.from({ length: 5000 }, (_, at) => 295_001 + at),
+  );
+});
+
 test("a new shell keeps the scrollback and none of the dead one's modes", async ({ view, terminal, screen, shell }) => {
   await shell.draw("from before\r\n\x1b[?1049h\x1b[?1;1000;1006h");
   const next = new FakeShell(terminal.size);

@@ -1,9 +1,10 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import type { Terminal } from "@xterm/xterm";
 import { toUint8Array } from "js-base64";
 import type { Entry } from "~/terminal/protocol";
 import type { ModeWatcher } from "./modes";
 import { post } from "./post";
-import { withoutScrolledOffLines } from "./skip";
+import { isPlainText, withoutScrolledOffLines } from "./skip";
 import { Snapshots } from "./snapshots";
 
 /**
@@ -33,6 +34,8 @@ export class Painter {
   private readonly snapshots: Snapshots;
   private visible = true;
   private rest: number | undefined;
+  /** The last lines of a flood wait here for the output that is queued behind them, which may push them off too. */
+  private heldBack: Uint8Array | undefined;
 
   /** `onDrawn` fires when the buffer holds all of a batch. */
   constructor(
@@ -62,10 +65,10 @@ export class Painter {
     for (let batch; (batch = this.batches[0]); this.batches.shift()) {
       const started = performance.now();
       let through = 0;
-      for (const entry of batch) {
+      for (const [index, entry] of batch.entries()) {
         this.replaying = Date.now() - entry.at > QUERY_LIFETIME_MS;
         this.term.resize(entry.size.cols, entry.size.rows);
-        yield* this.drawEntry(entry);
+        yield* this.drawEntry(entry, batch[index + 1] ?? this.batches[1]?.[0]);
         this.snapshots.noteEntry(entry);
         through = entry.id;
       }
@@ -75,16 +78,12 @@ export class Painter {
     }
   }
 
-  private *drawEntry(entry: Entry): Writes {
+  private *drawEntry(entry: Entry, next: Entry | undefined): Writes {
     switch (entry.kind) {
       case "output": {
-        const bytes = toUint8Array(entry.base64);
-        // The cursor may have a whole screen to cross before anything scrolls.
-        for (const part of withoutScrolledOffLines(bytes, this.term.options.scrollback! + 2 * this.term.rows)) {
-          const slice = this.visible ? part.length : HIDDEN_SLICE_BYTES;
-          for (let at = 0; at < part.length; at += slice) yield part.subarray(at, at + slice);
-        }
-        return this.snapshots.noteBytes(bytes);
+        const { cols, rows } = entry.size;
+        const isContinued = next?.kind === "output" && next.size.cols === cols && next.size.rows === rows;
+        return yield* this.drawOutput(toUint8Array(entry.base64), isContinued);
       }
       case "snapshot":
         return yield entry.text;
@@ -98,6 +97,18 @@ export class Painter {
       case "resize":
         return;
     }
+  }
+
+  private *drawOutput(bytes: Uint8Array, isContinued: boolean): Writes {
+    // The cursor may have a whole screen to cross before anything scrolls.
+    const keptLines = this.term.options.scrollback! + 2 * this.term.rows;
+    const parts = withoutScrolledOffLines(this.heldBack ? concatBytes(this.heldBack, bytes) : bytes, keptLines);
+    this.heldBack = isContinued && parts[1] && isPlainText(parts[1]) ? parts.pop() : undefined;
+    for (const part of parts) {
+      const slice = this.visible ? part.length : HIDDEN_SLICE_BYTES;
+      for (let at = 0; at < part.length; at += slice) yield part.subarray(at, at + slice);
+    }
+    this.snapshots.noteBytes(bytes);
   }
 
   private freshLine(): string {

@@ -14,15 +14,20 @@ async function draw(parts: Uint8Array[]) {
   return { lines, cursor: [buffer.cursorX, buffer.cursorY] };
 }
 
-it("drops the middle of a run of plain lines", () => {
-  const parts = withoutScrolledOffLines(Buffer.from("1\r\n2\r\n3\r\n4\r\n5\r\n6"), 2);
-  expect(Buffer.concat(parts).toString()).toBe("1\r\n4\r\n5\r\n6");
+it.each(["", "\n"])("drops the middle of a run of plain lines after %j", (start) => {
+  const parts = withoutScrolledOffLines(Buffer.from(`${start}1\r\n2\r\n3\r\n4\r\n5\r\n6`), 2);
+  expect(Buffer.concat(parts).toString()).toBe(`${start}1\r\n4\r\n5\r\n6`);
+});
+
+it("keeps as many lines in front of an escape sequence, which may bring any of them back", () => {
+  const parts = withoutScrolledOffLines(Buffer.from("1\r\n2\r\n3\r\n4\r\n\x1b[H5\r\n6\r\n7\r\n8"), 2);
+  expect(Buffer.concat(parts).toString()).toBe("1\r\n3\r\n4\r\n\x1b[H5\r\n6\r\n7\r\n8");
 });
 
 it("leaves the screen and scrollback as drawing everything would", async () => {
   const piece = fc.oneof(
     { weight: 60, arbitrary: fc.constantFrom("\r\n", "a\r\n", "\n", "\r", "\t", "\b", "q", "wrapping", "你") },
-    { weight: 1, arbitrary: fc.constantFrom("\x1b(0", "\x1b[?1049h", "\x9b?7l") },
+    { weight: 1, arbitrary: fc.constantFrom("\x1b(0", "\x1b[?1049h", "\x9b?7l", "\x1b[H") },
   );
   const same = fc.asyncProperty(fc.array(piece, { minLength: 20, maxLength: 60 }), async (pieces) => {
     const bytes = Buffer.from(pieces.join(""));
