@@ -1,6 +1,6 @@
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import { concatBytes } from "@noble/hashes/utils.js";
 import type { Terminal } from "@xterm/xterm";
-import { toUint8Array } from "js-base64";
 import type { Entry } from "~/terminal/protocol";
 import type { ModeWatcher } from "./modes";
 import { post } from "./post";
@@ -83,7 +83,7 @@ export class Painter {
       case "output": {
         const { cols, rows } = entry.size;
         const isContinued = next?.kind === "output" && next.size.cols === cols && next.size.rows === rows;
-        return yield* this.drawOutput(toUint8Array(entry.base64), isContinued);
+        return yield* this.drawOutput(fromBase64(entry.base64), isContinued);
       }
       case "snapshot":
         return yield entry.text;
