@@ -4,7 +4,7 @@ import { createCore } from "../../src/core";
 import { createFakeServices } from "./services";
 
 // Node takes an eleventh listener for a leak, and all the files of a folder that are under way listen to one signal.
-setMaxListeners(200);
+setMaxListeners(1000);
 
 /** The whole app without its screens, on a device in memory. Pass `transport` to use the real engine. */
 export function createTestCore(overrides = {}) {
