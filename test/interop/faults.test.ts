@@ -8,7 +8,7 @@ import { openWorld } from "../faults/world";
 import { startOpenSsh } from "../harness";
 import { sftpServer } from "./files-support";
 
-const SLOW = { timeout: 180_000 };
+const SLOW = { timeout: 180_000, retry: 0 };
 
 async function playOnOpenSsh(config, activity, fromPercent = 1) {
   const world = await openWorld(startOpenSsh({ config }));

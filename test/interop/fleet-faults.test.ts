@@ -32,7 +32,7 @@ const ALLOWED = { exited: [1], unknown: [0, 1], stopped: [0, 1], notRun: [0], sk
 
 test(
   "through 24 cuts, stalls and stops, no command runs twice and each outcome is true",
-  { timeout: 180_000 },
+  { timeout: 180_000, retry: 0 },
   async () => {
     const [engine, bastion, ...servers] = await Promise.all(
       [startEngine(), startDropbear(), startOpenSsh(), startDropbear()].map((starting) => forTest(starting)),
