@@ -12,7 +12,7 @@ const ENTER_KEY = 13;
 interface KeyboardOptions {
   isReplaying(): boolean;
   selectedText(): string;
-  /** This hears of typed keys as soon as they are on their way to the app, in time for the next frame. */
+  /** This hears of typed keys before the app does, in time for the next frame. */
   onKeys(keys: string): void;
 }
 
@@ -144,8 +144,8 @@ export function attachKeyboard(
   });
   term.onData((data) => {
     if (typing) {
-      post({ type: "keys", text: data });
       onKeys(data);
+      post({ type: "keys", text: data });
     } else if (!isReplaying()) {
       post({ type: "report", data });
     }
