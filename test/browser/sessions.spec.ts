@@ -3,7 +3,9 @@ import { expect, test } from "./support";
 import { terminalOf } from "./terminal-driver";
 import { tunnelOf } from "./tunnel-driver";
 
-const tab = (page, name) => page.getByRole("tab", { name, exact: true });
+/** A tab out of sight is marked as soon as its shell prints. */
+const tab = (page, name) =>
+  page.getByRole("tab", { name, exact: true }).or(page.getByRole("tab", { name: `${name}, New output`, exact: true }));
 
 /** Playwright's own offline mode would also cut the page off from its engine. */
 const setOnline = (page, online) =>

@@ -78,6 +78,9 @@ test("scrolling from a percentage passes every line in order, both ways", async 
   await expect(app.button("Go to position, 50%")).toBeVisible();
   await expect.poll(async () => Math.round((await inView())[0] / 1000)).toBe(20);
 
+  // The list moves for some frames after a jump, while it measures its rows.
+  await scroll(0);
+  await scroll(5);
   let [top] = await inView();
   await page.getByRole("switch", { name: "Wrap lines" }).click();
   await expect.poll(async () => (await inView())[0]).toBe(top);
