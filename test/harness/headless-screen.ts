@@ -21,8 +21,7 @@ export class HeadlessScreen {
   readonly terminal: Terminal;
 
   constructor(size: TerminalSize, { joinsEmoji = false } = {}) {
-    this.terminal = createEmulator({ joinsEmoji });
-    this.terminal.resize(size.cols, size.rows);
+    this.terminal = createEmulator({ joinsEmoji, size });
   }
 
   write(output: string | Uint8Array) {
