@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
 import { AppError } from "~/errors/app-error";
@@ -120,5 +121,12 @@ export async function connectToFakeFiles(sftp = new FakeSftpServer()) {
   };
 }
 
-/** The fakes use no timers, so all that can happen has happened by the next turn of the event loop. */
-export const idle = () => new Promise((resolve) => setImmediate(resolve));
+/** Resolves once all that can happen at once has happened. The fakes themselves use no timers. */
+export async function idle() {
+  // On a slow machine, work that is `takingTurns` gives way to a timer, and does so again after each long turn.
+  for (let quickPasses = 0; quickPasses < 2;) {
+    const startedAt = process.uptime();
+    await sleep(1);
+    quickPasses = process.uptime() - startedAt < 0.015 ? quickPasses + 1 : 0;
+  }
+}

@@ -10,7 +10,7 @@ async function open(prepare = (disk) => disk.file(PATH, "one\r\ntwo")) {
   const world = await connectToFakeFiles();
   prepare(world.disk);
   const file = world.core.editor.open(world.user, PATH);
-  await idle();
+  await file.whenIdle().then(idle);
   return { ...world, file, state: file.state.getState };
 }
 
