@@ -15,26 +15,34 @@ async function openLog({ app, page, practice }) {
   await app.openSession();
   await filesOf(page).show();
   const list = page.getByTestId("lines");
+  /** Gives the numbers of the lines in view, from the top, after some frames. */
+  const inView = () =>
+    list.evaluate(async (element) => {
+      for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+      const { top, bottom } = element.getBoundingClientRect();
+      return Array.from(element.querySelectorAll("[data-testid=line]"), (row) => ({
+        row,
+        box: row.getBoundingClientRect(),
+      }))
+        .filter(({ box }) => box.bottom > top + 1 && box.top < bottom)
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ row }) => Number(row.textContent.split(" ")[1]));
+    });
   return {
     path,
     line: (number: number) => page.getByTestId("line").filter({ hasText: new RegExp(`^line ${number} `) }),
-    /** Gives the numbers of the lines in view, from the top. */
-    inView: () =>
-      list.evaluate((element) => {
-        const { top, bottom } = element.getBoundingClientRect();
-        return Array.from(element.querySelectorAll("[data-testid=line]"), (row) => ({
-          row,
-          box: row.getBoundingClientRect(),
-        }))
-          .filter(({ box }) => box.bottom > top + 1 && box.top < bottom)
-          .sort((a, b) => a.box.top - b.box.top)
-          .map(({ row }) => Number(row.textContent.split(" ")[1]));
-      }),
-    scroll: (distance: number) =>
-      list.evaluate(async (element, by) => {
-        element.scrollTop += by;
-        for (let frame = 0; frame < 10; frame++) await new Promise(requestAnimationFrame);
-      }, distance),
+    /** The list moves while it measures its rows, and is blank for a moment if it is scrolled just as rows are added. */
+    async linesAtRest() {
+      let numbers = await inView();
+      await expect(async () => {
+        const before = numbers;
+        numbers = await inView();
+        expect(numbers).not.toEqual([]);
+        expect(numbers).toEqual(before);
+      }).toPass({ intervals: [0], timeout: 20_000 });
+      return numbers;
+    },
+    scroll: (distance: number) => list.evaluate((element, by) => (element.scrollTop += by), distance),
   };
 }
 
@@ -69,31 +77,29 @@ test("a log that is too large to edit is followed, through a rotation and a new 
 });
 
 test("scrolling from a percentage passes every line in order, both ways", async ({ app, page, practice }) => {
-  const { line, inView, scroll } = await openLog({ app, page, practice });
+  const { line, linesAtRest, scroll } = await openLog({ app, page, practice });
   await filesOf(page).act("app.log", "View");
   await app.button("Go to start").click();
   await expect(line(1)).toBeInViewport();
   await page.getByRole("button", { name: "Go to position" }).click();
   await filesOf(page).type("Percentage", "50 %");
   await expect(app.button("Go to position, 50%")).toBeVisible();
-  await expect.poll(async () => Math.round((await inView())[0] / 1000)).toBe(20);
+  await expect.poll(async () => Math.round((await linesAtRest())[0] / 1000)).toBe(20);
 
-  // The list moves for some frames after a jump, while it measures its rows.
-  await scroll(0);
-  await scroll(5);
-  let [top] = await inView();
+  let [top] = await linesAtRest();
   await page.getByRole("switch", { name: "Wrap lines" }).click();
-  await expect.poll(async () => (await inView())[0]).toBe(top);
+  expect((await linesAtRest())[0]).toBe(top);
   // Each step is 200 unwrapped rows, and the steps go further than the viewer holds.
   for (const rows of [...Array(9).fill(-200), ...Array(9).fill(200)]) {
     const wanted = top + rows;
-    await expect(async () => {
+    // Scrolling stops at the edge of the rows that have been read, so a step can take more than one go.
+    while (top !== wanted) {
       await scroll((wanted - top) * 20);
-      const numbers = await inView();
-      expect.soft(Math.abs(numbers[0] - wanted)).toBeLessThanOrEqual(200);
+      const numbers = await linesAtRest();
       [top] = numbers;
-      expect(numbers).toEqual(numbers.map((_, index) => wanted + index));
-    }).toPass({ intervals: [20], timeout: 15_000 });
+      expect(Math.abs(top - wanted)).toBeLessThanOrEqual(200);
+      expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
+    }
   }
 });
 
