@@ -39,7 +39,7 @@ async function openLog({ app, page, practice }) {
         numbers = await inView();
         expect(numbers).not.toEqual([]);
         expect(numbers).toEqual(before);
-      }).toPass({ intervals: [0], timeout: 20_000 });
+      }).toPass({ intervals: [0] });
       return numbers;
     },
     scroll: (distance: number) => list.evaluate((element, by) => (element.scrollTop += by), distance),
