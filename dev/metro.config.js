@@ -7,6 +7,11 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [root];
 
+// Modules load in the same order as on a phone.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The app config is inlined into the bundle, but is no part of Metro's own cache key.
 config.cacheVersion = JSON.stringify([require("./app.json"), require("../package.json").version]);
 
