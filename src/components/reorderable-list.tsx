@@ -1,9 +1,10 @@
-import { memo, type ReactElement, type ReactNode, useRef, useState } from "react";
+import { memo, type ReactElement, type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { FlatListProps } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import List, { reorderItems, useReorderableDrag } from "react-native-reorderable-list";
 import { CLEAR_OF_BACK_SWIPE } from "~/constants/gestures";
+import { type Rows, useRowsSoFar } from "~/hooks/use-rows-so-far";
 import { Icon } from "./icon";
 import { showActions } from "./sheets/choices";
 import { Touchable } from "./touchable";
@@ -12,32 +13,40 @@ const TAP_SLOP = 8;
 /** A finger moves this far as it lifts, and a drag that began then would never end. */
 const JITTER = 3;
 
+interface Order {
+  items: readonly unknown[];
+  move: (from: number, to: number) => void;
+}
+
 interface HandleProps {
+  item: unknown;
   name: string;
-  index: number;
-  last: number;
-  onMove: (from: number, to: number) => void;
+  /** The order is read on a tap, so that a change to it draws no row again. */
+  order: RefObject<Order>;
 }
 
 /** Dragging it moves the row. Tapping it offers the same in a sheet, for those who cannot drag. */
-function Handle({ name, index, last, onMove }: HandleProps) {
+function Handle({ item, name, order }: HandleProps) {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   const pressedAt = useRef(0);
   const label = t("terminal.reorder.handle", { name });
-  const moves = [
-    { way: "top", icon: "chevrons-up", to: 0 },
-    { way: "up", icon: "chevron-up", to: Math.max(index - 1, 0) },
-    { way: "down", icon: "chevron-down", to: Math.min(index + 1, last) },
-    { way: "bottom", icon: "chevrons-down", to: last },
-  ] as const;
 
   function offerMoves() {
+    const { items, move } = order.current;
+    const [index, last] = [items.indexOf(item), items.length - 1];
+    if (index < 0) return;
+    const moves = [
+      { way: "top", icon: "chevrons-up", to: 0 },
+      { way: "up", icon: "chevron-up", to: Math.max(index - 1, 0) },
+      { way: "down", icon: "chevron-down", to: Math.min(index + 1, last) },
+      { way: "bottom", icon: "chevrons-down", to: last },
+    ] as const;
     const actions = moves.map(({ way, icon, to }) => ({
       icon,
       label: t(`terminal.reorder.${way}`),
       disabled: to === index,
-      run: () => onMove(index, to),
+      run: () => move(index, to),
     }));
     void showActions(label, actions);
   }
@@ -60,60 +69,47 @@ function Handle({ name, index, last, onMove }: HandleProps) {
   );
 }
 
-/** A list that scrolls may ask for all its rows again whenever it adds one. */
-const MemoizedRow = memo(function MemoizedRow({
-  index,
-  render,
-}: {
-  index: number;
-  render: (index: number) => ReactElement;
-}) {
-  return render(index);
-});
+type RenderRow<Item> = (item: Item, handle: ReactNode) => ReactElement;
+
+function RowWithHandle<Item>({ renderRow, ...handle }: HandleProps & { item: Item; renderRow: RenderRow<Item> }) {
+  return renderRow(handle.item, <Handle {...handle} />);
+}
+
+/** The list asks for all its rows again whenever it adds one. */
+const MemoizedRow = memo(RowWithHandle) as typeof RowWithHandle;
 
 type Passed = "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent";
 
-interface ReorderableListProps<Item> extends Pick<FlatListProps<Item>, Passed> {
-  items: readonly Item[];
+interface ReorderableListProps<Item> extends Rows<Item>, Pick<FlatListProps<Item>, Passed> {
   keyOf: (item: Item) => string;
   /** Names the row in its handle's accessible name. */
   nameOf: (item: Item) => string;
-  /** Put `handle` in the row, as its `control` for instance. It is null while the list cannot be reordered. */
-  renderRow: (item: Item, handle: ReactNode) => ReactElement;
+  /** Put `handle` in the row, as its `control` for instance. In a long list, memoize this function. */
+  renderRow: RenderRow<Item>;
   /** Takes the items in their new order. */
-  onReorder?: (items: Item[]) => void;
+  onReorder: (items: Item[]) => void;
 }
 
-/** A virtualised list whose rows can be moved. */
-export function ReorderableList<Item>({
-  items,
-  keyOf,
-  nameOf,
-  renderRow,
-  onReorder,
-  ...list
-}: ReorderableListProps<Item>) {
+/** This list draws only the rows near the screen, and lets the user move them. */
+export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
+  const { items, keyOf, view, nameOf, renderRow, onReorder, ...list } = props;
   const [pan] = useState(() => Gesture.Pan().hitSlop(CLEAR_OF_BACK_SWIPE));
-  const data = items as Item[];
-  const last = items.length - 1;
-  const move = (from: number, to: number) => onReorder?.(reorderItems(data, from, to));
-
-  function renderAt(index: number): ReactElement {
-    const item = data[index]!;
-    return renderRow(item, onReorder ? <Handle name={nameOf(item)} index={index} last={last} onMove={move} /> : null);
-  }
+  const rows = useRowsSoFar({ items, keyOf, view });
+  const move = (from: number, to: number) => onReorder(reorderItems(items as Item[], from, to));
+  const order = useRef<Order>({ items, move });
+  useEffect(() => void (order.current = { items, move }));
 
   return (
     <List
-      data={data}
+      data={rows as Item[]}
       panGesture={pan}
       keyExtractor={keyOf}
-      renderItem={({ index }) => <MemoizedRow index={index} render={renderAt} />}
+      renderItem={({ item }) => <MemoizedRow item={item} name={nameOf(item)} order={order} renderRow={renderRow} />}
       onReorder={({ from, to }) => move(from, to)}
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={16}
-      windowSize={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={0}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       {...list}
     />

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { memo, type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/button";
@@ -29,7 +29,7 @@ export function SnippetList({ drawer, onAdd }: { drawer?: Drawer; onAdd: () => v
   const tag = tags.find((name) => sameTag(name, picked));
   const sorted = useMemo(() => sortSnippets(snippets), [snippets]);
   const filter = useMemo(() => ({ query, tag }), [query, tag]);
-  const { found } = useSearch(sorted, filter, filterSnippets);
+  const { found, query: answered } = useSearch(sorted, filter, filterSnippets);
 
   if (snippets.length === 0) {
     return (
@@ -49,38 +49,44 @@ export function SnippetList({ drawer, onAdd }: { drawer?: Drawer; onAdd: () => v
           onPress={(name) => setPicked(name === tag ? undefined : name)}
         />
       </View>
-      <Results snippets={found} drawer={drawer} />
+      <Results snippets={found} view={`${answered.tag} ${answered.query}`} drawer={drawer} />
     </>
   );
 }
 
 interface ResultsProps {
   snippets: readonly Snippet[];
+  view: string;
   drawer?: Drawer;
 }
 
-const Results = memo(function Results({ snippets, drawer }: ResultsProps) {
+const Results = memo(function Results({ snippets, view, drawer }: ResultsProps) {
   const { store } = useCore();
   const attempt = useAttempt();
   const actions = useSnippetActions(drawer);
+  const renderRow = useCallback(
+    (snippet: Snippet, handle: ReactNode) => (
+      <View className="bg-ground">
+        <View className="flex-row items-center pr-1">
+          <View className="-mr-1 flex-1">
+            <SnippetRow snippet={snippet} actions={actions} />
+          </View>
+          {handle}
+        </View>
+        <Divider />
+      </View>
+    ),
+    [actions],
+  );
   return (
     <ReorderableList
       items={snippets}
+      view={view}
       keyOf={(snippet) => snippet.id}
       nameOf={(snippet) => snippet.name}
       onReorder={(ordered) => attempt(() => reorderSnippets(store, ordered))}
       ListEmptyComponent={NoMatches}
-      renderRow={(snippet, handle) => (
-        <View className="bg-ground">
-          <View className="flex-row items-center pr-1">
-            <View className="-mr-1 flex-1">
-              <SnippetRow snippet={snippet} actions={actions} />
-            </View>
-            {handle}
-          </View>
-          <Divider />
-        </View>
-      )}
+      renderRow={renderRow}
     />
   );
 });
