@@ -23,6 +23,8 @@ export interface Format {
 }
 
 export function createFormat(language: Language): Format {
+  // Hermes asks the system for each number that it formats, which would slow every row of a list.
+  const decimalSign = (0.5).toLocaleString(language).charAt(1);
   return {
     // `now` can lag behind a time that has only just passed.
     ago: (time, now) =>
@@ -30,6 +32,6 @@ export function createFormat(language: Language): Format {
         .locale(language)
         .from(Math.max(now, dayjs(time).valueOf())),
     dateTime: (time) => dayjs(time).locale(language).format("lll"),
-    bytes: (count) => prettyBytes(count, { locale: language }),
+    bytes: (count) => prettyBytes(count).replace(".", decimalSign),
   };
 }
