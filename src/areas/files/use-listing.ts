@@ -4,12 +4,11 @@ import { useStore } from "zustand";
 import type { FileAccess } from "~/files/file-access";
 import { type FileBrowser, HOME } from "~/files/file-browser";
 import { inOrder, type ListedEntry, type Listing, readFolder } from "~/files/listing";
+import { RelistingTimer } from "~/files/relisting-timer";
 import type { RemotePath } from "~/ssh/sftp";
 
 /** A folder that was just left shows at once on the way back. A large one is megabytes, so none is kept for long. */
 const KEEP_MS = 2 * 60_000;
-/** A batch of uploads changes its folder with every file. */
-const REFRESH_EVERY_MS = 1000;
 
 export interface FolderListing {
   /** Undefined until the server has named the home folder. */
@@ -58,20 +57,13 @@ export function useListing(browser: FileBrowser): FolderListing {
   }, [client, queryKey, access, refetch]);
   const isShown = useEffectEvent((changed: RemotePath) => changed === folder || changed === data?.realPath);
   const onChange = useEffectEvent(() => void refresh());
+  const countEntries = useEffectEvent(() => data?.entries.length ?? 0);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let refreshedAt = -Infinity;
-    function refreshNow(): void {
-      [timer, refreshedAt] = [undefined, performance.now()];
-      onChange();
-    }
-    const unsubscribe = browser.changed.subscribe((changed) => {
-      if (isShown(changed))
-        timer ??= setTimeout(refreshNow, Math.max(refreshedAt + REFRESH_EVERY_MS - performance.now(), 0));
-    });
+    const timer = new RelistingTimer(() => onChange());
+    const unsubscribe = browser.changed.subscribe((changed) => isShown(changed) && timer.noteChange(countEntries()));
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      timer.stop();
     };
   }, [browser]);
   useEffect(() => access.opened.subscribe(() => onChange()), [access]);
