@@ -73,30 +73,53 @@ export function scratchFiles(address: EngineAddress): {
   at(id: string): ScratchFile;
   removeAll(): Promise<void>;
 } {
-  const cache = "cache";
-  async function send(method: string, url: string, body?: Blob | string) {
-    const response = await fetch(url, { method, body });
-    if (!response.ok) throw new Error(`The engine host answered ${response.status} to ${method}.`);
-  }
+  const change = sendingInBatches(engineUrl(address, "files"));
 
   function at(id: string): ScratchFile {
-    const names = id.split("/");
-    const url = engineUrl(address, "files", cache, ...names);
+    const path = `cache/${id}`;
     return {
       id,
-      path: `${address.scratch}/${cache}/${id}`,
-      downloadUrl: url,
-      put: (body) => send("PUT", url, body),
-      append: (body) => send("PATCH", url, body),
-      makeFolder: () => send("POST", url),
-      removeFile: () => send("DELETE", url),
-      remove: () => send("DELETE", engineUrl(address, "files", cache, names[0]!)),
+      path: `${address.scratch}/${path}`,
+      downloadUrl: engineUrl(address, "files", ...path.split("/")),
+      put: (body) => change("put", path, body),
+      append: (body) => change("append", path, body),
+      makeFolder: () => change("makeFolder", path),
+      removeFile: () => change("remove", path),
+      remove: () => change("remove", path.split("/", 2).join("/")),
     };
   }
 
   return {
     at,
     reserve: async (name) => at(`${crypto.randomUUID()}/${name}`),
-    removeAll: () => send("DELETE", engineUrl(address, "files", cache)),
+    removeAll: () => change("remove", "cache"),
+  };
+}
+
+type Change = (action: "put" | "append" | "makeFolder" | "remove", path: string, body?: Blob | string) => Promise<void>;
+
+/** A request costs a browser more than the app spends on a small file, so the changes that come during one share the next. */
+function sendingInBatches(url: string): Change {
+  let previous: Promise<unknown> = Promise.resolve();
+  let next: { form: FormData; sent: Promise<void> } | undefined;
+
+  async function send(form: FormData): Promise<void> {
+    next = undefined;
+    const response = await fetch(url, { method: "POST", body: form });
+    if (!response.ok) throw new Error(`The engine host refused a change: ${await response.text()}`);
+  }
+
+  return (action, path, body) => {
+    if (!next) {
+      const form = new FormData();
+      next = { form, sent: previous.then(() => send(form)) };
+      previous = next.sent.catch(() => {});
+    }
+    // A form would change the line ends of a string.
+    next.form.append(
+      `${action} ${encodeURIComponent(path)}`,
+      typeof body === "string" ? new Blob([body]) : (body ?? ""),
+    );
+    return next.sent;
   };
 }

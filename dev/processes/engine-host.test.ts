@@ -14,6 +14,12 @@ const APP = "http://localhost:8081";
 
 const host = await forFile(startEngineHost({ origins: [APP] }));
 
+function change(address, action, name, headers = {}) {
+  const body = new FormData();
+  body.append(`${action} ${encodeURIComponent(name)}`, "");
+  return fetch(engineUrl(address, "files"), { method: "POST", body, headers });
+}
+
 describe("callers", () => {
   test.each([
     { caller: "no token", token: "", origin: APP, status: 401 },
@@ -26,18 +32,15 @@ describe("callers", () => {
     const [error] = await once(new WebSocket(engineUrl(address, "engine"), { origin }), "error");
     expect(error.message).toContain(status);
     expect((await fetch(engineUrl(address, "stats"), { headers: { origin } })).status).toBe(status);
-    for (const method of ["GET", "DELETE", "PUT", "POST"]) {
-      const response = await fetch(engineUrl(address, "files", "refused"), { method, headers: { origin } });
-      expect(response.status).toBe(status);
-    }
+    expect((await fetch(engineUrl(address, "files", "refused"), { headers: { origin } })).status).toBe(status);
+    expect((await change(address, "put", "refused", { origin })).status).toBe(status);
     expect(existsSync(path.join(host.scratch, "refused"))).toBe(false);
   });
 
   test("from the app's origin are let in", async () => {
     await once(new WebSocket(engineUrl(host.address, "engine"), { origin: APP }), "open");
-    const url = engineUrl(host.address, "files", "upload");
-    const preflight = await fetch(url, { method: "OPTIONS", headers: { origin: APP } });
-    expect([preflight.status, preflight.headers.get("access-control-allow-origin")]).toEqual([200, APP]);
+    const response = await change(host.address, "put", "upload", { origin: APP });
+    expect([response.status, response.headers.get("access-control-allow-origin")]).toEqual([200, APP]);
   });
 });
 
@@ -55,6 +58,12 @@ describe("scratch files", () => {
     expect(existsSync(path.dirname(file.path))).toBe(false);
   });
 
+  test("take changes in order and byte for byte, without waiting for each", async () => {
+    const file = await scratchFiles(host.address).reserve("lines");
+    await Promise.all([file.put("old"), file.removeFile(), file.put("a\n"), file.append(new Blob(["b\r\n"]))]);
+    expect(await readFile(file.path, "utf8")).toBe("a\nb\r\n");
+  });
+
   test("end at the scratch folder", async () => {
     const outside = await tempFolder();
     onTestFinished(outside.remove);
@@ -63,9 +72,9 @@ describe("scratch files", () => {
     await symlink(outside.path, path.join(host.scratch, "link"));
 
     for (const name of [path.relative(host.scratch, file), file, "link/file"]) {
-      for (const method of ["GET", "PUT", "DELETE"]) {
-        const response = await fetch(engineUrl(host.address, "files", name), { method });
-        expect(response.status, `${method} ${name}`).toBe(400);
+      expect((await fetch(engineUrl(host.address, "files", name))).status, name).toBe(400);
+      for (const action of ["put", "append", "makeFolder", "remove"]) {
+        expect((await change(host.address, action, name)).status, `${action} ${name}`).toBe(400);
       }
     }
     expect(await readFile(file, "utf8")).toBe("untouched");

@@ -3,7 +3,8 @@ import { AppError } from "~/errors/app-error";
 import type { CachedEntry, CachedFile, DeviceFiles, PickedEntry, PickedFile } from "~/services/device-files";
 import { type EngineAddress, type ScratchFile, scratchFiles } from "../processes/engine-client";
 
-const REQUESTS_AT_ONCE = 12;
+/** A browser opens all the files of one request together. */
+const COPIES_AT_ONCE = 100;
 
 type Scratch = ReturnType<typeof scratchFiles>;
 
@@ -32,8 +33,9 @@ export function createDeviceFiles(engine: EngineAddress): DeviceFiles {
       const copy = await scratch.reserve(name);
       await copy.makeFolder();
       const inCopy = (path: string): ScratchFile => scratch.at(`${copy.id}/${path}`);
-      for (const { path, isFolder } of entries) if (isFolder) await inCopy(path).makeFolder();
-      await pLimit(REQUESTS_AT_ONCE).map(byPath, ([path, file]) => inCopy(path).put(file));
+      await pLimit(COPIES_AT_ONCE).map(entries, ({ path, isFolder }) =>
+        isFolder ? inCopy(path).makeFolder() : inCopy(path).put(byPath.get(path)!),
+      );
       return { name, entries, copy: toCachedFile(copy, scratch) };
     },
 

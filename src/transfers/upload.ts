@@ -26,7 +26,11 @@ export function uploadJob(
   const { record } = stored;
 
   async function openSource(): Promise<CachedFile> {
-    if (picked && !record.cachedId) stored.save({ cachedId: await onDevice(picked.keep()) });
+    if (picked && !record.cachedId) {
+      const cachedId = await onDevice(picked.keep());
+      stored.save({ cachedId });
+      return device.reopen(cachedId);
+    }
     const source = record.cachedId ? device.reopen(record.cachedId) : undefined;
     if (!source || !(await onDevice(source.at("").exists()))) throw new AppError("pickAgain");
     return source;

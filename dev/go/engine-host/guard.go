@@ -16,15 +16,11 @@ func guard(token string, origins []string, next http.Handler) http.Handler {
 				return
 			}
 			w.Header().Set("Access-Control-Allow-Origin", origin)
-			w.Header().Set("Access-Control-Allow-Methods", "GET, PUT, PATCH, POST, DELETE")
-			w.Header().Set("Access-Control-Allow-Headers", "Content-Type")
 		}
 		if subtle.ConstantTimeCompare([]byte(r.URL.Query().Get("token")), []byte(token)) != 1 {
 			http.Error(w, "wrong token", http.StatusUnauthorized)
 			return
 		}
-		if r.Method != http.MethodOptions {
-			next.ServeHTTP(w, r)
-		}
+		next.ServeHTTP(w, r)
 	})
 }

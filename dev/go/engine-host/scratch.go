@@ -6,10 +6,13 @@ import (
 	"io"
 	"io/fs"
 	"mime"
+	"mime/multipart"
 	"net/http"
+	"net/url"
 	"os"
 	"path"
 	"path/filepath"
+	"strings"
 	"time"
 )
 
@@ -18,10 +21,7 @@ type scratch struct{ root *os.Root }
 
 func (s scratch) register(routes *http.ServeMux) {
 	routes.Handle("GET /files/{name...}", fileHandler(s.get))
-	routes.Handle("PUT /files/{name...}", s.write(os.O_TRUNC))
-	routes.Handle("PATCH /files/{name...}", s.write(os.O_APPEND))
-	routes.Handle("POST /files/{name...}", fileHandler(s.makeFolder))
-	routes.Handle("DELETE /files/{name...}", fileHandler(s.remove))
+	routes.Handle("POST /files", fileHandler(s.change))
 }
 
 // openFile is the engine's only way to a local file. It takes a full path.
@@ -41,17 +41,18 @@ func (s scratch) open(name string, flags int, mode os.FileMode) (*os.File, error
 	return s.root.OpenFile(name, flags, mode)
 }
 
-type fileHandler func(w http.ResponseWriter, r *http.Request, name string) error
+type fileHandler func(w http.ResponseWriter, r *http.Request) error
 
 func (handle fileHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	if err := handle(w, r, r.PathValue("name")); errors.Is(err, fs.ErrNotExist) {
+	if err := handle(w, r); errors.Is(err, fs.ErrNotExist) {
 		http.NotFound(w, r)
 	} else if err != nil {
 		http.Error(w, err.Error(), http.StatusBadRequest)
 	}
 }
 
-func (s scratch) get(w http.ResponseWriter, r *http.Request, name string) error {
+func (s scratch) get(w http.ResponseWriter, r *http.Request) error {
+	name := r.PathValue("name")
 	file, err := s.root.Open(name)
 	if err != nil {
 		return err
@@ -78,21 +79,44 @@ func (s scratch) getFolder(w http.ResponseWriter, name string) error {
 	return errors.Join(archive.AddFS(folder), archive.Close())
 }
 
-func (s scratch) write(flag int) fileHandler {
-	return func(_ http.ResponseWriter, r *http.Request, name string) error {
-		file, err := s.open(name, os.O_WRONLY|os.O_CREATE|flag, 0o666)
-		if err != nil {
-			return err
+// change takes a form in which each part is one change. A part's name is an action, a space and an escaped path.
+func (s scratch) change(_ http.ResponseWriter, r *http.Request) error {
+	parts, err := r.MultipartReader()
+	for err == nil {
+		var part *multipart.Part
+		if part, err = parts.NextPart(); err == io.EOF {
+			return nil
+		} else if err == nil {
+			err = s.apply(part)
 		}
-		_, err = io.Copy(file, r.Body)
-		return errors.Join(err, file.Close())
 	}
+	return err
 }
 
-func (s scratch) makeFolder(_ http.ResponseWriter, _ *http.Request, name string) error {
-	return s.root.MkdirAll(name, 0o700)
+func (s scratch) apply(part *multipart.Part) error {
+	action, escaped, _ := strings.Cut(part.FormName(), " ")
+	name, err := url.PathUnescape(escaped)
+	if err != nil {
+		return err
+	}
+	switch action {
+	case "put":
+		return s.write(name, os.O_TRUNC, part)
+	case "append":
+		return s.write(name, os.O_APPEND, part)
+	case "makeFolder":
+		return s.root.MkdirAll(name, 0o700)
+	case "remove":
+		return s.root.RemoveAll(name)
+	}
+	return errors.ErrUnsupported
 }
 
-func (s scratch) remove(_ http.ResponseWriter, _ *http.Request, name string) error {
-	return s.root.RemoveAll(name)
+func (s scratch) write(name string, flag int, contents io.Reader) error {
+	file, err := s.open(name, os.O_WRONLY|os.O_CREATE|flag, 0o666)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(file, contents)
+	return errors.Join(err, file.Close())
 }
