@@ -2,8 +2,14 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useMemo, useRef }
 import type { PageViewProps } from "~/services/page-view";
 
 // The phone's web view makes its message events inside the page, so they have no source. These are made the same way.
+// The page answers through a port, which sends at once as a phone does. After a key, Chromium holds a window's
+// messages until the next frame.
 const bridge = `<script>
-window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(String(message), "*") };
+{
+  const { port1, port2 } = new MessageChannel();
+  parent.postMessage("", "*", [port2]);
+  window.ReactNativeWebView = { postMessage: (message) => port1.postMessage(String(message)) };
+}
 addEventListener("message", (event) => {
   if (event.source !== parent) return;
   event.stopImmediatePropagation();
@@ -19,7 +25,7 @@ function withBridge(html: string) {
 /** A `gone` event dispatched on the iframe stands for the system ending the page's process. */
 export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
-  const source = useMemo(() => withBridge(html), [html]);
+  const page = useMemo(() => withBridge(html), [html]);
 
   useImperativeHandle(
     ref,
@@ -30,9 +36,7 @@ export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps)
     [],
   );
 
-  const receive = useEffectEvent((event: MessageEvent<unknown>) => {
-    if (event.source === frame.current?.contentWindow && typeof event.data === "string") onMessage(event.data);
-  });
+  const receive = useEffectEvent((message: string) => onMessage(message));
 
   const end = useEffectEvent(() => {
     frame.current?.setAttribute("srcdoc", "");
@@ -41,8 +45,14 @@ export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps)
 
   useLayoutEffect(() => {
     const listening = new AbortController();
-    window.addEventListener("message", (event) => receive(event), { signal: listening.signal });
-    frame.current?.addEventListener("gone", () => end(), { signal: listening.signal });
+    const { signal } = listening;
+    function takePort({ source, ports: [port] }: MessageEvent): void {
+      if (!port || source !== frame.current?.contentWindow) return;
+      port.addEventListener("message", ({ data }) => receive(String(data)), { signal });
+      port.start();
+    }
+    window.addEventListener("message", takePort, { signal });
+    frame.current?.addEventListener("gone", () => end(), { signal });
     return () => listening.abort();
   }, []);
 
@@ -51,7 +61,7 @@ export function PageView({ ref, html, label, onMessage, onGone }: PageViewProps)
       ref={frame}
       title={label}
       sandbox="allow-scripts"
-      srcDoc={source}
+      srcDoc={page}
       style={{ flex: 1, width: "100%", minHeight: 0, border: 0 }}
     />
   );
