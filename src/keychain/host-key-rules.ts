@@ -48,11 +48,11 @@ export async function indexRulesFor({ hostKeyRules }: Store, host: NamedHost): P
   indexes.set(rules, index);
   if (index.has(knownHostsName(host))) return;
   await oneAtATime(async () => {
-    const letScreenDraw = takingTurns();
+    const giveWay = takingTurns();
     const applying: HostKeyRule[] = [];
     for (const rule of rules) {
       if (ruleAppliesTo(rule, host)) applying.push(rule);
-      await letScreenDraw();
+      await giveWay();
     }
     index.set(knownHostsName(host), applying);
   });

@@ -34,22 +34,22 @@ export const converters: Record<Encoding, Converter> = {
 function multibyte(name: string): Converter {
   return {
     async decode(bytes) {
-      const [decode, takeTurn] = [createMultibyteDecoder(name, true), takingTurns()];
+      const [decode, giveWay] = [createMultibyteDecoder(name, true), takingTurns()];
       const parts: string[] = [];
       for (let from = 0; from < bytes.length; from += SLICE) {
         parts.push(decode(bytes.subarray(from, from + SLICE), from + SLICE < bytes.length));
-        await takeTurn();
+        await giveWay();
       }
       return parts.join("");
     },
     async encode(text) {
-      const [encode, takeTurn] = [createMultibyteEncoder(name), takingTurns()];
+      const [encode, giveWay] = [createMultibyteEncoder(name), takingTurns()];
       const parts: Uint8Array[] = [];
       for (let from = 0, to; from < text.length; from = to) {
         // A slice must not end between the two halves of a character.
         to = from + SLICE + ((text.codePointAt(from + SLICE - 1) ?? 0) > 0xffff ? 1 : 0);
         parts.push(encode(text.slice(from, to)));
-        await takeTurn();
+        await giveWay();
       }
       return concatBytes(...parts);
     },

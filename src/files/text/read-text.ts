@@ -19,11 +19,11 @@ export async function readText(
   listed = false,
 ): Promise<Revision | Refusal> {
   try {
-    const takeTurn = takingTurns();
+    const giveWay = takingTurns();
     const bytes = await sftp.readFile(path, MOST_EDITABLE_BYTES, undefined, { listed });
     const decoded = await decodeText(bytes, encoding);
     // Decoding a large file and drawing it would together hold up the screen.
-    if (bytes.length > MOST_EDITABLE_BYTES / 4) await takeTurn();
+    if (bytes.length > MOST_EDITABLE_BYTES / 4) await giveWay();
     if (typeof decoded === "object") return { ...decoded, bytes };
     return encoding === "UTF-8" ? decoded : "wrongEncoding";
   } catch (error) {

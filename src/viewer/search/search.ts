@@ -97,7 +97,7 @@ export class Search {
   ): Promise<void> {
     const { source } = this;
     const lowest = (): number => Math.max(floor, source.start);
-    const takeTurn = takingTurns();
+    const giveWay = takingTurns();
 
     for (let count = 0, step = 0; position > lowest() && count < HITS_PER_SCAN; step++) {
       const server = position - lowest() > SHORT_RANGE_BYTES ? await this.findServer() : null;
@@ -117,7 +117,7 @@ export class Search {
       seeTo = stoppedAt > from ? stoppedAt : Math.min(from + LONG_LINE_BYTES, seeTo);
       count += found.length;
       onStep(found, { position, seeTo });
-      await takeTurn();
+      await giveWay();
     }
   }
 

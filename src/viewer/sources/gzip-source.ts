@@ -93,7 +93,7 @@ async function unpackOnDevice(
   const { size } = file.stat;
   const buffer = new TextBuffer();
   const gunzip = new Gunzip((text) => buffer.append(text));
-  const takeTurn = takingTurns();
+  const giveWay = takingTurns();
 
   for (let offset = 0; offset < size; offset += DOWNLOAD_STEP_BYTES) {
     const length = Math.min(DOWNLOAD_STEP_BYTES, size - offset);
@@ -107,7 +107,7 @@ async function unpackOnDevice(
         buffer.ending = { kind: "damaged" };
         return buffer;
       }
-      await takeTurn();
+      await giveWay();
       throwIfAborted(signal);
     }
     onProgress((offset + length) / size);
