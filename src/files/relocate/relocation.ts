@@ -14,7 +14,7 @@ import type { Step } from "./plan";
 import { removeTree, renameOver, requireReplaceable, temporaryPathBeside } from "./replace";
 
 /** One command copies this many entries. Their paths have to fit into its environment. */
-const COPIES_PER_ROUND = 250;
+const COPIES_PER_COMMAND = 250;
 
 export interface RelocationProgress {
   /** These count entries. The total grows when a folder is merged into another. */
@@ -65,7 +65,7 @@ export class Relocation {
 
     const commands = await this.findCommands();
     while (this.toCopy.length > 0 && !this.options.signal.aborted) {
-      await this.copyRound(this.toCopy.splice(0, COPIES_PER_ROUND), commands);
+      await this.copyRound(this.toCopy.splice(0, commands ? COPIES_PER_COMMAND : ENTRIES_AT_ONCE), commands);
     }
     for (const merged of mergedByDepth) await this.forEach(merged, (step) => this.finishMerge(step));
     return this.failures;
