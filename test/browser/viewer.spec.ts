@@ -87,8 +87,12 @@ test("scrolling from a percentage passes every line in order, both ways", async 
   await expect.poll(async () => Math.round((await linesAtRest())[0] / 1000)).toBe(20);
 
   let [top] = await linesAtRest();
+  for (const size of [{ width: 844, height: 390 }, page.viewportSize()]) {
+    await page.setViewportSize(size);
+    await expect.poll(async () => (await linesAtRest())[0]).toBe(top);
+  }
   await page.getByRole("switch", { name: "Wrap lines" }).click();
-  expect((await linesAtRest())[0]).toBe(top);
+  await expect.poll(async () => (await linesAtRest())[0]).toBe(top);
   // Each step is 200 unwrapped rows, and the steps go further than the viewer holds.
   for (const rows of [...Array(9).fill(-200), ...Array(9).fill(200)]) {
     const wanted = top + rows;

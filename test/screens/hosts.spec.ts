@@ -65,8 +65,8 @@ test("damage", async ({ openSamples, page, pageErrors, ui, scene }) => {
   await scene("unreadable", ui.text("hosts.unreadable.help"));
   await ui.press("settings.title");
   // The next screen needs it to draw a size.
-  await page.evaluate(() => Reflect.set(Number.prototype, "toLocaleString", undefined));
+  await page.evaluate(() => Reflect.set(Number.prototype, "toPrecision", undefined));
   await ui.press("exchange.title");
   await scene("crashed", ui.text("about.crashed.help"));
-  pageErrors.splice(0, Infinity, ...pageErrors.filter((error) => !error.includes("toLocaleString")));
+  pageErrors.splice(0, Infinity, ...pageErrors.filter((error) => !error.includes("toPrecision")));
 });

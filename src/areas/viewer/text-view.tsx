@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Banner } from "~/components/banner";
 import { EmptyState } from "~/components/empty-state";
@@ -28,6 +28,7 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
   const wrap = useStore(useCore().viewers.state, (state) => state.wrap);
   const { following, search, openMatch, selection } = useStore(viewer.state);
   const { rows, jump, start, end, ending, canGrow } = useStore(window.state);
+  const { width } = useWindowDimensions();
   const [hasSearchBar, setHasSearchBar] = useState(false);
   const [scrolled, setScrolled] = useState<{ jumpId: number; offset: number }>();
   const select = useCallback((row: Row) => viewer.select(row), [viewer]);
@@ -77,7 +78,8 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
         ) : null}
         {hasBars && showsLines && rows.length > 0 ? (
           <LineList
-            key={`${jump.id} ${wrap}`}
+            // The list loses its place when every row changes height, so it then starts afresh at its top row.
+            key={`${jump.id} ${wrap && width}`}
             rows={rows}
             wrap={wrap}
             startAt={topOffset}
