@@ -1,5 +1,5 @@
 import "@expo/metro-runtime";
-import "./covered-screens.css";
+import "./like-a-phone.css";
 import { start } from "~/start";
 import { fetchPreviewSettings } from "./preview-settings";
 import { loadSample } from "./sample/load";

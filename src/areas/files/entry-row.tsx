@@ -69,9 +69,9 @@ export const EntryRow = memo(function EntryRow({ browser, entry, target, onPress
       // The size and the menu button take the same room, so that the owners line up.
       trailing={
         hasMenu ? (
-          <View />
+          <View className="w-2" />
         ) : (
-          <Text variant="detail" className="-ml-4 min-w-14 text-right">
+          <Text variant="detail" className="-ml-2 min-w-14 text-right">
             {size}
           </Text>
         )

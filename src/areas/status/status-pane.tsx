@@ -75,13 +75,13 @@ function SectionTabs({ selected, onSelect }: { selected?: Detail; onSelect: (sec
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
       >
-        <View role="radiogroup" aria-label={t("session.views.status")} className="grow flex-row px-2">
+        <View role="radiogroup" aria-label={t("session.views.status")} className="grow flex-row">
           {SECTIONS.map((section) => (
             <Touchable
               key={section ?? "system"}
               role="radio"
               aria-checked={section === selected}
-              className={`min-h-11 min-w-11 grow items-center justify-center border-b-2 px-1.5 ${section === selected ? "border-accent" : "border-ground"}`}
+              className={`min-h-11 min-w-11 grow items-center justify-center border-b-2 px-1 ${section === selected ? "border-accent" : "border-ground"}`}
               onPress={() => onSelect(section)}
             >
               <Text variant="detail" tone={section === selected ? "accent" : "ink"}>

@@ -54,9 +54,6 @@ export function TextView({ viewer, window }: { viewer: Viewer; window: RowWindow
   return (
     <>
       <View className="flex-row gap-3 border-b border-line px-4 py-1">
-        <Text variant="detail" numberOfLines={1} className="shrink">
-          {viewer.subject.access.connection.title}
-        </Text>
         <Text variant="detail" className="grow">
           {format.bytes(end - start)}
         </Text>

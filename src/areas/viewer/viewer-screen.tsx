@@ -40,6 +40,7 @@ export function ViewerScreen({ viewer }: { viewer: Viewer }) {
     <SafeArea>
       <Header
         title={"path" in subject ? displayPath(baseName(subject.path)) : subject.title}
+        subtitle={subject.access.connection.title}
         actions={
           <>
             <TransfersButton />

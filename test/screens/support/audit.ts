@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect, type Page } from "@playwright/test";
+import { expectNoCutOffText } from "./cut-off-text";
 import { settle } from "./settle";
 import { setTheme } from "./theme";
 
@@ -8,10 +9,11 @@ const LEAST_TARGET = 44;
 /** The dialog is react-native-web's rendering of a modal, which the sheet library gives no way to name. Phones have none. */
 const RULES = { "aria-dialog-name": { enabled: false } };
 
-/** Expects nothing that axe calls serious, in either theme, and no control too small for a thumb. */
+/** Expects nothing that axe calls serious, in either theme, no cut-off text and no control too small for a thumb. */
 export async function audit(page: Page, scene: string) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(`${AXE}; undefined`);
   await settle(page, 0);
+  await expectNoCutOffText(page, scene);
   expect.soft(await page.evaluate(smallTargets, LEAST_TARGET), `small targets in ${scene}`).toEqual([]);
   expect.soft(await page.evaluate(violations, { rules: RULES }), scene).toEqual([]);
 

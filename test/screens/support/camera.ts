@@ -2,6 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
 import { BUILD_DIR } from "../../../scripts/lib/paths";
+import { expectNoCutOffText } from "./cut-off-text";
 import { settle } from "./settle";
 import { setTheme, THEMES } from "./theme";
 
@@ -45,6 +46,7 @@ export async function photograph(page: Page, language: string, scene: string) {
     await page.setViewportSize(SIZES[size]);
     await page.evaluate((on) => document.body.classList.toggle("large-text", on), size === "large-text");
     await settle(page, STILL_MS);
+    await expectNoCutOffText(page, `${scene} at ${size}`);
     // Each size starts in the theme that the last one ended in.
     for (const colorScheme of themes.reverse()) {
       await setTheme(page, colorScheme);

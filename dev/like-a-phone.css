@@ -6,3 +6,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On a phone, text that may shrink breaks inside a long word such as a fingerprint. A browser would let it overflow. */
+:where(.shrink, .flex-1) {
+  min-width: 0;
+}
