@@ -18,6 +18,8 @@ const MOST_WIDTH = 600;
 const HANDLE_HEIGHT = 24;
 /** This much backdrop stays in view, beside the sheet or above it, so that a tap can always close it. */
 const LEAST_BACKDROP = 44;
+/** A sheet that filled the window could not change its size, and so would not be placed again. */
+const LEAST_ABOVE = 8;
 
 /**
  * iOS presents one controller at a time: a modal would never appear over the share sheet, and would take a picker away
@@ -75,7 +77,7 @@ function SheetModal({ first, sheets, locked }: { first: OpenSheet; sheets: OpenS
   const top = sheets.at(-1) ?? first;
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const above = width >= MOST_WIDTH + 2 * LEAST_BACKDROP ? 0 : LEAST_BACKDROP;
+  const above = width >= MOST_WIDTH + 2 * LEAST_BACKDROP ? LEAST_ABOVE : LEAST_BACKDROP;
   const maxHeight = height - insets.top - insets.bottom - HANDLE_HEIGHT - above;
   // The library places a sheet only when its own size changes, so after a rotation it would stay off screen. A spacer
   // that changes after each layout of the window has it placed again.

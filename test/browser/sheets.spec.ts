@@ -61,3 +61,14 @@ test("the second half of a double tap reaches neither the screen below nor the n
   await expect(dialog).toBeHidden();
   await expect(search).toBeVisible();
 });
+
+test("a sheet as tall as the screen stays on it through each rotation", async ({ app, page }) => {
+  await app.openSession();
+  await app.tool("Snippets");
+  for (const width of [844, 390, 844, 390, 844, 390]) {
+    await page.setViewportSize({ width, height: 844 + 390 - width });
+    await expect
+      .poll(async () => (await page.getByRole("heading", { name: "Snippets", exact: true }).boundingBox()).y)
+      .toBeCloseTo(width === 844 ? 30 : 260, -2);
+  }
+});
