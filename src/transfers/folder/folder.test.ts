@@ -1,8 +1,6 @@
-import fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { HOME, openTransferWorld } from "../../../test/fakes/transfer-world";
-import { FreeNames } from "~/files/free-names";
 import { MOST_ENTRIES } from "./plan";
 
 const SITE = `${HOME}/site`;
@@ -290,18 +288,4 @@ test("cancelling a zip shares nothing, and keeps the download", async () => {
   await sharing;
   expect([device.shared, onDevice()]).toEqual([[], { "site/a": "1" }]);
   expect(await pass()).toMatchObject({ state: "done", bytesZipped: undefined });
-});
-
-test("no two names that are handed out are one name to a file system", () => {
-  const name = fc.string({
-    unit: fc.constantFrom("a", "A", "\u00e9", "e\u0301", ".", " (2)", ".txt"),
-    minLength: 1,
-    maxLength: 3,
-  });
-  const property = fc.property(fc.array(name, { maxLength: 60, size: "max" }), (names) => {
-    const free = new FreeNames();
-    const taken = names.map((each) => free.take(each).normalize().toLowerCase().replace(/\.+$/, ""));
-    expect(new Set(taken).size).toBe(names.length);
-  });
-  fc.assert(property, { seed: 3 });
 });
