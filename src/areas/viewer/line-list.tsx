@@ -15,8 +15,6 @@ const END_SLACK = 24;
 const SCREENS_AHEAD = 2;
 /** Rows are short, so even this distance beyond the screen holds a dozen of them. */
 const DRAW_DISTANCE = 200;
-/** FlashList would otherwise fill its first screen two rows at a time, and lay the list out after each pair. */
-const FIRST_DRAW = { initialDrawBatchSize: 40 };
 
 interface LineListProps {
   rows: readonly Row[];
@@ -106,7 +104,7 @@ export function LineList({ rows, wrap, startAt, markAt = -1, pinned, selection, 
           keyboardShouldPersistTaps="handled"
           renderItem={renderRow}
           drawDistance={DRAW_DISTANCE}
-          overrideProps={FIRST_DRAW}
+          rowsPerScreen={40}
           onContentSizeChange={keepPinned}
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         />
