@@ -8,12 +8,15 @@ const MOST_RECENT_HOSTS = 3;
 /** A list of up to this many hosts fits on a screen, and so needs no section for the recent ones. */
 const SHORT_LIST = 8;
 
-export type HostListItem = { key: string } & (
-  | { kind: "section"; name: "pinned" | "recent" | "ungrouped" }
-  | { kind: "group"; name: string; hosts: Host[]; isFolded: boolean }
-  /** A row that stands apart from its group's heading names the group itself. */
-  | { kind: "host"; host: Host; namesGroup: boolean }
-);
+export type HostListItem = { key: string } &
+  /** A section's menu acts on its `hosts`. Those with no group include any that are listed as pinned or recent. */
+  (
+    | { kind: "section"; name: "pinned" | "recent" | "ungrouped" | "all"; hosts: readonly Host[] }
+    /** A search shows its matches in every group, so nothing can be folded meanwhile. */
+    | { kind: "group"; name: string; hosts: Host[]; isFolded: boolean; canFold: boolean }
+    /** A row that stands apart from its group's heading names the group itself. */
+    | { kind: "host"; host: Host; namesGroup: boolean }
+  );
 
 /** Puts ungrouped hosts first and then each group, all in natural order. */
 export function sortHosts(hosts: readonly Host[]): Host[] {
@@ -35,7 +38,9 @@ export function withGroupHeadings(sorted: readonly Host[], foldedIds?: ReadonlyS
     const name = hosts[0]?.groupName;
     const isFolded = foldedIds?.has(id) ?? false;
     const rows = hosts.map((host) => ({ kind: "host", key: host.id, host, namesGroup: false }) as const);
-    return name ? [{ kind: "group", key: `group:${id}`, name, hosts, isFolded }, ...(isFolded ? [] : rows)] : rows;
+    if (!name) return rows;
+    const heading = { kind: "group", key: `group:${id}`, name, hosts, isFolded, canFold: Boolean(foldedIds) } as const;
+    return isFolded ? [heading] : [heading, ...rows];
   });
 }
 
@@ -50,11 +55,15 @@ export function withPinnedAndRecent(sorted: readonly Host[], foldedIds: Readonly
   const first = new Set([...pinned, ...recent]);
   const others = sorted.filter((host) => host.groupName || !first.has(host));
   const rest = withGroupHeadings(others, foldedIds);
-  if (first.size > 0 && rest[0]?.kind === "host") rest.unshift({ kind: "section", key: "rest", name: "ungrouped" });
+  const ungrouped = sorted.filter((host) => !host.groupName);
+  if (rest[0]?.kind === "host" && (first.size > 0 || ungrouped.length > 1)) {
+    const name = first.size === 0 && ungrouped.length === sorted.length ? "all" : "ungrouped";
+    rest.unshift({ kind: "section", key: "rest", name, hosts: ungrouped });
+  }
   return [...section("pinned", pinned), ...section("recent", recent), ...rest];
 }
 
 function section(name: "pinned" | "recent", hosts: readonly Host[]): HostListItem[] {
   const rows = hosts.map((host) => ({ kind: "host", key: `${name}:${host.id}`, host, namesGroup: true }) as const);
-  return rows.length > 0 ? [{ kind: "section", key: name, name }, ...rows] : [];
+  return rows.length > 0 ? [{ kind: "section", key: name, name, hosts }, ...rows] : [];
 }

@@ -54,3 +54,10 @@ test("two taps find the sick host of the sample shop, and its Status leads to th
   await page.goBack();
   await expect(fullDisks).not.toContainText("failed service");
 });
+
+test("hosts with no group, as an import leaves them, have an overview within two taps", async ({ app, page }) => {
+  await app.open({ hosts: [{ label: "web-1" }, { label: "web-2" }] });
+  await app.button("Actions for All hosts").click();
+  await app.button("Overview").click();
+  await expect(page.getByRole("button", { name: /^web-\d.*Tap to answer/ })).toHaveCount(2);
+});

@@ -2,7 +2,6 @@ import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LongList } from "~/components/long-list";
 import { SearchField } from "~/components/search-field";
-import { SectionTitle } from "~/components/section-title";
 import { useCore } from "~/hooks/use-core";
 import { useNow } from "~/hooks/use-now";
 import { useSearch } from "~/hooks/use-search";
@@ -11,7 +10,7 @@ import { useRecords } from "~/hooks/use-stored";
 import { findHosts, type HostListItem, sortHosts, withGroupHeadings, withPinnedAndRecent } from "~/hosts/host-list";
 import { parseTypedHost } from "~/hosts/typed-host";
 import type { Host } from "~/store/hosts";
-import { GroupHeading } from "./group-heading";
+import { GroupHeading, SectionHeading } from "./headings";
 import { HostRow } from "./host-row";
 import type { Selection } from "./selection";
 import { TypedHostRow, useConnectToTyped } from "./typed-host-row";
@@ -67,14 +66,16 @@ const Results = memo(function Results({ found, query, ...selection }: HostSearch
   }, [found, groups, isSearching]);
 
   const renderItem = ({ item }: { item: HostListItem }) => {
-    if (item.kind === "section") return <SectionTitle>{t(`hosts.list.${item.name}`)}</SectionTitle>;
+    if (item.kind === "section") {
+      return <SectionHeading name={t(`hosts.list.${item.name}`)} hosts={item.hosts} {...selection} />;
+    }
     if (item.kind === "group") {
       return (
         <GroupHeading
           name={item.name}
           found={item.hosts}
           isFolded={item.isFolded}
-          canFold={!isSearching}
+          canFold={item.canFold}
           {...selection}
         />
       );

@@ -5,7 +5,7 @@ import { useOpenOverview } from "~/areas/overview/use-open-overview";
 import type { Action } from "~/components/sheets/choices";
 import type { Host } from "~/store/hosts";
 
-/** Lists what can be done on many hosts at once. The menus of a group and of a selection both start with these. */
+/** Lists what can be done on many hosts at once. The menus of a heading and of a selection both start with these. */
 export function useFleetActions(): (hosts: readonly Host[]) => Action[] {
   const { t } = useTranslation();
   const changeKey = useChangeKeyOnHosts();

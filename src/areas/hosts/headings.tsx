@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckMark } from "~/components/checkbox";
@@ -14,7 +15,7 @@ import { hostsInGroup, renameGroup, updateGroup } from "~/hosts/groups";
 import { sortHosts } from "~/hosts/host-list";
 import { groupIdOf } from "~/store/groups";
 import type { Host } from "~/store/hosts";
-import type { Selection } from "./selection";
+import type { Selection, Selector } from "./selection";
 import { askGroupName } from "./use-bulk-changes";
 import { useFleetActions } from "./use-fleet-actions";
 
@@ -23,15 +24,15 @@ interface GroupHeadingProps extends Selection {
   /** These are the hosts of the group that the search found. The menu acts on the whole group. */
   found: readonly Host[];
   isFolded: boolean;
-  /** A search shows its matches in every group, so nothing can be folded meanwhile. */
   canFold: boolean;
 }
 
-export function GroupHeading({ name, found, isFolded, canFold, selectedIds, selector }: GroupHeadingProps) {
+export const GroupHeading = memo(function GroupHeading(props: GroupHeadingProps) {
+  const { name, found, isFolded, canFold, selectedIds, selector } = props;
   const { t } = useTranslation();
   const { store } = useCore();
   const attempt = useAttempt();
-  const fleetActions = useFleetActions();
+  const showHostsMenu = useHostsMenu(name, selector);
   const isProduction = useRecord(store.groups, groupIdOf(name))?.isProduction ?? false;
   const selectedCount = selectedIds ? found.filter(({ id }) => selectedIds.has(id)).length : 0;
   const hasAll = selectedCount === found.length;
@@ -43,24 +44,14 @@ export function GroupHeading({ name, found, isFolded, canFold, selectedIds, sele
   }
 
   function showMenu() {
-    const hosts = sortHosts(hostsInGroup(store.hosts.all(), name));
-    const actions: Action[] = [
-      ...fleetActions(hosts),
-      {
-        icon: "check-square",
-        label: t("hosts.groups.select"),
-        startsGroup: true,
-        run: () => selector.set(hosts, true),
-      },
+    return showHostsMenu(sortHosts(hostsInGroup(store.hosts.all(), name)), [
       { icon: "edit-2", label: t("common.rename"), run: rename },
       {
         icon: "alert-octagon",
         label: t(isProduction ? "hosts.production.unmark" : "hosts.production.mark"),
         run: () => updateGroup(store, name, { isProduction: !isProduction }),
       },
-    ];
-    const ids = hosts.map(({ id }) => id);
-    return showActions(name, actions, ids);
+    ]);
   }
 
   return (
@@ -107,4 +98,46 @@ export function GroupHeading({ name, found, isFolded, canFold, selectedIds, sele
       </View>
     </View>
   );
+});
+
+interface SectionHeadingProps extends Selection {
+  name: string;
+  hosts: readonly Host[];
+}
+
+/** Heads hosts that are listed together without being a group, such as the pinned ones. */
+export function SectionHeading({ name, hosts, selectedIds, selector }: SectionHeadingProps) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const showHostsMenu = useHostsMenu(name, selector);
+  return (
+    <View className="min-h-14 flex-row items-center pl-4 pr-1 pt-2">
+      <Text role="heading" aria-level={2} variant="strong" className="flex-1">
+        {name}
+      </Text>
+      {selectedIds ? null : (
+        <IconButton
+          icon="more-vertical"
+          tone="muted"
+          label={t("common.moreFor", { name })}
+          onPress={() => attempt(() => showHostsMenu(hosts))}
+        />
+      )}
+    </View>
+  );
+}
+
+function useHostsMenu(title: string, selector: Selector): (hosts: readonly Host[], more?: Action[]) => Promise<void> {
+  const { t } = useTranslation();
+  const fleetActions = useFleetActions();
+  return (hosts, more = []) => {
+    const select: Action = {
+      icon: "check-square",
+      label: t("hosts.groups.select"),
+      startsGroup: true,
+      run: () => selector.set(hosts, true),
+    };
+    const ids = hosts.map(({ id }) => id);
+    return showActions(title, [...fleetActions(hosts), select, ...more], ids);
+  };
 }
