@@ -8,15 +8,13 @@ const MOST_RECENT_HOSTS = 3;
 /** A list of up to this many hosts fits on a screen, and so needs no section for the recent ones. */
 const SHORT_LIST = 8;
 
-export type HostListItem = { key: string } &
+export type HostListItem = { key: string } & (
+  | { kind: "group"; name: string; hosts: Host[]; isFolded: boolean; canFold: boolean }
   /** A section's menu acts on its `hosts`. Those with no group include any that are listed as pinned or recent. */
-  (
-    | { kind: "section"; name: "pinned" | "recent" | "ungrouped" | "all"; hosts: readonly Host[] }
-    /** A search shows its matches in every group, so nothing can be folded meanwhile. */
-    | { kind: "group"; name: string; hosts: Host[]; isFolded: boolean; canFold: boolean }
-    /** A row that stands apart from its group's heading names the group itself. */
-    | { kind: "host"; host: Host; namesGroup: boolean }
-  );
+  | { kind: "section"; name: "pinned" | "recent" | "ungrouped" | "all"; hosts: readonly Host[] }
+  /** A row that stands apart from its group's heading names the group itself. */
+  | { kind: "host"; host: Host; namesGroup: boolean }
+);
 
 /** Puts ungrouped hosts first and then each group, all in natural order. */
 export function sortHosts(hosts: readonly Host[]): Host[] {
@@ -27,7 +25,10 @@ export function findHosts(hosts: readonly Host[], query: string): readonly Host[
   return search(hosts, query, (host) => `${host.label} ${formatAddress(host)} ${host.groupName ?? ""}`);
 }
 
-/** Puts a heading before each group of the sorted hosts, and leaves out the hosts of the folded groups. */
+/**
+ * Puts a heading before each group of the sorted hosts, and leaves out the hosts of the folded groups. A search gives no
+ * `foldedIds`, since it shows its matches in every group.
+ */
 export function withGroupHeadings(sorted: readonly Host[], foldedIds?: ReadonlySet<string>): HostListItem[] {
   const groups = new Map<string, Host[]>();
   for (const host of sorted) {
