@@ -5,7 +5,11 @@ import { fetchPreviewSettings } from "./preview-settings";
 import { loadSample } from "./sample/load";
 import { createStandIns } from "./stand-ins";
 
+/** These screens show what only a running app holds. A reload there starts at Hosts, as every launch on a phone does. */
+const TRANSIENT_SCREENS = ["/editor", "/viewer", "/run", "/overview"];
+
 async function startPreview() {
+  if (TRANSIENT_SCREENS.includes(location.pathname)) return location.replace("/");
   const { engine, practice, shop } = await fetchPreviewSettings();
   const services = createStandIns(engine);
 

@@ -88,7 +88,7 @@ test("unsaved text outlasts the app, and a change on the server is still noticed
   await expect.poll(hasDraft).toBe(true);
   await writeFile(path, "OLD\n");
 
-  await page.reload();
+  await page.reload({ waitUntil: "commit" });
   await page.getByRole("dialog").getByRole("button", { name: "Keep editing" }).click();
   await expect(editor.field).toContainText("#old");
   await expect(page.getByRole("alert")).toHaveCount(0);
@@ -96,6 +96,8 @@ test("unsaved text outlasts the app, and a change on the server is still noticed
   await app.button("Overwrite").click();
   await expect.poll(onServer).toBe("#old\n");
   await expect.poll(hasDraft).toBe(false);
+  await app.button("Back").click();
+  await expect(app.button("Folder menu")).toBeVisible();
 });
 
 test("an edit is reviewed, waits during a visit to the terminal, and is undone when its check fails", async ({

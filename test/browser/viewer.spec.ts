@@ -70,7 +70,7 @@ test("a log that is too large to edit is followed, through a rotation and a new 
   await scroll(-300);
   await expect(follow).not.toBeChecked();
 
-  await page.goto("/");
+  await page.reload({ waitUntil: "commit" });
   await expect(line(50_002)).toBeInViewport();
   await app.button("Back").click();
   await expect(filesOf(page).row("app.log")).toBeVisible();
