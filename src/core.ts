@@ -19,6 +19,7 @@ import { MoshServers } from "~/mosh/mosh-servers";
 import { Plugins } from "~/sandbox/plugins";
 import type { Services } from "~/services";
 import { paceForEcho } from "~/session/echo-pacing";
+import { recordHostTimes } from "~/session/host-times";
 import { Sessions } from "~/session/sessions";
 import { Workspace } from "~/session/workspace";
 import { StartupSnippets } from "~/snippets/startup";
@@ -84,6 +85,7 @@ export function createCore(services: Services): Core {
   assignRoutes(store);
   hostBook.removeUnusedTemporary();
   paceForEcho(connections, sessions);
+  recordHostTimes(store, connections, sessions, workspace);
   lock.onceUnlocked(() => restoration.start());
   lock.onceUnlocked(() => transfers.restore());
   lock.onceUnlocked(() => void editor.drafts.load());

@@ -223,7 +223,7 @@ export class HostConnection {
   }
 
   private async dial(options: Pick<DialOptions, "signal" | "mayAsk" | "onStep">): Promise<SshConnection> {
-    const { context, host } = this;
+    const { host } = this;
     const byUser = () => options.mayAsk() === "anything";
     // The user may have edited the host or its credential since a dial that failed.
     const isStale = byUser() && !this.dialer?.isProvenFor(host);
@@ -239,12 +239,7 @@ export class HostConnection {
     // A server may accept a password and then refuse the code that follows it.
     dialling.catch(() => dialer.saveAccepted()).catch(() => this.notSaved.emit());
     const ssh = await (jump?.connection.prober.watch(dialling) ?? dialling);
-    if (byUser()) {
-      dialer
-        .saveAccepted()
-        .then(() => context.store.hosts.update(host.id, { lastConnectedAt: new Date().toISOString() }))
-        .catch(() => this.notSaved.emit());
-    }
+    if (byUser()) dialer.saveAccepted().catch(() => this.notSaved.emit());
     return ssh;
   }
 

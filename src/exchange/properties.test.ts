@@ -30,6 +30,7 @@ const hosts = listOf({
   useMosh: fc.boolean(),
   createdAt: time,
   lastConnectedAt: maybe(time),
+  lastOpenedAt: maybe(time),
   link: fc.nat(5),
 });
 const snippets = listOf({

@@ -119,6 +119,7 @@ export class HostBook {
       label: nameOfCopy(host.label, suffix),
       createdAt: new Date().toISOString(),
       lastConnectedAt: undefined,
+      lastOpenedAt: undefined,
       isPinned: undefined,
     };
     const own = tunnels.all().filter((tunnel) => tunnel.hostId === host.id);

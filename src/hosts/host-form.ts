@@ -23,35 +23,37 @@ const newJumpHostSchema = hostSchema
   .pick({ id: true, label: true, host: true, port: true, username: true, jumpHostId: true })
   .partial({ username: true });
 
-export const hostFormSchema = hostSchema.omit({ isTemporary: true, createdAt: true, lastConnectedAt: true }).extend({
-  port: typedNumber(shape.port),
-  keepAliveSec: typedNumber(shape.keepAliveSec),
-  groupName: blankable(shape.groupName),
-  hostKeyAlias: blankable(shape.hostKeyAlias),
-  /** This is null while agent forwarding is switched off. */
-  forwardedKeyIds: shape.forwardedKeyIds
-    .unwrap()
-    .nullable()
-    .transform((ids) => (ids?.length ? ids : undefined)),
-  credentialId: blankable(shape.credentialId),
-  startupSnippetId: blankable(shape.startupSnippetId),
-  jumpHostId: z
-    .string()
-    .refine((id) => id !== UNKNOWN_ROUTE, "hosts.fields.unknownRoute")
-    .pipe(blankable(shape.jumpHostId)),
-  /** A pasted command named these jump hosts. Those that are still on the route are saved with the host. */
-  newJumpHosts: z.array(newJumpHostSchema),
-  /** This keeps the chosen key while the method is a password, and the chosen password while it is a key. */
-  inactiveCredentialId: z.string(),
-  isProduction: z.boolean().transform((isOn) => isOn || undefined),
-  legacyAlgorithms: z.boolean(),
-  resumeWithTmux: z.boolean(),
-  useMosh: z.boolean(),
-  programsCopy: z.enum(["ask", "always", "never"]).transform((choice) => (choice === "ask" ? undefined : choice)),
-  /** This password is saved when no credential is chosen. */
-  password: z.string(),
-  tunnels: z.array(tunnelFormSchema),
-});
+export const hostFormSchema = hostSchema
+  .omit({ isTemporary: true, createdAt: true, lastConnectedAt: true, lastOpenedAt: true })
+  .extend({
+    port: typedNumber(shape.port),
+    keepAliveSec: typedNumber(shape.keepAliveSec),
+    groupName: blankable(shape.groupName),
+    hostKeyAlias: blankable(shape.hostKeyAlias),
+    /** This is null while agent forwarding is switched off. */
+    forwardedKeyIds: shape.forwardedKeyIds
+      .unwrap()
+      .nullable()
+      .transform((ids) => (ids?.length ? ids : undefined)),
+    credentialId: blankable(shape.credentialId),
+    startupSnippetId: blankable(shape.startupSnippetId),
+    jumpHostId: z
+      .string()
+      .refine((id) => id !== UNKNOWN_ROUTE, "hosts.fields.unknownRoute")
+      .pipe(blankable(shape.jumpHostId)),
+    /** A pasted command named these jump hosts. Those that are still on the route are saved with the host. */
+    newJumpHosts: z.array(newJumpHostSchema),
+    /** This keeps the chosen key while the method is a password, and the chosen password while it is a key. */
+    inactiveCredentialId: z.string(),
+    isProduction: z.boolean().transform((isOn) => isOn || undefined),
+    legacyAlgorithms: z.boolean(),
+    resumeWithTmux: z.boolean(),
+    useMosh: z.boolean(),
+    programsCopy: z.enum(["ask", "always", "never"]).transform((choice) => (choice === "ask" ? undefined : choice)),
+    /** This password is saved when no credential is chosen. */
+    password: z.string(),
+    tunnels: z.array(tunnelFormSchema),
+  });
 
 export type HostFormValues = z.input<typeof hostFormSchema>;
 export type HostDraft = z.output<typeof hostFormSchema>;

@@ -36,7 +36,7 @@ test("a long list has the three latest hosts that are not pinned on top, and a s
     id: String(at),
     label: `h${at}`,
     isPinned: at === 8,
-    lastConnectedAt: `2027-01-0${at + 1}T00:00:00Z`,
+    lastOpenedAt: `2027-01-0${at + 1}T00:00:00Z`,
   }));
   expect(arranged(many).join(" ")).toBe("# pinned h8 # recent h7 h6 h5 # ungrouped h0 h1 h2 h3 h4");
   expect(arranged(many.slice(0, 3))).toEqual(["# all", "h0", "h1", "h2"]);

@@ -49,7 +49,7 @@ export function withGroupHeadings(sorted: readonly Host[], foldedIds?: ReadonlyS
 export function withPinnedAndRecent(sorted: readonly Host[], foldedIds: ReadonlySet<string>): HostListItem[] {
   const pinned = sorted.filter((host) => host.isPinned);
   const recent = (sorted.length > SHORT_LIST ? sorted : [])
-    .flatMap((host) => (host.lastConnectedAt && !host.isPinned ? { host, at: Date.parse(host.lastConnectedAt) } : []))
+    .flatMap((host) => (host.lastOpenedAt && !host.isPinned ? { host, at: Date.parse(host.lastOpenedAt) } : []))
     .sort((a, b) => b.at - a.at)
     .slice(0, MOST_RECENT_HOSTS)
     .map(({ host }) => host);

@@ -41,6 +41,8 @@ export const hostSchema = z.object({
   programsCopy: z.enum(["always", "never"]).optional(),
   createdAt: timeField,
   lastConnectedAt: timeField.optional(),
+  /** Only a tab sets this, so that an overview does not make all its hosts recent. */
+  lastOpenedAt: timeField.optional(),
 });
 
 /** The settings give these fields to each new host. */

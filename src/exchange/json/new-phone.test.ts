@@ -38,7 +38,7 @@ test("a new phone gets no secret, and asks once for each credential and about no
   });
   for (const host of core.store.hosts.all()) {
     await core.connections.of(host).lease({ purpose: "job" }).whenOpen();
-    await vi.waitUntil(() => core.store.hosts.get(host.id).lastConnectedAt, { timeout: 20_000 });
+    await vi.waitUntil(() => core.store.hosts.get(host.id).credentialId, { timeout: 20_000 });
   }
   core.connections.closeAll();
   expect(prompts.map(({ kind }) => kind)).toEqual(["password", "key"]);
