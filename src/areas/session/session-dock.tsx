@@ -24,7 +24,7 @@ export function SessionDock() {
       <HostsWithoutTab />
       <View className={`flex-row justify-end border-line px-1 ${hasTabs ? "border-t" : ""}`}>
         {hasTabs ? <SessionTabs onSelect={showSession} /> : null}
-        <TransfersButton />
+        <TransfersButton compact />
       </View>
     </>
   );

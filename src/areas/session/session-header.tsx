@@ -60,7 +60,7 @@ export function SessionHeader({ pane: { session, view } }: { pane: Pane }) {
     <View className="flex-row items-center border-b border-line">
       <IconButton compact icon="arrow-left" label={t("common.back")} onPress={goBack} />
       <SessionTabs selected={session} onSelect={select} />
-      <TransfersButton />
+      <TransfersButton compact />
       {all.length < 2 || width >= WIDE ? (
         <IconButton compact icon="plus" label={t("session.newTab")} disabled={!online} onPress={newTab} />
       ) : null}
