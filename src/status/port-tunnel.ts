@@ -1,9 +1,13 @@
+import type { Store } from "~/store";
 import { NAME_LIMIT } from "~/store/fields";
 import type { Tunnel } from "~/store/tunnels";
+import type { TunnelStatus } from "~/tunnels/status";
+import type { Tunnels } from "~/tunnels/tunnels";
 import type { ListeningPort } from "./sample";
 
 const FIRST_UNPRIVILEGED_PORT = 1024;
 const LAST_PORT = 65535;
+const MOST_PORTS_TRIED = 20;
 /** This turns 80 into 8080 and 443 into 8443. */
 const PRIVILEGED_PORT_SHIFT = 8000;
 const WILDCARD_DESTINATIONS: Partial<Record<string, string>> = {
@@ -50,4 +54,32 @@ export function newTunnel(saved: readonly Tunnel[], hostId: string, port: Listen
     destPort: port.port,
     autoStart: false,
   };
+}
+
+/** Saves and starts a new tunnel to the port. If another app on the device has its number, it moves on to the next. */
+export async function openTunnel(
+  { store, tunnels }: { store: Store; tunnels: Tunnels },
+  hostId: string,
+  port: ListeningPort,
+  id: string,
+): Promise<void> {
+  const tried: Tunnel[] = [];
+  while (tried.length < MOST_PORTS_TRIED) {
+    const tunnel = newTunnel([...store.tunnels.all(), ...tried], hostId, port, id);
+    store.tunnels.put(tunnel);
+    tunnels.start(id);
+    if ((await outcomeOfStart(tunnels, id)).lastError !== "portInUse") return;
+    tried.push(tunnel);
+  }
+}
+
+function outcomeOfStart(tunnels: Tunnels, id: string): Promise<TunnelStatus> {
+  return new Promise((resolve) => {
+    const unsubscribe = tunnels.state.subscribe(() => {
+      const status = tunnels.statusOf(id);
+      if (status.state === "starting") return;
+      unsubscribe();
+      resolve(status);
+    });
+  });
 }

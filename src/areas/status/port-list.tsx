@@ -8,7 +8,7 @@ import { useAttempt } from "~/hooks/use-attempt";
 import { useCore } from "~/hooks/use-core";
 import { useRecords } from "~/hooks/use-stored";
 import type { StatusMonitor } from "~/status/monitor";
-import { findTunnel, listensEverywhere, newTunnel } from "~/status/port-tunnel";
+import { findTunnel, listensEverywhere, openTunnel } from "~/status/port-tunnel";
 import type { ListeningPort } from "~/status/sample";
 import { SudoBanner } from "./sudo";
 
@@ -44,12 +44,7 @@ function PortRow({ connection, port }: { connection: HostConnection; port: Liste
   // A tunnel goes to where the saved host leads now, and SSH forwards only TCP.
   const canTunnel = !connection.isOutdated && port.protocol === "tcp";
   const tunnel = canTunnel ? findTunnel(saved, connection.host.id, port) : undefined;
-
-  const openTunnel = () => {
-    const added = newTunnel(saved, connection.host.id, port, services.cipher.randomId());
-    store.tunnels.put(added);
-    tunnels.start(added.id);
-  };
+  const open = () => openTunnel({ store, tunnels }, connection.host.id, port, services.cipher.randomId());
 
   return (
     <>
@@ -62,7 +57,7 @@ function PortRow({ connection, port }: { connection: HostConnection; port: Liste
               className="px-3"
               label={t("status.ports.tunnel")}
               aria-label={t("status.ports.tunnelTo", { port: port.port })}
-              onPress={() => attempt(openTunnel)}
+              onPress={() => attempt(open)}
             />
           ) : null
         }
