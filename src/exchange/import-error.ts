@@ -11,6 +11,7 @@ export type FileProblem =
   | "badZip"
   | "notUtf8"
   | "publicKey"
+  | "exportAmongFiles"
   | "unknown"
   | "cutOff"
   | "badJson"

@@ -65,6 +65,7 @@ export type Reason =
   | "sharedForward"
   | "badKnownHost"
   | "includedByName"
+  | "exportAmongFiles"
   | "unusedFile";
 
 /** A note names something in the files that is left out, or not imported as it was written. */

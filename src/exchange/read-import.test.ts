@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createImporter } from "../../test/fakes/exchange";
+import { createImporter, looseFiles } from "../../test/fakes/exchange";
 import sample from "../../test/formats/export-1.json";
 import { MOST_FILE_BYTES } from "./limits";
 
@@ -23,6 +23,14 @@ test.each([
   ["tooLarge", Buffer.alloc(MOST_FILE_BYTES + 1, "#")],
 ])("a file is refused as %s (%#)", async (code, contents) => {
   await expect(createImporter().plan(contents)).rejects.toMatchObject({ name: "ImportError", code });
+});
+
+test("an export that is picked with other files is named as one", async () => {
+  const { plan } = createImporter();
+  const { hosts, notes } = await plan(looseFiles({ "whelk.json": EXPORT, config: CONFIG }));
+  expect(hosts).toMatchObject([{ label: "web" }]);
+  expect(notes).toContainEqual({ reason: "exportAmongFiles", text: "whelk.json" });
+  await expect(plan(looseFiles({ "a.json": EXPORT, "b.json": EXPORT }))).rejects.toThrow("exportAmongFiles");
 });
 
 test("JSON is known to be cut off, wherever it stops", async () => {

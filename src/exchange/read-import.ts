@@ -1,5 +1,4 @@
 import { ImportError } from "./import-error";
-import { FORMAT } from "./json/format";
 import { planExport } from "./json/plan-new-phone";
 import { readExport } from "./json/read";
 import { readSshFolder, type SshImportContext } from "./openssh/plan-import";
@@ -19,7 +18,8 @@ export async function readImport(files: readonly SourceFile[], context: SshImpor
     return planExport(readExport(decodeExport(only.bytes), context.store.settings.get()), context);
   }
   if (folder.files.some(({ kind }) => kind !== "other" && kind !== "publicKey")) return readSshFolder(folder, context);
-  if (only?.text.includes(FORMAT)) throw new ImportError("badJson");
+  if (only?.isWhelkExport) throw new ImportError("badJson");
+  if (folder.files.some((file) => file.isWhelkExport)) throw new ImportError("exportAmongFiles");
   throw new ImportError(only?.kind === "publicKey" ? "publicKey" : "unknown");
 }
 

@@ -40,9 +40,10 @@ export async function readSshFolder(folder: SshFolder, context: SshImportContext
       const knownHostsFiles = findKnownHostsFiles(folder, config.knownHostsPaths);
       await addKnownHosts(plan, knownHostsFiles);
       for (const file of folder.files) {
-        const isUsed = config.files.has(file) || knownHostsFiles.has(file);
+        if (config.files.has(file) || knownHostsFiles.has(file)) continue;
         const isWorthNaming = ["config", "knownHosts", "other"].includes(file.kind) && file.text.trim() !== "";
-        if (!isUsed && isWorthNaming) plan.notes.push({ reason: "unusedFile", text: file.path });
+        if (file.isWhelkExport) plan.notes.push({ reason: "exportAmongFiles", text: file.path });
+        else if (isWorthNaming) plan.notes.push({ reason: "unusedFile", text: file.path });
       }
       return plan;
     } catch (error) {

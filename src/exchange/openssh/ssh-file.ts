@@ -1,3 +1,4 @@
+import { FORMAT } from "../json/format";
 import type { SourceFile } from "../source-files";
 import { type Line, readLines } from "./lines";
 
@@ -39,6 +40,10 @@ export class SshFile {
   /** A backup, such as `known_hosts.old`, holds what the user has since removed. */
   get isBackup(): boolean {
     return BACKUP_NAME.test(this.name);
+  }
+
+  get isWhelkExport(): boolean {
+    return this.text.includes(FORMAT);
   }
 
   /** These are the file's lines, read as a config. */
