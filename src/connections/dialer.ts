@@ -65,6 +65,11 @@ export class Dialer {
     return this.hasSignedIn && settings.every((name) => host[name] === this.login.host[name]);
   }
 
+  /** Tells whether `host` has been given a credential since this dialer was prepared without one. */
+  lacksCredentialOf(host: Host): boolean {
+    return !this.hasSignedIn && !this.login.host.credentialId && host.credentialId !== undefined;
+  }
+
   /** Resolves with a signed-in connection, which is the caller's to close. */
   async dial(options: DialOptions): Promise<SshConnection> {
     const { context, login } = this;

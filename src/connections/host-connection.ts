@@ -39,6 +39,7 @@ export class HostConnection {
   private readonly agent: ForwardedAgent;
   private readonly leases = new Map<Purpose, Set<Lease>>();
   private dialer: Dialer | undefined;
+  private savingSecrets: Promise<void> | undefined;
   private channels: Channels | undefined;
   private jumpLease: Lease | undefined;
   private userAsked = false;
@@ -223,24 +224,32 @@ export class HostConnection {
   }
 
   private async dial(options: Pick<DialOptions, "signal" | "mayAsk" | "onStep">): Promise<SshConnection> {
-    const { host } = this;
     const byUser = () => options.mayAsk() === "anything";
     // The user may have edited the host or its credential since a dial that failed.
-    const isStale = byUser() && !this.dialer?.isProvenFor(host);
-    const dialer = this.dialer && !isStale ? this.dialer : await this.prepareDialer(host);
+    const isStale = byUser() && !this.dialer?.isProvenFor(this.host);
+    let dialer = this.dialer && !isStale ? this.dialer : await this.replaceDialer(options.signal);
     throwIfAborted(options.signal);
-    this.dialer = dialer;
 
     const jump = this.leaseJump(byUser());
     const via = await jump?.whenOpen(options.signal);
+    // Signing in to another host, such as the jump host, may have given this one a credential that they share.
+    await jump?.connection.savingSecrets;
+    if (dialer.lacksCredentialOf(this.host)) dialer = await this.replaceDialer(options.signal);
+
     const onBanner = options.onStep && ((text: string) => this.banner.emit(text));
     const [unlockedKeys] = this.allLeases().flatMap((lease) => lease.options.unlockedKeys ?? []);
     const dialling = dialer.dial({ ...options, via, onBanner, unlockedKeys });
     // A server may accept a password and then refuse the code that follows it.
     dialling.catch(() => dialer.saveAccepted()).catch(() => this.notSaved.emit());
     const ssh = await (jump?.connection.prober.watch(dialling) ?? dialling);
-    if (byUser()) dialer.saveAccepted().catch(() => this.notSaved.emit());
+    if (byUser()) this.savingSecrets = dialer.saveAccepted().catch(() => this.notSaved.emit());
     return ssh;
+  }
+
+  private async replaceDialer(signal: AbortSignal): Promise<Dialer> {
+    const dialer = await this.prepareDialer(this.host);
+    throwIfAborted(signal);
+    return (this.dialer = dialer);
   }
 
   private prepareDialer(host: Host): Promise<Dialer> {

@@ -26,6 +26,9 @@ test("a new phone gets no secret, and asks once for each credential and about no
     const fields = { credentialId: id, authMethod: type === "password" ? "password" : "key" } as const;
     await addServerHost(old, { host: `h${at}`, port: 22, username: "me", hostKey }, fields);
   }
+  // The first host of each credential is behind a jump host that shares it.
+  const ids = old.store.hosts.all().map(({ id }) => id);
+  for (const at of [0, 3]) old.store.hosts.update(ids[at], { jumpHostId: ids[at + 1] });
   const text = exportOf(old);
   const { privateKey } = await old.keychain.readSecret(key);
   for (const hidden of ["marker", "secret", key.id, JSON.stringify(privateKey)]) expect(text).not.toContain(hidden);
