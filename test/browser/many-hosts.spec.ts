@@ -59,3 +59,14 @@ test("a pasted key goes onto a group's hosts and off again, and a host with a qu
   await withKey("Remove key from hosts", "Remove from 2 hosts");
   await expect(sheet).toContainText(/2 of 2 done.*Key removed/);
 });
+
+test("rows come back from a search exactly where they were, and so cover no divider", async ({ app, page }) => {
+  await app.open({ hosts: [{ label: "db" }, { label: "pi" }, { label: "web" }] });
+  const place = await app.hostRow("web").boundingBox();
+  await page.getByRole("searchbox").fill("me@elsewhere.test");
+  await expect(app.hostRow("web")).toBeHidden();
+  await page.getByRole("searchbox").fill("db");
+  await expect(app.hostRow("db")).toBeVisible();
+  await page.getByRole("searchbox").clear();
+  await expect.poll(() => app.hostRow("web").boundingBox()).toEqual(place);
+});
