@@ -20,12 +20,14 @@ export const sampleCredential: Credential = {
   createdAt,
 };
 
-const web = { id: sampleId(101), label: "web-01", groupName: "Production", lastConnectedAt: hoursAgo(0.2) };
-const database = { id: sampleId(102), label: "db-primary", groupName: "Production", lastConnectedAt: hoursAgo(3) };
-const bastion = { id: sampleId(103), label: "bastion", groupName: "Production", lastConnectedAt: hoursAgo(26) };
-const staging = { id: sampleId(104), label: "api-staging", groupName: "Staging", lastConnectedAt: hoursAgo(75) };
+const usedHoursAgo = (hours: number) => ({ lastConnectedAt: hoursAgo(hours), lastOpenedAt: hoursAgo(hours) });
+
+const web = { id: sampleId(101), label: "web-01", groupName: "Production", ...usedHoursAgo(0.2) };
+const database = { id: sampleId(102), label: "db-primary", groupName: "Production", ...usedHoursAgo(3) };
+const bastion = { id: sampleId(103), label: "bastion", groupName: "Production", ...usedHoursAgo(26) };
+const staging = { id: sampleId(104), label: "api-staging", groupName: "Staging", ...usedHoursAgo(75) };
 const runner = { id: sampleId(105), label: "ci-runner", groupName: "Staging" };
-const nas = { id: sampleId(106), label: "nas", groupName: "Home", lastConnectedAt: hoursAgo(24 * 12) };
+const nas = { id: sampleId(106), label: "nas", groupName: "Home", ...usedHoursAgo(24 * 12) };
 
 function hostAt({ host, port, username }: PracticeLogin, sample: Partial<Host>): Host {
   const login = { host, port, username, authMethod: "password", credentialId: sampleCredential.id };
