@@ -55,6 +55,11 @@ function conditionOf({ progress, sample, isSilent }: Observation, [worst]: reado
   return (sample.cpu ?? sample.memory ?? sample.load ?? fullestDisk(sample)) === undefined ? "unknown" : "healthy";
 }
 
+/** Tells whether the host signed in, but its account runs no commands. Trying again would not help. */
+export function hasNoShell({ condition, progress }: OverviewRow): boolean {
+  return condition === "unknown" && "error" in progress && hasCode(progress.error, "shellRefused");
+}
+
 /** Rows in the same condition keep their order, so that a row moves only when its condition changes. */
 export function sortRows(rows: readonly OverviewRow[]): OverviewRow[] {
   return [...rows].sort((one, other) => RANKS[one.condition] - RANKS[other.condition]);

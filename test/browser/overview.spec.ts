@@ -61,3 +61,15 @@ test("hosts with no group, as an import leaves them, have an overview within two
   await app.button("Overview").click();
   await expect(page.getByRole("button", { name: /^web-\d.*Tap to answer/ })).toHaveCount(2);
 });
+
+test.describe("with an account that has no shell", () => {
+  test.use({ practiceOptions: { shell: false } });
+
+  test("the overview's row leads to Files", async ({ app, page }) => {
+    await app.open({ hosts: [{ label: "nas" }, { label: "backup" }], knownHosts: [{}] });
+    await app.button("Actions for All hosts").click();
+    await app.button("Overview").click();
+    await page.getByRole("button", { name: /^nas Status needs/ }).click();
+    await expect(app.button("Folder menu")).toBeVisible();
+  });
+});

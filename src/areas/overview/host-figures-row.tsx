@@ -11,14 +11,13 @@ import { ProductionTag } from "~/components/production";
 import { Text } from "~/components/text";
 import { Touchable } from "~/components/touchable";
 import type { Tone } from "~/constants/theme";
-import { hasCode } from "~/errors/app-error";
 import { useCore } from "~/hooks/use-core";
 import { useFormat } from "~/hooks/use-format";
 import { useIsProduction } from "~/hooks/use-production";
 import { useShowSession } from "~/hooks/use-sessions";
 import type { Overview } from "~/overview/overview";
 import { fullestDisk, type Problem } from "~/overview/problems";
-import type { Condition, OverviewRow } from "~/overview/rows";
+import { type Condition, hasNoShell, type OverviewRow } from "~/overview/rows";
 
 const MOST_PROBLEMS = 4;
 const UNIT_SECONDS = { days: 86_400, hours: 3600, minutes: 60 };
@@ -52,11 +51,11 @@ export const HostFiguresRow = memo(function HostFiguresRow({ row, overview, oldA
   const isOld = oldAt !== undefined;
 
   function press() {
-    if ("error" in progress) return overview.answer(host.id);
+    if ("error" in progress && !hasNoShell(row)) return overview.answer(host.id);
     const connection = connections.of(host);
     const session = sessions.all().findLast((each) => each.connection === connection);
     // A tab that opens silently runs no startup snippet, so that looking at a host changes nothing on it.
-    showSession(session ?? sessions.open(host, { connect: "silently" }), "status");
+    showSession(session ?? sessions.open(host, { connect: "silently" }), hasNoShell(row) ? "files" : "status");
   }
 
   const meter = (name: "cpu" | "memory" | "disk", share: number | undefined) => {
@@ -115,7 +114,8 @@ function shortUptime(t: TFunction, seconds: number | undefined): string {
 }
 
 /** Says why a host gives no figures, and what a tap does about it. */
-function ConnectionLines({ row: { host, progress, condition } }: { row: OverviewRow }) {
+function ConnectionLines({ row }: { row: OverviewRow }) {
+  const { host, progress, condition } = row;
   const { t } = useTranslation();
   const errorText = useHostErrorText(host);
   const { tone } = looks[condition];
@@ -126,13 +126,12 @@ function ConnectionLines({ row: { host, progress, condition } }: { row: Overview
       </Text>
     );
   }
-  const hasNoShell = condition === "unknown" && hasCode(progress.error, "shellRefused");
   return (
     <View className="gap-0.5">
       <Text variant="detail" tone={tone}>
-        {hasNoShell ? t("status.noShell") : errorText(progress.error)}
+        {hasNoShell(row) ? t("status.noShell") : errorText(progress.error)}
       </Text>
-      {hasNoShell ? null : (
+      {hasNoShell(row) ? null : (
         <Text variant="detail">{t(progress.state === "needsAnswer" ? "hosts.job.tap" : "overview.tapToRetry")}</Text>
       )}
     </View>
