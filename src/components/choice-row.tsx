@@ -18,6 +18,7 @@ export function ChoiceRow<Value>({ choice, checked, onPress }: ChoiceRowProps<Va
       role={checked === undefined ? "button" : "radio"}
       aria-checked={checked}
       title={choice.label}
+      tag={choice.tag}
       detail={choice.detail}
       icon={choice.icon}
       tone={choice.destructive ? "danger" : "ink"}

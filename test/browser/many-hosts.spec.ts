@@ -31,6 +31,9 @@ test("selected hosts join a group, whose production mark reaches the tab and a c
   await app.button("Folder menu").click();
   await app.button("New folder").click();
   await expect(sheet).toContainText("Productionweb-1");
+  await app.button("Cancel").click();
+  await app.button("New tab").click();
+  await expect(sheet.getByRole("button", { name: "PROD" })).toHaveCount(2);
 });
 
 test("a pasted key goes onto a group's hosts and off again, and a host with a question waits for a tap", async ({

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatAddress } from "~/addresses/address";
 import { Fields } from "~/components/fields";
 import { FormText } from "~/components/form-text";
+import { hostChoice } from "~/components/host-choice";
 import { SelectField } from "~/components/select-field";
 import { SwitchRow } from "~/components/switch";
 import { useCore } from "~/hooks/use-core";
@@ -92,7 +93,7 @@ function JumpHostField({ form }: { form: HostForm }) {
     () =>
       sortByText(hosts, (host) => host.label)
         .filter((host) => host.id !== ownId)
-        .map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
+        .map(hostChoice),
     [hosts, ownId],
   );
   const [newJumpHosts, username] = useWatch({ control: form.control, name: ["newJumpHosts", "username"] });

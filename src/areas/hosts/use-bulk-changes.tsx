@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
-import { formatAddress } from "~/addresses/address";
 import { CodeBlock } from "~/components/code-block";
+import { hostChoice } from "~/components/host-choice";
 import { showBlockedByHosts } from "~/components/sheets/blocked-by-hosts";
 import { type Action, type Choice, showChoices } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
@@ -72,7 +72,7 @@ export function useBulkChanges(): (hosts: readonly Host[]) => Action[] {
       const saved = sortByText(store.hosts.all(), ({ label }) => label);
       const choice = await choose("jumpHostId", t("hosts.fields.jumpHost"), [
         { value: undefined, label: t("hosts.fields.direct") },
-        ...saved.map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
+        ...saved.map(hostChoice),
       ]);
       if (choice) report(hostBook.setJumpHost(ids, choice.value));
     }

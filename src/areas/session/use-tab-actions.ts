@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatAddress } from "~/addresses/address";
+import { hostChoice } from "~/components/host-choice";
 import { type Action, showActions, showChoices } from "~/components/sheets/choices";
 import { showConfirm } from "~/components/sheets/confirm";
 import { useAttempt } from "~/hooks/use-attempt";
@@ -31,7 +31,7 @@ export function useTabActions(): TabActions {
     hosts.sort((a, b) => Number(b.id === current) - Number(a.id === current));
     const choice = await showChoices({
       title: t("session.newTab"),
-      choices: hosts.map((host) => ({ value: host, icon: "server", label: host.label, detail: formatAddress(host) })),
+      choices: hosts.map((host) => ({ ...hostChoice(host), value: host, icon: "server" })),
     });
     if (choice) workspace.show(sessions.open(choice.value));
   };

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { FormProvider, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { formatAddress } from "~/addresses/address";
 import { Banner } from "~/components/banner";
 import { Fields } from "~/components/fields";
+import { hostChoice } from "~/components/host-choice";
 import { ScrollScreen } from "~/components/screen";
 import { SelectField } from "~/components/select-field";
 import { SubmitButton } from "~/components/submit-button";
@@ -46,10 +46,7 @@ function HostField() {
   const { field, fieldState } = useController<{ hostId: string }>({ name: "hostId" });
   const { value, onChange } = field;
   const error = useValidationText()(fieldState.error?.message);
-  const choices = useMemo(
-    () => sortHosts(hosts).map((host) => ({ value: host.id, label: host.label, detail: formatAddress(host) })),
-    [hosts],
-  );
+  const choices = useMemo(() => sortHosts(hosts).map(hostChoice), [hosts]);
   return (
     <SelectField
       label={t("tunnels.fields.host")}

@@ -1,4 +1,4 @@
-import { Fragment, useMemo } from "react";
+import { Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceRow } from "../choice-row";
@@ -11,6 +11,8 @@ import { defineSheet, type SheetProps } from "./registry";
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** This is drawn after the label. */
+  tag?: ReactNode;
   detail?: string;
   icon?: IconName;
   /** A filter says with this how many items it lets through. */
