@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 const SOURCE = "\\.[jt]sx?$";
@@ -25,5 +26,6 @@ function project(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(project),
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
   testTimeout: 180_000,
 };
