@@ -24,7 +24,7 @@ async function open(fields = {}) {
 }
 
 describe("connecting", () => {
-  test("goes through each state in order", async () => {
+  test("goes through each state in order, and notes the time", async () => {
     const states = new Set();
     core.sessions.changed.subscribe((session) => states.add(statusOf(session).state));
     const session = await open();
@@ -33,6 +33,7 @@ describe("connecting", () => {
 
     expect(await reaches(session, "closed")).toEqual({ state: "closed", exit: { exitCode: 0 } });
     expect([...states]).toEqual(["connecting", "verifying", "authenticating", "open", "closed"]);
+    expect(core.store.hosts.get(session.host.id).lastConnectedAt).toBe(new Date().toISOString());
     await pass(60_000);
     expect([dials(), server.connections.size]).toEqual([1, 0]);
   });

@@ -105,7 +105,7 @@ test.each(["up", "down"])("a transfer %s that is cut moves only the rest afterwa
   relay.traffic.subscribe(({ bytes }) => (bytesAfterCut += bytes));
   await restoreLink();
   await expectWhole();
-  expect(bytesAfterCut).toBeLessThan(21 * MIB);
+  expect(bytesAfterCut).toBeLessThan(20.5 * MIB);
 });
 
 test("a name that is not UTF-8 and holds a newline is downloaded under a safe one", async () => {
